@@ -1,0 +1,20 @@
+import { defineConfig } from 'vitest/config';
+
+const datasetTests = '**/*.dataset.test.ts';
+const ignoredFiles = ['**/node_modules/**', 'tests/e2e/**', 'tests/native/**'];
+
+export default defineConfig({
+  resolve: { alias: { '@': import.meta.dirname } },
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { requireAssertions: true, poll: { timeout: 15_000 } },
+    projects: [
+      {
+        extends: true,
+        test: { name: 'unit', include: ['**/*.test.ts'], exclude: [...ignoredFiles, datasetTests] },
+      },
+      { extends: true, test: { name: 'datasets', include: [datasetTests], exclude: ignoredFiles } },
+    ],
+  },
+});
