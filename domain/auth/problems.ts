@@ -1,0 +1,10 @@
+export const authProblemStatuses = {
+  unauthenticated: 401,
+  invalid_credentials: 401,
+  code_required: 401,
+  account_disabled: 403,
+  deactivated: 403,
+  permission_denied: 403,
+  last_manager: 409,
+} as const;
+export type AuthProblemCode = keyof typeof authProblemStatuses;

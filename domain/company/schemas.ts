@@ -1,0 +1,48 @@
+import { attempt } from 'es-toolkit';
+import { z } from 'zod';
+
+import { currencySchema, nameSchema } from '@/domain/common/schemas';
+
+function isTimeZone(timeZone: string): boolean {
+  const [error] = attempt(() => new Intl.DateTimeFormat('en', { timeZone }));
+  return error === null;
+}
+
+export const unitSystemSchema = z.enum(['metric', 'imperial']);
+
+export const companySchema = z.object({
+  /** Null until a manager has saved the settings. */
+  name: z.string().nullable(),
+  /** The IANA zone that defines the business day. */
+  timeZone: z.string(),
+  currency: z.string(),
+  unitSystem: unitSystemSchema,
+});
+export type Company = z.infer<typeof companySchema>;
+
+export const updateCompanySchema = z.object({
+  name: nameSchema,
+  timeZone: z
+    .string()
+    .regex(/^(UTC|\w+(\/[\w+-]+){1,2})$/)
+    .refine(isTimeZone),
+  currency: currencySchema,
+  unitSystem: unitSystemSchema,
+});
+export type UpdateCompany = z.infer<typeof updateCompanySchema>;
+
+export const createCarrierSchema = z.object({
+  name: nameSchema,
+  /** Days after dispatch at which the carrier's shipments are assumed delivered. */
+  autoDeliverAfterDays: z.int().min(1).max(90).nullish(),
+  active: z.boolean().optional(),
+});
+export type CreateCarrier = z.infer<typeof createCarrierSchema>;
+
+export const carrierSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  autoDeliverAfterDays: z.int().nullable(),
+  active: z.boolean(),
+});
+export type Carrier = z.infer<typeof carrierSchema>;

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+import { problemSchema } from '@/domain/api/problems';
+
+const stockSubject = {
+  productId: z.string(),
+  productName: z.string(),
+  locationId: z.string(),
+  locationName: z.string(),
+};
+const orderSubject = { orderId: z.string(), orderNumber: z.string() };
+const stopSubject = { ...orderSubject, stopId: z.string(), routeId: z.string() };
+
+/** A queued command that the state of its record rejected, stored so that a manager can apply it. */
+const rejectedCommandSchema = z.object({
+  type: z.literal('rejected_command'),
+  userId: z.string(),
+  userName: z.string(),
+  idempotencyKey: z.string(),
+  requestHash: z.string(),
+  endpointName: z.string(),
+  /** The validated `params` and `body`. */
+  input: z.record(z.string(), z.unknown()),
+  occurredAt: z.string(),
+  problem: problemSchema,
+  /** The order or purchase order that the command is about. */
+  subject: z.object({ entityType: z.enum(['order', 'purchase_order']), id: z.string(), number: z.string() }),
+});
+export type RejectedCommand = z.infer<typeof rejectedCommandSchema>;
+
+/** What happened, with the ids of the records that the resolving action needs. */
+export const incidentContentSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('flagged_checkin'),
+    ...stopSubject,
+    flag: z.string(),
+    distanceM: z.int().nullable(),
+    note: z.string().nullable(),
+  }),
+  z.object({ type: z.literal('failed_delivery'), ...stopSubject, failReason: z.string() }),
+  rejectedCommandSchema,
+  z.object({ type: z.literal('negative_stock'), ...stockSubject, onHand: z.int() }),
+  z.object({ type: z.literal('recount_required'), ...stockSubject }),
+  z.object({ type: z.literal('source_cancelled'), ...orderSubject, orderStatus: z.string() }),
+  z.object({
+    type: z.literal('import_failed'),
+    connectionId: z.string(),
+    connectionName: z.string(),
+    problem: problemSchema.omit({ status: true }),
+  }),
+]);
+export type IncidentContent = z.infer<typeof incidentContentSchema>;
+export type IncidentType = IncidentContent['type'];

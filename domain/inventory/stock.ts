@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+export const movementTypeSchema = z.enum([
+  'reservation',
+  'release',
+  'dispatch',
+  'restock',
+  'receipt',
+  'receipt_reversal',
+  'return',
+  'count',
+  'count_correction',
+  'adjustment',
+  'write_off',
+  'counter_sale',
+  'transfer_out',
+  'transfer_in',
+]);
+export type MovementType = z.infer<typeof movementTypeSchema>;
+
+/** The kind of document that caused a movement. */
+export const movementSourceTypeSchema = z.enum([
+  'order',
+  'purchase_order',
+  'return',
+  'transfer',
+  'stock_document',
+]);
+export type MovementSourceType = z.infer<typeof movementSourceTypeSchema>;
+
+interface StockQuantities {
+  onHand: number;
+  reserved: number;
+}
+
+export function getAvailableQty({ onHand, reserved }: StockQuantities): number {
+  return onHand - reserved;
+}
+
+export function isLowStock(level: StockQuantities & { reorderPoint: number }): boolean {
+  return getAvailableQty(level) <= level.reorderPoint;
+}

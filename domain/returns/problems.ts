@@ -1,0 +1,4 @@
+export const returnProblemStatuses = {
+  return_qty_exceeded: 422,
+} as const;
+export type ReturnProblemCode = keyof typeof returnProblemStatuses;
