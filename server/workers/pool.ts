@@ -1,0 +1,54 @@
+import { availableParallelism } from 'node:os';
+import { MessageChannel } from 'node:worker_threads';
+
+import { clamp } from 'es-toolkit';
+import { Piscina } from 'piscina';
+
+import type { ProgressListener, TaskInput, TaskName, TaskOutput } from './tasks';
+import type { TaskMessage } from './worker';
+
+const IDLE_TIMEOUT_MS = 60_000;
+
+interface RunTaskOptions {
+  /** Aborting terminates the task's thread, and `runTask` rejects with an `AbortError`. */
+  signal?: AbortSignal;
+  onProgress?: ProgressListener;
+}
+
+export interface WorkerPool {
+  runTask: <Name extends TaskName>(
+    name: Name,
+    input: TaskInput<Name>,
+    options?: RunTaskOptions,
+  ) => Promise<TaskOutput<Name>>;
+  /** Terminates every thread and rejects unfinished tasks. */
+  close: () => Promise<void>;
+}
+
+/** Runs CPU-bound tasks off the event loop. `workerUrl` locates the compiled `worker.ts`. */
+export function createWorkerPool({ workerUrl }: { workerUrl: URL }): WorkerPool {
+  const piscina = new Piscina({
+    filename: workerUrl.href,
+    minThreads: 0,
+    // At least two threads, so that one long task does not block every short one.
+    maxThreads: clamp(availableParallelism() - 1, 2, 4),
+    idleTimeout: IDLE_TIMEOUT_MS,
+  });
+
+  async function runTask<Name extends TaskName>(
+    name: Name,
+    input: TaskInput<Name>,
+    { signal, onProgress }: RunTaskOptions = {},
+  ): Promise<TaskOutput<Name>> {
+    const { port1: listenerPort, port2: progressPort } = new MessageChannel();
+    if (onProgress) listenerPort.on('message', onProgress);
+    const message: TaskMessage<Name> = { name, input, progressPort };
+    try {
+      return (await piscina.run(message, { signal, transferList: [progressPort] })) as TaskOutput<Name>;
+    } finally {
+      listenerPort.close();
+    }
+  }
+
+  return { runTask, close: () => piscina.destroy() };
+}
