@@ -8,9 +8,16 @@ export type ProgressListener = (fraction: number) => void;
 const taskLoaders = {};
 
 export type TaskName = keyof typeof taskLoaders;
-type RegisteredTask<Name extends TaskName> = Awaited<ReturnType<(typeof taskLoaders)[Name]>>;
-export type TaskInput<Name extends TaskName> = Parameters<RegisteredTask<Name>>[0];
-export type TaskOutput<Name extends TaskName> = Awaited<ReturnType<RegisteredTask<Name>>>;
+type TaskSignatures = {
+  [Name in TaskName]: Awaited<ReturnType<(typeof taskLoaders)[Name]>> extends (
+    input: infer Input,
+    onProgress: ProgressListener,
+  ) => infer Output
+    ? { input: Input; output: Awaited<Output> }
+    : never;
+};
+export type TaskInput<Name extends TaskName> = TaskSignatures[Name]['input'];
+export type TaskOutput<Name extends TaskName> = TaskSignatures[Name]['output'];
 
 type Task<Name extends TaskName> = (
   input: TaskInput<Name>,
