@@ -1,0 +1,82 @@
+const APPLICATION_ID = 'app.loadbay.staff';
+const LAUNCH_BACKGROUND_COLOR = '#0F131C';
+const CAMERA_PURPOSE = 'Loadbay uses the camera to scan barcodes and photograph deliveries.';
+
+/** `imageDirectory` is relative to the Expo project root. */
+export function createAppConfig(imageDirectory) {
+  return {
+    name: 'Loadbay',
+    slug: 'loadbay',
+    scheme: 'loadbay',
+    version: '0.1.0',
+    platforms: ['ios', 'android', 'web'],
+    icon: `${imageDirectory}/icon.png`,
+    userInterfaceStyle: 'automatic',
+    backgroundColor: LAUNCH_BACKGROUND_COLOR,
+    ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+    android: {
+      package: APPLICATION_ID,
+      // A restored backup would resend another device's outbox.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: `${imageDirectory}/adaptive-icon.png`,
+        backgroundColor: LAUNCH_BACKGROUND_COLOR,
+      },
+      blockedPermissions: [
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
+    },
+    web: {
+      output: 'single',
+      lang: 'en-GB',
+      favicon: `${imageDirectory}/favicon.png`,
+      themeColor: LAUNCH_BACKGROUND_COLOR,
+    },
+    plugins: [
+      ['expo-router', { sitemap: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: `${imageDirectory}/splash-icon.png`,
+          imageWidth: 160,
+          backgroundColor: LAUNCH_BACKGROUND_COLOR,
+        },
+      ],
+      [
+        'expo-camera',
+        { cameraPermission: CAMERA_PURPOSE, microphonePermission: false, recordAudioAndroid: false },
+      ],
+      [
+        'expo-audio',
+        { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission:
+            'Loadbay uses your location to confirm that you are at a delivery stop.',
+          locationAlwaysPermission: false,
+          locationAlwaysAndWhenInUsePermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: CAMERA_PURPOSE,
+          photosPermission: 'Loadbay uses the photo that you choose for a product or a delivery.',
+          microphonePermission: false,
+        },
+      ],
+      ['expo-secure-store', { faceIDPermission: false }],
+      'expo-notifications',
+      'expo-background-task',
+    ],
+    // A phone build needs an absolute API_URL. The web build defaults to the server that serves it.
+    extra: { apiBaseUrl: process.env.API_URL || '/api' },
+  };
+}
+
+export default createAppConfig('./assets/images');

@@ -1,0 +1,3 @@
+import { createMetroConfig } from '../metro.config.js';
+
+export default createMetroConfig(import.meta.dirname);

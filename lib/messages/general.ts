@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+import type { GeneralProblemCode } from '@/domain/api/problems';
+
+import { createDataMessage, type ProblemMessages } from './problemMessages';
+
+export const generalMessages: ProblemMessages<GeneralProblemCode> = {
+  not_found: 'This record could not be found.',
+  duplicate_value: 'That value is already in use.',
+  invalid_transition: createDataMessage(
+    z.object({ entityType: z.string(), status: z.string() }),
+    ({ entityType, status }) =>
+      `This can't be done because the ${entityType} is ${status}.`.replaceAll('_', ' '),
+    "This can't be done at this stage.",
+  ),
+  stale_version: 'Someone else changed this while you were editing. Check their changes and try again.',
+  payload_too_large: 'That is too large to send.',
+  invalid_input: "Some details aren't valid. Check them and try again.",
+  idempotency_key_reused: 'This was already saved with different details.',
+  throttled: 'Too many attempts. Wait a few minutes and try again.',
+  internal_error: 'Something went wrong on the server. Try again.',
+  service_unavailable: 'The server is unavailable at the moment. Try again shortly.',
+};

@@ -1,0 +1,18 @@
+import { shortageDataSchema } from '@/domain/orders/allocation';
+import type { OrderProblemCode } from '@/domain/orders/problems';
+
+import { createDataMessage, type ProblemMessages } from './problemMessages';
+
+export const orderMessages: ProblemMessages<OrderProblemCode> = {
+  insufficient_stock: createDataMessage(
+    shortageDataSchema,
+    ({ shortages }) => {
+      const details = shortages.map(
+        ({ sku, qtyRequired, qtyAvailable }) => `${sku} (${qtyRequired} needed, ${qtyAvailable} available)`,
+      );
+      return `Not enough stock: ${details.join(', ')}.`;
+    },
+    'Not enough stock.',
+  ),
+  needs_review: 'This order needs review before it can be confirmed.',
+};

@@ -1,0 +1,7 @@
+import type { PlanningProblemCode } from '@/domain/planning/problems';
+
+import type { ProblemMessages } from './problemMessages';
+
+export const planningMessages: ProblemMessages<PlanningProblemCode> = {
+  route_changed: 'This route has changed since you opened it. Check it and try again.',
+};
