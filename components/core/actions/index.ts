@@ -1,0 +1,4 @@
+export * from './Button';
+export * from './ButtonGroup';
+export * from './IconButton';
+export * from './Touchable';

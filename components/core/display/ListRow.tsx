@@ -1,0 +1,125 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { DISABLED_OPACITY, type IconName, radius, sizes, spacing, type Tone } from '@/constants';
+import { createThemedStyles } from '@/hooks/useAppTheme';
+
+import { Touchable, type TouchableProps } from '../actions/Touchable';
+import { Icon } from './Icon';
+import { IconBox } from './IconBox';
+import { Text } from './Text';
+
+interface ListRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-label' | 'aria-checked' | 'onLongPress' | 'testID'
+> {
+  title: string;
+  subtitle?: string | null;
+  icon?: IconName;
+  tone?: Tone;
+  /** Replaces the icon box, for example with an Avatar. */
+  leading?: ReactNode;
+  value?: string | number;
+  /** Replaces the chevron. It must not be pressable when the row has `onPress`: use `action`. */
+  trailing?: ReactNode;
+  /** A control beside the row's pressable area. */
+  action?: ReactNode;
+  /** Shown under the subtitle. */
+  children?: ReactNode;
+  /** Gives the row its own border and fill, for use outside a Section. */
+  isCard?: boolean;
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  value,
+  trailing,
+  action,
+  children,
+  isCard,
+  isSelected,
+  isDisabled,
+  onPress,
+  onLongPress,
+  ...viewProps
+}: ListRowProps): ReactNode {
+  const styles = useStyles();
+  const hasChevron = onPress !== undefined && trailing === undefined && !action;
+  const frameStyle = [isCard && styles.card, isSelected && styles.selected, isDisabled && styles.disabled];
+  const rowStyle = [styles.row, action ? styles.fill : frameStyle];
+  const content = (
+    <>
+      {leading ?? (icon && <IconBox icon={icon} tone={tone} />)}
+      <View style={styles.text}>
+        <Text variant="titleMedium" weight="semiBold">
+          {title}
+        </Text>
+        {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+        {children ? <View style={styles.details}>{children}</View> : null}
+      </View>
+      {value !== undefined && (
+        <Text variant="titleSmall" color="subtle" align="right" isTabular style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" size={20} color="muted" />}
+    </>
+  );
+  const row = onPress ? (
+    <Touchable
+      {...viewProps}
+      aria-current={isSelected}
+      isDisabled={isDisabled}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={rowStyle}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View {...viewProps} style={rowStyle}>
+      {content}
+    </View>
+  );
+
+  if (!action) return row;
+  return (
+    <View style={[styles.actionRow, frameStyle]}>
+      {row}
+      {action}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.row,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  card: {
+    overflow: 'hidden',
+    borderRadius: radius.tile,
+    borderWidth,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.elevation.level1,
+  },
+  selected: { borderColor: colors.secondary, backgroundColor: colors.elevation.level4 },
+  disabled: { opacity: DISABLED_OPACITY },
+  actionRow: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+  fill: { flex: 1 },
+  text: { flex: 1, gap: 2 },
+  details: { gap: spacing.sm, marginTop: spacing.xs },
+  value: { maxWidth: '45%' },
+}));

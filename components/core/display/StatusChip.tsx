@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, spacing, type StatusAppearance } from '@/constants';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useToneFillStyles } from './toneStyles';
+
+export function StatusChip({ label, tone, icon }: StatusAppearance): ReactNode {
+  const fillStyles = useToneFillStyles();
+  return (
+    <View style={styles.container}>
+      <View style={[styles.chip, fillStyles[tone]]}>
+        <Icon name={icon} size={16} color={tone} />
+        <Text variant="labelMedium" color={tone} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The row container keeps the chip at its content width inside a stretching column.
+  container: { flexDirection: 'row', maxWidth: '100%' },
+  chip: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.xs,
+    paddingLeft: spacing.sm,
+    paddingRight: 10,
+    borderRadius: radius.pill,
+  },
+  label: { flexShrink: 1 },
+});

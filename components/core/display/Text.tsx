@@ -1,0 +1,66 @@
+import { mapValues } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+
+import { fontFamilies, type FontWeight, type TextVariant, type Tone, typeScale } from '@/constants';
+import { createThemedStyles } from '@/hooks/useAppTheme';
+
+/** `accent` is the gold of selection and totals. */
+export type ContentColor = 'default' | 'subtle' | 'muted' | 'link' | 'accent' | Tone;
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ContentColor;
+  weight?: FontWeight;
+  align?: 'center' | 'right';
+  /** Gives digits equal widths, for quantities, prices, times and codes. */
+  isTabular?: boolean;
+}
+
+/** Uses precompiled styles, because Paper's Text builds inline styles on every render of a list row. */
+export function Text({
+  variant = 'bodyMedium',
+  color = 'default',
+  weight,
+  align,
+  isTabular,
+  style,
+  ...textProps
+}: TextProps): ReactNode {
+  const colorStyles = useContentColorStyles();
+  return (
+    <NativeText
+      {...textProps}
+      style={[
+        variantStyles[variant],
+        colorStyles[color],
+        weight && weightStyles[weight],
+        align && styles[align],
+        isTabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+export const useContentColorStyles = createThemedStyles(({ colors, tones }) => ({
+  default: { color: colors.onSurface },
+  subtle: { color: colors.onSurfaceVariant },
+  muted: { color: colors.onSurfaceMuted },
+  link: { color: colors.primary },
+  accent: { color: colors.secondary },
+  ...mapValues(tones, (tone) => ({ color: tone.text })),
+}));
+
+const variantStyles = StyleSheet.create({
+  ...typeScale,
+  labelSmall: { ...typeScale.labelSmall, textTransform: 'uppercase' },
+});
+
+const weightStyles = StyleSheet.create(mapValues(fontFamilies, (fontFamily) => ({ fontFamily })));
+
+const styles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type IconName, spacing, type Tone } from '@/constants';
+
+import { Button, type ButtonProps } from '../actions/Button';
+import { IconBox } from '../display/IconBox';
+import { Text } from '../display/Text';
+import { Stack } from '../layout/Stack';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  action?: ButtonProps;
+}
+
+export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactNode {
+  return (
+    <View style={styles.container}>
+      <IconBox icon={icon} tone={tone} size="hero" />
+      <Stack gap="sm" style={styles.text}>
+        <Text variant="titleLarge" align="center">
+          {title}
+        </Text>
+        {message ? (
+          <Text color="muted" align="center">
+            {message}
+          </Text>
+        ) : null}
+      </Stack>
+      {action && <Button isCompact {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    paddingVertical: spacing.huge,
+    paddingHorizontal: spacing.xl,
+  },
+  text: { width: '100%', maxWidth: 280 },
+  action: { marginTop: spacing.xs, paddingHorizontal: spacing.xxl },
+});

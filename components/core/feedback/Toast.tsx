@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { durationsMs, radius, sizes, spacing, type Tone } from '@/constants';
+import { createThemedStyles, useAppTheme } from '@/hooks/useAppTheme';
+import type { ToastAction } from '@/lib/toast';
+
+import { Button } from '../actions/Button';
+import { IconButton } from '../actions/IconButton';
+import { IconBox } from '../display/IconBox';
+import { Text } from '../display/Text';
+import { ToastLayer } from './ToastLayer';
+import { toneIcons } from './toneIcons';
+
+type ToastParams = ToastConfigParams<{ action?: ToastAction } | undefined>;
+
+function ToastCard({
+  tone,
+  text1: title,
+  text2: message,
+  props,
+  isVisible,
+  hide,
+}: ToastParams & { tone: Tone }): ReactNode {
+  const { tones } = useAppTheme();
+  const styles = useStyles();
+  if (!isVisible) return null;
+
+  const action = props?.action;
+  return (
+    <View style={styles.margin}>
+      <View
+        role={tone === 'danger' ? 'alert' : 'status'}
+        style={[styles.card, { borderColor: tones[tone].text }]}
+      >
+        <View style={styles.content}>
+          <IconBox icon={toneIcons[tone]} tone={tone} size="small" />
+          <View style={styles.text}>
+            <Text variant="titleSmall">{title}</Text>
+            {message ? <Text color="subtle">{message}</Text> : null}
+          </View>
+        </View>
+        {action && (
+          <Button
+            variant="text"
+            isCompact
+            label={action.label}
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+          />
+        )}
+        <IconButton icon="close" label="Dismiss message" onPress={hide} />
+      </View>
+    </View>
+  );
+}
+
+const toastConfig: ToastConfig = {
+  success: (params: ToastParams) => <ToastCard {...params} tone="success" />,
+  info: (params: ToastParams) => <ToastCard {...params} tone="info" />,
+  warning: (params: ToastParams) => <ToastCard {...params} tone="warning" />,
+  error: (params: ToastParams) => <ToastCard {...params} tone="danger" />,
+};
+
+/** Renders what `showToast` shows. Mount it once, after the navigator. */
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <ToastLayer>
+      <Toast config={toastConfig} topOffset={insets.top + spacing.md} visibilityTime={durationsMs.toast} />
+    </ToastLayer>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
+  margin: { width: '100%', maxWidth: 520, paddingHorizontal: sizes.screenMargin, pointerEvents: 'box-none' },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.xs,
+    borderRadius: radius.tile,
+    borderWidth,
+    backgroundColor: colors.elevation.level3,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    paddingLeft: 14,
+  },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,47 @@
+import { type ReactNode, use } from 'react';
+import { View } from 'react-native';
+
+import { contentWidths, sizes, spacing } from '@/constants';
+import { createThemedStyles } from '@/hooks/useAppTheme';
+
+import { ButtonGroup } from '../actions/ButtonGroup';
+import { Text } from '../display/Text';
+import { Banner } from '../feedback/Banner';
+import { ContentWidthContext } from './ContentWidthContext';
+
+interface ActionBarProps {
+  /** Buttons, the main action last. */
+  children: ReactNode;
+  /** Says why the main action is disabled. */
+  hint?: string | null;
+  /** Says why the last attempt failed. */
+  errorMessage?: string | null;
+}
+
+export function ActionBar({ children, hint, errorMessage }: ActionBarProps): ReactNode {
+  const styles = useStyles();
+  const maxWidth = contentWidths[use(ContentWidthContext)];
+  return (
+    <View style={styles.bar}>
+      <View style={[styles.content, { maxWidth }]}>
+        {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+        {hint ? (
+          <Text aria-live="polite" color="muted" align="center">
+            {hint}
+          </Text>
+        ) : null}
+        <ButtonGroup>{children}</ButtonGroup>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
+  bar: { alignItems: 'center', borderTopWidth: borderWidth, borderColor: colors.outlineVariant },
+  content: {
+    width: '100%',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+    paddingHorizontal: sizes.screenMargin,
+  },
+}));

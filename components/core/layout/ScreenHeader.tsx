@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '@/constants';
+import { useResponsive } from '@/hooks/useResponsive';
+
+import { IconButton } from '../actions/IconButton';
+import { Text } from '../display/Text';
+import { Row } from './Stack';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string | null;
+  /** Shows the back button. */
+  onBack?: () => void;
+  /** Uses the smaller title of a detail screen. Defaults to true when `onBack` is set. */
+  isDetail?: boolean;
+  /** StatusChips, shown under the title. */
+  status?: ReactNode;
+  /** IconButtons and badges, shown opposite the title. */
+  actions?: ReactNode;
+  /** A Banner, shown under the title row. */
+  banner?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  isDetail = onBack !== undefined,
+  status,
+  actions,
+  banner,
+}: ScreenHeaderProps): ReactNode {
+  const { isNarrow } = useResponsive();
+  const rootVariant = isNarrow ? 'headlineSmall' : 'headlineMedium';
+  return (
+    <View style={styles.header}>
+      <View>
+        <Row gap="xs" style={styles.titleRow}>
+          {onBack && (
+            <View style={styles.back}>
+              <IconButton icon="arrow-back" label="Back" onPress={onBack} />
+            </View>
+          )}
+          <Text
+            role="heading"
+            variant={isDetail ? 'titleLarge' : rootVariant}
+            numberOfLines={3}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {actions}
+        </Row>
+        {subtitle || status ? (
+          <Row canWrap style={onBack && styles.indented}>
+            {status}
+            {subtitle ? (
+              <Text color="subtle" style={styles.subtitle}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </Row>
+        ) : null}
+      </View>
+      {banner}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    paddingHorizontal: sizes.screenMargin,
+    paddingBottom: spacing.lg,
+  },
+  titleRow: { minHeight: sizes.touchTarget },
+  back: { marginLeft: -spacing.md },
+  title: { flex: 1 },
+  subtitle: { flexShrink: 1 },
+  indented: { paddingLeft: sizes.touchTarget - spacing.md + spacing.xs },
+});

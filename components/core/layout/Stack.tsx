@@ -1,0 +1,73 @@
+import { mapValues } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { spacing, type SpacingToken } from '@/constants';
+
+interface StackProps extends ViewProps {
+  gap?: SpacingToken;
+  padding?: SpacingToken;
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
+  /** Takes the parent's remaining space. Inside a Row this also lets long text wrap. */
+  isFlexible?: boolean;
+}
+
+export function Stack({
+  gap = 'md',
+  padding,
+  align,
+  justify,
+  isFlexible,
+  style,
+  ...viewProps
+}: StackProps): ReactNode {
+  return (
+    <View
+      {...viewProps}
+      style={[
+        gapStyles[gap],
+        padding && paddingStyles[padding],
+        align && alignStyles[align],
+        justify && justifyStyles[justify],
+        isFlexible && styles.flexible,
+        style,
+      ]}
+    />
+  );
+}
+
+export function Row({
+  gap = 'sm',
+  align = 'center',
+  canWrap,
+  style,
+  ...stackProps
+}: StackProps & { canWrap?: boolean }): ReactNode {
+  return (
+    <Stack {...stackProps} gap={gap} align={align} style={[styles.row, canWrap && styles.wrap, style]} />
+  );
+}
+
+const gapStyles = StyleSheet.create(mapValues(spacing, (gap) => ({ gap })));
+const paddingStyles = StyleSheet.create(mapValues(spacing, (padding) => ({ padding })));
+
+const alignStyles = StyleSheet.create({
+  start: { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  end: { alignItems: 'flex-end' },
+  baseline: { alignItems: 'baseline' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const justifyStyles = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  end: { justifyContent: 'flex-end' },
+  between: { justifyContent: 'space-between' },
+});
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});

@@ -1,0 +1,4 @@
+export * from './ActionBar';
+export * from './Screen';
+export * from './ScreenHeader';
+export * from './Stack';

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sizes, spacing } from '@/constants';
+import { createThemedStyles } from '@/hooks/useAppTheme';
+
+import { Logo } from '../display/Logo';
+import { type NavigationProps, NavigationTab } from './NavigationTab';
+
+export function NavigationRail<Key extends string>({
+  items,
+  activeKey,
+  onSelect,
+}: NavigationProps<Key>): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.rail, { paddingTop: insets.top + spacing.lg }]}>
+      <Logo size={40} />
+      <View role="tablist" aria-label="Main" aria-orientation="vertical" style={styles.tabs}>
+        {items.map((item) => (
+          <NavigationTab
+            key={item.key}
+            item={item}
+            isActive={item.key === activeKey}
+            onPress={() => onSelect(item.key)}
+            style={styles.tab}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
+  rail: {
+    alignItems: 'center',
+    gap: spacing.xxl,
+    width: 96,
+    borderRightWidth: borderWidth,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.background,
+  },
+  tabs: { alignSelf: 'stretch', gap: spacing.sm, paddingHorizontal: 6 },
+  tab: { minHeight: sizes.row },
+}));

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { type IconName, radius } from '@/constants';
+import { createThemedStyles } from '@/hooks/useAppTheme';
+
+import { Touchable } from '../actions/Touchable';
+import { Badge } from '../display/Badge';
+import { Icon } from '../display/Icon';
+import { Text } from '../display/Text';
+
+export interface NavigationItem<Key extends string = string> {
+  key: Key;
+  label: string;
+  icon: IconName;
+  badgeCount?: number;
+}
+
+export interface NavigationProps<Key extends string> {
+  items: readonly NavigationItem<Key>[];
+  activeKey: Key | undefined;
+  onSelect: (key: Key) => void;
+}
+
+interface NavigationTabProps {
+  item: NavigationItem;
+  isActive: boolean;
+  onPress: () => void;
+  style: StyleProp<ViewStyle>;
+}
+
+export function NavigationTab({ item, isActive, onPress, style }: NavigationTabProps): ReactNode {
+  const styles = useStyles();
+  const color = isActive ? 'accent' : 'subtle';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={item.label}
+      aria-selected={isActive}
+      onPress={onPress}
+      style={[styles.tab, style]}
+    >
+      <View collapsable={false} style={[styles.indicator, isActive && styles.activeIndicator]}>
+        <Icon name={item.icon} color={color} />
+        <Badge count={item.badgeCount ?? 0} style={styles.badge} />
+      </View>
+      <Text variant="labelMedium" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {item.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  tab: { alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radius.banner },
+  indicator: { alignItems: 'center', justifyContent: 'center', width: 56, height: 30, borderRadius: 15 },
+  activeIndicator: { backgroundColor: colors.secondaryContainer },
+  badge: { position: 'absolute', top: -3, right: 0 },
+}));

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/constants';
+import { createThemedStyles } from '@/hooks/useAppTheme';
+
+import { type NavigationProps, NavigationTab } from './NavigationTab';
+
+export function TabBar<Key extends string>({ items, activeKey, onSelect }: NavigationProps<Key>): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {items.map((item) => (
+        <NavigationTab
+          key={item.key}
+          item={item}
+          isActive={item.key === activeKey}
+          onPress={() => onSelect(item.key)}
+          style={styles.tab}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    borderTopWidth: borderWidth,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.background,
+  },
+  tab: { flexGrow: 1, flexShrink: 1, minHeight: 62 },
+}));

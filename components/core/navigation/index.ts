@@ -1,0 +1,3 @@
+export * from './NavigationRail';
+export * from './TabBar';
+export type { NavigationItem } from './NavigationTab';

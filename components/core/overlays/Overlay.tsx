@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, sizes } from '@/constants';
+import { createThemedStyles } from '@/hooks/useAppTheme';
+
+interface OverlayProps {
+  /** The dialog's accessible name. */
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A modal layer that traps focus, avoids the keyboard, and closes on Escape, Android back or the backdrop. */
+export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={[styles.backdrop, { paddingTop: insets.top }]}>
+        {/* A responder, because the focus trap would focus a Pressable and Enter would then close the overlay. */}
+        <View
+          aria-hidden
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={() => onClose()}
+          style={StyleSheet.absoluteFill}
+        />
+        <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+          <View style={styles.layer}>{children}</View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+export function CenteredPanel({ maxWidth, children }: { maxWidth: number; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.layer, styles.center]}>
+      <View tabIndex={-1} style={[styles.panel, { maxWidth }]}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  layer: { flex: 1, pointerEvents: 'box-none' },
+  center: { alignItems: 'center', justifyContent: 'center', padding: sizes.screenMargin },
+  panel: {
+    width: '100%',
+    maxHeight: '92%',
+    overflow: 'hidden',
+    borderRadius: radius.panel,
+    borderWidth,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.elevation.level2,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

@@ -1,0 +1,7 @@
+export { fixedColors, glowGradient, type Tone } from './colors';
+export * from './fonts';
+export type * from './icons';
+export * from './statuses';
+export * from './themes';
+export * from './tokens';
+export * from './typography';
