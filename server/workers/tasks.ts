@@ -5,7 +5,9 @@ export type ProgressListener = (fraction: number) => void;
  * The task registry. A task is a function `(input, onProgress) => output` whose input and output survive
  * structured cloning. Each is imported on first use, so a thread loads only the libraries that it needs.
  */
-const taskLoaders = {};
+const taskLoaders = {
+  readOrderFile: async () => (await import('@/server/integrations/orderFiles/task')).runOrderFileTask,
+};
 
 export type TaskName = keyof typeof taskLoaders;
 type TaskSignatures = {

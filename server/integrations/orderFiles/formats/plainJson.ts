@@ -1,0 +1,97 @@
+import Big from 'big.js';
+import { z } from 'zod';
+
+import {
+  createRequiredTextSchema,
+  dateTimeSchema,
+  moneySchema,
+  nonNegativeQtySchema,
+} from '@/domain/common/schemas';
+import { convertZodError, createSourceOrder, type SourceOrder } from '@/domain/imports/sourceOrder';
+import { FileError } from '@/server/integrations/tables';
+
+const textSchema = z.union([z.string().trim().normalize(), z.int().transform(String)]);
+const optionalTextSchema = textSchema.nullish().transform((text) => text || null);
+const optionalMoneySchema = z
+  .union([z.string().trim(), z.number().transform(String)])
+  .pipe(moneySchema)
+  .transform((amount) => Big(amount).toFixed(2))
+  .nullable()
+  .default(null);
+
+const documentSchema = z.union([
+  z.array(z.unknown()),
+  z.object({ orders: z.array(z.unknown()) }).transform(({ orders }) => orders),
+]);
+
+const identitySchema = z.object({ number: textSchema.pipe(createRequiredTextSchema(100)) });
+
+const statusSchema = z.object({
+  status: z
+    .string()
+    .trim()
+    .toLowerCase()
+    .pipe(z.enum(['open', 'unpaid', 'shipped', 'cancelled']))
+    .nullish(),
+});
+
+const detailsSchema = z.object({
+  createdAt: dateTimeSchema
+    .transform((text) => new Date(text).toISOString())
+    .nullable()
+    .default(null),
+  customer: z.object({ name: optionalTextSchema, email: optionalTextSchema, phone: optionalTextSchema }),
+  shipName: optionalTextSchema,
+  shipPhone: optionalTextSchema,
+  shipAddress: optionalTextSchema.transform((text) => text ?? ''),
+  isPickup: z.boolean().nullish().transform(Boolean),
+  currency: optionalTextSchema,
+  amountDue: optionalMoneySchema,
+  note: optionalTextSchema,
+  lines: z.array(
+    z
+      .object({
+        sku: optionalTextSchema,
+        title: optionalTextSchema,
+        variation: optionalTextSchema,
+        qty: z
+          .union([z.number(), z.string().trim().regex(/^\d+$/).transform(Number)])
+          .pipe(nonNegativeQtySchema),
+        unitPrice: optionalMoneySchema,
+      })
+      .transform((line) => ({ ...line, title: line.title ?? line.sku ?? '' })),
+  ),
+});
+
+function readOrder(value: unknown): SourceOrder {
+  const parseOptions = { reportInput: true };
+  let sourceId: string | null = null;
+  try {
+    sourceId = identitySchema.parse(value, parseOptions).number;
+    const status = statusSchema.parse(value, parseOptions).status ?? 'open';
+    if (status !== 'open') return { outcome: 'skip', sourceId, sourceNumber: sourceId, skipReason: status };
+    return createSourceOrder({
+      sourceId,
+      sourceNumber: sourceId,
+      ...detailsSchema.parse(value, parseOptions),
+    });
+  } catch (error) {
+    if (!(error instanceof z.ZodError)) throw error;
+    return { outcome: 'error', sourceId, sourceNumber: sourceId, problem: convertZodError(error) };
+  }
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new FileError({ code: 'malformed_json' }, { cause: error });
+  }
+}
+
+/** Reads Loadbay's own JSON form of orders; see docs/import-formats.md. Throws `FileError`. */
+export function readJsonOrders(text: string): SourceOrder[] {
+  const document = documentSchema.safeParse(parseJson(text));
+  if (!document.success) throw new FileError({ code: 'unknown_order_format' });
+  return document.data.map(readOrder);
+}

@@ -1,0 +1,116 @@
+import {
+  createSourceOrder,
+  formatAddress,
+  type SourceOrder,
+  type SourceOrderDraft,
+  type SourceOrderLine,
+  type SourceSkipReason,
+} from '@/domain/imports/sourceOrder';
+import {
+  CellError,
+  FileError,
+  readTable,
+  type TableFile,
+  type TableLayout,
+  type TableOptions,
+} from '@/server/integrations/tables';
+
+import { groupOrderRows, type OrderColumn, type OrderRow, type OrderRows } from './orderRows';
+
+/** What distinguishes one tabular order export. `Extra` names its columns beyond the common ones. */
+export interface OrderFormat<Extra extends string> {
+  layout: TableLayout<OrderColumn<Extra>>;
+  /** The report's name at the marketplace, as shown to the user. */
+  reportName?: string;
+  getSkipReason: (order: OrderRows<Extra>) => SourceSkipReason | null;
+  /** Returns null for a row with nothing to ship. */
+  readLine: (row: OrderRow<Extra>) => SourceOrderLine | null;
+  /** Returns the fields that differ from the reading of the common columns. */
+  readOverrides?: (order: OrderRows<Extra>, draft: SourceOrderDraft) => Partial<SourceOrderDraft>;
+}
+
+export function readCommonLine<Extra extends string>(row: OrderRow<Extra>): SourceOrderLine {
+  const sku = row.readIdentifier('sku');
+  return {
+    sku,
+    title: row.readText('title') ?? sku ?? row.throwMissingValue('sku'),
+    variation: row.readText('variation'),
+    qty: row.readQuantity('qty') ?? row.throwMissingValue('qty'),
+    unitPrice: row.readMoney('unitPrice'),
+  };
+}
+
+function readAddress<Extra extends string>(order: OrderRows<Extra>): string {
+  order.assertConsistentValues('address1');
+  const streetLines = [order.readText('address1'), order.readText('address2'), order.readText('address3')];
+  if (!streetLines.some(Boolean)) return '';
+  return formatAddress({
+    streetLines: [order.readText('company'), ...streetLines],
+    city: order.readText('city'),
+    region: order.readText('region'),
+    postcode: order.readIdentifier('postcode'),
+    country: order.readText('country'),
+  });
+}
+
+function readDraft<Extra extends string>(
+  format: OrderFormat<Extra>,
+  order: OrderRows<Extra>,
+  sourceId: string,
+): SourceOrderDraft {
+  const draft: SourceOrderDraft = {
+    sourceId,
+    sourceNumber: sourceId,
+    createdAt: order.findRow('createdAt').readInstant('createdAt'),
+    customer: {
+      name: order.readText('customerName'),
+      email: order.readText('email'),
+      phone: order.readIdentifier('phone'),
+    },
+    shipName: order.readText('shipName'),
+    shipPhone: order.readIdentifier('shipPhone'),
+    shipAddress: readAddress(order),
+    isPickup: false,
+    currency: order.readText('currency'),
+    amountDue: null,
+    note: order.readText('note'),
+    lines: order.rows.map((row) => format.readLine(row)).filter((line) => line !== null),
+  };
+  return Object.assign(draft, format.readOverrides?.(order, draft));
+}
+
+function readOrder<Extra extends string>(format: OrderFormat<Extra>, order: OrderRows<Extra>): SourceOrder {
+  let sourceId: string | null = null;
+  try {
+    sourceId = order.readIdentifier('orderNumber') ?? order.firstRow.throwMissingValue('orderNumber');
+    // The status is read first, so that a bad cell cannot hide a cancellation.
+    const skipReason = format.getSkipReason(order);
+    if (skipReason) return { outcome: 'skip', sourceId, sourceNumber: sourceId, skipReason };
+
+    order.rows.find((row) => !row.hasValue('orderNumber'))?.throwMissingValue('orderNumber');
+    const sourceOrder = createSourceOrder(readDraft(format, order, sourceId));
+    if (sourceOrder.outcome === 'error') sourceOrder.problem.row = order.firstRow.rowNumber;
+    return sourceOrder;
+  } catch (error) {
+    if (!(error instanceof CellError)) throw error;
+    return { outcome: 'error', sourceId, sourceNumber: sourceId, problem: error.problem };
+  }
+}
+
+/** Reads every order of a file in the given format. Throws `FileError`. */
+export function readFormatOrders<Extra extends string>(
+  format: OrderFormat<Extra>,
+  file: TableFile,
+  options: TableOptions,
+): SourceOrder[] {
+  const { rows } = readTable(file, format.layout, { ...options, columnHeaders: undefined });
+  const orders = groupOrderRows(rows).map((order) => readOrder(format, order));
+
+  const isMissingAllAddresses =
+    !rows.some((row) => row.hasValue('address1')) &&
+    orders.some((order) => order.outcome === 'error' && order.problem.code === 'missing_address');
+  if (format.reportName && isMissingAllAddresses) {
+    throw new FileError({ code: 'wrong_report', lacks: 'addresses', reportToDownload: format.reportName });
+  }
+  return orders;
+}

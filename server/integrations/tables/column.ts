@@ -1,0 +1,43 @@
+import { memoize, once } from 'es-toolkit';
+
+import type { DateOrder, DecimalSeparator, Notation } from '@/domain/imports/sourceErrors';
+
+import { getDateReadings } from './dates';
+import { getNumberReadings, type NumberKind } from './numbers';
+import { selectConvention } from './readings';
+
+/** A matched column. Each function scans the column once, and only if a cell needs the answer. */
+export interface Column {
+  /** The index into the cells that a row retains. */
+  cellIndex: number;
+  getDateOrder: () => DateOrder | undefined;
+  getDecimalSeparator: (kind: NumberKind) => DecimalSeparator | undefined;
+  /** Every value has the form `12345.0`, as when a program exports integers as floating-point numbers. */
+  hasFloatIntegers: () => boolean;
+}
+
+interface ColumnSource extends Pick<Column, 'cellIndex'> {
+  getTexts: () => string[];
+  chosenNotation: Notation;
+  formatNotation: Notation;
+}
+
+export function createColumn({ cellIndex, getTexts, chosenNotation, formatNotation }: ColumnSource): Column {
+  return {
+    cellIndex,
+    getDateOrder: once(() => {
+      const texts = getTexts();
+      // Exports write slashes; any other separator means that a spreadsheet rewrote the dates.
+      const formatOrder = texts.every((text) => text.includes('/')) ? formatNotation.dateOrder : undefined;
+      return selectConvention(texts.map(getDateReadings), chosenNotation.dateOrder, formatOrder);
+    }),
+    getDecimalSeparator: memoize((kind: NumberKind) =>
+      selectConvention(
+        getTexts().map((text) => getNumberReadings(text, kind)),
+        chosenNotation.decimalSeparator,
+        formatNotation.decimalSeparator,
+      ),
+    ),
+    hasFloatIntegers: once(() => getTexts().every((text) => /^\d{3,}\.0$/.test(text))),
+  };
+}

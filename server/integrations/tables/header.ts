@@ -1,0 +1,80 @@
+import { FileError } from './errors';
+import { cleanCell, hasContent, type Cell, type Grid } from './grid';
+import type { TableFile } from './tableFile';
+
+/** The accepted header names of each column, in order of preference. */
+export type ColumnNames<Key extends string> = Map<Key, readonly string[]>;
+
+export interface Header<Key extends string> {
+  grid: Grid;
+  rowNumber: number;
+  names: string[];
+  columnIndexes: Map<Key, number>;
+}
+
+/** Letter case, spaces and word separators are not significant: `Unit price` equals `unit_price`. */
+export function normalizeName(name: Cell): string {
+  return String(cleanCell(name))
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s_.:*\p{Pd}]/gu, '');
+}
+
+/** Reports whether one of the file's leading rows contains all of `names`. */
+export function hasHeaderNames(file: TableFile, names: readonly string[]): boolean {
+  const expectedNames = names.map(normalizeName);
+  return file.grids.some((grid) =>
+    grid.leadingRows.some((cells) => {
+      const actualNames = cells.map(normalizeName);
+      return expectedNames.every((name) => actualNames.includes(name));
+    }),
+  );
+}
+
+function matchColumns<Key extends string>(cells: Cell[], columnNames: ColumnNames<Key>): Map<Key, number> {
+  const actualNames = cells.map(normalizeName);
+  const columnIndexes = new Map<Key, number>();
+  for (const [key, names] of columnNames) {
+    const name = names.find((candidate) => actualNames.includes(candidate));
+    if (name) columnIndexes.set(key, actualNames.indexOf(name));
+  }
+  return columnIndexes;
+}
+
+/**
+ * Returns the leading row that matches the most columns, or the widest row among equals.
+ * `columnNames` holds normalised names.
+ */
+export function findHeader<Key extends string>(file: TableFile, columnNames: ColumnNames<Key>): Header<Key> {
+  const candidates = file.grids
+    .flatMap((grid) =>
+      grid.leadingRows.map((cells, index) => ({
+        grid,
+        cells,
+        rowNumber: index + 1,
+        columnIndexes: matchColumns(cells, columnNames),
+        filledCellCount: cells.filter(hasContent).length,
+      })),
+    )
+    .sort((a, b) => b.columnIndexes.size - a.columnIndexes.size || b.filledCellCount - a.filledCellCount);
+  const [best] = candidates;
+  if (!best?.filledCellCount) throw new FileError({ code: 'empty_file' });
+  const { grid, cells, rowNumber, columnIndexes } = best;
+
+  const equalCandidates = candidates.filter(
+    (candidate) => candidate.columnIndexes.size === columnIndexes.size,
+  );
+  const sheetNames = [...new Set(equalCandidates.flatMap((candidate) => candidate.grid.sheetName ?? []))];
+  if (columnIndexes.size > 0 && sheetNames.length > 1)
+    throw new FileError({ code: 'ambiguous_sheet', sheetNames });
+
+  const names = cells.map((cell) => String(cleanCell(cell)));
+  const normalizedNames = names.map(normalizeName);
+  for (const index of columnIndexes.values()) {
+    const column = names[index] ?? '';
+    if (normalizedNames.lastIndexOf(normalizeName(column)) !== index) {
+      throw new FileError({ code: 'duplicate_column', column });
+    }
+  }
+  return { grid, rowNumber, names, columnIndexes };
+}

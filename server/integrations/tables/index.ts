@@ -1,0 +1,5 @@
+export { CellError, FileError } from './errors';
+export { hasHeaderNames } from './header';
+export { readTable, type Table, type TableLayout, type TableOptions } from './readTable';
+export { openTableFile, type TableFile } from './tableFile';
+export type { TableRow } from './tableRow';

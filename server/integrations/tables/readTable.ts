@@ -1,0 +1,146 @@
+import type { Notation } from '@/domain/imports/sourceErrors';
+
+import { createColumn, type Column } from './column';
+import { createInstantConverter } from './dates';
+import { FileError } from './errors';
+import { cleanCell, hasContent, type Cell } from './grid';
+import { findHeader, normalizeName, type ColumnNames, type Header } from './header';
+import type { TableFile } from './tableFile';
+import { TableRow, type RowContext } from './tableRow';
+
+const TOTAL_LABEL_PATTERN = /^\s*(?:(?:grand |sub)?totals?|sum):?\s*$/i;
+
+export interface TableLayout<Key extends string> {
+  /** The accepted header names of each column, in order of preference. Messages use the first. */
+  columns: Partial<Record<Key, readonly string[]>>;
+  requiredColumns: readonly NoInfer<Key>[];
+  /** The notation that the format is known to use. */
+  notation?: Notation;
+  /** The tab-separated form of the format does not quote fields, so `"` is an ordinary character. */
+  hasLiteralQuotes?: boolean;
+  /** Matches a cell of a row that the format appends to its data. */
+  footerPattern?: RegExp;
+}
+
+export interface TableOptions<Key extends string = never> extends Notation {
+  /** The IANA zone of times that state no UTC offset. */
+  timeZone: string;
+  /** The user's corrections to the matching: a header in the file, or null to ignore the column. */
+  columnHeaders?: Partial<Record<Key, string | null>>;
+}
+
+export interface Table<Key extends string> {
+  /** Every header in the file. */
+  headers: string[];
+  /** The header that each column matched. */
+  columnHeaders: Partial<Record<Key, string>>;
+  rows: TableRow<Key>[];
+}
+
+interface RowRecord {
+  rowNumber: number;
+  /** Only the matched columns, which keeps memory independent of the file's width. */
+  cells: Cell[];
+  sourceCellCount: number;
+  hasContentBeyondHeader: boolean;
+}
+
+function getColumnNames<Key extends string>(
+  { columns }: TableLayout<Key>,
+  chosenHeaders: TableOptions<Key>['columnHeaders'] = {},
+): ColumnNames<Key> {
+  const keys = Object.keys(columns) as Key[];
+  const chosenNames = keys.map((key) => normalizeName(chosenHeaders[key] ?? ''));
+  return new Map(
+    keys.map((key) => {
+      const chosenHeader = chosenHeaders[key];
+      if (chosenHeader !== undefined) return [key, chosenHeader ? [normalizeName(chosenHeader)] : []];
+      return [key, (columns[key] ?? []).map(normalizeName).filter((name) => !chosenNames.includes(name))];
+    }),
+  );
+}
+
+/** Collects the data rows, omitting empty rows, repeated headers, totals and footers. */
+function collectRecords<Key extends string>(header: Header<Key>, layout: TableLayout<Key>): RowRecord[] {
+  const indexes = [...header.columnIndexes.values()];
+  const headerCells = indexes.map((index) => header.names[index]);
+  const requiredIndexes = layout.requiredColumns.flatMap((key) => header.columnIndexes.get(key) ?? []);
+
+  function isFooter(sourceCells: Cell[]): boolean {
+    if (requiredIndexes.every((index) => hasContent(sourceCells[index] ?? ''))) return false;
+    const texts = sourceCells.filter(hasContent).map(String);
+    return TOTAL_LABEL_PATTERN.test(texts[0] ?? '') || texts.some((text) => layout.footerPattern?.test(text));
+  }
+
+  const records: RowRecord[] = [];
+  header.grid.visitRows((sourceCells, rowNumber) => {
+    if (rowNumber <= header.rowNumber) return;
+    const cells = indexes.map((index) => cleanCell(sourceCells[index]));
+    const isEmpty = cells.every((cell) => cell === '');
+    if (isEmpty || cells.every((cell, index) => cell === headerCells[index]) || isFooter(sourceCells)) return;
+    const hasContentBeyondHeader = sourceCells.slice(header.names.length).some(hasContent);
+    records.push({ rowNumber, cells, sourceCellCount: sourceCells.length, hasContentBeyondHeader });
+  }, layout.hasLiteralQuotes ?? false);
+  return records;
+}
+
+/** Returns the width of a complete row, which exceeds the header's if every row ends in a delimiter. */
+function getRowWidth(records: RowRecord[], headerWidth: number): number {
+  return records.reduce(
+    (width, { sourceCellCount }) =>
+      sourceCellCount < headerWidth ? width : Math.min(width, sourceCellCount),
+    Infinity,
+  );
+}
+
+/** Finds the layout's header in `file` and returns the rows below it. Throws `FileError`. */
+export function readTable<Key extends string>(
+  file: TableFile,
+  layout: TableLayout<Key>,
+  options: TableOptions<NoInfer<Key>>,
+): Table<Key> {
+  const header = findHeader(file, getColumnNames(layout, options.columnHeaders));
+  const headers = header.names.filter(Boolean);
+  const columnHeaders: Partial<Record<Key, string>> = {};
+  for (const [key, index] of header.columnIndexes) columnHeaders[key] = header.names[index];
+
+  function getColumnName(key: Key): string {
+    return columnHeaders[key] ?? layout.columns[key]?.[0] ?? key;
+  }
+
+  const missingKeys = layout.requiredColumns.filter((key) => !header.columnIndexes.has(key));
+  if (missingKeys.length > 0) {
+    throw new FileError({ code: 'missing_columns', columns: missingKeys.map(getColumnName), headers });
+  }
+
+  const records = collectRecords(header, layout);
+  // Spreadsheets save with semicolons where the decimal separator is a comma, and may rewrite the numbers.
+  const formatNotation =
+    header.grid.delimiter === ';' ? { dateOrder: layout.notation?.dateOrder } : { ...layout.notation };
+  const columns = new Map<Key, Column>(
+    [...header.columnIndexes.keys()].map((key, cellIndex) => [
+      key,
+      createColumn({
+        cellIndex,
+        getTexts: () =>
+          records
+            .map(({ cells }) => cells[cellIndex])
+            .filter((cell): cell is string => typeof cell === 'string' && cell !== ''),
+        chosenNotation: options,
+        formatNotation,
+      }),
+    ]),
+  );
+
+  const context: RowContext<Key> = {
+    columns,
+    getColumnName,
+    convertToInstant: createInstantConverter(options.timeZone),
+  };
+  const rowWidth = getRowWidth(records, header.names.length);
+  const rows = records.map(
+    ({ rowNumber, cells, sourceCellCount, hasContentBeyondHeader }) =>
+      new TableRow(rowNumber, cells, hasContentBeyondHeader || sourceCellCount > rowWidth, context),
+  );
+  return { headers, columnHeaders, rows };
+}
