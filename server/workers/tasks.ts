@@ -1,3 +1,5 @@
+import { printingTaskLoaders } from '@/server/printing/tasks';
+
 /** Receives the completed fraction of a task, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
@@ -6,6 +8,7 @@ export type ProgressListener = (fraction: number) => void;
  * structured cloning. Each is imported on first use, so a thread loads only the libraries that it needs.
  */
 const taskLoaders = {
+  ...printingTaskLoaders,
   readOrderFile: async () => (await import('@/server/integrations/orderFiles/task')).runOrderFileTask,
 };
 

@@ -1,0 +1,86 @@
+import { chunk } from 'es-toolkit';
+
+import { drawFittedText } from '../kit/text';
+import { BODY_STYLE, CAPTION_STYLE, CONTENT_COLUMN, type PageFlow, RULE_COLOR, startBlock } from './pageFlow';
+import { createTextFragments, drawRow, getUnbrokenHeight } from './rows';
+import { drawTable } from './table';
+import type { DocumentBlock, FactsBlock, ImageBlock, ParagraphBlock, SignatureBlock } from './types';
+
+const FACT_GAP = 10;
+const SIGNATURE_SIZE = { width: 260, height: 120 };
+const SIGNATURE_CAPTION_HEIGHT = 28;
+const IMAGE_HEIGHT = 240;
+
+function drawFacts(flow: PageFlow, { heading, facts, columnCount = 3 }: FactsBlock): void {
+  const columnPitch = (CONTENT_COLUMN.width + FACT_GAP) / columnCount;
+  chunk(
+    facts.filter((fact) => fact.value),
+    columnCount,
+  ).forEach((rowFacts, rowIndex) => {
+    const row = rowFacts.map(({ label, value }, columnIndex) => {
+      const column = { x: CONTENT_COLUMN.x + columnIndex * columnPitch, width: columnPitch - FACT_GAP };
+      return [
+        ...createTextFragments(flow.document, label.toUpperCase(), column, CAPTION_STYLE),
+        ...createTextFragments(flow.document, value ?? '', column, BODY_STYLE),
+      ];
+    });
+    if (rowIndex > 0) flow.y += FACT_GAP;
+    startBlock(flow, rowIndex === 0 ? heading : undefined, getUnbrokenHeight(row));
+    drawRow(flow, row);
+  });
+}
+
+function drawParagraph(flow: PageFlow, { heading, text }: ParagraphBlock): void {
+  const row = [createTextFragments(flow.document, text, CONTENT_COLUMN, BODY_STYLE)];
+  startBlock(flow, heading, getUnbrokenHeight(row));
+  drawRow(flow, row);
+}
+
+function drawSignature(flow: PageFlow, { heading, caption, drawing }: SignatureBlock): void {
+  const { document } = flow;
+  const { width, height } = SIGNATURE_SIZE;
+  startBlock(flow, heading, height + SIGNATURE_CAPTION_HEIGHT);
+  document.lineWidth(0.75).roundedRect(CONTENT_COLUMN.x, flow.y, width, height, 6).stroke(RULE_COLOR);
+  if (drawing) {
+    const scale = Math.min(width / drawing.width, height / drawing.height);
+    document.save().rect(CONTENT_COLUMN.x, flow.y, width, height).clip();
+    document
+      .translate(
+        CONTENT_COLUMN.x + (width - drawing.width * scale) / 2,
+        flow.y + (height - drawing.height * scale) / 2,
+      )
+      .scale(scale);
+    document
+      .lineWidth(1.4 / scale)
+      .lineCap('round')
+      .lineJoin('round')
+      .path(drawing.svgPath)
+      .stroke('black')
+      .restore();
+  }
+  const captionArea = { ...CONTENT_COLUMN, y: flow.y + height + 4, height: SIGNATURE_CAPTION_HEIGHT - 4 };
+  flow.y = captionArea.y + drawFittedText(document, caption, captionArea, BODY_STYLE);
+}
+
+function drawImage(flow: PageFlow, { heading, bytes }: ImageBlock): void {
+  startBlock(flow, heading, IMAGE_HEIGHT);
+  flow.document.image(Buffer.from(bytes), CONTENT_COLUMN.x, flow.y, {
+    fit: [CONTENT_COLUMN.width, IMAGE_HEIGHT],
+  });
+  flow.y += IMAGE_HEIGHT;
+}
+
+export function drawBlock(flow: PageFlow, block: DocumentBlock): void {
+  switch (block.type) {
+    case 'facts':
+      return drawFacts(flow, block);
+    case 'table':
+      return drawTable(flow, block);
+    case 'paragraph':
+      return drawParagraph(flow, block);
+    case 'signature':
+      return drawSignature(flow, block);
+    case 'image':
+      return drawImage(flow, block);
+  }
+}
