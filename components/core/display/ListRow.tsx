@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 import { IconBox } from './IconBox';
 import { Text } from './Text';
 
-interface ListRowProps extends Pick<
+export interface ListRowProps extends Pick<
   TouchableProps,
   'role' | 'aria-label' | 'aria-checked' | 'onLongPress' | 'testID'
 > {

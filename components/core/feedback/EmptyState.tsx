@@ -8,7 +8,7 @@ import { IconBox } from '../display/IconBox';
 import { Text } from '../display/Text';
 import { Stack } from '../layout/Stack';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: IconName;
   title: string;
   message?: string;

@@ -1,3 +1,7 @@
 export * from './Banner';
 export * from './EmptyState';
+export * from './ErrorState';
+export * from './ProgressBar';
+export * from './ProgressSteps';
+export * from './Skeleton';
 export * from './Toast';

@@ -1,4 +1,6 @@
 export * from './ActionBar';
 export * from './Screen';
 export * from './ScreenHeader';
+export * from './SplitView';
 export * from './Stack';
+export * from './TileGrid';

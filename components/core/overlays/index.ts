@@ -1,1 +1,4 @@
+export * from './ActionMenu';
 export * from './ConfirmDialog';
+export * from './FilterSheet';
+export * from './Sheet';

@@ -1,0 +1,106 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { uniqBy } from 'es-toolkit';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
+
+import type { Page } from '@/domain/api/pagination';
+import { getErrorMessage } from '@/lib/messages';
+
+import { Banner } from '../feedback/Banner';
+import { Skeleton } from '../feedback/Skeleton';
+import { hasRefreshFailed, QueryFallback, type QueryState, RefreshErrorBanner } from './QueryFallback';
+import { VirtualList, type VirtualListProps } from './VirtualList';
+
+interface PagedQueryState<Item> extends QueryState<{ pages: Page<Item>[] }> {
+  hasNextPage: boolean;
+  isFetching: boolean;
+  isFetchNextPageError: boolean;
+  isPlaceholderData: boolean;
+  fetchNextPage: () => Promise<unknown>;
+}
+
+interface PagedListProps<Item> extends Pick<
+  VirtualListProps<Item>,
+  'getItemKey' | 'renderItem' | 'header' | 'listRef'
+> {
+  query: PagedQueryState<Item>;
+  empty: ReactElement;
+  skeleton?: ReactNode;
+}
+
+function NextPageStatus({ query }: { query: PagedQueryState<unknown> }): ReactNode {
+  if (query.isPaused)
+    return (
+      <Banner tone="neutral" icon="cloud-off" message="The rest will load when you have a connection." />
+    );
+  if (!query.isFetchNextPageError || query.isFetching) return <Skeleton rowCount={1} />;
+  return (
+    <Banner
+      tone="danger"
+      message={getErrorMessage(query.error)}
+      action={{ label: 'Try again', onPress: () => void query.fetchNextPage() }}
+    />
+  );
+}
+
+/** A VirtualList over an infinite query, with its loading, empty, error and offline states. */
+export function PagedList<Item>({
+  query,
+  getItemKey,
+  renderItem,
+  header,
+  empty,
+  skeleton,
+  listRef: externalListRef,
+}: PagedListProps<Item>): ReactNode {
+  const { hasNextPage, isFetching, isFetchNextPageError, isPlaceholderData, fetchNextPage } = query;
+  const internalListRef = useRef<FlashListRef<Item>>(null);
+  const listRef = externalListRef ?? internalListRef;
+  const isEndReachedRef = useRef(false);
+  // While offline, the previous search's rows would pass for the results of this one.
+  const data = isPlaceholderData && query.isPaused ? undefined : query.data;
+  // A row whose sort key changes between two requests can appear on both pages.
+  const items = useMemo(
+    () => uniqBy(data?.pages.flatMap((page) => page.items) ?? [], getItemKey),
+    [data, getItemKey],
+  );
+
+  // fetchNextPage would cancel a refetch in flight, so the request is deferred until the query is idle.
+  const fetchPendingPage = useCallback(() => {
+    if (!isEndReachedRef.current || isFetching) return;
+    isEndReachedRef.current = false;
+    if (hasNextPage && !isFetchNextPageError) void fetchNextPage();
+  }, [isFetching, hasNextPage, isFetchNextPageError, fetchNextPage]);
+  useEffect(fetchPendingPage, [fetchPendingPage]);
+
+  // Placeholder data means that the search or filters changed.
+  useEffect(() => {
+    if (isPlaceholderData) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [isPlaceholderData, listRef]);
+
+  const refreshError = hasRefreshFailed(query) && !isFetchNextPageError && (
+    <RefreshErrorBanner query={query} />
+  );
+  return (
+    <VirtualList
+      listRef={listRef}
+      items={items}
+      getItemKey={getItemKey}
+      renderItem={renderItem}
+      header={
+        (header || refreshError) && (
+          <>
+            {refreshError}
+            {header}
+          </>
+        )
+      }
+      footer={data && hasNextPage && <NextPageStatus query={query} />}
+      empty={data && !isPlaceholderData ? empty : <QueryFallback query={query} skeleton={skeleton} />}
+      onRefresh={() => query.refetch()}
+      onEndReached={() => {
+        isEndReachedRef.current = true;
+        fetchPendingPage();
+      }}
+    />
+  );
+}

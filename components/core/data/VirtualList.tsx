@@ -1,0 +1,68 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, type RefObject, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '@/constants';
+
+import { useRefreshControl } from '../layout/useRefreshControl';
+
+// Anchoring the scroll position would hide rows that arrive at the top.
+const scrollAnchoring = { disabled: true };
+
+export interface VirtualListProps<Item> {
+  items: readonly Item[];
+  getItemKey: (item: Item) => string;
+  /** Row components are recycled, so they must keep no state of their own. */
+  renderItem: (item: Item, index: number) => ReactElement;
+  /** Scrolls with the rows. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Shown in place of the rows when there are none: an EmptyState. */
+  empty?: ReactElement;
+  onRefresh?: () => Promise<unknown>;
+  onEndReached?: () => void;
+  listRef?: RefObject<FlashListRef<Item> | null>;
+}
+
+/** A virtualised list with the screen's margins, for a Screen or Sheet that has `isScrollable={false}`. */
+export function VirtualList<Item>({
+  items,
+  getItemKey,
+  renderItem,
+  header,
+  footer,
+  empty,
+  onRefresh,
+  onEndReached,
+  listRef,
+}: VirtualListProps<Item>): ReactNode {
+  const refreshControl = useRefreshControl(onRefresh);
+  const renderCell = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) => <View style={styles.cell}>{renderItem(item, index)}</View>,
+    [renderItem],
+  );
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={getItemKey}
+      renderItem={renderCell}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+      ListEmptyComponent={empty}
+      refreshControl={refreshControl}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={scrollAnchoring}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.lg },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { gap: spacing.md },
+  cell: { paddingBottom: 10 },
+});

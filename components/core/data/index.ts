@@ -1,0 +1,3 @@
+export * from './PagedList';
+export * from './QueryView';
+export * from './VirtualList';

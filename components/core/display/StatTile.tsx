@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type IconName, radius, spacing, type Tone } from '@/constants';
+import { type DateInput, formatNumber } from '@/lib/format';
+
+import { Card } from './Card';
+import { IconBox } from './IconBox';
+import { LastUpdated } from './LastUpdated';
+import { Text } from './Text';
+
+const MAX_HEADLINE_LENGTH = 7;
+
+interface StatTileProps {
+  label: string;
+  value: string | number;
+  icon: IconName;
+  tone?: Tone;
+  caption?: string;
+  updatedAt?: DateInput | null;
+  onPress?: () => void;
+}
+
+export function StatTile({
+  label,
+  value,
+  icon,
+  tone,
+  caption,
+  updatedAt,
+  onPress,
+}: StatTileProps): ReactNode {
+  const valueText = typeof value === 'number' ? formatNumber(value) : value;
+  return (
+    <Card aria-label={onPress ? undefined : label} onPress={onPress} style={styles.tile}>
+      <View style={styles.header}>
+        <Text variant="labelSmall" color="muted" style={styles.label}>
+          {label}
+        </Text>
+        <IconBox icon={icon} tone={tone} size="small" />
+      </View>
+      <View style={styles.body}>
+        <Text
+          variant={valueText.length > MAX_HEADLINE_LENGTH ? 'titleLarge' : 'headlineMedium'}
+          weight="bold"
+        >
+          {valueText}
+        </Text>
+        {caption ? <Text color="subtle">{caption}</Text> : null}
+      </View>
+      {updatedAt ? <LastUpdated at={updatedAt} /> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, gap: spacing.sm, minHeight: 112, padding: 14, borderRadius: radius.tile },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  label: { flex: 1, letterSpacing: 0.6 },
+  body: { flexGrow: 1 },
+});

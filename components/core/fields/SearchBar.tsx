@@ -1,0 +1,109 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import type { TextInput } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
+
+import { IconButton } from '../actions/IconButton';
+import { Row, Stack } from '../layout/Stack';
+import { TextField } from './TextField';
+
+const DEBOUNCE_DELAY_MS = 200;
+const MAX_SEARCH_LENGTH = 200;
+
+interface SearchBarProps {
+  /** The accessible name, and the default placeholder. */
+  label: string;
+  /** The search in effect. Changing it, for example to clear the filters, replaces the typed text. */
+  value: string;
+  /** Receives the trimmed text after a pause in typing, and at once on Enter or Clear. */
+  onChange: (search: string) => void;
+  onSubmit?: (search: string) => void;
+  placeholder?: string;
+  /** Shows the filter button. */
+  onOpenFilters?: () => void;
+  filterCount?: number;
+  /** Further IconButtons, with `variant="secondary"`. */
+  actions?: ReactNode;
+  autoFocus?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function SearchBar({
+  label,
+  value,
+  onChange,
+  onSubmit,
+  placeholder = label,
+  onOpenFilters,
+  filterCount,
+  actions,
+  autoFocus,
+  ref,
+}: SearchBarProps): ReactNode {
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  const [emittedValue, setEmittedValue] = useState(value);
+
+  function emitChange(search: string): void {
+    setEmittedValue(search);
+    onChange(search);
+  }
+  const scheduleChange = useDebouncedCallback(() => emitChange(text.trim()), DEBOUNCE_DELAY_MS);
+
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setEmittedValue(value);
+    // The echo of this component's own change must not overwrite text typed since.
+    if (value !== emittedValue) setText(value);
+  }
+
+  return (
+    <Row>
+      <Stack isFlexible>
+        <TextField
+          ref={ref}
+          label={label}
+          isLabelHidden
+          icon="search"
+          placeholder={placeholder}
+          value={text}
+          maxLength={MAX_SEARCH_LENGTH}
+          autoFocus={autoFocus}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="search"
+          onChangeText={(nextText) => {
+            setText(nextText);
+            scheduleChange();
+          }}
+          onSubmitEditing={() => {
+            scheduleChange.flush();
+            onSubmit?.(text.trim());
+          }}
+          trailing={
+            text !== '' && (
+              <IconButton
+                icon="close"
+                label="Clear text"
+                onPress={() => {
+                  setText('');
+                  emitChange('');
+                }}
+              />
+            )
+          }
+        />
+      </Stack>
+      {onOpenFilters && (
+        <IconButton
+          variant="secondary"
+          icon="tune"
+          label="Filters"
+          badgeCount={filterCount}
+          onPress={onOpenFilters}
+        />
+      )}
+      {actions}
+    </Row>
+  );
+}

@@ -1,0 +1,3 @@
+export * from './FormChoices';
+export * from './FormInputs';
+export * from './FormSheet';

@@ -1,0 +1,62 @@
+import { compact } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
+
+import type { IconName } from '@/constants';
+
+import { IconButton } from '../actions/IconButton';
+import { ListRow } from '../display/ListRow';
+import { Sheet } from './Sheet';
+
+export interface MenuAction {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  /** What the action does, or why it is disabled. */
+  description?: string;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+}
+
+interface ActionMenuProps {
+  /** Falsy entries are skipped, so that an entry can be `canCancel && {...}`. */
+  actions: readonly (MenuAction | false | null | undefined)[];
+  label?: string;
+  title?: string;
+  icon?: IconName;
+}
+
+/** An icon button that opens a screen's secondary actions. It renders nothing when there are none. */
+export function ActionMenu({
+  actions,
+  label = 'More actions',
+  title = label,
+  icon = 'more-vert',
+}: ActionMenuProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const availableActions = compact(actions);
+  if (availableActions.length === 0) return null;
+
+  return (
+    <>
+      <IconButton icon={icon} label={label} onPress={() => setIsOpen(true)} />
+      <Sheet isOpen={isOpen} isFullBleed title={title} onClose={() => setIsOpen(false)}>
+        {availableActions.map((action) => (
+          <ListRow
+            key={action.label}
+            aria-label={action.label}
+            title={action.label}
+            subtitle={action.description}
+            icon={action.icon}
+            tone={action.isDestructive ? 'danger' : 'info'}
+            trailing={null}
+            isDisabled={action.isDisabled}
+            onPress={() => {
+              setIsOpen(false);
+              action.onPress();
+            }}
+          />
+        ))}
+      </Sheet>
+    </>
+  );
+}

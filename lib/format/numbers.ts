@@ -1,0 +1,38 @@
+import { memoize } from 'es-toolkit';
+
+// Plain "en" gives $, £ and € their short symbols and keeps other dollars distinct (CA$, A$).
+const LOCALE = 'en';
+
+const getDecimalFormat = memoize(
+  (maximumFractionDigits: number) => new Intl.NumberFormat(LOCALE, { maximumFractionDigits }),
+);
+const getCurrencyFormat = memoize(
+  (currency: string) => new Intl.NumberFormat(LOCALE, { style: 'currency', currency }),
+);
+
+export function formatNumber(value: number, maximumFractionDigits = 1): string {
+  return getDecimalFormat(maximumFractionDigits).format(value);
+}
+
+export function formatMoney(amount: string | number, currency: string): string {
+  return getCurrencyFormat(currency).format(Number(amount));
+}
+
+export function formatPercent(fraction: number): string {
+  return `${formatNumber(fraction * 100)}%`;
+}
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/**
+ * Parses typed text: null when it is blank, NaN when it is not a number. A comma is a decimal separator,
+ * as on European keypads, except before exactly three digits, where it could also group thousands.
+ */
+export function parseNumberText(text: string): number | null {
+  const trimmedText = text.trim();
+  if (trimmedText === '') return null;
+  if (!/^[+-]?\d*(?:[.,]\d*)?$/.test(trimmedText) || /,\d{3}$/.test(trimmedText)) return NaN;
+  return Number(trimmedText.replace(',', '.'));
+}
