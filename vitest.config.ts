@@ -6,6 +6,8 @@ const ignoredFiles = ['**/node_modules/**', 'tests/e2e/**', 'tests/native/**'];
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
+    // Each API test file has its own database, so files can share a worker's loaded modules.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { requireAssertions: true, poll: { timeout: 15_000 } },

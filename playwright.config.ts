@@ -1,0 +1,25 @@
+import { defineConfig } from '@playwright/test';
+
+const datasetTests = '*.dataset.spec.ts';
+
+export default defineConfig({
+  testDir: 'tests/e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: '75%',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 360, height: 780 },
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    contextOptions: { reducedMotion: 'reduce' },
+  },
+  projects: [
+    { name: 'app', testIgnore: datasetTests },
+    { name: 'datasets', testMatch: datasetTests },
+  ],
+});

@@ -1,0 +1,47 @@
+import { Hono } from 'hono';
+
+import type { ServerContext, ServerDependencies } from './context';
+import { migrateDatabase } from './db/migrate';
+import { createDatabase } from './db/pool';
+import { createChangePublisher } from './events/changePublisher';
+import { createApiRouter, type Router } from './http/apiRouter';
+import { createOpenApiRoute } from './http/openApi';
+import { startJobRunner } from './jobs/runner';
+import { jobHandlers, routes } from './modules';
+
+export interface App {
+  /** Serves `/api`. */
+  router: Router;
+  context: ServerContext;
+  /** Finishes the running jobs, then closes the dependencies. */
+  close: () => Promise<void>;
+}
+
+/** Migrates the database, starts the job runner and builds the API. */
+export async function createApp(dependencies: ServerDependencies): Promise<App> {
+  const { pool, logger, adapters } = dependencies;
+  await migrateDatabase(pool);
+
+  const { publishChanges, flushChanges } = createChangePublisher(pool, logger);
+  const context: ServerContext = {
+    ...dependencies,
+    db: createDatabase(pool),
+    jobHandlers: new Map(jobHandlers.map((handler) => [handler.name, handler])),
+    publishChanges,
+  };
+  const jobRunner = await startJobRunner(context);
+
+  const router: Router = new Hono();
+  router.route('/api', createApiRouter(context, [...routes, createOpenApiRoute(routes)]));
+
+  return {
+    router,
+    context,
+    close: async () => {
+      await jobRunner.stop();
+      await flushChanges();
+      await adapters.workerPool.close();
+      await pool.end();
+    },
+  };
+}

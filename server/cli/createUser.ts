@@ -1,0 +1,32 @@
+import { randomBytes } from 'node:crypto';
+import { text } from 'node:stream/consumers';
+import { parseArgs } from 'node:util';
+
+import { createUserSchema } from '@/domain/users/schemas';
+import { migrateDatabase } from '@/server/db/migrate';
+import { createDatabase } from '@/server/db/pool';
+import { parseInput } from '@/server/http/requestInput';
+import { insertUser } from '@/server/modules/users/service';
+
+import { runDatabaseProgram } from './program';
+
+await runDatabaseProgram(async (pool) => {
+  const { values } = parseArgs({
+    options: {
+      username: { type: 'string' },
+      name: { type: 'string' },
+      role: { type: 'string' },
+      'password-stdin': { type: 'boolean' },
+    },
+  });
+  const isPasswordGenerated = !values['password-stdin'];
+  const password = isPasswordGenerated
+    ? randomBytes(15).toString('base64url')
+    : (await text(process.stdin)).replace(/\r?\n$/, '');
+  const input = parseInput(createUserSchema, { ...values, password }, 'arguments');
+
+  await migrateDatabase(pool);
+  const user = await insertUser(createDatabase(pool), input);
+  console.log(`Created ${user.role} ${user.username}.`);
+  if (isPasswordGenerated) console.log(`Password: ${password}`);
+});

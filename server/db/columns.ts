@@ -1,0 +1,56 @@
+/* eslint-disable @typescript-eslint/explicit-function-return-type -- Drizzle infers row types from these builders. */
+import { sql } from 'drizzle-orm';
+import {
+  customType,
+  index,
+  integer,
+  text,
+  uuid,
+  type AnyPgColumn,
+  type ExtraConfigColumn,
+} from 'drizzle-orm/pg-core';
+
+/** An instant as an ISO 8601 string. Millisecond precision makes it round-trip exactly in a cursor. */
+export const dateTime = customType<{ data: string; driverData: string }>({
+  dataType: () => 'timestamp(3) with time zone',
+  fromDriver: (value) => new Date(value).toISOString(),
+});
+
+/** A decimal string. A nested relational query delivers it as a JSON number, exact up to 15 digits. */
+export const money = customType<{ data: string; driverData: string | number }>({
+  dataType: () => 'numeric(20, 2)',
+  fromDriver: (value) => (typeof value === 'number' ? value.toFixed(2) : value),
+});
+
+export function defineIdColumn() {
+  return uuid().primaryKey().defaultRandom();
+}
+
+/** A required foreign key. */
+export function defineReferenceColumn(getTarget: () => AnyPgColumn) {
+  return uuid().notNull().references(getTarget);
+}
+
+export function defineNowColumn() {
+  return dateTime()
+    .notNull()
+    .default(sql`now()`);
+}
+
+export function defineVersionColumn() {
+  return integer().notNull().default(1);
+}
+
+/** A stored copy of the SQL `expression` without case and accents, for `matchSearchTerm` and sorting. */
+export function defineSearchColumn(expression: string) {
+  return text()
+    .notNull()
+    .generatedAlwaysAs(sql.raw(`normalize_text(${expression})`));
+}
+
+export function defineSearchIndex(column: ExtraConfigColumn) {
+  return index().using('gin', column.op('gin_trgm_ops')).with({ gin_pending_list_limit: 256 });
+}
+
+/** Text that sorts alphabetically, whatever its case or accents and whatever the database's locale. */
+export const sortableText = customType<{ data: string }>({ dataType: () => 'text collate "und-x-icu"' });

@@ -1,0 +1,381 @@
+CREATE TYPE "public"."unit_system" AS ENUM('metric', 'imperial');--> statement-breakpoint
+CREATE TYPE "public"."route_status" AS ENUM('draft', 'active', 'done');--> statement-breakpoint
+CREATE TYPE "public"."stop_status" AS ENUM('pending', 'arrived', 'delivered', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."movement_source_type" AS ENUM('order', 'purchase_order', 'return', 'transfer', 'stock_document');--> statement-breakpoint
+CREATE TYPE "public"."movement_type" AS ENUM('reservation', 'release', 'dispatch', 'restock', 'receipt', 'receipt_reversal', 'return', 'count', 'count_correction', 'adjustment', 'write_off', 'counter_sale', 'transfer_out', 'transfer_in');--> statement-breakpoint
+CREATE TYPE "public"."location_type" AS ENUM('store', 'warehouse');--> statement-breakpoint
+CREATE TYPE "public"."fulfillment_method" AS ENUM('own_delivery', 'carrier', 'pickup');--> statement-breakpoint
+CREATE TYPE "public"."label_status" AS ENUM('none', 'pending', 'ready', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."order_channel" AS ENUM('web', 'marketplace', 'phone', 'store');--> statement-breakpoint
+CREATE TYPE "public"."order_status" AS ENUM('new', 'confirmed', 'packed', 'labelled', 'dispatched', 'out_for_delivery', 'delivered', 'cancelled', 'returned');--> statement-breakpoint
+CREATE TYPE "public"."shipment_status" AS ENUM('ready', 'in_transit', 'delivered', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."purchase_order_status" AS ENUM('open', 'partial', 'received', 'closed');--> statement-breakpoint
+CREATE TYPE "public"."user_role" AS ENUM('warehouse', 'driver', 'office', 'manager');--> statement-breakpoint
+CREATE SEQUENCE "public"."box_marks" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1000001 CACHE 1;--> statement-breakpoint
+CREATE SEQUENCE "public"."order_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1001 CACHE 1;--> statement-breakpoint
+CREATE SEQUENCE "public"."tracking_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1000000001 CACHE 1;--> statement-breakpoint
+CREATE SEQUENCE "public"."purchase_order_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1001 CACHE 1;--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"token_hash" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"last_used_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "carriers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"auto_deliver_after_days" integer,
+	"active" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "company_settings" (
+	"is_singleton" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"name" text,
+	"time_zone" text NOT NULL,
+	"currency" text NOT NULL,
+	"unit_system" "unit_system" NOT NULL,
+	CONSTRAINT "company_settings_singleton" CHECK (is_singleton)
+);
+--> statement-breakpoint
+CREATE TABLE "customers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text collate "und-x-icu" NOT NULL,
+	"email" text,
+	"phone" text,
+	"default_address" text NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"search_name" text GENERATED ALWAYS AS (normalize_text(name)) STORED NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (normalize_text(name || ' ' || coalesce(email, '') || ' ' || regexp_replace(coalesce(phone, ''), '[^0-9]', '', 'g'))) STORED NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "routes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"date" date NOT NULL,
+	"location_id" uuid NOT NULL,
+	"driver_id" uuid,
+	"status" "route_status" DEFAULT 'draft' NOT NULL,
+	"distance_km" double precision,
+	"eta_minutes" integer,
+	"started_at" timestamp(3) with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "signatures" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"stop_id" uuid NOT NULL,
+	"recipient_name" text NOT NULL,
+	"svg_path" text NOT NULL,
+	"captured_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "signatures_stopId_unique" UNIQUE("stop_id")
+);
+--> statement-breakpoint
+CREATE TABLE "stops" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"route_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"status" "stop_status" DEFAULT 'pending' NOT NULL,
+	"leg_duration_seconds" integer,
+	"check_in_lat" double precision,
+	"check_in_lng" double precision,
+	"check_in_at" timestamp(3) with time zone,
+	"distance_m" integer,
+	"note" text,
+	"fail_reason" text,
+	"closed_at" timestamp(3) with time zone,
+	"removed_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "incidents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"type" text NOT NULL,
+	"key" text NOT NULL,
+	"content" jsonb NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"closed_at" timestamp(3) with time zone,
+	"closed_by" uuid,
+	"closing_note" text
+);
+--> statement-breakpoint
+CREATE TABLE "product_barcodes" (
+	"barcode" text PRIMARY KEY NOT NULL,
+	"code" text NOT NULL,
+	"product_id" uuid NOT NULL,
+	"pack_qty" integer DEFAULT 1 NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "product_barcodes_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1)
+);
+--> statement-breakpoint
+CREATE TABLE "products" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sku" text NOT NULL,
+	"name" text collate "und-x-icu" NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"unit_price" numeric(20, 2) NOT NULL,
+	"unit_cost" numeric(20, 2),
+	"supplier" text,
+	"reorder_point" integer NOT NULL,
+	"image_url" text,
+	"archived_at" timestamp(3) with time zone,
+	"version" integer DEFAULT 1 NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (normalize_text(sku || ' ' || name)) STORED NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "stock_documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"type" "movement_type" NOT NULL,
+	"location_id" uuid NOT NULL,
+	"reason" text,
+	"created_by" uuid,
+	"occurred_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "stock_levels" (
+	"product_id" uuid NOT NULL,
+	"location_id" uuid NOT NULL,
+	"on_hand" integer DEFAULT 0 NOT NULL,
+	"reserved" integer DEFAULT 0 NOT NULL,
+	"reorder_point" integer NOT NULL,
+	"has_own_reorder_point" boolean DEFAULT false NOT NULL,
+	"is_low_stock" boolean DEFAULT false NOT NULL,
+	"bin_code" text,
+	"last_counted_at" timestamp(3) with time zone,
+	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "stock_levels_product_id_location_id_pk" PRIMARY KEY("product_id","location_id"),
+	CONSTRAINT "stock_levels_reserved_check" CHECK (reserved >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "stock_movements" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"product_id" uuid NOT NULL,
+	"location_id" uuid NOT NULL,
+	"type" "movement_type" NOT NULL,
+	"on_hand_delta" integer NOT NULL,
+	"reserved_delta" integer NOT NULL,
+	"source_type" "movement_source_type" NOT NULL,
+	"source_id" uuid NOT NULL,
+	"actor_id" uuid,
+	"occurred_at" timestamp(3) with time zone NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "locations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"address" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"type" "location_type" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"content" jsonb NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "boxes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"mark" text DEFAULT 'BX-' || nextval('box_marks') NOT NULL,
+	"scanned_at" timestamp(3) with time zone,
+	"voided_at" timestamp(3) with time zone,
+	CONSTRAINT "boxes_mark_unique" UNIQUE("mark")
+);
+--> statement-breakpoint
+CREATE TABLE "order_events" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "order_events_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"type" text NOT NULL,
+	"from_status" "order_status",
+	"to_status" "order_status" NOT NULL,
+	"actor_id" uuid,
+	"note" text,
+	"occurred_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "order_events_order_id_seq_pk" PRIMARY KEY("order_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "order_lines" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"product_id" uuid,
+	"source_sku" text,
+	"source_title" text,
+	"qty" integer NOT NULL,
+	"qty_reserved" integer DEFAULT 0 NOT NULL,
+	"unit_price" numeric(20, 2) NOT NULL,
+	CONSTRAINT "order_lines_qty_check" CHECK (qty > 0 and qty_reserved between 0 and qty)
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" text DEFAULT 'SO-' || nextval('order_numbers') NOT NULL,
+	"channel" "order_channel" NOT NULL,
+	"external_ref" text,
+	"source_number" text,
+	"connection_id" uuid,
+	"root_order_id" uuid,
+	"customer_id" uuid NOT NULL,
+	"status" "order_status" DEFAULT 'new' NOT NULL,
+	"label_status" "label_status" DEFAULT 'none' NOT NULL,
+	"label_error" text,
+	"needs_review" boolean DEFAULT false NOT NULL,
+	"is_backordered" boolean DEFAULT false NOT NULL,
+	"is_partly_returned" boolean DEFAULT false NOT NULL,
+	"fulfillment_method" "fulfillment_method" NOT NULL,
+	"fulfillment_location_id" uuid NOT NULL,
+	"ship_name" text,
+	"ship_phone" text,
+	"ship_address" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"due_date" date,
+	"delivery_window" jsonb,
+	"currency" text NOT NULL,
+	"total" numeric(20, 2) NOT NULL,
+	"amount_due" numeric(20, 2),
+	"note" text,
+	"customer_reference" text,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (normalize_text(number || ' ' || coalesce(source_number, '') || ' ' || coalesce(customer_reference, ''))) STORED NOT NULL,
+	CONSTRAINT "orders_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
+CREATE TABLE "shipments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"tracking_no" text DEFAULT 'LB' || nextval('tracking_numbers') NOT NULL,
+	"carrier_id" uuid,
+	"status" "shipment_status" DEFAULT 'ready' NOT NULL,
+	"is_delivery_assumed" boolean DEFAULT false NOT NULL,
+	"dispatched_by" uuid,
+	"dispatched_at" timestamp(3) with time zone,
+	"voided_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "purchase_order_lines" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"po_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"qty_ordered" integer NOT NULL,
+	"qty_received" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "purchase_orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" text DEFAULT 'PO-' || nextval('purchase_order_numbers') NOT NULL,
+	"supplier" text NOT NULL,
+	"location_id" uuid NOT NULL,
+	"status" "purchase_order_status" DEFAULT 'open' NOT NULL,
+	"expected_date" date NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "purchase_orders_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"reply" json,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_sub" text DEFAULT gen_random_uuid()::text NOT NULL,
+	"username" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"name" text NOT NULL,
+	"role" "user_role" NOT NULL,
+	"home_location_id" uuid,
+	"active" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_authSub_unique" UNIQUE("auth_sub"),
+	CONSTRAINT "users_username_unique" UNIQUE("username")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routes" ADD CONSTRAINT "routes_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routes" ADD CONSTRAINT "routes_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signatures" ADD CONSTRAINT "signatures_stop_id_stops_id_fk" FOREIGN KEY ("stop_id") REFERENCES "public"."stops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stops" ADD CONSTRAINT "stops_route_id_routes_id_fk" FOREIGN KEY ("route_id") REFERENCES "public"."routes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stops" ADD CONSTRAINT "stops_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incidents" ADD CONSTRAINT "incidents_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "product_barcodes" ADD CONSTRAINT "product_barcodes_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_documents" ADD CONSTRAINT "stock_documents_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_documents" ADD CONSTRAINT "stock_documents_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "boxes" ADD CONSTRAINT "boxes_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_root_order_id_orders_id_fk" FOREIGN KEY ("root_order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_fulfillment_location_id_locations_id_fk" FOREIGN KEY ("fulfillment_location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shipments" ADD CONSTRAINT "shipments_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shipments" ADD CONSTRAINT "shipments_carrier_id_carriers_id_fk" FOREIGN KEY ("carrier_id") REFERENCES "public"."carriers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shipments" ADD CONSTRAINT "shipments_dispatched_by_users_id_fk" FOREIGN KEY ("dispatched_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchase_order_lines" ADD CONSTRAINT "purchase_order_lines_po_id_purchase_orders_id_fk" FOREIGN KEY ("po_id") REFERENCES "public"."purchase_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchase_order_lines" ADD CONSTRAINT "purchase_order_lines_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchase_orders" ADD CONSTRAINT "purchase_orders_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_home_location_id_locations_id_fk" FOREIGN KEY ("home_location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "carriers_name_index" ON "carriers" USING btree (upper(name));--> statement-breakpoint
+CREATE INDEX "customers_name_id_index" ON "customers" USING btree ("name","id");--> statement-breakpoint
+CREATE INDEX "customers_email_index" ON "customers" USING btree (lower(email));--> statement-breakpoint
+CREATE INDEX "customers_search_name_index" ON "customers" USING gin ("search_name" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "customers_search_text_index" ON "customers" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "routes_date_id_index" ON "routes" USING btree ("date","id");--> statement-breakpoint
+CREATE INDEX "routes_driver_id_date_index" ON "routes" USING btree ("driver_id","date");--> statement-breakpoint
+CREATE INDEX "stops_route_id_index" ON "stops" USING btree ("route_id");--> statement-breakpoint
+CREATE INDEX "stops_order_id_index" ON "stops" USING btree ("order_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "stops_open_order_index" ON "stops" USING btree ("order_id") WHERE removed_at is null and status in ('pending', 'arrived');--> statement-breakpoint
+CREATE UNIQUE INDEX "incidents_type_key_index" ON "incidents" USING btree ("type","key") WHERE closed_at is null;--> statement-breakpoint
+CREATE INDEX "incidents_created_at_id_index" ON "incidents" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "product_barcodes_product_id_index" ON "product_barcodes" USING btree ("product_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "products_sku_index" ON "products" USING btree (upper(sku));--> statement-breakpoint
+CREATE INDEX "products_name_id_index" ON "products" USING btree ("name","id");--> statement-breakpoint
+CREATE INDEX "products_search_text_index" ON "products" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "stock_levels_low_stock_index" ON "stock_levels" USING btree ("location_id","product_id") WHERE is_low_stock;--> statement-breakpoint
+CREATE INDEX "stock_movements_product_id_occurred_at_id_index" ON "stock_movements" USING btree ("product_id","occurred_at","id");--> statement-breakpoint
+CREATE INDEX "stock_movements_source_id_index" ON "stock_movements" USING btree ("source_id");--> statement-breakpoint
+CREATE INDEX "boxes_order_id_index" ON "boxes" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "order_lines_order_id_index" ON "order_lines" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "order_lines_reserved_index" ON "order_lines" USING btree ("product_id") WHERE qty_reserved > 0;--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_channel_external_ref_index" ON "orders" USING btree ("channel","external_ref");--> statement-breakpoint
+CREATE INDEX "orders_created_at_id_index" ON "orders" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_status_created_at_id_index" ON "orders" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_channel_created_at_id_index" ON "orders" USING btree ("channel","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_customer_id_created_at_id_index" ON "orders" USING btree ("customer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_root_order_id_index" ON "orders" USING btree ("root_order_id") WHERE root_order_id is not null;--> statement-breakpoint
+CREATE INDEX "orders_awaiting_label_index" ON "orders" USING btree ("created_at","id") WHERE label_status in ('pending', 'failed');--> statement-breakpoint
+CREATE INDEX "orders_needing_review_index" ON "orders" USING btree ("created_at","id") WHERE needs_review;--> statement-breakpoint
+CREATE INDEX "orders_backordered_index" ON "orders" USING btree ("fulfillment_location_id") WHERE is_backordered;--> statement-breakpoint
+CREATE INDEX "orders_search_text_index" ON "orders" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "shipments_order_id_index" ON "shipments" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "shipments_tracking_no_index" ON "shipments" USING btree ("tracking_no");--> statement-breakpoint
+CREATE UNIQUE INDEX "shipments_open_tracking_no_index" ON "shipments" USING btree ("tracking_no") WHERE voided_at is null and status <> 'delivered';--> statement-breakpoint
+CREATE INDEX "shipments_in_transit_index" ON "shipments" USING btree ("dispatched_at") WHERE voided_at is null and status = 'in_transit';--> statement-breakpoint
+CREATE INDEX "purchase_order_lines_po_id_index" ON "purchase_order_lines" USING btree ("po_id");--> statement-breakpoint
+CREATE INDEX "purchase_order_lines_product_id_index" ON "purchase_order_lines" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");

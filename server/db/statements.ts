@@ -1,0 +1,69 @@
+import { getTableColumns, getTableName, sql, type InferInsertModel, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { PgDialect, type PgTable } from 'drizzle-orm/pg-core';
+import type { QueryResult, QueryResultRow } from 'pg';
+
+import type { Database } from './pool';
+
+const dialect = new PgDialect({ casing: 'snake_case' });
+
+/**
+ * Defines a frequently used query that is built and planned once. It is cached per `Database`, because
+ * a statement prepared on the pool would run outside the caller's transaction.
+ */
+export function defineStatement<Statement>(
+  name: string,
+  buildQuery: (db: Database) => { prepare: (name: string) => Statement },
+): (db: Database) => Statement {
+  const statements = new WeakMap<Database, Statement>();
+  return (db) => {
+    const statement = statements.get(db) ?? buildQuery(db).prepare(name);
+    statements.set(db, statement);
+    return statement;
+  };
+}
+
+/** The same as `defineStatement`, for SQL that the query builder cannot express. */
+export function defineSqlStatement<Row extends QueryResultRow>(
+  name: string,
+  statement: SQL,
+): (db: Database, placeholderValues: Record<string, unknown>) => Promise<Row[]> {
+  const query = dialect.sqlToQuery(statement);
+  return async (db, placeholderValues) => {
+    const result = await db._.session
+      .prepareQuery<{ execute: QueryResult<Row>; all: never; values: never }>(query, undefined, name, false)
+      .execute(placeholderValues);
+    return result.rows;
+  };
+}
+
+/**
+ * Inserts any number of rows as one JSON parameter, which avoids the 65,535-parameter limit and the cost
+ * of building a `VALUES` list. A column that no row sets gets its default; one that only some rows set
+ * is null in the others.
+ */
+export async function insertRows<Table extends PgTable>(
+  db: Database,
+  table: Table,
+  rows: readonly InferInsertModel<Table>[],
+  conflictClause: SQL = sql``,
+): Promise<void> {
+  if (rows.length === 0) return;
+  const records: readonly Record<string, unknown>[] = rows;
+  const columns = Object.entries(getTableColumns<PgTable>(table)).filter(([key]) =>
+    records.some((record) => record[key] !== undefined),
+  );
+  const targetList = columns.map(([key]) => `"${toSnakeCase(key)}"`).join(', ');
+  const recordType = columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join(', ');
+  await db.execute(sql`
+    insert into ${sql.identifier(getTableName(table))} (${sql.raw(targetList)})
+    select * from json_to_recordset(${JSON.stringify(rows)}) as input (${sql.raw(recordType)})
+    ${conflictClause}`);
+}
+
+/** Returns the row of a statement that always yields one, such as `INSERT … RETURNING`. */
+export function getOnlyRow<Row>(rows: readonly Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) throw new Error(`expected 1 row, received ${rows.length}`);
+  return row;
+}

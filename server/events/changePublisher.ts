@@ -1,0 +1,41 @@
+import { chunk } from 'es-toolkit';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+
+import type { ChangeEvent } from '@/domain/api/changeEvents';
+
+export const CHANGE_CHANNEL = 'loadbay_changes';
+
+const BATCH_DELAY_MS = 20;
+
+/** An event is at most 77 bytes of JSON, and a `NOTIFY` payload must stay under 8,000 bytes. */
+const MAX_BATCH_SIZE = 100;
+
+interface ChangePublisher {
+  publishChanges: (events: readonly ChangeEvent[]) => void;
+  flushChanges: () => Promise<void>;
+}
+
+/** Sends change events in batches after their commit, because `NOTIFY` in a transaction serialises commits. */
+export function createChangePublisher(pool: Pool, logger: Logger): ChangePublisher {
+  const pendingEvents = new Map<string, ChangeEvent>();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function flushChanges(): Promise<void> {
+    clearTimeout(timer);
+    timer = undefined;
+    const payloads = chunk([...pendingEvents.values()], MAX_BATCH_SIZE).map((batch) => JSON.stringify(batch));
+    pendingEvents.clear();
+    if (payloads.length === 0) return;
+    await pool
+      .query('select pg_notify($1, payload) from unnest($2::text[]) as payload', [CHANGE_CHANNEL, payloads])
+      .catch((error: unknown) => logger.warn({ error }, 'change events were not published'));
+  }
+
+  function publishChanges(events: readonly ChangeEvent[]): void {
+    for (const event of events) pendingEvents.set(`${event.entityType}:${event.id}`, event);
+    timer ??= setTimeout(() => void flushChanges(), BATCH_DELAY_MS);
+  }
+
+  return { publishChanges, flushChanges };
+}

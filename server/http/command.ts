@@ -1,0 +1,81 @@
+import { pick } from 'es-toolkit';
+
+import type { Endpoint } from '@/domain/api/endpoint';
+import type { Problem } from '@/domain/api/problems';
+import type { RejectedCommand } from '@/domain/incidents/schemas';
+import type { Database } from '@/server/db/pool';
+import { runTransaction, type UserTransaction } from '@/server/db/transaction';
+import { getCommandIncidentKey, openIncident, resolveIncidents } from '@/server/modules/incidents/service';
+
+import { runOnce } from './idempotency';
+import { ProblemError } from './problems';
+import { getSession, type Route, type RouteInput, type RouteReply } from './route';
+
+interface CommandOptions<E extends Endpoint> {
+  /**
+   * Set for a command that records physical work. When the record's state rejects it (409), the command
+   * is stored as a `rejected_command` incident about the returned subject. Null stores nothing.
+   */
+  findRejectionSubject?: (
+    db: Database,
+    input: RouteInput<E>,
+    problem: Problem,
+  ) => Promise<RejectedCommand['subject'] | null>;
+}
+
+interface CommandInput {
+  params?: object;
+  body?: { occurredAt?: string };
+}
+
+/** Implements a write: one transaction that holds the idempotency key, the effect and the stored reply. */
+export function defineCommand<E extends Endpoint>(
+  endpoint: E,
+  runCommand: (tx: UserTransaction, input: RouteInput<E>) => Promise<RouteReply<E>>,
+  { findRejectionSubject }: CommandOptions<E> = {},
+): Route {
+  return {
+    endpoint,
+    execute: async (context, request) => {
+      const { idempotency } = request;
+      const input = request.input as RouteInput<E>;
+      const commandInput: CommandInput = request.input;
+      const actor = getSession(request).user;
+      const origin = { actor, occurredAt: commandInput.body?.occurredAt };
+
+      if (!idempotency || !findRejectionSubject) {
+        return runTransaction(context, origin, (tx) => runOnce(tx, idempotency, () => runCommand(tx, input)));
+      }
+
+      const incidentKey = getCommandIncidentKey(actor.id, idempotency.key);
+      try {
+        return await runTransaction(context, origin, (tx) =>
+          runOnce(tx, idempotency, async () => {
+            const reply = await runCommand(tx, input);
+            await resolveIncidents(tx, 'rejected_command', [incidentKey]);
+            return reply;
+          }),
+        );
+      } catch (error) {
+        if (!(error instanceof ProblemError) || error.problem.status !== 409) throw error;
+        const subject = await findRejectionSubject(context.db, input, error.problem);
+        if (!subject) throw error;
+        await runTransaction(context, origin, (tx) =>
+          openIncident(tx, incidentKey, {
+            type: 'rejected_command',
+            userId: actor.id,
+            userName: actor.name,
+            idempotencyKey: idempotency.key,
+            requestHash: idempotency.requestHash,
+            endpointName: endpoint.name,
+            input: pick(commandInput, ['params', 'body']),
+            occurredAt: tx.occurredAt,
+            problem: error.problem,
+            subject,
+          }),
+        );
+        throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,14 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { pino, type Logger } from 'pino';
+
+/** Omits Drizzle's bound parameters and every custom property, which can hold secrets or customer data. */
+function serializeError(error: unknown): object {
+  if (error instanceof DrizzleQueryError) return { ...serializeError(error.cause), query: error.query };
+  if (!(error instanceof Error)) return { message: String(error) };
+  const code = 'code' in error ? error.code : undefined;
+  return { type: error.name, code, message: error.message, stack: error.stack };
+}
+
+export function createLogger(level: string): Logger {
+  return pino({ level, serializers: { error: serializeError } });
+}

@@ -1,0 +1,14 @@
+import { companyEndpoints } from '@/domain/company/endpoints';
+import { defineCommand } from '@/server/http/command';
+import { defineRoute } from '@/server/http/route';
+
+import { getCompany, listCarriers } from './queries';
+import { createCarrier, updateCarrier, updateCompany } from './service';
+
+export const companyRoutes = [
+  defineRoute(companyEndpoints.getCompany, ({ db }) => getCompany(db)),
+  defineCommand(companyEndpoints.updateCompany, (tx, { body }) => updateCompany(tx, body)),
+  defineRoute(companyEndpoints.listCarriers, ({ db }, { query }) => listCarriers(db, query)),
+  defineCommand(companyEndpoints.createCarrier, (tx, { body }) => createCarrier(tx, body)),
+  defineCommand(companyEndpoints.updateCarrier, (tx, { params, body }) => updateCarrier(tx, params.id, body)),
+];

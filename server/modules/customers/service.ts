@@ -1,0 +1,39 @@
+import { eq } from 'drizzle-orm';
+
+import { validateVersion } from '@/domain/api/problems';
+import type { CreateCustomer, Customer } from '@/domain/customers/schemas';
+import { getOnlyRow, insertRows } from '@/server/db/statements';
+import type { Transaction } from '@/server/db/transaction';
+import { assertNoViolation, requireRecord } from '@/server/http/problems';
+
+import { customerColumns } from './queries';
+import { customers } from './tables';
+
+export async function insertCustomers(
+  tx: Transaction,
+  newCustomers: readonly (CreateCustomer & { id: string })[],
+): Promise<void> {
+  await insertRows(tx.db, customers, newCustomers);
+  for (const { id } of newCustomers) tx.recordChange('customer', id);
+}
+
+export async function updateCustomer(
+  tx: Transaction,
+  id: string,
+  { version, ...changes }: Partial<CreateCustomer> & { version: number },
+): Promise<Customer> {
+  const [customer] = await tx.db
+    .select(customerColumns)
+    .from(customers)
+    .where(eq(customers.id, id))
+    .for('no key update');
+  assertNoViolation(validateVersion(requireRecord(customer, 'customer', id), version));
+  tx.recordChange('customer', id);
+  return getOnlyRow(
+    await tx.db
+      .update(customers)
+      .set({ ...changes, version: version + 1 })
+      .where(eq(customers.id, id))
+      .returning(customerColumns),
+  );
+}

@@ -1,0 +1,41 @@
+import { and, eq, isNull, sql } from 'drizzle-orm';
+
+import type { IncidentContent, IncidentType } from '@/domain/incidents/schemas';
+import { matchAny } from '@/server/db/conditions';
+import { getOnlyRow } from '@/server/db/statements';
+import type { Transaction } from '@/server/db/transaction';
+
+import { incidents } from './tables';
+
+export function getCommandIncidentKey(userId: string, idempotencyKey: string): string {
+  return `${userId}:${idempotencyKey}`;
+}
+
+/** Opens an incident, or replaces the content of the open one that has the same type and `key`. */
+export async function openIncident(tx: Transaction, key: string, content: IncidentContent): Promise<void> {
+  const rows = await tx.db
+    .insert(incidents)
+    .values({ type: content.type, key, content })
+    .onConflictDoUpdate({
+      target: [incidents.type, incidents.key],
+      targetWhere: isNull(incidents.closedAt),
+      set: { content },
+    })
+    .returning({ id: incidents.id });
+  tx.recordChange('incident', getOnlyRow(rows).id);
+}
+
+/** Closes the open incidents whose cause the current transaction removes. */
+export async function resolveIncidents(
+  tx: Transaction,
+  type: IncidentType,
+  keys: readonly string[],
+): Promise<void> {
+  if (keys.length === 0) return;
+  const closedIncidents = await tx.db
+    .update(incidents)
+    .set({ closedAt: sql`now()`, closedBy: tx.actor?.id })
+    .where(and(eq(incidents.type, type), matchAny(incidents.key, keys), isNull(incidents.closedAt)))
+    .returning({ id: incidents.id });
+  for (const { id } of closedIncidents) tx.recordChange('incident', id);
+}

@@ -1,0 +1,32 @@
+import type { Invariant } from '@/server/db/invariants';
+import type { Route } from '@/server/http/route';
+import type { JobHandler } from '@/server/jobs/job';
+
+import { authJobHandlers } from './auth/jobs';
+import { authRoutes } from './auth/routes';
+import { companyRoutes } from './company/routes';
+import { customerRoutes } from './customers/routes';
+import { inventoryInvariants } from './inventory/invariants';
+import { inventoryRoutes } from './inventory/routes';
+import { locationRoutes } from './locations/routes';
+import { orderInvariants } from './orders/invariants';
+import { orderJobHandlers } from './orders/jobs';
+import { orderRoutes } from './orders/routes';
+import { systemJobHandlers } from './system/jobs';
+import { systemRoutes } from './system/routes';
+import { userRoutes } from './users/routes';
+
+export const routes: Route[] = [
+  ...authRoutes,
+  ...companyRoutes,
+  ...customerRoutes,
+  ...inventoryRoutes,
+  ...locationRoutes,
+  ...orderRoutes,
+  ...systemRoutes,
+  ...userRoutes,
+];
+
+export const jobHandlers: JobHandler[] = [...authJobHandlers, ...orderJobHandlers, ...systemJobHandlers];
+
+export const invariants: Invariant[] = [...inventoryInvariants, ...orderInvariants];

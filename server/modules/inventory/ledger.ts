@@ -1,0 +1,125 @@
+import { and, eq, gt } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
+import { v7 as createId } from 'uuid';
+import { z } from 'zod';
+
+import { getAvailableQty, type MovementSourceType, type MovementType } from '@/domain/inventory/stock';
+import { insertRows } from '@/server/db/statements';
+import type { Transaction } from '@/server/db/transaction';
+import { defineJob, enqueueJob } from '@/server/jobs/job';
+import { getBackorderedQuantities } from '@/server/modules/orders/demandQueries';
+
+import { requestRecounts } from './stockAlerts';
+import { formatStockKey, type StockKey, type StockLevel, type StockLevelChange } from './stockKeys';
+import { getLockedStockLevel, lockStockLevels, saveStockLevels } from './stockLevels';
+import { stockMovements } from './tables';
+
+/** Goods that moved this shortly before a count may not have been on the shelf when it was counted. */
+const RECOUNT_WINDOW_MS = 60 * 60 * 1000;
+
+export interface NewMovement extends StockKey {
+  type: MovementType;
+  onHandDelta?: number;
+  reservedDelta?: number;
+  sourceType: MovementSourceType;
+  sourceId: string;
+  /** In the form of `Date.toISOString`. Defaults to the transaction's `occurredAt`. */
+  occurredAt?: string;
+}
+type Movement = Required<NewMovement>;
+
+/** Handled by the orders module, whose row locks must be taken before those of stock levels. */
+export const fillBackordersJob = defineJob(
+  'fill_backorders',
+  z.object({ locationId: z.string(), productIds: z.array(z.string()) }),
+);
+
+/**
+ * A movement that occurred before an already posted count is included in that count. Returns the
+ * opposite movements, each dated at its count, that keep the counted quantity intact.
+ */
+async function createCountCorrections(tx: Transaction, movements: readonly Movement[]): Promise<Movement[]> {
+  const corrections: Movement[] = [];
+  const uncertainKeys: StockKey[] = [];
+  for (const movement of movements) {
+    const { lastCountedAt } = getLockedStockLevel(tx, movement);
+    if (movement.onHandDelta === 0 || lastCountedAt === null || lastCountedAt <= movement.occurredAt)
+      continue;
+    const nextCount = await tx.db.query.stockMovements.findFirst({
+      columns: { sourceType: true, sourceId: true, occurredAt: true },
+      where: and(
+        eq(stockMovements.productId, movement.productId),
+        eq(stockMovements.locationId, movement.locationId),
+        eq(stockMovements.type, 'count'),
+        gt(stockMovements.occurredAt, movement.occurredAt),
+      ),
+      orderBy: stockMovements.occurredAt,
+    });
+    if (!nextCount) continue;
+    const onHandDelta = -movement.onHandDelta;
+    corrections.push({ ...movement, ...nextCount, type: 'count_correction', onHandDelta, reservedDelta: 0 });
+    const intervalMs = Date.parse(nextCount.occurredAt) - Date.parse(movement.occurredAt);
+    if (intervalMs <= RECOUNT_WINDOW_MS) uncertainKeys.push(movement);
+  }
+  await requestRecounts(tx, uncertainKeys);
+  return corrections;
+}
+
+function applyMovement(level: StockLevel, movement: Movement): StockLevel {
+  const isLatestCount = movement.type === 'count' && movement.occurredAt > (level.lastCountedAt ?? '');
+  return {
+    ...level,
+    onHand: level.onHand + movement.onHandDelta,
+    reserved: level.reserved + movement.reservedDelta,
+    lastCountedAt: isLatestCount ? movement.occurredAt : level.lastCountedAt,
+  };
+}
+
+async function enqueueBackorderFills(tx: Transaction, changes: readonly StockLevelChange[]): Promise<void> {
+  const increasedLevels = changes.flatMap(({ before, after }) =>
+    getAvailableQty(after) > Math.max(0, getAvailableQty(before)) ? after : [],
+  );
+  for (const [locationId, levels] of Object.entries(groupBy(increasedLevels, (level) => level.locationId))) {
+    const increasedProductIds = levels.map((level) => level.productId);
+    const productIds = [...(await getBackorderedQuantities(tx.db, locationId, increasedProductIds)).keys()];
+    if (productIds.length === 0) continue;
+    await enqueueJob(tx, fillBackordersJob, { locationId, productIds }, { isImmediate: true });
+  }
+}
+
+/**
+ * The only way to change stock: appends `newMovements` to the ledger, updates the stock levels and reports
+ * their consequences, in the caller's transaction. `onHand` may become negative; `reserved` may not.
+ */
+export async function postStockMovements(
+  tx: Transaction,
+  newMovements: readonly NewMovement[],
+): Promise<void> {
+  const requestedMovements = newMovements
+    .map(({ onHandDelta = 0, reservedDelta = 0, occurredAt = tx.occurredAt, ...movement }) => ({
+      ...movement,
+      onHandDelta,
+      reservedDelta,
+      occurredAt,
+    }))
+    // A count without a difference is kept, because late movements are corrected against its time.
+    .filter(
+      (movement) => movement.onHandDelta !== 0 || movement.reservedDelta !== 0 || movement.type === 'count',
+    );
+  if (requestedMovements.length === 0) return;
+
+  await lockStockLevels(tx, requestedMovements);
+  const movements = [...requestedMovements, ...(await createCountCorrections(tx, requestedMovements))];
+  await insertRows(
+    tx.db,
+    stockMovements,
+    movements.map((movement) => ({ ...movement, id: createId(), actorId: tx.actor?.id })),
+  );
+
+  const levels = new Map<string, StockLevel>();
+  for (const movement of movements) {
+    const key = formatStockKey(movement);
+    levels.set(key, applyMovement(levels.get(key) ?? getLockedStockLevel(tx, movement), movement));
+  }
+  await enqueueBackorderFills(tx, await saveStockLevels(tx, [...levels.values()]));
+}

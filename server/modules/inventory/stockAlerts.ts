@@ -1,0 +1,76 @@
+import { keyBy, uniq } from 'es-toolkit';
+
+import { getAvailableQty } from '@/domain/inventory/stock';
+import { matchAny } from '@/server/db/conditions';
+import type { Transaction } from '@/server/db/transaction';
+import { openIncident, resolveIncidents } from '@/server/modules/incidents/service';
+import { locations } from '@/server/modules/locations/tables';
+import { raiseNotifications } from '@/server/modules/notifications/service';
+
+import { formatStockKey, type StockKey, type StockLevelChange } from './stockKeys';
+import { products } from './tables';
+
+type StockSubject = StockKey & { productName: string; locationName: string };
+
+/** Pairs each record with the product and location names that an alert shows. */
+async function attachSubjects<Item extends StockKey>(
+  { db }: Transaction,
+  items: readonly Item[],
+): Promise<[Item, StockSubject][]> {
+  if (items.length === 0) return [];
+  const productRows = await db
+    .select({ id: products.id, name: products.name })
+    .from(products)
+    .where(matchAny(products.id, uniq(items.map((item) => item.productId))));
+  const locationRows = await db.select({ id: locations.id, name: locations.name }).from(locations);
+  const recordsById = keyBy([...productRows, ...locationRows], (row) => row.id);
+  return items.map((item) => [
+    item,
+    {
+      productId: item.productId,
+      productName: recordsById[item.productId]?.name ?? '',
+      locationId: item.locationId,
+      locationName: recordsById[item.locationId]?.name ?? '',
+    },
+  ]);
+}
+
+/** Notifies each crossing into low stock, and opens or closes `negative_stock` incidents. */
+export async function reportStockAlerts(
+  tx: Transaction,
+  changes: readonly StockLevelChange[],
+): Promise<void> {
+  const newLowLevels = changes.flatMap(({ before, after }) =>
+    after.isLowStock && !before.isLowStock ? after : [],
+  );
+  await raiseNotifications(
+    tx,
+    (await attachSubjects(tx, newLowLevels)).map(([level, subject]) => ({
+      type: 'low_stock',
+      ...subject,
+      available: getAvailableQty(level),
+    })),
+  );
+
+  const negativeLevels = changes.flatMap(({ before, after }) =>
+    after.onHand < 0 && after.onHand !== before.onHand ? after : [],
+  );
+  for (const [level, subject] of await attachSubjects(tx, negativeLevels)) {
+    await openIncident(tx, formatStockKey(level), {
+      type: 'negative_stock',
+      ...subject,
+      onHand: level.onHand,
+    });
+  }
+
+  const recoveredLevels = changes.flatMap(({ before, after }) =>
+    before.onHand < 0 && after.onHand >= 0 ? after : [],
+  );
+  await resolveIncidents(tx, 'negative_stock', recoveredLevels.map(formatStockKey));
+}
+
+export async function requestRecounts(tx: Transaction, keys: readonly StockKey[]): Promise<void> {
+  for (const [key, subject] of await attachSubjects(tx, keys)) {
+    await openIncident(tx, formatStockKey(key), { type: 'recount_required', ...subject });
+  }
+}

@@ -1,0 +1,17 @@
+import type { stockLevels } from './tables';
+
+export interface StockKey {
+  productId: string;
+  locationId: string;
+}
+
+export type StockLevel = Readonly<Omit<typeof stockLevels.$inferSelect, 'updatedAt'>>;
+
+export interface StockLevelChange {
+  before: StockLevel;
+  after: StockLevel;
+}
+
+export function formatStockKey({ productId, locationId }: StockKey): string {
+  return `${productId}:${locationId}`;
+}

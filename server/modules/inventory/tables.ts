@@ -1,0 +1,138 @@
+import { relations, sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { movementSourceTypeSchema, movementTypeSchema } from '@/domain/inventory/stock';
+import {
+  dateTime,
+  defineIdColumn,
+  defineNowColumn,
+  defineReferenceColumn,
+  defineSearchColumn,
+  defineSearchIndex,
+  defineVersionColumn,
+  money,
+  sortableText,
+} from '@/server/db/columns';
+import { locations } from '@/server/modules/locations/tables';
+import { users } from '@/server/modules/users/tables';
+
+export const movementType = pgEnum('movement_type', movementTypeSchema.enum);
+export const movementSourceType = pgEnum('movement_source_type', movementSourceTypeSchema.enum);
+
+export const products = pgTable(
+  'products',
+  {
+    id: defineIdColumn(),
+    sku: text().notNull(),
+    name: sortableText().notNull(),
+    description: text().notNull().default(''),
+    unitPrice: money().notNull(),
+    unitCost: money(),
+    supplier: text(),
+    reorderPoint: integer().notNull(),
+    imageUrl: text(),
+    archivedAt: dateTime(),
+    version: defineVersionColumn(),
+    searchText: defineSearchColumn(`sku || ' ' || name`),
+  },
+  (table) => [
+    uniqueIndex('products_sku_index').on(sql`upper(sku)`),
+    index().on(table.name, table.id),
+    defineSearchIndex(table.searchText),
+  ],
+);
+
+export const productBarcodes = pgTable(
+  'product_barcodes',
+  {
+    /** The lookup key: `normalizeProductCode(code)`. */
+    barcode: text().primaryKey(),
+    /** As it was entered. */
+    code: text().notNull(),
+    productId: defineReferenceColumn(() => products.id),
+    packQty: integer().notNull().default(1),
+    seq: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+  },
+  (table) => [index().on(table.productId)],
+);
+
+/** Written only by `stockLevels.ts`. */
+export const stockLevels = pgTable(
+  'stock_levels',
+  {
+    productId: defineReferenceColumn(() => products.id),
+    locationId: defineReferenceColumn(() => locations.id),
+    onHand: integer().notNull().default(0),
+    reserved: integer().notNull().default(0),
+    /** The value in force, copied here so that the row lock covers everything that `isLowStock` reads. */
+    reorderPoint: integer().notNull(),
+    hasOwnReorderPoint: boolean().notNull().default(false),
+    isLowStock: boolean().notNull().default(false),
+    binCode: text(),
+    lastCountedAt: dateTime(),
+    updatedAt: defineNowColumn(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.productId, table.locationId] }),
+    index('stock_levels_low_stock_index')
+      .on(table.locationId, table.productId)
+      .where(sql`is_low_stock`),
+    check('stock_levels_reserved_check', sql`reserved >= 0`),
+  ],
+);
+
+/** The append-only ledger. Written only by `postStockMovements`. */
+export const stockMovements = pgTable(
+  'stock_movements',
+  {
+    /** A UUIDv7, so that movements with the same `occurredAt` sort in the order of their creation. */
+    id: uuid().primaryKey(),
+    productId: uuid().notNull(),
+    locationId: uuid().notNull(),
+    type: movementType().notNull(),
+    onHandDelta: integer().notNull(),
+    reservedDelta: integer().notNull(),
+    sourceType: movementSourceType().notNull(),
+    sourceId: uuid().notNull(),
+    actorId: uuid().references(() => users.id),
+    occurredAt: dateTime().notNull(),
+    createdAt: defineNowColumn(),
+  },
+  (table) => [index().on(table.productId, table.occurredAt, table.id), index().on(table.sourceId)],
+);
+
+/** The source of movements that belong to no other record: a count, an adjustment or a counter sale. */
+export const stockDocuments = pgTable('stock_documents', {
+  id: defineIdColumn(),
+  type: movementType().notNull(),
+  locationId: defineReferenceColumn(() => locations.id),
+  reason: text(),
+  createdBy: uuid().references(() => users.id),
+  occurredAt: dateTime().notNull(),
+});
+
+export const productRelations = relations(products, ({ many }) => ({
+  barcodes: many(productBarcodes),
+  stockLevels: many(stockLevels),
+}));
+
+export const productBarcodeRelations = relations(productBarcodes, ({ one }) => ({
+  product: one(products, { fields: [productBarcodes.productId], references: [products.id] }),
+}));
+
+export const stockLevelRelations = relations(stockLevels, ({ one }) => ({
+  product: one(products, { fields: [stockLevels.productId], references: [products.id] }),
+  location: one(locations, { fields: [stockLevels.locationId], references: [locations.id] }),
+}));

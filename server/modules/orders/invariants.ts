@@ -1,0 +1,61 @@
+import { sql } from 'drizzle-orm';
+
+import { orderTransitions, RESERVING_STATUSES, SHIPPED_STATUSES } from '@/domain/orders/transitions';
+import type { Invariant } from '@/server/db/invariants';
+
+const permittedStatusPairs = Object.values(orderTransitions).flatMap(({ from, to }) =>
+  from.map((status) => `${status}>${to}`),
+);
+
+export const orderInvariants: Invariant[] = [
+  {
+    description: 'reserved equals the sum of qtyReserved of open orders, and no other order reserves stock',
+    violationQuery: sql`
+      select product_id || ':' || location_id as record
+      from stock_levels
+      full join (
+        select product_id, fulfillment_location_id as location_id, sum(qty_reserved) as reserved_sum,
+          bool_and(status in ${RESERVING_STATUSES}) as is_open
+        from order_lines join orders on orders.id = order_id
+        where qty_reserved > 0 group by product_id, fulfillment_location_id
+      ) as sums using (product_id, location_id)
+      where reserved is distinct from coalesce(reserved_sum, 0) or not is_open`,
+  },
+  {
+    description:
+      'an order at or past dispatched has taken its stock exactly once, and any other has taken none',
+    violationQuery: sql`
+      select order_id as record
+      from (
+        select order_id, product_id, qty from order_lines join orders on orders.id = order_id
+        where status in ${SHIPPED_STATUSES}
+        union all
+        select source_id, product_id, on_hand_delta from stock_movements where type in ('dispatch', 'restock')
+      ) as quantities
+      group by order_id, product_id having sum(qty) <> 0`,
+  },
+  {
+    description: "an order's total and isBackordered agree with its lines",
+    violationQuery: sql`
+      select number as record
+      from orders left join order_lines on order_id = orders.id
+      group by orders.id
+      having total is distinct from sum(qty * unit_price)
+        or is_backordered <> (status = 'confirmed' and bool_or(qty_reserved < qty))`,
+  },
+  {
+    description: "an order's events form a path through the transition table that ends at its status",
+    violationQuery: sql`
+      select distinct number as record
+      from orders
+      left join (
+        select order_id, from_status, to_status, lag(to_status) over history as previous_status,
+          lead(seq) over history is null as is_last
+        from order_events window history as (partition by order_id order by seq)
+      ) as events on order_id = orders.id
+      where order_id is null
+        or from_status is distinct from previous_status
+        or (from_status <> to_status and from_status || '>' || to_status not in ${permittedStatusPairs})
+        or (is_last and to_status <> status)`,
+  },
+];

@@ -1,0 +1,116 @@
+import { and, eq, getTableColumns, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
+import { pick } from 'es-toolkit';
+
+import type { Page } from '@/domain/api/pagination';
+import type { OrderListQuery } from '@/domain/orders/requests';
+import { orderSummarySchema, type OrderSummary } from '@/domain/orders/schemas';
+import { matchFilter, matchSearchTerm } from '@/server/db/conditions';
+import type { Database } from '@/server/db/pool';
+import { selectPage, type PageClauses } from '@/server/http/pagination';
+import { matchTimeRange } from '@/server/modules/company/queries';
+import { customers } from '@/server/modules/customers/tables';
+
+import { orders, shipments } from './tables';
+
+/** How many of the newest orders a search scans, per requested row, in its first and second attempt. */
+const SCAN_FACTORS = [4, 200];
+const MIN_BROAD_MATCH_COUNT = 2;
+
+export type OrderFilters = Omit<OrderListQuery, 'search' | 'cursor' | 'pageSize'>;
+
+/** Requires a join with `customers`. */
+export const orderSummaryColumns = {
+  ...pick(getTableColumns(orders), orderSummarySchema.keyof().exclude(['customerName']).options),
+  customerName: customers.name,
+};
+
+/** The conditions of the order list. A count that opens the list uses them too, so that both agree. */
+export function matchOrderFilters(db: Database, filters: OrderFilters): SQL | undefined {
+  return and(
+    matchFilter(orders.channel, filters.channel),
+    matchFilter(orders.status, filters.status),
+    matchFilter(orders.labelStatus, filters.labelStatus),
+    matchFilter(orders.fulfillmentMethod, filters.fulfillmentMethod),
+    matchFilter(orders.fulfillmentLocationId, filters.fulfillmentLocationId),
+    matchFilter(orders.customerId, filters.customerId),
+    matchFilter(orders.needsReview, filters.needsReview),
+    matchFilter(orders.isBackordered, filters.isBackordered),
+    matchTimeRange(orders.createdAt, filters.createdFrom, filters.createdTo),
+    filters.shipmentStatus &&
+      inArray(
+        orders.id,
+        db
+          .select({ id: shipments.orderId })
+          .from(shipments)
+          .where(and(isNull(shipments.voidedAt), eq(shipments.status, filters.shipmentStatus))),
+      ),
+  );
+}
+
+function selectSummaries(
+  db: Database,
+  page: PageClauses,
+  condition: SQL | undefined,
+): Promise<OrderSummary[]> {
+  return db
+    .select(orderSummaryColumns)
+    .from(orders)
+    .innerJoin(customers, eq(customers.id, orders.customerId))
+    .where(condition)
+    .orderBy(...page.orderBy)
+    .limit(page.limit);
+}
+
+/**
+ * A broad term, as type-ahead sends, fills a page from the newest orders, where the trigram indexes would
+ * return most of the table. A selective term is fast only through those indexes. The planner cannot tell
+ * the two apart, so the newest orders are scanned first, for as long as they contain matches.
+ */
+async function searchOrders(
+  db: Database,
+  page: PageClauses,
+  filterCondition: SQL | undefined,
+  searchTerm: string,
+): Promise<OrderSummary[]> {
+  const orderCondition = matchSearchTerm(orders.searchText, searchTerm);
+  const customerCondition = matchSearchTerm(customers.searchName, searchTerm);
+
+  for (const scanFactor of SCAN_FACTORS) {
+    const scanStart = db
+      .select({ createdAt: orders.createdAt })
+      .from(orders)
+      .where(filterCondition)
+      .orderBy(...page.orderBy)
+      .offset(page.limit * scanFactor)
+      .limit(1);
+    const scanCondition = sql`${orders.createdAt} >= coalesce(${scanStart}, '-infinity')`;
+    const rows = await selectSummaries(
+      db,
+      page,
+      and(filterCondition, scanCondition, or(orderCondition, customerCondition)),
+    );
+    if (rows.length === page.limit) return rows;
+    if (rows.length < MIN_BROAD_MATCH_COUNT) break;
+  }
+
+  const matchingIds = unionAll(
+    db.select({ id: orders.id }).from(orders).where(orderCondition),
+    db
+      .select({ id: orders.id })
+      .from(orders)
+      .innerJoin(customers, eq(customers.id, orders.customerId))
+      .where(customerCondition),
+  );
+  return selectSummaries(db, page, and(filterCondition, sql`${orders.id} = any(array${matchingIds})`));
+}
+
+export function listOrders(db: Database, query: OrderListQuery): Promise<Page<OrderSummary>> {
+  const columns = { createdAt: orders.createdAt, id: orders.id };
+  return selectPage(query, { columns, direction: 'desc' }, (page) => {
+    const condition = and(page.cursorCondition, matchOrderFilters(db, query));
+    return query.search
+      ? searchOrders(db, page, condition, query.search)
+      : selectSummaries(db, page, condition);
+  });
+}

@@ -1,0 +1,129 @@
+import { eq, sql } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
+
+import type { OrderEventType } from '@/domain/orders/schemas';
+import { orderTransitions, validateTransition, type OrderTransition } from '@/domain/orders/transitions';
+import { defineStatement, getOnlyRow, insertRows } from '@/server/db/statements';
+import type { Transaction } from '@/server/db/transaction';
+import { assertNoViolation, requireRecord } from '@/server/http/problems';
+import type { StockKey } from '@/server/modules/inventory/stockKeys';
+
+import { orderEvents, orderLines, orders } from './tables';
+
+type OrderRow = typeof orders.$inferSelect;
+type OrderLineRow = typeof orderLines.$inferSelect;
+type OrderChanges = Partial<Omit<typeof orders.$inferInsert, 'id' | 'status' | 'version'>>;
+
+/**
+ * An order whose row the current transaction has locked; the order functions keep it up to date. Each of
+ * them throws any `ProblemError` before its first write, so that a bulk action can skip that order.
+ */
+export type LockedOrder = OrderRow & { lines: OrderLineRow[] };
+
+export type StockLine = OrderLineRow & StockKey;
+
+interface OrderUpdate {
+  changes?: OrderChanges;
+  note?: string;
+}
+
+const prepareOrderLock = defineStatement('lock_orders', (db) =>
+  db
+    .select()
+    .from(orders)
+    .where(sql`${orders.id} = any(${sql.placeholder('ids')})`)
+    .orderBy(orders.id)
+    .for('no key update'),
+);
+
+const prepareLineLookup = defineStatement('select_order_lines', (db) =>
+  db
+    .select()
+    .from(orderLines)
+    .where(sql`${orderLines.orderId} = any(${sql.placeholder('ids')})`)
+    .orderBy(orderLines.seq),
+);
+
+/** Locks orders in id order; unknown ids are omitted. Call it once, after route locks and before stock locks. */
+export async function lockOrders({ db }: Transaction, ids: readonly string[]): Promise<LockedOrder[]> {
+  const rows = await prepareOrderLock(db).execute({ ids });
+  // A separate statement, so that it sees what the previous holder of the lock committed.
+  const linesByOrderId = groupBy(await prepareLineLookup(db).execute({ ids }), (line) => line.orderId);
+  return rows.map((row) => ({ ...row, lines: linesByOrderId[row.id] ?? [] }));
+}
+
+export async function lockOrder(tx: Transaction, id: string): Promise<LockedOrder> {
+  const [order] = await lockOrders(tx, [id]);
+  return requireRecord(order, 'order', id);
+}
+
+/** Returns the lines that have a product, each with the key of its stock level. */
+export function getStockLines({ lines, fulfillmentLocationId }: LockedOrder): StockLine[] {
+  return lines.flatMap(({ productId, ...line }) =>
+    productId ? { ...line, productId, locationId: fulfillmentLocationId } : [],
+  );
+}
+
+async function writeOrder(
+  tx: Transaction,
+  order: LockedOrder,
+  changes: OrderChanges & Partial<Pick<OrderRow, 'status'>>,
+): Promise<void> {
+  const rows = await tx.db
+    .update(orders)
+    .set({ ...changes, version: order.version + 1, updatedAt: sql`now()` })
+    .where(eq(orders.id, order.id))
+    .returning();
+  Object.assign(order, getOnlyRow(rows));
+  tx.recordChange('order', order.id);
+}
+
+async function writeOrderWithEvent(
+  tx: Transaction,
+  order: LockedOrder,
+  event: Pick<typeof orderEvents.$inferInsert, 'type' | 'toStatus'>,
+  { changes, note }: OrderUpdate,
+): Promise<void> {
+  await insertRows(tx.db, orderEvents, [
+    {
+      ...event,
+      orderId: order.id,
+      fromStatus: order.status,
+      note,
+      actorId: tx.actor?.id,
+      occurredAt: tx.occurredAt,
+    },
+  ]);
+  await writeOrder(tx, order, { ...changes, status: event.toStatus });
+}
+
+/** Stores derived fields, which have no entry in the order's history. */
+export function updateOrder(tx: Transaction, order: LockedOrder, changes: OrderChanges): Promise<void> {
+  return writeOrder(tx, order, changes);
+}
+
+/** Stores a change that keeps the order's status, and appends it to the history. */
+export function recordOrderEvent(
+  tx: Transaction,
+  order: LockedOrder,
+  type: Exclude<OrderEventType, OrderTransition>,
+  update: OrderUpdate = {},
+): Promise<void> {
+  return writeOrderWithEvent(tx, order, { type, toStatus: order.status }, update);
+}
+
+/** The only way to change an order's status. */
+export async function transitionOrder(
+  tx: Transaction,
+  order: LockedOrder,
+  transition: OrderTransition,
+  update: OrderUpdate = {},
+): Promise<void> {
+  assertNoViolation(validateTransition(order, transition));
+  await writeOrderWithEvent(
+    tx,
+    order,
+    { type: transition, toStatus: orderTransitions[transition].to },
+    update,
+  );
+}

@@ -1,0 +1,45 @@
+import { orderEndpoints } from '@/domain/orders/endpoints';
+import { defineCommand } from '@/server/http/command';
+import { defineRoute } from '@/server/http/route';
+import { cancelOrder } from '@/server/workflows/cancelOrder';
+
+import { createOrder } from './creation';
+import { requestLabel } from './labels';
+import { listOrders } from './listQueries';
+import { lockOrder } from './lockedOrders';
+import { packOrder, voidPackaging } from './packing';
+import { getOrder } from './queries';
+import { confirmOrder } from './reservations';
+import { markOrderDelivered } from './shipments';
+
+export const orderRoutes = [
+  defineRoute(orderEndpoints.listOrders, ({ db }, { query }) => listOrders(db, query)),
+  defineRoute(orderEndpoints.getOrder, ({ db }, { params }) => getOrder(db, params.id)),
+  defineCommand(orderEndpoints.createOrder, async (tx, { body }) =>
+    getOrder(tx.db, await createOrder(tx, body)),
+  ),
+  defineCommand(orderEndpoints.confirmOrder, async (tx, { params: { id }, body }) => {
+    await confirmOrder(tx, await lockOrder(tx, id), body);
+    return getOrder(tx.db, id);
+  }),
+  defineCommand(orderEndpoints.packOrder, async (tx, { params: { id }, body }) => {
+    await packOrder(tx, await lockOrder(tx, id), body);
+    return getOrder(tx.db, id);
+  }),
+  defineCommand(orderEndpoints.unpackOrder, async (tx, { params: { id } }) => {
+    await voidPackaging(tx, await lockOrder(tx, id), 'unpack');
+    return getOrder(tx.db, id);
+  }),
+  defineCommand(orderEndpoints.requestLabel, async (tx, { params: { id }, body }) => {
+    await requestLabel(tx, await lockOrder(tx, id), body);
+    return getOrder(tx.db, id);
+  }),
+  defineCommand(orderEndpoints.cancelOrder, async (tx, { params: { id }, body }) => {
+    await cancelOrder(tx, id, body.reason);
+    return getOrder(tx.db, id);
+  }),
+  defineCommand(orderEndpoints.markOrderDelivered, async (tx, { params: { id } }) => {
+    await markOrderDelivered(tx, await lockOrder(tx, id));
+    return getOrder(tx.db, id);
+  }),
+];

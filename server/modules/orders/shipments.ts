@@ -1,0 +1,40 @@
+import { and, eq, isNull } from 'drizzle-orm';
+
+import { createInvalidTransition } from '@/domain/orders/transitions';
+import type { Transaction } from '@/server/db/transaction';
+import { ProblemError } from '@/server/http/problems';
+
+import { transitionOrder, type LockedOrder } from './lockedOrders';
+import { shipments } from './tables';
+
+/** Changes the order's valid shipment, if it has one. */
+export async function updateShipment(
+  tx: Transaction,
+  order: LockedOrder,
+  changes: Partial<typeof shipments.$inferInsert>,
+): Promise<void> {
+  await tx.db
+    .update(shipments)
+    .set(changes)
+    .where(and(eq(shipments.orderId, order.id), isNull(shipments.voidedAt)));
+  tx.recordChange('order', order.id);
+}
+
+export async function startDelivery(tx: Transaction, order: LockedOrder): Promise<void> {
+  await transitionOrder(tx, order, 'start_delivery');
+  await updateShipment(tx, order, { status: 'in_transit' });
+}
+
+export async function completeDelivery(tx: Transaction, order: LockedOrder): Promise<void> {
+  await transitionOrder(tx, order, 'deliver');
+  await updateShipment(tx, order, { status: 'delivered' });
+}
+
+/** Delivers a carrier or pickup order. An own-delivery order is delivered only by its stop's signature. */
+export async function markOrderDelivered(tx: Transaction, order: LockedOrder): Promise<void> {
+  if (order.fulfillmentMethod === 'own_delivery') {
+    throw new ProblemError(createInvalidTransition(order, 'deliver with fulfillmentMethod own_delivery'));
+  }
+  await startDelivery(tx, order);
+  await completeDelivery(tx, order);
+}

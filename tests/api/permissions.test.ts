@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from 'vitest';
+
+import { setUpTestCompany } from '@/tests/helpers/server';
+
+import { listOperations } from './operations';
+
+const ROLES = ['warehouse', 'driver', 'office', 'manager'];
+const PUBLIC_OPERATIONS = ['GET /health', 'POST /auth/login'];
+
+const company = await setUpTestCompany();
+const operations = await listOperations(company);
+
+/** Written independently of the permission table, so that a wrong entry there fails a test. */
+const expectedRolesByOperation = {
+  'GET /users': ['manager'],
+  'POST /locations': ['manager'],
+  'GET /customers': ['office', 'manager'],
+  'GET /inventory': ['warehouse', 'office', 'manager'],
+  'POST /products': ['office', 'manager'],
+  'POST /stock/counts': ['warehouse', 'manager'],
+  'GET /orders': ['warehouse', 'office', 'manager'],
+  'GET /orders/{id}': ['warehouse', 'office', 'manager'],
+  'POST /orders': ['office', 'manager'],
+  'POST /orders/{id}/confirm': ['office', 'manager'],
+  'POST /orders/{id}/pack': ['warehouse', 'office', 'manager'],
+  'POST /orders/{id}/label': ['warehouse', 'office', 'manager'],
+  'POST /orders/{id}/cancel': ['office', 'manager'],
+  'POST /orders/{id}/deliver': ['office', 'manager'],
+};
+
+function getDocumentedRoles({ description }) {
+  return ROLES.filter((role) => description.includes(role));
+}
+
+test('only sign-in and the health check are public', () => {
+  const publicOperations = operations.filter((operation) => operation.security.length === 0);
+  expect(publicOperations.map((operation) => operation.label).sort()).toEqual(PUBLIC_OPERATIONS);
+});
+
+test('operation ids are unique', () => {
+  expect(new Set(operations.map((operation) => operation.operationId)).size).toBe(operations.length);
+});
+
+test('the main routes permit the expected roles', () => {
+  const rolesByOperation = Object.fromEntries(
+    operations.map((operation) => [operation.label, getDocumentedRoles(operation)]),
+  );
+  expect(rolesByOperation).toMatchObject(expectedRolesByOperation);
+});
+
+// Sign-out ends the sessions that the other cases use, so it runs last.
+const protectedOperations = operations
+  .filter((operation) => !PUBLIC_OPERATIONS.includes(operation.label))
+  .sort((left, right) => Number(left.operationId === 'signOut') - Number(right.operationId === 'signOut'));
+
+test.each(protectedOperations)('$label needs a session and admits exactly its roles', async (operation) => {
+  const path = operation.path.replace(/\{\w+\}/g, () => randomUUID());
+  expect((await company.anonymous.sendRequest(operation.method, path)).status).toBe(401);
+
+  const admittedRoles: string[] = [];
+  for (const role of ROLES) {
+    const { status } = await company[role].sendRequest(operation.method, path);
+    expect([200, 403, 404, 409, 422]).toContain(status);
+    if (status !== 403) admittedRoles.push(role);
+  }
+  expect(admittedRoles).toEqual(getDocumentedRoles(operation));
+});

@@ -1,0 +1,13 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
+
+export function findChromiumPath() {
+  const searchPaths = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)));
+  const executablePath = process.env.CHROMIUM_PATH || searchPaths.find(existsSync);
+  if (!executablePath) throw new Error('chromium is not on PATH: install it, or set CHROMIUM_PATH');
+  return executablePath;
+}

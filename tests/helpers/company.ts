@@ -1,0 +1,53 @@
+import type { Pool } from 'pg';
+
+import { hashPassword } from '@/server/modules/auth/passwords';
+
+import { createHttpClient, type ApiTarget } from './httpClient';
+
+export const TEST_PASSWORD = 'pallet-ramp-4471';
+
+export const TEST_WAREHOUSE = {
+  name: 'Main warehouse',
+  address: '1 Feeder Road, Bristol BS2 0SB',
+  lat: 51.4495,
+  lng: -2.5743,
+  type: 'warehouse',
+};
+
+/** Returns an HTTP client that also carries the session's `token` and `user`. */
+export async function signInClient(target: ApiTarget, username: string, password = TEST_PASSWORD) {
+  const { token, user } = await createHttpClient(target).post('/auth/login', { username, password });
+  return { ...createHttpClient(target, token), token, user };
+}
+
+/** Sets up one warehouse and one signed-in user per role, whose username is the role. */
+export async function createTestCompany(target: ApiTarget, pool: Pool) {
+  await pool.query(
+    `insert into users (username, name, role, password_hash) values ('manager', $1, 'manager', $2)`,
+    ['Maya Okafor', await hashPassword(TEST_PASSWORD)],
+  );
+  const manager = await signInClient(target, 'manager');
+  const location = await manager.post('/locations', TEST_WAREHOUSE);
+
+  async function createUserClient(role: string, username: string, name = username) {
+    await manager.post('/users', {
+      username,
+      name,
+      role,
+      password: TEST_PASSWORD,
+      homeLocationId: location.id,
+    });
+    return signInClient(target, username);
+  }
+
+  const [warehouse, driver, office] = await Promise.all([
+    createUserClient('warehouse', 'warehouse', 'Will Hartley'),
+    createUserClient('driver', 'driver', 'Dana Petrova'),
+    createUserClient('office', 'office', 'Omar Farouk'),
+  ]);
+  manager.user.homeLocationId = location.id;
+  const anonymous = createHttpClient(target);
+  return { ...target, pool, location, manager, warehouse, driver, office, anonymous, createUserClient };
+}
+
+export type TestCompany = Awaited<ReturnType<typeof createTestCompany>>;

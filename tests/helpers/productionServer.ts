@@ -1,0 +1,43 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+
+const PINO_ERROR_LEVEL = 50;
+
+/** Starts the built server (`npm run build`) as its own process, on a free loopback port. */
+export async function startProductionServer(databaseUrl: string, environment: Record<string, string> = {}) {
+  // The working directory has no `.env`, and the environment is not inherited, so no real service is called.
+  const serverProcess = spawn(process.execPath, ['server/main.js'], {
+    cwd: 'dist',
+    env: {
+      PGPASSWORD: process.env.PGPASSWORD,
+      DATABASE_URL: databaseUrl,
+      SECRET_KEY: 'k'.repeat(32),
+      PORT: '0',
+      ...environment,
+    },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exitPromise = once(serverProcess, 'exit');
+  const errorLogLines: string[] = [];
+
+  const port = await new Promise<number>((resolve, reject) => {
+    createInterface(serverProcess.stdout).on('line', (line) => {
+      if (line.startsWith(`{"level":${PINO_ERROR_LEVEL}`)) errorLogLines.push(line);
+      else if (line.endsWith('"msg":"listening"}')) resolve(JSON.parse(line).port);
+    });
+    void exitPromise.then(([exitCode]) => reject(new Error(`server exited with exitCode ${exitCode}`)));
+  });
+
+  const origin = `http://127.0.0.1:${port}`;
+  return {
+    origin,
+    apiUrl: `${origin}/api`,
+    pid: serverProcess.pid,
+    errorLogLines,
+    stopServer: async (signal: NodeJS.Signals = 'SIGKILL') => {
+      serverProcess.kill(signal);
+      await exitPromise;
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+
+import { minBy } from 'es-toolkit';
+import { afterAll } from 'vitest';
+
+import { sourceWorkerUrl } from '@/dev/workerUrl';
+import { createAdapters } from '@/server/adapters';
+import { createApp } from '@/server/app';
+import { serverConfigSchema } from '@/server/config';
+import { verifyInvariants } from '@/server/db/invariants';
+import { createPool } from '@/server/db/pool';
+import { startListener } from '@/server/http/listener';
+import { createLogger } from '@/server/logger';
+import { invariants, routes } from '@/server/modules';
+
+import { createTestCompany } from './company';
+import { createTestDatabase } from './database';
+
+/** Fails when a reply lacks a field of its endpoint's schema, or has one that the schema does not declare. */
+function assertReply(method: string, path: string, body: unknown) {
+  const candidates = routes.filter(
+    ({ endpoint }) =>
+      endpoint.method === method &&
+      new RegExp(`^${endpoint.path.replace(/\{\w+\}/g, '[^/?]+')}(\\?|$)`).test(path),
+  );
+  const route = minBy(candidates, ({ endpoint }) => endpoint.path.split('{').length);
+  if (route) assert.deepEqual(body, route.endpoint.response.parse(body));
+}
+
+/** Starts one API instance in this process. `environment` overrides configuration variables. */
+export async function startApiInstance(databaseUrl: string, environment: Record<string, string> = {}) {
+  const config = serverConfigSchema.parse({
+    DATABASE_URL: databaseUrl,
+    SECRET_KEY: 'k'.repeat(32),
+    LOG_LEVEL: 'error',
+    ...environment,
+  });
+  const logger = createLogger(config.LOG_LEVEL);
+  const adapters = createAdapters(config, sourceWorkerUrl);
+  const app = await createApp({ config, logger, pool: createPool(config, logger), adapters });
+  const listener = await startListener(app.router, '127.0.0.1', 0);
+  return {
+    apiUrl: `http://127.0.0.1:${listener.port}/api`,
+    assertReply,
+    context: app.context,
+    stopInstance: async () => {
+      await listener.close();
+      await app.close();
+    },
+  };
+}
+
+/**
+ * Call at the top of a test file: `const company = await setUpTestCompany()`. Starts the API on a temporary
+ * database and, after the file's tests, checks every `db:verify` invariant on what they left.
+ */
+export async function setUpTestCompany(environment?: Record<string, string>) {
+  const database = await createTestDatabase();
+  const instance = await startApiInstance(database.url, environment);
+  const { context } = instance;
+  afterAll(async () => {
+    const results = await verifyInvariants(context.db, invariants).finally(async () => {
+      await instance.stopInstance();
+      await database.dropDatabase();
+    });
+    assert.deepEqual(
+      results.filter((result) => result.records.length > 0),
+      [],
+    );
+  });
+  return { ...(await createTestCompany(instance, context.pool)), context, databaseUrl: database.url };
+}
