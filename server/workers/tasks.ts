@@ -8,6 +8,8 @@ export type ProgressListener = (fraction: number) => void;
  * structured cloning. Each is imported on first use, so a thread loads only the libraries that it needs.
  */
 const taskLoaders = {
+  optimiseRoute: async () => (await import('@/server/solver/optimiseRoute')).optimiseRoute,
+  planFleet: async () => (await import('@/server/solver/planFleet')).planFleet,
   ...printingTaskLoaders,
   readOrderFile: async () => (await import('@/server/integrations/orderFiles/task')).runOrderFileTask,
 };

@@ -1,0 +1,32 @@
+import { getDurationS } from '../problem';
+import type { Random } from '../search/random';
+import { sortAscending } from '../search/sort';
+import type { FleetInstance } from './instance';
+
+const SHUFFLE_PROBABILITY = 0.35;
+
+/** Sort keys, indexed by node, for the order in which stops are inserted. A repeated key is drawn more often. */
+export function createSortKeys(instance: FleetInstance): Float64Array[] {
+  const { boxCounts, windowStartsS, windowEndsS, vehicles, hasDeadlines } = instance;
+  const depotNode = vehicles[0]?.startNode ?? 0;
+  const largestFirst = boxCounts.map((boxCount) => -boxCount);
+  const nearestFirst = boxCounts.map((_, node) => getDurationS(instance, depotNode, node));
+  const farthestFirst = nearestFirst.map((durationS) => -durationS);
+  const narrowestFirst = windowEndsS.map((endS, node) => endS - (windowStartsS[node] ?? 0));
+  const commonKeys = [largestFirst, largestFirst, farthestFirst, farthestFirst, nearestFirst];
+  return [...commonKeys, ...(hasDeadlines ? [narrowestFirst, windowEndsS] : [largestFirst, largestFirst])];
+}
+
+/** Shuffles `nodes` in place, or sorts them by one of `sortKeys`. */
+export function orderForInsertion(nodes: number[], sortKeys: Float64Array[], random: Random): void {
+  if (!random.drawBoolean(SHUFFLE_PROBABILITY)) {
+    sortAscending(nodes, sortKeys[random.drawIndex(sortKeys.length)]);
+    return;
+  }
+  for (let index = nodes.length - 1; index > 0; index--) {
+    const otherIndex = random.drawIndex(index + 1);
+    const node = nodes[index] ?? 0;
+    nodes[index] = nodes[otherIndex] ?? 0;
+    nodes[otherIndex] = node;
+  }
+}

@@ -1,0 +1,69 @@
+import { isEqual } from 'es-toolkit';
+
+import type { DurationMatrix, FleetStop, Vehicle } from '../problem';
+import { findNearestNodes } from '../search/neighbours';
+
+const NEIGHBOUR_COUNT = 100;
+
+/** A fleet problem in the layout that the search reads: typed arrays indexed by node. */
+export interface FleetInstance extends DurationMatrix {
+  /** `durationsS` transposed, so that the legs into one node are contiguous in memory. */
+  inboundDurationsS: Float32Array;
+  vehicles: Vehicle[];
+  /** For each vehicle, the index of the first vehicle that is interchangeable with it. */
+  vehicleTypes: number[];
+  stopNodes: number[];
+  boxCounts: Float64Array;
+  servicesS: Float64Array;
+  windowStartsS: Float64Array;
+  windowEndsS: Float64Array;
+  /** False if no window or shift has an end, in which case the search skips all time checks. */
+  hasDeadlines: boolean;
+  /** For each stop: the stop itself, then the nearest other stops. */
+  neighbours: (Int32Array | undefined)[];
+}
+
+export function createFleetInstance(
+  { nodeCount, durationsS }: DurationMatrix,
+  vehicles: Vehicle[],
+  stops: FleetStop[],
+): FleetInstance {
+  const stopNodes = stops.map((stop) => stop.node);
+
+  function indexByNode(field: keyof FleetStop): Float64Array {
+    const values = new Float64Array(nodeCount);
+    for (const stop of stops) values[stop.node] = stop[field];
+    return values;
+  }
+
+  function listNeighbours(node: number): Int32Array {
+    const row = durationsS.subarray(node * nodeCount);
+    return Int32Array.of(node, ...findNearestNodes(node, stopNodes, row, NEIGHBOUR_COUNT));
+  }
+
+  return {
+    nodeCount,
+    durationsS,
+    inboundDurationsS: transposeDurations({ nodeCount, durationsS }),
+    vehicles,
+    vehicleTypes: vehicles.map((vehicle) => vehicles.findIndex((other) => isEqual(other, vehicle))),
+    stopNodes,
+    boxCounts: indexByNode('boxCount'),
+    servicesS: indexByNode('serviceS'),
+    windowStartsS: indexByNode('windowStartS'),
+    windowEndsS: indexByNode('windowEndS'),
+    hasDeadlines:
+      stops.some((stop) => stop.windowEndS < Infinity) || vehicles.some((vehicle) => vehicle.endS < Infinity),
+    neighbours: Array.from({ length: nodeCount }, (_, node) =>
+      stopNodes.includes(node) ? listNeighbours(node) : undefined,
+    ),
+  };
+}
+
+/** Returns `durationsS` itself if it is symmetric, which halves the search's cache footprint. */
+function transposeDurations({ nodeCount, durationsS }: DurationMatrix): Float32Array {
+  const transposed = durationsS.map(
+    (_, cell) => durationsS[(cell % nodeCount) * nodeCount + Math.floor(cell / nodeCount)] ?? 0,
+  );
+  return transposed.every((durationS, cell) => durationS === durationsS[cell]) ? durationsS : transposed;
+}

@@ -1,0 +1,48 @@
+import { range } from 'es-toolkit';
+import { afterAll, expect, test } from 'vitest';
+
+import { sourceWorkerUrl } from '@/dev/workerUrl';
+import { planFleet } from '@/server/solver/planFleet';
+import { createLineMatrix, createStop, DEPOT_SHIFT } from '@/tests/helpers/routingProblems';
+
+import { createWorkerPool } from './pool';
+
+const pool = createWorkerPool({ workerUrl: sourceWorkerUrl });
+afterAll(pool.close);
+
+const problem = {
+  matrix: createLineMatrix(range(200)),
+  vehicles: [{ ...DEPOT_SHIFT, capacityBoxes: 150 }],
+  stops: range(1, 200).map((node) => createStop(node)),
+  limit: { iterationCount: 100 },
+};
+const longProblem = { ...problem, limit: { timeLimitMs: 20_000 } };
+
+test('returns the same result as a direct call', async () => {
+  expect(await pool.runTask('planFleet', problem)).toEqual(planFleet(problem));
+});
+
+test("rejects with the task's error", async () => {
+  await expect(pool.runTask('planFleet', { ...problem, stops: [createStop(200)] })).rejects.toThrow(
+    'Node 200 is outside',
+  );
+});
+
+test('reports progress while a task runs, aborts it, and accepts further tasks', async () => {
+  const controller = new AbortController();
+  const result = pool.runTask('planFleet', longProblem, {
+    signal: controller.signal,
+    onProgress: (fraction) => controller.abort(fraction),
+  });
+  await expect(result).rejects.toMatchObject({ name: 'AbortError' });
+  expect(controller.signal.reason).toBeGreaterThan(0);
+  expect(controller.signal.reason).toBeLessThan(1);
+  expect((await pool.runTask('planFleet', problem)).unassigned).toHaveLength(49);
+});
+
+test('rejects a running task when the pool closes', async () => {
+  const closingPool = createWorkerPool({ workerUrl: sourceWorkerUrl });
+  await expect(
+    closingPool.runTask('planFleet', longProblem, { onProgress: closingPool.close }),
+  ).rejects.toThrow('Terminating');
+});
