@@ -26,6 +26,7 @@ describe.each([
   test('for every text colour on every surface', () => {
     const surfaces = [
       colors.background,
+      colors.selection,
       colors.elevation.level1,
       colors.elevation.level3,
       colors.elevation.level4,

@@ -53,6 +53,7 @@ export const darkColors = {
   shadow: '#000000',
   scrim: '#05070C',
   backdrop: 'rgba(5, 7, 12, 0.82)',
+  selection: '#262629',
   hover: 'rgba(255, 255, 255, 0.05)',
   ripple: 'rgba(255, 255, 255, 0.16)',
   elevation: {
@@ -100,6 +101,7 @@ export const lightColors: ThemeColors = {
   shadow: '#000000',
   scrim: '#05070C',
   backdrop: 'rgba(5, 7, 12, 0.6)',
+  selection: '#FFF5D6',
   hover: 'rgba(10, 14, 23, 0.05)',
   ripple: 'rgba(110, 120, 150, 0.3)',
   elevation: {

@@ -85,7 +85,7 @@ const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
     backgroundColor: colors.elevation.level1,
   },
   compact: { gap: spacing.sm, padding: spacing.lg, borderRadius: radius.panel },
-  selected: { borderColor: colors.secondary },
+  selected: { borderColor: colors.secondary, backgroundColor: colors.selection },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
   footer: { paddingTop: spacing.md, borderTopWidth: borderWidth, borderColor: colors.outlineVariant },

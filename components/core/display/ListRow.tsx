@@ -24,7 +24,7 @@ export interface ListRowProps extends Pick<
   trailing?: ReactNode;
   /** A control beside the row's pressable area. */
   action?: ReactNode;
-  /** Shown under the subtitle. */
+  /** Shown under the title and subtitle, at the row's full width. */
   children?: ReactNode;
   /** Gives the row its own border and fill, for use outside a Section. */
   isCard?: boolean;
@@ -52,25 +52,27 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const hasChevron = onPress !== undefined && trailing === undefined && !action;
-  const frameStyle = [isCard && styles.card, isSelected && styles.selected, isDisabled && styles.disabled];
+  const frameStyle = [isCard && styles.card, isSelected && styles.selected];
   const rowStyle = [styles.row, action ? styles.fill : frameStyle];
   const content = (
     <>
-      {leading ?? (icon && <IconBox icon={icon} tone={tone} />)}
-      <View style={styles.text}>
-        <Text variant="titleMedium" weight="semiBold">
-          {title}
-        </Text>
-        {subtitle ? <Text color="muted">{subtitle}</Text> : null}
-        {children ? <View style={styles.details}>{children}</View> : null}
+      <View style={styles.summary}>
+        {leading ?? (icon && <IconBox icon={icon} tone={isDisabled ? 'neutral' : tone} />)}
+        <View style={styles.text}>
+          <Text variant="titleMedium" weight="semiBold" style={isDisabled && styles.disabled}>
+            {title}
+          </Text>
+          {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+        </View>
+        {value !== undefined && (
+          <Text variant="titleSmall" color="subtle" align="right" isTabular style={styles.value}>
+            {value}
+          </Text>
+        )}
+        {isDisabled && trailing ? <View style={styles.disabled}>{trailing}</View> : trailing}
+        {hasChevron && <Icon name="chevron-right" size={20} color="muted" />}
       </View>
-      {value !== undefined && (
-        <Text variant="titleSmall" color="subtle" align="right" isTabular style={styles.value}>
-          {value}
-        </Text>
-      )}
-      {trailing}
-      {hasChevron && <Icon name="chevron-right" size={20} color="muted" />}
+      {children}
     </>
   );
   const row = onPress ? (
@@ -100,10 +102,10 @@ export function ListRow({
 }
 
 const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'center',
+    gap: 10,
     minHeight: sizes.row,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
@@ -115,11 +117,10 @@ const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.elevation.level1,
   },
-  selected: { borderColor: colors.secondary, backgroundColor: colors.elevation.level4 },
+  selected: { borderColor: colors.secondary, backgroundColor: colors.selection },
   disabled: { opacity: DISABLED_OPACITY },
   actionRow: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
   fill: { flex: 1 },
   text: { flex: 1, gap: 2 },
-  details: { gap: spacing.sm, marginTop: spacing.xs },
   value: { maxWidth: '45%' },
 }));

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type IconName, radius, spacing, type Tone } from '@/constants';
+import { type IconName, radius, spacing, type TextVariant, type Tone } from '@/constants';
+import { useResponsive } from '@/hooks/useResponsive';
 import { type DateInput, formatNumber } from '@/lib/format';
 
 import { Card } from './Card';
@@ -9,7 +10,11 @@ import { IconBox } from './IconBox';
 import { LastUpdated } from './LastUpdated';
 import { Text } from './Text';
 
-const MAX_HEADLINE_LENGTH = 7;
+/** Returns the largest variant at which the value fits on one line of a TileGrid cell. */
+function getValueVariant(characterCount: number, isDesktop: boolean): TextVariant {
+  if (characterCount <= (isDesktop ? 11 : 7)) return 'headlineMedium';
+  return characterCount <= (isDesktop ? 16 : 10) ? 'titleLarge' : 'titleMedium';
+}
 
 interface StatTileProps {
   label: string;
@@ -30,6 +35,7 @@ export function StatTile({
   updatedAt,
   onPress,
 }: StatTileProps): ReactNode {
+  const { isDesktop } = useResponsive();
   const valueText = typeof value === 'number' ? formatNumber(value) : value;
   return (
     <Card aria-label={onPress ? undefined : label} onPress={onPress} style={styles.tile}>
@@ -40,10 +46,7 @@ export function StatTile({
         <IconBox icon={icon} tone={tone} size="small" />
       </View>
       <View style={styles.body}>
-        <Text
-          variant={valueText.length > MAX_HEADLINE_LENGTH ? 'titleLarge' : 'headlineMedium'}
-          weight="bold"
-        >
+        <Text variant={getValueVariant(valueText.length, isDesktop)} weight="bold">
           {valueText}
         </Text>
         {caption ? <Text color="subtle">{caption}</Text> : null}

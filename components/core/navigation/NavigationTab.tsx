@@ -55,5 +55,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tab: { alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radius.banner },
   indicator: { alignItems: 'center', justifyContent: 'center', width: 56, height: 30, borderRadius: 15 },
   activeIndicator: { backgroundColor: colors.secondaryContainer },
-  badge: { position: 'absolute', top: -3, right: 0 },
+  badge: { position: 'absolute', top: -4, left: 34 },
 }));
