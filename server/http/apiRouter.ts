@@ -6,6 +6,7 @@ import { Hono, type Context } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 
 import type { Endpoint } from '@/domain/api/endpoint';
+import { ON_BEHALF_OF_HEADER } from '@/domain/sync/headers';
 import type { ServerContext } from '@/server/context';
 
 import { authorizeRequest } from './authorization';
@@ -53,7 +54,14 @@ async function handleRequest(context: ServerContext, route: Route, http: HttpCon
     await assertBodySize(http, endpoint);
     const { input, idempotency } = await readRequestInput(endpoint, http.req);
     const clientAddress = getClientAddress(http, context.config.TRUSTED_PROXY_COUNT);
-    const reply = await route.execute(context, { session, input, idempotency, clientAddress });
+    const onBehalfOfUserId = http.req.header(ON_BEHALF_OF_HEADER);
+    const reply = await route.execute(context, {
+      session,
+      input,
+      idempotency,
+      clientAddress,
+      onBehalfOfUserId,
+    });
     response = createSuccessResponse(endpoint, reply, requestId);
   } catch (error) {
     const problem = convertToProblem(error);

@@ -7,9 +7,10 @@ import type { Database } from '@/server/db/pool';
 import { runTransaction, type UserTransaction } from '@/server/db/transaction';
 import { getCommandIncidentKey, openIncident, resolveIncidents } from '@/server/modules/incidents/service';
 
+import { getCommandActor } from './commandActor';
 import { runOnce } from './idempotency';
 import { ProblemError } from './problems';
-import { getSession, type Route, type RouteInput, type RouteReply } from './route';
+import type { Route, RouteInput, RouteReply } from './route';
 
 interface CommandOptions<E extends Endpoint> {
   /**
@@ -40,7 +41,7 @@ export function defineCommand<E extends Endpoint>(
       const { idempotency } = request;
       const input = request.input as RouteInput<E>;
       const commandInput: CommandInput = request.input;
-      const actor = getSession(request).user;
+      const actor = await getCommandActor(context.db, endpoint, request);
       const origin = { actor, occurredAt: commandInput.body?.occurredAt };
 
       if (!idempotency || !findRejectionSubject) {

@@ -30,6 +30,8 @@ export interface RouteRequest {
   input: object;
   idempotency: IdempotencyClaim | null;
   clientAddress: string;
+  /** The unchecked `loadbay-on-behalf-of` header. */
+  onBehalfOfUserId?: string;
 }
 
 export interface Route {

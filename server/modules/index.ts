@@ -12,6 +12,7 @@ import { locationRoutes } from './locations/routes';
 import { orderInvariants } from './orders/invariants';
 import { orderJobHandlers } from './orders/jobs';
 import { orderRoutes } from './orders/routes';
+import { syncRoutes } from './sync/routes';
 import { systemJobHandlers } from './system/jobs';
 import { systemRoutes } from './system/routes';
 import { userRoutes } from './users/routes';
@@ -23,6 +24,7 @@ export const routes: Route[] = [
   ...inventoryRoutes,
   ...locationRoutes,
   ...orderRoutes,
+  ...syncRoutes,
   ...systemRoutes,
   ...userRoutes,
 ];

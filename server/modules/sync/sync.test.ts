@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from 'vitest';
+
+import { ON_BEHALF_OF_HEADER } from '@/domain/sync/headers';
+import { TEST_WAREHOUSE } from '@/tests/helpers/company';
+import { createTestProduct } from '@/tests/helpers/records';
+import { setUpTestCompany } from '@/tests/helpers/server';
+
+const company = await setUpTestCompany();
+const { manager, warehouse } = company;
+const product = await createTestProduct(company);
+const countBody = { locationId: company.location.id, lines: [{ productId: product.id, qtyCounted: 4 }] };
+
+function createOnBehalfOptions(userId, idempotencyKey = randomUUID()) {
+  return { idempotencyKey, headers: { [ON_BEHALF_OF_HEADER]: userId } };
+}
+
+test("lists only the caller's committed keys", async () => {
+  const [committedKey, unusedKey] = [randomUUID(), randomUUID()];
+  await warehouse.post('/stock/counts', countBody, { idempotencyKey: committedKey });
+  const path = `/commands/applied?keys=${committedKey},${unusedKey}`;
+  expect(await warehouse.get(path)).toEqual({ keys: [committedKey] });
+  expect(await manager.get(path)).toEqual({ keys: [] });
+});
+
+test("a manager who resends a deactivated user's committed command gets the stored reply", async () => {
+  const author = await company.createUserClient('warehouse', 'author');
+  const idempotencyKey = randomUUID();
+  const count = await author.post('/stock/counts', countBody, { idempotencyKey });
+  await manager.patch(`/users/${author.user.id}`, { active: false });
+  expect(
+    await manager.post('/stock/counts', countBody, createOnBehalfOptions(author.user.id, idempotencyKey)),
+  ).toEqual(count);
+});
+
+test('only a manager acts for another user, who must be deactivated, and only in a queueable command', async () => {
+  const { user } = await company.createUserClient('manager', 'former-manager');
+  await manager.patch(`/users/${user.id}`, { active: false });
+  const replies = await Promise.allSettled([
+    warehouse.post('/stock/counts', countBody, createOnBehalfOptions(user.id)),
+    manager.post('/stock/counts', countBody, createOnBehalfOptions(warehouse.user.id)),
+    manager.post('/stock/counts', countBody, createOnBehalfOptions('not-an-id')),
+    manager.post('/locations', { ...TEST_WAREHOUSE, name: 'Annex' }, createOnBehalfOptions(user.id)),
+  ]);
+  expect(replies.map((reply) => reply.reason?.code)).toEqual(Array(4).fill('permission_denied'));
+});
