@@ -39,3 +39,14 @@ export class StorageError extends Error {
 export function getProblem(error: unknown): Problem | null {
   return error instanceof ApiError ? error.problem : null;
 }
+
+/** Whether the server no longer accepts the session's token. */
+export function isSessionProblem(problem: Problem): boolean {
+  return problem.code === 'unauthenticated' || problem.code === 'deactivated';
+}
+
+/** Whether the record no longer exists for this user, which makes a cached copy of it invalid. */
+export function isAccessError(error: unknown): boolean {
+  const code = getProblem(error)?.code;
+  return code === 'not_found' || code === 'permission_denied';
+}

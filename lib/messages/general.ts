@@ -14,7 +14,11 @@ export const generalMessages: ProblemMessages<GeneralProblemCode> = {
     "This can't be done at this stage.",
   ),
   stale_version: 'Someone else changed this while you were editing. Check their changes and try again.',
-  payload_too_large: 'That is too large to send.',
+  payload_too_large: createDataMessage(
+    z.object({ maxBytes: z.number() }),
+    ({ maxBytes }) => `That is too large to send. The limit is about ${Math.round(maxBytes / 2 ** 20)} MB.`,
+    'That is too large to send.',
+  ),
   invalid_input: "Some details aren't valid. Check them and try again.",
   idempotency_key_reused: 'This was already saved with different details.',
   throttled: 'Too many attempts. Wait a few minutes and try again.',

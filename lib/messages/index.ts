@@ -49,3 +49,8 @@ export function getErrorMessage(error: unknown): string {
   if (error instanceof StorageError) return "Couldn't save on this device. Free up some space and try again.";
   return FALLBACK_MESSAGE;
 }
+
+/** Returns why an outbox item is in Sync problems. */
+export function getRejectionMessage({ problem }: { problem: Problem | null }): string {
+  return problem ? getProblemMessage(problem) : "This couldn't be sent after several tries.";
+}

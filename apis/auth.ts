@@ -1,0 +1,5 @@
+import { authEndpoints } from '@/domain/auth/endpoints';
+
+import { apiClient } from './client';
+
+export const authApi = apiClient.bindEndpoints(authEndpoints);

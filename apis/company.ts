@@ -1,0 +1,5 @@
+import { companyEndpoints } from '@/domain/company/endpoints';
+
+import { apiClient } from './client';
+
+export const companyApi = apiClient.bindEndpoints(companyEndpoints);

@@ -1,0 +1,35 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { throttle } from 'es-toolkit';
+import { AppState } from 'react-native';
+
+import { SERVER_TIME_HEADER } from '@/domain/api/headers';
+import { systemEndpoints } from '@/domain/api/systemEndpoints';
+
+import { apiBaseUrl } from './apiBaseUrl';
+import { logError } from './logError';
+
+/** Feeds TanStack Query's `onlineManager` and `focusManager`. "Online" means that the API answers. */
+export function watchConnectivity(): void {
+  NetInfo.configure({
+    // The platform's own check reports a warehouse network without internet access as unreachable.
+    useNativeReachability: false,
+    reachabilityUrl: `${apiBaseUrl}${systemEndpoints.getHealth.path}`,
+    reachabilityMethod: 'GET',
+    reachabilityTest: (response) => Promise.resolve(response.ok && response.headers.has(SERVER_TIME_HEADER)),
+    reachabilityShortTimeout: 3_000,
+  });
+  NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+    onlineManager.setOnline(isConnected !== false && isInternetReachable !== false),
+  );
+  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+}
+
+const refreshConnectivity = throttle(() => void NetInfo.refresh().catch(logError), 1_000, {
+  edges: ['leading'],
+});
+
+/** Checks connectivity again when the outcome of a request contradicts the current state. */
+export function reportReachability(isReachable: boolean): void {
+  if (isReachable !== onlineManager.isOnline()) refreshConnectivity();
+}

@@ -1,0 +1,7 @@
+import { type Href, router } from 'expo-router';
+
+/** Goes back, or to `fallbackHref` when the screen was opened directly by a link. */
+export function goBack(fallbackHref: Href = '/'): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallbackHref);
+}

@@ -1,0 +1,139 @@
+import type { InfiniteData, QueryFunctionContext } from '@tanstack/react-query';
+import type { z } from 'zod';
+
+import type { ApiReply, ApiRequest, BoundEndpoint, UntypedRequest } from '@/apis/client/types';
+import type { EntityType } from '@/domain/api/changeEvents';
+import type { Endpoint, EndpointReply } from '@/domain/api/endpoint';
+import { MAX_PAGE_SIZE, type Page } from '@/domain/api/pagination';
+
+import { assertOnline } from './assertOnline';
+import { type ApiQueryKey, getQueryKey, isQueryAffected, type QueryKind } from './queryKeys';
+import type { QueryPersistence } from './queryPersistence';
+
+export type ListEndpoint = Endpoint & { response: z.ZodType<Page<unknown>> };
+export type ListItem<E extends Endpoint> = EndpointReply<E> extends Page<infer Item> ? Item : never;
+
+type Cursor = string | null;
+type FetchContext = Pick<QueryFunctionContext, 'client' | 'queryKey' | 'signal' | 'meta'>;
+
+interface BaseOptions<Data> {
+  queryKey: ApiQueryKey;
+  meta: Pick<Endpoint, 'entityTypes'>;
+  initialData: () => Data | undefined;
+  initialDataUpdatedAt: () => number | undefined;
+}
+
+export interface ReplyOptions<Data> extends BaseOptions<Data> {
+  queryFn: (context: FetchContext) => Promise<Data>;
+}
+
+interface ListOptions<Item> extends BaseOptions<InfiniteData<Page<Item>, Cursor>> {
+  queryFn: (context: FetchContext & { pageParam: Cursor }) => Promise<Page<Item>>;
+  initialPageParam: Cursor;
+  getNextPageParam: (page: Page<Item>) => Cursor;
+}
+
+/** TanStack Query options for an endpoint, for hooks and for prefetching through the query client. */
+interface QueryOptionsFactory {
+  getReplyOptions: <E extends Endpoint>(
+    endpoint: BoundEndpoint<E>,
+    request: ApiRequest<E> | null,
+  ) => ReplyOptions<ApiReply<E>>;
+  getListOptions: <E extends ListEndpoint>(
+    endpoint: BoundEndpoint<E>,
+    request: ApiRequest<E> | null,
+  ) => ListOptions<ListItem<E>>;
+  getAllPagesOptions: <E extends ListEndpoint>(
+    endpoint: BoundEndpoint<E>,
+    request: ApiRequest<E> | null,
+  ) => ReplyOptions<Page<ListItem<E>>>;
+}
+
+/** `getQueuedEntityTypes` returns the entity types that queued outbox commands will change. */
+export function createQueryOptionsFactory(
+  persistence: QueryPersistence,
+  getQueuedEntityTypes: () => ReadonlySet<EntityType>,
+): QueryOptionsFactory {
+  function getBaseOptions<Data>(endpoint: Endpoint, kind: QueryKind, request: unknown): BaseOptions<Data> {
+    const queryKey = getQueryKey(endpoint, kind, request);
+    return {
+      queryKey,
+      meta: { entityTypes: endpoint.entityTypes },
+      initialData: () => persistence.readData(endpoint, queryKey) as Data | undefined,
+      initialDataUpdatedAt: () => persistence.readUpdatedAtMs(queryKey),
+    };
+  }
+
+  /**
+   * Screens apply queued commands on top of cached data. A refetch could return data that already
+   * includes one of them, so it is cancelled, which aborts `context.signal` and keeps the cached data.
+   */
+  async function cancelRefetchWhileQueued(context: FetchContext): Promise<void> {
+    const { client, queryKey } = context;
+    const state = client.getQueryState(queryKey);
+    const isRefetch = state?.data !== undefined && !state.fetchMeta?.fetchMore;
+    if (isRefetch && isQueryAffected(context, getQueuedEntityTypes())) {
+      await client.cancelQueries({ queryKey, exact: true });
+    }
+  }
+
+  async function fetchReply<E extends Endpoint>(
+    endpoint: BoundEndpoint<E>,
+    request: unknown,
+    context: FetchContext,
+  ): Promise<ApiReply<E>> {
+    const { signal } = context;
+    await cancelRefetchWhileQueued(context);
+    assertOnline();
+    return endpoint.send(request as ApiRequest<E>, { signal });
+  }
+
+  async function fetchPage<E extends ListEndpoint>(
+    endpoint: BoundEndpoint<E>,
+    request: unknown,
+    paging: { cursor: Cursor; pageSize?: number },
+    context: FetchContext,
+  ): Promise<Page<ListItem<E>>> {
+    const { params, query } = request as UntypedRequest;
+    return (await fetchReply(endpoint, { params, query: { ...query, ...paging } }, context)) as Page<
+      ListItem<E>
+    >;
+  }
+
+  async function fetchAllPages<E extends ListEndpoint>(
+    endpoint: BoundEndpoint<E>,
+    request: unknown,
+    context: FetchContext,
+  ): Promise<Page<ListItem<E>>> {
+    const items: ListItem<E>[] = [];
+    let cursor: Cursor = null;
+    do {
+      const page: Page<ListItem<E>> = await fetchPage(
+        endpoint,
+        request,
+        { cursor, pageSize: MAX_PAGE_SIZE },
+        context,
+      );
+      items.push(...page.items);
+      cursor = page.nextCursor;
+    } while (cursor !== null);
+    return { items, nextCursor: null };
+  }
+
+  return {
+    getReplyOptions: (endpoint, request) => ({
+      ...getBaseOptions(endpoint, 'reply', request),
+      queryFn: (context) => fetchReply(endpoint, request, context),
+    }),
+    getListOptions: (endpoint, request) => ({
+      ...getBaseOptions(endpoint, 'pages', request),
+      queryFn: (context) => fetchPage(endpoint, request, { cursor: context.pageParam }, context),
+      initialPageParam: null,
+      getNextPageParam: (page) => page.nextCursor,
+    }),
+    getAllPagesOptions: (endpoint, request) => ({
+      ...getBaseOptions(endpoint, 'allPages', request),
+      queryFn: (context) => fetchAllPages(endpoint, request, context),
+    }),
+  };
+}

@@ -1,0 +1,130 @@
+import { logError } from '@/lib/logError';
+
+import { type KeyValueStorage, listKeys, readEntries } from './keyValueStorage';
+
+const KEY_PREFIX = 'cache:';
+const MAX_CACHE_BYTES = 4_000_000;
+/** Android cannot read back an AsyncStorage row above 2 MB. */
+const MAX_ENTRY_BYTES = 1_500_000;
+
+interface CacheEntry {
+  text: string;
+  updatedAtMs: number;
+  byteCount: number;
+}
+
+/** One user's size-bounded cache, with synchronous reads. A failed write loses cache entries only. */
+export interface CacheStorage {
+  /** Loads the entries of `userId` and deletes every other user's. */
+  open: (userId: string) => Promise<void>;
+  /** Stops reads and writes, and keeps the stored entries. */
+  close: () => void;
+  getNames: () => string[];
+  read: (name: string) => CacheEntry | undefined;
+  write: (name: string, text: string, updatedAtMs: number) => void;
+  remove: (name: string) => void;
+  waitForWrites: () => Promise<void>;
+  clear: () => Promise<void>;
+}
+
+const textEncoder = new TextEncoder();
+
+export function createCacheStorage(storage: KeyValueStorage, maxBytes = MAX_CACHE_BYTES): CacheStorage {
+  /** Ordered from least to most recently used. */
+  const entries = new Map<string, CacheEntry>();
+  let totalByteCount = 0;
+  let userPrefix: string | null = null;
+  let lastOperation = Promise.resolve();
+
+  function runInOrder(operation: () => Promise<void>): Promise<void> {
+    lastOperation = lastOperation.then(operation).catch(logError);
+    return lastOperation;
+  }
+
+  function addEntry(name: string, text: string, updatedAtMs: number): CacheEntry {
+    deleteEntry(name);
+    const byteCount = textEncoder.encode(`${userPrefix}${name}${updatedAtMs}:${text}`).length;
+    const entry = { text, updatedAtMs, byteCount };
+    entries.set(name, entry);
+    totalByteCount += byteCount;
+    return entry;
+  }
+
+  function deleteEntry(name: string): void {
+    totalByteCount -= entries.get(name)?.byteCount ?? 0;
+    entries.delete(name);
+  }
+
+  function deleteAllEntries(): void {
+    entries.clear();
+    totalByteCount = 0;
+  }
+
+  function open(userId: string): Promise<void> {
+    const prefix = `${KEY_PREFIX}${userId}:`;
+    deleteAllEntries();
+    userPrefix = prefix;
+    return runInOrder(async () => {
+      const foreignKeys = (await listKeys(storage, KEY_PREFIX)).filter((key) => !key.startsWith(prefix));
+      if (foreignKeys.length > 0) await storage.multiRemove(foreignKeys);
+      const storedEntries = [...(await readEntries(storage, prefix))];
+      if (userPrefix !== prefix) return;
+      storedEntries.sort(([, first], [, second]) => parseInt(first, 10) - parseInt(second, 10));
+      for (const [name, value] of storedEntries) {
+        addEntry(name, value.slice(value.indexOf(':') + 1), parseInt(value, 10));
+      }
+    });
+  }
+
+  function close(): void {
+    userPrefix = null;
+    deleteAllEntries();
+  }
+
+  function read(name: string): CacheEntry | undefined {
+    const entry = entries.get(name);
+    if (entry && entries.delete(name)) entries.set(name, entry);
+    return entry;
+  }
+
+  function remove(name: string): void {
+    if (!entries.has(name)) return;
+    const key = `${userPrefix}${name}`;
+    deleteEntry(name);
+    void runInOrder(() => storage.multiRemove([key]));
+  }
+
+  function write(name: string, text: string, updatedAtMs: number): void {
+    if (userPrefix === null) return;
+    if (addEntry(name, text, updatedAtMs).byteCount > Math.min(MAX_ENTRY_BYTES, maxBytes))
+      return remove(name);
+    for (const oldestName of entries.keys()) {
+      if (totalByteCount <= maxBytes) break;
+      remove(oldestName);
+    }
+    const key = `${userPrefix}${name}`;
+    // After a failed write, the key's previous value is outdated.
+    void runInOrder(() =>
+      storage.setItem(key, `${updatedAtMs}:${text}`).catch(() => storage.multiRemove([key])),
+    );
+  }
+
+  function clear(): Promise<void> {
+    deleteAllEntries();
+    return runInOrder(async () => {
+      const keys = await listKeys(storage, KEY_PREFIX);
+      if (keys.length > 0) await storage.multiRemove(keys);
+    });
+  }
+
+  return {
+    open,
+    close,
+    read,
+    write,
+    remove,
+    clear,
+    getNames: () => [...entries.keys()],
+    waitForWrites: () => lastOperation,
+  };
+}

@@ -1,0 +1,8 @@
+import type { UntypedOutboxCommand } from '@/lib/outbox/defineOutboxCommand';
+
+import { inventoryCommands } from './inventory';
+
+/** Every command that the outbox can send. Queued items refer to one by its endpoint's name. */
+export const outboxCommands = Object.values<UntypedOutboxCommand>({
+  ...inventoryCommands,
+});

@@ -1,0 +1,75 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { once } from 'es-toolkit';
+
+import type { User } from '@/domain/users/schemas';
+import { watchConnectivity } from '@/lib/connectivity';
+import { logError } from '@/lib/logError';
+import { OUTBOX_KEY_PREFIX } from '@/lib/outbox/itemRepository';
+import { cacheStorage } from '@/lib/storage/deviceStorage';
+import { watchExternalWrites } from '@/lib/storage/sharedAccess';
+
+import { loadDrafts, reloadDraft } from './drafts';
+import { commandRunner, outbox, publishOutboxState } from './outbox';
+import { invalidateEntities, queryClient } from './queryCache';
+import { serverClock } from './serverClock';
+import { loadSession, SESSION_KEY, type SessionEndReason, useSessionStore } from './session';
+import { loadSettings, SETTINGS_KEY } from './settings';
+
+async function openUserData(user: User, token: string): Promise<void> {
+  await cacheStorage.open(user.id);
+  await loadDrafts(user.id, (draftId) => outbox.findItem(draftId) !== undefined).catch(logError);
+  if (useSessionStore.getState().token !== token) return;
+  queryClient.getQueryCache().clear();
+  useSessionStore.setState({ isReady: true });
+  outbox.setUser(user);
+}
+
+/** Outbox items and drafts always stay. The cache stays only for a user whose session expired. */
+function closeUserData(endReason: SessionEndReason | null): void {
+  outbox.setUser(null);
+  cacheStorage.close();
+  queryClient.getQueryCache().clear();
+  if (endReason === 'signed_out' || endReason === 'deactivated') void cacheStorage.clear();
+}
+
+async function reloadOutboxItem(id: string): Promise<void> {
+  const previousItem = outbox.findItem(id);
+  const item = await outbox.reloadItem(id);
+  if (previousItem && item?.status !== 'queued') {
+    invalidateEntities(
+      [...commandRunner.getEntityTypes([previousItem])].map((entityType) => ({ entityType })),
+    );
+  }
+}
+
+function applyExternalWrite(key: string): Promise<void> {
+  if (key === SESSION_KEY) return loadSession();
+  if (key === SETTINGS_KEY) return loadSettings();
+  if (key.startsWith(OUTBOX_KEY_PREFIX)) return reloadOutboxItem(key.slice(OUTBOX_KEY_PREFIX.length));
+  return reloadDraft(key);
+}
+
+const connectStores = once(() => {
+  watchConnectivity();
+  watchExternalWrites((key) => void applyExternalWrite(key).catch(logError));
+  for (const manager of [onlineManager, focusManager]) {
+    manager.subscribe((isAvailable) => {
+      if (isAvailable) void outbox.flush();
+    });
+  }
+  useSessionStore.subscribe(({ token, user, isReady, endReason }, previous) => {
+    if (token === previous.token) return;
+    // The same user has a new token, so the cache and drafts stay open.
+    if (isReady) return outbox.setUser(user);
+    if (previous.token !== null) closeUserData(endReason);
+    publishOutboxState();
+    if (token !== null && user) void openUserData(user, token);
+  });
+});
+
+/** Loads what the first screen needs from the device, and keeps the stores in step from then on. */
+export async function initializeStores(): Promise<void> {
+  connectStores();
+  await Promise.all([loadSettings(), serverClock.load(), outbox.load()]);
+  await loadSession().catch(logError);
+}

@@ -1,0 +1,21 @@
+import { createApiCache } from '@/lib/query/apiCache';
+import { createQueryClient } from '@/lib/query/createQueryClient';
+import { createInvalidation } from '@/lib/query/invalidation';
+import { createQueryOptionsFactory } from '@/lib/query/queryOptions';
+import { createQueryPersistence } from '@/lib/query/queryPersistence';
+import { cacheStorage } from '@/lib/storage/deviceStorage';
+
+import { useOutboxStore } from './outboxState';
+
+export const queryClient = createQueryClient();
+
+const persistence = createQueryPersistence(queryClient, cacheStorage);
+
+export const apiCache = createApiCache(queryClient, persistence);
+
+export const { getReplyOptions, getListOptions, getAllPagesOptions } = createQueryOptionsFactory(
+  persistence,
+  () => useOutboxStore.getState().queuedEntityTypes,
+);
+
+export const { invalidateEntities, invalidateEntityTypes, cancelRefetches } = createInvalidation(queryClient);
