@@ -1,5 +1,4 @@
 import { ExpoRoot } from 'expo-router';
-import Head from 'expo-router/head';
 import type { ReactElement } from 'react';
 
 import { type Services, ServicesProvider } from '@/context/ServicesProvider';
@@ -10,9 +9,7 @@ const routeContext = require.context('./app', true, /\.tsx$/);
 export function AppRoot({ services }: { services: Services }): ReactElement {
   return (
     <ServicesProvider services={services}>
-      <Head.Provider>
-        <ExpoRoot context={routeContext} />
-      </Head.Provider>
+      <ExpoRoot context={routeContext} />
     </ServicesProvider>
   );
 }

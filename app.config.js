@@ -1,5 +1,6 @@
 const APPLICATION_ID = 'app.loadbay.staff';
 const LAUNCH_BACKGROUND_COLOR = '#0F131C';
+const BRAND_COLOR = '#0066FF';
 const CAMERA_PURPOSE = 'Loadbay uses the camera to scan barcodes and photograph deliveries.';
 
 /** `imageDirectory` is relative to the Expo project root. */
@@ -20,7 +21,7 @@ export function createAppConfig(imageDirectory) {
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: `${imageDirectory}/adaptive-icon.png`,
-        backgroundColor: LAUNCH_BACKGROUND_COLOR,
+        backgroundColor: BRAND_COLOR,
       },
       blockedPermissions: [
         'android.permission.SYSTEM_ALERT_WINDOW',
@@ -71,7 +72,7 @@ export function createAppConfig(imageDirectory) {
         },
       ],
       ['expo-secure-store', { faceIDPermission: false }],
-      'expo-notifications',
+      ['expo-notifications', { icon: `${imageDirectory}/notification-icon.png`, color: BRAND_COLOR }],
       'expo-background-task',
     ],
     // A phone build needs an absolute API_URL. The web build defaults to the server that serves it.

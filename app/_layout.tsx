@@ -1,6 +1,13 @@
-import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
-export default function RootLayout(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false }} />;
+import { AppNavigator, AppProviders } from '@/components/shell/root';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/root';
+
+export default function RootLayout(): ReactNode {
+  return (
+    <AppProviders>
+      <AppNavigator />
+    </AppProviders>
+  );
 }

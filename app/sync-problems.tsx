@@ -1,0 +1,1 @@
+export { SyncProblemsScreen as default } from '@/components/sync';

@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { SignOutRow } from '@/components/auth';
+import { Avatar, Card, Icon, ListRow, Row, Section, Stack, Text } from '@/components/core';
+import { ScreenLayout } from '@/components/shell';
+import { hasPermission } from '@/domain/auth/permissions';
+import { useCompany } from '@/hooks/useCompany';
+import { useLocation } from '@/hooks/useLocations';
+import { useCurrentUser } from '@/hooks/useSession';
+import { formatEnumLabel } from '@/lib/format';
+
+import { menuSections } from './menuSections';
+
+function UserCard(): ReactNode {
+  const user = useCurrentUser();
+  const homeLocation = useLocation(user.homeLocationId);
+  const companyName = useCompany().data?.name;
+  return (
+    <Card aria-label="Your account">
+      <Row gap="lg">
+        <Avatar name={user.name} size={56} />
+        <Stack gap="xs" isFlexible>
+          <Text variant="titleLarge">{user.name}</Text>
+          <Text color="subtle">
+            {[formatEnumLabel(user.role), homeLocation?.name].filter(Boolean).join(' · ')}
+          </Text>
+          {companyName ? <Text color="muted">{companyName}</Text> : null}
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+export function MoreScreen(): ReactNode {
+  const { role } = useCurrentUser();
+  const sections = menuSections
+    .map(({ title, entries }) => ({
+      title,
+      entries: entries.filter((entry) => hasPermission(role, entry.permission)),
+    }))
+    .filter(({ entries }) => entries.length > 0);
+
+  return (
+    <ScreenLayout title="More">
+      <UserCard />
+      {sections.map((section) => (
+        <Section key={section.title} title={section.title}>
+          {section.entries.map(({ title, icon, href, Status }) => (
+            <ListRow
+              key={title}
+              title={title}
+              icon={icon}
+              trailing={
+                Status && (
+                  <>
+                    <Status />
+                    <Icon name="chevron-right" size={20} color="muted" />
+                  </>
+                )
+              }
+              onPress={() => router.push(href)}
+            />
+          ))}
+        </Section>
+      ))}
+      <Section>
+        <SignOutRow />
+      </Section>
+    </ScreenLayout>
+  );
+}

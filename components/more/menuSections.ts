@@ -1,0 +1,39 @@
+import type { Href } from 'expo-router';
+import type { ComponentType } from 'react';
+
+import { SyncStatusChip } from '@/components/shell';
+import type { IconName } from '@/constants';
+import type { Permission } from '@/domain/auth/permissions';
+
+interface MenuEntry {
+  title: string;
+  icon: IconName;
+  href: Href;
+  permission: Permission;
+  /** A live status, shown at the end of the row. */
+  Status?: ComponentType;
+}
+
+/** The entries of More. A section shows only when the user's role may open one of its entries. */
+export const menuSections: { title: string; entries: MenuEntry[] }[] = [
+  {
+    title: 'Work',
+    entries: [],
+  },
+  {
+    title: 'Company',
+    entries: [],
+  },
+  {
+    title: 'App',
+    entries: [
+      {
+        title: 'Sync problems',
+        icon: 'sync',
+        href: '/sync-problems',
+        permission: 'account.use',
+        Status: SyncStatusChip,
+      },
+    ],
+  },
+];

@@ -1,0 +1,59 @@
+import type { Href } from 'expo-router';
+import { type ReactNode, use } from 'react';
+
+import { Screen, ScreenHeader, type ScreenHeaderProps, type ScreenProps } from '@/components/core';
+import { useDocumentTitle } from '@/hooks/useBrowserPage';
+import { goBack } from '@/lib/navigation';
+
+import { OfflineBanner } from './OfflineBanner';
+import { SyncBadge } from './SyncBadge';
+import { TabRootContext } from './TabRootContext';
+
+interface ScreenLayoutProps
+  extends
+    Omit<ScreenProps, 'header' | 'hasBottomInset' | 'children'>,
+    Pick<ScreenHeaderProps, 'title' | 'subtitle' | 'status' | 'actions' | 'onBack'> {
+  children?: ReactNode;
+  /** Where Back leads when the screen was opened directly by a link. */
+  backHref?: Href;
+  /** For the detail pane of a SplitView, whose list pane already has Back, the sync badge and the banner. */
+  isPane?: boolean;
+}
+
+/** The frame of every signed-in screen. */
+export function ScreenLayout({
+  title,
+  subtitle,
+  status,
+  actions,
+  backHref,
+  onBack = () => goBack(backHref),
+  isPane = false,
+  children,
+  ...screenProps
+}: ScreenLayoutProps): ReactNode {
+  const isTabRoot = use(TabRootContext);
+  useDocumentTitle(title);
+
+  const header = (
+    <ScreenHeader
+      title={title}
+      subtitle={subtitle}
+      status={status}
+      isDetail={isPane || !isTabRoot}
+      onBack={isPane || isTabRoot ? undefined : onBack}
+      actions={
+        <>
+          {actions}
+          {!isPane && <SyncBadge isCompact={!isTabRoot || actions !== undefined} />}
+        </>
+      }
+      banner={!isPane && <OfflineBanner />}
+    />
+  );
+  return (
+    <Screen {...screenProps} header={header} hasBottomInset={!isTabRoot}>
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon, StatusChip, Touchable } from '@/components/core';
+import { radius, sizes, type StatusAppearance } from '@/constants';
+import { formatCount, formatNumber } from '@/lib/format';
+import { useOutboxStore } from '@/store/outboxState';
+
+function useSyncStatus(): StatusAppearance {
+  const problemCount = useOutboxStore((state) => state.rejectedItems.length + state.unreadableCount);
+  const queuedCount = useOutboxStore((state) => state.queuedItems.length);
+  if (problemCount > 0)
+    return { label: formatCount(problemCount, 'problem'), tone: 'danger', icon: 'sync-problem' };
+  if (queuedCount > 0)
+    return { label: `${formatNumber(queuedCount)} queued`, tone: 'warning', icon: 'cloud-upload' };
+  return { label: 'Synced', tone: 'success', icon: 'cloud-done' };
+}
+
+export function SyncStatusChip(): ReactNode {
+  return <StatusChip {...useSyncStatus()} />;
+}
+
+/** With `isCompact`, "Synced" is an icon alone, which leaves room for a long title. */
+export function SyncBadge({ isCompact }: { isCompact: boolean }): ReactNode {
+  const status = useSyncStatus();
+  return (
+    <Touchable
+      aria-label={`Sync status: ${status.label}`}
+      onPress={() => router.navigate('/sync-problems')}
+      style={styles.badge}
+    >
+      {isCompact && status.tone === 'success' ? (
+        <Icon name={status.icon} size={20} color="success" />
+      ) : (
+        <StatusChip {...status} />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    borderRadius: radius.pill,
+  },
+});

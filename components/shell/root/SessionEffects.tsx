@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+
+import { useProfileRefresh } from '@/hooks/useAuth';
+import { useCompany } from '@/hooks/useCompany';
+import { useLocations } from '@/hooks/useLocations';
+import { useAppliedItemCleanup } from '@/hooks/useSyncProblems';
+
+/** Hooks that run for as long as a user is signed in, whichever screen is open. */
+export function SessionEffects(): ReactNode {
+  useProfileRefresh();
+  useAppliedItemCleanup();
+  // Loaded at sign-in, so that any screen can read them offline.
+  useCompany();
+  useLocations();
+  return null;
+}

@@ -1,0 +1,4 @@
+export { AppNavigator } from './AppNavigator';
+export { AppProviders } from './AppProviders';
+export { CrashScreen } from './CrashScreen';
+export { TabNavigator } from './TabNavigator';

@@ -1,0 +1,37 @@
+import { useSegments } from 'expo-router';
+import { useState } from 'react';
+
+import type { NavigationItem } from '@/components/core';
+import { hasPermission, type Permission } from '@/domain/auth/permissions';
+import { useOpenTab } from '@/hooks/useOpenTab';
+import { useCurrentUser } from '@/hooks/useSession';
+
+/** `key` is the name of the route file in `app/(tabs)`. */
+export const tabs: (NavigationItem & { permission: Permission })[] = [
+  { key: 'index', label: 'Dashboard', icon: 'dashboard', permission: 'account.use' },
+  { key: 'orders', label: 'Orders', icon: 'receipt-long', permission: 'orders.read' },
+  { key: 'warehouse', label: 'Warehouse', icon: 'warehouse', permission: 'warehouse.operate' },
+  { key: 'deliveries', label: 'Deliveries', icon: 'local-shipping', permission: 'routes.work' },
+  { key: 'more', label: 'More', icon: 'menu', permission: 'account.use' },
+];
+
+interface TabNavigation {
+  items: NavigationItem[];
+  activeKey: string | undefined;
+  onSelect: (key: string) => void;
+}
+
+/** The props of TabBar and NavigationRail. A screen above the tabs keeps the tab it was opened from active. */
+export function useTabNavigation(): TabNavigation {
+  const openTab = useOpenTab();
+  const { role } = useCurrentUser();
+  const [firstSegment, secondSegment = 'index']: string[] = useSegments();
+  const [activeKey, setActiveKey] = useState(firstSegment);
+  if (firstSegment === '(tabs)' && activeKey !== secondSegment) setActiveKey(secondSegment);
+
+  return {
+    items: tabs.filter((tab) => hasPermission(role, tab.permission)),
+    activeKey,
+    onSelect: (key) => openTab(key === 'index' ? '/' : `/${key}`),
+  };
+}

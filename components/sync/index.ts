@@ -1,0 +1,1 @@
+export { SyncProblemsScreen } from './SyncProblemsScreen';

@@ -1,0 +1,80 @@
+import {
+  type InfiniteData,
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+
+import type { ApiReply, ApiRequest, BoundEndpoint } from '@/apis/client/types';
+import type { Endpoint } from '@/domain/api/endpoint';
+import type { Page } from '@/domain/api/pagination';
+import type { ListEndpoint, ListItem } from '@/lib/query/queryOptions';
+import { getAllPagesOptions, getListOptions, getReplyOptions } from '@/store/queryCache';
+
+export type ListQueryResult<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+
+interface ApiQueryOptions {
+  /** For data that many components read: mounting one does not refetch data younger than this. */
+  staleTimeMs?: number;
+  /** Shows the previous request's reply while the next one loads. */
+  isPreviousDataKept?: boolean;
+}
+
+interface ObserverOptions {
+  enabled: boolean;
+  subscribed: boolean;
+  staleTime: (query: { state: { dataUpdateCount: number } }) => number;
+  placeholderData?: typeof keepPreviousData;
+}
+
+function useObserverOptions(request: unknown, options: ApiQueryOptions = {}): ObserverOptions {
+  const { staleTimeMs = 0, isPreviousDataKept = false } = options;
+  return {
+    enabled: request !== null,
+    // A screen that is covered or in another tab neither refetches nor re-renders.
+    subscribed: useIsFocused(),
+    // Data restored from storage is always stale.
+    staleTime: ({ state }) => (state.dataUpdateCount === 0 ? 0 : staleTimeMs),
+    placeholderData: isPreviousDataKept ? keepPreviousData : undefined,
+  };
+}
+
+/** Reads an endpoint through the persisted cache. A null `request` disables the query. */
+export function useApiQuery<E extends Endpoint>(
+  endpoint: BoundEndpoint<E>,
+  request: ApiRequest<E> | null,
+  options?: ApiQueryOptions,
+): UseQueryResult<ApiReply<E>> {
+  return useQuery({ ...getReplyOptions(endpoint, request), ...useObserverOptions(request, options) });
+}
+
+/** Reads a list page by page, for `PagedList`. The previous rows stay while a new search or filter loads. */
+export function useListQuery<E extends ListEndpoint>(
+  endpoint: BoundEndpoint<E>,
+  request: ApiRequest<E> | null,
+): ListQueryResult<ListItem<E>> {
+  return useInfiniteQuery({
+    ...getListOptions(endpoint, request),
+    ...useObserverOptions(request, { isPreviousDataKept: true }),
+  });
+}
+
+function selectItems<Item>(page: Page<Item>): Item[] {
+  return page.items;
+}
+
+/** Reads every page of a short list, such as the options of a picker. */
+export function useAllItemsQuery<E extends ListEndpoint>(
+  endpoint: BoundEndpoint<E>,
+  request: ApiRequest<E> | null,
+  options?: ApiQueryOptions,
+): UseQueryResult<ListItem<E>[]> {
+  return useQuery({
+    ...getAllPagesOptions(endpoint, request),
+    ...useObserverOptions(request, options),
+    select: selectItems,
+  });
+}

@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+
+import { authApi } from '@/apis/auth';
+import type { Session } from '@/domain/auth/schemas';
+import { logError } from '@/lib/logError';
+import { endSession, startSession, updateSessionUser, useSessionStore } from '@/store/session';
+
+import { type ApiMutation, useApiMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
+import { useOpenTab } from './useOpenTab';
+
+export function useSignIn(): ApiMutation<typeof authApi.signIn> {
+  const openTab = useOpenTab();
+
+  /** A deep link, or a screen interrupted by the same user's expired session, opens instead of Dashboard. */
+  function handleSignedIn(session: Session): void {
+    const { user: lastUser, endReason } = useSessionStore.getState();
+    if (lastUser && (lastUser.id !== session.user.id || endReason === 'signed_out')) openTab('/');
+    startSession(session);
+  }
+
+  return useApiMutation(authApi.signIn, { entityTypes: [], cacheReply: handleSignedIn });
+}
+
+/** Signs out at once, also offline. A token that the server did not get to revoke expires by itself. */
+export function signOut(): void {
+  authApi.signOut.send({}).catch(logError);
+  endSession('signed_out');
+}
+
+/** Keeps the session's name, role and home location current. Its requests also detect an ended session. */
+export function useProfileRefresh(): void {
+  const { data: user, isFetchedAfterMount, isSuccess } = useApiQuery(authApi.getProfile, {});
+  useEffect(() => {
+    if (isSuccess && isFetchedAfterMount) updateSessionUser(user);
+  }, [user, isFetchedAfterMount, isSuccess]);
+}

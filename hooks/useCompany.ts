@@ -1,0 +1,19 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { companyApi } from '@/apis/company';
+import type { Company } from '@/domain/company/schemas';
+import { apiCache } from '@/store/queryCache';
+
+import { type ApiMutation, useApiMutation } from './useApiMutation';
+import { useApiQuery } from './useApiQuery';
+
+export function useCompany(): UseQueryResult<Company> {
+  return useApiQuery(companyApi.getCompany, {}, { staleTimeMs: 60_000 });
+}
+
+export function useUpdateCompany(): ApiMutation<typeof companyApi.updateCompany> {
+  return useApiMutation(companyApi.updateCompany, {
+    entityTypes: ['company'],
+    cacheReply: (company) => apiCache.setReply(companyApi.getCompany, {}, company),
+  });
+}

@@ -1,0 +1,101 @@
+import { useMutation } from '@tanstack/react-query';
+import { groupBy, throttle } from 'es-toolkit';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+
+import { syncApi } from '@/apis/sync';
+import { userApi } from '@/apis/users';
+import { ApiError, TransportError } from '@/lib/errors';
+import type { OutboxItem } from '@/lib/outbox/outboxItem';
+import { showErrorToast } from '@/lib/showErrorToast';
+import { commandRunner, outbox } from '@/store/outbox';
+import { useOutboxStore } from '@/store/outboxState';
+
+import { useAllItemsQuery, useApiQuery } from './useApiQuery';
+import { usePermission } from './useSession';
+
+const LIST_UPDATE_INTERVAL_MS = 200;
+/** Keeps the URL within the limit of common proxies. */
+const MAX_CHECKED_KEY_COUNT = 100;
+
+/** A flush changes the outbox many times a second, and redrawing the list each time would slow it down. */
+function subscribeThrottled(listener: () => void): () => void {
+  return useOutboxStore.subscribe(throttle(listener, LIST_UPDATE_INTERVAL_MS));
+}
+
+/** The user's rejected items, then their queued ones. */
+export function useUnsentItems(): OutboxItem[] {
+  const { rejectedItems, queuedItems } = useSyncExternalStore(subscribeThrottled, useOutboxStore.getState);
+  return useMemo(() => [...rejectedItems, ...queuedItems], [rejectedItems, queuedItems]);
+}
+
+export function useSendNow(): { sendNow: () => void; isSending: boolean } {
+  const { mutate, isPending } = useMutation({
+    async mutationFn(): Promise<void> {
+      await outbox.flush();
+      const [blockedItem] = useOutboxStore.getState().queuedItems;
+      if (blockedItem)
+        throw blockedItem.problem ? new ApiError(blockedItem.problem) : new TransportError('unreachable');
+    },
+    onError: showErrorToast,
+  });
+  return { sendNow: () => mutate(), isSending: isPending };
+}
+
+export function retryItem(item: OutboxItem): void {
+  outbox.retryItem(item.id).catch(showErrorToast);
+}
+
+export function discardItem(item: OutboxItem): void {
+  outbox.discardItem(item.id).catch(showErrorToast);
+}
+
+export function adoptItems(items: OutboxItem[]): void {
+  Promise.all(items.map((item) => outbox.adoptItem(item.id))).catch(showErrorToast);
+}
+
+/** Returns the fix that the item's command defines for its problem. */
+export function findItemFix(item: OutboxItem): { label: string; applyFix: () => void } | null {
+  const fix = item.problem && commandRunner.findCommand(item.action)?.fixes?.[item.problem.code];
+  if (!fix) return null;
+  return {
+    label: fix.label,
+    applyFix: () => void outbox.retryItem(item.id, fix.amendRequest(item.payload)).catch(showErrorToast),
+  };
+}
+
+/** Removes the problems whose command has since taken effect, for example because a manager applied it. */
+export function useAppliedItemCleanup(): void {
+  const keys = useOutboxStore(({ rejectedItems }) =>
+    rejectedItems
+      // That key took effect with a different body.
+      .filter((item) => item.problem?.code !== 'idempotency_key_reused')
+      .slice(-MAX_CHECKED_KEY_COUNT)
+      .map((item) => item.id)
+      .join(','),
+  );
+  const { data } = useApiQuery(syncApi.getAppliedCommands, keys ? { query: { keys } } : null);
+  useEffect(() => {
+    for (const key of data?.keys ?? []) outbox.discardItem(key).catch(showErrorToast);
+  }, [data]);
+}
+
+export interface DeactivatedUserItems {
+  userId: string;
+  userName: string;
+  items: OutboxItem[];
+}
+
+/** For a manager: the items that deactivated users left on this device. */
+export function useDeactivatedUsersItems(): DeactivatedUserItems[] {
+  const otherUsersItems = useOutboxStore((state) => state.otherUsersItems);
+  const isEnabled = usePermission('commands.apply') && otherUsersItems.length > 0;
+  const { data: users = [] } = useAllItemsQuery(
+    userApi.listUsers,
+    isEnabled ? { query: { active: false } } : null,
+  );
+  const itemsBySenderId = groupBy(otherUsersItems, (item) => item.senderId);
+  return users.flatMap((user) => {
+    const items = itemsBySenderId[user.id];
+    return items ? [{ userId: user.id, userName: user.name, items }] : [];
+  });
+}

@@ -1,0 +1,51 @@
+import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
+import { getScreenHeading, getSyncBadge } from './sessionSteps';
+
+test("another role's tab and an unknown link both lead back to Dashboard", async ({ company, openApp }) => {
+  const page = await openApp(company.driver, '/orders');
+  await expect(getScreenHeading(page, 'No access')).toBeVisible();
+  await page.getByRole('button', { name: 'Go to Dashboard' }).click();
+  await expect(getScreenHeading(page, 'Dashboard')).toBeVisible();
+
+  await page.goto('/no/such/page');
+  await expect(getScreenHeading(page, 'Page not found')).toBeVisible();
+  await page.getByRole('button', { name: 'Go to Dashboard' }).click();
+  await expect(getScreenHeading(page, 'Dashboard')).toBeVisible();
+});
+
+test('the desktop rail stays on a detail screen and returns to the tabs', async ({ company, openApp }) => {
+  const page = await openApp(company.manager, '/sync-problems', { viewport: DESKTOP_VIEWPORT });
+  const rail = page.getByRole('tablist', { name: 'Main' });
+  await rail.getByRole('tab', { name: 'More' }).click();
+  const moreHeading = await getScreenHeading(page, 'More').elementHandle();
+
+  await getSyncBadge(page, 'Synced').click();
+  await expect(getScreenHeading(page, 'Sync problems')).toBeVisible();
+  await expect(rail.getByRole('tab', { selected: true })).toContainText('More');
+  await rail.getByRole('tab', { name: 'Dashboard' }).click();
+  await expect(getScreenHeading(page, 'Dashboard')).toBeVisible();
+  await expect(page).toHaveURL('/');
+
+  await rail.getByRole('tab', { name: 'More' }).click();
+  await expect.poll(() => moreHeading.isVisible(), 'the tab was not remounted').toBe(true);
+  await page.goBack();
+  await expect(getScreenHeading(page, 'Dashboard')).toBeVisible();
+});
+
+test('the app starts from the stored session and cache while the API is unreachable', async ({
+  company,
+  openApp,
+}) => {
+  const page = await openApp(company.warehouse, '/more');
+  await expect(page.getByText('Main warehouse')).toBeVisible();
+
+  await page.route('**/api/**', (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText('Offline. Showing saved data.')).toBeVisible();
+  await expect(page.getByText('Main warehouse')).toBeVisible();
+
+  await company.manager.patch(`/users/${company.warehouse.user.id}`, { role: 'driver' });
+  await page.unrouteAll();
+  await expect(page.getByText('Offline. Showing saved data.')).toBeHidden();
+  await expect(page.getByRole('tab', { name: 'Deliveries' })).toBeVisible();
+});

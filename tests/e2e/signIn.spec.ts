@@ -1,0 +1,89 @@
+import { expect, test } from './fixtures';
+import { getScreenHeading, pressSignOut, signIn } from './sessionSteps';
+
+const expectedTabsByRole = {
+  warehouse: ['Dashboard', 'Orders', 'Warehouse', 'More'],
+  driver: ['Dashboard', 'Deliveries', 'More'],
+  office: ['Dashboard', 'Orders', 'More'],
+  manager: ['Dashboard', 'Orders', 'Warehouse', 'Deliveries', 'More'],
+};
+
+for (const [role, expectedTabs] of Object.entries(expectedTabsByRole)) {
+  test(`acceptance check 1: valid credentials open Dashboard with the ${role} tabs`, async ({
+    company,
+    openApp,
+  }) => {
+    const page = await openApp(company.anonymous);
+    await signIn(page, role);
+    await expect(getScreenHeading(page, 'Dashboard')).toBeVisible();
+    await expect(page.getByRole('tablist', { name: 'Main' }).getByRole('tab')).toHaveText(
+      expectedTabs.map((label) => new RegExp(label)),
+    );
+  });
+}
+
+test('sign-in names missing fields, invalid credentials, a disabled account and a lost connection', async ({
+  company,
+  openApp,
+}) => {
+  await company.manager.patch(`/users/${company.driver.user.id}`, { active: false });
+  const page = await openApp(company.anonymous);
+
+  await signIn(page, '', '');
+  await expect(page.getByText('Required')).toHaveCount(2);
+  await signIn(page, 'driver', 'incorrect-password');
+  await expect(page.getByText('Invalid credentials', { exact: true })).toBeVisible();
+  await signIn(page, 'driver');
+  await expect(page.getByText('Account disabled', { exact: true })).toBeVisible();
+
+  await page.context().setOffline(true);
+  await signIn(page, 'office');
+  await expect(page.getByRole('alert')).toContainText('connection');
+  await expect(page.getByLabel('Username')).toHaveValue('office');
+});
+
+test('sign-in asks for a code when the server requires one', async ({ company, openApp }) => {
+  const page = await openApp(company.anonymous, '/sign-in');
+  await page.route('**/auth/login', (route) =>
+    route.request().postDataJSON().code === '123456'
+      ? route.continue()
+      : route.fulfill({
+          status: 401,
+          headers: { 'loadbay-time': String(Date.now()) },
+          json: { status: 401, code: 'code_required', detail: 'code is required' },
+        }),
+  );
+  await signIn(page, 'office');
+  await page.getByLabel('Code').fill('123456');
+  await page.getByLabel('Code').press('Enter');
+  await expect(getScreenHeading(page, 'Dashboard')).toBeVisible();
+});
+
+test('a deep link survives sign-in, and Back works from it', async ({ company, openApp }) => {
+  const page = await openApp(company.anonymous, '/sync-problems');
+  await signIn(page, 'driver');
+  await expect(page).toHaveTitle('Sync problems · Loadbay');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(getScreenHeading(page, 'More')).toBeVisible();
+});
+
+test('signing out revokes the session, clears the cache and applies to every tab', async ({
+  company,
+  openApp,
+}) => {
+  const page = await openApp(company.warehouse, '/more');
+  const otherPage = await page.context().newPage();
+  await otherPage.goto('/more');
+  await expect(otherPage.getByText('Main warehouse')).toBeVisible();
+
+  await pressSignOut(page);
+  await expect(otherPage.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect.poll(async () => (await company.warehouse.sendRequest('GET', '/auth/me')).status).toBe(401);
+  expect(
+    await page.evaluate(() => Object.keys(localStorage).filter((key) => /^(cache|session)/.test(key))),
+  ).toEqual([]);
+
+  await signIn(page, 'driver');
+  await expect(getScreenHeading(page, 'Dashboard')).toBeVisible();
+  await expect(otherPage.getByText('Dana Petrova')).toBeVisible();
+});
