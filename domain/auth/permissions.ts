@@ -14,6 +14,8 @@ const rolesByPermission = {
   'orders.pack': ['warehouse', 'office', 'manager'],
   /** Pick, dispatch, receive, count, transfer, restock and process returns; link a barcode; set a bin. */
   'warehouse.operate': ['warehouse', 'manager'],
+  /** Record a lost parcel, which writes its goods off with no scan. */
+  'parcels.write_off': ['manager'],
   'inventory.read': ['warehouse', 'office', 'manager'],
   /** Post a counter sale. */
   'inventory.sell': ['warehouse', 'office', 'manager'],

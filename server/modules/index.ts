@@ -6,6 +6,9 @@ import { authJobHandlers } from './auth/jobs';
 import { authRoutes } from './auth/routes';
 import { companyRoutes } from './company/routes';
 import { customerRoutes } from './customers/routes';
+import { dispatchInvariants } from './dispatch/invariants';
+import { dispatchJobHandlers } from './dispatch/jobs';
+import { dispatchRoutes } from './dispatch/routes';
 import { inventoryInvariants } from './inventory/invariants';
 import { inventoryRoutes } from './inventory/routes';
 import { locationRoutes } from './locations/routes';
@@ -21,6 +24,7 @@ export const routes: Route[] = [
   ...authRoutes,
   ...companyRoutes,
   ...customerRoutes,
+  ...dispatchRoutes,
   ...inventoryRoutes,
   ...locationRoutes,
   ...orderRoutes,
@@ -29,6 +33,11 @@ export const routes: Route[] = [
   ...userRoutes,
 ];
 
-export const jobHandlers: JobHandler[] = [...authJobHandlers, ...orderJobHandlers, ...systemJobHandlers];
+export const jobHandlers: JobHandler[] = [
+  ...authJobHandlers,
+  ...dispatchJobHandlers,
+  ...orderJobHandlers,
+  ...systemJobHandlers,
+];
 
-export const invariants: Invariant[] = [...inventoryInvariants, ...orderInvariants];
+export const invariants: Invariant[] = [...inventoryInvariants, ...orderInvariants, ...dispatchInvariants];

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+import { createListParamSchema, listQuerySchema } from '@/domain/api/pagination';
+import { commandSchema, createRequiredTextSchema, idSchema, reasonSchema } from '@/domain/common/schemas';
+import { orderSchema } from '@/domain/orders/schemas';
+
+const MAX_SCAN_COUNT = 500;
+
+const scannedCodeSchema = createRequiredTextSchema(200);
+const boxMarksSchema = z.array(scannedCodeSchema).max(MAX_SCAN_COUNT);
+
+/** What a device needs to check an order's boxes and label without a connection. */
+export const dispatchOrderSchema = orderSchema
+  .pick({
+    id: true,
+    number: true,
+    sourceNumber: true,
+    customerName: true,
+    status: true,
+    fulfillmentMethod: true,
+    fulfillmentLocationId: true,
+    dueDate: true,
+    note: true,
+    createdAt: true,
+  })
+  .extend({
+    /** In box order, without voided boxes. */
+    boxMarks: z.array(z.string()),
+    trackingNo: z.string().nullable(),
+    carrierName: z.string().nullable(),
+    /** The driver of the route on which the order has an open stop. */
+    driverName: z.string().nullable(),
+  });
+export type DispatchOrder = z.infer<typeof dispatchOrderSchema>;
+
+export const readyOrderListQuerySchema = listQuerySchema.extend({ locationId: idSchema.optional() });
+export type ReadyOrderListQuery = z.infer<typeof readyOrderListQuerySchema>;
+
+export const confirmDispatchSchema = commandSchema.extend({
+  orderId: idSchema,
+  boxMarks: boxMarksSchema,
+  trackingNo: scannedCodeSchema,
+});
+export type ConfirmDispatch = z.infer<typeof confirmDispatchSchema>;
+
+export const restockOrderSchema = z.object({ boxMarks: boxMarksSchema });
+
+export const recordLostParcelSchema = z.object({ reason: reasonSchema });
+
+export const labelPartSchema = z.enum(['shipping_label', 'box_marks']);
+export type LabelPart = z.infer<typeof labelPartSchema>;
+
+export const labelsQuerySchema = z.object({
+  orderIds: createListParamSchema(idSchema),
+  parts: createListParamSchema(labelPartSchema).default(labelPartSchema.options),
+});
+export type LabelsQuery = z.infer<typeof labelsQuerySchema>;

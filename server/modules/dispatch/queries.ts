@@ -1,0 +1,71 @@
+import { and, eq, getTableColumns, isNull, or, sql } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
+
+import type { Page } from '@/domain/api/pagination';
+import { dispatchOrderSchema, type DispatchOrder, type ReadyOrderListQuery } from '@/domain/dispatch/schemas';
+import { matchFilter, matchSearchTerm } from '@/server/db/conditions';
+import type { Database } from '@/server/db/pool';
+import { defineStatement } from '@/server/db/statements';
+import { selectPage } from '@/server/http/pagination';
+import { requireRecord } from '@/server/http/problems';
+import { customers } from '@/server/modules/customers/tables';
+import { orders, shipments } from '@/server/modules/orders/tables';
+
+export const validShipmentCondition = and(eq(shipments.orderId, orders.id), isNull(shipments.voidedAt));
+
+export const boxMarksColumn = sql<string[]>`
+  array(select mark from boxes where order_id = orders.id and voided_at is null order by seq)`;
+
+const dispatchOrderColumns = {
+  ...pick(
+    getTableColumns(orders),
+    dispatchOrderSchema
+      .keyof()
+      .exclude(['customerName', 'boxMarks', 'trackingNo', 'carrierName', 'driverName']).options,
+  ),
+  customerName: customers.name,
+  boxMarks: boxMarksColumn,
+  trackingNo: shipments.trackingNo,
+  carrierName: sql<string | null>`(select name from carriers where id = shipments.carrier_id)`,
+  driverName: sql<string | null>`(
+    select users.name from stops join routes on routes.id = route_id join users on users.id = routes.driver_id
+    where order_id = orders.id and removed_at is null and stops.status in ('pending', 'arrived'))`,
+};
+
+const prepareDispatchOrderLookup = defineStatement('select_dispatch_order', (db) =>
+  db
+    .select(dispatchOrderColumns)
+    .from(orders)
+    .innerJoin(customers, eq(customers.id, orders.customerId))
+    .leftJoin(shipments, validShipmentCondition)
+    .where(eq(orders.id, sql.placeholder('id'))),
+);
+
+export async function getDispatchOrder(db: Database, id: string): Promise<DispatchOrder> {
+  const [order] = await prepareDispatchOrderLookup(db).execute({ id });
+  return requireRecord(order, 'order', id);
+}
+
+export function listReadyOrders(db: Database, query: ReadyOrderListQuery): Promise<Page<DispatchOrder>> {
+  const columns = { createdAt: orders.createdAt, id: orders.id };
+  return selectPage(query, { columns, direction: 'asc' }, (page) =>
+    db
+      .select(dispatchOrderColumns)
+      .from(orders)
+      .innerJoin(customers, eq(customers.id, orders.customerId))
+      .leftJoin(shipments, validShipmentCondition)
+      .where(
+        and(
+          page.cursorCondition,
+          eq(orders.status, 'labelled'),
+          matchFilter(orders.fulfillmentLocationId, query.locationId),
+          or(
+            matchSearchTerm(orders.searchText, query.search),
+            matchSearchTerm(customers.searchName, query.search),
+          ),
+        ),
+      )
+      .orderBy(...page.orderBy)
+      .limit(page.limit),
+  );
+}
