@@ -26,11 +26,13 @@ export function DateTimeControl({
   const [isFocused, setIsFocused] = useState(false);
   // Incomplete or out-of-range text is reported as null, and stays in the input while the user types.
   const [invalidText, setInvalidText] = useState<string | null>(null);
-  const { label, errorMessage, isDisabled } = fieldProps;
+  const [validationMessage, setValidationMessage] = useState('');
+  const { label, isDisabled } = fieldProps;
+  const errorMessage = (!value && validationMessage) || fieldProps.errorMessage;
   const text = invalidText ?? value ?? '';
 
   return (
-    <Field {...fieldProps}>
+    <Field {...fieldProps} errorMessage={errorMessage}>
       <View
         style={[
           controlStyles.frame,
@@ -52,7 +54,8 @@ export function DateTimeControl({
             onChange(isValid ? target.value : null);
           }}
           onFocus={() => setIsFocused(true)}
-          onBlur={() => {
+          onBlur={({ target }) => {
+            setValidationMessage(target.validationMessage);
             setIsFocused(false);
             setInvalidText(null);
           }}

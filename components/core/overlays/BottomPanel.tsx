@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView, useBottomSheetTimingConfigs } from '@gorhom/bottom-sheet';
 import { type ReactNode, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durationsMs, radius, spacing } from '@/constants';
@@ -41,6 +41,8 @@ export function BottomPanel({
   return (
     <View style={styles.container} onLayout={(event) => setContainerHeight(event.nativeEvent.layout.height)}>
       <BottomSheet
+        // Otherwise the container clips, and a browser scrolls it when content takes focus during the slide.
+        detached={Platform.OS === 'web'}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
