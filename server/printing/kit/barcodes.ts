@@ -1,5 +1,6 @@
 import bwipjs from 'bwip-js/node';
-import { chunk, sum } from 'es-toolkit';
+import { range, sum } from 'es-toolkit';
+import { correction, generate as generateQrCode, mode } from 'lean-qr';
 
 import { type PdfDocument, POINTS_PER_INCH, type Rectangle } from './pdfDocument';
 
@@ -11,6 +12,10 @@ const MIN_MODULE_DOTS = 2;
 const MAX_LINEAR_MODULE_DOTS = 5;
 const LINEAR_QUIET_ZONE_MODULES = 11;
 const QR_QUIET_ZONE_MODULES = 4;
+const QR_OPTIONS = {
+  minCorrectionLevel: correction.M,
+  modes: [mode.numeric, mode.alphaNumeric, mode.ascii, mode.utf8],
+};
 
 function snapToDot(position: number): number {
   return Math.round(position / DOT_SIZE) * DOT_SIZE;
@@ -26,12 +31,10 @@ function fillModules(document: PdfDocument, rows: readonly string[]): void {
 
 /** Draws a centred QR code, as large as fits `area` together with its quiet zone. */
 export function drawQrCode(document: PdfDocument, text: string, area: Rectangle): void {
-  // Every mask is valid, and scoring all eight takes most of the encoding time.
-  const [symbol] = bwipjs.raw('qrcode', text, 'eclevel=M mask=1');
-  if (!symbol || !('pixs' in symbol)) throw new Error(`qrcode encoder returned no matrix for text "${text}"`);
+  const symbol = generateQrCode(text, QR_OPTIONS);
   const availableDots = Math.min(area.width, area.height) / DOT_SIZE;
-  const moduleSize = Math.floor(availableDots / (symbol.pixx + 2 * QR_QUIET_ZONE_MODULES)) * DOT_SIZE;
-  const sideLength = symbol.pixx * moduleSize;
+  const moduleSize = Math.floor(availableDots / (symbol.size + 2 * QR_QUIET_ZONE_MODULES)) * DOT_SIZE;
+  const sideLength = symbol.size * moduleSize;
 
   document
     .save()
@@ -40,9 +43,10 @@ export function drawQrCode(document: PdfDocument, text: string, area: Rectangle)
       snapToDot(area.y + (area.height - sideLength) / 2),
     )
     .scale(moduleSize);
+  const indexes = range(symbol.size);
   fillModules(
     document,
-    chunk(symbol.pixs, symbol.pixx).map((row) => row.join('')),
+    indexes.map((y) => indexes.map((x) => (symbol.get(x, y) ? '1' : '0')).join('')),
   );
   document.restore();
 }
