@@ -1,0 +1,112 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { memo, type ReactNode, useCallback, useState } from 'react';
+import { View } from 'react-native';
+
+import { Icon, Row, Stack, Text } from '@/components/core';
+import { fixedColors, radius } from '@/constants';
+import type { Scan } from '@/domain/barcodes/scan';
+import { useIsScreenVisible } from '@/hooks/scanner/useIsScreenVisible';
+import { useLatestRef } from '@/hooks/scanner/useLatestRef';
+import { createThemedStyles } from '@/hooks/useAppTheme';
+import { createCameraScanFilter } from '@/lib/scanner/cameraScanFilter';
+import type { CameraStatus } from '@/lib/scanner/types';
+
+import { CameraOverlay } from './CameraOverlay';
+import { CameraPreview } from './CameraPreview';
+import { CameraSettingsButton } from './CameraSettingsButton';
+import { HardwareScannerInput } from './HardwareScannerInput';
+
+interface CameraPanelProps {
+  status: CameraStatus;
+  isEntryOpen: boolean;
+  /** Without it, codes that come into view are tracked but not reported. */
+  onScan: ((scan: Scan) => void) | null;
+  onStatusChange: (status: CameraStatus) => void;
+  onEntryOpenChange: (isOpen: boolean) => void;
+}
+
+export function hasCameraFailed({ state }: CameraStatus): boolean {
+  return state === 'denied' || state === 'unavailable';
+}
+
+function WakeLock(): ReactNode {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+/** The camera with its controls, or the reason why there is none. Memoised, so that a scan does not render it. */
+export const CameraPanel = memo(function CameraPanel({
+  status,
+  isEntryOpen,
+  onScan,
+  onStatusChange,
+  onEntryOpenChange,
+}: CameraPanelProps): ReactNode {
+  const styles = useStyles();
+  const isScreenVisible = useIsScreenVisible();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const [attemptCount, setAttemptCount] = useState(0);
+  // Outlives the preview, so that a code still in view when the camera restarts is not counted again.
+  const [filterNewScans] = useState(createCameraScanFilter);
+  const onScanRef = useLatestRef(onScan);
+
+  const handleFrame = useCallback(
+    (scans: Scan[]) => filterNewScans(scans, performance.now()).forEach((scan) => onScanRef.current?.(scan)),
+    [filterNewScans, onScanRef],
+  );
+
+  return (
+    <>
+      {isScreenVisible && <WakeLock />}
+      {isScreenVisible && <HardwareScannerInput />}
+      <View style={hasCameraFailed(status) ? styles.hidden : styles.camera}>
+        {isScreenVisible && (
+          <CameraPreview
+            key={attemptCount}
+            isTorchOn={isTorchOn}
+            onFrame={handleFrame}
+            onStatusChange={onStatusChange}
+          />
+        )}
+        {!hasCameraFailed(status) && (
+          <CameraOverlay
+            hasTorch={status.state === 'running' && status.hasTorch}
+            isTorchOn={isTorchOn}
+            isEntryOpen={isEntryOpen}
+            onTorchChange={setIsTorchOn}
+            onEntryOpenChange={onEntryOpenChange}
+          />
+        )}
+      </View>
+      {hasCameraFailed(status) && (
+        <Row canWrap gap="md" padding="lg" style={styles.notice}>
+          <Row gap="md" align="start" style={styles.noticeText}>
+            <Icon name="no-photography" />
+            <Stack gap="none" isFlexible>
+              <Text variant="titleMedium">
+                {status.state === 'denied' ? 'Camera access is off' : 'No camera available'}
+              </Text>
+              <Text color="subtle">Use a barcode scanner, or type the code.</Text>
+            </Stack>
+          </Row>
+          <View style={styles.noticeAction}>
+            <CameraSettingsButton onRetry={() => setAttemptCount(attemptCount + 1)} />
+          </View>
+        </Row>
+      )}
+    </>
+  );
+});
+
+const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
+  camera: { height: 240, backgroundColor: fixedColors.ink },
+  hidden: { display: 'none' },
+  notice: {
+    borderRadius: radius.panel,
+    borderWidth,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.elevation.level1,
+  },
+  noticeText: { flexGrow: 100, flexShrink: 1, flexBasis: 240 },
+  noticeAction: { flexGrow: 1 },
+}));

@@ -1,0 +1,65 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+import type { Scan } from '@/domain/barcodes/scan';
+import { logError } from '@/lib/logError';
+import { getErrorMessage } from '@/lib/messages';
+import { loadTonePlayers, playScanFeedback } from '@/lib/scanner/scanFeedback';
+import type { ScanHandler, ScanResult } from '@/lib/scanner/types';
+
+import { useLatestRef } from './useLatestRef';
+
+export interface HandledScan extends ScanResult {
+  scan: Scan;
+  sequenceNo: number;
+}
+
+async function runScanHandler(onScan: ScanHandler, scan: Scan): Promise<ScanResult> {
+  try {
+    return await onScan(scan);
+  } catch (error) {
+    logError(error);
+    return { outcome: 'mismatch', message: getErrorMessage(error) };
+  }
+}
+
+/**
+ * Passes scans to `onScan` one at a time, and plays the feedback of each. A scan waits until the
+ * previous result has rendered, so `onScan` always reads current state.
+ */
+export function useScanQueue(onScan: ScanHandler): {
+  enqueueScan: (scan: Scan) => void;
+  lastScan: HandledScan | null;
+} {
+  const onScanRef = useLatestRef(onScan);
+  const queueTailRef = useRef(Promise.resolve());
+  const onRenderedRef = useRef<() => void>(null);
+  const [lastScan, setLastScan] = useState<HandledScan | null>(null);
+
+  useEffect(() => {
+    loadTonePlayers();
+  }, []);
+
+  useEffect(() => {
+    onRenderedRef.current?.();
+  }, [lastScan]);
+
+  const enqueueScan = useCallback(
+    (scan: Scan) => {
+      async function processScan(): Promise<void> {
+        const result = await runScanHandler(onScanRef.current, scan);
+        await new Promise<void>((resolve) => {
+          onRenderedRef.current = resolve;
+          setLastScan((previous) => ({ ...result, scan, sequenceNo: (previous?.sequenceNo ?? 0) + 1 }));
+          playScanFeedback(result.outcome);
+          // The other platforms announce the result's live region.
+          if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(result.message);
+        });
+      }
+      queueTailRef.current = queueTailRef.current.then(processScan).catch(logError);
+    },
+    [onScanRef],
+  );
+
+  return { enqueueScan, lastScan };
+}

@@ -1,0 +1,68 @@
+import { delay } from 'es-toolkit';
+import { Asset } from 'expo-asset';
+import decoderWasm from 'zxing-wasm/reader/zxing_reader.wasm';
+
+import type { Scan } from '@/domain/barcodes/scan';
+
+import type { DecoderReply, DecoderRequest } from './frameDecoder.worker';
+
+const MIN_FRAME_INTERVAL_MS = 100;
+
+/** Opens the back camera, at a resolution that resolves a carrier's long barcode, until `signal` aborts. */
+export async function openCameraTrack(signal: AbortSignal): Promise<MediaStreamTrack> {
+  const stream = await navigator.mediaDevices.getUserMedia({
+    video: { facingMode: 'environment', width: 1280, height: 720 },
+  });
+  const [track] = stream.getVideoTracks();
+  if (!track) throw new Error('getUserMedia returned a stream without a video track');
+  if (signal.aborted) track.stop();
+  signal.throwIfAborted();
+  signal.addEventListener('abort', () => track.stop());
+  return track;
+}
+
+export function hasTorch(track: MediaStreamTrack): boolean {
+  return 'torch' in track.getSettings();
+}
+
+export function setTorch(track: MediaStreamTrack, isOn: boolean): Promise<void> {
+  const constraints: MediaTrackConstraintSet & { torch: boolean } = { torch: isOn };
+  return track.applyConstraints({ advanced: [constraints] });
+}
+
+function sendRequest(worker: Worker, request: DecoderRequest): Promise<Scan[]> {
+  return new Promise((resolve, reject) => {
+    worker.onerror = () => reject(new Error('frame decoder worker failed to load'));
+    worker.onmessage = ({ data: reply }: MessageEvent<DecoderReply>) =>
+      'scans' in reply ? resolve(reply.scans) : reject(new Error(reply.errorMessage));
+    worker.postMessage(request, 'frame' in request ? [request.frame] : []);
+  });
+}
+
+/** Crops a portrait frame to its central square, because the viewfinder hides the rest. */
+function captureFrame(video: HTMLVideoElement): Promise<ImageBitmap> {
+  const height = Math.min(video.videoWidth, video.videoHeight);
+  return createImageBitmap(video, 0, (video.videoHeight - height) / 2, video.videoWidth, height);
+}
+
+/** Decodes the frames of `video` in a worker until `signal` aborts. Rejects when decoding fails. */
+export async function decodeVideoFrames(
+  video: HTMLVideoElement,
+  onFrame: (scans: Scan[]) => void,
+  signal: AbortSignal,
+): Promise<void> {
+  signal.throwIfAborted();
+  const worker = new Worker(new URL('./frameDecoder.worker', window.location.href));
+  signal.addEventListener('abort', () => worker.terminate());
+  await sendRequest(worker, {
+    wasmUrl: new URL(Asset.fromModule(decoderWasm).uri, window.location.href).href,
+  });
+
+  while (!signal.aborted) {
+    const frameInterval = delay(MIN_FRAME_INTERVAL_MS);
+    if (video.readyState >= video.HAVE_CURRENT_DATA) {
+      onFrame(await sendRequest(worker, { frame: await captureFrame(video) }));
+    }
+    await frameInterval;
+  }
+}
