@@ -51,7 +51,8 @@ export function useScanQueue(onScan: ScanHandler): {
         await new Promise<void>((resolve) => {
           onRenderedRef.current = resolve;
           setLastScan((previous) => ({ ...result, scan, sequenceNo: (previous?.sequenceNo ?? 0) + 1 }));
-          playScanFeedback(result.outcome);
+          // Starting the tone blocks the thread, so it follows the render.
+          setTimeout(() => playScanFeedback(result.outcome));
           // The other platforms announce the result's live region.
           if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(result.message);
         });
