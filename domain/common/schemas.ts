@@ -5,8 +5,12 @@ export const MAX_LINE_COUNT = 1_000;
 
 export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
-export const dateSchema = z.iso.date();
-export const dateTimeSchema = z.iso.datetime({ offset: true });
+
+/** Refuses a mistyped year, and year 0, which PostgreSQL cannot store. */
+const yearCheck = z.refine<string>((text) => text >= '1900' && text < '3000');
+export const dateSchema = z.iso.date().check(yearCheck);
+export const dateTimeSchema = z.iso.datetime({ offset: true }).check(yearCheck);
+
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/);

@@ -29,16 +29,16 @@ function getClientAddress(http: HttpContext, trustedProxyCount: number): string 
 }
 
 async function assertBodySize(http: HttpContext, endpoint: Endpoint): Promise<void> {
-  if (endpoint.method === 'GET') return;
   const maxBytes = endpoint.upload?.maxBytes ?? MAX_JSON_BODY_BYTES;
-  const checkBodySize = bodyLimit({
-    maxSize: maxBytes,
-    onError: () => {
-      const detail = `request body exceeds ${maxBytes} bytes`;
-      throw new ProblemError({ code: 'payload_too_large', detail, data: { maxBytes } });
-    },
-  });
-  await checkBodySize(http, () => Promise.resolve());
+  function throwSizeError(): never {
+    const detail = `request body exceeds ${maxBytes} bytes`;
+    throw new ProblemError({ code: 'payload_too_large', detail, data: { maxBytes } });
+  }
+  if (Number(http.req.header('content-length')) > maxBytes) throwSizeError();
+  // `bodyLimit` wraps the body in a web stream, which is slow and prevents draining a refused body.
+  if (http.req.header('transfer-encoding')) {
+    await bodyLimit({ maxSize: maxBytes, onError: throwSizeError })(http, () => Promise.resolve());
+  }
 }
 
 /** The sequence that every request passes: session, permission, size, validation, handler, reply, log. */

@@ -1,0 +1,68 @@
+import { Hono } from 'hono';
+import { csrf } from 'hono/csrf';
+import { html, raw } from 'hono/html';
+
+export type Html = ReturnType<typeof html>;
+type FormFields = Record<string, string>;
+
+export interface ConsoleSection {
+  title: string;
+  renderContent: () => Html;
+  /** Receives the section's form, including the `choice` of the pressed button. */
+  handleSubmit?: (fields: FormFields) => void | Promise<void>;
+}
+
+const STYLE_SHEET = `
+  body { max-width: 60rem; margin: 0 auto; padding: 1.25rem; background: #0f131c; color: #dfe2ef; font: 16px/1.5 system-ui }
+  form { margin: 1rem 0; padding: 1.25rem; border: 1px solid #2b2e36; border-radius: 24px; background: #191c25 }
+  h2 { margin: 0 0 .5rem; font-size: 1.25rem }
+  a, code, summary { color: #b3c5ff; cursor: pointer }
+  td { padding-right: 1.5rem }
+  button, select { max-width: 100%; min-height: 48px; margin: .25rem .5rem .25rem 0; padding: 0 1.25rem; border: 0; border-radius: 24px; font: inherit }
+  button { background: #0066ff; color: #f8f7ff; cursor: pointer }
+  button[aria-pressed='true'] { background: #ffe399; color: #3d2f00 }
+  figure { display: inline-block; margin: .5rem 2rem 2rem 0; padding: 1.5rem; border-radius: 12px; background: #fff; color: #0a0e17 }
+  figure svg { display: block; width: 9rem; margin-bottom: 1rem }`;
+
+export function renderChoices(choices: readonly string[], selectedChoice?: string): Html {
+  return html`<div>
+    ${choices.map(
+      (choice) =>
+        html`<button name="choice" value="${choice}" aria-pressed="${String(choice === selectedChoice)}">
+          ${choice}
+        </button>`,
+    )}
+  </div>`;
+}
+
+/** Serves the console page, with one form per section. */
+export function createConsoleRouter(webUrl: string, sections: readonly ConsoleSection[]): Hono {
+  return new Hono()
+    .use(csrf())
+    .get('/', (http) =>
+      http.html(
+        html`<!doctype html>
+          <html lang="en">
+            <meta name="viewport" content="width=device-width, initial-scale=1" />
+            <title>Loadbay dev console</title>
+            <style>
+              ${raw(STYLE_SHEET)}
+            </style>
+            <h1>Loadbay dev console</h1>
+            <a href="${webUrl}" target="_blank">Open the app</a>
+            ${sections.map(
+              (section, sectionIndex) =>
+                html`<form id="section-${sectionIndex}" method="post" action="/dev/sections/${sectionIndex}">
+                  <h2>${section.title}</h2>
+                  ${section.renderContent()}
+                </form>`,
+            )}
+          </html>`,
+      ),
+    )
+    .post('/sections/:sectionIndex', async (http) => {
+      const sectionIndex = Number(http.req.param('sectionIndex'));
+      await sections[sectionIndex]?.handleSubmit?.(await http.req.parseBody<FormFields>());
+      return http.redirect(`/dev#section-${sectionIndex}`, 303);
+    });
+}

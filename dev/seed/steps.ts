@@ -1,0 +1,10 @@
+import { seedLowStockOrder, seedWaitingOrders } from './orders';
+import type { SeedContext } from './seedContext';
+
+export type SeedStep = (seed: SeedContext) => Promise<void>;
+
+/** Run once, after the company is created. */
+export const initialSteps: SeedStep[] = [seedLowStockOrder];
+
+/** Run at the first start of each business day, so that every role has work waiting. */
+export const dailySteps: SeedStep[] = [seedWaitingOrders];

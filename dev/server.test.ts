@@ -1,0 +1,64 @@
+import pg from 'pg';
+import { afterAll, expect, test } from 'vitest';
+
+import { verifyInvariants } from '@/server/db/invariants';
+import { createDatabase } from '@/server/db/pool';
+import { invariants } from '@/server/modules';
+import { signInClient } from '@/tests/helpers/company';
+import { createTestDatabase } from '@/tests/helpers/database';
+
+import { startDevServer } from './server';
+import { TEST_LOGIN_PASSWORD, testLogins } from './testLogins';
+
+const database = await createTestDatabase();
+const server = await startDevServer({
+  databaseUrl: database.url,
+  host: '127.0.0.1',
+  apiPort: 0,
+  marketplacePort: 0,
+  webOrigins: ['http://localhost:3000'],
+});
+const pool = new pg.Pool({ connectionString: database.url });
+
+afterAll(async () => {
+  await pool.end();
+  await server.close();
+  await database.dropDatabase();
+});
+
+function signIn(username: string) {
+  return signInClient({ apiUrl: `${server.origin}/api` }, username, TEST_LOGIN_PASSWORD);
+}
+
+async function submitConsoleSection(title: string, fields: Record<string, string> = {}) {
+  const page = await (await fetch(`${server.origin}/dev`)).text();
+  const [, action] = new RegExp(`action="([^"]+)"\\s*>\\s*<h2>${title}<`).exec(page);
+  const response = await fetch(server.origin + action, {
+    method: 'POST',
+    headers: { origin: server.origin },
+    body: new URLSearchParams(fields),
+  });
+  expect(response.status).toBe(200);
+}
+
+test('a reset runs every seed step, and leaves working logins and intact invariants', async () => {
+  await submitConsoleSection('Seed');
+  for (const [username, { role }] of Object.entries(testLogins)) {
+    expect((await signIn(username)).user).toMatchObject({ role, homeLocationId: expect.any(String) });
+  }
+  const { items } = await (await signIn('warehouse')).get('/orders?status=labelled');
+  expect(items.length).toBeGreaterThanOrEqual(2);
+  const results = await verifyInvariants(createDatabase(pool), invariants);
+  expect(results.flatMap((result) => result.records)).toEqual([]);
+});
+
+test('the fault switches refuse writes and drop connections until they are cleared', async () => {
+  const office = await signIn('office');
+  const customer = { name: 'Ada Byrne', defaultAddress: '2 King Street' };
+  await submitConsoleSection('API faults', { choice: 'refusing' });
+  await expect(office.post('/customers', customer)).rejects.toMatchObject({ status: 403 });
+  await submitConsoleSection('API faults', { choice: 'unreachable' });
+  await expect(office.get('/customers')).rejects.toThrow('fetch failed');
+  await submitConsoleSection('API faults', { choice: 'none' });
+  expect(await office.post('/customers', customer)).toMatchObject(customer);
+});

@@ -1,0 +1,81 @@
+import { Hono } from 'hono';
+import { cors } from 'hono/cors';
+
+import { createAdapters } from '@/server/adapters';
+import { createApp } from '@/server/app';
+import { readConfig, serverConfigSchema } from '@/server/config';
+import { createPool } from '@/server/db/pool';
+import type { Router } from '@/server/http/apiRouter';
+import { startListener } from '@/server/http/listener';
+import { createLogger } from '@/server/logger';
+
+import { createBarcodeSection } from './console/barcodeSection';
+import { createFaultSection, createResetSection, loginSection } from './console/basicSections';
+import { createLocationSection } from './console/locationSection';
+import { createConsoleRouter } from './console/page';
+import { createFaultMiddleware, type FaultState } from './faults';
+import { resetDatabase, seedDatabase } from './seed/seedDatabase';
+import { startMarketplaceStandIn } from './standIns/marketplace';
+import { sourceWorkerUrl } from './workerUrl';
+
+interface DevServerOptions {
+  databaseUrl: string;
+  host: string;
+  /** Port 0 selects a free port. */
+  apiPort: number;
+  marketplacePort: number;
+  /** The origins of Expo's web server. The console links to the first. */
+  webOrigins: [string, ...string[]];
+}
+
+interface DevServer {
+  origin: string;
+  close: () => Promise<void>;
+}
+
+/** Starts the real API on a seeded database, with the stand-ins behind it and the dev console beside it. */
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const marketplace = await startMarketplaceStandIn({ port: options.marketplacePort });
+  const defaults = {
+    DATABASE_URL: options.databaseUrl,
+    SECRET_KEY: 'development-only-secret-key-00000',
+    LOG_LEVEL: 'warn',
+    OUTBOUND_ALLOWED_HOSTS: '127.0.0.1',
+  };
+  const config = { ...readConfig(serverConfigSchema, defaults), DATABASE_URL: options.databaseUrl };
+  const logger = createLogger(config.LOG_LEVEL);
+  const pool = createPool(config, logger);
+  const app = await createApp({ config, logger, pool, adapters: createAdapters(config, sourceWorkerUrl) });
+
+  // The day's work cannot be added once the records that it uses were renamed or sold out.
+  await seedDatabase(app.context, { marketplace }).catch((error: unknown) => {
+    logger.error({ error }, 'seed failed; reset it in the dev console');
+  });
+
+  const faultState: FaultState = { mode: 'none', slowDelayMs: 4_000 };
+  const locationSection = createLocationSection(pool);
+  const consoleSections = [
+    loginSection,
+    locationSection,
+    createFaultSection(faultState),
+    createBarcodeSection(pool),
+    createResetSection(() => resetDatabase(app.context, { marketplace })),
+  ];
+
+  const router: Router = new Hono();
+  router.use(cors({ origin: options.webOrigins, exposeHeaders: ['*'], maxAge: 600 }));
+  router.get('/dev/location', (http) => http.json({ override: locationSection.getOverride() }));
+  router.route('/dev', createConsoleRouter(options.webOrigins[0], consoleSections));
+  router.use('/api/*', createFaultMiddleware(faultState));
+  router.route('/', app.router);
+  const listener = await startListener(router, options.host, options.apiPort);
+
+  return {
+    origin: `http://${options.host}:${listener.port}`,
+    close: async () => {
+      await listener.close();
+      await app.close();
+      await marketplace.close();
+    },
+  };
+}
