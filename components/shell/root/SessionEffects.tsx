@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { HardwareScannerInput } from '@/components/scanner';
 import { useProfileRefresh } from '@/hooks/useAuth';
 import { useCompany } from '@/hooks/useCompany';
 import { useLocations } from '@/hooks/useLocations';
@@ -12,5 +13,5 @@ export function SessionEffects(): ReactNode {
   // Loaded at sign-in, so that any screen can read them offline.
   useCompany();
   useLocations();
-  return null;
+  return <HardwareScannerInput />;
 }
