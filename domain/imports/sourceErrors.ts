@@ -40,6 +40,8 @@ export type ValueProblemCode =
   | 'rounded_identifier'
   /** The row has more cells than the header, so its values may be under the wrong columns. */
   | 'extra_cells'
+  /** The file ends in the middle of the row. */
+  | 'truncated_row'
   /** Two rows of one order disagree. */
   | 'conflicting_values'
   /** The source marks a line as partly shipped without stating the remaining quantity. */

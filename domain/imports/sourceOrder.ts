@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import { z } from 'zod';
 
 import {
@@ -51,6 +52,9 @@ const shippableOrderSchema = z.object({
   lines: z.array(sourceOrderLineSchema).max(MAX_LINE_COUNT),
 });
 export type ShippableSourceOrder = z.infer<typeof shippableOrderSchema>;
+
+/** Compiled on first use: a large file validates 100,000 orders. */
+const getCompiledOrderSchema = once(() => z.compile(shippableOrderSchema));
 
 export interface SkippedSourceOrder {
   outcome: 'skip';
@@ -122,6 +126,7 @@ function normalizePhone(phone: string | null): string | null {
 }
 
 function normalizeEmail(email: string | null): string | null {
+  if (email === null) return null;
   return createCustomerSchema.shape.email.safeParse(email).data ?? null;
 }
 
@@ -139,15 +144,20 @@ export function createSourceOrder(draft: SourceOrderDraft): SourceOrder {
   const email = normalizeEmail(customer.email);
   const phone = normalizePhone(customer.phone);
   const name = customer.name ?? draft.shipName ?? email ?? phone;
-  const result = shippableOrderSchema.safeParse(
+  const result = getCompiledOrderSchema().safeParse(
     {
-      ...draft,
       outcome: 'ship',
+      sourceId,
+      sourceNumber,
+      createdAt: draft.createdAt,
       customer: { name, email, phone },
       shipName: draft.shipName ?? name,
       shipPhone: normalizePhone(draft.shipPhone) ?? phone,
+      shipAddress: draft.shipAddress,
+      isPickup: draft.isPickup,
       currency: draft.currency?.toUpperCase() ?? null,
       amountDue: Number(draft.amountDue) === 0 ? null : draft.amountDue,
+      note: draft.note,
       lines,
     },
     { reportInput: true },

@@ -15,7 +15,13 @@ import {
   type TableOptions,
 } from '@/server/integrations/tables';
 
-import { groupOrderRows, type OrderColumn, type OrderRow, type OrderRows } from './orderRows';
+import {
+  groupOrderRows,
+  normalizeOrderNumber,
+  type OrderColumn,
+  type OrderRow,
+  type OrderRows,
+} from './orderRows';
 
 /** What distinguishes one tabular order export. `Extra` names its columns beyond the common ones. */
 export interface OrderFormat<Extra extends string> {
@@ -82,7 +88,9 @@ function readDraft<Extra extends string>(
 function readOrder<Extra extends string>(format: OrderFormat<Extra>, order: OrderRows<Extra>): SourceOrder {
   let sourceId: string | null = null;
   try {
-    sourceId = order.readIdentifier('orderNumber') ?? order.firstRow.throwMissingValue('orderNumber');
+    sourceId = normalizeOrderNumber(
+      order.readIdentifier('orderNumber') ?? order.firstRow.throwMissingValue('orderNumber'),
+    );
     // The status is read first, so that a bad cell cannot hide a cancellation.
     const skipReason = format.getSkipReason(order);
     if (skipReason) return { outcome: 'skip', sourceId, sourceNumber: sourceId, skipReason };
@@ -103,7 +111,8 @@ export function readFormatOrders<Extra extends string>(
   file: TableFile,
   options: TableOptions,
 ): SourceOrder[] {
-  const { rows } = readTable(file, format.layout, { ...options, columnHeaders: undefined });
+  const layout = { ...format.layout, hasCompleteRows: format.reportName !== undefined };
+  const { rows } = readTable(file, layout, { ...options, columnHeaders: undefined });
   const orders = groupOrderRows(rows).map((order) => readOrder(format, order));
 
   const isMissingAllAddresses =

@@ -80,6 +80,11 @@ export function hasEventDate<Extra extends string>(row: OrderRow<Extra>, key: Or
   return true;
 }
 
+/** Removes the thousands separators of a number format, which would make a known order look new. */
+export function normalizeOrderNumber(text: string): string {
+  return /^[1-9]\d{0,2}(?:[ ,.'’]\d{3})+$/.test(text) ? text.replace(/\D/g, '') : text;
+}
+
 /** Groups rows by order number, in order of first appearance. The rows of an order need not be adjacent. */
 export function groupOrderRows<Extra extends string>(rows: OrderRow<Extra>[]): OrderRows<Extra>[] {
   const orders = new Map<string | number, OrderRows<Extra>>();
@@ -87,7 +92,10 @@ export function groupOrderRows<Extra extends string>(rows: OrderRow<Extra>[]): O
   for (const row of rows) {
     // An unnumbered line probably belongs to the order above, which must fail instead of shipping incomplete.
     const isBareLine = (row.hasValue('sku') || row.hasValue('title')) && !row.hasValue('address1');
-    const key = row.getRawText('orderNumber') || (isBareLine && previousKey) || row.rowNumber;
+    const key =
+      normalizeOrderNumber(row.getRawIdentifier('orderNumber')) ||
+      (isBareLine && previousKey) ||
+      row.rowNumber;
     const order = orders.get(key);
     if (order) order.rows.push(row);
     else orders.set(key, new OrderRows(row));

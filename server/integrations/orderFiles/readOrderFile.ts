@@ -62,7 +62,7 @@ function readOrderTable(file: TableFile, options: TableOptions): OrderFile {
 export async function readOrderFile(bytes: Uint8Array, options: TableOptions): Promise<OrderFile> {
   const file = await openTableFile(bytes);
   if (file.text !== null && JSON_START_PATTERN.test(file.text)) {
-    return { format: 'plain_json', orders: readJsonOrders(file.text) };
+    return { format: 'plain_json', orders: readJsonOrders(file.text, options.timeZone) };
   }
   return readOrderTable(file, options);
 }

@@ -2,14 +2,15 @@ import { memoize, once } from 'es-toolkit';
 
 import type { DateOrder, DecimalSeparator, Notation } from '@/domain/imports/sourceErrors';
 
-import { getDateReadings } from './dates';
+import { createDateParser } from './dates';
 import { getNumberReadings, type NumberKind } from './numbers';
-import { selectConvention } from './readings';
+import { selectConvention, type Readings } from './readings';
 
-/** A matched column. Each function scans the column once, and only if a cell needs the answer. */
+/** A matched column. Its conventions are determined in one scan, and only if a cell needs them. */
 export interface Column {
   /** The index into the cells that a row retains. */
   cellIndex: number;
+  getDateReadings: (text: string) => Readings<DateOrder>;
   getDateOrder: () => DateOrder | undefined;
   getDecimalSeparator: (kind: NumberKind) => DecimalSeparator | undefined;
   /** Every value has the form `12345.0`, as when a program exports integers as floating-point numbers. */
@@ -23,8 +24,10 @@ interface ColumnSource extends Pick<Column, 'cellIndex'> {
 }
 
 export function createColumn({ cellIndex, getTexts, chosenNotation, formatNotation }: ColumnSource): Column {
+  const getDateReadings = createDateParser();
   return {
     cellIndex,
+    getDateReadings,
     getDateOrder: once(() => {
       const texts = getTexts();
       // Exports write slashes; any other separator means that a spreadsheet rewrote the dates.

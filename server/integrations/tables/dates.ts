@@ -69,25 +69,46 @@ function expandSerialDate(text: string): string {
   return new Date(SPREADSHEET_EPOCH_MS + elapsedSeconds * 1000).toISOString().slice(0, 19);
 }
 
-/** Returns the ISO 8601 date-time that `text` denotes under each date order, with an offset only if stated. */
-export function getDateReadings(text: string): Readings<DateOrder> {
-  if (text.length > MAX_DATE_LENGTH) return [];
-  const normalizedText = expandSerialDate(text.normalize('NFKC')).toLowerCase();
-  const timeMatch = TIME_PATTERN.exec(normalizedText);
-  const time = timeMatch ? formatTime(timeMatch) : '00:00:00';
-  const parts = splitDate(normalizedText.slice(0, timeMatch?.index));
+function getCalendarReadings(text: string): Readings<DateOrder> {
+  const parts = splitDate(text);
   return DATE_ORDERS.flatMap((convention) => {
-    const date = parseCalendarDate(parts, convention);
-    return date && time ? { convention, value: `${date}T${time}` } : [];
+    const value = parseCalendarDate(parts, convention);
+    return value ? { convention, value } : [];
   });
+}
+
+/**
+ * Returns a function that gives the ISO 8601 date-time that a text denotes under each date order, with an
+ * offset only if the text states one. It caches calendar dates, of which a file has few.
+ */
+export function createDateParser(): (text: string) => Readings<DateOrder> {
+  const getCachedReadings = memoize(getCalendarReadings);
+  return (text) => {
+    if (text.length > MAX_DATE_LENGTH) return [];
+    const normalizedText = expandSerialDate(text.normalize('NFKC')).toLowerCase();
+    const timeMatch = TIME_PATTERN.exec(normalizedText);
+    const time = timeMatch ? formatTime(timeMatch) : '00:00:00';
+    if (time === null) return [];
+    return getCachedReadings(normalizedText.slice(0, timeMatch?.index)).map(({ convention, value }) => ({
+      convention,
+      value: `${value}T${time}`,
+    }));
+  };
 }
 
 /** Returns a function that converts a date reading to UTC, taking one without an offset as local to `timeZone`. */
 export function createInstantConverter(timeZone: string): (dateTime: string) => string {
   // A time zone lookup costs more than parsing the rest of the row.
-  const getOffset = memoize((localHour: string) => dayjs.tz(`${localHour}:00:00`, timeZone).format('Z'));
+  const lookUpOffset = memoize((localHour: string) => dayjs.tz(`${localHour}:00:00`, timeZone).format('Z'));
+  const getWholeDayOffset = memoize((date: string) => {
+    const offset = lookUpOffset(`${date}T00`);
+    return offset === lookUpOffset(`${date}T23`) ? offset : null;
+  });
   return (dateTime) => {
     const hasOffset = dateTime.length > 19;
-    return new Date(hasOffset ? dateTime : dateTime + getOffset(dateTime.slice(0, 13))).toISOString();
+    const offset = hasOffset
+      ? ''
+      : (getWholeDayOffset(dateTime.slice(0, 10)) ?? lookUpOffset(dateTime.slice(0, 13)));
+    return new Date(dateTime + offset).toISOString();
   };
 }

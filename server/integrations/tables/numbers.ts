@@ -5,7 +5,7 @@ import type { Readings } from './readings';
 const MAX_NUMBER_LENGTH = 40;
 
 const CURRENCY = [
-  String.raw`(?:[a-z]{1,3} ?)?\p{Sc}`,
+  String.raw`(?:[a-z]{1,3} ?)?(?!¢)\p{Sc}`,
   ...Intl.supportedValuesOf('currency'),
   String.raw`kr\.?|fr\.?|rs\.?|zł|kč|lei|r`,
 ].join('|');

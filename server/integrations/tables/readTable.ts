@@ -6,7 +6,7 @@ import { FileError } from './errors';
 import { cleanCell, hasContent, type Cell } from './grid';
 import { findHeader, normalizeName, type ColumnNames, type Header } from './header';
 import type { TableFile } from './tableFile';
-import { TableRow, type RowContext } from './tableRow';
+import { TableRow, type RowContext, type WidthProblem } from './tableRow';
 
 const TOTAL_LABEL_PATTERN = /^\s*(?:(?:grand |sub)?totals?|sum):?\s*$/i;
 
@@ -18,6 +18,8 @@ export interface TableLayout<Key extends string> {
   notation?: Notation;
   /** The tab-separated form of the format does not quote fields, so `"` is an ordinary character. */
   hasLiteralQuotes?: boolean;
+  /** A program writes the format, so a short last row means that the file is truncated. */
+  hasCompleteRows?: boolean;
   /** Matches a cell of a row that the format appends to its data. */
   footerPattern?: RegExp;
 }
@@ -84,13 +86,24 @@ function collectRecords<Key extends string>(header: Header<Key>, layout: TableLa
   return records;
 }
 
-/** Returns the width of a complete row, which exceeds the header's if every row ends in a delimiter. */
-function getRowWidth(records: RowRecord[], headerWidth: number): number {
-  return records.reduce(
+function createWidthValidator(
+  records: RowRecord[],
+  headerWidth: number,
+  hasCompleteRows = false,
+): (record: RowRecord) => WidthProblem | null {
+  // A complete row is wider than the header if every row ends in a delimiter.
+  const rowWidth = records.reduce(
     (width, { sourceCellCount }) =>
       sourceCellCount < headerWidth ? width : Math.min(width, sourceCellCount),
     Infinity,
   );
+  const firstShortRecord = records.find(({ sourceCellCount }) => sourceCellCount < headerWidth);
+  return (record) => {
+    if (record.hasContentBeyondHeader || record.sourceCellCount > rowWidth) return 'extra_cells';
+    return hasCompleteRows && record === firstShortRecord && record === records.at(-1)
+      ? 'truncated_row'
+      : null;
+  };
 }
 
 /** Finds the layout's header in `file` and returns the rows below it. Throws `FileError`. */
@@ -137,10 +150,9 @@ export function readTable<Key extends string>(
     getColumnName,
     convertToInstant: createInstantConverter(options.timeZone),
   };
-  const rowWidth = getRowWidth(records, header.names.length);
+  const validateWidth = createWidthValidator(records, header.names.length, layout.hasCompleteRows);
   const rows = records.map(
-    ({ rowNumber, cells, sourceCellCount, hasContentBeyondHeader }) =>
-      new TableRow(rowNumber, cells, hasContentBeyondHeader || sourceCellCount > rowWidth, context),
+    (record) => new TableRow(record.rowNumber, record.cells, validateWidth(record), context),
   );
   return { headers, columnHeaders, rows };
 }

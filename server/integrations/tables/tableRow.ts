@@ -5,7 +5,6 @@ import type { ValueProblemCode } from '@/domain/imports/sourceErrors';
 import { abbreviateValue } from '@/domain/imports/sourceOrder';
 
 import type { Column } from './column';
-import { getDateReadings } from './dates';
 import { CellError } from './errors';
 import type { Cell } from './grid';
 import { normalizeName } from './header';
@@ -14,6 +13,8 @@ import { isAmbiguous, type Readings } from './readings';
 
 /** A spreadsheet keeps 15 significant digits of a number. */
 const MIN_ROUNDED_INTEGER = 1e15;
+/** The usual form of a number, which has one reading and needs no conversion. */
+const PLAIN_DECIMAL_PATTERN = /^\d{1,9}(?:\.\d\d?)?$/;
 const BOOLEAN_KEYWORDS = {
   true: true,
   yes: true,
@@ -24,6 +25,8 @@ const BOOLEAN_KEYWORDS = {
   n: false,
   0: false,
 };
+
+export type WidthProblem = Extract<ValueProblemCode, 'extra_cells' | 'truncated_row'>;
 
 export interface RowContext<Key extends string> {
   columns: Map<Key, Column>;
@@ -38,7 +41,7 @@ export class TableRow<Key extends string> {
     /** 1-based, as a spreadsheet displays it. */
     readonly rowNumber: number,
     private readonly cells: Cell[],
-    private readonly hasExtraCells: boolean,
+    private readonly widthProblem: WidthProblem | null,
     private readonly context: RowContext<Key>,
   ) {}
 
@@ -50,9 +53,11 @@ export class TableRow<Key extends string> {
     return this.getCell(key) !== '';
   }
 
-  /** Returns the cell's text without validating the row. */
-  getRawText(key: Key): string {
-    return String(this.getCell(key));
+  /** Returns the text without the `'0123` or `="0123"` that protects it from a spreadsheet. Never throws. */
+  getRawIdentifier(key: Key): string {
+    const text = String(this.getCell(key));
+    if (text.endsWith('.0') && this.context.columns.get(key)?.hasFloatIntegers()) return text.slice(0, -2);
+    return text.replace(/^['’]|^="(.*)"$/, '$1').trim();
   }
 
   createError(key: Key, code: ValueProblemCode): CellError {
@@ -66,13 +71,13 @@ export class TableRow<Key extends string> {
   }
 
   readText(key: Key): string | null {
-    if (this.hasExtraCells) {
-      throw new CellError({ code: 'extra_cells', row: this.rowNumber, column: null, value: null });
+    if (this.widthProblem) {
+      throw new CellError({ code: this.widthProblem, row: this.rowNumber, column: null, value: null });
     }
-    return this.getRawText(key) || null;
+    return String(this.getCell(key)) || null;
   }
 
-  /** Reads a SKU, barcode, postcode or phone number, without the `'0123` or `="0123"` that protects it. */
+  /** Reads a SKU, barcode, postcode or phone number as text, keeping leading zeros. */
   readIdentifier(key: Key): string | null {
     const text = this.readText(key);
     if (text === null) return null;
@@ -80,8 +85,7 @@ export class TableRow<Key extends string> {
     const isRounded =
       typeof cell === 'number' ? cell >= MIN_ROUNDED_INTEGER : /^\d(?:[.,]\d+)?e\+\d+$/i.test(text);
     if (isRounded) throw this.createError(key, 'rounded_identifier');
-    if (text.endsWith('.0') && this.context.columns.get(key)?.hasFloatIntegers()) return text.slice(0, -2);
-    return text.replace(/^['’]|^="(.*)"$/, '$1').trim() || null;
+    return this.getRawIdentifier(key) || null;
   }
 
   /** Looks the cell up in `keywords`, whose keys are lower case without spaces or separators. */
@@ -133,7 +137,8 @@ export class TableRow<Key extends string> {
 
   private readDecimal(key: Key, kind: NumberKind): string | null {
     const text = this.readText(key);
-    if (text === null || typeof this.getCell(key) === 'number') return text;
+    if (text === null || typeof this.getCell(key) === 'number' || PLAIN_DECIMAL_PATTERN.test(text))
+      return text;
     return this.selectReading(key, 'number', getNumberReadings(text, kind), (column) =>
       column.getDecimalSeparator(kind),
     );
@@ -141,7 +146,9 @@ export class TableRow<Key extends string> {
 
   private readDateTime(key: Key): string | null {
     const text = this.readText(key);
-    return text && this.selectReading(key, 'date', getDateReadings(text), (column) => column.getDateOrder());
+    if (text === null) return null;
+    const readings = this.context.columns.get(key)?.getDateReadings(text) ?? [];
+    return this.selectReading(key, 'date', readings, (column) => column.getDateOrder());
   }
 
   private selectReading<Convention extends string>(

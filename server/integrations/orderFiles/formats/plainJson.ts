@@ -1,16 +1,11 @@
 import Big from 'big.js';
 import { z } from 'zod';
 
-import {
-  createRequiredTextSchema,
-  dateTimeSchema,
-  moneySchema,
-  nonNegativeQtySchema,
-} from '@/domain/common/schemas';
+import { createRequiredTextSchema, moneySchema, nonNegativeQtySchema } from '@/domain/common/schemas';
 import { convertZodError, createSourceOrder, type SourceOrder } from '@/domain/imports/sourceOrder';
-import { FileError } from '@/server/integrations/tables';
+import { cleanCell, createDateParser, createInstantConverter, FileError } from '@/server/integrations/tables';
 
-const textSchema = z.union([z.string().trim().normalize(), z.int().transform(String)]);
+const textSchema = z.union([z.string(), z.int()]).transform((value) => String(cleanCell(value)));
 const optionalTextSchema = textSchema.nullish().transform((text) => text || null);
 const optionalMoneySchema = z
   .union([z.string().trim(), z.number().transform(String)])
@@ -36,10 +31,6 @@ const statusSchema = z.object({
 });
 
 const detailsSchema = z.object({
-  createdAt: dateTimeSchema
-    .transform((text) => new Date(text).toISOString())
-    .nullable()
-    .default(null),
   customer: z.object({ name: optionalTextSchema, email: optionalTextSchema, phone: optionalTextSchema }),
   shipName: optionalTextSchema,
   shipPhone: optionalTextSchema,
@@ -63,18 +54,29 @@ const detailsSchema = z.object({
   ),
 });
 
-function readOrder(value: unknown): SourceOrder {
+type CreationSchema = z.ZodType<{ createdAt: string | null }>;
+
+function createCreationSchema(timeZone: string): CreationSchema {
+  const getDateReadings = createDateParser();
+  const instantSchema = z
+    .string()
+    // With the year first, all readings agree.
+    .refine((text) => /^\d{4}\D/.test(text) && getDateReadings(text).length > 0)
+    .transform((text) => getDateReadings(text)[0]?.value ?? text)
+    .transform(createInstantConverter(timeZone));
+  return z.object({ createdAt: instantSchema.nullable().default(null) });
+}
+
+function readOrder(value: unknown, creationSchema: CreationSchema): SourceOrder {
   const parseOptions = { reportInput: true };
   let sourceId: string | null = null;
   try {
     sourceId = identitySchema.parse(value, parseOptions).number;
     const status = statusSchema.parse(value, parseOptions).status ?? 'open';
     if (status !== 'open') return { outcome: 'skip', sourceId, sourceNumber: sourceId, skipReason: status };
-    return createSourceOrder({
-      sourceId,
-      sourceNumber: sourceId,
-      ...detailsSchema.parse(value, parseOptions),
-    });
+    const details = detailsSchema.parse(value, parseOptions);
+    const { createdAt } = creationSchema.parse(value, parseOptions);
+    return createSourceOrder({ ...details, sourceId, sourceNumber: sourceId, createdAt });
   } catch (error) {
     if (!(error instanceof z.ZodError)) throw error;
     return { outcome: 'error', sourceId, sourceNumber: sourceId, problem: convertZodError(error) };
@@ -90,8 +92,9 @@ function parseJson(text: string): unknown {
 }
 
 /** Reads Loadbay's own JSON form of orders; see docs/import-formats.md. Throws `FileError`. */
-export function readJsonOrders(text: string): SourceOrder[] {
+export function readJsonOrders(text: string, timeZone: string): SourceOrder[] {
   const document = documentSchema.safeParse(parseJson(text));
   if (!document.success) throw new FileError({ code: 'unknown_order_format' });
-  return document.data.map(readOrder);
+  const creationSchema = createCreationSchema(timeZone);
+  return document.data.map((value) => readOrder(value, creationSchema));
 }
