@@ -15,6 +15,7 @@ import { locationRoutes } from './locations/routes';
 import { orderInvariants } from './orders/invariants';
 import { orderJobHandlers } from './orders/jobs';
 import { orderRoutes } from './orders/routes';
+import { scanRoutes } from './scans/routes';
 import { syncRoutes } from './sync/routes';
 import { systemJobHandlers } from './system/jobs';
 import { systemRoutes } from './system/routes';
@@ -28,6 +29,7 @@ export const routes: Route[] = [
   ...inventoryRoutes,
   ...locationRoutes,
   ...orderRoutes,
+  ...scanRoutes,
   ...syncRoutes,
   ...systemRoutes,
   ...userRoutes,

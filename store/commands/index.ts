@@ -1,8 +1,10 @@
 import type { UntypedOutboxCommand } from '@/lib/outbox/defineOutboxCommand';
 
+import { dispatchCommands } from './dispatch';
 import { inventoryCommands } from './inventory';
 
 /** Every command that the outbox can send. Queued items refer to one by its endpoint's name. */
 export const outboxCommands = Object.values<UntypedOutboxCommand>({
+  ...dispatchCommands,
   ...inventoryCommands,
 });

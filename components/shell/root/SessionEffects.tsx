@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { HardwareScannerInput } from '@/components/scanner';
 import { useProfileRefresh } from '@/hooks/useAuth';
 import { useCompany } from '@/hooks/useCompany';
+import { useDispatchWorkingSet } from '@/hooks/useDispatch';
 import { useLocations } from '@/hooks/useLocations';
 import { useAppliedItemCleanup } from '@/hooks/useSyncProblems';
 
@@ -13,5 +14,6 @@ export function SessionEffects(): ReactNode {
   // Loaded at sign-in, so that any screen can read them offline.
   useCompany();
   useLocations();
+  useDispatchWorkingSet();
   return <HardwareScannerInput />;
 }

@@ -1,0 +1,5 @@
+import { dispatchEndpoints } from '@/domain/dispatch/endpoints';
+
+import { apiClient } from './client';
+
+export const dispatchApi = apiClient.bindEndpoints(dispatchEndpoints);

@@ -1,0 +1,65 @@
+import { desc, eq, or, sql } from 'drizzle-orm';
+
+import { getScanCandidates } from '@/domain/barcodes/candidates';
+import type { Scan } from '@/domain/barcodes/scan';
+import type { ScanMatch } from '@/domain/scans/schemas';
+import type { Database } from '@/server/db/pool';
+import { defineStatement } from '@/server/db/statements';
+import { customers } from '@/server/modules/customers/tables';
+import { boxes, orders, shipments } from '@/server/modules/orders/tables';
+
+const MAX_MATCH_COUNT = 20;
+
+const orderColumns = { id: orders.id, code: orders.number, name: customers.name, status: orders.status };
+const exactCode = sql.placeholder('exactCode');
+
+const prepareBoxLookup = defineStatement('select_scanned_box', (db) =>
+  db
+    .select({ ...orderColumns, voidedAt: boxes.voidedAt })
+    .from(boxes)
+    .innerJoin(orders, eq(orders.id, boxes.orderId))
+    .innerJoin(customers, eq(customers.id, orders.customerId))
+    .where(eq(boxes.mark, exactCode)),
+);
+
+// Carriers reuse tracking numbers, so a valid, undelivered shipment precedes the others.
+const prepareLabelLookup = defineStatement('select_scanned_label', (db) =>
+  db
+    .select({ ...orderColumns, voidedAt: shipments.voidedAt })
+    .from(shipments)
+    .innerJoin(orders, eq(orders.id, shipments.orderId))
+    .innerJoin(customers, eq(customers.id, orders.customerId))
+    .where(sql`${shipments.trackingNo} = any(${sql.placeholder('trackingNos')})`)
+    .orderBy(desc(shipments.voidedAt), desc(shipments.dispatchedAt))
+    .limit(1),
+);
+
+const prepareNumberLookup = defineStatement('select_scanned_order', (db) =>
+  db
+    .select(orderColumns)
+    .from(orders)
+    .innerJoin(customers, eq(customers.id, orders.customerId))
+    .where(
+      or(
+        eq(orders.number, exactCode),
+        sql`upper(${orders.sourceNumber}) in (${exactCode}, '#' || ${exactCode})`,
+      ),
+    )
+    .limit(MAX_MATCH_COUNT),
+);
+
+/** Finds orders by box mark, else by tracking number, else by their own or their shop's number. */
+export async function findScannedOrders(db: Database, scan: Scan): Promise<ScanMatch[]> {
+  const placeholderValues = { ...getScanCandidates(scan) };
+  for (const [part, prepareLookup] of [
+    ['box', prepareBoxLookup],
+    ['label', prepareLabelLookup],
+  ] as const) {
+    const [row] = await prepareLookup(db).execute(placeholderValues);
+    if (!row) continue;
+    const { voidedAt, ...order } = row;
+    return [{ entityType: 'order', ...order, packaging: { part, isVoided: voidedAt !== null } }];
+  }
+  const rows = await prepareNumberLookup(db).execute(placeholderValues);
+  return rows.map((order) => ({ entityType: 'order', ...order }));
+}
