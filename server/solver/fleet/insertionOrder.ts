@@ -19,14 +19,6 @@ export function createSortKeys(instance: FleetInstance): Float64Array[] {
 
 /** Shuffles `nodes` in place, or sorts them by one of `sortKeys`. */
 export function orderForInsertion(nodes: number[], sortKeys: Float64Array[], random: Random): void {
-  if (!random.drawBoolean(SHUFFLE_PROBABILITY)) {
-    sortAscending(nodes, sortKeys[random.drawIndex(sortKeys.length)]);
-    return;
-  }
-  for (let index = nodes.length - 1; index > 0; index--) {
-    const otherIndex = random.drawIndex(index + 1);
-    const node = nodes[index] ?? 0;
-    nodes[index] = nodes[otherIndex] ?? 0;
-    nodes[otherIndex] = node;
-  }
+  if (random.drawBoolean(SHUFFLE_PROBABILITY)) random.shuffleValues(nodes);
+  else sortAscending(nodes, random.drawItem(sortKeys));
 }

@@ -26,6 +26,15 @@ export class Random {
     return this.drawFraction() < probability;
   }
 
+  shuffleValues(values: number[]): void {
+    for (let index = values.length - 1; index > 0; index--) {
+      const otherIndex = this.drawIndex(index + 1);
+      const value = values[index] ?? 0;
+      values[index] = values[otherIndex] ?? 0;
+      values[otherIndex] = value;
+    }
+  }
+
   drawItem<Item>(items: ArrayLike<Item>): Item | undefined {
     return items[this.drawIndex(items.length)];
   }

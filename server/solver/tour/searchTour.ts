@@ -1,8 +1,8 @@
-import { compact, mean, minBy, range } from 'es-toolkit';
+import { compact, mean, minBy, range, sum } from 'es-toolkit';
 
 import type { DurationMatrix, RouteStop, Shift } from '../problem';
 import { runAnnealing } from '../search/annealing';
-import type { SearchContext } from '../search/context';
+import { allocateBudget, hasBudget, type SearchContext } from '../search/context';
 import type { Random } from '../search/random';
 import { TourGraph, UNREACHABLE_COST } from './graph';
 import { ThreeOptSearch } from './threeOpt';
@@ -11,6 +11,9 @@ import { Tour } from './tour';
 /** As a multiple of the mean edge cost of the first local optimum. */
 const START_TEMPERATURE = 1.5;
 const COOLING_RATIO = 0.04;
+const RESTART_BUDGET_FRACTION = 0.6;
+const RESTART_ITERATIONS_PER_VERTEX = 20;
+const MAX_RESTART_COUNT = 30;
 const DOUBLE_BRIDGE_CUT_COUNT = 4;
 const MAX_SEGMENT_LENGTH = 50;
 
@@ -24,9 +27,30 @@ export function searchTour(
   if (stops.length < 2) return stops;
   const graph = new TourGraph(matrix, [shift.startNode, ...stops.map((stop) => stop.node), shift.endNode]);
   const initialPath = buildNearestNeighbourPath(graph);
-  const tour = new Tour(initialPath);
+  const startPath = graph.isSymmetric ? initialPath : findStartPath(graph, initialPath, allocateBudget(context, RESTART_BUDGET_FRACTION));
+  return compact(annealPath(graph, startPath, 50 * stops.length ** 2, context).map((vertex) => stops[vertex - 1]));
+}
+
+/**
+ * The best of several short runs. No asymmetric move reverses a segment, so one run rarely changes the
+ * direction in which it drives round a district.
+ */
+function findStartPath(graph: TourGraph, initialPath: number[], context: SearchContext): number[] {
+  const endVertex = graph.vertexCount - 1;
+  const stopVertices = initialPath.slice(1, endVertex);
+  const paths: number[][] = [];
+  while (paths.length < MAX_RESTART_COUNT && hasBudget(context)) {
+    const iterationCount = RESTART_ITERATIONS_PER_VERTEX * graph.vertexCount;
+    paths.push(annealPath(graph, [0, ...stopVertices, endVertex], iterationCount, context));
+    context.random.shuffleValues(stopVertices);
+  }
+  return minBy(paths, (path) => sum(listEdgeCosts(graph, path))) ?? initialPath;
+}
+
+function annealPath(graph: TourGraph, path: number[], maxIterationCount: number, context: SearchContext): number[] {
+  const tour = new Tour(path);
   const localSearch = new ThreeOptSearch(graph, tour);
-  for (const vertex of initialPath) localSearch.enqueueVertex(vertex);
+  for (const vertex of path) localSearch.enqueueVertex(vertex);
   localSearch.improveTour();
 
   const improvedPath = readPath(graph, tour);
@@ -36,7 +60,7 @@ export function searchTour(
   const cooling = {
     startTemperature: START_TEMPERATURE * computeMeanEdgeCost(graph, improvedPath),
     coolingRatio: COOLING_RATIO,
-    maxIterationCount: 50 * stops.length ** 2,
+    maxIterationCount,
   };
   runAnnealing(context, cooling, (tolerance) => {
     const costChange =
@@ -52,7 +76,7 @@ export function searchTour(
       bestTour.copyFrom(tour);
     }
   });
-  return compact(readPath(graph, bestTour).map((vertex) => stops[vertex - 1]));
+  return readPath(graph, bestTour);
 }
 
 function buildNearestNeighbourPath(graph: TourGraph): number[] {
@@ -73,8 +97,12 @@ function readPath(graph: TourGraph, tour: Tour): number[] {
   return range(graph.vertexCount).map((offset) => tour.getVertex(tour.getIndex(0) + offset * direction));
 }
 
+function listEdgeCosts(graph: TourGraph, path: number[]): number[] {
+  return path.slice(1).map((vertex, index) => graph.getCost(path[index] ?? 0, vertex));
+}
+
 function computeMeanEdgeCost(graph: TourGraph, path: number[]): number {
-  const costs = path.slice(1).map((vertex, index) => graph.getCost(path[index] ?? 0, vertex));
+  const costs = listEdgeCosts(graph, path);
   return mean(costs.map((cost) => (cost > 0 && cost < UNREACHABLE_COST / 2 ? cost : 0)));
 }
 
