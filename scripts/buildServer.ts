@@ -2,6 +2,8 @@ import { cp, rm } from 'node:fs/promises';
 
 import { build } from 'esbuild';
 
+import serverPackage from '@/server/package.json';
+
 const outputDirectory = 'dist/server';
 
 await rm(outputDirectory, { recursive: true, force: true });
@@ -16,6 +18,7 @@ await build({
   target: 'node20',
   format: 'esm',
   // pdfkit and argon2 load files relative to their own packages.
-  packages: 'external',
+  // es-toolkit alone is bundled: loading its hundreds of modules would delay each new worker thread.
+  external: Object.keys(serverPackage.dependencies).filter((name) => name !== 'es-toolkit'),
 });
 await cp('server/db/migrations', `${outputDirectory}/migrations`, { recursive: true });
