@@ -3,26 +3,20 @@ import { differenceBy, partition } from 'es-toolkit';
 import { searchFleet } from './fleet/searchFleet';
 import {
   validateProblem,
-  type DurationMatrix,
+  WAIT_WEIGHT,
+  type RouteProblem,
   type RouteStop,
   type SearchOptions,
-  type Shift,
 } from './problem';
-import { compareSchedules, DEFAULT_WAIT_WEIGHT, refineSchedule } from './refineSchedule';
+import { compareSchedules, refineSchedule } from './refineSchedule';
 import { computeSchedule, simulateRoute, type Schedule } from './schedule';
 import { allocateBudget, createSearchContext, type SearchContext } from './search/context';
 import { searchTour } from './tour/searchTour';
 
-export interface RouteProblem extends SearchOptions {
-  matrix: DurationMatrix;
-  shift: Shift;
-  /** The stops that may move, in their current order. Visited stops are omitted; the last is `startNode`. */
-  stops: RouteStop[];
-}
-
 /** Reorders one route. The result visits every stop, and is never worse than the given order. */
-export function optimiseRoute(problem: RouteProblem): Schedule {
-  const { matrix, shift, stops, waitWeight = DEFAULT_WAIT_WEIGHT } = problem;
+export function optimiseRoute(problem: RouteProblem & SearchOptions): Schedule {
+  const { matrix, shift, stops } = problem;
+  const waitWeight = problem.isWaitingFree ? 0 : WAIT_WEIGHT;
   const context = createSearchContext(problem);
   validateProblem(matrix, stops, [shift]);
   let bestStops = stops;
@@ -34,8 +28,8 @@ export function optimiseRoute(problem: RouteProblem): Schedule {
   }
 
   if (stops.some((stop) => stop.windowStartS > shift.startS || stop.windowEndS < Infinity)) {
-    keepIfBetter(searchIgnoringWindows(problem, allocateBudget(context, 0.15)));
-    keepIfBetter(searchWithinWindows(problem, allocateBudget(context, 0.55)));
+    keepIfBetter(searchIgnoringWindows(problem, allocateBudget(context, 0.05)));
+    keepIfBetter(searchWithinWindows(problem, allocateBudget(context, 0.75)));
     keepIfBetter(refineSchedule(matrix, shift, bestStops, waitWeight, context));
   } else {
     keepIfBetter(searchIgnoringWindows(problem, context));
@@ -53,9 +47,15 @@ function searchIgnoringWindows({ matrix, shift, stops }: RouteProblem, context: 
 }
 
 /** Serves as many stops as possible on time, and appends the rest, where they delay none of those. */
-function searchWithinWindows({ matrix, shift, stops }: RouteProblem, context: SearchContext): RouteStop[] {
+function searchWithinWindows(
+  { matrix, shift, stops, isWaitingFree }: RouteProblem,
+  context: SearchContext,
+): RouteStop[] {
   const vehicle = { ...shift, endS: Infinity, capacityBoxes: Infinity };
   const fleetStops = stops.map((stop) => ({ ...stop, boxCount: 0 }));
-  const onTimeStops = searchFleet(matrix, [vehicle], fleetStops, context).flat();
+  const onTimeStops = searchFleet(
+    { matrix, vehicles: [vehicle], stops: fleetStops, isWaitingFree },
+    context,
+  ).flat();
   return [...onTimeStops, ...differenceBy(fleetStops, onTimeStops, (stop) => stop.node)];
 }

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 
 import {
   createLineMatrix,
+  createMatrix,
   createStop,
   DEPOT_SHIFT,
   evaluateRoute,
@@ -20,17 +21,21 @@ const van = { ...DEPOT_SHIFT, capacityBoxes: 10 };
 /** `Infinity` if the route is infeasible. */
 function computeRouteCost(matrix, vehicle, stops) {
   if (stops.length === 0) return 0;
-  const { travelS, unreachableCount, lateCount, boxCount, finishS } = evaluateRoute(matrix, vehicle, stops);
+  const { travelS, waitS, unreachableCount, lateCount, boxCount, finishS } = evaluateRoute(
+    matrix,
+    vehicle,
+    stops,
+  );
   const isFeasible =
     unreachableCount + lateCount === 0 && boxCount <= vehicle.capacityBoxes && finishS <= vehicle.endS;
-  return isFeasible ? travelS : Infinity;
+  return isFeasible ? travelS + waitS / 2 : Infinity;
 }
 
 function computePlanCost({ matrix, vehicles, stops }, routes) {
-  const travelS = sumBy(range(routes.length), (index) =>
+  const routeCost = sumBy(range(routes.length), (index) =>
     computeRouteCost(matrix, vehicles[index], routes[index]),
   );
-  return travelS + UNASSIGNED_COST * (stops.length - routes.flat().length);
+  return routeCost + UNASSIGNED_COST * (stops.length - routes.flat().length);
 }
 
 function listInsertions(routes, stop) {
@@ -76,7 +81,7 @@ test('leaves no stop unassigned that fits into a route, and repeats its plan for
     fc.property(
       generateProblem({ maxStopCount: 40, maxVehicleCount: 3, isMetric: true }),
       (generatedProblem) => {
-        const problem = { ...generatedProblem, limit: { iterationCount: 200 }, waitWeight: 0 };
+        const problem = { ...generatedProblem, limit: { iterationCount: 200 } };
         const plan = planFleet(problem);
         const routes = getRouteStops(problem, plan);
         const insertions = problem.stops
@@ -94,8 +99,13 @@ test.each([false, true])('matches the brute-force optimum (windows: %s)', (hasWi
   fc.assert(
     fc.property(
       generateProblem({ maxStopCount: 5, maxVehicleCount: 3, isMetric: true, hasWindows }),
-      (problem) => {
-        const plan = planFleet({ ...problem, limit: { iterationCount: 6_000 }, waitWeight: 0 });
+      (generatedProblem) => {
+        // The oracle ignores service time, which otherwise influences the choice of stops to leave out.
+        const problem = {
+          ...generatedProblem,
+          stops: generatedProblem.stops.map((stop) => ({ ...stop, serviceS: 10 })),
+        };
+        const plan = planFleet({ ...problem, limit: { iterationCount: 6_000 } });
         expect(computePlanCost(problem, getRouteStops(problem, plan))).toBe(findOptimalCost(problem));
       },
     ),
@@ -152,4 +162,19 @@ test('serves other stops instead of waiting for a late window', () => {
   ];
   const plan = planFleet({ matrix: createLineMatrix([0, 300, 200, 100]), vehicles: [van], stops, limit });
   expect(plan.routes.map(getNodes)).toEqual([[3, 2, 1]]);
+});
+
+test.each([
+  [false, [1, 3, 2]],
+  [true, [1, 2, 3]],
+])('with isWaitingFree %s, orders the stops %j', (isWaitingFree, nodes) => {
+  const matrix = createMatrix(4, (from, to) => (to === (from + 1) % 4 ? 100 : 110));
+  const stops = [
+    createStop(1, { windowEndS: 100 }),
+    createStop(2, { windowStartS: 5_000 }),
+    createStop(3, { serviceS: 600 }),
+  ];
+  expect(planFleet({ matrix, vehicles: [van], stops, limit, isWaitingFree }).routes.map(getNodes)).toEqual([
+    nodes,
+  ]);
 });

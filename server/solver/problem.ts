@@ -38,9 +38,28 @@ export interface SearchOptions {
   /** A search bounded by `iterationCount` is deterministic for a given `seed`. */
   limit: { timeLimitMs: number } | { iterationCount: number };
   seed?: number;
-  /** The cost of one second of waiting, relative to one second of driving. */
-  waitWeight?: number;
 }
+
+interface Objective {
+  /** Minimises driving time alone, instead of also charging `WAIT_WEIGHT` for waiting. */
+  isWaitingFree?: boolean;
+}
+
+export interface RouteProblem extends Objective {
+  matrix: DurationMatrix;
+  shift: Shift;
+  /** The stops that may move, in their current order. Visited stops are omitted; the last is `startNode`. */
+  stops: RouteStop[];
+}
+
+export interface FleetProblem extends Objective {
+  matrix: DurationMatrix;
+  vehicles: Vehicle[];
+  stops: FleetStop[];
+}
+
+/** The cost of one second of waiting, relative to one second of driving. */
+export const WAIT_WEIGHT = 0.5;
 
 export function getDurationS(matrix: DurationMatrix, from: number, to: number): number {
   return from === to ? 0 : (matrix.durationsS[from * matrix.nodeCount + to] ?? Infinity);

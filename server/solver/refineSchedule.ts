@@ -4,7 +4,6 @@ import { runAnnealing } from './search/annealing';
 import type { SearchContext } from './search/context';
 import type { Random } from './search/random';
 
-export const DEFAULT_WAIT_WEIGHT = 0.5;
 /** The cost of one second of lateness, relative to one second of driving. */
 const LATENESS_WEIGHT = 0.5;
 /** As a multiple of the mean leg duration. */
@@ -36,7 +35,7 @@ export function compareSchedules(
 
 /**
  * Improves the order of `stops` by `compareSchedules`. Each candidate is simulated in full, so this search is
- * slower than the other two, but it alone accounts for waiting and lateness.
+ * slower than the other two, but it alone accounts for lateness and overtime.
  */
 export function refineSchedule(
   matrix: DurationMatrix,

@@ -52,20 +52,24 @@ export class CheapestInsertion {
     const { durationsS, inboundDurationsS } = instance;
     const { nodes, legsS, stopCount } = route;
     const rowOffset = this.node * instance.nodeCount;
-    let maxDetourS = this.bestCost - penalty;
+    let costLimit = this.bestCost - penalty;
     let cell = rowOffset + (nodes[0] ?? 0);
     for (let index = 0; index <= stopCount; index++) {
       const inboundS = inboundDurationsS[cell] ?? 0;
       cell = rowOffset + (nodes[index + 1] ?? 0);
       const outboundS = durationsS[cell] ?? 0;
       const detourS = inboundS + outboundS - (legsS[index] ?? 0);
-      if (detourS >= maxDetourS) continue;
-      if (instance.hasDeadlines && !route.canServeAfter(index, this.node, inboundS, outboundS)) continue;
-      if (this.random?.drawBoolean(SKIP_PROBABILITY)) continue;
-      maxDetourS = detourS;
+      if (detourS >= costLimit) continue;
+      const delayS = instance.hasTimeConstraints
+        ? route.computeDelayS(index, this.node, inboundS, outboundS)
+        : 0;
+      if (delayS === Infinity) continue;
+      const cost = detourS + instance.spanWeight * delayS;
+      if (cost >= costLimit || this.random?.drawBoolean(SKIP_PROBABILITY)) continue;
+      costLimit = cost;
       this.bestRoute = route;
       this.bestIndex = index + 1;
-      this.bestCost = detourS + penalty;
+      this.bestCost = cost + penalty;
     }
   }
 }

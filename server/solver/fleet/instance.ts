@@ -1,6 +1,12 @@
 import { isEqual } from 'es-toolkit';
 
-import type { DurationMatrix, FleetStop, Vehicle } from '../problem';
+import {
+  WAIT_WEIGHT,
+  type DurationMatrix,
+  type FleetProblem,
+  type FleetStop,
+  type Vehicle,
+} from '../problem';
 import { findNearestNodes } from '../search/neighbours';
 
 const NEIGHBOUR_COUNT = 100;
@@ -17,17 +23,21 @@ export interface FleetInstance extends DurationMatrix {
   servicesS: Float64Array;
   windowStartsS: Float64Array;
   windowEndsS: Float64Array;
-  /** False if no window or shift has an end, in which case the search skips all time checks. */
-  hasDeadlines: boolean;
+  /**
+   * The cost of each second between a route's start and finish, on top of its driving time. It ranks
+   * solutions with the same stops as `WAIT_WEIGHT` does, but never gives an insertion a negative cost.
+   */
+  spanWeight: number;
+  /** If false, the search skips all time calculations. */
+  hasTimeConstraints: boolean;
   /** For each stop: the stop itself, then the nearest other stops. */
   neighbours: (Int32Array | undefined)[];
 }
 
-export function createFleetInstance(
-  { nodeCount, durationsS }: DurationMatrix,
-  vehicles: Vehicle[],
-  stops: FleetStop[],
-): FleetInstance {
+export function createFleetInstance({ matrix, vehicles, stops, isWaitingFree }: FleetProblem): FleetInstance {
+  const { nodeCount, durationsS } = matrix;
+  const earliestStartS = Math.min(...vehicles.map((vehicle) => vehicle.startS));
+  const hasWaitCost = !isWaitingFree && stops.some((stop) => stop.windowStartS > earliestStartS);
   const stopNodes = stops.map((stop) => stop.node);
 
   function indexByNode(field: keyof FleetStop): Float64Array {
@@ -44,7 +54,7 @@ export function createFleetInstance(
   return {
     nodeCount,
     durationsS,
-    inboundDurationsS: transposeDurations({ nodeCount, durationsS }),
+    inboundDurationsS: transposeDurations(matrix),
     vehicles,
     vehicleTypes: vehicles.map((vehicle) => vehicles.findIndex((other) => isEqual(other, vehicle))),
     stopNodes,
@@ -52,8 +62,11 @@ export function createFleetInstance(
     servicesS: indexByNode('serviceS'),
     windowStartsS: indexByNode('windowStartS'),
     windowEndsS: indexByNode('windowEndS'),
-    hasDeadlines:
-      stops.some((stop) => stop.windowEndS < Infinity) || vehicles.some((vehicle) => vehicle.endS < Infinity),
+    spanWeight: hasWaitCost ? WAIT_WEIGHT / (1 - WAIT_WEIGHT) : 0,
+    hasTimeConstraints:
+      hasWaitCost ||
+      stops.some((stop) => stop.windowEndS < Infinity) ||
+      vehicles.some((vehicle) => vehicle.endS < Infinity),
     neighbours: Array.from({ length: nodeCount }, (_, node) =>
       stopNodes.includes(node) ? listNeighbours(node) : undefined,
     ),

@@ -8,13 +8,17 @@ export class FleetRoute {
   /** The driving time from each index to the next. An unused vehicle does not drive. */
   readonly legsS: Float32Array;
   /** The earliest departure from each index. */
-  readonly departuresS: Float64Array;
+  private readonly departuresS: Float64Array;
   /** The latest arrival at each index that keeps the rest of the route on time. */
-  readonly latestArrivalsS: Float64Array;
+  private readonly latestArrivalsS: Float64Array;
+  /** The driving and service time from the arrival at each index to the finish. */
+  private readonly remainingWorkS: Float64Array;
   readonly capacityBoxes: number = 0;
   stopCount = 0;
   boxCount = 0;
   travelS = 0;
+  /** The time from the start of the shift to the finish. */
+  spanS = 0;
   isOnTime = true;
   hasSnapshot = false;
   /** Lets one insertion scan this route at most once. */
@@ -33,6 +37,7 @@ export class FleetRoute {
     this.legsS = new Float32Array(maxLength);
     this.departuresS = new Float64Array(maxLength);
     this.latestArrivalsS = new Float64Array(maxLength);
+    this.remainingWorkS = new Float64Array(maxLength);
     this.capacityBoxes = vehicle.capacityBoxes;
     this.nodes[0] = vehicle.startNode;
     this.replaceTail(1, []);
@@ -42,16 +47,17 @@ export class FleetRoute {
     return this.boxCount > this.capacityBoxes ? this.boxCount - this.capacityBoxes : 0;
   }
 
-  /** Whether `node` and every later stop are on time if `node` is inserted after `index`. */
-  canServeAfter(index: number, node: number, inboundS: number, outboundS: number): boolean {
+  /** How much later the route finishes with `node` after `index`; `Infinity` if anything becomes late. */
+  computeDelayS(index: number, node: number, inboundS: number, outboundS: number): number {
     const { servicesS, windowStartsS, windowEndsS } = this.instance;
     const arrivalS = (this.departuresS[index] ?? 0) + inboundS;
     const windowStartS = windowStartsS[node] ?? 0;
     const serviceStartS = arrivalS > windowStartS ? arrivalS : windowStartS;
-    return (
-      serviceStartS <= (windowEndsS[node] ?? 0) &&
-      serviceStartS + (servicesS[node] ?? 0) + outboundS <= (this.latestArrivalsS[index + 1] ?? 0)
-    );
+    const nextArrivalS = serviceStartS + (servicesS[node] ?? 0) + outboundS;
+    if (serviceStartS > (windowEndsS[node] ?? 0)) return Infinity;
+    if (nextArrivalS > (this.latestArrivalsS[index + 1] ?? 0)) return Infinity;
+    const delayS = nextArrivalS + (this.remainingWorkS[index + 1] ?? 0) - this.vehicle.startS - this.spanS;
+    return delayS > 0 ? delayS : 0;
   }
 
   findIndex(node: number): number {
@@ -88,7 +94,7 @@ export class FleetRoute {
     nodes[index] = node;
     legsS[index - 1] = inboundS;
     legsS[index] = outboundS;
-    if (this.instance.hasDeadlines) this.updateTimes();
+    if (this.instance.hasTimeConstraints) this.updateTimes();
   }
 
   /** Removes every stop whose entry in `routesByNode` is not this route. */
@@ -118,7 +124,7 @@ export class FleetRoute {
 
   private updateCaches(): void {
     const { nodes, legsS, stopCount } = this;
-    const { nodeCount, durationsS, boxCounts, hasDeadlines } = this.instance;
+    const { nodeCount, durationsS, boxCounts, hasTimeConstraints } = this.instance;
     let travelS = 0;
     let boxCount = 0;
     let node = nodes[0] ?? 0;
@@ -132,19 +138,24 @@ export class FleetRoute {
     }
     this.travelS = travelS;
     this.boxCount = boxCount;
-    if (hasDeadlines) this.updateTimes();
+    if (hasTimeConstraints) this.updateTimes();
   }
 
   private updateTimes(): void {
-    const { nodes, legsS, departuresS, latestArrivalsS, stopCount, vehicle } = this;
+    const { nodes, legsS, departuresS, latestArrivalsS, remainingWorkS, stopCount, vehicle } = this;
     const { servicesS, windowStartsS, windowEndsS } = this.instance;
 
     let latestS = vehicle.endS;
+    let remainingS = 0;
     latestArrivalsS[stopCount + 1] = latestS;
+    remainingWorkS[stopCount + 1] = 0;
     for (let index = stopCount; index > 0; index--) {
       const node = nodes[index] ?? 0;
       const windowEndS = windowEndsS[node] ?? 0;
-      latestS -= (legsS[index] ?? 0) + (servicesS[node] ?? 0);
+      const workS = (legsS[index] ?? 0) + (servicesS[node] ?? 0);
+      remainingS += workS;
+      remainingWorkS[index] = remainingS;
+      latestS -= workS;
       if (latestS > windowEndS) latestS = windowEndS;
       latestArrivalsS[index] = latestS;
     }
@@ -161,6 +172,7 @@ export class FleetRoute {
       timeS += servicesS[node] ?? 0;
       departuresS[index] = timeS;
     }
+    this.spanS = timeS + (legsS[stopCount] ?? 0) - vehicle.startS;
     this.isOnTime = isOnTime;
   }
 }

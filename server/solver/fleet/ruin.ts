@@ -32,7 +32,8 @@ export function ruinSolution(solution: FleetSolution, random: Random): void {
   for (let rank = 0; rank < neighbours.length && ruinedRoutes.length < stringCount; rank++) {
     const node = neighbours[rank] ?? 0;
     const route = routesByNode[node];
-    if (!route || ruinedRoutes.some((ruinedRoute) => ruinedRoute === route)) continue;
+    // A route loses a second string only once every route has lost one.
+    if (!route || (ruinedRoutes.length < solution.usedRouteCount && ruinedRoutes.includes(route))) continue;
     ruinedRoutes.push(route);
     removeString(solution, route, node, 1 + random.drawIndex(Math.min(route.stopCount, maxLength)), random);
   }

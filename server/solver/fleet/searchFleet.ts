@@ -1,6 +1,6 @@
 import { minBy, sortBy, sumBy } from 'es-toolkit';
 
-import type { DurationMatrix, FleetStop, Vehicle } from '../problem';
+import type { FleetProblem, FleetStop } from '../problem';
 import { allocateBudget, hasBudget, type SearchContext } from '../search/context';
 import { annealSolution, type ScoredRoutes } from './annealSolution';
 import { crossRoutes } from './crossover';
@@ -23,16 +23,12 @@ const MAX_CHILDREN_PER_STOP = 5;
 const INITIAL_EXCESS_BOX_COST = 3;
 
 /**
- * Assigns as many `stops` as possible, then minimises driving time. Returns one route per vehicle, each
- * within its capacity, its shift and every window.
+ * Assigns as many `stops` as possible, then minimises driving and waiting. Returns one route per vehicle,
+ * each within its capacity, its shift and every window.
  */
-export function searchFleet(
-  matrix: DurationMatrix,
-  vehicles: Vehicle[],
-  stops: FleetStop[],
-  context: SearchContext,
-): FleetStop[][] {
-  const instance = createFleetInstance(matrix, vehicles, sortBy(stops, ['windowEndS', 'boxCount']));
+export function searchFleet(problem: FleetProblem, context: SearchContext): FleetStop[][] {
+  const stops = sortBy(problem.stops, ['windowEndS', 'boxCount']);
+  const instance = createFleetInstance({ ...problem, stops });
   // The search retries only a few unassigned stops per iteration, so another may still fit.
   const routes = completeRoutes(instance, evolveRoutes(instance, context)).copyRoutes();
   const stopsByNode = new Map(stops.map((stop) => [stop.node, stop]));

@@ -43,13 +43,16 @@ export class FleetSolution {
     return this.candidateRoutes;
   }
 
-  /** Driving time plus penalties; `Infinity` if a route is late or has an unreachable leg. */
+  /** Driving time, span and penalties; `Infinity` if a route is late or has an unreachable leg. */
   computeCost(): number {
     let cost = 0;
     let unassignedCount = this.instance.stopNodes.length;
     for (const route of this.getCandidateRoutes()) {
       if (!route.isOnTime) return Infinity;
-      cost += route.travelS + this.computeExcessCost(route.getExcessBoxCount());
+      cost +=
+        route.travelS +
+        this.instance.spanWeight * route.spanS +
+        this.computeExcessCost(route.getExcessBoxCount());
       unassignedCount -= route.stopCount;
     }
     return cost + unassignedCount * UNASSIGNED_STOP_COST;

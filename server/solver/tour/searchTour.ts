@@ -27,8 +27,12 @@ export function searchTour(
   if (stops.length < 2) return stops;
   const graph = new TourGraph(matrix, [shift.startNode, ...stops.map((stop) => stop.node), shift.endNode]);
   const initialPath = buildNearestNeighbourPath(graph);
-  const startPath = graph.isSymmetric ? initialPath : findStartPath(graph, initialPath, allocateBudget(context, RESTART_BUDGET_FRACTION));
-  return compact(annealPath(graph, startPath, 50 * stops.length ** 2, context).map((vertex) => stops[vertex - 1]));
+  const startPath = graph.isSymmetric
+    ? initialPath
+    : findStartPath(graph, initialPath, allocateBudget(context, RESTART_BUDGET_FRACTION));
+  return compact(
+    annealPath(graph, startPath, 50 * stops.length ** 2, context).map((vertex) => stops[vertex - 1]),
+  );
 }
 
 /**
@@ -47,7 +51,12 @@ function findStartPath(graph: TourGraph, initialPath: number[], context: SearchC
   return minBy(paths, (path) => sum(listEdgeCosts(graph, path))) ?? initialPath;
 }
 
-function annealPath(graph: TourGraph, path: number[], maxIterationCount: number, context: SearchContext): number[] {
+function annealPath(
+  graph: TourGraph,
+  path: number[],
+  maxIterationCount: number,
+  context: SearchContext,
+): number[] {
   const tour = new Tour(path);
   const localSearch = new ThreeOptSearch(graph, tour);
   for (const vertex of path) localSearch.enqueueVertex(vertex);
