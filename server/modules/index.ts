@@ -6,6 +6,8 @@ import { authJobHandlers } from './auth/jobs';
 import { authRoutes } from './auth/routes';
 import { companyRoutes } from './company/routes';
 import { customerRoutes } from './customers/routes';
+import { deliveryInvariants } from './deliveries/invariants';
+import { deliveryRoutes } from './deliveries/routes';
 import { dispatchInvariants } from './dispatch/invariants';
 import { dispatchJobHandlers } from './dispatch/jobs';
 import { dispatchRoutes } from './dispatch/routes';
@@ -25,6 +27,7 @@ export const routes: Route[] = [
   ...authRoutes,
   ...companyRoutes,
   ...customerRoutes,
+  ...deliveryRoutes,
   ...dispatchRoutes,
   ...inventoryRoutes,
   ...locationRoutes,
@@ -42,4 +45,9 @@ export const jobHandlers: JobHandler[] = [
   ...systemJobHandlers,
 ];
 
-export const invariants: Invariant[] = [...inventoryInvariants, ...orderInvariants, ...dispatchInvariants];
+export const invariants: Invariant[] = [
+  ...inventoryInvariants,
+  ...orderInvariants,
+  ...dispatchInvariants,
+  ...deliveryInvariants,
+];

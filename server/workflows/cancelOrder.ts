@@ -1,10 +1,12 @@
 import type { Transaction } from '@/server/db/transaction';
-import { lockOrder } from '@/server/modules/orders/lockedOrders';
+import { lockOrderWithRoute } from '@/server/modules/deliveries/locks';
+import { removeOpenStop } from '@/server/modules/deliveries/orderStops';
 import { voidPackaging } from '@/server/modules/orders/packing';
 import { releaseReservation } from '@/server/modules/orders/reservations';
 
 export async function cancelOrder(tx: Transaction, orderId: string, reason: string): Promise<void> {
-  const order = await lockOrder(tx, orderId);
+  const order = await lockOrderWithRoute(tx, orderId);
   await voidPackaging(tx, order, 'cancel', reason);
+  await removeOpenStop(tx, order);
   await releaseReservation(tx, order);
 }

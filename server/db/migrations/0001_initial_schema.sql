@@ -63,11 +63,16 @@ CREATE TABLE "routes" (
 	"date" date NOT NULL,
 	"location_id" uuid NOT NULL,
 	"driver_id" uuid,
+	"former_driver_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"status" "route_status" DEFAULT 'draft' NOT NULL,
-	"distance_km" double precision,
-	"eta_minutes" integer,
+	"start_time" text DEFAULT '09:00' NOT NULL,
+	"service_minutes" integer DEFAULT 5 NOT NULL,
+	"distance_km" double precision DEFAULT 0 NOT NULL,
+	"eta_minutes" integer DEFAULT 0 NOT NULL,
+	"is_estimate" boolean DEFAULT true NOT NULL,
+	"polyline" text DEFAULT '' NOT NULL,
 	"started_at" timestamp(3) with time zone,
-	"version" integer DEFAULT 1 NOT NULL,
+	"discarded_at" timestamp(3) with time zone,
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -80,20 +85,36 @@ CREATE TABLE "signatures" (
 	CONSTRAINT "signatures_stopId_unique" UNIQUE("stop_id")
 );
 --> statement-breakpoint
+CREATE TABLE "stop_photos" (
+	"stop_id" uuid NOT NULL,
+	"taken_by" uuid NOT NULL,
+	"taken_at" timestamp(3) with time zone NOT NULL,
+	"bytes" "bytea" NOT NULL,
+	CONSTRAINT "stop_photos_stop_id_taken_by_pk" PRIMARY KEY("stop_id","taken_by")
+);
+--> statement-breakpoint
 CREATE TABLE "stops" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"route_id" uuid NOT NULL,
 	"order_id" uuid NOT NULL,
 	"seq" integer NOT NULL,
+	"creation_seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "stops_creation_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"status" "stop_status" DEFAULT 'pending' NOT NULL,
+	"leg_distance_m" integer,
 	"leg_duration_seconds" integer,
 	"check_in_lat" double precision,
 	"check_in_lng" double precision,
+	"check_in_accuracy_m" integer,
 	"check_in_at" timestamp(3) with time zone,
 	"distance_m" integer,
+	"flag" text,
 	"note" text,
 	"fail_reason" text,
+	"fail_note" text,
+	"refused_lines" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"closed_at" timestamp(3) with time zone,
+	"closed_by" uuid,
+	"is_closed_by_manager" boolean DEFAULT false NOT NULL,
 	"removed_at" timestamp(3) with time zone
 );
 --> statement-breakpoint
@@ -315,8 +336,11 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "routes" ADD CONSTRAINT "routes_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routes" ADD CONSTRAINT "routes_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "signatures" ADD CONSTRAINT "signatures_stop_id_stops_id_fk" FOREIGN KEY ("stop_id") REFERENCES "public"."stops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stop_photos" ADD CONSTRAINT "stop_photos_stop_id_stops_id_fk" FOREIGN KEY ("stop_id") REFERENCES "public"."stops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stop_photos" ADD CONSTRAINT "stop_photos_taken_by_users_id_fk" FOREIGN KEY ("taken_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stops" ADD CONSTRAINT "stops_route_id_routes_id_fk" FOREIGN KEY ("route_id") REFERENCES "public"."routes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stops" ADD CONSTRAINT "stops_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stops" ADD CONSTRAINT "stops_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "product_barcodes" ADD CONSTRAINT "product_barcodes_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_documents" ADD CONSTRAINT "stock_documents_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -345,8 +369,9 @@ CREATE INDEX "customers_name_id_index" ON "customers" USING btree ("name","id");
 CREATE INDEX "customers_email_index" ON "customers" USING btree (lower(email));--> statement-breakpoint
 CREATE INDEX "customers_search_name_index" ON "customers" USING gin ("search_name" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "customers_search_text_index" ON "customers" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
-CREATE INDEX "routes_date_id_index" ON "routes" USING btree ("date","id");--> statement-breakpoint
+CREATE INDEX "routes_date_created_at_id_index" ON "routes" USING btree ("date","created_at","id");--> statement-breakpoint
 CREATE INDEX "routes_driver_id_date_index" ON "routes" USING btree ("driver_id","date");--> statement-breakpoint
+CREATE INDEX "routes_active_index" ON "routes" USING btree ("driver_id") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "stops_route_id_index" ON "stops" USING btree ("route_id");--> statement-breakpoint
 CREATE INDEX "stops_order_id_index" ON "stops" USING btree ("order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "stops_open_order_index" ON "stops" USING btree ("order_id") WHERE removed_at is null and status in ('pending', 'arrived');--> statement-breakpoint

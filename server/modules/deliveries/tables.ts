@@ -1,29 +1,37 @@
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
+  boolean,
+  customType,
   date,
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
+  primaryKey,
   text,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 
 import {
-  dateTime,
-  defineIdColumn,
-  defineNowColumn,
-  defineReferenceColumn,
-  defineVersionColumn,
-} from '@/server/db/columns';
+  routeStatusSchema,
+  stopStatusSchema,
+  type CheckInFlag,
+  type FailReason,
+  type RefusedLine,
+} from '@/domain/deliveries/schemas';
+import { dateTime, defineIdColumn, defineNowColumn, defineReferenceColumn } from '@/server/db/columns';
 import { locations } from '@/server/modules/locations/tables';
 import { orders } from '@/server/modules/orders/tables';
 import { users } from '@/server/modules/users/tables';
 
-export const routeStatus = pgEnum('route_status', ['draft', 'active', 'done']);
-export const stopStatus = pgEnum('stop_status', ['pending', 'arrived', 'delivered', 'failed']);
+const binaryData = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
+
+export const routeStatus = pgEnum('route_status', routeStatusSchema.enum);
+export const stopStatus = pgEnum('stop_status', stopStatusSchema.enum);
 
 export const routes = pgTable(
   'routes',
@@ -32,16 +40,30 @@ export const routes = pgTable(
     date: date().notNull(),
     locationId: defineReferenceColumn(() => locations.id),
     driverId: uuid().references(() => users.id),
+    /** The drivers who had the route after it was published. Their devices can still hold commands for it. */
+    formerDriverIds: uuid().array().notNull().default([]),
     status: routeStatus().notNull().default('draft'),
-    distanceKm: doublePrecision(),
-    etaMinutes: integer(),
+    startTime: text().notNull().default('09:00'),
+    serviceMinutes: integer().notNull().default(5),
+    distanceKm: doublePrecision().notNull().default(0),
+    etaMinutes: integer().notNull().default(0),
+    isEstimate: boolean().notNull().default(true),
+    polyline: text().notNull().default(''),
     startedAt: dateTime(),
-    version: defineVersionColumn(),
+    /** Set only on a draft. */
+    discardedAt: dateTime(),
     createdAt: defineNowColumn(),
   },
-  (table) => [index().on(table.date, table.id), index().on(table.driverId, table.date)],
+  (table) => [
+    index().on(table.date, table.createdAt, table.id),
+    index().on(table.driverId, table.date),
+    index('routes_active_index')
+      .on(table.driverId)
+      .where(sql`status = 'active'`),
+  ],
 );
 
+/** A stop never changes its route or order: moving it removes it and creates another. */
 export const stops = pgTable(
   'stops',
   {
@@ -49,17 +71,26 @@ export const stops = pgTable(
     routeId: defineReferenceColumn(() => routes.id),
     orderId: defineReferenceColumn(() => orders.id),
     seq: integer().notNull(),
+    /** Sorts the attempts at one order. */
+    creationSeq: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     status: stopStatus().notNull().default('pending'),
-    /** The planned driving time from the previous stop or the route's location. */
+    /** The planned drive from the previous stop with coordinates, or from the route's location. */
+    legDistanceM: integer(),
     legDurationSeconds: integer(),
     checkInLat: doublePrecision(),
     checkInLng: doublePrecision(),
+    checkInAccuracyM: integer(),
     checkInAt: dateTime(),
     distanceM: integer(),
+    flag: text().$type<CheckInFlag>(),
     note: text(),
-    failReason: text(),
+    failReason: text().$type<FailReason>(),
+    failNote: text(),
+    refusedLines: jsonb().$type<RefusedLine[]>().notNull().default([]),
     /** When the stop became delivered or failed. */
     closedAt: dateTime(),
+    closedBy: uuid().references(() => users.id),
+    isClosedByManager: boolean().notNull().default(false),
     removedAt: dateTime(),
   },
   (table) => [
@@ -78,3 +109,15 @@ export const signatures = pgTable('signatures', {
   svgPath: text().notNull(),
   capturedAt: dateTime().notNull(),
 });
+
+/** One JPEG per stop and user. The proof shows the photo of the user who closed the stop. */
+export const stopPhotos = pgTable(
+  'stop_photos',
+  {
+    stopId: defineReferenceColumn(() => stops.id),
+    takenBy: defineReferenceColumn(() => users.id),
+    takenAt: dateTime().notNull(),
+    bytes: binaryData().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.stopId, table.takenBy] })],
+);

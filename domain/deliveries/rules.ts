@@ -1,0 +1,90 @@
+import { groupBy, sumBy } from 'es-toolkit';
+
+import type { Violation } from '@/domain/api/problems';
+import type { Order } from '@/domain/orders/schemas';
+import { SHIPPED_STATUSES, type OrderStatus } from '@/domain/orders/transitions';
+
+import type { RefusedLine, RouteProgress, RouteStatus, Stop, StopStatus } from './schemas';
+
+export const OPEN_STOP_STATUSES: StopStatus[] = ['pending', 'arrived'];
+
+/** Statuses in which an own-delivery order without an open stop can join a route. */
+export const PLANNABLE_STATUSES: OrderStatus[] = ['confirmed', 'packed', 'labelled', 'dispatched'];
+
+export function isStopOpen({ status }: Pick<Stop, 'status'>): boolean {
+  return OPEN_STOP_STATUSES.includes(status);
+}
+
+/** The stop that the driver is at, or else the first pending one. */
+export function findNextStop<Item extends Pick<Stop, 'status'>>(stops: readonly Item[]): Item | undefined {
+  return stops.find((stop) => stop.status === 'arrived') ?? stops.find(isStopOpen);
+}
+
+export function deriveRouteStatus(status: RouteStatus, stops: readonly Pick<Stop, 'status'>[]): RouteStatus {
+  if (status === 'draft') return status;
+  return stops.some(isStopOpen) ? 'active' : 'done';
+}
+
+export function getRouteProgress(stops: readonly Pick<Stop, 'status' | 'flag'>[]): RouteProgress {
+  return {
+    stopCount: stops.length,
+    deliveredCount: stops.filter((stop) => stop.status === 'delivered').length,
+    failedCount: stops.filter((stop) => stop.status === 'failed').length,
+    flaggedCount: stops.filter((stop) => stop.flag).length,
+  };
+}
+
+export function validateStatus<Status extends RouteStatus | StopStatus>(
+  entityType: 'route' | 'stop',
+  { id, status }: { id: string; status: Status },
+  expectedStatuses: readonly Status[],
+): Violation | null {
+  if (expectedStatuses.includes(status)) return null;
+  return {
+    code: 'invalid_transition',
+    detail: `${entityType} ${id} has status ${status}; expected ${expectedStatuses.join(' or ')}`,
+    data: { entityType, status },
+  };
+}
+
+export function validatePlannable(
+  { number, status, fulfillmentMethod }: Pick<Order, 'number' | 'status' | 'fulfillmentMethod'>,
+  hasOpenStop: boolean,
+): Violation | null {
+  const data = { orderNumber: number };
+  if (hasOpenStop) return { code: 'order_already_planned', detail: `order ${number} has an open stop`, data };
+  if (fulfillmentMethod === 'own_delivery' && PLANNABLE_STATUSES.includes(status)) return null;
+  return {
+    code: 'order_not_plannable',
+    detail: `order ${number} with fulfillmentMethod ${fulfillmentMethod} and status ${status} cannot join a route`,
+    data,
+  };
+}
+
+export function validateDispatched({ number, status }: Pick<Order, 'number' | 'status'>): Violation | null {
+  if (SHIPPED_STATUSES.includes(status)) return null;
+  return { code: 'order_not_dispatched', detail: `order ${number} has status ${status}` };
+}
+
+export function validateRefusedLines(
+  lines: readonly { productId: string | null; qty: number }[],
+  refusedLines: readonly RefusedLine[],
+): Violation | null {
+  const sumQty = (items: readonly { qty: number }[] = []): number => sumBy(items, (item) => item.qty);
+  const linesByProductId = groupBy(lines, (line) => line.productId ?? '');
+  for (const [productId, items] of Object.entries(groupBy(refusedLines, (line) => line.productId))) {
+    const maxQty = sumQty(linesByProductId[productId]);
+    if (sumQty(items) <= maxQty) continue;
+    const detail = `refusedLines has qty ${sumQty(items)} of product ${productId}; the order has ${maxQty}`;
+    return {
+      code: 'refused_qty_exceeded',
+      detail,
+      errors: [{ field: 'refusedLines', code: 'too_big', detail }],
+    };
+  }
+  if (sumQty(refusedLines) < sumQty(lines)) return null;
+  return {
+    code: 'all_items_refused',
+    detail: 'refusedLines covers the whole order; fail the stop with reason refused instead',
+  };
+}

@@ -1,0 +1,90 @@
+import { and, eq, isNull } from 'drizzle-orm';
+
+import { MAX_STOP_COUNT } from '@/domain/deliveries/requests';
+import { matchAny } from '@/server/db/conditions';
+import type { Transaction } from '@/server/db/transaction';
+import { createInputError } from '@/server/http/problems';
+import { resolveIncidents } from '@/server/modules/incidents/service';
+import { transitionOrder } from '@/server/modules/orders/lockedOrders';
+import { startDelivery } from '@/server/modules/orders/shipments';
+
+import type { LockedRoute, RoutedOrder } from './locks';
+import { refreshRoute } from './refresh';
+import { stops } from './tables';
+
+/**
+ * Makes a dispatched order `out_for_delivery` exactly while it has an open stop on a started route. Call it
+ * after a dispatch; this module calls it after its own changes. `note` explains a return to `dispatched`.
+ */
+export async function deriveDeliveryStatus(
+  tx: Transaction,
+  order: RoutedOrder,
+  note?: string,
+): Promise<void> {
+  const route = order.openStop?.route;
+  if (route) tx.recordChange('route', route.id);
+  if (order.status === 'dispatched' && route?.startedAt) await startDelivery(tx, order);
+  else if (order.status === 'out_for_delivery' && !route?.startedAt) {
+    await transitionOrder(tx, order, 'abort_delivery', { note });
+  }
+}
+
+/** Marks the orders' open stops removed. The caller derives the orders' statuses afterwards. */
+export async function detachStops(tx: Transaction, orders: readonly RoutedOrder[]): Promise<void> {
+  const openStops = orders.flatMap((order) => order.openStop ?? []);
+  if (openStops.length === 0) return;
+  await tx.db
+    .update(stops)
+    .set({ removedAt: tx.occurredAt })
+    .where(
+      matchAny(
+        stops.id,
+        openStops.map((stop) => stop.id),
+      ),
+    );
+  for (const order of orders) {
+    order.openStop = null;
+    tx.recordChange('order', order.id);
+  }
+  for (const route of new Set(openStops.map((stop) => stop.route))) await refreshRoute(tx, route);
+}
+
+/** Appends a pending stop for each of `orders`, none of which has an open stop. */
+export async function appendStops(
+  tx: Transaction,
+  route: LockedRoute,
+  orders: readonly RoutedOrder[],
+): Promise<void> {
+  if (orders.length === 0) return;
+  const stopCount = await tx.db.$count(stops, and(eq(stops.routeId, route.id), isNull(stops.removedAt)));
+  if (stopCount + orders.length > MAX_STOP_COUNT) {
+    const detail = `route ${route.id} would have more than ${MAX_STOP_COUNT} stops`;
+    throw createInputError([{ field: 'orderIds', code: 'too_big', detail }]);
+  }
+  const newStops = await tx.db
+    .insert(stops)
+    .values(
+      orders.map((order, index) => ({ routeId: route.id, orderId: order.id, seq: stopCount + index + 1 })),
+    )
+    .returning({ id: stops.id, status: stops.status, orderId: stops.orderId });
+  const stopsByOrderId = new Map(newStops.map((stop) => [stop.orderId, { ...stop, route }]));
+
+  for (const order of orders) {
+    order.openStop = stopsByOrderId.get(order.id) ?? null;
+    tx.recordChange('order', order.id);
+    await deriveDeliveryStatus(tx, order);
+  }
+  await resolveIncidents(tx, 'failed_delivery', [...stopsByOrderId.keys()]);
+  await refreshRoute(tx, route);
+}
+
+/**
+ * Ends the delivery of an order that is cancelled or restocked: removes its pending or arrived stop, returns
+ * it from `out_for_delivery` to `dispatched`, and resolves its failed delivery.
+ */
+export async function removeOpenStop(tx: Transaction, order: RoutedOrder): Promise<void> {
+  if (order.fulfillmentMethod !== 'own_delivery' && !order.openStop) return;
+  await detachStops(tx, [order]);
+  await deriveDeliveryStatus(tx, order);
+  await resolveIncidents(tx, 'failed_delivery', [order.id]);
+}
