@@ -28,15 +28,19 @@ export const movementSourceTypeSchema = z.enum([
 ]);
 export type MovementSourceType = z.infer<typeof movementSourceTypeSchema>;
 
-interface StockQuantities {
+interface LevelQuantities {
   onHand: number;
   reserved: number;
 }
 
-export function getAvailableQty({ onHand, reserved }: StockQuantities): number {
+export function getAvailableQty({ onHand, reserved }: LevelQuantities): number {
   return onHand - reserved;
 }
 
-export function isLowStock(level: StockQuantities & { reorderPoint: number }): boolean {
+export function isLowStock(level: LevelQuantities & { reorderPoint: number }): boolean {
   return getAvailableQty(level) <= level.reorderPoint;
+}
+
+export function getAdjustmentDelta(direction: 'add' | 'remove', qty: number): number {
+  return direction === 'add' ? qty : -qty;
 }

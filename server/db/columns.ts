@@ -22,6 +22,8 @@ export const money = customType<{ data: string; driverData: string | number }>({
   fromDriver: (value) => (typeof value === 'number' ? value.toFixed(2) : value),
 });
 
+export const binaryData = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
+
 export function defineIdColumn() {
   return uuid().primaryKey().defaultRandom();
 }

@@ -4,6 +4,7 @@ export * from '@/server/modules/customers/tables';
 export * from '@/server/modules/deliveries/tables';
 export * from '@/server/modules/incidents/tables';
 export * from '@/server/modules/inventory/tables';
+export * from '@/server/modules/inventory/transferTables';
 export * from '@/server/modules/locations/tables';
 export * from '@/server/modules/notifications/tables';
 export * from '@/server/modules/orders/tables';

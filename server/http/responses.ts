@@ -18,9 +18,10 @@ export function createSuccessResponse(endpoint: Endpoint, reply: unknown, reques
   if (!('contentType' in endpoint.response)) {
     return new Response(JSON.stringify(reply), { headers: createHeaders('application/json', requestId) });
   }
-  const { fileName, body, contentType = endpoint.response.contentType } = reply as FileReply;
+  const { fileName, body, isImmutable, contentType = endpoint.response.contentType } = reply as FileReply;
   const headers = createHeaders(contentType, requestId);
   headers['content-disposition'] = `attachment; filename="${fileName.replace(/[^\w.-]+/g, '_')}"`;
+  if (isImmutable) headers['cache-control'] = 'private, max-age=31536000, immutable';
   return new Response(body as BodyInit, { headers });
 }
 

@@ -14,6 +14,8 @@ export interface FileReply {
   body: Uint8Array | ReadableStream<Uint8Array>;
   /** Overrides the endpoint's content type. */
   contentType?: string;
+  /** The URL always has this content, so the device may cache it. */
+  isImmutable?: boolean;
 }
 
 export type RouteInput<E extends Endpoint> = EndpointInput<E> &

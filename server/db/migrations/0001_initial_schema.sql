@@ -3,6 +3,7 @@ CREATE TYPE "public"."route_status" AS ENUM('draft', 'active', 'done');--> state
 CREATE TYPE "public"."stop_status" AS ENUM('pending', 'arrived', 'delivered', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."movement_source_type" AS ENUM('order', 'purchase_order', 'return', 'transfer', 'stock_document');--> statement-breakpoint
 CREATE TYPE "public"."movement_type" AS ENUM('reservation', 'release', 'dispatch', 'restock', 'receipt', 'receipt_reversal', 'return', 'count', 'count_correction', 'adjustment', 'write_off', 'counter_sale', 'transfer_out', 'transfer_in');--> statement-breakpoint
+CREATE TYPE "public"."transfer_status" AS ENUM('in_transit', 'partial', 'received', 'closed_short', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."location_type" AS ENUM('store', 'warehouse');--> statement-breakpoint
 CREATE TYPE "public"."fulfillment_method" AS ENUM('own_delivery', 'carrier', 'pickup');--> statement-breakpoint
 CREATE TYPE "public"."label_status" AS ENUM('none', 'pending', 'ready', 'failed');--> statement-breakpoint
@@ -11,6 +12,7 @@ CREATE TYPE "public"."order_status" AS ENUM('new', 'confirmed', 'packed', 'label
 CREATE TYPE "public"."shipment_status" AS ENUM('ready', 'in_transit', 'delivered', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."purchase_order_status" AS ENUM('open', 'partial', 'received', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('warehouse', 'driver', 'office', 'manager');--> statement-breakpoint
+CREATE SEQUENCE "public"."transfer_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1001 CACHE 1;--> statement-breakpoint
 CREATE SEQUENCE "public"."box_marks" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1000001 CACHE 1;--> statement-breakpoint
 CREATE SEQUENCE "public"."order_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1001 CACHE 1;--> statement-breakpoint
 CREATE SEQUENCE "public"."tracking_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1000000001 CACHE 1;--> statement-breakpoint
@@ -137,9 +139,17 @@ CREATE TABLE "product_barcodes" (
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "product_barcodes_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1)
 );
 --> statement-breakpoint
+CREATE TABLE "product_images" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"product_id" uuid NOT NULL,
+	"content_type" text NOT NULL,
+	"content" "bytea" NOT NULL,
+	CONSTRAINT "product_images_productId_unique" UNIQUE("product_id")
+);
+--> statement-breakpoint
 CREATE TABLE "products" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
-	"sku" text NOT NULL,
+	"sku" text collate "und-x-icu" NOT NULL,
 	"name" text collate "und-x-icu" NOT NULL,
 	"description" text DEFAULT '' NOT NULL,
 	"unit_price" numeric(20, 2) NOT NULL,
@@ -150,6 +160,15 @@ CREATE TABLE "products" (
 	"archived_at" timestamp(3) with time zone,
 	"version" integer DEFAULT 1 NOT NULL,
 	"search_text" text GENERATED ALWAYS AS (normalize_text(sku || ' ' || name)) STORED NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "stock_document_lines" (
+	"document_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"product_id" uuid NOT NULL,
+	"qty_counted" integer,
+	"on_hand_delta" integer NOT NULL,
+	CONSTRAINT "stock_document_lines_document_id_seq_pk" PRIMARY KEY("document_id","seq")
 );
 --> statement-breakpoint
 CREATE TABLE "stock_documents" (
@@ -188,6 +207,31 @@ CREATE TABLE "stock_movements" (
 	"actor_id" uuid,
 	"occurred_at" timestamp(3) with time zone NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "transfer_lines" (
+	"transfer_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"qty_sent" integer NOT NULL,
+	"qty_received" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "transfer_lines_transfer_id_product_id_pk" PRIMARY KEY("transfer_id","product_id"),
+	CONSTRAINT "transfer_lines_qty_check" CHECK (qty_received between 0 and qty_sent)
+);
+--> statement-breakpoint
+CREATE TABLE "transfers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" text DEFAULT 'TR-' || nextval('transfer_numbers') NOT NULL,
+	"status" "transfer_status" DEFAULT 'in_transit' NOT NULL,
+	"from_location_id" uuid NOT NULL,
+	"to_location_id" uuid NOT NULL,
+	"note" text,
+	"sent_by" uuid,
+	"sent_at" timestamp(3) with time zone NOT NULL,
+	"closed_by" uuid,
+	"closed_at" timestamp(3) with time zone,
+	"search_text" text GENERATED ALWAYS AS (normalize_text(number || ' ' || coalesce(note, ''))) STORED NOT NULL,
+	CONSTRAINT "transfers_number_unique" UNIQUE("number")
 );
 --> statement-breakpoint
 CREATE TABLE "locations" (
@@ -343,11 +387,20 @@ ALTER TABLE "stops" ADD CONSTRAINT "stops_order_id_orders_id_fk" FOREIGN KEY ("o
 ALTER TABLE "stops" ADD CONSTRAINT "stops_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "product_barcodes" ADD CONSTRAINT "product_barcodes_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "product_images" ADD CONSTRAINT "product_images_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_document_lines" ADD CONSTRAINT "stock_document_lines_document_id_stock_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."stock_documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_document_lines" ADD CONSTRAINT "stock_document_lines_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_documents" ADD CONSTRAINT "stock_documents_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_documents" ADD CONSTRAINT "stock_documents_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfer_lines" ADD CONSTRAINT "transfer_lines_transfer_id_transfers_id_fk" FOREIGN KEY ("transfer_id") REFERENCES "public"."transfers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfer_lines" ADD CONSTRAINT "transfer_lines_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_from_location_id_locations_id_fk" FOREIGN KEY ("from_location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_to_location_id_locations_id_fk" FOREIGN KEY ("to_location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_sent_by_users_id_fk" FOREIGN KEY ("sent_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transfers" ADD CONSTRAINT "transfers_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "boxes" ADD CONSTRAINT "boxes_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -379,11 +432,16 @@ CREATE UNIQUE INDEX "incidents_type_key_index" ON "incidents" USING btree ("type
 CREATE INDEX "incidents_created_at_id_index" ON "incidents" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "product_barcodes_product_id_index" ON "product_barcodes" USING btree ("product_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "products_sku_index" ON "products" USING btree (upper(sku));--> statement-breakpoint
-CREATE INDEX "products_name_id_index" ON "products" USING btree ("name","id");--> statement-breakpoint
+CREATE INDEX "products_active_index" ON "products" USING btree ("name","id","search_text") WHERE archived_at is null;--> statement-breakpoint
+CREATE INDEX "products_archived_index" ON "products" USING btree ("name","id") WHERE archived_at is not null;--> statement-breakpoint
 CREATE INDEX "products_search_text_index" ON "products" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "stock_levels_low_stock_index" ON "stock_levels" USING btree ("location_id","product_id") WHERE is_low_stock;--> statement-breakpoint
 CREATE INDEX "stock_movements_product_id_occurred_at_id_index" ON "stock_movements" USING btree ("product_id","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "stock_movements_source_id_index" ON "stock_movements" USING btree ("source_id");--> statement-breakpoint
+CREATE INDEX "transfer_lines_outstanding_index" ON "transfer_lines" USING btree ("product_id") WHERE qty_received < qty_sent;--> statement-breakpoint
+CREATE INDEX "transfers_sent_at_id_index" ON "transfers" USING btree ("sent_at","id");--> statement-breakpoint
+CREATE INDEX "transfers_status_sent_at_id_index" ON "transfers" USING btree ("status","sent_at","id");--> statement-breakpoint
+CREATE INDEX "transfers_search_text_index" ON "transfers" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "boxes_order_id_index" ON "boxes" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "order_lines_order_id_index" ON "order_lines" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "order_lines_reserved_index" ON "order_lines" USING btree ("product_id") WHERE qty_reserved > 0;--> statement-breakpoint

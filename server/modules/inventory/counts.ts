@@ -1,15 +1,23 @@
 import { sql } from 'drizzle-orm';
-import { v7 as createId } from 'uuid';
+import { groupBy, sumBy } from 'es-toolkit';
 
-import type { Count, CreateCount } from '@/domain/inventory/schemas';
+import type { CreateCount, StockDocument } from '@/domain/inventory/documentSchemas';
 import { defineSqlStatement } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { resolveIncidents } from '@/server/modules/incidents/service';
 
-import { postStockMovements } from './ledger';
-import { formatStockKey } from './stockKeys';
+import { postStockDocument } from './documents';
+import { getPastPackedStock } from './packedQueries';
+import { formatStockKey, type StockKey } from './stockKeys';
 import { getLockedStockLevel, lockStockLevels } from './stockLevels';
-import { stockDocuments } from './tables';
+import { resolveScannedLines } from './unresolvedScans';
+
+interface CountedLine extends StockKey {
+  qty: number;
+  /** `qty` excludes the units that were packed at `occurredAt`. */
+  isShelfCount: boolean;
+  occurredAt: string;
+}
 
 const sumLaterMovements = defineSqlStatement<{ productId: string; onHandDelta: number }>(
   'sum_later_movements',
@@ -23,46 +31,54 @@ const sumLaterMovements = defineSqlStatement<{ productId: string; onHandDelta: n
       as input (product_id, occurred_at)`,
 );
 
-/** Posts each line's difference from the ledger balance at the time when that line was counted. */
-export async function postCount(tx: Transaction, { locationId, reason, lines }: CreateCount): Promise<Count> {
-  const id = createId();
-  const { occurredAt } = tx;
-  await tx.db
-    .insert(stockDocuments)
-    .values({ id, type: 'count', locationId, reason, occurredAt, createdBy: tx.actor?.id });
+/** Returns one line per product, dated at its last scan and never later than the command. */
+async function getCountedLines(tx: Transaction, count: CreateCount): Promise<CountedLine[]> {
+  const scannedLines = await resolveScannedLines(tx.db, count);
+  const lines = [
+    ...count.lines,
+    ...scannedLines.map(({ qty, ...line }) => ({ ...line, qtyCounted: qty, qtyPacked: 0 })),
+  ];
+  return Object.entries(groupBy(lines, (line) => line.productId)).map(([productId, productLines]) => {
+    const countedAtMs = Math.max(...productLines.map((line) => Date.parse(line.occurredAt ?? tx.occurredAt)));
+    return {
+      productId,
+      locationId: count.locationId,
+      qty: sumBy(productLines, (line) => line.qtyCounted - (line.qtyPacked ?? 0)),
+      isShelfCount: productLines.every((line) => line.qtyPacked !== undefined),
+      occurredAt: new Date(Math.min(countedAtMs, Date.parse(tx.occurredAt))).toISOString(),
+    };
+  });
+}
 
-  const countedLines = lines.map((line) => ({
-    ...line,
-    locationId,
-    occurredAt: new Date(
-      Math.min(Date.parse(line.occurredAt ?? occurredAt), Date.parse(occurredAt)),
-    ).toISOString(),
-  }));
-  await lockStockLevels(tx, countedLines);
+/** Posts each line's difference from the ledger balance at the time when that line was counted. */
+export async function postCount(tx: Transaction, count: CreateCount): Promise<StockDocument> {
+  const { locationId, reason } = count;
+  const lines = await getCountedLines(tx, count);
+  await lockStockLevels(tx, lines);
+  const shelfLines = lines.filter((line) => line.isShelfCount);
+  const packedQuantities = await getPastPackedStock(tx.db, locationId, shelfLines);
   const laterMovementSums = await sumLaterMovements(tx.db, {
     locationId,
-    productIds: countedLines.map((line) => line.productId),
-    occurredAts: countedLines.map((line) => line.occurredAt),
+    productIds: lines.map((line) => line.productId),
+    occurredAts: lines.map((line) => line.occurredAt),
   });
   const laterDeltas = new Map(laterMovementSums.map((sum) => [sum.productId, sum.onHandDelta]));
-  const postedLines = countedLines.map((line) => {
-    const balance = getLockedStockLevel(tx, line).onHand - (laterDeltas.get(line.productId) ?? 0);
-    return { ...line, onHandDelta: line.qtyCounted - balance };
-  });
 
-  await resolveIncidents(tx, 'recount_required', countedLines.map(formatStockKey));
-  await postStockMovements(
-    tx,
-    postedLines.map((line) => ({ ...line, type: 'count', sourceType: 'stock_document', sourceId: id })),
+  // A count that arrives late is not the recount that a newer count's incident requests.
+  const latestLines = lines.filter(
+    (line) => line.occurredAt > (getLockedStockLevel(tx, line).lastCountedAt ?? ''),
   );
-  return {
-    id,
+  await resolveIncidents(tx, 'recount_required', latestLines.map(formatStockKey));
+
+  return postStockDocument(tx, {
+    type: 'count',
     locationId,
-    occurredAt,
-    lines: postedLines.map(({ productId, qtyCounted, onHandDelta }) => ({
-      productId,
-      qtyCounted,
-      onHandDelta,
-    })),
-  };
+    reason,
+    lines: lines.map((line) => {
+      const { productId, occurredAt } = line;
+      const qtyCounted = line.qty + (packedQuantities[productId] ?? 0);
+      const balance = getLockedStockLevel(tx, line).onHand - (laterDeltas.get(productId) ?? 0);
+      return { productId, occurredAt, qtyCounted, onHandDelta: qtyCounted - balance };
+    }),
+  });
 }

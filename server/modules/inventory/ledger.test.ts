@@ -1,19 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, test } from 'vitest';
 
-import { runTransaction } from '@/server/db/transaction';
+import { subtractHours } from '@/tests/helpers/inventory';
 import { createTestOrder, createTestProduct, getStockLevel } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
 
-import { postStockMovements } from './ledger';
-
 const company = await setUpTestCompany();
-const { warehouse, office, location, context, pool } = company;
-
-function subtractHours(hourCount: number) {
-  return new Date(Date.now() - hourCount * 3_600_000).toISOString();
-}
+const { warehouse, office, location, pool } = company;
 
 function postCount(productId: string, qtyCounted: number, occurredAt?: string) {
   return warehouse.post('/stock/counts', {
@@ -24,12 +16,13 @@ function postCount(productId: string, qtyCounted: number, occurredAt?: string) {
 }
 
 function postAdjustment(productId: string, onHandDelta: number, occurredAt?: string) {
-  const source = { sourceType: 'stock_document', sourceId: randomUUID() } as const;
-  return runTransaction(context, { actor: null, occurredAt }, (tx) =>
-    postStockMovements(tx, [
-      { type: 'adjustment', productId, locationId: location.id, onHandDelta, ...source },
-    ]),
-  );
+  return warehouse.post('/stock/adjustments', {
+    locationId: location.id,
+    occurredAt,
+    direction: onHandDelta > 0 ? 'add' : 'remove',
+    reason: 'Correction',
+    lines: [{ productId, qty: Math.abs(onHandDelta) }],
+  });
 }
 
 async function createProductCountedYesterday(onHand: number) {
@@ -69,10 +62,11 @@ test('the later of two counts wins, whichever arrives last', async () => {
   expect(await getStockLevel(company, productId)).toMatchObject({ onHand: 12 });
 });
 
-test('a late movement within an hour of a count requests a recount, which the next count closes', async () => {
+test('a late movement within an hour of a count requests a recount, which only a newer count closes', async () => {
   const productId = await createProductCountedYesterday(12);
   await postCount(productId, 17, subtractHours(1));
   await postAdjustment(productId, 5, subtractHours(1.5));
+  await postCount(productId, 12, subtractHours(6));
   expect(await listOpenIncidentTypes(productId)).toEqual(['recount_required']);
   await postCount(productId, 17);
   expect(await listOpenIncidentTypes(productId)).toEqual([]);

@@ -1,14 +1,15 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import { v7 as createId } from 'uuid';
 import { z } from 'zod';
 
 import { getAvailableQty, type MovementSourceType, type MovementType } from '@/domain/inventory/stock';
-import { insertRows } from '@/server/db/statements';
+import { defineSqlStatement, insertRows } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { defineJob, enqueueJob } from '@/server/jobs/job';
 import { getBackorderedQuantities } from '@/server/modules/orders/demandQueries';
 
+import { formatInstant } from './sqlFragments';
 import { requestRecounts } from './stockAlerts';
 import { formatStockKey, type StockKey, type StockLevel, type StockLevelChange } from './stockKeys';
 import { getLockedStockLevel, lockStockLevels, saveStockLevels } from './stockLevels';
@@ -34,32 +35,56 @@ export const fillBackordersJob = defineJob(
   z.object({ locationId: z.string(), productIds: z.array(z.string()) }),
 );
 
+const selectNextCounts = defineSqlStatement<{ movementIndex: number; sourceId: string; occurredAt: string }>(
+  'select_next_counts',
+  sql`
+    select (input.ordinality - 1)::int as "movementIndex", next_count.source_id as "sourceId",
+      ${formatInstant(sql`next_count.occurred_at`)} as "occurredAt"
+    from unnest(
+      ${sql.placeholder('productIds')}::uuid[], ${sql.placeholder('locationIds')}::uuid[],
+      ${sql.placeholder('occurredAts')}::timestamptz[]
+    ) with ordinality as input (product_id, location_id, occurred_at, ordinality)
+    cross join lateral (
+      select source_id, occurred_at from stock_movements
+      where product_id = input.product_id and location_id = input.location_id and type = 'count'
+        and occurred_at > input.occurred_at
+      order by occurred_at limit 1
+    ) as next_count`,
+);
+
 /**
  * A movement that occurred before an already posted count is included in that count. Returns the
  * opposite movements, each dated at its count, that keep the counted quantity intact.
  */
 async function createCountCorrections(tx: Transaction, movements: readonly Movement[]): Promise<Movement[]> {
+  const lateMovements = movements.filter(
+    (movement) =>
+      movement.onHandDelta !== 0 &&
+      movement.occurredAt < (getLockedStockLevel(tx, movement).lastCountedAt ?? ''),
+  );
+  if (lateMovements.length === 0) return [];
+  const nextCounts = await selectNextCounts(tx.db, {
+    productIds: lateMovements.map((movement) => movement.productId),
+    locationIds: lateMovements.map((movement) => movement.locationId),
+    occurredAts: lateMovements.map((movement) => movement.occurredAt),
+  });
+
   const corrections: Movement[] = [];
   const uncertainKeys: StockKey[] = [];
-  for (const movement of movements) {
-    const { lastCountedAt } = getLockedStockLevel(tx, movement);
-    if (movement.onHandDelta === 0 || lastCountedAt === null || lastCountedAt <= movement.occurredAt)
-      continue;
-    const nextCount = await tx.db.query.stockMovements.findFirst({
-      columns: { sourceType: true, sourceId: true, occurredAt: true },
-      where: and(
-        eq(stockMovements.productId, movement.productId),
-        eq(stockMovements.locationId, movement.locationId),
-        eq(stockMovements.type, 'count'),
-        gt(stockMovements.occurredAt, movement.occurredAt),
-      ),
-      orderBy: stockMovements.occurredAt,
+  for (const { movementIndex, sourceId, occurredAt } of nextCounts) {
+    const movement = lateMovements[movementIndex];
+    if (!movement) continue;
+    corrections.push({
+      ...movement,
+      type: 'count_correction',
+      onHandDelta: -movement.onHandDelta,
+      reservedDelta: 0,
+      sourceType: 'stock_document',
+      sourceId,
+      occurredAt,
     });
-    if (!nextCount) continue;
-    const onHandDelta = -movement.onHandDelta;
-    corrections.push({ ...movement, ...nextCount, type: 'count_correction', onHandDelta, reservedDelta: 0 });
-    const intervalMs = Date.parse(nextCount.occurredAt) - Date.parse(movement.occurredAt);
-    if (intervalMs <= RECOUNT_WINDOW_MS) uncertainKeys.push(movement);
+    if (Date.parse(occurredAt) - Date.parse(movement.occurredAt) <= RECOUNT_WINDOW_MS)
+      uncertainKeys.push(movement);
   }
   await requestRecounts(tx, uncertainKeys);
   return corrections;

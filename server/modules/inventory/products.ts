@@ -1,11 +1,16 @@
 import { v7 as createId } from 'uuid';
 
+import { validateVersion } from '@/domain/api/problems';
 import { normalizeProductCode } from '@/domain/barcodes/normalize';
-import type { CreateProduct, Product } from '@/domain/inventory/schemas';
+import type { CreateProduct, Product, UpdateProduct } from '@/domain/inventory/schemas';
 import { insertRows } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
+import { assertNoViolation } from '@/server/http/problems';
 
+import { assertUnusedCodes, replacePrimaryBarcode } from './barcodes';
+import { lockProduct, saveProduct } from './lockedProducts';
 import { getProduct } from './queries';
+import { applyInheritedReorderPoints } from './stockSettings';
 import { productBarcodes, products } from './tables';
 
 export async function insertProducts(
@@ -29,6 +34,32 @@ export async function insertProducts(
 
 export async function createProduct(tx: Transaction, input: CreateProduct): Promise<Product> {
   const id = createId();
+  await assertUnusedCodes(tx.db, id, { sku: input.sku, barcode: input.barcode });
   await insertProducts(tx, [{ ...input, id }]);
+  return getProduct(tx.db, id);
+}
+
+export async function updateProduct(
+  tx: Transaction,
+  id: string,
+  { version, barcode, ...changes }: UpdateProduct,
+): Promise<Product> {
+  const product = await lockProduct(tx, id);
+  assertNoViolation(validateVersion(product, version));
+  const newSku = changes.sku === product.sku ? undefined : changes.sku;
+  const newBarcode = barcode === product.barcode ? undefined : barcode;
+  await assertUnusedCodes(tx.db, id, { sku: newSku, barcode: newBarcode });
+
+  if (newBarcode !== undefined) await replacePrimaryBarcode(tx, product, newBarcode);
+  await saveProduct(tx, id, changes);
+  if (changes.reorderPoint !== undefined) await applyInheritedReorderPoints(tx, [id]);
+  return getProduct(tx.db, id);
+}
+
+/** Stock, reservations and open documents are unaffected, so that the remaining units can still leave. */
+export async function setProductArchived(tx: Transaction, id: string, isArchived: boolean): Promise<Product> {
+  const product = await lockProduct(tx, id);
+  if (isArchived === (product.archivedAt !== null)) return product;
+  await saveProduct(tx, id, { archivedAt: isArchived ? tx.occurredAt : null });
   return getProduct(tx.db, id);
 }

@@ -1,44 +1,97 @@
-import { and, eq, exists, isNull, not, sql } from 'drizzle-orm';
-import { keyBy } from 'es-toolkit';
+import { sql, type SQL } from 'drizzle-orm';
+import { keyBy, uniq } from 'es-toolkit';
 
-import type { Page } from '@/domain/api/pagination';
-import type { InventoryItem, InventoryListQuery, Product } from '@/domain/inventory/schemas';
-import { getAvailableQty } from '@/domain/inventory/stock';
-import { matchAny, matchFilter, matchSearchTerm } from '@/server/db/conditions';
+import { getProductCodeCandidates } from '@/domain/barcodes/candidates';
+import { createProductMatcher, type ProductMatch } from '@/domain/barcodes/productMatcher';
+import type { Scan } from '@/domain/barcodes/scan';
+import type { Product } from '@/domain/inventory/schemas';
+import { matchAny } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
-import { defineStatement } from '@/server/db/statements';
-import { selectPage } from '@/server/http/pagination';
+import { defineSqlStatement } from '@/server/db/statements';
 import { createUnknownReferenceError, ProblemError, requireRecord } from '@/server/http/problems';
 
-import { productBarcodes, products, stockLevels } from './tables';
+import { barcodesColumn, formatInstant } from './sqlFragments';
+import { products } from './tables';
 
-const prepareProductLookup = defineStatement('select_product', (db) =>
-  db.query.products.findFirst({
-    where: eq(products.id, sql.placeholder('id')),
-    columns: { searchText: false },
-    with: {
-      barcodes: { columns: { code: true, packQty: true }, orderBy: productBarcodes.seq },
-      stockLevels: {
-        columns: { productId: false, hasOwnReorderPoint: false, lastCountedAt: false },
-        with: { location: { columns: { name: true } } },
-      },
-    },
-  }),
+const SHORT_GTIN_LENGTHS = [8, 12, 13];
+
+type ProductQuery = (db: Database, placeholderValues: Record<string, unknown>) => Promise<Product[]>;
+
+function defineProductQuery(name: string, condition: SQL): ProductQuery {
+  const selectRows = defineSqlStatement<Omit<Product, 'barcode'>>(
+    name,
+    sql`
+      select id, sku, name, description, unit_price as "unitPrice", unit_cost as "unitCost", supplier,
+        reorder_point as "reorderPoint", image_url as "imageUrl",
+        ${formatInstant(sql`archived_at`)} as "archivedAt", version, ${barcodesColumn} as barcodes,
+        (
+          select coalesce(json_agg(level order by "locationName"), '[]') from (
+            select location_id as "locationId", locations.name as "locationName", on_hand as "onHand", reserved,
+              on_hand - reserved as available, is_low_stock as "isLowStock", reorder_point as "reorderPoint",
+              has_own_reorder_point as "hasOwnReorderPoint", bin_code as "binCode",
+              ${formatInstant(sql`last_counted_at`)} as "lastCountedAt",
+              ${formatInstant(sql`stock_levels.updated_at`)} as "updatedAt"
+            from stock_levels join locations on locations.id = location_id where product_id = products.id
+          ) as level
+        ) as "stockLevels"
+      from products where ${condition}`,
+  );
+  return async (db, placeholderValues) =>
+    (await selectRows(db, placeholderValues)).map((row) => ({
+      ...row,
+      barcode: row.barcodes.find((barcode) => barcode.packQty === 1)?.code ?? null,
+    }));
+}
+
+const selectProductById = defineProductQuery('select_product', sql`id = ${sql.placeholder('id')}`);
+const selectProductsByIds = defineProductQuery('select_products', sql`id = any(${sql.placeholder('ids')})`);
+
+// The subqueries hide the arrays' lengths, so that PostgreSQL keeps one plan instead of planning each call.
+const selectProductsByCodes = defineProductQuery(
+  'select_products_by_codes',
+  sql`id = any(array(
+    select id from products where upper(sku) = any((select ${sql.placeholder('skus')}::text[])::text[])
+    union all
+    select product_id from product_barcodes
+    where barcode = any((select ${sql.placeholder('barcodes')}::text[])::text[])))`,
 );
 
 export async function getProduct(db: Database, id: string): Promise<Product> {
-  const product = requireRecord(await prepareProductLookup(db).execute({ id }), 'product', id);
-  return {
-    ...product,
-    barcode: product.barcodes.find((barcode) => barcode.packQty === 1)?.code ?? null,
-    stockLevels: product.stockLevels
-      .map(({ location, ...level }) => ({
-        ...level,
-        locationName: location.name,
-        available: getAvailableQty(level),
-      }))
-      .sort((left, right) => left.locationName.localeCompare(right.locationName)),
-  };
+  const [product] = await selectProductById(db, { id });
+  return requireRecord(product, 'product', id);
+}
+
+export async function getProductsById(
+  db: Database,
+  ids: readonly string[],
+): Promise<Record<string, Product>> {
+  return keyBy(await selectProductsByIds(db, { ids }), (product) => product.id);
+}
+
+/** A SKU that is a GTIN is stored as it was entered, without the padding of the 14-digit form. */
+function getSkuCandidates(code: string): string[] {
+  const lengths = /^\d{14}$/.test(code) ? SHORT_GTIN_LENGTHS : [];
+  return [
+    code,
+    ...lengths.flatMap((length) => (Number(code.slice(0, -length)) === 0 ? code.slice(-length) : [])),
+  ];
+}
+
+/** Returns each scan's product and units, or null for an unknown code, in one statement. */
+export async function matchScannedProducts(
+  db: Database,
+  scans: readonly Scan[],
+): Promise<(ProductMatch<Product> | null)[]> {
+  if (scans.length === 0) return [];
+  const barcodes = uniq(scans.flatMap(getProductCodeCandidates).map((candidate) => candidate.code));
+  const candidates = await selectProductsByCodes(db, { barcodes, skus: barcodes.flatMap(getSkuCandidates) });
+  return scans.map(createProductMatcher(candidates));
+}
+
+export async function lookUpProduct(db: Database, scan: Scan): Promise<Product & { packQty: number }> {
+  const [match] = await matchScannedProducts(db, [scan]);
+  const { product, qty } = requireRecord(match, 'product with code', JSON.stringify(scan.text));
+  return { ...product, packQty: qty };
 }
 
 /** Adds its product to each line of a new document. An unknown or archived product is refused. */
@@ -63,47 +116,4 @@ export async function attachActiveProducts<Line extends { productId: string }>(
       errors: [{ field, code: 'product_archived', detail }],
     });
   });
-}
-
-export async function listInventory(db: Database, query: InventoryListQuery): Promise<Page<InventoryItem>> {
-  const isQueriedLevel = and(
-    eq(stockLevels.productId, products.id),
-    matchFilter(stockLevels.locationId, query.locationId),
-  );
-  const hasLowLevel = exists(
-    db
-      .select()
-      .from(stockLevels)
-      .where(and(isQueriedLevel, sql`${stockLevels.isLowStock}`)),
-  );
-  const lowStockCondition = query.isLowStock ? hasLowLevel : not(hasLowLevel);
-  const totals = db
-    .select({
-      onHand: sql<number>`coalesce(sum(${stockLevels.onHand}), 0)::float8`.as('on_hand'),
-      reserved: sql<number>`coalesce(sum(${stockLevels.reserved}), 0)::float8`.as('reserved'),
-      isLowStock: sql<boolean>`coalesce(bool_or(${stockLevels.isLowStock}), false)`.as('has_low_level'),
-    })
-    .from(stockLevels)
-    .where(isQueriedLevel)
-    .as('totals');
-
-  const { id, sku, name, unitPrice, unitCost, supplier, imageUrl } = products;
-  const { onHand, reserved, isLowStock } = totals;
-  const { items, nextCursor } = await selectPage(query, { columns: { name, id }, direction: 'asc' }, (page) =>
-    db
-      .select({ id, sku, name, unitPrice, unitCost, supplier, imageUrl, onHand, reserved, isLowStock })
-      .from(products)
-      .crossJoinLateral(totals)
-      .where(
-        and(
-          page.cursorCondition,
-          isNull(products.archivedAt),
-          matchSearchTerm(products.searchText, query.search),
-          query.isLowStock === undefined ? undefined : lowStockCondition,
-        ),
-      )
-      .orderBy(...page.orderBy)
-      .limit(page.limit),
-  );
-  return { items: items.map((item) => ({ ...item, available: getAvailableQty(item) })), nextCursor };
 }

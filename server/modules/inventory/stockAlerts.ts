@@ -1,3 +1,4 @@
+import { and, isNull, type SQL } from 'drizzle-orm';
 import { keyBy, uniq } from 'es-toolkit';
 
 import { getAvailableQty } from '@/domain/inventory/stock';
@@ -12,30 +13,28 @@ import { products } from './tables';
 
 type StockSubject = StockKey & { productName: string; locationName: string };
 
-/** Pairs each record with the product and location names that an alert shows. */
+/** Pairs each item whose product matches `productCondition` with the names that an alert shows. */
 async function attachSubjects<Item extends StockKey>(
   { db }: Transaction,
   items: readonly Item[],
+  productCondition?: SQL,
 ): Promise<[Item, StockSubject][]> {
   if (items.length === 0) return [];
   const productRows = await db
     .select({ id: products.id, name: products.name })
     .from(products)
-    .where(matchAny(products.id, uniq(items.map((item) => item.productId))));
+    .where(and(matchAny(products.id, uniq(items.map((item) => item.productId))), productCondition));
   const locationRows = await db.select({ id: locations.id, name: locations.name }).from(locations);
   const recordsById = keyBy([...productRows, ...locationRows], (row) => row.id);
-  return items.map((item) => [
-    item,
-    {
-      productId: item.productId,
-      productName: recordsById[item.productId]?.name ?? '',
-      locationId: item.locationId,
-      locationName: recordsById[item.locationId]?.name ?? '',
-    },
-  ]);
+  return items.flatMap((item): [Item, StockSubject][] => {
+    const { productId, locationId } = item;
+    const [product, location] = [recordsById[productId], recordsById[locationId]];
+    if (!product || !location) return [];
+    return [[item, { productId, productName: product.name, locationId, locationName: location.name }]];
+  });
 }
 
-/** Notifies each crossing into low stock, and opens or closes `negative_stock` incidents. */
+/** Notifies each active product's crossing into low stock, and opens or closes `negative_stock` incidents. */
 export async function reportStockAlerts(
   tx: Transaction,
   changes: readonly StockLevelChange[],
@@ -45,7 +44,7 @@ export async function reportStockAlerts(
   );
   await raiseNotifications(
     tx,
-    (await attachSubjects(tx, newLowLevels)).map(([level, subject]) => ({
+    (await attachSubjects(tx, newLowLevels, isNull(products.archivedAt))).map(([level, subject]) => ({
       type: 'low_stock',
       ...subject,
       available: getAvailableQty(level),

@@ -5,6 +5,7 @@ import { isLowStock } from '@/domain/inventory/stock';
 import { defineSqlStatement } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 
+import { formatInstant } from './sqlFragments';
 import { reportStockAlerts } from './stockAlerts';
 import { formatStockKey, type StockKey, type StockLevel, type StockLevelChange } from './stockKeys';
 
@@ -20,13 +21,16 @@ const lockLevelRows = defineSqlStatement(
     on conflict (product_id, location_id) do update set on_hand = stock_levels.on_hand where false`,
 );
 
+// An inherited reorder point is read again, because an edit of the product cannot see an uncommitted level.
 const selectLevelRows = defineSqlStatement<StockLevel>(
   'select_stock_levels',
   sql`
     select product_id as "productId", location_id as "locationId", on_hand as "onHand", reserved,
-      reorder_point as "reorderPoint", has_own_reorder_point as "hasOwnReorderPoint",
+      case when has_own_reorder_point then reorder_point
+        else (select reorder_point from products where id = product_id) end as "reorderPoint",
+      has_own_reorder_point as "hasOwnReorderPoint",
       is_low_stock as "isLowStock", bin_code as "binCode",
-      to_char(last_counted_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "lastCountedAt"
+      ${formatInstant(sql`last_counted_at`)} as "lastCountedAt"
     from unnest(${sql.placeholder('productIds')}::uuid[], ${sql.placeholder('locationIds')}::uuid[])
       as input (product_id, location_id)
     join stock_levels using (product_id, location_id)`,

@@ -13,8 +13,10 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
+import type { StockDocumentType } from '@/domain/inventory/documentSchemas';
 import { movementSourceTypeSchema, movementTypeSchema } from '@/domain/inventory/stock';
 import {
+  binaryData,
   dateTime,
   defineIdColumn,
   defineNowColumn,
@@ -35,7 +37,8 @@ export const products = pgTable(
   'products',
   {
     id: defineIdColumn(),
-    sku: text().notNull(),
+    /** Its collation makes `upper(sku)` agree with `toUpperCase`, whatever the database's locale. */
+    sku: sortableText().notNull(),
     name: sortableText().notNull(),
     description: text().notNull().default(''),
     unitPrice: money().notNull(),
@@ -49,7 +52,13 @@ export const products = pgTable(
   },
   (table) => [
     uniqueIndex('products_sku_index').on(sql`upper(sku)`),
-    index().on(table.name, table.id),
+    // Covers a search for a broad term, which reads the names in order until a page is full.
+    index('products_active_index')
+      .on(table.name, table.id, table.searchText)
+      .where(sql`archived_at is null`),
+    index('products_archived_index')
+      .on(table.name, table.id)
+      .where(sql`archived_at is not null`),
     defineSearchIndex(table.searchText),
   ],
 );
@@ -67,6 +76,14 @@ export const productBarcodes = pgTable(
   },
   (table) => [index().on(table.productId)],
 );
+
+/** A replaced photo gets a new id, so that devices can cache each one indefinitely. */
+export const productImages = pgTable('product_images', {
+  id: defineIdColumn(),
+  productId: defineReferenceColumn(() => products.id).unique(),
+  contentType: text().notNull(),
+  content: binaryData().notNull(),
+});
 
 /** Written only by `stockLevels.ts`. */
 export const stockLevels = pgTable(
@@ -116,12 +133,24 @@ export const stockMovements = pgTable(
 /** The source of movements that belong to no other record: a count, an adjustment or a counter sale. */
 export const stockDocuments = pgTable('stock_documents', {
   id: defineIdColumn(),
-  type: movementType().notNull(),
+  type: movementType().$type<StockDocumentType>().notNull(),
   locationId: defineReferenceColumn(() => locations.id),
   reason: text(),
   createdBy: uuid().references(() => users.id),
   occurredAt: dateTime().notNull(),
 });
+
+export const stockDocumentLines = pgTable(
+  'stock_document_lines',
+  {
+    documentId: defineReferenceColumn(() => stockDocuments.id),
+    seq: integer().notNull(),
+    productId: defineReferenceColumn(() => products.id),
+    qtyCounted: integer(),
+    onHandDelta: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.documentId, table.seq] })],
+);
 
 export const productRelations = relations(products, ({ many }) => ({
   barcodes: many(productBarcodes),

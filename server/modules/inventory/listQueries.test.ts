@@ -1,0 +1,71 @@
+import { expect, test } from 'vitest';
+
+import { createTestStore } from '@/tests/helpers/inventory';
+import { createTestProduct } from '@/tests/helpers/records';
+import { setUpTestCompany } from '@/tests/helpers/server';
+
+import { countInventory } from './listQueries';
+
+const company = await setUpTestCompany();
+const { manager, location, context } = company;
+const store = await createTestStore(company);
+
+const apron = await createTestProduct(company, { name: 'apron 100% linen', onHand: 2, reorderPoint: 5 });
+const cafetiere = await createTestProduct(company, {
+  name: 'Cafetière',
+  barcode: '042563008123',
+  reorderPoint: 5,
+});
+await createTestProduct(company, { name: 'Teapot', sku: 'POT-100', onHand: null });
+const archivedProduct = await createTestProduct(company, { name: 'Whisk', onHand: 0 });
+await manager.post(`/products/${archivedProduct.id}/archive`);
+await manager.post('/stock/counts', {
+  locationId: store.id,
+  lines: [apron, cafetiere].map(({ id }) => ({ productId: id, qtyCounted: 1 })),
+});
+
+async function listNames(query: object) {
+  const { items } = await manager.get(`/inventory?${new URLSearchParams(query)}`);
+  return items.map((item) => item.name);
+}
+
+test.each([
+  [{}, ['apron 100% linen', 'Cafetière', 'Teapot']],
+  [{ isLowStock: true }, ['apron 100% linen', 'Cafetière']],
+  [{ isLowStock: true, locationId: location.id }, ['apron 100% linen']],
+  [{ isLowStock: false, locationId: location.id }, ['Cafetière', 'Teapot']],
+  [{ isStocked: true, locationId: store.id }, ['apron 100% linen', 'Cafetière']],
+  [{ isArchived: true }, ['Whisk']],
+])(
+  'filters %# select the expected products, and their count equals the length of the list',
+  async (filters, expectedNames) => {
+    expect(await listNames(filters)).toEqual(expectedNames);
+    expect(await countInventory(context.db, filters)).toBe(expectedNames.length);
+  },
+);
+
+test.each([
+  ['CAFETIERE', ['Cafetière']],
+  ['linen apr', ['apron 100% linen']],
+  ['100%', ['apron 100% linen']],
+  ['pot-1', ['Teapot']],
+  ['0042563008123', ['Cafetière']],
+  ['(01)00042563008123(10)LOT7', ['Cafetière']],
+  ['whisk', []],
+])('a search for %j finds %j', async (search, expectedNames) => {
+  expect(await listNames({ search })).toEqual(expectedNames);
+});
+
+test('quantities are summed over all locations, or are those of the queried one', async () => {
+  expect((await manager.get('/inventory?search=cafe')).items).toMatchObject([
+    { onHand: 101, available: 101, isLowStock: true, lowStockLocationIds: [store.id] },
+  ]);
+  expect((await manager.get(`/inventory?search=cafe&locationId=${location.id}`)).items).toMatchObject([
+    { onHand: 100, isLowStock: false },
+  ]);
+});
+
+test('the next page continues after the cursor', async () => {
+  const { nextCursor } = await manager.get('/inventory?pageSize=2');
+  expect(await listNames({ pageSize: 2, cursor: nextCursor })).toEqual(['Teapot']);
+});
