@@ -6,9 +6,11 @@ import { Icon, Row, Stack, Text } from '@/components/core';
 import { fixedColors, radius } from '@/constants';
 import type { Scan } from '@/domain/barcodes/scan';
 import { useIsScreenVisible } from '@/hooks/scanner/useIsScreenVisible';
+import { useIsTopmost } from '@/hooks/scanner/useIsTopmost';
 import { useLatestRef } from '@/hooks/scanner/useLatestRef';
 import { createThemedStyles } from '@/hooks/useAppTheme';
 import { createCameraScanFilter } from '@/lib/scanner/cameraScanFilter';
+import { createPriorityRegistry } from '@/lib/scanner/priorityRegistry';
 import type { CameraStatus } from '@/lib/scanner/types';
 
 import { CameraOverlay } from './CameraOverlay';
@@ -24,6 +26,9 @@ interface CameraPanelProps {
   onStatusChange: (status: CameraStatus) => void;
   onEntryOpenChange: (isOpen: boolean) => void;
 }
+
+/** A viewfinder in a sheet takes the camera from the one on the screen under it. */
+const visiblePanels = createPriorityRegistry<number>();
 
 export function hasCameraFailed({ state }: CameraStatus): boolean {
   return state === 'denied' || state === 'unavailable';
@@ -43,7 +48,7 @@ export const CameraPanel = memo(function CameraPanel({
   onEntryOpenChange,
 }: CameraPanelProps): ReactNode {
   const styles = useStyles();
-  const isScreenVisible = useIsScreenVisible();
+  const isActive = useIsTopmost(visiblePanels, useIsScreenVisible());
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [attemptCount, setAttemptCount] = useState(0);
   // Outlives the preview, so that a code still in view when the camera restarts is not counted again.
@@ -57,10 +62,10 @@ export const CameraPanel = memo(function CameraPanel({
 
   return (
     <>
-      {isScreenVisible && <WakeLock />}
-      {isScreenVisible && <HardwareScannerInput />}
+      {isActive && <WakeLock />}
+      {isActive && <HardwareScannerInput />}
       <View style={hasCameraFailed(status) ? styles.hidden : styles.camera}>
-        {isScreenVisible && (
+        {isActive && (
           <CameraPreview
             key={attemptCount}
             isTorchOn={isTorchOn}

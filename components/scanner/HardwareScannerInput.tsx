@@ -1,6 +1,7 @@
-import { type ReactNode, useLayoutEffect, useState, useSyncExternalStore } from 'react';
+import type { ReactNode } from 'react';
 
-import { allocatePriority, createPriorityRegistry } from '@/lib/scanner/priorityRegistry';
+import { useIsTopmost } from '@/hooks/scanner/useIsTopmost';
+import { createPriorityRegistry } from '@/lib/scanner/priorityRegistry';
 
 import { KeystrokeCapture } from './KeystrokeCapture';
 
@@ -11,11 +12,5 @@ const mountedInputs = createPriorityRegistry<number>();
  * each viewfinder, because a phone sends keys only to the topmost modal. The one mounted last is in use.
  */
 export function HardwareScannerInput(): ReactNode {
-  const [priority] = useState(allocatePriority);
-  useLayoutEffect(() => mountedInputs.registerEntry(priority, priority), [priority]);
-  const isTopmost = useSyncExternalStore(
-    mountedInputs.subscribe,
-    () => mountedInputs.getTopValue() === priority,
-  );
-  return isTopmost ? <KeystrokeCapture /> : null;
+  return useIsTopmost(mountedInputs) ? <KeystrokeCapture /> : null;
 }

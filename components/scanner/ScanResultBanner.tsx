@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/core';
@@ -16,6 +16,7 @@ function getBannerTexts({ outcome, message, scan }: HandledScan): { title?: stri
   return isCodeShown ? { title: message, message: code } : { message };
 }
 
+/** Shows `hint` until a scan is handled after mounting. */
 export function ScanResultBanner({
   lastScan,
   hint,
@@ -23,9 +24,10 @@ export function ScanResultBanner({
   lastScan: HandledScan | null;
   hint: string;
 }): ReactNode {
+  const [initialScan] = useState(lastScan);
   return (
     <View aria-live="polite" testID="scan-result">
-      {lastScan ? (
+      {lastScan && lastScan !== initialScan ? (
         // The key replaces the element, so that a repeated message is announced again.
         <Banner
           key={lastScan.sequenceNo}

@@ -19,6 +19,8 @@ interface ScannerViewfinderProps {
   hint?: string;
   /** Set while a dialog or a save is in progress: the camera's scans are ignored, and others are refused. */
   isPaused?: boolean;
+  /** A change replaces the last result with `hint`, and leaves the camera running. */
+  resetKey?: string | number;
 }
 
 function refuseScan(): ScanResult {
@@ -29,6 +31,7 @@ export function ScannerViewfinder({
   onScan,
   hint = 'Ready to scan',
   isPaused = false,
+  resetKey,
 }: ScannerViewfinderProps): ReactNode {
   const [cameraStatus, setCameraStatus] = useState<CameraStatus>({ state: 'starting' });
   const [isEntryOpen, setIsEntryOpen] = useState(false);
@@ -47,7 +50,7 @@ export function ScannerViewfinder({
         />
         <ScanFlash lastScan={lastScan} />
       </View>
-      <ScanResultBanner lastScan={lastScan} hint={hint} />
+      <ScanResultBanner key={resetKey} lastScan={lastScan} hint={hint} />
       {(isEntryOpen || hasCameraFailed(cameraStatus)) && (
         <ManualCodeField hasInitialFocus={isEntryOpen} onSubmit={enqueueScan} />
       )}

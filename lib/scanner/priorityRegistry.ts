@@ -1,7 +1,7 @@
 import { maxBy } from 'es-toolkit';
 import { createStore } from 'zustand';
 
-interface PriorityRegistry<Value> {
+export interface PriorityRegistry<Value> {
   /** Returns the function that removes the entry. */
   registerEntry: (value: Value, priority: number) => () => void;
   getTopValue: () => Value | undefined;
