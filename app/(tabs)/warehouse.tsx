@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ScreenLayout } from '@/components/shell';
+import { WarehouseScreen } from '@/components/warehouse';
 
 export default function WarehouseRoute(): ReactNode {
-  return <ScreenLayout title="Warehouse" />;
+  return <WarehouseScreen />;
 }

@@ -2,7 +2,7 @@ import { difference, uniq } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { Violation } from '@/domain/api/problems';
-import { isTrackingNoMatch } from '@/domain/barcodes/candidates';
+import { getScanCandidates, isTrackingNoMatch } from '@/domain/barcodes/candidates';
 import { normalizeCode } from '@/domain/barcodes/normalize';
 import { getOwnCodeType } from '@/domain/barcodes/ownCodes';
 import { createInvalidTransition, validateTransition, type OrderStatus } from '@/domain/orders/transitions';
@@ -40,6 +40,18 @@ export function evaluatePackagingScan(expected: Packaging, scanned: Packaging, t
     return { part: 'label', outcome, scanned: { ...scanned, trackingNo } };
   }
   return { part: getOwnCodeType(text) === 'label' ? 'label' : 'box', outcome: 'mismatch' };
+}
+
+/** Returns the order that has `text` as a box mark or as its label. */
+export function findOrderByPackaging<Order extends Packaging>(
+  orders: readonly Order[],
+  text: string,
+): Order | undefined {
+  const { exactCode, trackingNos } = getScanCandidates({ text });
+  return orders.find(
+    ({ boxMarks, trackingNo }) =>
+      boxMarks.includes(exactCode) || (trackingNo !== null && trackingNos.includes(trackingNo)),
+  );
 }
 
 /** Drops the scans of boxes and labels that `expected` no longer has. */

@@ -1,13 +1,15 @@
 import type { ConfirmDispatch } from '@/domain/dispatch/schemas';
 import type { Transaction } from '@/server/db/transaction';
+import { lockOrderWithRoute } from '@/server/modules/deliveries/locks';
+import { deriveDeliveryStatus } from '@/server/modules/deliveries/orderStops';
 import { dispatchOrder, type DispatchOptions } from '@/server/modules/dispatch/service';
-import { lockOrder } from '@/server/modules/orders/lockedOrders';
 
 export async function confirmDispatch(
   tx: Transaction,
   command: ConfirmDispatch,
   options: DispatchOptions = {},
 ): Promise<void> {
-  const order = await lockOrder(tx, command.orderId);
+  const order = await lockOrderWithRoute(tx, command.orderId);
   await dispatchOrder(tx, order, command, options);
+  await deriveDeliveryStatus(tx, order);
 }

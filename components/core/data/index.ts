@@ -1,3 +1,4 @@
 export * from './PagedList';
+export { QueryFallback } from './QueryFallback';
 export * from './QueryView';
 export * from './VirtualList';

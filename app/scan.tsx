@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { ScanScreen } from '@/components/scans';
+
+export default function ScanRoute(): ReactNode {
+  return <ScanScreen />;
+}

@@ -1,0 +1,121 @@
+import { compact } from 'es-toolkit';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import {
+  ActionBar,
+  ActionMenu,
+  Button,
+  ListRow,
+  QueryFallback,
+  Section,
+  StatusChip,
+} from '@/components/core';
+import { ScannerViewfinder } from '@/components/scanner';
+import { ScreenLayout } from '@/components/shell';
+import { statuses } from '@/constants';
+import type { Packaging } from '@/domain/dispatch/scanCheck';
+import type { DispatchOrder } from '@/domain/dispatch/schemas';
+import { useDispatchFlow } from '@/hooks/dispatch/useDispatchFlow';
+import { useDispatchOrder } from '@/hooks/useDispatch';
+import { usePrintLabels } from '@/hooks/usePrintLabels';
+
+import { DispatchOutcomeCard } from './DispatchOutcomeCard';
+import { describeHandover, formatBoxCount } from './orderTexts';
+import { PackagingChecklist } from './PackagingChecklist';
+
+const BACK_HREF = '/warehouse';
+
+interface DispatchScreenProps {
+  id: string;
+  /** Must change `id` without a remount, which would restart the camera and lose the scans in between. */
+  onOpenOrder: (id: string) => void;
+  isPane?: boolean;
+}
+
+function formatMissingScans(order: DispatchOrder, scanned: Packaging): string | null {
+  const missingBoxCount = order.boxMarks.length - scanned.boxMarks.length;
+  const missingParts = compact([
+    missingBoxCount > 0 && formatBoxCount(missingBoxCount),
+    scanned.trackingNo === null && 'the label',
+  ]);
+  return missingParts.length > 0 ? `Still to scan: ${missingParts.join(' and ')}` : null;
+}
+
+function OrderDispatch({
+  order,
+  onOpenOrder,
+  isPane,
+}: Omit<DispatchScreenProps, 'id'> & { order: DispatchOrder }): ReactNode {
+  const { outcome, scanned, canConfirm, handleScan, confirmDispatch, clearScans } = useDispatchFlow(
+    order,
+    onOpenOrder,
+  );
+  const { printLabels } = usePrintLabels();
+  const handover = describeHandover(order);
+  const hasScans = scanned.boxMarks.length > 0 || scanned.trackingNo !== null;
+
+  const menu = (
+    <ActionMenu
+      actions={[
+        { label: 'View order', icon: 'receipt-long', onPress: () => router.push(`/order/${order.id}`) },
+        order.boxMarks.length > 0 && {
+          label: 'Print labels',
+          icon: 'print',
+          onPress: () => printLabels([order.id]),
+        },
+        !outcome && hasScans && { label: 'Clear scans', icon: 'restart-alt', onPress: clearScans },
+      ]}
+    />
+  );
+  const confirmBar = (
+    <ActionBar hint={formatMissingScans(order, scanned)}>
+      <Button label="Confirm dispatch" icon="outbox" isDisabled={!canConfirm} onPress={confirmDispatch} />
+    </ActionBar>
+  );
+
+  return (
+    <ScreenLayout
+      title={`Dispatch ${order.number}`}
+      subtitle={order.customerName}
+      status={
+        outcome && (
+          <StatusChip
+            {...(outcome.state === 'queued' ? statuses.flag.queued : statuses.order[order.status])}
+          />
+        )
+      }
+      actions={menu}
+      backHref={BACK_HREF}
+      isPane={isPane}
+      footer={!outcome && confirmBar}
+    >
+      {outcome && <DispatchOutcomeCard order={order} outcome={outcome} />}
+      <ScannerViewfinder
+        onScan={handleScan}
+        hint={outcome ? 'Scan the next label or box mark' : 'Scan each box mark and the label'}
+      />
+      {!outcome && (
+        <>
+          <PackagingChecklist expected={order} scanned={scanned} />
+          <Section>
+            <ListRow icon={handover.icon} tone="transit" title="Leaves with" subtitle={handover.text} />
+            {order.note ? (
+              <ListRow icon="sticky-note-2" tone="warning" title="Note" subtitle={order.note} />
+            ) : null}
+          </Section>
+        </>
+      )}
+    </ScreenLayout>
+  );
+}
+
+export function DispatchScreen({ id, ...props }: DispatchScreenProps): ReactNode {
+  const orderQuery = useDispatchOrder(id);
+  if (orderQuery.data) return <OrderDispatch order={orderQuery.data} {...props} />;
+  return (
+    <ScreenLayout title="Dispatch" backHref={BACK_HREF} isPane={props.isPane}>
+      <QueryFallback query={orderQuery} />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,87 @@
+import { memo, type ReactNode } from 'react';
+
+import { ListRow, ProgressBar, Row, Section, Stack, Text } from '@/components/core';
+import type { IconName } from '@/constants';
+import type { Packaging } from '@/domain/dispatch/scanCheck';
+
+import { formatBoxCount } from './orderTexts';
+
+interface ChecklistRowProps {
+  title: string;
+  code: string;
+  icon: IconName;
+  isScanned: boolean;
+}
+
+interface PackagingChecklistProps {
+  /** Without a tracking number, only boxes are listed. */
+  expected: Packaging;
+  scanned: Packaging;
+}
+
+const ChecklistRow = memo(function ChecklistRow({
+  title,
+  code,
+  icon,
+  isScanned,
+}: ChecklistRowProps): ReactNode {
+  return (
+    <ListRow
+      role="group"
+      aria-label={title}
+      title={title}
+      subtitle={code}
+      icon={isScanned ? 'check' : icon}
+      tone={isScanned ? 'success' : 'neutral'}
+      trailing={
+        <Text variant="labelLarge" color={isScanned ? 'success' : 'muted'}>
+          {isScanned ? 'Scanned' : 'To scan'}
+        </Text>
+      }
+    />
+  );
+});
+
+export function PackagingChecklist({ expected, scanned }: PackagingChecklistProps): ReactNode {
+  const { boxMarks, trackingNo } = expected;
+  const rows: ChecklistRowProps[] = boxMarks.map((code, boxIndex) => ({
+    title: `Box ${boxIndex + 1}`,
+    code,
+    icon: 'inventory-2',
+    isScanned: scanned.boxMarks.includes(code),
+  }));
+  const isLabelScanned = scanned.trackingNo !== null;
+  if (trackingNo)
+    rows.push({ title: 'Shipping label', code: trackingNo, icon: 'label', isScanned: isLabelScanned });
+
+  return (
+    <>
+      <Stack gap="sm">
+        <Row align="baseline" justify="between" canWrap>
+          <Text
+            variant="headlineSmall"
+            color={scanned.boxMarks.length === boxMarks.length ? 'success' : 'accent'}
+            isTabular
+          >
+            {`${scanned.boxMarks.length} of ${formatBoxCount(boxMarks.length)}`}
+          </Text>
+          {trackingNo ? (
+            <Text variant="labelLarge" color={isLabelScanned ? 'success' : 'muted'}>
+              {isLabelScanned ? 'Label matches' : 'Label to scan'}
+            </Text>
+          ) : null}
+        </Row>
+        <ProgressBar
+          label="Scanning progress"
+          value={rows.filter((row) => row.isScanned).length}
+          max={rows.length}
+        />
+      </Stack>
+      <Section>
+        {rows.map((row) => (
+          <ChecklistRow key={row.code} {...row} />
+        ))}
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { memo, type ReactNode } from 'react';
+
+import { Card, Icon, Row, Stack, StatusChip, Text } from '@/components/core';
+import { statuses } from '@/constants';
+import type { DispatchOrder } from '@/domain/dispatch/schemas';
+import { usePackagingScans } from '@/hooks/dispatch/usePackagingScans';
+import { formatWeekdayDate } from '@/lib/format';
+
+import { describeHandover, formatBoxCount, formatOrderNumbers } from './orderTexts';
+
+interface ReadyOrderCardProps {
+  order: DispatchOrder;
+  isQueued: boolean;
+  isSelected: boolean;
+  onSelect: (id: string) => void;
+}
+
+export const ReadyOrderCard = memo(function ReadyOrderCard({
+  order,
+  isQueued,
+  isSelected,
+  onSelect,
+}: ReadyOrderCardProps): ReactNode {
+  const { scanned } = usePackagingScans('dispatch', order);
+  const isStarted = scanned.boxMarks.length > 0 || scanned.trackingNo !== null;
+  const boxCountText = formatBoxCount(order.boxMarks.length);
+  const handover = describeHandover(order);
+  const progressChip = isStarted ? (
+    <StatusChip icon="qr-code-scanner" tone="warning" label={`${scanned.boxMarks.length}/${boxCountText}`} />
+  ) : (
+    <StatusChip icon="inventory-2" tone="info" label={boxCountText} />
+  );
+
+  return (
+    <Card isCompact isSelected={isSelected} onPress={() => onSelect(order.id)}>
+      <Row align="start" gap="md">
+        <Stack gap="xs" isFlexible>
+          <Text variant="titleMedium">{order.customerName}</Text>
+          <Text color="subtle" isTabular>
+            {formatOrderNumbers(order)}
+          </Text>
+        </Stack>
+        {isQueued ? <StatusChip {...statuses.flag.queued} /> : progressChip}
+      </Row>
+      <Row>
+        <Icon name={handover.icon} size={16} color="muted" />
+        <Stack isFlexible>
+          <Text color="muted">{handover.text}</Text>
+        </Stack>
+        {order.dueDate ? <Text color="muted">Due {formatWeekdayDate(order.dueDate)}</Text> : null}
+      </Row>
+    </Card>
+  );
+});

@@ -1,0 +1,3 @@
+export { DispatchScreen } from './DispatchScreen';
+export { ReadyOrderList } from './ReadyOrderList';
+export { RestockScreen } from './RestockScreen';

@@ -1,0 +1,28 @@
+import { compact } from 'es-toolkit';
+
+import type { IconName } from '@/constants';
+import type { DispatchOrder } from '@/domain/dispatch/schemas';
+import { formatCount } from '@/lib/format';
+
+export function formatBoxCount(boxCount: number): string {
+  return formatCount(boxCount, 'box', 'boxes');
+}
+
+export function formatOrderNumbers({ number, sourceNumber }: DispatchOrder): string {
+  return compact([number, sourceNumber]).join(' · ');
+}
+
+/** Says who takes the boxes from the loading bay. */
+export function describeHandover(order: DispatchOrder): { icon: IconName; text: string } {
+  switch (order.fulfillmentMethod) {
+    case 'carrier':
+      return { icon: 'local-post-office', text: order.carrierName ?? 'Carrier' };
+    case 'pickup':
+      return { icon: 'storefront', text: 'Customer pickup' };
+    case 'own_delivery':
+      return {
+        icon: 'local-shipping',
+        text: order.driverName ? `Driver ${order.driverName}` : 'Own delivery',
+      };
+  }
+}

@@ -1,0 +1,54 @@
+import type { Href } from 'expo-router';
+
+import { scanApi } from '@/apis/scans';
+import type { Scan } from '@/domain/barcodes/scan';
+import { createScanQuery, type ScanMatch, type ScanQuery } from '@/domain/scans/schemas';
+import type { ScanResult } from '@/lib/scanner/types';
+import { apiCache } from '@/store/queryCache';
+
+import { useScanResolver } from './useScanResolver';
+
+interface ScanOpenerOptions {
+  onOpen: (href: Href) => void;
+  /** Called when the user has to decide: the code is unknown, voided, or shared by several records. */
+  onUnresolved: (query: ScanQuery) => void;
+}
+
+export function getMatchHref({ entityType, id }: ScanMatch): Href {
+  return `/${entityType.replace('_', '-')}/${id}`;
+}
+
+export function describeMatches(matches: readonly ScanMatch[]): ScanResult {
+  const [match] = matches;
+  if (!match) return { outcome: 'mismatch', message: 'Code not recognised' };
+  if (matches.length > 1)
+    return { outcome: 'duplicate', message: `${matches.length} records have this code` };
+  if (!match.packaging?.isVoided) return { outcome: 'match', message: `Found ${match.code}` };
+  const partName = match.packaging.part === 'box' ? 'box mark' : 'label';
+  return { outcome: 'mismatch', message: `This ${partName} of ${match.code} is no longer valid` };
+}
+
+/** Returns a scan handler that opens the scanned record. */
+export function useScanOpener({
+  onOpen,
+  onUnresolved,
+}: ScanOpenerOptions): (scan: Scan) => Promise<ScanResult> {
+  const resolveScan = useScanResolver();
+  return async (scan) => {
+    const resolution = await resolveScan(scan);
+    if (resolution.kind === 'dispatch') {
+      onOpen(`/dispatch/${resolution.orderId}`);
+      return resolution.result;
+    }
+    const [match] = resolution.matches;
+    const result = describeMatches(resolution.matches);
+    if (match && result.outcome === 'match') {
+      onOpen(getMatchHref(match));
+    } else {
+      const query = createScanQuery(scan);
+      apiCache.setReply(scanApi.lookUpScan, { query }, { matches: resolution.matches });
+      onUnresolved(query);
+    }
+    return result;
+  };
+}

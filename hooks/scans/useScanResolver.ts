@@ -1,0 +1,78 @@
+import { onlineManager, type UseQueryResult } from '@tanstack/react-query';
+
+import { dispatchApi } from '@/apis/dispatch';
+import { scanApi } from '@/apis/scans';
+import type { Scan } from '@/domain/barcodes/scan';
+import { findOrderByPackaging } from '@/domain/dispatch/scanCheck';
+import type { DispatchOrder } from '@/domain/dispatch/schemas';
+import { createScanQuery, type ScanMatch, type ScanQuery } from '@/domain/scans/schemas';
+import { TransportError } from '@/lib/errors';
+import { assertOnline } from '@/lib/query/assertOnline';
+import type { ScanResult } from '@/lib/scanner/types';
+import { apiCache } from '@/store/queryCache';
+
+import { recordPackagingScan } from '../dispatch/usePackagingScans';
+import { useApiQuery } from '../useApiQuery';
+import { useDispatchWorkingSet, useQueuedDispatchIds } from '../useDispatch';
+import { usePermission } from '../useSession';
+import { findCachedMatches } from './cachedMatches';
+
+/** Later scans wait for a lookup, so a weak connection must not hold them for long. */
+const LOOKUP_TIMEOUT_MS = 5_000;
+
+type ScanResolution =
+  /** The scan is a box mark or the label of a ready order, and was counted towards its dispatch. */
+  { kind: 'dispatch'; orderId: string; result: ScanResult } | { kind: 'records'; matches: ScanMatch[] };
+
+export function createAlreadyDispatchedResult(orderNumber: string): ScanResult {
+  return { outcome: 'duplicate', message: `${orderNumber} is already dispatched` };
+}
+
+async function lookUpScan(scan: Scan): Promise<ScanMatch[]> {
+  try {
+    assertOnline();
+    const query = createScanQuery(scan);
+    return (await scanApi.lookUpScan.send({ query }, { timeoutMs: LOOKUP_TIMEOUT_MS })).matches;
+  } catch (error) {
+    const cachedMatches = error instanceof TransportError ? findCachedMatches(scan) : [];
+    if (cachedMatches.length === 0) throw error;
+    return cachedMatches;
+  }
+}
+
+export function useScanMatches(query: ScanQuery | null): UseQueryResult<{ matches: ScanMatch[] }> {
+  return useApiQuery(scanApi.lookUpScan, query && { query });
+}
+
+/** Returns a function that resolves a scan made outside any unfinished task. */
+export function useScanResolver(): (scan: Scan) => Promise<ScanResolution> {
+  const canDispatch = usePermission('warehouse.operate');
+  const { data: workingSet = [] } = useDispatchWorkingSet();
+  const queuedOrderIds = useQueuedDispatchIds();
+
+  function startDispatch(order: DispatchOrder, { text }: Scan): ScanResolution {
+    const result = queuedOrderIds.has(order.id)
+      ? createAlreadyDispatchedResult(order.number)
+      : recordPackagingScan('dispatch', order, text);
+    return { kind: 'dispatch', orderId: order.id, result };
+  }
+
+  return async (scan) => {
+    // Another location's cached list is not kept current, so it is used only offline.
+    const readyOrders = onlineManager.isOnline()
+      ? workingSet
+      : apiCache.getListItems(dispatchApi.listReadyOrders);
+    const readyOrder = findOrderByPackaging(readyOrders, scan.text);
+    if (readyOrder) return startDispatch(readyOrder, scan);
+
+    const matches = await lookUpScan(scan);
+    const readyMatch = matches.find(
+      ({ status, packaging }) => status === 'labelled' && packaging?.isVoided === false,
+    );
+    if (!readyMatch || !canDispatch) return { kind: 'records', matches };
+    const request = { params: { id: readyMatch.id } };
+    const order = await dispatchApi.getDispatchOrder.send(request, { timeoutMs: LOOKUP_TIMEOUT_MS });
+    apiCache.setReply(dispatchApi.getDispatchOrder, request, order);
+    return startDispatch(order, scan);
+  };
+}
