@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
@@ -129,6 +129,27 @@ describe('workbooks', () => {
     await expect(loadProducts(await buildWorkbook({ A: [header, [9.40011e21, 'Mug']] }))).rejects.toThrow(
       'rounded_identifier',
     );
+  });
+
+  async function buildWorkbookWithRow(rowXml) {
+    const entries = unzipSync(await buildWorkbook({ Products: [header] }));
+    const path = 'xl/worksheets/sheet1.xml';
+    entries[path] = strToU8(strFromU8(entries[path]).replace('</sheetData>', `${rowXml}</sheetData>`));
+    return zipSync(entries);
+  }
+
+  test('refuses a formula error instead of reading an empty cell', async () => {
+    const workbook = await buildWorkbookWithRow(
+      '<row r="2"><c r="C2" t="e"><f>1/0</f><v>#DIV/0!</v></c></row>',
+    );
+    await expect(loadProducts(workbook)).rejects.toThrow(
+      'invalid_number row=2 column="Unit price" value="#DIV/0!"',
+    );
+  });
+
+  test('refuses a small workbook whose used range would exhaust memory', async () => {
+    const workbook = await buildWorkbookWithRow('<row r="2000"><c r="XFD2000"><v>1</v></c></row>');
+    await expect(openTableFile(workbook)).rejects.toThrow('file_too_large');
   });
 
   test('refuses two matching sheets instead of dropping one', async () => {

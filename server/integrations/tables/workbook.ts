@@ -1,24 +1,10 @@
-import { unzipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
-
-import { MAX_IMPORT_FILE_BYTES } from '@/domain/imports/sourceErrors';
 
 import { FileError } from './errors';
 import { HEADER_SEARCH_ROW_COUNT, type Cell, type Grid } from './grid';
+import { prepareWorkbookArchive } from './workbookArchive';
 
 const SPREADSHEET_PRECISION = 15;
-
-/** Sums the sizes in the archive's directory without inflating; inflation allocates only these sizes. */
-function getUnzippedByteCount(bytes: Uint8Array): number {
-  let byteCount = 0;
-  unzipSync(bytes, {
-    filter(entry) {
-      byteCount += Math.max(entry.originalSize, entry.size);
-      return false;
-    },
-  });
-  return byteCount;
-}
 
 function convertCell(value: unknown): Cell {
   if (typeof value === 'number') return Number(value.toPrecision(SPREADSHEET_PRECISION));
@@ -31,10 +17,7 @@ function convertCell(value: unknown): Cell {
 /** Returns one grid per sheet of an XLSX file. */
 export async function createWorkbookGrids(bytes: Uint8Array): Promise<Grid[]> {
   try {
-    if (getUnzippedByteCount(bytes) > MAX_IMPORT_FILE_BYTES) {
-      throw new FileError({ code: 'file_too_large', maxBytes: MAX_IMPORT_FILE_BYTES });
-    }
-    const sheets = await readExcelFile(bytes);
+    const sheets = await readExcelFile(prepareWorkbookArchive(bytes));
     return sheets.map(({ sheet, data }) => {
       const rows = data.map((values) => values.map(convertCell));
       return {
