@@ -1,18 +1,25 @@
+import { z } from 'zod';
+
 import { defineEndpoints } from '@/domain/api/endpoint';
 import { createPageSchema } from '@/domain/api/pagination';
 import { commandSchema, idParamsSchema } from '@/domain/common/schemas';
 
 import {
+  bulkOrdersSchema,
   cancelOrderSchema,
   confirmOrderSchema,
   createOrderSchema,
+  lineHintQuerySchema,
   orderListQuerySchema,
   packOrderSchema,
   requestLabelSchema,
+  splitOrderSchema,
+  updateOrderSchema,
 } from './requests';
-import { orderSchema, orderSummarySchema } from './schemas';
+import { bulkResultSchema, lineHintSchema, orderSchema, orderSummarySchema } from './schemas';
 
 const orderAction = { method: 'POST', params: idParamsSchema, response: orderSchema } as const;
+const bulkAction = { method: 'POST', body: bulkOrdersSchema, response: bulkResultSchema } as const;
 
 export const orderEndpoints = defineEndpoints({
   listOrders: {
@@ -40,6 +47,36 @@ export const orderEndpoints = defineEndpoints({
     permission: 'orders.manage',
     body: createOrderSchema,
     response: orderSchema,
+  },
+  listLineHints: {
+    method: 'GET',
+    path: '/order-line-hints',
+    summary: "Get the availability of products and a customer's last price for each",
+    permission: 'orders.manage',
+    query: lineHintQuerySchema,
+    response: z.object({ items: z.array(lineHintSchema) }),
+    entityTypes: ['order', 'product'],
+  },
+  updateOrder: {
+    ...orderAction,
+    method: 'PATCH',
+    path: '/orders/{id}',
+    summary: 'Edit an order; a confirmed order is reserved again, and a new address voids its label',
+    permission: 'orders.manage',
+    body: updateOrderSchema,
+  },
+  splitOrder: {
+    ...orderAction,
+    path: '/orders/{id}/split',
+    summary: "Move quantities to a linked order, which is the last of the reply's `parts`",
+    permission: 'orders.pack',
+    body: splitOrderSchema,
+  },
+  copyOrder: {
+    ...orderAction,
+    path: '/orders/{id}/copy',
+    summary: "Create a new order with this order's customer, destination and lines",
+    permission: 'orders.manage',
   },
   confirmOrder: {
     ...orderAction,
@@ -81,5 +118,30 @@ export const orderEndpoints = defineEndpoints({
     summary: 'Mark a dispatched carrier or pickup order delivered',
     permission: 'orders.manage',
     body: commandSchema,
+  },
+  confirmOrders: {
+    ...bulkAction,
+    path: '/orders/bulk-confirm',
+    summary: 'Confirm orders, oldest first, and report those refused',
+    permission: 'orders.manage',
+    body: bulkOrdersSchema.extend(confirmOrderSchema.shape),
+  },
+  packOrders: {
+    ...bulkAction,
+    path: '/orders/bulk-pack',
+    summary: 'Pack orders into one box each, and report those refused',
+    permission: 'orders.pack',
+  },
+  requestLabels: {
+    ...bulkAction,
+    path: '/orders/bulk-label',
+    summary: 'Request the labels of orders, and report those refused',
+    permission: 'orders.pack',
+  },
+  markOrdersDelivered: {
+    ...bulkAction,
+    path: '/orders/bulk-deliver',
+    summary: 'Mark carrier and pickup orders delivered, and report those refused',
+    permission: 'orders.manage',
   },
 });

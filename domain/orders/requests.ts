@@ -12,10 +12,12 @@ import {
   longitudeSchema,
   MAX_LINE_COUNT,
   moneySchema,
+  nonNegativeQtySchema,
   optionalNoteSchema,
   optionalPhoneSchema,
   qtySchema,
   reasonSchema,
+  versionSchema,
 } from '@/domain/common/schemas';
 
 import {
@@ -24,12 +26,17 @@ import {
   fulfillmentMethodSchema,
   labelStatusSchema,
   shipmentStatusSchema,
+  type FulfillmentMethod,
 } from './schemas';
 import { orderStatusSchema } from './transitions';
 
 export const MAX_BOX_COUNT = 99;
+export const MAX_BULK_ORDER_COUNT = 200;
 
-const orderFieldsSchema = z.object({
+/** `unitPrice` defaults to the product's price. */
+const newLineSchema = z.object({ productId: idSchema, qty: qtySchema, unitPrice: moneySchema.optional() });
+
+export const orderFieldsSchema = z.object({
   customerId: idSchema,
   channel: channelSchema,
   fulfillmentMethod: fulfillmentMethodSchema,
@@ -45,23 +52,63 @@ const orderFieldsSchema = z.object({
   amountDue: createClearableSchema(moneySchema),
   note: optionalNoteSchema,
   customerReference: createClearableSchema(createTextSchema(100)),
-  /** `unitPrice` defaults to the product's price. */
+  lines: z.array(newLineSchema).min(1).max(MAX_LINE_COUNT),
+});
+export type OrderField = keyof typeof orderFieldsSchema.shape;
+
+interface Destination {
+  fulfillmentMethod: FulfillmentMethod;
+  shipAddress: string;
+}
+
+export function hasRequiredAddress(order: Destination): boolean {
+  return order.fulfillmentMethod === 'pickup' || order.shipAddress !== '';
+}
+
+export const addressCheck = z.refine<Destination>(hasRequiredAddress, {
+  path: ['shipAddress'],
+  params: { code: 'required' },
+});
+
+const positionCheck = z.refine<{ lat?: number | null; lng?: number | null }>(
+  ({ lat, lng }) => (typeof lat === 'number') === (typeof lng === 'number'),
+  { path: ['lng'], params: { code: 'incomplete_position' } },
+);
+
+export const createOrderSchema = orderFieldsSchema.check(addressCheck, positionCheck);
+export type CreateOrder = z.infer<typeof createOrderSchema>;
+
+/** A line with an `id` changes that line. Only such a line can have a null `productId`, while it is unmapped. */
+const editedLineSchema = newLineSchema.extend({ id: idSchema.optional(), productId: idSchema.nullable() });
+export type EditedLine = z.infer<typeof editedLineSchema>;
+
+/** An omitted field is left unchanged. `lines` replaces all of the order's lines. */
+export const updateOrderSchema = orderFieldsSchema
+  .extend({ lines: z.array(editedLineSchema).min(1).max(MAX_LINE_COUNT) })
+  .partial()
+  .extend({ version: versionSchema, allowBackorder: z.boolean().default(false) })
+  .check(positionCheck);
+export type UpdateOrder = z.infer<typeof updateOrderSchema>;
+
+/** `lines` holds the quantities that move to the new order. */
+export const splitOrderSchema = z.object({
+  version: versionSchema,
   lines: z
-    .array(z.object({ productId: idSchema, qty: qtySchema, unitPrice: moneySchema.optional() }))
+    .array(z.object({ lineId: idSchema, qty: nonNegativeQtySchema }))
     .min(1)
     .max(MAX_LINE_COUNT),
 });
+export type SplitOrder = z.infer<typeof splitOrderSchema>;
 
-export const createOrderSchema = orderFieldsSchema
-  .refine((order) => order.fulfillmentMethod === 'pickup' || order.shipAddress !== '', {
-    path: ['shipAddress'],
-    params: { code: 'required' },
-  })
-  .refine((order) => (typeof order.lat === 'number') === (typeof order.lng === 'number'), {
-    path: ['lng'],
-    params: { code: 'incomplete_position' },
-  });
-export type CreateOrder = z.infer<typeof createOrderSchema>;
+export const bulkOrdersSchema = z.object({ orderIds: z.array(idSchema).min(1).max(MAX_BULK_ORDER_COUNT) });
+
+export const lineHintQuerySchema = z.object({
+  customerId: idSchema,
+  productIds: createListParamSchema(idSchema),
+  /** The order being edited, whose own prices are not earlier prices. */
+  excludedOrderId: idSchema.optional(),
+});
+export type LineHintQuery = z.infer<typeof lineHintQuerySchema>;
 
 /** A date is a whole business day; a date-time is an instant. Both bounds are inclusive. */
 const timeBoundSchema = z.union([dateSchema, dateTimeSchema]);

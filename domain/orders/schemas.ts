@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { problemSchema } from '@/domain/api/problems';
 import { customerSchema } from '@/domain/customers/schemas';
 
 import { orderStatusSchema, type OrderTransition } from './transitions';
@@ -122,6 +123,10 @@ export const orderSchema = orderSummarySchema.extend({
   connectionId: z.string().nullable(),
   /** For a part of a split order: the id of the original. */
   rootOrderId: z.string().nullable(),
+  /** The other orders that share an original with this one, that original included. */
+  parts: z.array(orderSummarySchema.pick({ id: true, number: true, status: true, isBackordered: true })),
+  /** The route of the order's pending or arrived stop. */
+  openRouteId: z.string().nullable(),
   version: z.int(),
   updatedAt: z.string(),
   customer: customerSchema.pick({ id: true, name: true, email: true, phone: true }),
@@ -133,3 +138,21 @@ export const orderSchema = orderSummarySchema.extend({
   events: z.array(orderEventSchema),
 });
 export type Order = z.infer<typeof orderSchema>;
+
+export const bulkResultSchema = z.object({
+  /** The orders that were changed. */
+  orders: z.array(orderSummarySchema),
+  refusals: z.array(z.object({ orderId: z.string(), number: z.string().nullable(), problem: problemSchema })),
+});
+export type BulkResult = z.infer<typeof bulkResultSchema>;
+
+/** What order entry shows beside a product. */
+export const lineHintSchema = z.object({
+  productId: z.string(),
+  listPrice: z.string(),
+  isArchived: z.boolean(),
+  availability: z.array(z.object({ locationId: z.string(), available: z.int() })),
+  /** The customer's latest order of the product that was not cancelled. */
+  lastSale: z.object({ unitPrice: z.string(), orderedAt: z.string() }).nullable(),
+});
+export type LineHint = z.infer<typeof lineHintSchema>;

@@ -14,5 +14,5 @@ export const orderMessages: ProblemMessages<OrderProblemCode> = {
     },
     'Not enough stock.',
   ),
-  needs_review: 'This order needs review before it can be confirmed.',
+  needs_review: 'This order needs review first.',
 };

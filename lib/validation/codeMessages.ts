@@ -2,9 +2,12 @@
 export const messagesByIssueCode: Record<string, string> = {
   duplicate_product: 'Each product can be listed only once',
   duplicate_value: 'Already in use',
+  empty_order_part: 'Move at least one item, and leave at least one',
+  end_before_start: 'Enter a time after the start',
   invalid_value: 'Check this value',
   not_carrier_label: "That isn't a carrier's tracking number",
   product_archived: 'This product is archived',
+  qty_exceeds_ordered: 'That is more than was ordered',
   required: 'Required',
   unknown_reference: 'This no longer exists. Choose another',
 };

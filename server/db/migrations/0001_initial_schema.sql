@@ -451,6 +451,7 @@ CREATE INDEX "orders_status_created_at_id_index" ON "orders" USING btree ("statu
 CREATE INDEX "orders_channel_created_at_id_index" ON "orders" USING btree ("channel","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_customer_id_created_at_id_index" ON "orders" USING btree ("customer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_root_order_id_index" ON "orders" USING btree ("root_order_id") WHERE root_order_id is not null;--> statement-breakpoint
+CREATE INDEX "orders_source_number_index" ON "orders" USING btree (upper(source_number)) WHERE source_number is not null;--> statement-breakpoint
 CREATE INDEX "orders_awaiting_label_index" ON "orders" USING btree ("created_at","id") WHERE label_status in ('pending', 'failed');--> statement-breakpoint
 CREATE INDEX "orders_needing_review_index" ON "orders" USING btree ("created_at","id") WHERE needs_review;--> statement-breakpoint
 CREATE INDEX "orders_backordered_index" ON "orders" USING btree ("fulfillment_location_id") WHERE is_backordered;--> statement-breakpoint

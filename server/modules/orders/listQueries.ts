@@ -1,11 +1,11 @@
-import { and, eq, getTableColumns, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, asc, eq, getTableColumns, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import { pick } from 'es-toolkit';
 
 import type { Page } from '@/domain/api/pagination';
 import type { OrderListQuery } from '@/domain/orders/requests';
 import { orderSummarySchema, type OrderSummary } from '@/domain/orders/schemas';
-import { matchFilter, matchSearchTerm } from '@/server/db/conditions';
+import { matchAny, matchFilter, matchSearchTerm } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
 import { selectPage, type PageClauses } from '@/server/http/pagination';
 import { matchTimeRange } from '@/server/modules/company/queries';
@@ -50,7 +50,7 @@ export function matchOrderFilters(db: Database, filters: OrderFilters): SQL | un
 
 function selectSummaries(
   db: Database,
-  page: PageClauses,
+  page: Pick<PageClauses, 'orderBy' | 'limit'>,
   condition: SQL | undefined,
 ): Promise<OrderSummary[]> {
   return db
@@ -113,4 +113,9 @@ export function listOrders(db: Database, query: OrderListQuery): Promise<Page<Or
       ? searchOrders(db, page, condition, query.search)
       : selectSummaries(db, page, condition);
   });
+}
+
+export function getOrderSummaries(db: Database, ids: readonly string[]): Promise<OrderSummary[]> {
+  const page = { orderBy: [asc(orders.createdAt), asc(orders.id)], limit: ids.length };
+  return selectSummaries(db, page, matchAny(orders.id, ids));
 }

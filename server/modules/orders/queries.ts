@@ -7,10 +7,23 @@ import { requireRecord } from '@/server/http/problems';
 
 import { boxes, orderEvents, orderLines, orders, shipments } from './tables';
 
+const otherParts = sql<Order['parts']>`(
+  select coalesce(json_agg(
+    json_build_object(
+      'id', part.id, 'number', part.number, 'status', part.status, 'isBackordered', part.is_backordered)
+    order by length(part.number), part.number), '[]')
+  from orders as part
+  where coalesce(orders.root_order_id, orders.id) in (part.id, part.root_order_id) and part.id <> orders.id)`;
+
+const openRouteId = sql<string | null>`(
+  select route_id from stops
+  where order_id = orders.id and removed_at is null and stops.status in ('pending', 'arrived'))`;
+
 const prepareOrderLookup = defineStatement('select_order', (db) =>
   db.query.orders.findFirst({
     where: eq(orders.id, sql.placeholder('id')),
     columns: { searchText: false },
+    extras: { parts: otherParts.as('parts'), openRouteId: openRouteId.as('open_route_id') },
     with: {
       customer: { columns: { id: true, name: true, email: true, phone: true } },
       lines: {

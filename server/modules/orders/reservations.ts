@@ -2,14 +2,15 @@ import { and, eq, sql } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 
 import { getAvailableQty, type MovementType } from '@/domain/inventory/stock';
-import { allocateStock } from '@/domain/orders/allocation';
+import { allocateStock, type Shortage } from '@/domain/orders/allocation';
 import type { ConfirmOrder } from '@/domain/orders/requests';
-import { validateTransition } from '@/domain/orders/transitions';
+import { validateConfirm } from '@/domain/orders/rules';
 import { matchAny } from '@/server/db/conditions';
 import { defineSqlStatement } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
-import { assertNoViolation, ProblemError } from '@/server/http/problems';
+import { assertNoViolation } from '@/server/http/problems';
 import { postStockMovements } from '@/server/modules/inventory/ledger';
+import type { StockKey } from '@/server/modules/inventory/stockKeys';
 import {
   getLockedStockLevel,
   lockStockLevels,
@@ -29,6 +30,11 @@ import { assertNoShortage } from './shortages';
 import { orderLines, orders } from './tables';
 
 type LineMovement = StockLine & { onHandDelta?: number; reservedDelta: number };
+
+interface ReservationOptions extends ConfirmOrder {
+  /** A key for which this is false counts as out of stock and is not locked, since locking creates its row. */
+  hasStockLevel?: (key: StockKey) => boolean;
+}
 
 const addToReservedQuantities = defineSqlStatement(
   'add_to_qty_reserved',
@@ -74,34 +80,50 @@ function postReservations(
   return postLineMovements(tx, order, 'reservation', lineMovements);
 }
 
+/**
+ * Locks the levels and returns their available units less those that backorders wait for, which is negative
+ * while backorders remain unfilled.
+ */
+export async function getUnclaimedQuantities(
+  tx: Transaction,
+  locationId: string,
+  productIds: readonly string[],
+): Promise<Map<string, number>> {
+  const keys = productIds.map((productId) => ({ productId, locationId }));
+  await lockStockLevels(tx, keys);
+  const backorderedQuantities = await getBackorderedQuantities(tx.db, locationId, productIds);
+  return new Map(
+    keys.map((key) => [
+      key.productId,
+      getAvailableQty(getLockedStockLevel(tx, key)) - (backorderedQuantities.get(key.productId) ?? 0),
+    ]),
+  );
+}
+
+/** A product that a location never stocked gets no movement from a backorder, and must still become low stock. */
+export async function evaluateShortLevels(
+  tx: Transaction,
+  locationId: string,
+  shortages: readonly Shortage[],
+): Promise<void> {
+  const levels = shortages.map(({ productId }) => getLockedStockLevel(tx, { productId, locationId }));
+  if (levels.length > 0) await saveStockLevels(tx, levels);
+}
+
 /** Reserves stock for an order that holds none. Stock that earlier backorders wait for is not available. */
 export async function reserveStock(
   tx: Transaction,
   order: LockedOrder,
-  { allowBackorder }: ConfirmOrder,
+  { allowBackorder, hasStockLevel = () => true }: ReservationOptions,
 ): Promise<{ isBackordered: boolean }> {
   const lines = getStockLines(order);
   const locationId = order.fulfillmentLocationId;
-  await lockStockLevels(tx, lines);
-  const productIds = lines.map((line) => line.productId);
-  const backorderedQuantities = await getBackorderedQuantities(tx.db, locationId, productIds);
-  const supplyByProductId = new Map(
-    lines.map((line) => [
-      line.productId,
-      getAvailableQty(getLockedStockLevel(tx, line)) - (backorderedQuantities.get(line.productId) ?? 0),
-    ]),
-  );
-
-  const allocation = allocateStock(lines, supplyByProductId);
+  const productIds = lines.filter(hasStockLevel).map((line) => line.productId);
+  const allocation = allocateStock(lines, await getUnclaimedQuantities(tx, locationId, productIds));
   if (!allowBackorder) await assertNoShortage(tx.db, locationId, allocation.shortages);
   await postReservations(tx, order, allocation.lines);
-
-  // A product that this location never stocked gets no movement, and must still become low stock.
-  const shortLevels = allocation.shortages.map(({ productId }) =>
-    getLockedStockLevel(tx, { productId, locationId }),
-  );
-  if (shortLevels.length > 0) await saveStockLevels(tx, shortLevels);
-  return { isBackordered: shortLevels.length > 0 };
+  await evaluateShortLevels(tx, locationId, allocation.shortages);
+  return { isBackordered: allocation.shortages.length > 0 };
 }
 
 export function releaseReservation(tx: Transaction, order: LockedOrder): Promise<void> {
@@ -112,12 +134,9 @@ export function releaseReservation(tx: Transaction, order: LockedOrder): Promise
 export async function confirmOrder(
   tx: Transaction,
   order: LockedOrder,
-  options: ConfirmOrder,
+  options: ReservationOptions,
 ): Promise<void> {
-  assertNoViolation(validateTransition(order, 'confirm'));
-  if (order.needsReview) {
-    throw new ProblemError({ code: 'needs_review', detail: `order ${order.number} has needsReview set` });
-  }
+  assertNoViolation(validateConfirm(order));
   await transitionOrder(tx, order, 'confirm', { changes: await reserveStock(tx, order, options) });
 }
 

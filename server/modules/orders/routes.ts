@@ -2,21 +2,39 @@ import { orderEndpoints } from '@/domain/orders/endpoints';
 import { defineCommand } from '@/server/http/command';
 import { defineRoute } from '@/server/http/route';
 import { cancelOrder } from '@/server/workflows/cancelOrder';
+import { editOrder } from '@/server/workflows/editOrder';
 
-import { createOrder } from './creation';
+import { confirmOrders, markOrdersDelivered, packOrders, requestLabels } from './bulkActions';
+import { copyOrder, createOrder } from './creation';
 import { requestLabel } from './labels';
+import { listLineHints } from './lineHintQueries';
 import { listOrders } from './listQueries';
 import { lockOrder } from './lockedOrders';
 import { packOrder, voidPackaging } from './packing';
 import { getOrder } from './queries';
 import { confirmOrder } from './reservations';
 import { markOrderDelivered } from './shipments';
+import { splitOrder } from './splitting';
 
 export const orderRoutes = [
   defineRoute(orderEndpoints.listOrders, ({ db }, { query }) => listOrders(db, query)),
   defineRoute(orderEndpoints.getOrder, ({ db }, { params }) => getOrder(db, params.id)),
   defineCommand(orderEndpoints.createOrder, async (tx, { body }) =>
     getOrder(tx.db, await createOrder(tx, body)),
+  ),
+  defineRoute(orderEndpoints.listLineHints, async ({ db }, { query }) => ({
+    items: await listLineHints(db, query),
+  })),
+  defineCommand(orderEndpoints.updateOrder, async (tx, { params: { id }, body }) => {
+    await editOrder(tx, id, body);
+    return getOrder(tx.db, id);
+  }),
+  defineCommand(orderEndpoints.splitOrder, async (tx, { params: { id }, body }) => {
+    await splitOrder(tx, await lockOrder(tx, id), body);
+    return getOrder(tx.db, id);
+  }),
+  defineCommand(orderEndpoints.copyOrder, async (tx, { params: { id } }) =>
+    getOrder(tx.db, await copyOrder(tx, await getOrder(tx.db, id))),
   ),
   defineCommand(orderEndpoints.confirmOrder, async (tx, { params: { id }, body }) => {
     await confirmOrder(tx, await lockOrder(tx, id), body);
@@ -42,4 +60,8 @@ export const orderRoutes = [
     await markOrderDelivered(tx, await lockOrder(tx, id));
     return getOrder(tx.db, id);
   }),
+  defineCommand(orderEndpoints.confirmOrders, (tx, { body }) => confirmOrders(tx, body.orderIds, body)),
+  defineCommand(orderEndpoints.packOrders, (tx, { body }) => packOrders(tx, body.orderIds)),
+  defineCommand(orderEndpoints.requestLabels, (tx, { body }) => requestLabels(tx, body.orderIds)),
+  defineCommand(orderEndpoints.markOrdersDelivered, (tx, { body }) => markOrdersDelivered(tx, body.orderIds)),
 ];

@@ -1,8 +1,8 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
-import { createInvalidTransition } from '@/domain/orders/transitions';
+import { validateMarkDelivered } from '@/domain/orders/rules';
 import type { Transaction } from '@/server/db/transaction';
-import { ProblemError } from '@/server/http/problems';
+import { assertNoViolation } from '@/server/http/problems';
 
 import { transitionOrder, type LockedOrder } from './lockedOrders';
 import { shipments } from './tables';
@@ -25,16 +25,14 @@ export async function startDelivery(tx: Transaction, order: LockedOrder): Promis
   await updateShipment(tx, order, { status: 'in_transit' });
 }
 
-export async function completeDelivery(tx: Transaction, order: LockedOrder): Promise<void> {
-  await transitionOrder(tx, order, 'deliver');
+export async function completeDelivery(tx: Transaction, order: LockedOrder, note?: string): Promise<void> {
+  await transitionOrder(tx, order, 'deliver', { note });
   await updateShipment(tx, order, { status: 'delivered' });
 }
 
-/** Delivers a carrier or pickup order. An own-delivery order is delivered only by its stop's signature. */
-export async function markOrderDelivered(tx: Transaction, order: LockedOrder): Promise<void> {
-  if (order.fulfillmentMethod === 'own_delivery') {
-    throw new ProblemError(createInvalidTransition(order, 'deliver with fulfillmentMethod own_delivery'));
-  }
-  await startDelivery(tx, order);
-  await completeDelivery(tx, order);
+/** Delivers a carrier or pickup order. */
+export async function markOrderDelivered(tx: Transaction, order: LockedOrder, note?: string): Promise<void> {
+  assertNoViolation(validateMarkDelivered(order));
+  await transitionOrder(tx, order, 'start_delivery');
+  await completeDelivery(tx, order, note);
 }

@@ -105,6 +105,9 @@ export const orders = pgTable(
     index()
       .on(table.rootOrderId)
       .where(sql`root_order_id is not null`),
+    index('orders_source_number_index')
+      .on(sql`upper(source_number)`)
+      .where(sql`source_number is not null`),
     index('orders_awaiting_label_index')
       .on(table.createdAt, table.id)
       .where(sql`label_status in ('pending', 'failed')`),
