@@ -4,4 +4,4 @@ export function useDocumentTitle(_title: string): void {}
 
 export function useDocumentColorScheme(_colorScheme: 'dark' | 'light'): void {}
 
-export function useUnloadWarning(_isEnabled: boolean): void {}
+export function useBrowserLeaveGuard(_isEnabled: boolean, _onBlocked: (resume: () => void) => void): void {}

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 /** The focused screens and panes, in the order in which they set a title. */
 const titleEntries = new Set<{ title: string }>();
@@ -30,12 +30,27 @@ export function useDocumentColorScheme(colorScheme: 'dark' | 'light'): void {
   }, [colorScheme]);
 }
 
-/** Makes the browser ask before the page is reloaded or closed. */
-export function useUnloadWarning(isEnabled: boolean): void {
+/**
+ * Makes the browser ask before the page is reloaded or closed. Also blocks its Back and Forward buttons,
+ * which bypass the router's own guard, where the Navigation API permits that.
+ */
+export function useBrowserLeaveGuard(isEnabled: boolean, onBlocked: (resume: () => void) => void): void {
+  const isFocused = useIsFocused();
+  const handleNavigate = useEffectEvent((event: NavigateEvent) => {
+    if (!isFocused || event.navigationType !== 'traverse' || !event.userInitiated || !event.cancelable)
+      return;
+    const { key } = event.destination;
+    event.preventDefault();
+    onBlocked(() => window.navigation.traverseTo(key));
+  });
+
   useEffect(() => {
     if (!isEnabled) return;
     const controller = new AbortController();
-    window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal: controller.signal });
+    const { signal } = controller;
+    window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
+    if ('navigation' in window)
+      window.navigation.addEventListener('navigate', (event) => handleNavigate(event), { signal });
     return () => controller.abort();
   }, [isEnabled]);
 }

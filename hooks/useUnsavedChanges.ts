@@ -1,8 +1,8 @@
 import { useNavigation } from 'expo-router';
-import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
-import { useUnloadWarning } from './useBrowserPage';
+import { useBrowserLeaveGuard } from './useBrowserPage';
 
 interface LeaveRequest {
   isConfirming: boolean;
@@ -13,15 +13,17 @@ interface LeaveRequest {
 /** Suspends navigation away from the screen while `hasUnsavedChanges`, until the user confirms it. */
 export function useUnsavedChanges(hasUnsavedChanges: boolean): LeaveRequest {
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
-  useUnloadWarning(hasUnsavedChanges);
+  const [blockedAction, setBlockedAction] = useState<{ resume: () => void } | null>(null);
+  usePreventRemove(hasUnsavedChanges, ({ data }) =>
+    setBlockedAction({ resume: () => navigation.dispatch(data.action) }),
+  );
+  useBrowserLeaveGuard(hasUnsavedChanges, (resume) => setBlockedAction({ resume }));
 
   return {
     isConfirming: blockedAction !== null,
     confirmLeave() {
       setBlockedAction(null);
-      if (blockedAction) navigation.dispatch(blockedAction);
+      blockedAction?.resume();
     },
     cancelLeave: () => setBlockedAction(null),
   };

@@ -15,6 +15,8 @@ import { serverClock } from './serverClock';
 import { loadSession, SESSION_KEY, type SessionEndReason, useSessionStore } from './session';
 import { loadSettings, SETTINGS_KEY } from './settings';
 
+let userDataLoad = Promise.resolve();
+
 async function openUserData(user: User, token: string): Promise<void> {
   await cacheStorage.open(user.id);
   await loadDrafts(user.id, (draftId) => outbox.findItem(draftId) !== undefined).catch(logError);
@@ -63,7 +65,7 @@ const connectStores = once(() => {
     if (isReady) return outbox.setUser(user);
     if (previous.token !== null) closeUserData(endReason);
     publishOutboxState();
-    if (token !== null && user) void openUserData(user, token);
+    if (token !== null && user) userDataLoad = openUserData(user, token);
   });
 });
 
@@ -72,4 +74,5 @@ export async function initializeStores(): Promise<void> {
   connectStores();
   await Promise.all([loadSettings(), serverClock.load(), outbox.load()]);
   await loadSession().catch(logError);
+  await userDataLoad;
 }

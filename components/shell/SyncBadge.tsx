@@ -17,8 +17,10 @@ function useSyncStatus(): StatusAppearance {
   return { label: 'Synced', tone: 'success', icon: 'cloud-done' };
 }
 
+/** Shows nothing while everything is synced. */
 export function SyncStatusChip(): ReactNode {
-  return <StatusChip {...useSyncStatus()} />;
+  const status = useSyncStatus();
+  return status.tone === 'success' ? null : <StatusChip {...status} />;
 }
 
 /** With `isCompact`, "Synced" is an icon alone, which leaves room for a long title. */

@@ -1,12 +1,12 @@
-import { Stack, useIsFocused } from 'expo-router';
+import { Stack } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SignInScreen } from '@/components/auth';
 import { NavigationRail } from '@/components/core';
 import { useResponsive } from '@/hooks/useResponsive';
 import { useIsSignedIn } from '@/hooks/useSession';
 
+import { RequireSession } from './RequireSession';
 import { SessionEffects } from './SessionEffects';
 import { useTabNavigation } from './tabs';
 
@@ -15,16 +15,15 @@ function DesktopRail(): ReactNode {
   return useResponsive().isDesktop ? <NavigationRail {...tabNavigation} /> : null;
 }
 
-/** Shows Sign-in in place of the screen, so the URL of a deep link or an expired session stays intact. */
-function RequireSession({ children }: { children: ReactNode }): ReactNode {
-  const isSignedIn = useIsSignedIn();
-  const isFocused = useIsFocused();
-  if (isSignedIn) return children;
-  return isFocused && <SignInScreen />;
-}
-
-function renderScreen({ children }: { children: ReactNode }): ReactElement {
-  return <RequireSession>{children}</RequireSession>;
+function renderScreen({
+  route,
+  children,
+}: {
+  route: { name: string };
+  children: ReactElement;
+}): ReactElement {
+  // The tab navigator guards its own screens, because unmounting it would reset the active tab.
+  return route.name === '(tabs)' ? children : <RequireSession>{children}</RequireSession>;
 }
 
 export function AppNavigator(): ReactNode {

@@ -1,11 +1,14 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement, ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { TabBar } from '@/components/core';
 import { useResponsive } from '@/hooks/useResponsive';
+import { useIsSignedIn } from '@/hooks/useSession';
 
 import { RequirePermission } from '../RequirePermission';
 import { TabRootContext } from '../TabRootContext';
+import { RequireSession } from './RequireSession';
 import { tabs, useTabNavigation } from './tabs';
 
 interface TabScreenProps {
@@ -21,17 +24,22 @@ function PhoneTabBar(): ReactNode {
 function renderTabScreen({ route, children }: TabScreenProps): ReactElement {
   const tab = tabs.find(({ key }) => key === route.name);
   if (!tab) throw new Error(`route ${route.name} has no entry in tabs`);
-  return <RequirePermission permission={tab.permission}>{children}</RequirePermission>;
+  return (
+    <RequireSession>
+      <RequirePermission permission={tab.permission}>{children}</RequirePermission>
+    </RequireSession>
+  );
 }
 
 export function TabNavigator(): ReactNode {
+  const isSignedIn = useIsSignedIn();
   return (
     <TabRootContext value>
       <Tabs
         screenOptions={{ headerShown: false }}
-        backBehavior="history"
+        backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
         screenLayout={renderTabScreen}
-        tabBar={() => <PhoneTabBar />}
+        tabBar={() => isSignedIn && <PhoneTabBar />}
       />
     </TabRootContext>
   );
