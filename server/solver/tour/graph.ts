@@ -61,19 +61,35 @@ export class TourGraph {
     return this.neighbours[vertex * this.neighbourCount + rank] ?? 0;
   }
 
+  /** Removes from the non-empty `vertices` the one that is cheapest to reach from `origin`, and returns it. */
+  removeNearest(origin: number, vertices: number[]): number {
+    let nearestIndex = 0;
+    let minCost = Infinity;
+    for (let index = 0; index < vertices.length; index++) {
+      const cost = this.getCost(origin, vertices[index] ?? 0);
+      if (cost >= minCost) continue;
+      minCost = cost;
+      nearestIndex = index;
+    }
+    return vertices.splice(nearestIndex, 1)[0] ?? 0;
+  }
+
   /**
    * The nearest vertex in each direction: a chosen vertex excludes those that it reaches more cheaply than
    * `origin` does. These edges link clusters, whose members' nearest vertices are all in the same cluster.
    */
   private findDiverseNeighbours(origin: number, vertices: number[]): number[] {
     const chosenVertices: number[] = [];
-    let remaining = vertices.filter((vertex) => vertex !== origin);
+    const remaining = vertices.toSpliced(origin, 1);
     while (remaining.length > 0 && chosenVertices.length < MAX_DIVERSE_NEIGHBOUR_COUNT) {
-      const nearest = minBy(remaining, (vertex) => this.getCost(origin, vertex)) ?? 0;
+      const nearest = this.removeNearest(origin, remaining);
       chosenVertices.push(nearest);
-      remaining = remaining.filter(
-        (vertex) => vertex !== nearest && this.getCost(origin, vertex) <= this.getCost(nearest, vertex),
-      );
+      let keptCount = 0;
+      for (let index = 0; index < remaining.length; index++) {
+        const vertex = remaining[index] ?? 0;
+        if (this.getCost(origin, vertex) <= this.getCost(nearest, vertex)) remaining[keptCount++] = vertex;
+      }
+      remaining.length = keptCount;
     }
     return chosenVertices;
   }

@@ -92,11 +92,7 @@ function buildNearestNeighbourPath(graph: TourGraph): number[] {
   const endVertex = graph.vertexCount - 1;
   const unvisited = range(1, endVertex);
   const path = [0];
-  while (unvisited.length > 0) {
-    const from = path.at(-1) ?? 0;
-    const nearest = minBy(unvisited, (vertex) => graph.getCost(from, vertex)) ?? 0;
-    path.push(...unvisited.splice(unvisited.indexOf(nearest), 1));
-  }
+  while (unvisited.length > 0) path.push(graph.removeNearest(path.at(-1) ?? 0, unvisited));
   return [...path, endVertex];
 }
 
