@@ -4,8 +4,11 @@ import { registerRootComponent } from 'expo';
 
 import { AppRoot } from '@/AppRoot';
 import type { Services } from '@/context/ServicesProvider';
+import { apiBaseUrl } from '@/lib/apiBaseUrl';
 import { deviceLocationService } from '@/lib/location/deviceLocationService';
 
-const services: Services = { location: deviceLocationService };
+import { createFakeLocationService } from './fakeLocationService';
+
+const services: Services = { location: createFakeLocationService(apiBaseUrl, deviceLocationService) };
 
 registerRootComponent(() => <AppRoot services={services} />);

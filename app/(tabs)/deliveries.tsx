@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ScreenLayout } from '@/components/shell';
+import { DeliveriesScreen } from '@/components/deliveries';
 
 export default function DeliveriesRoute(): ReactNode {
-  return <ScreenLayout title="Deliveries" />;
+  return <DeliveriesScreen />;
 }

@@ -1,3 +1,4 @@
+import { seedRoutes } from './deliveries';
 import { seedLowStockOrder, seedWaitingOrders } from './orders';
 import type { SeedContext } from './seedContext';
 
@@ -7,4 +8,4 @@ export type SeedStep = (seed: SeedContext) => Promise<void>;
 export const initialSteps: SeedStep[] = [seedLowStockOrder];
 
 /** Run at the first start of each business day, so that every role has work waiting. */
-export const dailySteps: SeedStep[] = [seedWaitingOrders];
+export const dailySteps: SeedStep[] = [seedRoutes, seedWaitingOrders];

@@ -1,6 +1,7 @@
 import { groupBy, sumBy } from 'es-toolkit';
 
 import type { Violation } from '@/domain/api/problems';
+import { canRestockOrder } from '@/domain/dispatch/scanCheck';
 import type { Order } from '@/domain/orders/schemas';
 import { SHIPPED_STATUSES, type OrderStatus } from '@/domain/orders/transitions';
 
@@ -87,4 +88,13 @@ export function validateRefusedLines(
     code: 'all_items_refused',
     detail: 'refusedLines covers the whole order; fail the stop with reason refused instead',
   };
+}
+
+export function getRefusedQty(refusedLines: readonly RefusedLine[], productId: string): number {
+  return sumBy(refusedLines, (line) => (line.productId === productId ? line.qty : 0));
+}
+
+/** A failed stop whose boxes are still out, with no further attempt planned. */
+export function isAwaitingRedelivery({ status, isReplanned, order }: Stop): boolean {
+  return status === 'failed' && !isReplanned && canRestockOrder(order.status);
 }

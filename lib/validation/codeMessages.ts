@@ -9,5 +9,6 @@ export const messagesByIssueCode: Record<string, string> = {
   product_archived: 'This product is archived',
   qty_exceeds_ordered: 'That is more than was ordered',
   required: 'Required',
+  signature_required: 'Ask the recipient to sign',
   unknown_reference: 'This no longer exists. Choose another',
 };

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { HardwareScannerInput } from '@/components/scanner';
 import { useProfileRefresh } from '@/hooks/useAuth';
 import { useCompany } from '@/hooks/useCompany';
+import { useDeliveryWorkingSet } from '@/hooks/deliveries/useDeliveries';
 import { useDispatchWorkingSet } from '@/hooks/useDispatch';
 import { useLocations } from '@/hooks/useLocations';
 import { useAppliedItemCleanup } from '@/hooks/useSyncProblems';
@@ -15,5 +16,6 @@ export function SessionEffects(): ReactNode {
   useCompany();
   useLocations();
   useDispatchWorkingSet();
+  useDeliveryWorkingSet();
   return <HardwareScannerInput />;
 }

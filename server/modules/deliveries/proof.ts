@@ -1,7 +1,8 @@
-import { compact, sumBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 
 import type { Company } from '@/domain/company/schemas';
 import { checkInFlagLabels } from '@/domain/deliveries/labels';
+import { getRefusedQty } from '@/domain/deliveries/rules';
 import type { StopDetail } from '@/domain/deliveries/schemas';
 import { parseSignature } from '@/domain/deliveries/signature';
 import type { ServerContext } from '@/server/context';
@@ -31,7 +32,7 @@ function buildItemsBlock({ order, refusedLines }: StopDetail): TableBlock {
       ...['Sent', 'Refused', 'Accepted'].map((header) => ({ header, weight: 1, align: 'right' as const })),
     ],
     rows: order.lines.map(({ productId, name, sku, qty }) => {
-      const qtyRefused = sumBy(refusedLines, (line) => (line.productId === productId ? line.qty : 0));
+      const qtyRefused = getRefusedQty(refusedLines, productId);
       return [{ text: name, detail: sku }, ...[qty, qtyRefused, qty - qtyRefused].map(String)];
     }),
   };

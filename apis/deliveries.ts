@@ -1,0 +1,5 @@
+import { deliveryEndpoints } from '@/domain/deliveries/endpoints';
+
+import { apiClient } from './client';
+
+export const deliveryApi = apiClient.bindEndpoints(deliveryEndpoints);

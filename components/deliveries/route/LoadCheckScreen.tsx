@@ -1,0 +1,152 @@
+import { difference, partition, union } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { z } from 'zod';
+
+import {
+  ActionBar,
+  Button,
+  ConfirmDialog,
+  Icon,
+  ListRow,
+  ProgressBar,
+  Section,
+  Stack,
+  Text,
+} from '@/components/core';
+import { ScannerViewfinder, type ScanResult } from '@/components/scanner';
+import { ScreenLayout } from '@/components/shell';
+import { normalizeCode } from '@/domain/barcodes/normalize';
+import { getOwnCodeType } from '@/domain/barcodes/ownCodes';
+import { isStopOpen } from '@/domain/deliveries/rules';
+import type { DeliveryRoute, Stop } from '@/domain/deliveries/schemas';
+import { useRoute } from '@/hooks/deliveries/useDeliveries';
+import { useDraft } from '@/hooks/useDraft';
+import { useStartRoute } from '@/hooks/deliveries/useVisitCommands';
+import { formatCount } from '@/lib/format';
+import { goBack } from '@/lib/navigation';
+
+import { RecordFallback } from '../RecordFallback';
+import { StopNumber } from './StopNumber';
+
+const MAX_NAMED_STOP_COUNT = 5;
+const scannedMarksSchema = z.array(z.string());
+const noScannedMarks: string[] = [];
+
+type LoadedStop = Stop & { missingMarks: string[] };
+
+function formatMissingBoxes({ missingMarks }: LoadedStop): string {
+  return missingMarks.join(', ') || 'Not packed yet';
+}
+
+function summarizeMissingBoxes(stops: readonly LoadedStop[]): string {
+  const lines = stops.map((stop) => `${stop.order.customerName}: ${formatMissingBoxes(stop)}`);
+  const otherCount = lines.splice(MAX_NAMED_STOP_COUNT).length;
+  return [...lines, ...(otherCount > 0 ? [`and ${formatCount(otherCount, 'more stop')}`] : [])].join('\n');
+}
+
+function LoadCheck({ route }: { route: DeliveryRoute }): ReactNode {
+  const draft = useDraft(`load:${route.id}`, scannedMarksSchema, noScannedMarks);
+  const startRoute = useStartRoute(route);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const stops = route.stops
+    .filter(isStopOpen)
+    .map((stop) => ({ ...stop, missingMarks: difference(stop.order.boxMarks, draft.value) }))
+    .reverse();
+  const [loadedStops, missingStops] = partition(
+    stops,
+    (stop) => stop.order.boxMarks.length > 0 && stop.missingMarks.length === 0,
+  );
+  const boxCount = stops.flatMap((stop) => stop.order.boxMarks).length;
+  const loadedCount = boxCount - stops.flatMap((stop) => stop.missingMarks).length;
+
+  function handleScan({ text }: { text: string }): ScanResult {
+    const mark = normalizeCode(text);
+    const stop = stops.find(({ order }) => order.boxMarks.includes(mark));
+    if (!stop) {
+      const isLabel = getOwnCodeType(text) === 'label';
+      return {
+        outcome: 'mismatch',
+        message: isLabel ? 'Scan the box mark, not the label' : 'Box not on this route',
+      };
+    }
+    if (draft.getValue().includes(mark))
+      return { outcome: 'duplicate', message: `Already loaded for stop ${stop.seq}` };
+    draft.update((marks) => union(marks, [mark]));
+    return { outcome: 'match', message: `Stop ${stop.seq}: ${stop.order.customerName}` };
+  }
+
+  async function finishCheck(): Promise<void> {
+    setIsConfirming(false);
+    if (!route.startedAt && !(await startRoute())) return;
+    goBack('/deliveries');
+    draft.clear();
+  }
+
+  const isComplete = missingStops.length === 0;
+  return (
+    <ScreenLayout
+      title="Check load"
+      subtitle="Scan each box into the van"
+      backHref="/deliveries"
+      footer={
+        <ActionBar>
+          <Button
+            label={route.startedAt ? 'Finish check' : 'Start route'}
+            variant={isComplete ? 'primary' : 'secondary'}
+            onPress={() => (isComplete ? void finishCheck() : setIsConfirming(true))}
+          />
+        </ActionBar>
+      }
+    >
+      <ScannerViewfinder onScan={handleScan} hint="Scan a box mark" isPaused={isConfirming} />
+      <Stack gap="sm">
+        <Text variant="titleLarge" isTabular>
+          {loadedCount} of {formatCount(boxCount, 'box', 'boxes')} loaded
+        </Text>
+        <ProgressBar label="Boxes loaded" value={loadedCount} max={boxCount} />
+      </Stack>
+      {!isComplete && (
+        <Section title="Missing" caption="The last stop is listed first, so that it goes in at the back.">
+          {missingStops.map((stop) => (
+            <ListRow
+              key={stop.id}
+              leading={<StopNumber stop={stop} />}
+              title={stop.order.customerName}
+              subtitle={formatMissingBoxes(stop)}
+            />
+          ))}
+        </Section>
+      )}
+      {loadedStops.length > 0 && (
+        <Section title="Loaded">
+          {loadedStops.map((stop) => (
+            <ListRow
+              key={stop.id}
+              leading={<StopNumber stop={stop} />}
+              title={stop.order.customerName}
+              subtitle={stop.order.boxMarks.join(', ')}
+              trailing={<Icon name="check-circle" color="success" />}
+            />
+          ))}
+        </Section>
+      )}
+      <ConfirmDialog
+        isOpen={isConfirming}
+        icon="inventory-2"
+        title="Some boxes aren't loaded"
+        message={summarizeMissingBoxes(missingStops)}
+        confirmLabel={route.startedAt ? 'Finish anyway' : 'Start anyway'}
+        dismissLabel="Keep scanning"
+        onConfirm={() => void finishCheck()}
+        onClose={() => setIsConfirming(false)}
+      />
+    </ScreenLayout>
+  );
+}
+
+export function LoadCheckScreen({ id }: { id: string }): ReactNode {
+  const routeQuery = useRoute(id);
+  if (!routeQuery.data) return <RecordFallback title="Check load" recordType="route" query={routeQuery} />;
+  return <LoadCheck route={routeQuery.data} />;
+}

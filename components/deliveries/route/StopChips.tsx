@@ -1,0 +1,43 @@
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+
+import { Row, StatusChip } from '@/components/core';
+import { statuses, type StatusAppearance } from '@/constants';
+import type { StopEta } from '@/domain/deliveries/etas';
+import type { DisplayedStop } from '@/domain/deliveries/queuedCommands';
+import { isStopOpen, validateDispatched } from '@/domain/deliveries/rules';
+
+import { formatCashDue, formatWindow, getFlagAppearance } from '../formatting';
+
+/** What the driver should know before reaching the door. */
+function getReminderChips({ order }: DisplayedStop, eta: StopEta | undefined): StatusAppearance[] {
+  const chips: StatusAppearance[] = [];
+  if (validateDispatched(order)) chips.push({ label: 'Not dispatched', tone: 'warning', icon: 'warning' });
+  if (order.deliveryWindow) {
+    const label = `${eta?.isLate ? 'Late for' : 'Window'} ${formatWindow(order.deliveryWindow)}`;
+    chips.push({ label, tone: eta?.isLate ? 'danger' : 'info', icon: 'schedule' });
+  }
+  const cashDue = formatCashDue(order);
+  if (cashDue) chips.push({ label: `Collect ${cashDue}`, tone: 'warning', icon: 'payments' });
+  return chips;
+}
+
+export function getStopStatusChips({ status, flag, isQueued }: DisplayedStop): StatusAppearance[] {
+  return compact([statuses.stop[status], flag && getFlagAppearance(flag), isQueued && statuses.flag.queued]);
+}
+
+/** Omits "Pending", which the stop's ETA already implies. */
+export function StopChips({ stop, eta }: { stop: DisplayedStop; eta: StopEta | undefined }): ReactNode {
+  const chips = [
+    ...(stop.status === 'pending' ? [] : getStopStatusChips(stop)),
+    ...(isStopOpen(stop) ? getReminderChips(stop, eta) : []),
+  ];
+  if (chips.length === 0) return null;
+  return (
+    <Row canWrap>
+      {chips.map((chip) => (
+        <StatusChip key={chip.label} {...chip} />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,118 @@
+import { clamp } from 'es-toolkit';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import Svg, { Path } from 'react-native-svg';
+
+import { Text } from '@/components/core';
+import { fixedColors, radius, spacing } from '@/constants';
+import { createThemedStyles } from '@/hooks/useAppTheme';
+
+const PAD_HEIGHT = 240;
+const MIN_SEGMENT_LENGTH = 2;
+
+export const inkProps = {
+  fill: 'none',
+  stroke: fixedColors.ink,
+  strokeWidth: 3,
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+} as const;
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+interface SignaturePadProps {
+  svgPath: string;
+  /** Receives the path data of each finished stroke. Must be a stable function. */
+  onStrokeEnd: (strokePath: string) => void;
+}
+
+function createDrawGesture(
+  padWidth: number,
+  onStrokeChange: (strokePath: string) => void,
+  onStrokeEnd: (strokePath: string) => void,
+): PanGesture {
+  let strokePath = '';
+  let lastPoint: Point = { x: 0, y: 0 };
+
+  function extendStroke(pointer: Point): void {
+    const x = Math.round(clamp(pointer.x, 0, padWidth));
+    const y = Math.round(clamp(pointer.y, 0, PAD_HEIGHT));
+    if (strokePath && Math.hypot(x - lastPoint.x, y - lastPoint.y) < MIN_SEGMENT_LENGTH) return;
+    // The zero-length first segment draws the dot of an "i".
+    strokePath = `${strokePath || `M${x} ${y}`}L${x} ${y}`;
+    lastPoint = { x, y };
+    onStrokeChange(strokePath);
+  }
+
+  function finishStroke(): void {
+    onStrokeEnd(strokePath);
+    strokePath = '';
+    onStrokeChange(strokePath);
+    // Dismissing it earlier would move the pad under the finger.
+    Keyboard.dismiss();
+  }
+
+  // With no minimum distance the gesture activates before the scroll view can, which locks scrolling.
+  return Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .maxPointers(1)
+    .withTestId('signature-gesture')
+    .onBegin(extendStroke)
+    .onUpdate(extendStroke)
+    .onFinalize(finishStroke);
+}
+
+export function SignaturePad({ svgPath, onStrokeEnd }: SignaturePadProps): ReactNode {
+  const styles = useStyles();
+  const [padWidth, setPadWidth] = useState(Infinity);
+  const [strokePath, setStrokePath] = useState('');
+  const gesture = useMemo(
+    () => createDrawGesture(padWidth, setStrokePath, onStrokeEnd),
+    [padWidth, onStrokeEnd],
+  );
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="img"
+        aria-label="Signature pad"
+        collapsable={false}
+        onLayout={({ nativeEvent }) => setPadWidth(nativeEvent.layout.width)}
+        style={styles.pad}
+      >
+        <View style={styles.baseline}>
+          <Text style={styles.prompt}>Sign here</Text>
+        </View>
+        <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+          <Path d={svgPath} {...inkProps} />
+          <Path d={strokePath} {...inkProps} />
+        </Svg>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
+  pad: {
+    justifyContent: 'flex-end',
+    height: PAD_HEIGHT,
+    overflow: 'hidden',
+    borderRadius: radius.panel,
+    borderWidth,
+    borderColor: colors.outline,
+    backgroundColor: fixedColors.white,
+  },
+  baseline: {
+    margin: spacing.xl,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: fixedColors.inkMuted,
+  },
+  prompt: { color: fixedColors.inkMuted },
+}));

@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Banner, Button, ButtonGroup, Card, ListRow, Section, Stack, Text } from '@/components/core';
+import { getPosition } from '@/domain/deliveries/checkIn';
+import { getRefusedQty, isStopOpen } from '@/domain/deliveries/rules';
+import type { Stop } from '@/domain/deliveries/schemas';
+import { useStopEtas, type RouteStop } from '@/hooks/deliveries/useDeliveries';
+import { usePermission } from '@/hooks/useSession';
+import { formatCount, formatNumber } from '@/lib/format';
+import { callPhoneNumber, openNavigationApp } from '@/lib/links';
+
+import { formatWindow, joinDetails } from '../formatting';
+import { CashDueRow } from './CashDueRow';
+
+export function StopAddressCard({ route, stop }: RouteStop): ReactNode {
+  const eta = useStopEtas(route).get(stop.id);
+  const { customerName, address, phone, note, deliveryWindow } = stop.order;
+  const timing = joinDetails([
+    eta && `ETA ${eta.time}`,
+    deliveryWindow && `${eta?.isLate ? 'Late for' : 'Window'} ${formatWindow(deliveryWindow)}`,
+  ]);
+  return (
+    <>
+      <Card aria-label="Customer">
+        <Stack gap="xs">
+          <Text variant="titleLarge">{customerName}</Text>
+          <Text variant="bodyLarge" color="subtle" selectable>
+            {address}
+          </Text>
+          {timing ? (
+            <Text variant="titleSmall" color={eta?.isLate ? 'danger' : 'accent'} isTabular>
+              {timing}
+            </Text>
+          ) : null}
+        </Stack>
+        {note ? <Banner icon="sticky-note-2" message={note} /> : null}
+        {(isStopOpen(stop) || phone !== null) && (
+          <ButtonGroup>
+            {isStopOpen(stop) && (
+              <Button
+                label="Navigate"
+                icon="navigation"
+                variant="secondary"
+                isCompact
+                onPress={() => openNavigationApp(address, getPosition(stop))}
+              />
+            )}
+            {phone ? (
+              <Button
+                label={phone}
+                aria-label={`Call ${phone}`}
+                icon="call"
+                variant="secondary"
+                isCompact
+                onPress={() => callPhoneNumber(phone)}
+              />
+            ) : null}
+          </ButtonGroup>
+        )}
+      </Card>
+      {stop.status !== 'failed' && <CashDueRow order={stop.order} />}
+    </>
+  );
+}
+
+export function StopItems({ stop: { orderId, order, refusedLines } }: { stop: Stop }): ReactNode {
+  const canReadOrders = usePermission('orders.read');
+  const orderAction = { label: 'Open order', onPress: () => router.navigate(`/order/${orderId}`) };
+  return (
+    <Section title="Items" action={canReadOrders ? orderAction : undefined}>
+      {order.boxMarks.length > 0 && (
+        <ListRow
+          icon="inventory-2"
+          title={formatCount(order.boxMarks.length, 'box', 'boxes')}
+          subtitle={order.boxMarks.join(', ')}
+        />
+      )}
+      {order.lines.map(({ productId, name, sku, qty }) => {
+        const qtyRefused = getRefusedQty(refusedLines, productId);
+        return (
+          <ListRow
+            key={productId}
+            title={name}
+            subtitle={joinDetails([sku, qtyRefused > 0 && `${formatNumber(qtyRefused)} refused`])}
+            value={`× ${formatNumber(qty)}`}
+          />
+        );
+      })}
+    </Section>
+  );
+}

@@ -1,0 +1,26 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import { getBusinessDate } from '@/domain/company/businessDay';
+import { serverClock } from '@/store/serverClock';
+
+import { useCompany } from './useCompany';
+
+const TICK_INTERVAL_MS = 30_000;
+
+interface BusinessClock {
+  nowMs: number;
+  timeZone: string;
+  /** The company's business date. */
+  today: string;
+}
+
+/** The current time, corrected by the server's clock and updated twice a minute. */
+export function useBusinessClock(): BusinessClock {
+  const timeZone = useCompany().data?.timeZone ?? 'UTC';
+  const [nowMs, setNowMs] = useState(serverClock.getTimeMs);
+  useEffect(() => {
+    const timer = setInterval(() => setNowMs(serverClock.getTimeMs()), TICK_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return useMemo(() => ({ nowMs, timeZone, today: getBusinessDate(nowMs, timeZone) }), [nowMs, timeZone]);
+}
