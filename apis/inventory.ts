@@ -1,5 +1,7 @@
 import { inventoryEndpoints } from '@/domain/inventory/endpoints';
+import { transferEndpoints } from '@/domain/inventory/transferEndpoints';
 
 import { apiClient } from './client';
 
 export const inventoryApi = apiClient.bindEndpoints(inventoryEndpoints);
+export const transferApi = apiClient.bindEndpoints(transferEndpoints);

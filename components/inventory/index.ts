@@ -1,0 +1,3 @@
+export { LinkBarcodeSheet } from './LinkBarcodeSheet';
+export { ProductImage } from './ProductImage';
+export { ProductPicker } from './ProductPicker';

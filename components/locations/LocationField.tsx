@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { SelectField, type Option, type SelectFieldProps } from '@/components/core';
+import { useFormField, type FormFieldProps } from '@/components/core/forms/useFormField';
+import { useLocations } from '@/hooks/useLocations';
+
+interface LocationFieldProps extends Omit<SelectFieldProps<string>, 'label' | 'options'> {
+  label?: string;
+  /** A location that is not offered, such as the one that a transfer leaves. */
+  excludedLocationId?: string | null;
+}
+
+export function useLocationOptions(): Option[] {
+  return (useLocations().data ?? []).map(({ id, name, address, type }) => ({
+    value: id,
+    label: name,
+    description: address,
+    icon: type === 'store' ? 'storefront' : 'warehouse',
+  }));
+}
+
+export function LocationField({
+  label = 'Location',
+  excludedLocationId,
+  ...props
+}: LocationFieldProps): ReactNode {
+  const options = useLocationOptions().filter((option) => option.value !== excludedLocationId);
+  return (
+    <SelectField
+      placeholder="Choose a location"
+      emptyMessage="A manager can add stores and warehouses in Administration."
+      {...props}
+      label={label}
+      options={options}
+    />
+  );
+}
+
+export function FormLocationField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormFieldProps<LocationFieldProps, Values, Output>): ReactNode {
+  const { value, onChange, errorMessage } = useFormField<string, Values, Output>({ control, name });
+  return <LocationField {...props} value={value} onChange={onChange} errorMessage={errorMessage} />;
+}

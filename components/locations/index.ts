@@ -1,0 +1,2 @@
+export { FormLocationField, LocationField } from './LocationField';
+export { LocationFilterChip } from './LocationFilterChip';

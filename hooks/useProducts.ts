@@ -1,0 +1,95 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { inventoryApi } from '@/apis/inventory';
+import type {
+  IncomingStock,
+  InventoryFilters,
+  InventoryItem,
+  Movement,
+  Product,
+} from '@/domain/inventory/schemas';
+import { applyStockChange, type StockChange } from '@/domain/inventory/stockChanges';
+import { cacheProduct, lookUpProduct } from '@/store/productLookup';
+
+import { useApiFile, type ApiFile } from './useApiFile';
+import { useApiMutation, type ApiMutation } from './useApiMutation';
+import { useApiQuery, useListQuery, type ListQueryResult } from './useApiQuery';
+import { usePendingStockChanges } from './usePendingStockChanges';
+
+type ProductQuery = Pick<
+  UseQueryResult<Product>,
+  'data' | 'error' | 'isPaused' | 'refetch' | 'dataUpdatedAt'
+> & {
+  /** The queued changes that `data` includes. */
+  pendingChanges: StockChange[];
+};
+
+export function useInventoryList(
+  query: InventoryFilters & { search?: string },
+): ListQueryResult<InventoryItem> {
+  return useListQuery(inventoryApi.listInventory, { query: { ...query, search: query.search || undefined } });
+}
+
+export function useProduct(id: string | null, staleTimeMs?: number): ProductQuery {
+  const request = id === null ? null : { params: { id } };
+  const { data, error, isPaused, refetch, dataUpdatedAt } = useApiQuery(inventoryApi.getProduct, request, {
+    staleTimeMs,
+  });
+  const pendingChanges = usePendingStockChanges()[id ?? ''] ?? [];
+  const product = data && pendingChanges.reduce(applyStockChange, data);
+  return { data: product, error, isPaused, refetch, dataUpdatedAt, pendingChanges };
+}
+
+export function useProductLookup(): typeof lookUpProduct {
+  return lookUpProduct;
+}
+
+export function useIncomingStock(id: string): UseQueryResult<{ items: IncomingStock[] }> {
+  return useApiQuery(inventoryApi.getIncomingStock, { params: { id } });
+}
+
+export function useMovements(id: string, locationId?: string): ListQueryResult<Movement> {
+  return useListQuery(inventoryApi.listMovements, { params: { id }, query: { locationId } });
+}
+
+export function useProductLabels(): ApiFile<typeof inventoryApi.renderProductLabels> {
+  return useApiFile(inventoryApi.renderProductLabels);
+}
+
+const productMutationOptions = { entityTypes: ['product'], cacheReply: cacheProduct } as const;
+
+export function useCreateProduct(): ApiMutation<typeof inventoryApi.createProduct> {
+  return useApiMutation(inventoryApi.createProduct, productMutationOptions);
+}
+
+export function useUpdateProduct(): ApiMutation<typeof inventoryApi.updateProduct> {
+  return useApiMutation(inventoryApi.updateProduct, productMutationOptions);
+}
+
+export function useArchiveProduct(): ApiMutation<typeof inventoryApi.archiveProduct> {
+  return useApiMutation(inventoryApi.archiveProduct, productMutationOptions);
+}
+
+export function useRestoreProduct(): ApiMutation<typeof inventoryApi.restoreProduct> {
+  return useApiMutation(inventoryApi.restoreProduct, productMutationOptions);
+}
+
+export function useUpdateStockSettings(): ApiMutation<typeof inventoryApi.updateStockSettings> {
+  return useApiMutation(inventoryApi.updateStockSettings, productMutationOptions);
+}
+
+export function useLinkBarcode(): ApiMutation<typeof inventoryApi.linkBarcode> {
+  return useApiMutation(inventoryApi.linkBarcode, productMutationOptions);
+}
+
+export function useUnlinkBarcode(): ApiMutation<typeof inventoryApi.unlinkBarcode> {
+  return useApiMutation(inventoryApi.unlinkBarcode, productMutationOptions);
+}
+
+export function useSetProductImage(): ApiMutation<typeof inventoryApi.setProductImage> {
+  return useApiMutation(inventoryApi.setProductImage, productMutationOptions);
+}
+
+export function useDeleteProductImage(): ApiMutation<typeof inventoryApi.deleteProductImage> {
+  return useApiMutation(inventoryApi.deleteProductImage, productMutationOptions);
+}
