@@ -54,6 +54,10 @@ export function useRequestLabel(): ApiMutation<typeof orderApi.requestLabel> {
   return useApiMutation(orderApi.requestLabel, orderOptions);
 }
 
+export function useReplaceLabel(): ApiMutation<typeof orderApi.replaceLabel> {
+  return useApiMutation(orderApi.replaceLabel, orderOptions);
+}
+
 export function useCancelOrder(): ApiMutation<typeof orderApi.cancelOrder> {
   return useApiMutation(orderApi.cancelOrder, orderOptions);
 }

@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { ScreenLayout } from '@/components/shell';
+import { OrdersScreen } from '@/components/orders';
+import { RequirePermission } from '@/components/shell';
 
 export default function OrdersRoute(): ReactNode {
-  return <ScreenLayout title="Orders" />;
+  return (
+    <RequirePermission permission="orders.read">
+      <OrdersScreen />
+    </RequirePermission>
+  );
 }

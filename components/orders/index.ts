@@ -1,1 +1,3 @@
+export { OrderScreen } from './detail/OrderScreen';
 export { OrderCard } from './OrderCard';
+export { OrdersScreen } from './OrdersScreen';

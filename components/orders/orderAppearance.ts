@@ -1,13 +1,18 @@
 import { compact } from 'es-toolkit';
 
 import { statuses, type IconName, type StatusAppearance } from '@/constants';
-import type { FulfillmentMethod, OrderSummary } from '@/domain/orders/schemas';
+import { fulfillmentMethodSchema, type FulfillmentMethod, type OrderSummary } from '@/domain/orders/schemas';
 
 export const methodAppearances: Record<FulfillmentMethod, { label: string; icon: IconName }> = {
   own_delivery: { label: 'Own delivery', icon: 'local-shipping' },
   carrier: { label: 'Carrier', icon: 'markunread-mailbox' },
   pickup: { label: 'Pickup', icon: 'storefront' },
 };
+
+export const methodOptions = fulfillmentMethodSchema.options.map((value) => ({
+  value,
+  ...methodAppearances[value],
+}));
 
 /** The conditions that need attention, shown beside an order's status. */
 export function getOrderFlags(order: OrderSummary): StatusAppearance[] {

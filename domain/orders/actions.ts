@@ -37,6 +37,14 @@ const bulkActionRules = {
 } satisfies Record<string, ActionRule<SummaryState>>;
 export type BulkOrderAction = keyof typeof bulkActionRules;
 
+function hasBoxes(order: OrderState): boolean {
+  return isOrderOpen(order) && !isBeforePacking(order);
+}
+
+function hasOwnLabel(order: OrderState): boolean {
+  return order.labelStatus === 'ready' && order.fulfillmentMethod !== 'carrier';
+}
+
 const secondaryAction = { isNextStep: () => false };
 
 /** In the priority in which the actions are considered for the next step. */
@@ -57,13 +65,13 @@ const actionRules = {
   },
   print_label: {
     permission: 'orders.pack',
-    isAvailable: (order) => order.labelStatus === 'ready' && isOrderOpen(order),
+    isAvailable: (order) => hasBoxes(order) && hasOwnLabel(order),
     isNextStep: (order) => order.status === 'labelled',
   },
   print_box_marks: {
-    ...secondaryAction,
     permission: 'orders.pack',
-    isAvailable: (order) => order.status === 'packed',
+    isAvailable: (order) => hasBoxes(order) && !hasOwnLabel(order),
+    isNextStep: (order) => order.status === 'labelled',
   },
   plan_route: {
     permission: 'routes.plan',
@@ -87,6 +95,12 @@ const actionRules = {
     isNextStep: (order) => order.isBackordered && order.lines.some((line) => line.qtyReserved > 0),
   },
   copy: { permission: 'orders.manage', isAvailable: () => true, isNextStep: (order) => !isOrderOpen(order) },
+  replace_label: {
+    ...secondaryAction,
+    permission: 'orders.pack',
+    isAvailable: (order) =>
+      isTransitionAllowed(order.status, 'void_label') && order.fulfillmentMethod === 'carrier',
+  },
   unpack: {
     ...secondaryAction,
     permission: 'orders.pack',

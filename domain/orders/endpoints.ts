@@ -105,6 +105,12 @@ export const orderEndpoints = defineEndpoints({
     permission: 'orders.pack',
     body: requestLabelSchema,
   },
+  replaceLabel: {
+    ...orderAction,
+    path: '/orders/{id}/replace-label',
+    summary: 'Void the label of a labelled order and request a new one',
+    permission: 'orders.pack',
+  },
   cancelOrder: {
     ...orderAction,
     path: '/orders/{id}/cancel',

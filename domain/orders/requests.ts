@@ -114,6 +114,7 @@ export type LineHintQuery = z.infer<typeof lineHintQuerySchema>;
 const timeBoundSchema = z.union([dateSchema, dateTimeSchema]);
 
 export const orderListQuerySchema = listQuerySchema.extend({
+  ids: createListParamSchema(idSchema).optional(),
   channel: createListParamSchema(channelSchema).optional(),
   status: createListParamSchema(orderStatusSchema).optional(),
   labelStatus: createListParamSchema(labelStatusSchema).optional(),

@@ -83,3 +83,8 @@ export function divideOrder<Line extends SplitLine>(
     moved: { lines: movedLines, amountDue: movedAmount },
   };
 }
+
+/** The moves that leave only reserved units on the order. */
+export function getUnreservedMoves(lines: readonly SplitLine[]): SplitOrder['lines'] {
+  return lines.map((line) => ({ lineId: line.id, qty: line.qty - line.qtyReserved }));
+}

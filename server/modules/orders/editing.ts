@@ -72,12 +72,16 @@ function getPositionChanges(
   return changedFields.includes('shipAddress') ? { lat: null, lng: null } : {};
 }
 
-async function replaceLabel(tx: Transaction, order: LockedOrder): Promise<void> {
-  const changes = { labelStatus: 'none', labelError: null } as const;
-  if (order.status === 'labelled') {
-    await transitionOrder(tx, order, 'void_label', { changes });
-    await updateShipment(tx, order, { voidedAt: tx.occurredAt });
-  } else await updateOrder(tx, order, changes);
+/** Voids a labelled order's label, which returns it to `packed` with a new label pending. */
+export async function replaceLabel(tx: Transaction, order: LockedOrder): Promise<void> {
+  await transitionOrder(tx, order, 'void_label', { changes: { labelStatus: 'none' } });
+  await updateShipment(tx, order, { voidedAt: tx.occurredAt });
+  await requestLabel(tx, order, {});
+}
+
+async function repeatLabelRequest(tx: Transaction, order: LockedOrder): Promise<void> {
+  if (order.status === 'labelled') return replaceLabel(tx, order);
+  await updateOrder(tx, order, { labelStatus: 'none' });
   await requestLabel(tx, order, {});
 }
 
@@ -111,6 +115,6 @@ export async function saveOrderEdit(
       ...(lines && (await saveOrderLines(tx, order, lines))),
     },
   });
-  if (isLabelInvalidated(order, changedFields)) await replaceLabel(tx, order);
+  if (isLabelInvalidated(order, changedFields)) await repeatLabelRequest(tx, order);
   return changedFields;
 }

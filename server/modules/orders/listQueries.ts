@@ -28,6 +28,7 @@ export const orderSummaryColumns = {
 /** The conditions of the order list. A count that opens the list uses them too, so that both agree. */
 export function matchOrderFilters(db: Database, filters: OrderFilters): SQL | undefined {
   return and(
+    matchFilter(orders.id, filters.ids),
     matchFilter(orders.channel, filters.channel),
     matchFilter(orders.status, filters.status),
     matchFilter(orders.labelStatus, filters.labelStatus),

@@ -6,6 +6,7 @@ import { editOrder } from '@/server/workflows/editOrder';
 
 import { confirmOrders, markOrdersDelivered, packOrders, requestLabels } from './bulkActions';
 import { copyOrder, createOrder } from './creation';
+import { replaceLabel } from './editing';
 import { requestLabel } from './labels';
 import { listLineHints } from './lineHintQueries';
 import { listOrders } from './listQueries';
@@ -50,6 +51,10 @@ export const orderRoutes = [
   }),
   defineCommand(orderEndpoints.requestLabel, async (tx, { params: { id }, body }) => {
     await requestLabel(tx, await lockOrder(tx, id), body);
+    return getOrder(tx.db, id);
+  }),
+  defineCommand(orderEndpoints.replaceLabel, async (tx, { params: { id } }) => {
+    await replaceLabel(tx, await lockOrder(tx, id));
     return getOrder(tx.db, id);
   }),
   defineCommand(orderEndpoints.cancelOrder, async (tx, { params: { id }, body }) => {

@@ -1,0 +1,78 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ActionMenu, QueryView, StatusChip } from '@/components/core';
+import { OrderDeliverySection } from '@/components/deliveries';
+import { ScreenLayout } from '@/components/shell';
+import { statuses } from '@/constants';
+import type { Order } from '@/domain/orders/schemas';
+import { useOrder } from '@/hooks/useOrders';
+
+import { getOrderFlags, queuedDispatchFlag } from '../orderAppearance';
+import { CustomerSection } from './CustomerSection';
+import { DestinationSection } from './DestinationSection';
+import { HistorySection } from './HistorySection';
+import { LabelFailureBanner, LabelSection } from './LabelSection';
+import { LinesSection } from './LinesSection';
+import { OrderActionBar } from './OrderActionBar';
+import { OrderDialogs } from './OrderDialogs';
+import { OrderProgress } from './OrderProgress';
+import { PartsSection } from './PartsSection';
+import { useOrderActions } from './useOrderActions';
+
+interface LoadedOrderProps {
+  order: Order;
+  query: UseQueryResult<Order>;
+  isPane?: boolean;
+}
+
+function LoadedOrderScreen({ order, query, isPane }: LoadedOrderProps): ReactNode {
+  const controls = useOrderActions(order);
+  const flags = controls.isDispatchQueued ? [queuedDispatchFlag] : getOrderFlags(order);
+  return (
+    <ScreenLayout
+      title={order.number}
+      backHref="/orders"
+      isPane={isPane}
+      status={[statuses.order[order.status], ...flags].map((status) => (
+        <StatusChip key={status.label} {...status} />
+      ))}
+      actions={<ActionMenu actions={controls.otherActions} />}
+      footer={<OrderActionBar order={order} controls={controls} />}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query}>
+        {() => (
+          <>
+            <LabelFailureBanner order={order} controls={controls} />
+            <OrderProgress order={order} />
+            <LinesSection order={order} />
+            <PartsSection parts={order.parts} isPane={isPane} />
+            <CustomerSection order={order} />
+            <DestinationSection
+              order={order}
+              onEdit={
+                controls.findAction('edit') && (() => router.push(`/order/${order.id}/edit?section=delivery`))
+              }
+            />
+            <LabelSection order={order} controls={controls} />
+            <OrderDeliverySection order={order} />
+            <HistorySection events={order.events} />
+          </>
+        )}
+      </QueryView>
+      <OrderDialogs order={order} dialog={controls.dialog} onClose={controls.closeDialog} />
+    </ScreenLayout>
+  );
+}
+
+export function OrderScreen({ id, isPane }: { id: string; isPane?: boolean }): ReactNode {
+  const query = useOrder(id);
+  if (query.data) return <LoadedOrderScreen key={id} order={query.data} query={query} isPane={isPane} />;
+  return (
+    <ScreenLayout title="Order" backHref="/orders" isPane={isPane}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </ScreenLayout>
+  );
+}

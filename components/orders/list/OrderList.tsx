@@ -1,0 +1,140 @@
+import { router } from 'expo-router';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+
+import { EmptyState, IconButton, PagedList, SearchBar } from '@/components/core';
+import { ScreenLayout } from '@/components/shell';
+import type { OrderSummary } from '@/domain/orders/schemas';
+import { useQueuedDispatchIds } from '@/hooks/useDispatch';
+import { useOrders } from '@/hooks/useOrders';
+import { usePermission } from '@/hooks/useSession';
+
+import { OrderCard } from '../OrderCard';
+import { ActiveOrderFilters } from './ActiveOrderFilters';
+import { BulkActionBar } from './BulkActionBar';
+import { OrderFilterSheet } from './OrderFilterSheet';
+import { SelectionToolbar } from './SelectionToolbar';
+import { useOrderFilters } from './useOrderFilters';
+import { useOrderSelection } from './useOrderSelection';
+
+interface OrderListProps {
+  selectedId: string | undefined;
+  onOpenOrder: (id: string) => void;
+}
+
+function getOrderKey(order: OrderSummary): string {
+  return order.id;
+}
+
+function openNewOrder(): void {
+  router.push('/order/new');
+}
+
+export function OrderList({ selectedId, onOpenOrder }: OrderListProps): ReactNode {
+  const canManage = usePermission('orders.manage');
+  const { search, filters, filterCount, setSearch, setFilters, clearSearchAndFilters } = useOrderFilters();
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const query = useOrders({ ...filters, search });
+  const orders = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  const queuedDispatchIds = useQueuedDispatchIds();
+  const selection = useOrderSelection(orders);
+  const { checkedIds, toggleOrder } = selection;
+
+  const renderOrder = useCallback(
+    (order: OrderSummary) => (
+      <OrderCard
+        order={order}
+        isSelected={order.id === selectedId}
+        isChecked={checkedIds?.has(order.id)}
+        isDispatchQueued={queuedDispatchIds.has(order.id)}
+        onPress={checkedIds ? toggleOrder : onOpenOrder}
+        onLongPress={toggleOrder}
+      />
+    ),
+    [selectedId, checkedIds, queuedDispatchIds, toggleOrder, onOpenOrder],
+  );
+
+  const emptyState =
+    search || filterCount > 0 ? (
+      <EmptyState
+        icon="search-off"
+        title="No matching orders"
+        message="Try another order number or customer name, or fewer filters."
+        action={{ label: 'Clear filters', variant: 'secondary', onPress: clearSearchAndFilters }}
+      />
+    ) : (
+      <EmptyState
+        icon="receipt-long"
+        title="No orders yet"
+        message={
+          canManage
+            ? 'Fetch them from your shops, or enter a phone or store order.'
+            : 'They appear here once the office enters or fetches them.'
+        }
+        action={
+          canManage
+            ? { label: 'Create an order', icon: 'add', variant: 'outlined', onPress: openNewOrder }
+            : undefined
+        }
+      />
+    );
+
+  return (
+    <ScreenLayout
+      title="Sales Orders"
+      isScrollable={false}
+      actions={canManage ? <IconButton icon="add" label="New order" onPress={openNewOrder} /> : null}
+      toolbar={
+        <>
+          <SearchBar
+            label="Search orders"
+            placeholder="Number or name"
+            value={search}
+            onChange={setSearch}
+            filterCount={filterCount}
+            onOpenFilters={() => setIsFilterSheetOpen(true)}
+            actions={
+              !checkedIds && (
+                <IconButton
+                  variant="secondary"
+                  icon="checklist"
+                  label="Select orders"
+                  isDisabled={orders.length === 0}
+                  onPress={selection.startSelection}
+                />
+              )
+            }
+          />
+          {checkedIds && (
+            <SelectionToolbar
+              selection={selection}
+              loadedCount={query.hasNextPage ? orders.length : undefined}
+            />
+          )}
+        </>
+      }
+      footer={checkedIds && <BulkActionBar orders={selection.checkedOrders} onOpenOrder={onOpenOrder} />}
+    >
+      <PagedList
+        query={query}
+        getItemKey={getOrderKey}
+        renderItem={renderOrder}
+        empty={emptyState}
+        header={
+          filterCount > 0 && (
+            <ActiveOrderFilters
+              filters={filters}
+              customerName={orders[0]?.customerName}
+              onChange={setFilters}
+            />
+          )
+        }
+      />
+      <OrderFilterSheet
+        isOpen={isFilterSheetOpen}
+        value={filters}
+        onApply={setFilters}
+        onClose={() => setIsFilterSheetOpen(false)}
+      />
+    </ScreenLayout>
+  );
+}

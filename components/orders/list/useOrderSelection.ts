@@ -1,0 +1,43 @@
+import { difference, union, uniqBy, xor } from 'es-toolkit';
+import { useCallback, useMemo, useState } from 'react';
+
+import { MAX_BULK_ORDER_COUNT } from '@/domain/orders/requests';
+import type { OrderSummary } from '@/domain/orders/schemas';
+import { useOrders } from '@/hooks/useOrders';
+
+export interface OrderSelection {
+  /** Null outside selection mode. */
+  checkedIds: ReadonlySet<string> | null;
+  checkedOrders: OrderSummary[];
+  startSelection: () => void;
+  endSelection: () => void;
+  toggleOrder: (id: string) => void;
+  selectLoadedOrders: () => void;
+}
+
+/** An order stays selected after an action takes it out of the filtered list, so that actions can be chained. */
+export function useOrderSelection(loadedOrders: readonly OrderSummary[]): OrderSelection {
+  const [ids, setIds] = useState<string[] | null>(null);
+  const checkedIds = useMemo(() => ids && new Set(ids), [ids]);
+  const loadedIds = loadedOrders.map((order) => order.id);
+  const unlistedIds = difference(ids ?? [], loadedIds);
+  const unlistedQuery = useOrders(
+    unlistedIds.length > 0 ? { ids: unlistedIds, pageSize: MAX_BULK_ORDER_COUNT } : null,
+  );
+  const knownOrders = [...loadedOrders, ...(unlistedQuery.data?.pages[0]?.items ?? [])];
+
+  return {
+    checkedIds,
+    checkedOrders: uniqBy(
+      knownOrders.filter((order) => checkedIds?.has(order.id)),
+      (order) => order.id,
+    ),
+    startSelection: () => setIds([]),
+    endSelection: () => setIds(null),
+    toggleOrder: useCallback(
+      (id) => setIds((current) => xor(current ?? [], [id]).slice(0, MAX_BULK_ORDER_COUNT)),
+      [],
+    ),
+    selectLoadedOrders: () => setIds(union(ids ?? [], loadedIds).slice(0, MAX_BULK_ORDER_COUNT)),
+  };
+}

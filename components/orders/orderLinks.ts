@@ -1,0 +1,5 @@
+import type { Href } from 'expo-router';
+
+export function getOrderHref(id: string): Href {
+  return `/order/${id}`;
+}
