@@ -60,6 +60,13 @@ export const statuses = {
     open: defineStatus('Open', 'warning', 'assignment-return'),
     checked_in: defineStatus('Checked in', 'success', 'check-circle'),
   },
+  transfer: {
+    in_transit: defineStatus('In transit', 'transit', 'local-shipping'),
+    partial: defineStatus('Partial', 'warning', 'timelapse'),
+    received: defineStatus('Received', 'success', 'check-circle'),
+    closed_short: defineStatus('Closed short', 'warning', 'flag'),
+    cancelled: defineStatus('Cancelled', 'danger', 'cancel'),
+  },
   flag: {
     lowStock: defineStatus('Low stock', 'warning', 'trending-down'),
     needsReview: defineStatus('Needs review', 'warning', 'flag'),

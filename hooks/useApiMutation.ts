@@ -10,6 +10,7 @@ import { createId } from '@/lib/createId';
 import { assertOnline } from '@/lib/query/assertOnline';
 import { showErrorToast } from '@/lib/showErrorToast';
 import { applyFieldErrors, type FormHandle } from '@/lib/validation/applyFieldErrors';
+import { deleteDraft, useDraftStore } from '@/store/drafts';
 import { invalidateEntityTypes } from '@/store/queryCache';
 import { useSessionStore } from '@/store/session';
 
@@ -26,6 +27,8 @@ interface ApiMutationOptions<E extends Endpoint> {
 interface SubmitOptions<Values extends FieldValues> {
   /** Receives the problem's field errors, and is marked as saved after a success. */
   form?: FormHandle<Values>;
+  /** The draft that this write completes. Its id is the idempotency key, and a success clears it. */
+  draft?: { key: string };
   /** Replaces the error toast. */
   onError?: (error: unknown) => void;
 }
@@ -98,14 +101,17 @@ export function useApiMutation<E extends Endpoint>(
 
   async function submit<Values extends FieldValues>(
     request: ApiRequest<E>,
-    { form, onError = showErrorToast }: SubmitOptions<Values> = {},
+    { form, draft, onError = showErrorToast }: SubmitOptions<Values> = {},
   ): Promise<ApiReply<E> | null> {
     const submission = startSubmission(request as UntypedRequest, lastSubmissionRef.current);
     if (!submission) return null;
+    submission.idempotencyKey =
+      (draft && useDraftStore.getState()[draft.key]?.id) ?? submission.idempotencyKey;
     lastSubmissionRef.current = submission;
     try {
       const reply = await mutateAsync(submission);
       submission.status = 'succeeded';
+      if (draft) deleteDraft(draft.key);
       form?.reset(form.getValues());
       return reply;
     } catch (submitError) {

@@ -1,6 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { inventoryApi } from '@/apis/inventory';
+import type { Page } from '@/domain/api/pagination';
+import type { StockDocument } from '@/domain/inventory/documentSchemas';
 import type {
   IncomingStock,
   InventoryFilters,
@@ -8,8 +10,8 @@ import type {
   Movement,
   Product,
 } from '@/domain/inventory/schemas';
-import { applyStockChange, type StockChange } from '@/domain/inventory/stockChanges';
-import { cacheProduct, lookUpProduct } from '@/store/productLookup';
+import { applyStockChange } from '@/domain/inventory/stockChanges';
+import { cacheProduct } from '@/store/productLookup';
 
 import { useApiFile, type ApiFile } from './useApiFile';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
@@ -20,8 +22,8 @@ type ProductQuery = Pick<
   UseQueryResult<Product>,
   'data' | 'error' | 'isPaused' | 'refetch' | 'dataUpdatedAt'
 > & {
-  /** The queued changes that `data` includes. */
-  pendingChanges: StockChange[];
+  /** `data` includes a stock change that is still in the outbox. */
+  isQueued: boolean;
 };
 
 export function useInventoryList(
@@ -37,11 +39,7 @@ export function useProduct(id: string | null, staleTimeMs?: number): ProductQuer
   });
   const pendingChanges = usePendingStockChanges()[id ?? ''] ?? [];
   const product = data && pendingChanges.reduce(applyStockChange, data);
-  return { data: product, error, isPaused, refetch, dataUpdatedAt, pendingChanges };
-}
-
-export function useProductLookup(): typeof lookUpProduct {
-  return lookUpProduct;
+  return { data: product, error, isPaused, refetch, dataUpdatedAt, isQueued: pendingChanges.length > 0 };
 }
 
 export function useIncomingStock(id: string): UseQueryResult<{ items: IncomingStock[] }> {
@@ -50,6 +48,20 @@ export function useIncomingStock(id: string): UseQueryResult<{ items: IncomingSt
 
 export function useMovements(id: string, locationId?: string): ListQueryResult<Movement> {
   return useListQuery(inventoryApi.listMovements, { params: { id }, query: { locationId } });
+}
+
+export function useRecentMovements(id: string): UseQueryResult<Page<Movement>> {
+  return useApiQuery(inventoryApi.listMovements, { params: { id }, query: { pageSize: 5 } });
+}
+
+/** The packed units per product at `locationId`, as far as this device knows. */
+export function usePackedStock(locationId: string, staleTimeMs?: number): Record<string, number> {
+  const request = locationId ? { query: { locationId } } : null;
+  return useApiQuery(inventoryApi.getPackedStock, request, { staleTimeMs }).data?.qtyByProductId ?? {};
+}
+
+export function useStockDocument(id: string): UseQueryResult<StockDocument> {
+  return useApiQuery(inventoryApi.getStockDocument, { params: { id } });
 }
 
 export function useProductLabels(): ApiFile<typeof inventoryApi.renderProductLabels> {

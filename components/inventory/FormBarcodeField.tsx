@@ -1,8 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { FormTextField, IconButton, type FieldProps } from '@/components/core';
-import { useFormField, type FormFieldProps } from '@/components/core/forms/useFormField';
+import {
+  FormTextField,
+  IconButton,
+  type FieldProps,
+  useFormField,
+  type FormFieldProps,
+} from '@/components/core';
 import { ScannerViewfinder, type ScanResult } from '@/components/scanner';
 import type { Scan } from '@/domain/barcodes/scan';
 import { extractProductCode } from '@/domain/inventory/productCodes';

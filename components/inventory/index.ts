@@ -1,3 +1,4 @@
+export { InventoryScreen } from './InventoryScreen';
 export { LinkBarcodeSheet } from './LinkBarcodeSheet';
 export { ProductImage } from './ProductImage';
 export { ProductPicker } from './ProductPicker';

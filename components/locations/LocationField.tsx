@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { SelectField, type Option, type SelectFieldProps } from '@/components/core';
-import { useFormField, type FormFieldProps } from '@/components/core/forms/useFormField';
+import {
+  SelectField,
+  type Option,
+  type SelectFieldProps,
+  useFormField,
+  type FormFieldProps,
+} from '@/components/core';
 import { useLocations } from '@/hooks/useLocations';
 
 interface LocationFieldProps extends Omit<SelectFieldProps<string>, 'label' | 'options'> {

@@ -1,2 +1,2 @@
-export { FormLocationField, LocationField } from './LocationField';
+export { FormLocationField, LocationField, useLocationOptions } from './LocationField';
 export { LocationFilterChip } from './LocationFilterChip';

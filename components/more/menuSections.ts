@@ -17,6 +17,14 @@ interface MenuEntry {
 /** The entries of More. A section shows only when the user's role may open one of its entries. */
 export const menuSections: { title: string; entries: MenuEntry[] }[] = [
   {
+    title: 'Stock',
+    entries: [
+      { title: 'Inventory', icon: 'inventory-2', href: '/inventory', permission: 'inventory.read' },
+      { title: 'Counter sale', icon: 'point-of-sale', href: '/stock/sale', permission: 'inventory.sell' },
+      { title: 'Transfers', icon: 'swap-horiz', href: '/transfers', permission: 'warehouse.operate' },
+    ],
+  },
+  {
     title: 'Work',
     entries: [],
   },

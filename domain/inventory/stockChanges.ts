@@ -1,6 +1,6 @@
 import { groupBy, pick, sumBy } from 'es-toolkit';
 
-import type { InventoryItem, Product, ProductStockLevel } from './schemas';
+import type { IncomingStock, InventoryItem, Product, ProductStockLevel } from './schemas';
 import { getAvailableQty, isLowStock } from './stock';
 
 /** The effect of one line of a command on one stock level. */
@@ -16,6 +16,10 @@ export interface StockChange {
 
 export function findStockLevel(product: Product, locationId: string): ProductStockLevel | undefined {
   return product.stockLevels.find((level) => level.locationId === locationId);
+}
+
+export function sumIncomingQty(incoming: readonly IncomingStock[], locationId?: string): number {
+  return sumBy(incoming, (item) => (!locationId || item.locationId === locationId ? item.qty : 0));
 }
 
 function applyToOnHand(onHand: number, { qty, isAbsolute }: StockChange): number {

@@ -1,3 +1,4 @@
 export * from './FormChoices';
 export * from './FormInputs';
 export * from './FormSheet';
+export * from './useFormField';

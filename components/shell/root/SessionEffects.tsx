@@ -7,6 +7,7 @@ import { useDeliveryWorkingSet } from '@/hooks/deliveries/useDeliveries';
 import { useDispatchWorkingSet } from '@/hooks/useDispatch';
 import { useLocations } from '@/hooks/useLocations';
 import { useAppliedItemCleanup } from '@/hooks/useSyncProblems';
+import { useTransferWorkingSet } from '@/hooks/useTransfers';
 
 /** Hooks that run for as long as a user is signed in, whichever screen is open. */
 export function SessionEffects(): ReactNode {
@@ -17,5 +18,6 @@ export function SessionEffects(): ReactNode {
   useLocations();
   useDispatchWorkingSet();
   useDeliveryWorkingSet();
+  useTransferWorkingSet();
   return <HardwareScannerInput />;
 }

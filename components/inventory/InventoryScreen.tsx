@@ -1,0 +1,126 @@
+import { router, useLocalSearchParams, type Href } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
+
+import { ActionMenu, ActiveFilterChip, ChipRow, FilterChip, IconButton, SplitView } from '@/components/core';
+import { LocationFilterChip } from '@/components/locations';
+import { ScreenLayout } from '@/components/shell';
+import type { InventoryFilters, InventoryItem } from '@/domain/inventory/schemas';
+import { useStockDrafts } from '@/hooks/inventory/useStockDrafts';
+import { useCurrentUser, usePermission } from '@/hooks/useSession';
+import { useSplitSelection } from '@/hooks/useSplitSelection';
+
+import { InventoryEmptyState } from './InventoryEmptyState';
+import { InventoryList } from './InventoryList';
+import { InventorySearchBar } from './InventorySearchBar';
+import { ProductScreen } from './product';
+import { StockDraftBanners } from './StockDraftBanners';
+import { createStockTaskActions } from './stockTasks';
+
+type InventoryParams = Partial<Record<'search' | 'isLowStock' | 'isArchived' | 'locationId', string>>;
+
+function setFlagParam(name: 'isLowStock' | 'isArchived', isSet: boolean): void {
+  router.setParams({ [name]: isSet ? 'true' : undefined });
+}
+
+function clearFilters(): void {
+  router.setParams({
+    search: undefined,
+    isLowStock: undefined,
+    isArchived: undefined,
+    locationId: undefined,
+  });
+}
+
+export function InventoryScreen(): ReactNode {
+  const { role } = useCurrentUser();
+  const canManage = usePermission('products.manage');
+  const drafts = useStockDrafts();
+  const { search = '', ...params } = useLocalSearchParams<InventoryParams>();
+  const locationId = params.locationId || undefined;
+  const isLowStock = params.isLowStock === 'true';
+  const isArchived = params.isArchived === 'true';
+  const filters: InventoryFilters = {
+    locationId,
+    isLowStock: isLowStock || undefined,
+    isArchived: isArchived || undefined,
+    // A search also finds what the location has never stocked.
+    isStocked: (locationId !== undefined && !search && !isLowStock) || undefined,
+  };
+
+  const getProductHref = useCallback(
+    (id: string): Href => ({ pathname: '/product/[id]', params: { id, locationId } }),
+    [locationId],
+  );
+  const { selectedId, selectItem } = useSplitSelection(getProductHref);
+  const handleSelect = useCallback((item: InventoryItem) => selectItem(item.id), [selectItem]);
+
+  const list = (
+    <ScreenLayout
+      title="Inventory"
+      backHref="/more"
+      isScrollable={false}
+      actions={
+        <>
+          {canManage && (
+            <IconButton icon="add" label="New product" onPress={() => router.push('/product/new')} />
+          )}
+          <ActionMenu
+            actions={[
+              ...createStockTaskActions(role, ['count', 'adjustment', 'counter_sale', 'labels'], {
+                locationId,
+              }),
+              { label: 'Transfers', icon: 'swap-horiz', onPress: () => router.push('/transfers') },
+              !isArchived && {
+                label: 'Archived products',
+                icon: 'archive',
+                onPress: () => setFlagParam('isArchived', true),
+              },
+            ]}
+          />
+        </>
+      }
+      toolbar={
+        <>
+          <InventorySearchBar
+            search={search}
+            onSearchChange={(text) => router.setParams({ search: text || undefined })}
+            onOpenProduct={selectItem}
+          />
+          <ChipRow>
+            <FilterChip
+              label="Low stock"
+              icon="trending-down"
+              isSelected={isLowStock}
+              onPress={() => setFlagParam('isLowStock', !isLowStock)}
+            />
+            <LocationFilterChip value={locationId} onChange={(id) => router.setParams({ locationId: id })} />
+            {isArchived && (
+              <ActiveFilterChip label="Archived" onRemove={() => setFlagParam('isArchived', false)} />
+            )}
+          </ChipRow>
+        </>
+      }
+    >
+      <InventoryList
+        search={search}
+        filters={filters}
+        selectedId={selectedId}
+        onSelect={handleSelect}
+        header={drafts.length > 0 && <StockDraftBanners drafts={drafts} />}
+        empty={<InventoryEmptyState search={search} filters={filters} onClearFilters={clearFilters} />}
+      />
+    </ScreenLayout>
+  );
+
+  return (
+    <SplitView
+      list={list}
+      detail={selectedId && <ProductScreen key={selectedId} id={selectedId} locationId={locationId} isPane />}
+      placeholder={{
+        icon: 'inventory-2',
+        title: 'No product selected',
+        message: 'Choose or scan a product to see its stock and history.',
+      }}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { useState, type ReactNode } from 'react';
+
+import { IconButton, SearchBar, Sheet } from '@/components/core';
+import { ScannerViewfinder, type ScanResult } from '@/components/scanner';
+import type { Scan } from '@/domain/barcodes/scan';
+import { useHardwareScanner } from '@/hooks/scanner/useHardwareScanner';
+import { playScanFeedback } from '@/lib/scanner/scanFeedback';
+import { showErrorToast } from '@/lib/showErrorToast';
+import { showToast } from '@/lib/toast';
+import { lookUpProduct } from '@/store/productLookup';
+
+import { createUnknownCodeResult } from './scanResults';
+import { UnknownCodeSheet } from './UnknownCodeSheet';
+
+interface InventorySearchBarProps {
+  search: string;
+  onSearchChange: (search: string) => void;
+  /** Receives the product of a scan, or of a whole code that was typed and submitted. */
+  onOpenProduct: (id: string) => void;
+}
+
+export function InventorySearchBar({
+  search,
+  onSearchChange,
+  onOpenProduct,
+}: InventorySearchBarProps): ReactNode {
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const [unknownCode, setUnknownCode] = useState<string | null>(null);
+
+  async function handleScan(scan: Scan): Promise<ScanResult> {
+    const match = await lookUpProduct(scan);
+    if (!match) {
+      return createUnknownCodeResult(() => {
+        setIsCameraOpen(false);
+        setUnknownCode(scan.text);
+      });
+    }
+    setIsCameraOpen(false);
+    onOpenProduct(match.product.id);
+    return { outcome: 'match', message: match.product.name };
+  }
+
+  async function handleHardwareScan(scan: Scan): Promise<void> {
+    const { outcome, message, action } = await handleScan(scan);
+    playScanFeedback(outcome);
+    if (outcome === 'mismatch') showToast({ type: 'warning', title: message, message: scan.text, action });
+  }
+  useHardwareScanner((scan) => void handleHardwareScan(scan).catch(showErrorToast));
+
+  return (
+    <>
+      <SearchBar
+        label="Search products"
+        placeholder="Name, SKU or barcode"
+        value={search}
+        onChange={onSearchChange}
+        onSubmit={(text) => text && void handleScan({ text }).catch(showErrorToast)}
+        actions={
+          <IconButton
+            variant="secondary"
+            icon="qr-code-scanner"
+            label="Scan product"
+            onPress={() => setIsCameraOpen(true)}
+          />
+        }
+      />
+      <Sheet isOpen={isCameraOpen} title="Scan a product" onClose={() => setIsCameraOpen(false)}>
+        <ScannerViewfinder hint="Scan a barcode to see its stock" onScan={handleScan} />
+      </Sheet>
+      {unknownCode !== null && (
+        <UnknownCodeSheet
+          code={unknownCode}
+          onLinked={(product) => onOpenProduct(product.id)}
+          onClose={() => setUnknownCode(null)}
+        />
+      )}
+    </>
+  );
+}

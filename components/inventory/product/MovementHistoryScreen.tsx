@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+
+import { ChipRow, EmptyState, PagedList } from '@/components/core';
+import { LocationFilterChip } from '@/components/locations';
+import { ScreenLayout } from '@/components/shell';
+import type { Movement } from '@/domain/inventory/schemas';
+import { useMovements, useProduct } from '@/hooks/useProducts';
+
+import { MovementRow } from './MovementRow';
+
+function getMovementKey(movement: Movement): string {
+  return movement.id;
+}
+
+function renderMovement(movement: Movement): ReactElement {
+  return <MovementRow movement={movement} isCard />;
+}
+
+export function MovementHistoryScreen({ id, locationId }: { id: string; locationId?: string }): ReactNode {
+  const product = useProduct(id).data;
+  const query = useMovements(id, locationId);
+  return (
+    <ScreenLayout
+      title="Stock history"
+      subtitle={product?.name}
+      backHref={`/product/${id}`}
+      isScrollable={false}
+      toolbar={
+        <ChipRow>
+          <LocationFilterChip
+            value={locationId}
+            onChange={(value) => router.setParams({ locationId: value })}
+          />
+        </ChipRow>
+      }
+    >
+      <PagedList
+        query={query}
+        getItemKey={getMovementKey}
+        renderItem={renderMovement}
+        empty={
+          <EmptyState
+            icon="history"
+            title="No movements yet"
+            message="Receipts, dispatches, counts and transfers appear here."
+          />
+        }
+      />
+    </ScreenLayout>
+  );
+}

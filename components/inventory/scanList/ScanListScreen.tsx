@@ -1,0 +1,146 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import {
+  ActionBar,
+  Button,
+  ConfirmDialog,
+  IconButton,
+  Row,
+  Stack,
+  Text,
+  VirtualList,
+  type ButtonProps,
+} from '@/components/core';
+import { ScannerViewfinder, type ScanHandler } from '@/components/scanner';
+import { ScreenLayout } from '@/components/shell';
+import { sizes, spacing } from '@/constants';
+import type { ScanListDraft } from '@/hooks/inventory/useScanList';
+import { useResponsive } from '@/hooks/useResponsive';
+import { undoLastAddition, type ScanListLine } from '@/lib/inventory/scanList';
+
+import { getLineProblem } from './scanListTexts';
+
+export interface ScanListScreenProps<Line extends ScanListLine> {
+  title: string;
+  subtitle?: string;
+  backHref: string;
+  draft: ScanListDraft;
+  /** Shown above the camera. */
+  fields?: ReactNode;
+  scanHint: string;
+  onScan: ScanHandler;
+  isPaused?: boolean;
+  /** The heading of the lines, and the button opposite it. */
+  summary: string;
+  listAction: ButtonProps;
+  lines: readonly Line[];
+  renderLine: (line: Line) => ReactElement;
+  /** Fixed under the lines. */
+  total?: ReactNode;
+  submitButton: ButtonProps;
+  /** Disables `submitButton`, and says why. */
+  disabledReason?: string | null;
+}
+
+function getLineKey(line: ScanListLine): string {
+  return line.key;
+}
+
+/** The frame of every task that scans into a persisted list: camera, lines, undo, discard and submit. */
+export function ScanListScreen<Line extends ScanListLine>(props: ScanListScreenProps<Line>): ReactNode {
+  const { draft, submitButton } = props;
+  const { isDesktop } = useResponsive();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const hint = getLineProblem(draft.value) ?? props.disabledReason;
+
+  function discardDraft(): void {
+    draft.clear();
+    setIsConfirmingDiscard(false);
+  }
+
+  const inputs = (
+    <>
+      {props.fields}
+      <ScannerViewfinder
+        hint={props.scanHint}
+        isPaused={props.isPaused || isConfirmingDiscard || submitButton.isLoading}
+        onScan={props.onScan}
+      />
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      title={props.title}
+      subtitle={props.subtitle}
+      backHref={props.backHref}
+      width={isDesktop ? 'wide' : 'content'}
+      isScrollable={false}
+      actions={
+        draft.hasInput && (
+          <IconButton
+            icon="delete-outline"
+            label="Discard list"
+            onPress={() => setIsConfirmingDiscard(true)}
+          />
+        )
+      }
+      footer={
+        <ActionBar hint={hint}>
+          <Button
+            variant="secondary"
+            label="Undo"
+            aria-label="Undo last scan"
+            isDisabled={draft.value.additions.length === 0}
+            onPress={() => draft.update(undoLastAddition)}
+          />
+          <Button {...submitButton} isDisabled={Boolean(hint) || submitButton.isDisabled} />
+        </ActionBar>
+      }
+    >
+      <Row gap="none" align="stretch" isFlexible>
+        {isDesktop && (
+          <ScrollView style={styles.inputPane} contentContainerStyle={styles.inputs}>
+            {inputs}
+          </ScrollView>
+        )}
+        <Stack isFlexible>
+          <VirtualList
+            items={props.lines}
+            getItemKey={getLineKey}
+            renderItem={props.renderLine}
+            header={
+              <>
+                {!isDesktop && inputs}
+                <Row canWrap justify="between">
+                  <Text color="subtle" weight="medium">
+                    {props.summary}
+                  </Text>
+                  <Button variant="text" isCompact {...props.listAction} style={styles.listAction} />
+                </Row>
+              </>
+            }
+          />
+          {props.total ? <Stack style={styles.total}>{props.total}</Stack> : null}
+        </Stack>
+      </Row>
+      <ConfirmDialog
+        isOpen={isConfirmingDiscard}
+        isDestructive
+        title="Discard this list?"
+        message="What you scanned will be cleared. Stock stays as it is."
+        confirmLabel="Discard"
+        onConfirm={discardDraft}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  inputPane: { flexGrow: 0, width: 440 },
+  inputs: { gap: spacing.lg, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xxl },
+  total: { paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.sm },
+  listAction: { marginRight: -spacing.sm, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,31 @@
+import { compact, sumBy } from 'es-toolkit';
+
+import { cleanScanText } from '@/domain/barcodes/scan';
+import { formatCount } from '@/lib/format';
+import { isCodeLine, isProductLine, type ScanList, type ScanListLine } from '@/lib/inventory/scanList';
+
+export function getLineName(line: ScanListLine): string {
+  return isProductLine(line) ? line.product.name : cleanScanText(line.scan.text);
+}
+
+export function formatListSize({ lines }: ScanList): string {
+  const productLines = lines.filter(isProductLine);
+  const codeCount = lines.length - productLines.length;
+  return compact([
+    productLines.length > 0 && formatCount(productLines.length, 'product'),
+    productLines.length > 0 &&
+      formatCount(
+        sumBy(productLines, (line) => line.qty),
+        'unit',
+      ),
+    codeCount > 0 && formatCount(codeCount, 'code'),
+  ]).join(' · ');
+}
+
+/** Says which line must be corrected before the list can be submitted. */
+export function getLineProblem({ lines }: ScanList): string | null {
+  const invalidLine = lines.find((line) => line.hasInvalidQty);
+  if (invalidLine) return `Check the quantity of ${getLineName(invalidLine)}`;
+  const unknownLine = lines.filter(isCodeLine).find((line) => line.isUnknown);
+  return unknownLine ? `Add or remove the code ${getLineName(unknownLine)}` : null;
+}

@@ -1,0 +1,5 @@
+export { AdjustmentScreen } from './AdjustmentScreen';
+export { CounterSaleScreen } from './CounterSaleScreen';
+export { CountScreen } from './CountScreen';
+export { LabelListScreen } from './LabelListScreen';
+export { StockDocumentScreen } from './StockDocumentScreen';

@@ -1,0 +1,163 @@
+import { keyBy, sumBy } from 'es-toolkit';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+
+import { EmptyState, ListRow, Sheet, QueryFallback } from '@/components/core';
+import { ProductLineRow, ScanListScreen } from '@/components/inventory/scanList';
+import { createAddedResult } from '@/components/inventory/scanResults';
+import type { ScanResult } from '@/components/scanner';
+import { ScreenLayout } from '@/components/shell';
+import { statuses } from '@/constants';
+import { createProductMatcher } from '@/domain/barcodes/productMatcher';
+import type { Scan } from '@/domain/barcodes/scan';
+import { getOutstandingQty, isTransferOpen, validateTransferReceipt } from '@/domain/inventory/transfers';
+import type { Transfer } from '@/domain/inventory/transferSchemas';
+import { useScanList } from '@/hooks/inventory/useScanList';
+import { useReceiveTransfer, useTransfer } from '@/hooks/useTransfers';
+import { formatCount, formatNumber } from '@/lib/format';
+import {
+  createProductSubject,
+  findLine,
+  getQtyLines,
+  isProductLine,
+  type ProductLine,
+  type ScanList,
+} from '@/lib/inventory/scanList';
+import { getProblemMessage } from '@/lib/messages';
+import { goBack } from '@/lib/navigation';
+
+/** Returns a line for each outstanding product, with nothing or with everything received. */
+function createReceiptList({ lines, sentAt }: Transfer, isComplete: boolean): ScanList {
+  return {
+    additions: [],
+    lines: lines
+      .filter((line) => getOutstandingQty(line) > 0)
+      .map((line) => ({
+        ...createProductSubject(line.product),
+        qty: isComplete ? getOutstandingQty(line) : 0,
+        hasInvalidQty: false,
+        updatedAt: sentAt,
+      })),
+  };
+}
+
+function TransferReceipt({ transfer }: { transfer: Transfer }): ReactNode {
+  const emptyList = useMemo(() => createReceiptList(transfer, false), [transfer]);
+  const matchProduct = useMemo(
+    () => createProductMatcher(transfer.lines.map((line) => line.product)),
+    [transfer],
+  );
+  const draft = useScanList(`transfer-receipt:${transfer.id}`, emptyList);
+  const receiveTransfer = useReceiveTransfer(transfer);
+  const [step, setStep] = useState<'scanning' | 'short' | 'saving'>('scanning');
+
+  const sentLines = keyBy(transfer.lines, (line) => line.productId);
+  const lines = getQtyLines(draft.value);
+  const qtyScanned = sumBy(lines, (line) => line.qty);
+  const qtyMissing = getOutstandingQty(transfer) - qtyScanned;
+  const violation = validateTransferReceipt(transfer, { lines });
+
+  function handleScan(scan: Scan): ScanResult {
+    const match = matchProduct(scan);
+    if (!match) return { outcome: 'mismatch', message: 'Not on this transfer' };
+    const { product } = match;
+    const qty = (findLine(draft.getValue(), product.id)?.qty ?? 0) + match.qty;
+    const scanViolation = validateTransferReceipt(transfer, { lines: [{ productId: product.id, qty }] });
+    if (scanViolation)
+      return { outcome: 'mismatch', message: `Not counted: more ${product.name} than was sent` };
+    draft.actions.addProduct(product, match.qty);
+    return createAddedResult(product, match.qty);
+  }
+
+  async function completeReceipt(closeShort: boolean): Promise<void> {
+    setStep('saving');
+    const isStored = await receiveTransfer({ lines: getQtyLines(draft.getValue()), closeShort }, draft);
+    setStep('scanning');
+    if (isStored) goBack(`/transfer/${transfer.id}`);
+  }
+
+  function renderLine(line: ProductLine): ReactElement {
+    const sentLine = sentLines[line.key];
+    const total = sentLine ? getOutstandingQty(sentLine) : 0;
+    const errorMessage = line.qty > total ? `Enter ${formatNumber(total)} or less` : undefined;
+    return (
+      <ProductLineRow
+        line={line}
+        actions={draft.actions}
+        canRemove={false}
+        max={total}
+        total={total}
+        errorMessage={errorMessage}
+      />
+    );
+  }
+
+  return (
+    <>
+      <ScanListScreen
+        title={`Receive ${transfer.number}`}
+        subtitle={`At ${transfer.toLocationName}`}
+        backHref={`/transfer/${transfer.id}`}
+        draft={draft}
+        scanHint="Scan each item as you unpack it"
+        onScan={handleScan}
+        isPaused={step !== 'scanning'}
+        summary={`${formatNumber(qtyScanned)} of ${formatCount(getOutstandingQty(transfer), 'unit')}`}
+        listAction={{
+          label: 'Everything arrived',
+          icon: 'done-all',
+          onPress: () => draft.update(() => createReceiptList(transfer, true)),
+        }}
+        lines={draft.value.lines.filter(isProductLine)}
+        renderLine={renderLine}
+        disabledReason={violation && getProblemMessage(violation)}
+        submitButton={{
+          label: 'Complete receipt',
+          isDisabled: qtyScanned === 0,
+          isLoading: step === 'saving',
+          onPress: () => (qtyMissing > 0 ? setStep('short') : void completeReceipt(false)),
+        }}
+      />
+      <Sheet
+        isOpen={step === 'short'}
+        isFullBleed
+        title={`${formatCount(qtyMissing, 'unit')} short`}
+        subtitle="What happened to the rest?"
+        onClose={() => setStep('scanning')}
+      >
+        <ListRow
+          icon="timelapse"
+          title="Still to come"
+          subtitle="Keep the transfer open"
+          onPress={() => void completeReceipt(false)}
+        />
+        <ListRow
+          icon="delete"
+          tone="danger"
+          title="Lost on the way"
+          subtitle="Write it off and close the transfer"
+          onPress={() => void completeReceipt(true)}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+export function ReceiveTransferScreen({ id }: { id: string }): ReactNode {
+  const query = useTransfer(id);
+  const transfer = query.data;
+  if (transfer && isTransferOpen(transfer)) return <TransferReceipt transfer={transfer} />;
+  return (
+    <ScreenLayout title="Receive transfer" backHref={`/transfer/${id}`}>
+      {transfer ? (
+        <EmptyState
+          icon="swap-horiz"
+          title="Nothing left to receive"
+          message={`${transfer.number} was ${statuses.transfer[transfer.status].label.toLowerCase()}.`}
+          action={{ label: 'View transfer', onPress: () => goBack(`/transfer/${id}`) }}
+        />
+      ) : (
+        <QueryFallback query={query} />
+      )}
+    </ScreenLayout>
+  );
+}

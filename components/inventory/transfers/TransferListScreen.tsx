@@ -1,0 +1,130 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+
+import {
+  Card,
+  EmptyState,
+  IconButton,
+  PagedList,
+  Row,
+  SearchBar,
+  SegmentedControl,
+  SplitView,
+  StatusChip,
+  Text,
+} from '@/components/core';
+import { openStockTask } from '@/components/inventory/stockTasks';
+import { ScreenLayout } from '@/components/shell';
+import { statuses } from '@/constants';
+import { applyReceiptToSummary } from '@/domain/inventory/transfers';
+import type { TransferSummary } from '@/domain/inventory/transferSchemas';
+import { usePermission } from '@/hooks/useSession';
+import { useSplitSelection } from '@/hooks/useSplitSelection';
+import { usePendingTransferReceipts, useTransferList, type TransferView } from '@/hooks/useTransfers';
+import { formatCount, formatRelativeTime } from '@/lib/format';
+
+import { TransferScreen } from './TransferScreen';
+
+const viewOptions: { value: TransferView; label: string }[] = [
+  { value: 'open', label: 'Under way' },
+  { value: 'finished', label: 'Finished' },
+];
+
+function getTransferHref(id: string): string {
+  return `/transfer/${id}`;
+}
+
+function getTransferKey(transfer: TransferSummary): string {
+  return transfer.id;
+}
+
+function setSearch(search: string): void {
+  router.setParams({ search: search || undefined });
+}
+
+export function TransferListScreen(): ReactNode {
+  const canSend = usePermission('warehouse.operate');
+  const { search = '', ...params } = useLocalSearchParams<{ search?: string; view?: string }>();
+  const view = params.view === 'finished' ? 'finished' : 'open';
+  const query = useTransferList(view, search);
+  const getPendingReceipts = usePendingTransferReceipts();
+  const { selectedId, selectItem } = useSplitSelection(getTransferHref);
+
+  function renderTransfer(item: TransferSummary): ReactElement {
+    const receipts = getPendingReceipts(item.id);
+    const transfer = receipts.reduce(applyReceiptToSummary, item);
+    return (
+      <Card isCompact isSelected={transfer.id === selectedId} onPress={() => selectItem(transfer.id)}>
+        <Row canWrap justify="between">
+          <Text variant="titleMedium" isTabular>
+            {transfer.number}
+          </Text>
+          <StatusChip {...statuses.transfer[transfer.status]} />
+        </Row>
+        <Text color="subtle">
+          {transfer.fromLocationName} → {transfer.toLocationName}
+        </Text>
+        <Text variant="bodySmall" color="muted">
+          {formatCount(transfer.qtySent, 'unit')} · sent {formatRelativeTime(transfer.sentAt)}
+        </Text>
+        {receipts.length > 0 && <StatusChip {...statuses.flag.queued} />}
+      </Card>
+    );
+  }
+
+  const empty = search ? (
+    <EmptyState
+      icon="search-off"
+      title="No matching transfers"
+      action={{ label: 'Clear filters', variant: 'secondary', onPress: () => setSearch('') }}
+    />
+  ) : (
+    <EmptyState
+      icon="swap-horiz"
+      title={view === 'open' ? 'No transfers under way' : 'No finished transfers'}
+      message="A transfer moves stock from one store or warehouse to another."
+      action={canSend ? { label: 'Send stock', onPress: () => openStockTask('transfer') } : undefined}
+    />
+  );
+
+  return (
+    <SplitView
+      list={
+        <ScreenLayout
+          title="Transfers"
+          backHref="/more"
+          isScrollable={false}
+          actions={
+            canSend && (
+              <IconButton icon="add" label="New transfer" onPress={() => openStockTask('transfer')} />
+            )
+          }
+          toolbar={
+            <>
+              <SegmentedControl
+                label="Transfers"
+                options={viewOptions}
+                value={view}
+                onChange={(value) => router.setParams({ view: value })}
+              />
+              <SearchBar
+                label="Search transfers"
+                placeholder="Number or note"
+                value={search}
+                onChange={setSearch}
+              />
+            </>
+          }
+        >
+          <PagedList query={query} getItemKey={getTransferKey} renderItem={renderTransfer} empty={empty} />
+        </ScreenLayout>
+      }
+      detail={selectedId && <TransferScreen key={selectedId} id={selectedId} isPane />}
+      placeholder={{
+        icon: 'swap-horiz',
+        title: 'No transfer selected',
+        message: 'Choose one to see what it holds.',
+      }}
+    />
+  );
+}

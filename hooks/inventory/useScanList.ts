@@ -1,0 +1,52 @@
+import { useMemo } from 'react';
+
+import type { Scan } from '@/domain/barcodes/scan';
+import type { ProductReference } from '@/domain/inventory/schemas';
+import { useDraft, type Draft } from '@/hooks/useDraft';
+import {
+  addToLine,
+  createCodeSubject,
+  createProductSubject,
+  EMPTY_SCAN_LIST,
+  removeLine,
+  scanListSchema,
+  setLineQty,
+  updateLine,
+  type ScanList,
+} from '@/lib/inventory/scanList';
+import { serverClock } from '@/store/serverClock';
+
+export interface ScanListActions {
+  addProduct: (product: ProductReference, qty: number) => void;
+  addCode: (scan: Scan) => void;
+  setQty: (key: string, qty: number) => void;
+  markQtyInvalid: (key: string) => void;
+  removeLine: (key: string) => void;
+}
+
+export interface ScanListDraft extends Draft<ScanList> {
+  /** Keeps its identity between scans, so that unchanged rows do not render. */
+  actions: ScanListActions;
+  hasInput: boolean;
+}
+
+function getCorrectedTime(): string {
+  return new Date(serverClock.getTimeMs()).toISOString();
+}
+
+export function useScanList(draftKey: string, initialList = EMPTY_SCAN_LIST): ScanListDraft {
+  const draft = useDraft(draftKey, scanListSchema, initialList);
+  const { update } = draft;
+  const actions = useMemo(
+    (): ScanListActions => ({
+      addProduct: (product, qty) =>
+        update((list) => addToLine(list, createProductSubject(product), qty, getCorrectedTime())),
+      addCode: (scan) => update((list) => addToLine(list, createCodeSubject(scan), 1, getCorrectedTime())),
+      setQty: (key, qty) => update((list) => setLineQty(list, key, qty, getCorrectedTime())),
+      markQtyInvalid: (key) => update((list) => updateLine(list, key, { hasInvalidQty: true })),
+      removeLine: (key) => update((list) => removeLine(list, key)),
+    }),
+    [update],
+  );
+  return { ...draft, actions, hasInput: draft.value !== initialList && draft.value.lines.length > 0 };
+}
