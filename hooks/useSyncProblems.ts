@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { groupBy, throttle } from 'es-toolkit';
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { groupBy } from 'es-toolkit';
+import { useEffect, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { syncApi } from '@/apis/sync';
 import { userApi } from '@/apis/users';
@@ -12,19 +13,14 @@ import { useOutboxStore } from '@/store/outboxState';
 
 import { useAllItemsQuery, useApiQuery } from './useApiQuery';
 import { usePermission } from './useSession';
+import { useThrottledOutbox } from './useThrottledOutbox';
 
-const LIST_UPDATE_INTERVAL_MS = 200;
 /** Keeps the URL within the limit of common proxies. */
 const MAX_CHECKED_KEY_COUNT = 100;
 
-/** A flush changes the outbox many times a second, and redrawing the list each time would slow it down. */
-function subscribeThrottled(listener: () => void): () => void {
-  return useOutboxStore.subscribe(throttle(listener, LIST_UPDATE_INTERVAL_MS));
-}
-
 /** The user's rejected items, then their queued ones. */
 export function useUnsentItems(): OutboxItem[] {
-  const { rejectedItems, queuedItems } = useSyncExternalStore(subscribeThrottled, useOutboxStore.getState);
+  const { rejectedItems, queuedItems } = useThrottledOutbox((state) => state);
   return useMemo(() => [...rejectedItems, ...queuedItems], [rejectedItems, queuedItems]);
 }
 
@@ -87,7 +83,7 @@ export interface DeactivatedUserItems {
 
 /** For a manager: the items that deactivated users left on this device. */
 export function useDeactivatedUsersItems(): DeactivatedUserItems[] {
-  const otherUsersItems = useOutboxStore((state) => state.otherUsersItems);
+  const otherUsersItems = useOutboxStore(useShallow((state) => state.otherUsersItems));
   const isEnabled = usePermission('commands.apply') && otherUsersItems.length > 0;
   const { data: users = [] } = useAllItemsQuery(
     userApi.listUsers,

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import type { EntityType } from '@/domain/api/changeEvents';
 import type { OutboxItem } from '@/lib/outbox/outboxItem';
 
-interface OutboxState {
+export interface OutboxState {
   /** The signed-in user's items that the server has not answered, in sending order. */
   queuedItems: OutboxItem[];
   rejectedItems: OutboxItem[];
