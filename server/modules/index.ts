@@ -17,6 +17,8 @@ import { locationRoutes } from './locations/routes';
 import { orderInvariants } from './orders/invariants';
 import { orderJobHandlers } from './orders/jobs';
 import { orderRoutes } from './orders/routes';
+import { purchasingInvariants } from './purchasing/invariants';
+import { purchasingRoutes } from './purchasing/routes';
 import { scanRoutes } from './scans/routes';
 import { syncRoutes } from './sync/routes';
 import { systemJobHandlers } from './system/jobs';
@@ -32,6 +34,7 @@ export const routes: Route[] = [
   ...inventoryRoutes,
   ...locationRoutes,
   ...orderRoutes,
+  ...purchasingRoutes,
   ...scanRoutes,
   ...syncRoutes,
   ...systemRoutes,
@@ -49,5 +52,6 @@ export const invariants: Invariant[] = [
   ...inventoryInvariants,
   ...orderInvariants,
   ...dispatchInvariants,
+  ...purchasingInvariants,
   ...deliveryInvariants,
 ];

@@ -336,21 +336,48 @@ CREATE TABLE "shipments" (
 CREATE TABLE "purchase_order_lines" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"po_id" uuid NOT NULL,
+	"seq" integer DEFAULT 0 NOT NULL,
 	"product_id" uuid NOT NULL,
 	"qty_ordered" integer NOT NULL,
-	"qty_received" integer DEFAULT 0 NOT NULL
+	"qty_received" integer DEFAULT 0 NOT NULL,
+	"unit_cost" numeric(20, 2),
+	CONSTRAINT "purchase_order_lines_qty_check" CHECK (qty_ordered >= 0 and qty_received >= 0)
 );
 --> statement-breakpoint
 CREATE TABLE "purchase_orders" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"number" text DEFAULT 'PO-' || nextval('purchase_order_numbers') NOT NULL,
 	"supplier" text NOT NULL,
+	"reference" text,
 	"location_id" uuid NOT NULL,
 	"status" "purchase_order_status" DEFAULT 'open' NOT NULL,
 	"expected_date" date NOT NULL,
+	"note" text,
 	"version" integer DEFAULT 1 NOT NULL,
+	"created_by" uuid,
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"closed_by" uuid,
+	"closed_at" timestamp(3) with time zone,
+	"closing_reason" text,
+	"search_text" text GENERATED ALWAYS AS (normalize_text(number || ' ' || supplier || ' ' || coalesce(reference, ''))) STORED NOT NULL,
 	CONSTRAINT "purchase_orders_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
+CREATE TABLE "receipt_lines" (
+	"receipt_id" uuid NOT NULL,
+	"po_line_id" uuid NOT NULL,
+	"qty" integer NOT NULL,
+	CONSTRAINT "receipt_lines_receipt_id_po_line_id_pk" PRIMARY KEY("receipt_id","po_line_id")
+);
+--> statement-breakpoint
+CREATE TABLE "receipts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"po_id" uuid NOT NULL,
+	"location_id" uuid NOT NULL,
+	"reversed_receipt_id" uuid,
+	"reason" text,
+	"created_by" uuid,
+	"occurred_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
@@ -415,6 +442,14 @@ ALTER TABLE "shipments" ADD CONSTRAINT "shipments_dispatched_by_users_id_fk" FOR
 ALTER TABLE "purchase_order_lines" ADD CONSTRAINT "purchase_order_lines_po_id_purchase_orders_id_fk" FOREIGN KEY ("po_id") REFERENCES "public"."purchase_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchase_order_lines" ADD CONSTRAINT "purchase_order_lines_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchase_orders" ADD CONSTRAINT "purchase_orders_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchase_orders" ADD CONSTRAINT "purchase_orders_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchase_orders" ADD CONSTRAINT "purchase_orders_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_lines" ADD CONSTRAINT "receipt_lines_receipt_id_receipts_id_fk" FOREIGN KEY ("receipt_id") REFERENCES "public"."receipts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_lines" ADD CONSTRAINT "receipt_lines_po_line_id_purchase_order_lines_id_fk" FOREIGN KEY ("po_line_id") REFERENCES "public"."purchase_order_lines"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_po_id_purchase_orders_id_fk" FOREIGN KEY ("po_id") REFERENCES "public"."purchase_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_reversed_receipt_id_receipts_id_fk" FOREIGN KEY ("reversed_receipt_id") REFERENCES "public"."receipts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_home_location_id_locations_id_fk" FOREIGN KEY ("home_location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "carriers_name_index" ON "carriers" USING btree (upper(name));--> statement-breakpoint
@@ -460,6 +495,12 @@ CREATE INDEX "shipments_order_id_index" ON "shipments" USING btree ("order_id");
 CREATE INDEX "shipments_tracking_no_index" ON "shipments" USING btree ("tracking_no");--> statement-breakpoint
 CREATE UNIQUE INDEX "shipments_open_tracking_no_index" ON "shipments" USING btree ("tracking_no") WHERE voided_at is null and status <> 'delivered';--> statement-breakpoint
 CREATE INDEX "shipments_in_transit_index" ON "shipments" USING btree ("dispatched_at") WHERE voided_at is null and status = 'in_transit';--> statement-breakpoint
-CREATE INDEX "purchase_order_lines_po_id_index" ON "purchase_order_lines" USING btree ("po_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "purchase_order_lines_po_id_product_id_index" ON "purchase_order_lines" USING btree ("po_id","product_id");--> statement-breakpoint
 CREATE INDEX "purchase_order_lines_product_id_index" ON "purchase_order_lines" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "purchase_orders_created_at_id_index" ON "purchase_orders" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "purchase_orders_status_created_at_id_index" ON "purchase_orders" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "purchase_orders_expected_date_id_index" ON "purchase_orders" USING btree ("expected_date","id");--> statement-breakpoint
+CREATE INDEX "purchase_orders_reference_index" ON "purchase_orders" USING btree ("reference");--> statement-breakpoint
+CREATE INDEX "purchase_orders_search_text_index" ON "purchase_orders" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "receipts_po_id_index" ON "receipts" USING btree ("po_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");

@@ -1,40 +1,109 @@
 import { sql } from 'drizzle-orm';
-import { date, index, integer, pgEnum, pgSequence, pgTable, text } from 'drizzle-orm/pg-core';
-
 import {
+  check,
+  date,
+  index,
+  integer,
+  pgEnum,
+  pgSequence,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
+
+import { purchaseOrderStatusSchema } from '@/domain/purchasing/schemas';
+import {
+  dateTime,
   defineIdColumn,
   defineNowColumn,
   defineReferenceColumn,
+  defineSearchColumn,
+  defineSearchIndex,
   defineVersionColumn,
+  money,
 } from '@/server/db/columns';
 import { products } from '@/server/modules/inventory/tables';
 import { locations } from '@/server/modules/locations/tables';
+import { users } from '@/server/modules/users/tables';
 
-export const purchaseOrderStatus = pgEnum('purchase_order_status', ['open', 'partial', 'received', 'closed']);
+export const purchaseOrderStatus = pgEnum('purchase_order_status', purchaseOrderStatusSchema.enum);
 export const purchaseOrderNumbers = pgSequence('purchase_order_numbers', { startWith: 1001 });
 
-export const purchaseOrders = pgTable('purchase_orders', {
-  id: defineIdColumn(),
-  number: text()
-    .notNull()
-    .unique()
-    .default(sql`'PO-' || nextval('purchase_order_numbers')`),
-  supplier: text().notNull(),
-  locationId: defineReferenceColumn(() => locations.id),
-  status: purchaseOrderStatus().notNull().default('open'),
-  expectedDate: date().notNull(),
-  version: defineVersionColumn(),
-  createdAt: defineNowColumn(),
-});
+export const purchaseOrders = pgTable(
+  'purchase_orders',
+  {
+    id: defineIdColumn(),
+    number: text()
+      .notNull()
+      .unique()
+      .default(sql`'PO-' || nextval('purchase_order_numbers')`),
+    supplier: text().notNull(),
+    reference: text(),
+    locationId: defineReferenceColumn(() => locations.id),
+    status: purchaseOrderStatus().notNull().default('open'),
+    expectedDate: date().notNull(),
+    note: text(),
+    version: defineVersionColumn(),
+    createdBy: uuid().references(() => users.id),
+    createdAt: defineNowColumn(),
+    closedBy: uuid().references(() => users.id),
+    closedAt: dateTime(),
+    closingReason: text(),
+    searchText: defineSearchColumn(`number || ' ' || supplier || ' ' || coalesce(reference, '')`),
+  },
+  (table) => [
+    index().on(table.createdAt, table.id),
+    index().on(table.status, table.createdAt, table.id),
+    index().on(table.expectedDate, table.id),
+    index().on(table.reference),
+    defineSearchIndex(table.searchText),
+  ],
+);
 
+/** A line is never deleted, because a queued receipt can name it: an edit sets `qtyOrdered` to 0 instead. */
 export const purchaseOrderLines = pgTable(
   'purchase_order_lines',
   {
     id: defineIdColumn(),
     poId: defineReferenceColumn(() => purchaseOrders.id),
+    /** The line's index in its purchase order. */
+    seq: integer().notNull().default(0),
     productId: defineReferenceColumn(() => products.id),
     qtyOrdered: integer().notNull(),
     qtyReceived: integer().notNull().default(0),
+    unitCost: money(),
   },
-  (table) => [index().on(table.poId), index().on(table.productId)],
+  (table) => [
+    uniqueIndex().on(table.poId, table.productId),
+    index().on(table.productId),
+    check('purchase_order_lines_qty_check', sql`qty_ordered >= 0 and qty_received >= 0`),
+  ],
+);
+
+/** Append-only. A reversal is a row with `reversedReceiptId`, whose lines have negative quantities. */
+export const receipts = pgTable(
+  'receipts',
+  {
+    id: defineIdColumn(),
+    poId: defineReferenceColumn(() => purchaseOrders.id),
+    locationId: defineReferenceColumn(() => locations.id),
+    reversedReceiptId: uuid().references((): AnyPgColumn => receipts.id),
+    reason: text(),
+    createdBy: uuid().references(() => users.id),
+    occurredAt: dateTime().notNull(),
+  },
+  (table) => [index().on(table.poId)],
+);
+
+export const receiptLines = pgTable(
+  'receipt_lines',
+  {
+    receiptId: defineReferenceColumn(() => receipts.id),
+    poLineId: defineReferenceColumn(() => purchaseOrderLines.id),
+    qty: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.receiptId, table.poLineId] })],
 );
