@@ -59,6 +59,7 @@ export const statuses = {
   return: {
     open: defineStatus('Open', 'warning', 'assignment-return'),
     checked_in: defineStatus('Checked in', 'success', 'check-circle'),
+    cancelled: defineStatus('Cancelled', 'danger', 'cancel'),
   },
   transfer: {
     in_transit: defineStatus('In transit', 'transit', 'local-shipping'),

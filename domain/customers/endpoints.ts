@@ -1,8 +1,15 @@
+import { z } from 'zod';
+
 import { defineEndpoints } from '@/domain/api/endpoint';
 import { createPageSchema, listQuerySchema } from '@/domain/api/pagination';
 import { idParamsSchema, versionSchema } from '@/domain/common/schemas';
 
-import { createCustomerSchema, customerSchema } from './schemas';
+import {
+  createCustomerSchema,
+  customerSchema,
+  duplicateCustomerSchema,
+  duplicateQuerySchema,
+} from './schemas';
 
 export const customerEndpoints = defineEndpoints({
   listCustomers: {
@@ -12,6 +19,15 @@ export const customerEndpoints = defineEndpoints({
     permission: 'customers.manage',
     query: listQuerySchema,
     response: createPageSchema(customerSchema),
+    entityTypes: ['customer'],
+  },
+  listDuplicateCustomers: {
+    method: 'GET',
+    path: '/customers/duplicates',
+    summary: 'List a few customers with the same e-mail address, phone number or name, in that order',
+    permission: 'customers.manage',
+    query: duplicateQuerySchema,
+    response: z.object({ items: z.array(duplicateCustomerSchema) }),
     entityTypes: ['customer'],
   },
   getCustomer: {

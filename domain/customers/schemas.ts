@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   createClearableSchema,
   createTextSchema,
+  idSchema,
   nameSchema,
   optionalPhoneSchema,
 } from '@/domain/common/schemas';
@@ -26,3 +27,18 @@ export const createCustomerSchema = z.object({
   defaultAddress: createTextSchema(500),
 });
 export type CreateCustomer = z.infer<typeof createCustomerSchema>;
+
+export const duplicateQuerySchema = z.object({
+  name: createTextSchema(200).optional(),
+  email: createTextSchema(254).optional(),
+  phone: createTextSchema(40).optional(),
+  /** The customer that is being edited. */
+  excludedId: idSchema.optional(),
+});
+export type DuplicateQuery = z.infer<typeof duplicateQuerySchema>;
+
+export const duplicateCustomerSchema = customerSchema.extend({
+  /** The most specific field that matches. */
+  matchedField: z.enum(['email', 'phone', 'name']),
+});
+export type DuplicateCustomer = z.infer<typeof duplicateCustomerSchema>;

@@ -9,5 +9,6 @@ export * from '@/server/modules/locations/tables';
 export * from '@/server/modules/notifications/tables';
 export * from '@/server/modules/orders/tables';
 export * from '@/server/modules/purchasing/tables';
+export * from '@/server/modules/returns/tables';
 export * from '@/server/modules/system/tables';
 export * from '@/server/modules/users/tables';

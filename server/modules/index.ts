@@ -19,6 +19,8 @@ import { orderJobHandlers } from './orders/jobs';
 import { orderRoutes } from './orders/routes';
 import { purchasingInvariants } from './purchasing/invariants';
 import { purchasingRoutes } from './purchasing/routes';
+import { returnInvariants } from './returns/invariants';
+import { returnRoutes } from './returns/routes';
 import { scanRoutes } from './scans/routes';
 import { syncRoutes } from './sync/routes';
 import { systemJobHandlers } from './system/jobs';
@@ -35,6 +37,7 @@ export const routes: Route[] = [
   ...locationRoutes,
   ...orderRoutes,
   ...purchasingRoutes,
+  ...returnRoutes,
   ...scanRoutes,
   ...syncRoutes,
   ...systemRoutes,
@@ -53,5 +56,6 @@ export const invariants: Invariant[] = [
   ...orderInvariants,
   ...dispatchInvariants,
   ...purchasingInvariants,
+  ...returnInvariants,
   ...deliveryInvariants,
 ];

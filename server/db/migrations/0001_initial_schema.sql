@@ -11,12 +11,15 @@ CREATE TYPE "public"."order_channel" AS ENUM('web', 'marketplace', 'phone', 'sto
 CREATE TYPE "public"."order_status" AS ENUM('new', 'confirmed', 'packed', 'labelled', 'dispatched', 'out_for_delivery', 'delivered', 'cancelled', 'returned');--> statement-breakpoint
 CREATE TYPE "public"."shipment_status" AS ENUM('ready', 'in_transit', 'delivered', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."purchase_order_status" AS ENUM('open', 'partial', 'received', 'closed');--> statement-breakpoint
+CREATE TYPE "public"."return_condition" AS ENUM('resellable', 'damaged');--> statement-breakpoint
+CREATE TYPE "public"."return_status" AS ENUM('open', 'checked_in', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('warehouse', 'driver', 'office', 'manager');--> statement-breakpoint
 CREATE SEQUENCE "public"."transfer_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1001 CACHE 1;--> statement-breakpoint
 CREATE SEQUENCE "public"."box_marks" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1000001 CACHE 1;--> statement-breakpoint
 CREATE SEQUENCE "public"."order_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1001 CACHE 1;--> statement-breakpoint
 CREATE SEQUENCE "public"."tracking_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1000000001 CACHE 1;--> statement-breakpoint
 CREATE SEQUENCE "public"."purchase_order_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1001 CACHE 1;--> statement-breakpoint
+CREATE SEQUENCE "public"."return_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1001 CACHE 1;--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -380,6 +383,34 @@ CREATE TABLE "receipts" (
 	"occurred_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "return_lines" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"return_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"product_id" uuid NOT NULL,
+	"qty" integer NOT NULL,
+	"condition" "return_condition" NOT NULL,
+	CONSTRAINT "return_lines_qty_check" CHECK (qty > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "returns" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" text DEFAULT 'RT-' || nextval('return_numbers') NOT NULL,
+	"status" "return_status" DEFAULT 'open' NOT NULL,
+	"order_id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"order_search_text" text NOT NULL,
+	"reason" text NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"location_id" uuid,
+	"closed_by" uuid,
+	"closed_at" timestamp(3) with time zone,
+	"search_text" text GENERATED ALWAYS AS (normalize_text(number || ' ' || order_search_text)) STORED NOT NULL,
+	CONSTRAINT "returns_number_unique" UNIQUE("number"),
+	CONSTRAINT "returns_location_check" CHECK ((status = 'checked_in') = (location_id is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"user_id" uuid NOT NULL,
 	"key" text NOT NULL,
@@ -450,6 +481,13 @@ ALTER TABLE "receipts" ADD CONSTRAINT "receipts_po_id_purchase_orders_id_fk" FOR
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_reversed_receipt_id_receipts_id_fk" FOREIGN KEY ("reversed_receipt_id") REFERENCES "public"."receipts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "return_lines" ADD CONSTRAINT "return_lines_return_id_returns_id_fk" FOREIGN KEY ("return_id") REFERENCES "public"."returns"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "return_lines" ADD CONSTRAINT "return_lines_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "returns" ADD CONSTRAINT "returns_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "returns" ADD CONSTRAINT "returns_customer_id_customers_id_fk" FOREIGN KEY ("customer_id") REFERENCES "public"."customers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "returns" ADD CONSTRAINT "returns_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "returns" ADD CONSTRAINT "returns_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "returns" ADD CONSTRAINT "returns_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_home_location_id_locations_id_fk" FOREIGN KEY ("home_location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "carriers_name_index" ON "carriers" USING btree (upper(name));--> statement-breakpoint
@@ -503,4 +541,10 @@ CREATE INDEX "purchase_orders_expected_date_id_index" ON "purchase_orders" USING
 CREATE INDEX "purchase_orders_reference_index" ON "purchase_orders" USING btree ("reference");--> statement-breakpoint
 CREATE INDEX "purchase_orders_search_text_index" ON "purchase_orders" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "receipts_po_id_index" ON "receipts" USING btree ("po_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "return_lines_return_id_product_id_condition_index" ON "return_lines" USING btree ("return_id","product_id","condition");--> statement-breakpoint
+CREATE INDEX "returns_created_at_id_index" ON "returns" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "returns_status_created_at_id_index" ON "returns" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "returns_order_id_index" ON "returns" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "returns_customer_id_index" ON "returns" USING btree ("customer_id");--> statement-breakpoint
+CREATE INDEX "returns_search_text_index" ON "returns" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");

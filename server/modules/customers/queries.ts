@@ -1,37 +1,84 @@
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, ne, or, sql, type SQL, type Subquery } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import type { ListQuery, Page } from '@/domain/api/pagination';
-import { customerSchema, type Customer } from '@/domain/customers/schemas';
+import { getSignificantDigits, isPhoneLike } from '@/domain/customers/phone';
+import {
+  customerSchema,
+  type Customer,
+  type DuplicateCustomer,
+  type DuplicateQuery,
+} from '@/domain/customers/schemas';
 import { matchSearchTerm } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
+import { searchPage } from '@/server/db/search';
 import { selectPage } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
 
 import { customers } from './tables';
 
+const MAX_DUPLICATE_COUNT = 3;
+/** Fewer digits are an incomplete number, which many customers share. */
+const MIN_PHONE_DIGIT_COUNT = 7;
+
 export const customerColumns = pick(getTableColumns(customers), customerSchema.keyof().options);
 
-/** Reduces a phone number to its digits without a trunk or exit prefix, so that `020 7946` finds `+44 20 7946`. */
-function normalizeSearchTerm(searchTerm = ''): string {
-  const phoneDigits = /^[\d\s()+./-]+$/.test(searchTerm) && searchTerm.replace(/\D/g, '').replace(/^0+/, '');
-  return phoneDigits || searchTerm;
+function matchPhrase(phrase: string): SQL {
+  return sql`${customers.searchText} like build_search_pattern(${phrase})`;
+}
+
+/** A term of digits is a phone number in any spelling, or else part of a name such as "24/7". */
+function matchCustomer(searchTerm: string): SQL | undefined {
+  if (!isPhoneLike(searchTerm)) return matchSearchTerm(customers.searchText, searchTerm);
+  return or(
+    matchPhrase(searchTerm),
+    matchPhrase(getSignificantDigits(searchTerm) || searchTerm.replace(/\D/g, '')),
+  );
 }
 
 export function listCustomers(db: Database, query: ListQuery): Promise<Page<Customer>> {
-  return selectPage(
-    query,
-    { columns: { name: customers.name, id: customers.id }, direction: 'asc' },
-    (page) =>
-      db
+  const columns = { name: customers.name, id: customers.id };
+  return selectPage(query, { columns, direction: 'asc' }, (page) => {
+    function selectRows(source: Subquery | typeof customers, condition?: SQL): Promise<Customer[]> {
+      return db
         .select(customerColumns)
-        .from(customers)
-        .where(
-          and(page.cursorCondition, matchSearchTerm(customers.searchText, normalizeSearchTerm(query.search))),
-        )
+        .from(source)
+        .where(condition)
         .orderBy(...page.orderBy)
-        .limit(page.limit),
-  );
+        .limit(page.limit);
+    }
+
+    if (!query.search) return selectRows(customers, page.cursorCondition);
+    return searchPage(db, page, {
+      table: customers,
+      filterCondition: page.cursorCondition,
+      indexCondition: matchCustomer(query.search),
+      selectRows,
+    });
+  });
+}
+
+export async function listDuplicateCustomers(
+  db: Database,
+  { name, email, phone = '', excludedId }: DuplicateQuery,
+): Promise<DuplicateCustomer[]> {
+  const phoneDigits = getSignificantDigits(phone);
+  const emailCondition = email ? sql`lower(${customers.email}) = lower(${email})` : sql`false`;
+  const phoneCondition = phoneDigits.length >= MIN_PHONE_DIGIT_COUNT ? matchPhrase(phoneDigits) : sql`false`;
+  const nameCondition = name ? sql`${customers.searchName} = normalize_text(${name})` : sql`false`;
+  const matchedField = sql<DuplicateCustomer['matchedField']>`
+    case when ${emailCondition} then 'email' when ${phoneCondition} then 'phone' else 'name' end`;
+  return db
+    .select({ ...customerColumns, matchedField })
+    .from(customers)
+    .where(
+      and(
+        or(emailCondition, phoneCondition, nameCondition),
+        excludedId ? ne(customers.id, excludedId) : undefined,
+      ),
+    )
+    .orderBy(sql`array_position(array['email', 'phone', 'name'], ${matchedField})`, desc(customers.createdAt))
+    .limit(MAX_DUPLICATE_COUNT);
 }
 
 export async function getCustomer(db: Database, id: string): Promise<Customer> {

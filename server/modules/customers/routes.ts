@@ -4,11 +4,14 @@ import { customerEndpoints } from '@/domain/customers/endpoints';
 import { defineCommand } from '@/server/http/command';
 import { defineRoute } from '@/server/http/route';
 
-import { getCustomer, listCustomers } from './queries';
+import { getCustomer, listCustomers, listDuplicateCustomers } from './queries';
 import { insertCustomers, updateCustomer } from './service';
 
 export const customerRoutes = [
   defineRoute(customerEndpoints.listCustomers, ({ db }, { query }) => listCustomers(db, query)),
+  defineRoute(customerEndpoints.listDuplicateCustomers, async ({ db }, { query }) => ({
+    items: await listDuplicateCustomers(db, query),
+  })),
   defineRoute(customerEndpoints.getCustomer, ({ db }, { params }) => getCustomer(db, params.id)),
   defineCommand(customerEndpoints.createCustomer, async (tx, { body }) => {
     const id = createId();

@@ -1,0 +1,5 @@
+import { customerEndpoints } from '@/domain/customers/endpoints';
+
+import { apiClient } from './client';
+
+export const customerApi = apiClient.bindEndpoints(customerEndpoints);

@@ -1,0 +1,46 @@
+import { and, getTableName, type SQL, type Subquery } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+
+import type { Database } from './pool';
+
+/** How many rows are scanned in sort order, per requested row, before the search indexes are used. */
+const SCAN_FACTOR = 40;
+
+interface PageSearch<Row> {
+  table: PgTable;
+  /** The cursor and the filters. */
+  filterCondition: SQL | undefined;
+  /** The search term, as a condition that the indexes of `table` can answer. */
+  indexCondition: SQL | undefined;
+  /** An equivalent condition that is cheap to evaluate for one row. Defaults to `indexCondition`. */
+  rowCondition?: SQL;
+  /** Selects one sorted page from `source`, which has the name and the columns of `table`. */
+  selectRows: (source: Subquery, condition?: SQL) => Promise<Row[]>;
+}
+
+/**
+ * A broad term fills a page from the first rows in sort order; a selective term is fast only through the
+ * search indexes. The planner often picks the wrong one of the two, so both are forced, the cheaper first.
+ */
+export async function searchPage<Row>(
+  db: Database,
+  page: { orderBy: SQL[]; limit: number },
+  { table, filterCondition, indexCondition, rowCondition = indexCondition, selectRows }: PageSearch<Row>,
+): Promise<Row[]> {
+  const firstRows = db
+    .select()
+    .from(table)
+    .where(filterCondition)
+    .orderBy(...page.orderBy)
+    .limit(page.limit * SCAN_FACTOR);
+  const rows = await selectRows(firstRows.as(getTableName(table)), rowCondition);
+  if (rows.length === page.limit) return rows;
+
+  // A subquery with a limit is planned without regard to the outer sort order.
+  const matches = db
+    .select()
+    .from(table)
+    .where(and(filterCondition, indexCondition))
+    .limit(Number.MAX_SAFE_INTEGER);
+  return selectRows(matches.as(getTableName(table)));
+}
