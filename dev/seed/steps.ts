@@ -1,11 +1,12 @@
 import { seedRoutes } from './deliveries';
+import { seedStockHistory, seedTransfer } from './inventory';
 import { seedLowStockOrder, seedWaitingOrders } from './orders';
 import type { SeedContext } from './seedContext';
 
 export type SeedStep = (seed: SeedContext) => Promise<void>;
 
 /** Run once, after the company is created. */
-export const initialSteps: SeedStep[] = [seedLowStockOrder];
+export const initialSteps: SeedStep[] = [seedStockHistory, seedLowStockOrder];
 
 /** Run at the first start of each business day, so that every role has work waiting. */
-export const dailySteps: SeedStep[] = [seedRoutes, seedWaitingOrders];
+export const dailySteps: SeedStep[] = [seedRoutes, seedWaitingOrders, seedTransfer];

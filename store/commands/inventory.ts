@@ -11,7 +11,7 @@ type PostedBalances = Pick<StockDocument, 'locationId' | 'locationName' | 'occur
   lines: StockBalance[];
 };
 
-function cacheStockBalances({ locationId, locationName, occurredAt, lines }: PostedBalances): void {
+export function cacheStockBalances({ locationId, locationName, occurredAt, lines }: PostedBalances): void {
   const balancesByProductId = keyBy(lines, (line) => line.productId);
   apiCache.updateReplies(inventoryApi.getProduct, (product) => {
     const balance = balancesByProductId[product.id];

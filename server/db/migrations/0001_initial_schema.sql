@@ -507,10 +507,12 @@ CREATE INDEX "product_barcodes_product_id_index" ON "product_barcodes" USING btr
 CREATE UNIQUE INDEX "products_sku_index" ON "products" USING btree (upper(sku));--> statement-breakpoint
 CREATE INDEX "products_active_index" ON "products" USING btree ("name","id","search_text") WHERE archived_at is null;--> statement-breakpoint
 CREATE INDEX "products_archived_index" ON "products" USING btree ("name","id") WHERE archived_at is not null;--> statement-breakpoint
+CREATE INDEX "products_supplier_index" ON "products" USING btree ("supplier") WHERE archived_at is null;--> statement-breakpoint
 CREATE INDEX "products_search_text_index" ON "products" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "stock_levels_low_stock_index" ON "stock_levels" USING btree ("location_id","product_id") WHERE is_low_stock;--> statement-breakpoint
 CREATE INDEX "stock_movements_product_id_occurred_at_id_index" ON "stock_movements" USING btree ("product_id","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "stock_movements_source_id_index" ON "stock_movements" USING btree ("source_id");--> statement-breakpoint
+CREATE INDEX "stock_movements_sales_index" ON "stock_movements" USING btree ("location_id","occurred_at","product_id","on_hand_delta") WHERE type in ('dispatch', 'restock', 'counter_sale');--> statement-breakpoint
 CREATE INDEX "transfer_lines_outstanding_index" ON "transfer_lines" USING btree ("product_id") WHERE qty_received < qty_sent;--> statement-breakpoint
 CREATE INDEX "transfers_sent_at_id_index" ON "transfers" USING btree ("sent_at","id");--> statement-breakpoint
 CREATE INDEX "transfers_status_sent_at_id_index" ON "transfers" USING btree ("status","sent_at","id");--> statement-breakpoint

@@ -94,10 +94,14 @@ export async function lookUpProduct(db: Database, scan: Scan): Promise<Product &
   return { ...product, packQty: qty };
 }
 
-/** Adds its product to each line of a new document. An unknown or archived product is refused. */
+/**
+ * Adds its product to each line of a document. An unknown product is refused, and so is an archived one
+ * that is not in `keptProductIds`, the products that an edited document already has.
+ */
 export async function attachActiveProducts<Line extends { productId: string }>(
   db: Database,
   lines: readonly Line[],
+  keptProductIds?: ReadonlySet<string>,
 ): Promise<(Line & { product: typeof products.$inferSelect })[]> {
   const productIds = lines.map((line) => line.productId);
   const productsById = keyBy(
@@ -108,7 +112,7 @@ export async function attachActiveProducts<Line extends { productId: string }>(
     const field = `lines.${lineIndex}.productId`;
     const product = productsById[line.productId];
     if (!product) throw createUnknownReferenceError(field, line.productId);
-    if (!product.archivedAt) return { ...line, product };
+    if (!product.archivedAt || keptProductIds?.has(product.id)) return { ...line, product };
     const detail = `product ${product.sku} is archived`;
     throw new ProblemError({
       code: 'product_archived',

@@ -59,6 +59,9 @@ export const products = pgTable(
     index('products_archived_index')
       .on(table.name, table.id)
       .where(sql`archived_at is not null`),
+    index()
+      .on(table.supplier)
+      .where(sql`archived_at is null`),
     defineSearchIndex(table.searchText),
   ],
 );
@@ -127,7 +130,13 @@ export const stockMovements = pgTable(
     occurredAt: dateTime().notNull(),
     createdAt: defineNowColumn(),
   },
-  (table) => [index().on(table.productId, table.occurredAt, table.id), index().on(table.sourceId)],
+  (table) => [
+    index().on(table.productId, table.occurredAt, table.id),
+    index().on(table.sourceId),
+    index('stock_movements_sales_index')
+      .on(table.locationId, table.occurredAt, table.productId, table.onHandDelta)
+      .where(sql`type in ('dispatch', 'restock', 'counter_sale')`),
+  ],
 );
 
 /** The source of movements that belong to no other record: a count, an adjustment or a counter sale. */
