@@ -10,7 +10,7 @@ export const syncEndpoints = defineEndpoints({
     path: '/commands/applied',
     summary: "Find which of the user's idempotency keys have taken effect",
     permission: 'account.use',
-    query: z.object({ keys: createListParamSchema(idSchema) }),
+    query: z.object({ keys: createListParamSchema<string>(idSchema) }),
     response: z.object({ keys: z.array(z.string()) }),
     entityTypes: ['order', 'purchase_order', 'route'],
   },
