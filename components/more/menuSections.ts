@@ -26,7 +26,10 @@ export const menuSections: { title: string; entries: MenuEntry[] }[] = [
   },
   {
     title: 'Work',
-    entries: [],
+    entries: [
+      { title: 'Customers', icon: 'people', href: '/customers', permission: 'customers.manage' },
+      { title: 'Returns', icon: 'assignment-return', href: '/returns', permission: 'warehouse.operate' },
+    ],
   },
   {
     title: 'Company',

@@ -3,10 +3,12 @@ import type { UntypedOutboxCommand } from '@/lib/outbox/defineOutboxCommand';
 import { deliveryCommands } from './deliveries';
 import { dispatchCommands } from './dispatch';
 import { inventoryCommands } from './inventory';
+import { returnCommands } from './returns';
 
 /** Every command that the outbox can send. Queued items refer to one by its endpoint's name. */
 export const outboxCommands = Object.values<UntypedOutboxCommand>({
   ...deliveryCommands,
   ...dispatchCommands,
   ...inventoryCommands,
+  ...returnCommands,
 });

@@ -2,7 +2,10 @@ import { and, desc, eq, getTableColumns, or, sql, type SQL, type Subquery } from
 import { pick } from 'es-toolkit';
 
 import type { Page } from '@/domain/api/pagination';
+import { normalizeCode } from '@/domain/barcodes/normalize';
+import type { Scan } from '@/domain/barcodes/scan';
 import type { CustomerReturn, ReturnLine, ReturnListQuery } from '@/domain/returns/schemas';
+import type { ScanMatch } from '@/domain/scans/schemas';
 import { matchFilter, matchSearchTerm } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
 import { searchPage } from '@/server/db/search';
@@ -62,6 +65,19 @@ export async function getReturn(db: Database, id: string): Promise<CustomerRetur
 
 export function listOrderReturns(db: Database, orderId: string): Promise<CustomerReturn[]> {
   return prepareOrderReturnsLookup(db).execute({ orderId });
+}
+
+export async function findScannedReturns(db: Database, scan: Scan): Promise<ScanMatch[]> {
+  const rows = await db
+    .select({
+      id: returns.id,
+      code: returns.number,
+      name: returnColumns.customerName,
+      status: returns.status,
+    })
+    .from(returns)
+    .where(eq(returns.number, normalizeCode(scan.text)));
+  return rows.map((row) => ({ entityType: 'return', ...row }));
 }
 
 export function listReturns(db: Database, query: ReturnListQuery): Promise<Page<CustomerReturn>> {

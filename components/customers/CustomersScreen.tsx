@@ -1,0 +1,58 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
+
+import { IconButton, SearchBar, SplitView } from '@/components/core';
+import { ScreenLayout } from '@/components/shell';
+import type { Customer } from '@/domain/customers/schemas';
+import { useResponsive } from '@/hooks/useResponsive';
+import { useSplitSelection } from '@/hooks/useSplitSelection';
+
+import { CustomerList, customerSearchProps } from './CustomerList';
+import { CustomerScreen } from './CustomerScreen';
+
+function getCustomerHref(id: string): string {
+  return `/customer/${id}`;
+}
+
+export function CustomersScreen(): ReactNode {
+  const { search = '' } = useLocalSearchParams<{ search?: string }>();
+  const { isDesktop } = useResponsive();
+  const { selectedId, selectItem } = useSplitSelection(getCustomerHref);
+  const selectCustomer = useCallback((customer: Customer) => selectItem(customer.id), [selectItem]);
+
+  function openNewCustomer(): void {
+    router.push({ pathname: '/customer/new', params: search ? { search } : {} });
+  }
+
+  const toolbar = (
+    <SearchBar
+      {...customerSearchProps}
+      autoFocus={isDesktop}
+      value={search}
+      onChange={(value) => router.setParams({ search: value || undefined })}
+      actions={
+        <IconButton variant="secondary" icon="person-add" label="New customer" onPress={openNewCustomer} />
+      }
+    />
+  );
+  return (
+    <SplitView
+      list={
+        <ScreenLayout title="Customers" backHref="/more" toolbar={toolbar} isScrollable={false}>
+          <CustomerList
+            search={search}
+            selectedId={selectedId}
+            onSelect={selectCustomer}
+            onCreate={openNewCustomer}
+          />
+        </ScreenLayout>
+      }
+      detail={selectedId ? <CustomerScreen key={selectedId} id={selectedId} isPane /> : null}
+      placeholder={{
+        icon: 'people',
+        title: 'Choose a customer',
+        message: 'Their contact details and orders appear here.',
+      }}
+    />
+  );
+}

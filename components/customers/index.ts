@@ -1,0 +1,4 @@
+export { CustomerPicker } from './CustomerPicker';
+export { CustomerScreen } from './CustomerScreen';
+export { CustomersScreen } from './CustomersScreen';
+export { NewCustomerScreen } from './NewCustomerScreen';
