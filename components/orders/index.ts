@@ -1,3 +1,5 @@
 export { OrderScreen } from './detail/OrderScreen';
-export { OrderCard } from './OrderCard';
+export { EditOrderScreen } from './form/EditOrderScreen';
+export { NewOrderScreen } from './form/NewOrderScreen';
+export { SplitOrderScreen } from './form/SplitOrderScreen';
 export { OrdersScreen } from './OrdersScreen';

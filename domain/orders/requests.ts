@@ -75,7 +75,10 @@ const positionCheck = z.refine<{ lat?: number | null; lng?: number | null }>(
   { path: ['lng'], params: { code: 'incomplete_position' } },
 );
 
-export const createOrderSchema = orderFieldsSchema.check(addressCheck, positionCheck);
+/** A draft supplies its `id`, so that sending it again after a restart cannot create a second order. */
+export const createOrderSchema = orderFieldsSchema
+  .extend({ id: idSchema.optional() })
+  .check(addressCheck, positionCheck);
 export type CreateOrder = z.infer<typeof createOrderSchema>;
 
 /** A line with an `id` changes that line. Only such a line can have a null `productId`, while it is unmapped. */

@@ -28,7 +28,10 @@ export type OrderEventType =
   | 'change_at_source'
   | 'fill_backorder'
   | 'request_label'
-  | 'fail_label';
+  | 'fail_label'
+  | 'open_return'
+  | 'check_in_return'
+  | 'cancel_return';
 
 const orderLineSchema = z.object({
   id: z.string(),

@@ -26,6 +26,9 @@ const eventAppearances: Partial<Record<string, StatusAppearance>> = {
   deliver: statuses.order.delivered,
   restock: { label: 'Restocked', tone: 'warning', icon: 'move-to-inbox' },
   cancel: statuses.order.cancelled,
+  open_return: { ...statuses.return.open, label: 'Return opened' },
+  check_in_return: { ...statuses.return.checked_in, label: 'Return checked in' },
+  cancel_return: { label: 'Return cancelled', tone: 'neutral', icon: 'cancel' },
   complete_return: statuses.order.returned,
 } satisfies Record<OrderEventType, StatusAppearance>;
 

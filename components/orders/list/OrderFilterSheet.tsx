@@ -1,15 +1,8 @@
 import { isEqual } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import {
-  ChipRow,
-  DateField,
-  Field,
-  FilterChip,
-  FilterSheet,
-  MultiChoiceChips,
-  SelectField,
-} from '@/components/core';
+import { ChipRow, DateField, Field, FilterChip, FilterSheet, MultiChoiceChips } from '@/components/core';
+import { LocationField } from '@/components/locations';
 import { channelSchema } from '@/domain/orders/schemas';
 import { orderStatusSchema } from '@/domain/orders/transitions';
 import { useLocations } from '@/hooks/useLocations';
@@ -109,10 +102,8 @@ function FilterFields({ draft, onChange }: FilterFieldsProps): ReactNode {
         onChange={(fulfillmentMethod) => onChange({ fulfillmentMethod })}
       />
       {locations.length > 1 && (
-        <SelectField
-          label="Location"
+        <LocationField
           placeholder="All locations"
-          options={locations.map(({ id, name }) => ({ value: id, label: name }))}
           value={draft.fulfillmentLocationId}
           onChange={(fulfillmentLocationId) => onChange({ fulfillmentLocationId })}
           onClear={() => onChange({ fulfillmentLocationId: undefined })}

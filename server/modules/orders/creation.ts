@@ -76,7 +76,7 @@ export async function createOrder(
   tx: Transaction,
   input: CreateOrder & { currency?: string },
 ): Promise<string> {
-  const id = createId();
+  const id = input.id ?? createId();
   const currency = input.currency ?? (await getCompany(tx.db)).currency;
   const lines = (await attachActiveProducts(tx.db, input.lines)).map(({ product, ...line }) => ({
     ...line,

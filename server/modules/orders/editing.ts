@@ -1,9 +1,11 @@
+import { eq } from 'drizzle-orm';
 import { isEqual, pick, uniq } from 'es-toolkit';
 
 import { isLabelInvalidated, validateOrderEdit } from '@/domain/orders/editRules';
 import { hasRequiredAddress, orderFieldsSchema, type OrderField } from '@/domain/orders/requests';
 import type { Transaction } from '@/server/db/transaction';
-import { assertNoViolation, createInputError } from '@/server/http/problems';
+import { assertNoViolation, createInputError, createUnknownReferenceError } from '@/server/http/problems';
+import { locations } from '@/server/modules/locations/tables';
 
 import { requestLabel } from './labels';
 import { reallocateReservation, saveOrderLines, type ReplacementLine } from './lineEditing';
@@ -105,6 +107,9 @@ export async function saveOrderEdit(
   let lines = changedLines;
   if (order.status === 'confirmed' && (lines || fields.fulfillmentLocationId)) {
     const locationId = fields.fulfillmentLocationId ?? order.fulfillmentLocationId;
+    if ((await tx.db.$count(locations, eq(locations.id, locationId))) === 0) {
+      throw createUnknownReferenceError('fulfillmentLocationId', locationId);
+    }
     lines = await reallocateReservation(tx, order, lines ?? order.lines, { locationId, allowBackorder });
   }
   await recordOrderEvent(tx, order, eventType, {

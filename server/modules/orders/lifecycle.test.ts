@@ -1,19 +1,11 @@
 import { describe, expect, test } from 'vitest';
 
-import { TEST_WAREHOUSE } from '@/tests/helpers/company';
+import { createSingleLineOrder, createTestStore, setOnHand } from '@/tests/helpers/orders';
 import { createTestOrder, createTestProduct, getStockLevel } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
 
 const company = await setUpTestCompany();
 const { manager, office, warehouse, location } = company;
-
-function createOrderOf(product, qty: number, fields = {}) {
-  return createTestOrder(company, { lines: [{ productId: product.id, qty }], ...fields });
-}
-
-function postCount(product, qtyCounted: number, locationId = location.id) {
-  return warehouse.post('/stock/counts', { locationId, lines: [{ productId: product.id, qtyCounted }] });
-}
 
 test('a new order takes its prices from the products unless a line has its own', async () => {
   const product = await createTestProduct(company, { unitPrice: '0.10' });
@@ -46,12 +38,8 @@ test('an order reaches labelled with boxes, a shipment and a history', async () 
 describe('confirm', () => {
   test('refuses a shortage across lines of one product, and names the locations that have it', async () => {
     const product = await createTestProduct(company, { onHand: 3 });
-    const store = await manager.post('/locations', {
-      ...TEST_WAREHOUSE,
-      name: 'Clifton store',
-      type: 'store',
-    });
-    await postCount(product, 9, store.id);
+    const store = await createTestStore(company);
+    await setOnHand(company, product, 9, store.id);
     const line = { productId: product.id, qty: 2 };
     const order = await createTestOrder(company, { lines: [line, line] });
 
@@ -74,7 +62,10 @@ describe('confirm', () => {
 
   test('reserves the last unit for only one of two concurrent orders', async () => {
     const product = await createTestProduct(company, { onHand: 1 });
-    const orders = [await createOrderOf(product, 1), await createOrderOf(product, 1)];
+    const orders = [
+      await createSingleLineOrder(company, product, 1),
+      await createSingleLineOrder(company, product, 1),
+    ];
     const replies = await Promise.all(
       orders.map(({ id }) => office.sendRequest('POST', `/orders/${id}/confirm`)),
     );
@@ -84,15 +75,15 @@ describe('confirm', () => {
 
   test('fills backorders oldest first when stock arrives or is released', async () => {
     const product = await createTestProduct(company, { onHand: 1 });
-    const olderOrder = await createOrderOf(product, 3);
-    const newerOrder = await createOrderOf(product, 2);
+    const olderOrder = await createSingleLineOrder(company, product, 3);
+    const newerOrder = await createSingleLineOrder(company, product, 2);
     for (const { id } of [olderOrder, newerOrder])
       await office.post(`/orders/${id}/confirm`, { allowBackorder: true });
     await expect(warehouse.post(`/orders/${olderOrder.id}/pack`)).rejects.toMatchObject({
       code: 'insufficient_stock',
     });
 
-    await postCount(product, 4);
+    await setOnHand(company, product, 4);
     expect(await office.get(`/orders/${olderOrder.id}`)).toMatchObject({
       isBackordered: false,
       lines: [{ qtyReserved: 3 }],
@@ -113,10 +104,10 @@ describe('confirm', () => {
 test('two orders cannot pack the one unit that a count left', async () => {
   const product = await createTestProduct(company, { onHand: 2 });
   const orders = [
-    await createOrderOf(product, 1, { status: 'confirmed' }),
-    await createOrderOf(product, 1, { status: 'confirmed' }),
+    await createSingleLineOrder(company, product, 1, { status: 'confirmed' }),
+    await createSingleLineOrder(company, product, 1, { status: 'confirmed' }),
   ];
-  await postCount(product, 1);
+  await setOnHand(company, product, 1);
   const replies = await Promise.all(
     orders.map(({ id }) => warehouse.sendRequest('POST', `/orders/${id}/pack`)),
   );
