@@ -20,6 +20,7 @@ export const menuSections: { title: string; entries: MenuEntry[] }[] = [
     title: 'Stock',
     entries: [
       { title: 'Inventory', icon: 'inventory-2', href: '/inventory', permission: 'inventory.read' },
+      { title: 'Purchasing', icon: 'shopping-cart', href: '/purchasing', permission: 'purchasing.manage' },
       { title: 'Counter sale', icon: 'point-of-sale', href: '/stock/sale', permission: 'inventory.sell' },
       { title: 'Transfers', icon: 'swap-horiz', href: '/transfers', permission: 'warehouse.operate' },
     ],

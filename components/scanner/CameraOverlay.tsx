@@ -5,6 +5,8 @@ import { Icon, Text, Touchable } from '@/components/core';
 import { fixedColors, radius, sizes, spacing } from '@/constants';
 
 interface CameraOverlayProps {
+  /** Puts the controls beside the target, as icons. */
+  isCompact: boolean;
   hasTorch: boolean;
   isTorchOn: boolean;
   isEntryOpen: boolean;
@@ -13,6 +15,7 @@ interface CameraOverlayProps {
 }
 
 export function CameraOverlay({
+  isCompact,
   hasTorch,
   isTorchOn,
   isEntryOpen,
@@ -20,24 +23,26 @@ export function CameraOverlay({
   onEntryOpenChange,
 }: CameraOverlayProps): ReactNode {
   return (
-    <View style={styles.overlay}>
-      <View style={styles.target}>
+    <View style={[styles.overlay, isCompact && styles.compactOverlay]}>
+      <View style={[styles.target, isCompact && styles.compactTarget]}>
         <View style={[styles.bracket, styles.topLeft]} />
         <View style={[styles.bracket, styles.topRight]} />
         <View style={[styles.bracket, styles.bottomRight]} />
         <View style={[styles.bracket, styles.bottomLeft]} />
       </View>
-      <View style={styles.controls}>
+      <View style={[styles.controls, isCompact && styles.compactControls]}>
         <Touchable
           aria-label="Enter code"
           aria-expanded={isEntryOpen}
           onPress={() => onEntryOpenChange(!isEntryOpen)}
-          style={[styles.control, styles.entryButton]}
+          style={[styles.control, !isCompact && styles.entryButton]}
         >
           <Icon name="keyboard" size={20} style={styles.controlContent} />
-          <Text variant="labelLarge" style={styles.controlContent}>
-            Enter code
-          </Text>
+          {!isCompact && (
+            <Text variant="labelLarge" style={styles.controlContent}>
+              Enter code
+            </Text>
+          )}
         </Touchable>
         {hasTorch && (
           <Touchable
@@ -60,6 +65,12 @@ export function CameraOverlay({
 
 const styles = StyleSheet.create({
   overlay: { ...StyleSheet.absoluteFill, gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.sm },
+  compactOverlay: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.lg,
+    paddingBottom: spacing.lg,
+  },
   // The shadow dims the picture around the target, which keeps white brackets visible on a white label.
   target: {
     flex: 1,
@@ -69,6 +80,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     boxShadow: `0 0 0 600px ${fixedColors.cameraScrim}`,
   },
+  compactTarget: { alignSelf: 'stretch' },
   bracket: {
     position: 'absolute',
     width: 28,
@@ -84,6 +96,7 @@ const styles = StyleSheet.create({
   bottomRight: { bottom: 0, right: 0, transform: [{ rotate: '180deg' }] },
   bottomLeft: { bottom: 0, left: 0, transform: [{ rotate: '270deg' }] },
   controls: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
+  compactControls: { flexDirection: 'column' },
   control: {
     flexDirection: 'row',
     alignItems: 'center',

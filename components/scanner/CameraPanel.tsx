@@ -3,7 +3,7 @@ import { memo, type ReactNode, useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Row, Stack, Text } from '@/components/core';
-import { fixedColors, radius } from '@/constants';
+import { fixedColors, radius, spacing } from '@/constants';
 import type { Scan } from '@/domain/barcodes/scan';
 import { useIsScreenVisible } from '@/hooks/scanner/useIsScreenVisible';
 import { useIsTopmost } from '@/hooks/scanner/useIsTopmost';
@@ -18,7 +18,10 @@ import { CameraPreview } from './CameraPreview';
 import { CameraSettingsButton } from './CameraSettingsButton';
 import { HardwareScannerInput } from './HardwareScannerInput';
 
+export type CameraSize = 'full' | 'compact' | 'hidden';
+
 interface CameraPanelProps {
+  size: CameraSize;
   status: CameraStatus;
   isEntryOpen: boolean;
   /** Without it, codes that come into view are tracked but not reported. */
@@ -41,6 +44,7 @@ function WakeLock(): ReactNode {
 
 /** The camera with its controls, or the reason why there is none. Memoised, so that a scan does not render it. */
 export const CameraPanel = memo(function CameraPanel({
+  size,
   status,
   isEntryOpen,
   onScan,
@@ -60,12 +64,14 @@ export const CameraPanel = memo(function CameraPanel({
     [filterNewScans, onScanRef],
   );
 
+  const failureTitle = status.state === 'denied' ? 'Camera access is off' : 'No camera available';
+  const settingsButton = <CameraSettingsButton onRetry={() => setAttemptCount(attemptCount + 1)} />;
   return (
     <>
       {isActive && <WakeLock />}
       {isActive && <HardwareScannerInput />}
-      <View style={hasCameraFailed(status) ? styles.hidden : styles.camera}>
-        {isActive && (
+      <View style={hasCameraFailed(status) ? styles.hidden : styles[size]}>
+        {isActive && size !== 'hidden' && (
           <CameraPreview
             key={attemptCount}
             isTorchOn={isTorchOn}
@@ -75,6 +81,7 @@ export const CameraPanel = memo(function CameraPanel({
         )}
         {!hasCameraFailed(status) && (
           <CameraOverlay
+            isCompact={size === 'compact'}
             hasTorch={status.state === 'running' && status.hasTorch}
             isTorchOn={isTorchOn}
             isEntryOpen={isEntryOpen}
@@ -83,20 +90,24 @@ export const CameraPanel = memo(function CameraPanel({
           />
         )}
       </View>
-      {hasCameraFailed(status) && (
+      {hasCameraFailed(status) && size === 'compact' && (
+        <Row padding="xs" style={[styles.notice, styles.compactNotice]}>
+          <Stack isFlexible>
+            <Text variant="titleSmall">{failureTitle}</Text>
+          </Stack>
+          {settingsButton}
+        </Row>
+      )}
+      {hasCameraFailed(status) && size === 'full' && (
         <Row canWrap gap="md" padding="lg" style={styles.notice}>
           <Row gap="md" align="start" style={styles.noticeText}>
             <Icon name="no-photography" />
             <Stack gap="none" isFlexible>
-              <Text variant="titleMedium">
-                {status.state === 'denied' ? 'Camera access is off' : 'No camera available'}
-              </Text>
+              <Text variant="titleMedium">{failureTitle}</Text>
               <Text color="subtle">Use a barcode scanner, or type the code.</Text>
             </Stack>
           </Row>
-          <View style={styles.noticeAction}>
-            <CameraSettingsButton onRetry={() => setAttemptCount(attemptCount + 1)} />
-          </View>
+          <View style={styles.noticeAction}>{settingsButton}</View>
         </Row>
       )}
     </>
@@ -104,7 +115,8 @@ export const CameraPanel = memo(function CameraPanel({
 });
 
 const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
-  camera: { height: 240, backgroundColor: fixedColors.ink },
+  full: { height: 240, backgroundColor: fixedColors.ink },
+  compact: { height: 148, backgroundColor: fixedColors.ink },
   hidden: { display: 'none' },
   notice: {
     borderRadius: radius.panel,
@@ -112,6 +124,7 @@ const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.elevation.level1,
   },
+  compactNotice: { paddingLeft: spacing.lg },
   noticeText: { flexGrow: 100, flexShrink: 1, flexBasis: 240 },
   noticeAction: { flexGrow: 1 },
 }));

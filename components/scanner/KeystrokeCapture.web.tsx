@@ -1,14 +1,39 @@
 import { type ReactNode, useLayoutEffect } from 'react';
 
-import { dispatchHardwareScan } from '@/lib/scanner/hardwareScans';
-import { createKeystrokeDecoder } from '@/lib/scanner/keystrokeDecoder';
+import { dispatchHardwareScan, hardwareScanListeners } from '@/lib/scanner/hardwareScans';
+import { createKeystrokeDecoder, SCAN_TIMEOUT_MS } from '@/lib/scanner/keystrokeDecoder';
 
 const TEXT_FIELD_SELECTOR = 'input:read-write, textarea, select, [contenteditable]';
 
 /** Shared, so that a scan in progress survives a change of screen. */
 const decodeKeystroke = createKeystrokeDecoder();
 
+/** No quantity has eight digits or a letter, so fast typing is never taken for a scan. */
+const QUANTITY_TEXT_PATTERN = /^[\d.,-]{0,7}$/;
+
+let keystrokeRun = { initialText: '', lastTimeMs: -Infinity };
+
+/** Lets keys reach the field. If they turn out to be a scan, restores its text and dispatches the scan. */
+function handleQuantityKeyDown(event: KeyboardEvent, field: HTMLInputElement): void {
+  const isNewRun = event.timeStamp - keystrokeRun.lastTimeMs > SCAN_TIMEOUT_MS;
+  keystrokeRun = {
+    initialText: isNewRun ? field.value : keystrokeRun.initialText,
+    lastTimeMs: event.timeStamp,
+  };
+  const { scannedText } = decodeKeystroke(event);
+  if (!scannedText || QUANTITY_TEXT_PATTERN.test(scannedText) || !hardwareScanListeners.getTopValue()) return;
+  event.preventDefault();
+  event.stopPropagation();
+  field.setRangeText(keystrokeRun.initialText, 0, field.value.length);
+  field.dispatchEvent(new Event('input', { bubbles: true }));
+  field.blur();
+  dispatchHardwareScan(scannedText);
+}
+
 function handleKeyDown(event: KeyboardEvent): void {
+  if (event.target instanceof HTMLInputElement && event.target.dataset.quantityInput) {
+    return handleQuantityKeyDown(event, event.target);
+  }
   if (event.target instanceof Element && event.target.matches(TEXT_FIELD_SELECTOR)) return;
   const { isConsumed, scannedText } = decodeKeystroke(event);
   if (!isConsumed) return;

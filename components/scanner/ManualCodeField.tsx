@@ -5,10 +5,15 @@ import type { Scan } from '@/domain/barcodes/scan';
 
 interface ManualCodeFieldProps {
   hasInitialFocus: boolean;
+  isLabelHidden: boolean;
   onSubmit: (scan: Scan) => void;
 }
 
-export const ManualCodeField = memo(function ManualCodeField({ hasInitialFocus, onSubmit }: ManualCodeFieldProps): ReactNode {
+export const ManualCodeField = memo(function ManualCodeField({
+  hasInitialFocus,
+  isLabelHidden,
+  onSubmit,
+}: ManualCodeFieldProps): ReactNode {
   const [text, setText] = useState('');
 
   function submitText(submittedText: string): void {
@@ -19,7 +24,8 @@ export const ManualCodeField = memo(function ManualCodeField({ hasInitialFocus, 
   return (
     <TextField
       label="Enter code"
-      placeholder="The text under the barcode"
+      isLabelHidden={isLabelHidden}
+      placeholder={isLabelHidden ? 'Enter code' : 'The text under the barcode'}
       value={text}
       onChangeText={setText}
       // A hardware scanner can submit before its last character has reached the state.

@@ -5,9 +5,10 @@ import { Stack } from '@/components/core';
 import { radius } from '@/constants';
 import { useHardwareScanner } from '@/hooks/scanner/useHardwareScanner';
 import { useScanQueue } from '@/hooks/scanner/useScanQueue';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
 import type { CameraStatus, ScanHandler, ScanResult } from '@/lib/scanner/types';
 
-import { CameraPanel, hasCameraFailed } from './CameraPanel';
+import { CameraPanel, hasCameraFailed, type CameraSize } from './CameraPanel';
 import { ManualCodeField } from './ManualCodeField';
 import { ScanFlash } from './ScanFlash';
 import { ScanResultBanner } from './ScanResultBanner';
@@ -21,6 +22,8 @@ interface ScannerViewfinderProps {
   isPaused?: boolean;
   /** A change replaces the last result with `hint`, and leaves the camera running. */
   resetKey?: string | number;
+  /** `compact` suits a viewfinder fixed above a list, and yields its space to the keyboard. `hidden` has no camera. */
+  size?: CameraSize;
 }
 
 function refuseScan(): ScanResult {
@@ -32,16 +35,19 @@ export function ScannerViewfinder({
   hint = 'Ready to scan',
   isPaused = false,
   resetKey,
+  size = 'full',
 }: ScannerViewfinderProps): ReactNode {
   const [cameraStatus, setCameraStatus] = useState<CameraStatus>({ state: 'starting' });
   const [isEntryOpen, setIsEntryOpen] = useState(false);
   const { enqueueScan, lastScan } = useScanQueue(isPaused ? refuseScan : onScan);
+  const cameraSize = useIsKeyboardOpen() && size === 'compact' ? 'hidden' : size;
   useHardwareScanner(enqueueScan);
 
   return (
-    <Stack>
+    <Stack gap={size === 'full' ? 'md' : 'sm'}>
       <View style={styles.frame}>
         <CameraPanel
+          size={cameraSize}
           status={cameraStatus}
           isEntryOpen={isEntryOpen}
           onScan={isPaused ? null : enqueueScan}
@@ -51,8 +57,12 @@ export function ScannerViewfinder({
         <ScanFlash lastScan={lastScan} />
       </View>
       <ScanResultBanner key={resetKey} lastScan={lastScan} hint={hint} />
-      {(isEntryOpen || hasCameraFailed(cameraStatus)) && (
-        <ManualCodeField hasInitialFocus={isEntryOpen} onSubmit={enqueueScan} />
+      {(isEntryOpen || size === 'hidden' || hasCameraFailed(cameraStatus)) && (
+        <ManualCodeField
+          hasInitialFocus={isEntryOpen}
+          isLabelHidden={size !== 'full'}
+          onSubmit={enqueueScan}
+        />
       )}
     </Stack>
   );

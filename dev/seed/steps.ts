@@ -1,12 +1,13 @@
 import { seedRoutes } from './deliveries';
 import { seedStockHistory, seedTransfer } from './inventory';
 import { seedLowStockOrder, seedWaitingOrders } from './orders';
+import { seedExpectedDeliveries, seedPurchasingHistory } from './purchasing';
 import type { SeedContext } from './seedContext';
 
 export type SeedStep = (seed: SeedContext) => Promise<void>;
 
 /** Run once, after the company is created. */
-export const initialSteps: SeedStep[] = [seedStockHistory, seedLowStockOrder];
+export const initialSteps: SeedStep[] = [seedStockHistory, seedPurchasingHistory, seedLowStockOrder];
 
 /** Run at the first start of each business day, so that every role has work waiting. */
-export const dailySteps: SeedStep[] = [seedRoutes, seedWaitingOrders, seedTransfer];
+export const dailySteps: SeedStep[] = [seedRoutes, seedWaitingOrders, seedTransfer, seedExpectedDeliveries];

@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import { MAX_QTY } from '@/domain/common/schemas';
 
 import {
@@ -12,6 +14,10 @@ export const SALES_PERIOD_DAYS = 28;
 
 /** The assumed time from ordering to delivery. */
 export const LEAD_TIME_DAYS = 7;
+
+export function getDefaultExpectedDate(today: string): string {
+  return dayjs(today).add(LEAD_TIME_DAYS, 'day').format('YYYY-MM-DD');
+}
 
 /**
  * Suggests an order when stock, with everything incoming, would be at or below the reorder point after

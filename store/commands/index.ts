@@ -3,6 +3,7 @@ import type { UntypedOutboxCommand } from '@/lib/outbox/defineOutboxCommand';
 import { deliveryCommands } from './deliveries';
 import { dispatchCommands } from './dispatch';
 import { inventoryCommands } from './inventory';
+import { purchasingCommands } from './purchasing';
 import { returnCommands } from './returns';
 
 /** Every command that the outbox can send. Queued items refer to one by its endpoint's name. */
@@ -10,5 +11,6 @@ export const outboxCommands = Object.values<UntypedOutboxCommand>({
   ...deliveryCommands,
   ...dispatchCommands,
   ...inventoryCommands,
+  ...purchasingCommands,
   ...returnCommands,
 });

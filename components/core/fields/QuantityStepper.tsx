@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, useWindowDimensions, View } from 'react-native';
+import { Platform, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { fontFamilies, radius, sizes } from '@/constants';
 import { MAX_QTY } from '@/domain/common/schemas';
@@ -16,6 +16,9 @@ import { useNumberText } from './useNumberText';
 
 const MIN_INPUT_WIDTH = 52;
 const DIGIT_WIDTH = 13;
+
+/** Lets `KeystrokeCapture` recognise a hardware scan that arrives while the quantity has the focus. */
+const scanCaptureProps = Platform.select({ web: { dataSet: { quantityInput: true } } });
 
 export interface QuantityStepperProps extends FieldProps {
   value: number;
@@ -94,6 +97,7 @@ export function QuantityStepper({
             onPress={() => handleStep(-1)}
           />
           <TextInput
+            {...scanCaptureProps}
             ref={ref}
             aria-label={label}
             aria-invalid={Boolean(shownError)}

@@ -56,7 +56,11 @@ async function resolveLines<Line extends OrderedLine>(
   currentLines: readonly PurchaseOrderLine[] = [],
 ): Promise<Line[]> {
   const currentLinesByProductId = keyBy(currentLines, (line) => line.productId);
-  const productLines = await attachActiveProducts(tx.db, lines);
+  const productLines = await attachActiveProducts(
+    tx.db,
+    lines,
+    new Set(Object.keys(currentLinesByProductId)),
+  );
   return productLines.map((line) => {
     const { unitCost = (currentLinesByProductId[line.productId] ?? line.product).unitCost } = line;
     return { ...line, unitCost };

@@ -1,0 +1,70 @@
+import { memo, type ReactNode } from 'react';
+
+import { Card, Row, Stack, StatusChip, Text } from '@/components/core';
+import { getOverdueDayCount } from '@/domain/purchasing/purchaseOrders';
+import type { PurchaseOrderSummary } from '@/domain/purchasing/schemas';
+import { useReceiptDraft } from '@/hooks/purchasing/useReceiptDraft';
+import { createThemedStyles } from '@/hooks/useAppTheme';
+import { useDisplayedSummary } from '@/hooks/usePurchaseOrders';
+import { formatCount } from '@/lib/format';
+import { getDraftUnitCount } from '@/lib/purchasing/receiptDraft';
+
+import { DeliveryProgress } from './DeliveryProgress';
+import { PurchaseOrderChips } from './PurchaseOrderChips';
+
+interface PurchaseOrderCardProps {
+  order: PurchaseOrderSummary;
+  today: string;
+  isLocationShown: boolean;
+  isSelected: boolean;
+  onSelect: (id: string) => void;
+}
+
+export function getRecordKey({ id }: { id: string }): string {
+  return id;
+}
+
+export const PurchaseOrderCard = memo(function PurchaseOrderCard({
+  order: savedOrder,
+  today,
+  isLocationShown,
+  isSelected,
+  onSelect,
+}: PurchaseOrderCardProps): ReactNode {
+  const styles = useStyles();
+  const order = useDisplayedSummary(savedOrder);
+  const draftUnitCount = useReceiptDraft(order.id, getDraftUnitCount);
+  const isOverdue = getOverdueDayCount(order, today) > 0;
+  return (
+    <Card
+      isCompact
+      isSelected={isSelected}
+      onPress={() => onSelect(order.id)}
+      style={isOverdue && !isSelected && styles.overdue}
+    >
+      <Row align="start" gap="md">
+        <Stack gap="xs" isFlexible>
+          <Text variant="titleMedium">{order.supplier}</Text>
+          <Text color="muted" isTabular>
+            {`${order.number} · ${isLocationShown ? order.locationName : formatCount(order.lineCount, 'product')}`}
+          </Text>
+        </Stack>
+        <Stack gap="xs" align="end">
+          <PurchaseOrderChips order={order} />
+        </Stack>
+      </Row>
+      <DeliveryProgress order={order} today={today} />
+      {draftUnitCount > 0 && (
+        <Row>
+          <StatusChip
+            icon="qr-code-scanner"
+            tone="warning"
+            label={`Unfinished receipt: ${formatCount(draftUnitCount, 'unit')}`}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+});
+
+const useStyles = createThemedStyles(({ tones }) => ({ overdue: { borderColor: tones.danger.text } }));

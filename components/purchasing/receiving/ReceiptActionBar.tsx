@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+
+import { ActionBar, Banner, Button, IconButton, Row, Stack } from '@/components/core';
+import { getAllLines } from '@/domain/purchasing/purchaseOrders';
+import type { ReceivingOrder } from '@/domain/purchasing/schemas';
+import { useReceiptDraft } from '@/hooks/purchasing/useReceiptDraft';
+import type { CompletedReceipt } from '@/hooks/purchasing/useReceiptSubmission';
+import { useLocation } from '@/hooks/useLocations';
+import { useOutboxItemStatus } from '@/hooks/useOutbox';
+import { formatCount } from '@/lib/format';
+import { findInvalidLineId, getDraftUnitCount, type ReceiptDraft } from '@/lib/purchasing/receiptDraft';
+
+interface ReceiptActionBarProps {
+  order: ReceivingOrder;
+  completedReceipt: CompletedReceipt | null;
+  onUndo: () => void;
+  onComplete: () => void;
+  onDone: () => void;
+}
+
+function formatHint(order: ReceivingOrder, locationName: string, draft: ReceiptDraft): string {
+  const invalidLineId = findInvalidLineId(draft);
+  const invalidLine = invalidLineId && getAllLines(order).find((line) => line.id === invalidLineId);
+  if (invalidLine) return `Check the quantity of ${invalidLine.name}`;
+  const unitCount = getDraftUnitCount(draft);
+  return unitCount > 0
+    ? `${formatCount(unitCount, 'unit')} into ${locationName}`
+    : 'Scan an item, or enter a quantity above 0';
+}
+
+/** Takes the buttons as `children`, so that a scan renders the hint alone. */
+function DraftTotalBar({
+  order,
+  locationName,
+  children,
+}: {
+  order: ReceivingOrder;
+  locationName: string;
+  children: ReactNode;
+}): ReactNode {
+  const hint = useReceiptDraft(order.id, (draft) => formatHint(order, locationName, draft));
+  return <ActionBar hint={hint}>{children}</ActionBar>;
+}
+
+function ReceiptOutcome({ outboxItemId, unitCount, locationId }: CompletedReceipt): ReactNode {
+  const status = useOutboxItemStatus(outboxItemId);
+  const locationName = useLocation(locationId)?.name ?? 'stock';
+  const units = formatCount(unitCount, 'unit');
+  if (status === 'rejected') return null;
+  return status === 'queued' ? (
+    <Banner
+      tone="warning"
+      icon="cloud-upload"
+      title="Receipt queued"
+      message={`${units} will be added to ${locationName}.`}
+    />
+  ) : (
+    <Banner tone="success" title="Receipt saved" message={`${units} added to ${locationName}.`} />
+  );
+}
+
+export function ReceiptActionBar({
+  order,
+  completedReceipt,
+  onUndo,
+  onComplete,
+  onDone,
+}: ReceiptActionBarProps): ReactNode {
+  const hasUnits = useReceiptDraft(order.id, (draft) => getDraftUnitCount(draft) > 0);
+  const hasInvalidQty = useReceiptDraft(order.id, (draft) => findInvalidLineId(draft) !== undefined);
+  const undoType = useReceiptDraft(order.id, (draft) => draft.additions.at(-1)?.type);
+  const location = useLocation(useReceiptDraft(order.id, (draft) => draft.locationId));
+
+  if (completedReceipt && !hasUnits && !hasInvalidQty) {
+    return (
+      <ActionBar>
+        <Stack gap="sm">
+          <ReceiptOutcome {...completedReceipt} />
+          <Button label="Done" onPress={onDone} />
+        </Stack>
+      </ActionBar>
+    );
+  }
+  return (
+    <DraftTotalBar order={order} locationName={location?.name ?? order.locationName}>
+      <Row>
+        <IconButton
+          variant="secondary"
+          icon="undo"
+          label={undoType === 'receive_all' ? 'Undo receive all' : 'Undo last scan'}
+          isDisabled={!undoType}
+          onPress={onUndo}
+        />
+        <Stack isFlexible>
+          <Button
+            label="Complete receipt"
+            icon="move-to-inbox"
+            isDisabled={!hasUnits || hasInvalidQty}
+            onPress={onComplete}
+          />
+        </Stack>
+      </Row>
+    </DraftTotalBar>
+  );
+}

@@ -1,0 +1,79 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import {
+  memo,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+
+import { EmptyState, SearchBar, VirtualList } from '@/components/core';
+import { getRecordKey } from '@/components/purchasing/PurchaseOrderCard';
+import type { PurchaseOrderLine, ReceivingOrder } from '@/domain/purchasing/schemas';
+import { getReceiptDraft } from '@/hooks/purchasing/useReceiptDraft';
+import { filterBySearch } from '@/lib/filterBySearch';
+
+import { getLineSearchFields } from './lineSearch';
+import { ReceiptLineRow } from './ReceiptLineRow';
+import { ReceiptOptions } from './ReceiptOptions';
+
+const MAX_LINE_COUNT_WITHOUT_SEARCH = 8;
+
+export interface ReceiptLinesHandle {
+  scrollToLine: (lineId: string) => void;
+}
+
+function renderLine(line: PurchaseOrderLine): ReactElement {
+  return <ReceiptLineRow line={line} />;
+}
+
+/** A line that was removed from the order stays listed while the draft has a quantity for it. */
+function getListedLines({ id, lines, removedLines }: ReceivingOrder): PurchaseOrderLine[] {
+  const { qtyByLineId } = getReceiptDraft(id);
+  return [...lines, ...removedLines.filter((line) => line.id in qtyByLineId)];
+}
+
+/** Does not subscribe to the draft: each row reads its own quantity. */
+export const ReceiptLines = memo(function ReceiptLines({
+  order,
+  ref,
+}: {
+  order: ReceivingOrder;
+  ref: Ref<ReceiptLinesHandle>;
+}): ReactNode {
+  const listRef = useRef<FlashListRef<PurchaseOrderLine>>(null);
+  const [search, setSearch] = useState('');
+  const lines = useMemo(() => getListedLines(order), [order]);
+
+  useImperativeHandle(ref, () => ({
+    scrollToLine(lineId) {
+      if (search) setSearch('');
+      const index = lines.findIndex((line) => line.id === lineId);
+      // Rendering other rows waits until the frame with the scan's feedback has been drawn.
+      requestAnimationFrame(() =>
+        setTimeout(() => void listRef.current?.scrollToIndex({ index, animated: false, viewPosition: 0.5 })),
+      );
+    },
+  }));
+
+  return (
+    <VirtualList
+      listRef={listRef}
+      items={filterBySearch(lines, search, getLineSearchFields)}
+      getItemKey={getRecordKey}
+      renderItem={renderLine}
+      header={
+        <>
+          <ReceiptOptions order={order} />
+          {lines.length > MAX_LINE_COUNT_WITHOUT_SEARCH && (
+            <SearchBar label="Find a product" value={search} onChange={setSearch} />
+          )}
+        </>
+      }
+      empty={<EmptyState icon="search-off" title="Not on this purchase order" />}
+    />
+  );
+});

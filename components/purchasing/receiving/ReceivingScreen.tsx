@@ -1,0 +1,113 @@
+import { router } from 'expo-router';
+import { useRef, type ReactNode } from 'react';
+
+import { ConfirmDialog, EmptyState, QueryFallback } from '@/components/core';
+import { PurchaseOrderChips } from '@/components/purchasing/PurchaseOrderChips';
+import { RejectedReceiptBanner } from '@/components/purchasing/RejectedReceiptBanner';
+import { ScannerViewfinder } from '@/components/scanner';
+import { ScreenLayout } from '@/components/shell';
+import type { ReceivingOrder } from '@/domain/purchasing/schemas';
+import { useReceiptScanner } from '@/hooks/purchasing/useReceiptScanner';
+import { useReceiptSubmission } from '@/hooks/purchasing/useReceiptSubmission';
+import { useReceivingOrder } from '@/hooks/usePurchaseOrders';
+import { goBack } from '@/lib/navigation';
+import { useSettingsStore } from '@/store/settings';
+
+import { LinkLineBarcodeSheet } from './LinkLineBarcodeSheet';
+import { ReceiptActionBar } from './ReceiptActionBar';
+import { ReceiptLines, type ReceiptLinesHandle } from './ReceiptLines';
+import { ReceivingMenu } from './ReceivingMenu';
+
+const BACK_HREF = '/warehouse?section=receiving';
+
+function OrderReceiving({ order, isPane }: { order: ReceivingOrder; isPane?: boolean }): ReactNode {
+  const linesRef = useRef<ReceiptLinesHandle>(null);
+  const isCameraHidden = useSettingsStore((settings) => settings.isReceivingCameraHidden);
+  const { scanToLink, ...scanner } = useReceiptScanner(order, (lineId) =>
+    linesRef.current?.scrollToLine(lineId),
+  );
+  const { overReceiptMessage, ...submission } = useReceiptSubmission(order, scanner.showHint);
+
+  return (
+    <ScreenLayout
+      title={`Receive ${order.number}`}
+      subtitle={order.supplier}
+      status={<PurchaseOrderChips order={order} />}
+      actions={<ReceivingMenu poId={order.id} onDraftCleared={scanner.showHint} />}
+      backHref={BACK_HREF}
+      isPane={isPane}
+      isScrollable={false}
+      toolbar={
+        <>
+          <RejectedReceiptBanner poId={order.id} />
+          <ScannerViewfinder
+            size={isCameraHidden ? 'hidden' : 'compact'}
+            hint={scanner.hint.text}
+            resetKey={scanner.hint.revision}
+            isPaused={scanToLink !== null || overReceiptMessage !== null}
+            onScan={scanner.handleScan}
+          />
+        </>
+      }
+      footer={
+        <ReceiptActionBar
+          order={order}
+          completedReceipt={submission.completedReceipt}
+          onUndo={scanner.undoLastAddition}
+          onComplete={() => void submission.completeReceipt()}
+          onDone={() => (isPane ? router.setParams({ selected: undefined }) : goBack(BACK_HREF))}
+        />
+      }
+    >
+      <ReceiptLines ref={linesRef} order={order} />
+      <ConfirmDialog
+        isOpen={overReceiptMessage !== null}
+        icon="warning"
+        title="Receive the extra units?"
+        message={overReceiptMessage ?? ''}
+        confirmLabel="Confirm over-receipt"
+        dismissLabel="Check again"
+        onConfirm={() => void submission.completeReceipt(true)}
+        onClose={submission.cancelOverReceipt}
+      />
+      {scanToLink && (
+        <LinkLineBarcodeSheet
+          code={scanToLink.text}
+          lines={order.lines}
+          onLinked={(product) => scanner.countLinkedScan(scanToLink, product)}
+          onClose={scanner.endLinking}
+        />
+      )}
+    </ScreenLayout>
+  );
+}
+
+export function ReceivingScreen({ id, isPane }: { id: string; isPane?: boolean }): ReactNode {
+  const orderQuery = useReceivingOrder(id);
+  const order = orderQuery.data;
+  if (order && order.status !== 'closed') return <OrderReceiving key={id} order={order} isPane={isPane} />;
+  return (
+    <ScreenLayout
+      title={order ? `Receive ${order.number}` : 'Receiving'}
+      subtitle={order?.supplier}
+      backHref={BACK_HREF}
+      isPane={isPane}
+    >
+      <RejectedReceiptBanner poId={id} />
+      {order ? (
+        <EmptyState
+          icon="lock"
+          title="This purchase order is closed"
+          message="Ask the office to reopen it if goods have arrived. Anything you scanned is kept."
+          action={{
+            label: 'View purchase order',
+            variant: 'secondary',
+            onPress: () => router.push(`/purchase-order/${id}`),
+          }}
+        />
+      ) : (
+        <QueryFallback query={orderQuery} />
+      )}
+    </ScreenLayout>
+  );
+}

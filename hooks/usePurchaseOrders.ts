@@ -1,0 +1,157 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
+
+import { purchasingApi } from '@/apis/purchasing';
+import { applyReceipt } from '@/domain/purchasing/receipts';
+import { createReceiptSchema, type PurchaseOrderListQuery } from '@/domain/purchasing/requests';
+import type {
+  PurchaseOrder,
+  PurchaseOrderSummary,
+  ReceivingOrder,
+  ReorderSuggestions,
+} from '@/domain/purchasing/schemas';
+import { cachePurchaseOrder, purchasingCommands } from '@/store/commands/purchasing';
+import { useOutboxStore } from '@/store/outboxState';
+import { apiCache } from '@/store/queryCache';
+
+import { useApiFile, type ApiFile } from './useApiFile';
+import { useApiMutation, type ApiMutation } from './useApiMutation';
+import { useAllItemsQuery, useApiQuery, useListQuery, type ListQueryResult } from './useApiQuery';
+import { useDefaultLocation } from './useDefaultLocation';
+import { usePendingCommands } from './useOutbox';
+import { usePermission } from './useSession';
+
+type OrderQuery<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused' | 'refetch'>;
+
+export function useHasQueuedReceipt(poId: string): boolean {
+  return usePendingCommands(purchasingCommands.createReceipt).some(
+    ({ request }) => request.body.poId === poId,
+  );
+}
+
+export function useHasRejectedReceipt(poId: string): boolean {
+  return useOutboxStore(({ rejectedItems }) =>
+    rejectedItems.some(
+      ({ action, payload }) =>
+        action === purchasingApi.createReceipt.name &&
+        createReceiptSchema.safeParse(payload.body).data?.poId === poId,
+    ),
+  );
+}
+
+/** Returns a function that adds the receipts in the outbox to a purchase order. */
+function useQueuedReceipts(): <Order extends ReceivingOrder>(order: Order) => Order {
+  const receipts = usePendingCommands(purchasingCommands.createReceipt);
+  return useCallback(
+    (order) => {
+      const lines = receipts.flatMap(({ request: { body } }) => (body.poId === order.id ? body.lines : []));
+      return lines.length > 0 ? applyReceipt(order, lines) : order;
+    },
+    [receipts],
+  );
+}
+
+function findCachedOrder(id: string): ReceivingOrder | undefined {
+  return (
+    apiCache.getListItems(purchasingApi.listReceivingOrders).find((order) => order.id === id) ??
+    apiCache.getReply(purchasingApi.getPurchaseOrder, { params: { id } })
+  );
+}
+
+/** Returns a list row with its queued receipts applied. */
+export function useDisplayedSummary(order: PurchaseOrderSummary | ReceivingOrder): PurchaseOrderSummary {
+  const applyQueuedReceipts = useQueuedReceipts();
+  const hasQueuedReceipt = useHasQueuedReceipt(order.id);
+  const orderWithLines = hasQueuedReceipt && ('lines' in order ? order : findCachedOrder(order.id));
+  return orderWithLines ? applyQueuedReceipts(orderWithLines) : order;
+}
+
+export function usePurchaseOrders(
+  query: Omit<PurchaseOrderListQuery, 'pageSize'>,
+): ListQueryResult<PurchaseOrderSummary> {
+  return useListQuery(purchasingApi.listPurchaseOrders, { query });
+}
+
+export function usePurchaseOrder(id: string | null): OrderQuery<PurchaseOrder> {
+  const { data, error, isPaused, refetch } = useApiQuery(
+    purchasingApi.getPurchaseOrder,
+    id ? { params: { id } } : null,
+  );
+  const applyQueuedReceipts = useQueuedReceipts();
+  const order = useMemo(() => data && applyQueuedReceipts(data), [data, applyQueuedReceipts]);
+  return { data: order, error, isPaused, refetch };
+}
+
+/** The open and partial purchase orders of `locationId`, or of every location. */
+export function useReceivingOrders(
+  locationId: string | undefined,
+  staleTimeMs?: number,
+): UseQueryResult<ReceivingOrder[]> {
+  const request = usePermission('warehouse.operate') ? { query: { locationId } } : null;
+  return useAllItemsQuery(purchasingApi.listReceivingOrders, request, { staleTimeMs });
+}
+
+/** The awaited purchase orders of the user's location. They are kept current all session, for use offline. */
+export function useReceivingWorkingSet(): UseQueryResult<ReceivingOrder[]> {
+  return useReceivingOrders(useDefaultLocation().defaultLocationId ?? undefined, 60_000);
+}
+
+/** Reads an order from its own query or from a receiving list, so that it also opens offline for the first time. */
+export function useReceivingOrder(id: string): OrderQuery<ReceivingOrder> {
+  const { data, dataUpdatedAt, error, isPaused, refetch } = useApiQuery(purchasingApi.getPurchaseOrder, {
+    params: { id },
+  });
+  const workingSet = useReceivingWorkingSet();
+  const applyQueuedReceipts = useQueuedReceipts();
+  const newerOrders = workingSet.dataUpdatedAt > dataUpdatedAt ? workingSet.data : undefined;
+  const newestOrder = newerOrders?.find((order) => order.id === id) ?? data;
+  const order = useMemo(() => {
+    const cachedOrder = newestOrder ?? findCachedOrder(id);
+    return cachedOrder && applyQueuedReceipts(cachedOrder);
+  }, [id, newestOrder, applyQueuedReceipts]);
+  return { data: order, error, isPaused, refetch };
+}
+
+export function useSupplierSuggestions(search: string): string[] {
+  const request = { query: { search } };
+  return (
+    useApiQuery(purchasingApi.suggestSuppliers, request, { isPreviousDataKept: true }).data?.suppliers ?? []
+  );
+}
+
+export function useReorderSuggestions(locationId: string): UseQueryResult<ReorderSuggestions> {
+  return useApiQuery(purchasingApi.getReorderSuggestions, locationId ? { query: { locationId } } : null);
+}
+
+export function usePurchaseOrderPdf(): ApiFile<typeof purchasingApi.renderPurchaseOrder> {
+  return useApiFile(purchasingApi.renderPurchaseOrder);
+}
+
+const mutationOptions = { entityTypes: ['purchase_order'], cacheReply: cachePurchaseOrder } as const;
+
+export function useCreatePurchaseOrder(): ApiMutation<typeof purchasingApi.createPurchaseOrder> {
+  return useApiMutation(purchasingApi.createPurchaseOrder, mutationOptions);
+}
+
+export function useUpdatePurchaseOrder(): ApiMutation<typeof purchasingApi.updatePurchaseOrder> {
+  return useApiMutation(purchasingApi.updatePurchaseOrder, mutationOptions);
+}
+
+export function useClosePurchaseOrder(): ApiMutation<typeof purchasingApi.closePurchaseOrder> {
+  return useApiMutation(purchasingApi.closePurchaseOrder, mutationOptions);
+}
+
+export function useReopenPurchaseOrder(): ApiMutation<typeof purchasingApi.reopenPurchaseOrder> {
+  return useApiMutation(purchasingApi.reopenPurchaseOrder, mutationOptions);
+}
+
+export function useReverseReceipt(): ApiMutation<typeof purchasingApi.reverseReceipt> {
+  return useApiMutation(purchasingApi.reverseReceipt, {
+    ...mutationOptions,
+    entityTypes: ['purchase_order', 'product'],
+  });
+}
+
+export function useReorderProducts(): ApiMutation<typeof purchasingApi.reorderProducts> {
+  return useApiMutation(purchasingApi.reorderProducts, { entityTypes: ['purchase_order'] });
+}
