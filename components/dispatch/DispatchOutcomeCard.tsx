@@ -23,20 +23,20 @@ function describeOutcome(order: DispatchOrder, outcome: DispatchOutcome): Outcom
       return {
         icon: 'check-circle',
         tone: 'success',
-        title: `${order.number} dispatched`,
+        title: 'Dispatched',
         message: `${formatBoxCount(order.boxMarks.length)} · ${describeHandover(order).text}`,
       };
     case 'queued':
       return {
         ...statuses.flag.queued,
-        title: `${order.number} queued`,
+        title: 'Queued',
         message: 'Kept on this device until the server has it. You can carry on.',
       };
     case 'rejected':
       return {
         icon: 'sync-problem',
         tone: 'danger',
-        title: 'Dispatch not saved',
+        title: 'Not saved',
         message: outcome.reason,
         link: { label: 'Open Sync problems', href: '/sync-problems' },
       };
@@ -72,7 +72,7 @@ export function DispatchOutcomeCard({
       <Row gap="lg" role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite">
         <IconBox icon={icon} tone={tone} size="large" />
         <Stack gap="xs" isFlexible>
-          <Text variant="titleMedium" color={tone}>
+          <Text variant="titleLarge" color={tone}>
             {title}
           </Text>
           <Text color="subtle">{message}</Text>

@@ -2,18 +2,9 @@ import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import {
-  ActionBar,
-  ActionMenu,
-  Button,
-  ListRow,
-  QueryFallback,
-  Section,
-  StatusChip,
-} from '@/components/core';
+import { ActionBar, ActionMenu, Banner, Button, ListRow, QueryFallback, Section } from '@/components/core';
 import { ScannerViewfinder } from '@/components/scanner';
 import { ScreenLayout } from '@/components/shell';
-import { statuses } from '@/constants';
 import type { Packaging } from '@/domain/dispatch/scanCheck';
 import type { DispatchOrder } from '@/domain/dispatch/schemas';
 import { useDispatchFlow } from '@/hooks/dispatch/useDispatchFlow';
@@ -21,6 +12,7 @@ import { useDispatchOrder } from '@/hooks/useDispatch';
 import { usePrintLabels } from '@/hooks/usePrintLabels';
 
 import { DispatchOutcomeCard } from './DispatchOutcomeCard';
+import { NextOrderSection } from './NextOrderSection';
 import { describeHandover, formatBoxCount } from './orderTexts';
 import { PackagingChecklist } from './PackagingChecklist';
 
@@ -47,10 +39,8 @@ function OrderDispatch({
   onOpenOrder,
   isPane,
 }: Omit<DispatchScreenProps, 'id'> & { order: DispatchOrder }): ReactNode {
-  const { outcome, scanned, canConfirm, handleScan, confirmDispatch, clearScans } = useDispatchFlow(
-    order,
-    onOpenOrder,
-  );
+  const { outcome, scanned, canConfirm, resetCount, handleScan, confirmDispatch, clearScans, openOrder } =
+    useDispatchFlow(order, onOpenOrder);
   const { printLabels } = usePrintLabels();
   const handover = describeHandover(order);
   const hasScans = scanned.boxMarks.length > 0 || scanned.trackingNo !== null;
@@ -76,15 +66,8 @@ function OrderDispatch({
 
   return (
     <ScreenLayout
-      title={`Dispatch ${order.number}`}
-      subtitle={order.customerName}
-      status={
-        outcome && (
-          <StatusChip
-            {...(outcome.state === 'queued' ? statuses.flag.queued : statuses.order[order.status])}
-          />
-        )
-      }
+      title={order.number}
+      subtitle={`Dispatch · ${order.customerName}`}
       actions={menu}
       backHref={BACK_HREF}
       isPane={isPane}
@@ -93,16 +76,19 @@ function OrderDispatch({
       {outcome && <DispatchOutcomeCard order={order} outcome={outcome} />}
       <ScannerViewfinder
         onScan={handleScan}
+        resetKey={resetCount}
         hint={outcome ? 'Scan the next label or box mark' : 'Scan each box mark and the label'}
       />
-      {!outcome && (
+      {outcome ? (
+        <NextOrderSection previousOrder={order} onSelect={openOrder} />
+      ) : (
         <>
+          {order.note ? (
+            <Banner tone="warning" icon="sticky-note-2" title="Note" message={order.note} />
+          ) : null}
           <PackagingChecklist expected={order} scanned={scanned} />
           <Section>
             <ListRow icon={handover.icon} tone="transit" title="Leaves with" subtitle={handover.text} />
-            {order.note ? (
-              <ListRow icon="sticky-note-2" tone="warning" title="Note" subtitle={order.note} />
-            ) : null}
           </Section>
         </>
       )}

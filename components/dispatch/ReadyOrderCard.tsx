@@ -10,8 +10,8 @@ import { describeHandover, formatBoxCount, formatOrderNumbers } from './orderTex
 
 interface ReadyOrderCardProps {
   order: DispatchOrder;
-  isQueued: boolean;
-  isSelected: boolean;
+  isQueued?: boolean;
+  isSelected?: boolean;
   onSelect: (id: string) => void;
 }
 
@@ -33,15 +33,17 @@ export const ReadyOrderCard = memo(function ReadyOrderCard({
 
   return (
     <Card isCompact isSelected={isSelected} onPress={() => onSelect(order.id)}>
-      <Row align="start" gap="md">
-        <Stack gap="xs" isFlexible>
-          <Text variant="titleMedium">{order.customerName}</Text>
-          <Text color="subtle" isTabular>
+      <Row gap="md">
+        <Stack isFlexible>
+          <Text variant="titleMedium" isTabular>
             {formatOrderNumbers(order)}
           </Text>
         </Stack>
         {isQueued ? <StatusChip {...statuses.flag.queued} /> : progressChip}
       </Row>
+      <Text variant="bodyLarge" color="subtle">
+        {order.customerName}
+      </Text>
       <Row>
         <Icon name={handover.icon} size={16} color="muted" />
         <Stack isFlexible>

@@ -32,7 +32,11 @@ function OrderRestock({ order }: { order: DispatchOrder }): ReactNode {
   const canWriteOff = usePermission('parcels.write_off');
   const [isLostSheetOpen, setIsLostSheetOpen] = useState(false);
   const orderHref = `/order/${order.id}`;
-  const layoutProps = { title: `Restock ${order.number}`, subtitle: order.customerName, backHref: orderHref };
+  const layoutProps = {
+    title: order.number,
+    subtitle: `Restock · ${order.customerName}`,
+    backHref: orderHref,
+  };
 
   function finishRestock(title: string, { isBackordered }: Order): void {
     draft.clear();

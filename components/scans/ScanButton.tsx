@@ -21,12 +21,5 @@ export function ScanButton(): ReactNode {
   );
   useHardwareScanner(enqueueScan, { isFallback: true });
 
-  return (
-    <IconButton
-      variant="secondary"
-      icon="qr-code-scanner"
-      label="Scan a code"
-      onPress={() => router.navigate('/scan')}
-    />
-  );
+  return <IconButton icon="qr-code-scanner" label="Scan a code" onPress={() => router.navigate('/scan')} />;
 }

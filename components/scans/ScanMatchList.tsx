@@ -21,7 +21,7 @@ export function ScanMatchList({ matches }: { matches: readonly ScanMatch[] }): R
   const isVoided = matches.some((match) => match.packaging?.isVoided);
   return (
     <Section
-      title={matches.length > 1 ? 'Which one?' : 'Old code of'}
+      title={matches.length > 1 ? 'Which one?' : 'It belonged to'}
       caption={
         isVoided
           ? 'This code stopped working when the order was unpacked, changed, restocked or cancelled.'

@@ -1,7 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { ListRow, QueryView, Section } from '@/components/core';
+import { LinkBarcodeSheet } from '@/components/inventory';
 import { ScannerViewfinder } from '@/components/scanner';
 import { ScreenLayout } from '@/components/shell';
 import { cleanScanText } from '@/domain/barcodes/scan';
@@ -15,7 +16,7 @@ import { UnknownCodeActions } from './UnknownCodeActions';
 function ScannableCodes(): ReactNode {
   const canReadOrders = usePermission('orders.read');
   const canDispatch = usePermission('warehouse.operate');
-  const orderAction = canDispatch ? 'Starts its dispatch, or opens its order' : 'Opens its order';
+  const orderAction = canDispatch ? 'Opens its dispatch or order' : 'Opens its order';
   return (
     <Section title="What you can scan">
       <ListRow
@@ -42,6 +43,7 @@ function ScannableCodes(): ReactNode {
 export function ScanScreen(): ReactNode {
   const { code, symbology } = useLocalSearchParams<{ code?: string; symbology?: string }>();
   const lookupQuery = useScanMatches(code ? { code, symbology } : null);
+  const [isLinking, setIsLinking] = useState(false);
   const openScan = useScanOpener({
     onOpen: (href) => router.replace(href),
     onUnresolved: (query) => router.setParams(query),
@@ -49,19 +51,26 @@ export function ScanScreen(): ReactNode {
 
   return (
     <ScreenLayout title="Scan">
-      <ScannerViewfinder onScan={openScan} hint="Scan any barcode to open it" />
+      <ScannerViewfinder onScan={openScan} hint="Scan any barcode to open it" isPaused={isLinking} />
       {code ? (
         <QueryView query={lookupQuery}>
           {({ matches }) =>
             matches.length > 0 ? (
               <ScanMatchList matches={matches} />
             ) : (
-              <UnknownCodeActions code={cleanScanText(code)} />
+              <UnknownCodeActions code={cleanScanText(code)} onLinkBarcode={() => setIsLinking(true)} />
             )
           }
         </QueryView>
       ) : (
         <ScannableCodes />
+      )}
+      {isLinking && (
+        <LinkBarcodeSheet
+          code={code}
+          onLinked={(product) => router.replace(`/product/${product.id}`)}
+          onClose={() => setIsLinking(false)}
+        />
       )}
     </ScreenLayout>
   );

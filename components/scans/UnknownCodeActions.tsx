@@ -7,11 +7,18 @@ import { useOpenTab } from '@/hooks/useOpenTab';
 import { usePermission } from '@/hooks/useSession';
 
 /** What the user's role can do with a code that identifies no record. */
-export function UnknownCodeActions({ code }: { code: string }): ReactNode {
+export function UnknownCodeActions({
+  code,
+  onLinkBarcode,
+}: {
+  code: string;
+  onLinkBarcode: () => void;
+}): ReactNode {
   const openTab = useOpenTab();
   const canReadOrders = usePermission('orders.read');
   const canBeProduct = getOwnCodeType(code) === null;
   const canCreateProduct = usePermission('products.manage') && canBeProduct;
+  const canLinkBarcode = usePermission('warehouse.operate') && canBeProduct;
 
   if (!canReadOrders) {
     return (
@@ -21,7 +28,8 @@ export function UnknownCodeActions({ code }: { code: string }): ReactNode {
     );
   }
   return (
-    <Section title="Nothing has this code" caption={code}>
+    <Section title="What you can do" caption={`Nothing in Loadbay has the code ${code}.`}>
+      {canLinkBarcode && <ListRow icon="link" title="Link to a product" onPress={onLinkBarcode} />}
       {canCreateProduct && (
         <ListRow
           icon="add"

@@ -2,6 +2,7 @@ import type { Href } from 'expo-router';
 import { type ReactNode, use } from 'react';
 
 import { Screen, ScreenHeader, type ScreenHeaderProps, type ScreenProps } from '@/components/core';
+import { ScanButton } from '@/components/scans/ScanButton';
 import { useDocumentTitle } from '@/hooks/useBrowserPage';
 import { goBack } from '@/lib/navigation';
 
@@ -45,6 +46,7 @@ export function ScreenLayout({
       actions={
         <>
           {actions}
+          {isTabRoot && !isPane && <ScanButton />}
           {!isPane && <SyncBadge isCompact={!isTabRoot || actions !== undefined} />}
         </>
       }

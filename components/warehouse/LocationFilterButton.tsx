@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import { IconButton, OptionSheet } from '@/components/core';
-import { useLocations } from '@/hooks/useLocations';
+import { IconButton, OptionSheet, type Option } from '@/components/core';
+import { useLocationOptions } from '@/components/locations/LocationField';
 
 export const ALL_LOCATIONS = 'all';
 
@@ -12,13 +12,13 @@ interface LocationFilterButtonProps {
 }
 
 export function LocationFilterButton({ value, onChange }: LocationFilterButtonProps): ReactNode {
-  const { data: locations = [] } = useLocations();
+  const locationOptions = useLocationOptions();
   const [isOpen, setIsOpen] = useState(false);
-  if (locations.length < 2) return null;
+  if (locationOptions.length < 2) return null;
 
-  const options = [
-    { value: ALL_LOCATIONS, label: 'All locations' },
-    ...locations.map(({ id, name, address }) => ({ value: id, label: name, description: address })),
+  const options: Option[] = [
+    { value: ALL_LOCATIONS, label: 'All locations', icon: 'apps' },
+    ...locationOptions,
   ];
   return (
     <>

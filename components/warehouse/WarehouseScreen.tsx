@@ -1,10 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { SearchBar, SplitView } from '@/components/core';
 import { DispatchScreen, ReadyOrderList } from '@/components/dispatch';
 import { ScreenLayout } from '@/components/shell';
+import { findOrderByPackaging } from '@/domain/dispatch/scanCheck';
+import { recordPackagingScan } from '@/hooks/dispatch/usePackagingScans';
 import { useDefaultLocation } from '@/hooks/useDefaultLocation';
+import { useReadyOrders } from '@/hooks/useDispatch';
 import { useLocation } from '@/hooks/useLocations';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
 
@@ -39,13 +42,27 @@ export function WarehouseScreen(): ReactNode {
   const locationFilter = params.locationId ?? defaultLocationId ?? ALL_LOCATIONS;
   const locationId = locationFilter === ALL_LOCATIONS ? undefined : locationFilter;
   const location = useLocation(locationId ?? null);
+  const { data: readyOrders = [] } = useReadyOrders(locationId);
+  const [searchResetCount, setSearchResetCount] = useState(0);
+
+  /** A hardware scanner types into the search field while that has the focus. */
+  function openScannedOrder(text: string): void {
+    const order = findOrderByPackaging(readyOrders, text);
+    if (!order) return;
+    recordPackagingScan('dispatch', order, text);
+    setSearch('');
+    setSearchResetCount(searchResetCount + 1);
+    selectItem(order.id);
+  }
 
   const toolbar = (
     <>
       <SearchBar
+        key={searchResetCount}
         label={searchLabel}
         value={search}
         onChange={setSearch}
+        onSubmit={openScannedOrder}
         actions={
           <LocationFilterButton
             value={locationFilter}

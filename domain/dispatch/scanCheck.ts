@@ -5,6 +5,7 @@ import type { Violation } from '@/domain/api/problems';
 import { getScanCandidates, isTrackingNoMatch } from '@/domain/barcodes/candidates';
 import { normalizeCode } from '@/domain/barcodes/normalize';
 import { getOwnCodeType } from '@/domain/barcodes/ownCodes';
+import type { Order } from '@/domain/orders/schemas';
 import { createInvalidTransition, validateTransition, type OrderStatus } from '@/domain/orders/transitions';
 
 /** Box marks and a label: those that an order has, or those of them that were scanned. */
@@ -20,6 +21,10 @@ export type PackagingScan =
   | { part: 'box' | 'label'; outcome: 'mismatch' }
   | { part: 'box'; outcome: 'match' | 'duplicate'; boxNumber: number; scanned: Packaging }
   | { part: 'label'; outcome: 'match' | 'duplicate'; scanned: Packaging };
+
+export function getPackaging({ boxes, shipment }: Order): Packaging {
+  return { boxMarks: boxes.map((box) => box.mark), trackingNo: shipment?.trackingNo ?? null };
+}
 
 /** Checks one scanned `text` against `expected`, and returns `scanned` with it included. */
 export function evaluatePackagingScan(expected: Packaging, scanned: Packaging, text: string): PackagingScan {
@@ -43,10 +48,10 @@ export function evaluatePackagingScan(expected: Packaging, scanned: Packaging, t
 }
 
 /** Returns the order that has `text` as a box mark or as its label. */
-export function findOrderByPackaging<Order extends Packaging>(
-  orders: readonly Order[],
+export function findOrderByPackaging<Item extends Packaging>(
+  orders: readonly Item[],
   text: string,
-): Order | undefined {
+): Item | undefined {
   const { exactCode, trackingNos } = getScanCandidates({ text });
   return orders.find(
     ({ boxMarks, trackingNo }) =>

@@ -29,6 +29,7 @@ interface DispatchFlow {
   handleScan: (scan: Scan) => Promise<ScanResult>;
   confirmDispatch: () => void;
   clearScans: () => void;
+  openOrder: (id: string) => void;
 }
 
 function useDispatchOutcome(order: DispatchOrder): DispatchOutcome | null {
@@ -63,15 +64,19 @@ export function useDispatchFlow(order: DispatchOrder, onOpenOrder: (id: string) 
     setResetCount((count) => count + 1);
   }
 
+  function openOrder(id: string): void {
+    resetScanResult();
+    onOpenOrder(id);
+  }
+
   function checkScan({ text }: Scan): ScanResult {
     const result = recordPackagingScan('dispatch', order, text);
     const otherOrder = result.outcome === 'mismatch' && findOrderByPackaging(readyOrders, text);
     if (!otherOrder) return result;
-    const onPress = (): void => {
-      resetScanResult();
-      onOpenOrder(otherOrder.id);
+    return {
+      ...result,
+      action: { label: `Open ${otherOrder.number}`, onPress: () => openOrder(otherOrder.id) },
     };
-    return { ...result, action: { label: `Open ${otherOrder.number}`, onPress } };
   }
 
   async function openNextOrder(scan: Scan): Promise<ScanResult> {
@@ -118,5 +123,5 @@ export function useDispatchFlow(order: DispatchOrder, onOpenOrder: (id: string) 
   }
 
   const canConfirm = validateDispatch(order, scanned) === null;
-  return { outcome, scanned, canConfirm, resetCount, handleScan, confirmDispatch, clearScans };
+  return { outcome, scanned, canConfirm, resetCount, handleScan, confirmDispatch, clearScans, openOrder };
 }

@@ -1,22 +1,69 @@
-import { uniqBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 
+import { deliveryApi } from '@/apis/deliveries';
 import { dispatchApi } from '@/apis/dispatch';
+import { inventoryApi } from '@/apis/inventory';
+import { orderApi } from '@/apis/orders';
 import { normalizeCode } from '@/domain/barcodes/normalize';
+import { createProductMatcher } from '@/domain/barcodes/productMatcher';
 import type { Scan } from '@/domain/barcodes/scan';
-import { orderEndpoints } from '@/domain/orders/endpoints';
+import { findOrderByPackaging, getPackaging, type Packaging } from '@/domain/dispatch/scanCheck';
 import type { ScanMatch } from '@/domain/scans/schemas';
 import { apiCache } from '@/store/queryCache';
 
-function findCachedOrders(code: string): ScanMatch[] {
-  return [
-    ...apiCache.getListItems(dispatchApi.listReadyOrders),
-    ...apiCache.getReplies(orderEndpoints.getOrder),
-  ]
-    .filter((order) => order.number === code)
-    .map(({ id, customerName, status }) => ({ entityType: 'order', id, code, name: customerName, status }));
+function findScannedOrder<Order extends Packaging & { number: string }>(
+  orders: readonly Order[],
+  { text }: Scan,
+): Order | undefined {
+  const code = normalizeCode(text);
+  return findOrderByPackaging(orders, text) ?? orders.find((order) => order.number === code);
+}
+
+function findCachedOrders(scan: Scan): ScanMatch[] {
+  const openedOrders = apiCache
+    .getReplies(orderApi.getOrder)
+    .map((order) => ({ ...order, ...getPackaging(order) }));
+  const order = findScannedOrder(
+    [...apiCache.getListItems(dispatchApi.listReadyOrders), ...openedOrders],
+    scan,
+  );
+  return order
+    ? [
+        {
+          entityType: 'order',
+          id: order.id,
+          code: order.number,
+          name: order.customerName,
+          status: order.status,
+        },
+      ]
+    : [];
+}
+
+function findCachedProducts(scan: Scan): ScanMatch[] {
+  const product = createProductMatcher(apiCache.getReplies(inventoryApi.getProduct))(scan)?.product;
+  return product
+    ? [{ entityType: 'product', id: product.id, code: product.sku, name: product.name, status: null }]
+    : [];
 }
 
 /** Finds the scanned records among those that are saved on the device. */
-export function findCachedMatches(scan: Scan): ScanMatch[] {
-  return uniqBy(findCachedOrders(normalizeCode(scan.text)), (match) => match.id);
+export function findCachedRecords(scan: Scan): ScanMatch[] {
+  return [findCachedOrders, findCachedProducts].flatMap((findRecords) => findRecords(scan));
+}
+
+/** Finds the scanned order's stop on the user's own routes, preferring an open one. */
+export function findCachedStops(scan: Scan): ScanMatch[] {
+  const routes = apiCache.getReply(deliveryApi.listAssignedRoutes, {})?.items ?? [];
+  const stops = sortBy(
+    routes.flatMap((route) => route.stops),
+    [(stop) => Number(stop.closedAt !== null)],
+  );
+  const stop = findScannedOrder(
+    stops.map(({ id, status, order }) => ({ trackingNo: null, ...order, id, status })),
+    scan,
+  );
+  return stop
+    ? [{ entityType: 'stop', id: stop.id, code: stop.number, name: stop.customerName, status: stop.status }]
+    : [];
 }

@@ -15,7 +15,7 @@ import { recordPackagingScan } from '../dispatch/usePackagingScans';
 import { useApiQuery } from '../useApiQuery';
 import { useDispatchWorkingSet, useQueuedDispatchIds } from '../useDispatch';
 import { usePermission } from '../useSession';
-import { findCachedMatches } from './cachedMatches';
+import { findCachedRecords, findCachedStops } from './cachedMatches';
 
 /** Later scans wait for a lookup, so a weak connection must not hold them for long. */
 const LOOKUP_TIMEOUT_MS = 5_000;
@@ -28,13 +28,14 @@ export function createAlreadyDispatchedResult(orderNumber: string): ScanResult {
   return { outcome: 'duplicate', message: `${orderNumber} is already dispatched` };
 }
 
-async function lookUpScan(scan: Scan): Promise<ScanMatch[]> {
+async function lookUpScan(scan: Scan, canReadOrders: boolean): Promise<ScanMatch[]> {
   try {
     assertOnline();
     const query = createScanQuery(scan);
     return (await scanApi.lookUpScan.send({ query }, { timeoutMs: LOOKUP_TIMEOUT_MS })).matches;
   } catch (error) {
-    const cachedMatches = error instanceof TransportError ? findCachedMatches(scan) : [];
+    if (!(error instanceof TransportError)) throw error;
+    const cachedMatches = canReadOrders ? findCachedRecords(scan) : findCachedStops(scan);
     if (cachedMatches.length === 0) throw error;
     return cachedMatches;
   }
@@ -46,6 +47,7 @@ export function useScanMatches(query: ScanQuery | null): UseQueryResult<{ matche
 
 /** Returns a function that resolves a scan made outside any unfinished task. */
 export function useScanResolver(): (scan: Scan) => Promise<ScanResolution> {
+  const canReadOrders = usePermission('orders.read');
   const canDispatch = usePermission('warehouse.operate');
   const { data: workingSet = [] } = useDispatchWorkingSet();
   const queuedOrderIds = useQueuedDispatchIds();
@@ -65,7 +67,7 @@ export function useScanResolver(): (scan: Scan) => Promise<ScanResolution> {
     const readyOrder = findOrderByPackaging(readyOrders, scan.text);
     if (readyOrder) return startDispatch(readyOrder, scan);
 
-    const matches = await lookUpScan(scan);
+    const matches = await lookUpScan(scan, canReadOrders);
     const readyMatch = matches.find(
       ({ status, packaging }) => status === 'labelled' && packaging?.isVoided === false,
     );

@@ -2,14 +2,16 @@ import { z } from 'zod';
 
 import type { GeneralProblemCode } from '@/domain/api/problems';
 
+import { formatPackagingEvents } from './dispatch';
 import { createDataMessage, type ProblemMessages } from './problemMessages';
 
 export const generalMessages: ProblemMessages<GeneralProblemCode> = {
   not_found: 'This record could not be found.',
   duplicate_value: 'That value is already in use.',
   invalid_transition: createDataMessage(
-    z.object({ entityType: z.string(), status: z.string() }),
-    ({ entityType, status }) =>
+    z.looseObject({ entityType: z.string(), status: z.string() }),
+    ({ entityType, status, ...data }) =>
+      formatPackagingEvents(data) ??
       `This can't be done because the ${entityType} is ${status}.`.replaceAll('_', ' '),
     "This can't be done at this stage.",
   ),

@@ -1,10 +1,8 @@
 import { delay } from 'es-toolkit';
-import { Asset } from 'expo-asset';
-import decoderWasm from 'zxing-wasm/reader/zxing_reader.wasm';
 
 import type { Scan } from '@/domain/barcodes/scan';
 
-import type { DecoderReply, DecoderRequest } from './frameDecoder.worker';
+import { loadFrameDecoder } from './frameDecoder';
 
 const MIN_FRAME_INTERVAL_MS = 100;
 
@@ -30,15 +28,6 @@ export function setTorch(track: MediaStreamTrack, isOn: boolean): Promise<void> 
   return track.applyConstraints({ advanced: [constraints] });
 }
 
-function sendRequest(worker: Worker, request: DecoderRequest): Promise<Scan[]> {
-  return new Promise((resolve, reject) => {
-    worker.onerror = () => reject(new Error('frame decoder worker failed to load'));
-    worker.onmessage = ({ data: reply }: MessageEvent<DecoderReply>) =>
-      'scans' in reply ? resolve(reply.scans) : reject(new Error(reply.errorMessage));
-    worker.postMessage(request, 'frame' in request ? [request.frame] : []);
-  });
-}
-
 /** Crops a portrait frame to its central square, because the viewfinder hides the rest. */
 function captureFrame(video: HTMLVideoElement): Promise<ImageBitmap> {
   const height = Math.min(video.videoWidth, video.videoHeight);
@@ -52,16 +41,13 @@ export async function decodeVideoFrames(
   signal: AbortSignal,
 ): Promise<void> {
   signal.throwIfAborted();
-  const worker = new Worker(new URL('./frameDecoder.worker', window.location.href));
-  signal.addEventListener('abort', () => worker.terminate());
-  await sendRequest(worker, {
-    wasmUrl: new URL(Asset.fromModule(decoderWasm).uri, window.location.href).href,
-  });
+  const decodeFrame = await loadFrameDecoder();
 
   while (!signal.aborted) {
     const frameInterval = delay(MIN_FRAME_INTERVAL_MS);
     if (video.readyState >= video.HAVE_CURRENT_DATA) {
-      onFrame(await sendRequest(worker, { frame: await captureFrame(video) }));
+      const scans = await decodeFrame(await captureFrame(video));
+      if (!signal.aborted) onFrame(scans);
     }
     await frameInterval;
   }

@@ -35,9 +35,9 @@ async function handleRequest(request: DecoderRequest): Promise<Scan[]> {
   }));
 }
 
-self.addEventListener('message', (event: MessageEvent<DecoderRequest>) => {
-  handleRequest(event.data).then(
-    (scans) => self.postMessage({ scans } satisfies DecoderReply),
-    (error: unknown) => self.postMessage({ errorMessage: String(error) } satisfies DecoderReply),
+self.addEventListener('message', ({ data: request, ports: [replyPort] }: MessageEvent<DecoderRequest>) => {
+  handleRequest(request).then(
+    (scans) => replyPort?.postMessage({ scans } satisfies DecoderReply),
+    (error: unknown) => replyPort?.postMessage({ errorMessage: String(error) } satisfies DecoderReply),
   );
 });

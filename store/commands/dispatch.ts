@@ -1,4 +1,5 @@
 import { dispatchApi } from '@/apis/dispatch';
+import { getPackaging } from '@/domain/dispatch/scanCheck';
 import { dispatchOrderSchema } from '@/domain/dispatch/schemas';
 import { orderEndpoints } from '@/domain/orders/endpoints';
 import type { Order } from '@/domain/orders/schemas';
@@ -8,13 +9,12 @@ import { apiCache } from '../queryCache';
 
 /** Writes an order that a dispatch or a restock has changed into every query that shows its status. */
 export function cacheShippingChange(order: Order): void {
-  const { id, status, boxes, shipment } = order;
+  const { id, status, shipment } = order;
   const request = { params: { id } };
   const readyOrder = apiCache.getListItems(dispatchApi.listReadyOrders).find((item) => item.id === id);
   const dispatchOrder = dispatchOrderSchema.parse({
     ...order,
-    boxMarks: boxes.map((box) => box.mark),
-    trackingNo: shipment?.trackingNo ?? null,
+    ...getPackaging(order),
     carrierName: shipment?.carrierName ?? null,
     driverName: readyOrder?.driverName ?? null,
   });

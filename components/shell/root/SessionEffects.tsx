@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { HardwareScannerInput } from '@/components/scanner';
+import { useScannerPreload } from '@/hooks/scanner/useScannerPreload';
 import { useProfileRefresh } from '@/hooks/useAuth';
 import { useCompany } from '@/hooks/useCompany';
 import { useDeliveryWorkingSet } from '@/hooks/deliveries/useDeliveries';
@@ -16,6 +17,7 @@ export function SessionEffects(): ReactNode {
   // Loaded at sign-in, so that any screen can read them offline.
   useCompany();
   useLocations();
+  useScannerPreload();
   useDispatchWorkingSet();
   useDeliveryWorkingSet();
   useTransferWorkingSet();

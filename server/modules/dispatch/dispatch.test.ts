@@ -7,6 +7,7 @@ import { lockOrder } from '@/server/modules/orders/lockedOrders';
 import { releaseReservation } from '@/server/modules/orders/reservations';
 import { confirmDispatch } from '@/server/workflows/confirmDispatch';
 import { TEST_WAREHOUSE } from '@/tests/helpers/company';
+import { createTestRoute } from '@/tests/helpers/deliveries';
 import { createDispatchBody } from '@/tests/helpers/dispatch';
 import {
   advanceOrder,
@@ -175,6 +176,24 @@ test('a queued dispatch of a cancelled order becomes one incident and moves no s
   });
   expect(await listOpenRejections(order)).toMatchObject([{ userId: warehouse.user.id, input: { body } }]);
   expect(await getOrderStock(order)).toMatchObject({ onHand: 100, reserved: 0 });
+});
+
+test('orders whose dispatch races the start of their route all end out for delivery', async () => {
+  const orders = await Promise.all([1, 2, 3, 4].map(() => createLabelledOrder()));
+  const route = await createTestRoute(company, { orders });
+  expect(await warehouse.get(`/dispatch/orders/${orders[0].id}`)).toMatchObject({
+    driverName: company.driver.user.name,
+  });
+
+  const sendDispatch = (order) => warehouse.post('/dispatch/confirm', createDispatchBody(order));
+  await Promise.all([
+    sendDispatch(orders[0]),
+    company.driver.post(`/routes/${route.id}/start`),
+    ...orders.slice(1, 3).map(sendDispatch),
+  ]);
+  await sendDispatch(orders[3]);
+  for (const order of orders)
+    expect(await manager.get(`/orders/${order.id}`)).toMatchObject({ status: 'out_for_delivery' });
 });
 
 describe('applying a rejected dispatch', () => {

@@ -9,6 +9,7 @@ import { defineStatement } from '@/server/db/statements';
 import { selectPage } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
 import { customers } from '@/server/modules/customers/tables';
+import { isOpenStopRow } from '@/server/modules/deliveries/stopQueries';
 import { orders, shipments } from '@/server/modules/orders/tables';
 
 export const validShipmentCondition = and(eq(shipments.orderId, orders.id), isNull(shipments.voidedAt));
@@ -29,7 +30,7 @@ const dispatchOrderColumns = {
   carrierName: sql<string | null>`(select name from carriers where id = shipments.carrier_id)`,
   driverName: sql<string | null>`(
     select users.name from stops join routes on routes.id = route_id join users on users.id = routes.driver_id
-    where order_id = orders.id and removed_at is null and stops.status in ('pending', 'arrived'))`,
+    where order_id = orders.id and ${isOpenStopRow})`,
 };
 
 const prepareDispatchOrderLookup = defineStatement('select_dispatch_order', (db) =>

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { checkInAtStop, createTestRoute } from '@/tests/helpers/deliveries';
 import { createDispatchBody } from '@/tests/helpers/dispatch';
 import { advanceOrder, createTestOrder, createTestProduct, getStockLevel } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
@@ -58,6 +59,25 @@ test('restock needs every box, and an order that is dispatched and undelivered',
   });
   expect(await getOrderStock(order)).toMatchObject({ onHand: 8, reserved: 0 });
 });
+
+test.each(['restock', 'lost'])(
+  '%s removes the arrived stop of an order that is out for delivery',
+  async (action) => {
+    const order = await createDispatchedOrder();
+    const route = await createTestRoute(company, { orders: [order, await createDispatchedOrder()] });
+    await checkInAtStop(company.driver, route.stops[0]);
+    const { events } = await manager.post(`/orders/${order.id}/${action}`, {
+      ...createDispatchBody(order),
+      reason: 'Not found',
+    });
+    expect(events.slice(-3).map((event) => event.toStatus)).toEqual([
+      'out_for_delivery',
+      'dispatched',
+      'confirmed',
+    ]);
+    expect(await manager.get(`/routes/${route.id}`)).toMatchObject({ stops: [{ id: route.stops[1].id }] });
+  },
+);
 
 test.each([
   [10, { onHand: 8, reserved: 2 }, false],

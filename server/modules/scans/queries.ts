@@ -8,6 +8,9 @@ import type { User } from '@/domain/users/schemas';
 import { matchAny } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
 import { routes, stops } from '@/server/modules/deliveries/tables';
+import { matchScannedProducts } from '@/server/modules/inventory/queries';
+import { transfers } from '@/server/modules/inventory/transferTables';
+import { locations } from '@/server/modules/locations/tables';
 import { purchaseOrders } from '@/server/modules/purchasing/tables';
 
 import { findScannedOrders } from './orderQueries';
@@ -21,6 +24,22 @@ async function findPurchaseOrders(db: Database, scan: Scan): Promise<ScanMatch[]
     .from(purchaseOrders)
     .where(eq(number, normalizeCode(scan.text)));
   return rows.map((row) => ({ entityType: 'purchase_order', ...row }));
+}
+
+async function findProducts(db: Database, scan: Scan): Promise<ScanMatch[]> {
+  const [match] = await matchScannedProducts(db, [scan]);
+  if (!match) return [];
+  const { id, sku, name } = match.product;
+  return [{ entityType: 'product', id, code: sku, name, status: null }];
+}
+
+async function findTransfers(db: Database, scan: Scan): Promise<ScanMatch[]> {
+  const rows = await db
+    .select({ id: transfers.id, code: transfers.number, name: locations.name, status: transfers.status })
+    .from(transfers)
+    .innerJoin(locations, eq(locations.id, transfers.toLocationId))
+    .where(eq(transfers.number, normalizeCode(scan.text)));
+  return rows.map((row) => ({ entityType: 'transfer', ...row }));
 }
 
 /** Returns each scanned order's open stop, else its latest, on the driver's published routes. */
@@ -50,6 +69,8 @@ async function findOwnStops(db: Database, scan: Scan, driverId: string): Promise
 
 const recordFinders: [Permission, RecordFinder][] = [
   ['orders.read', findScannedOrders],
+  ['inventory.read', findProducts],
+  ['inventory.read', findTransfers],
   ['purchasing.read', findPurchaseOrders],
 ];
 

@@ -1,0 +1,5 @@
+import { loadTonePlayers } from './scanFeedback';
+
+export function preloadScanner(): void {
+  loadTonePlayers();
+}
