@@ -33,6 +33,7 @@ const stopOrderSchema = z.object({
   /** One line per product. */
   lines: z.array(z.object({ productId: z.string(), sku: z.string(), name: z.string(), qty: z.int() })),
   boxMarks: z.array(z.string()),
+  trackingNo: z.string().nullable(),
 });
 export type StopOrder = z.infer<typeof stopOrderSchema>;
 

@@ -1,7 +1,11 @@
+import { fileURLToPath } from 'node:url';
+
 import type { TestCompany } from './company';
 import { createTestOrder } from './records';
 
 const METRES_PER_DEGREE_LATITUDE = 111_319.5;
+
+export const TEST_PHOTO_PATH = fileURLToPath(new URL('../fixtures/doorstep.jpg', import.meta.url));
 
 export const TEST_SIGNATURE = {
   recipientName: 'Priya Shah',

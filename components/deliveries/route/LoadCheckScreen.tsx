@@ -16,7 +16,7 @@ import {
 import { ScannerViewfinder, type ScanResult } from '@/components/scanner';
 import { ScreenLayout } from '@/components/shell';
 import { normalizeCode } from '@/domain/barcodes/normalize';
-import { getOwnCodeType } from '@/domain/barcodes/ownCodes';
+import type { Scan } from '@/domain/barcodes/scan';
 import { isStopOpen } from '@/domain/deliveries/rules';
 import type { DeliveryRoute, Stop } from '@/domain/deliveries/schemas';
 import { useRoute } from '@/hooks/deliveries/useDeliveries';
@@ -60,20 +60,23 @@ function LoadCheck({ route }: { route: DeliveryRoute }): ReactNode {
   const boxCount = stops.flatMap((stop) => stop.order.boxMarks).length;
   const loadedCount = boxCount - stops.flatMap((stop) => stop.missingMarks).length;
 
-  function handleScan({ text }: { text: string }): ScanResult {
-    const mark = normalizeCode(text);
-    const stop = stops.find(({ order }) => order.boxMarks.includes(mark));
-    if (!stop) {
-      const isLabel = getOwnCodeType(text) === 'label';
+  function handleScan({ text }: Scan): ScanResult {
+    const code = normalizeCode(text);
+    const stop = stops.find(({ order }) => [...order.boxMarks, order.trackingNo].includes(code));
+    if (!stop) return { outcome: 'mismatch', message: 'Box not on this route' };
+
+    // A label identifies a box only when the order has no other.
+    const { boxMarks, customerName } = stop.order;
+    const mark = boxMarks.find((boxMark) => boxMark === code || boxMarks.length === 1);
+    if (!mark)
       return {
         outcome: 'mismatch',
-        message: isLabel ? 'Scan the box mark, not the label' : 'Box not on this route',
+        message: `Scan each of the ${boxMarks.length} box marks of stop ${stop.seq}`,
       };
-    }
     if (draft.getValue().includes(mark))
       return { outcome: 'duplicate', message: `Already loaded for stop ${stop.seq}` };
     draft.update((marks) => union(marks, [mark]));
-    return { outcome: 'match', message: `Stop ${stop.seq}: ${stop.order.customerName}` };
+    return { outcome: 'match', message: `Stop ${stop.seq}: ${customerName}` };
   }
 
   async function finishCheck(): Promise<void> {

@@ -19,11 +19,6 @@ export const inkProps = {
   strokeLinejoin: 'round',
 } as const;
 
-interface Point {
-  x: number;
-  y: number;
-}
-
 interface SignaturePadProps {
   svgPath: string;
   /** Receives the path data of each finished stroke. Must be a stable function. */
@@ -35,23 +30,22 @@ function createDrawGesture(
   onStrokeChange: (strokePath: string) => void,
   onStrokeEnd: (strokePath: string) => void,
 ): PanGesture {
-  let strokePath = '';
-  let lastPoint: Point = { x: 0, y: 0 };
+  // The worklets compiler copies captured variables into each callback, so they share an object instead.
+  const stroke = { path: '', x: 0, y: 0 };
 
-  function extendStroke(pointer: Point): void {
+  function extendStroke(pointer: { x: number; y: number }): void {
     const x = Math.round(clamp(pointer.x, 0, padWidth));
     const y = Math.round(clamp(pointer.y, 0, PAD_HEIGHT));
-    if (strokePath && Math.hypot(x - lastPoint.x, y - lastPoint.y) < MIN_SEGMENT_LENGTH) return;
+    if (stroke.path && Math.hypot(x - stroke.x, y - stroke.y) < MIN_SEGMENT_LENGTH) return;
     // The zero-length first segment draws the dot of an "i".
-    strokePath = `${strokePath || `M${x} ${y}`}L${x} ${y}`;
-    lastPoint = { x, y };
-    onStrokeChange(strokePath);
+    Object.assign(stroke, { path: `${stroke.path || `M${x} ${y}`}L${x} ${y}`, x, y });
+    onStrokeChange(stroke.path);
   }
 
   function finishStroke(): void {
-    onStrokeEnd(strokePath);
-    strokePath = '';
-    onStrokeChange(strokePath);
+    onStrokeEnd(stroke.path);
+    stroke.path = '';
+    onStrokeChange('');
     // Dismissing it earlier would move the pad under the finger.
     Keyboard.dismiss();
   }

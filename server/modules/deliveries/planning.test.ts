@@ -169,7 +169,7 @@ describe('an active route', () => {
     });
   });
 
-  test('loses the open stop of an order that is cancelled', async () => {
+  test('loses the open stop of an order that is cancelled or restocked', async () => {
     const orders = await Promise.all(
       ['packed', 'dispatched'].map((status) => createTestOrder(company, { status })),
     );
@@ -180,6 +180,8 @@ describe('an active route', () => {
     expect((await manager.get(`/routes/${route.id}`)).stops).toMatchObject([
       { orderId: orders[1].id, seq: 1 },
     ]);
+    await manager.post(`/orders/${orders[1].id}/restock`, { boxMarks: route.stops[1].order.boxMarks });
+    expect(await manager.get(`/routes/${route.id}`)).toMatchObject({ status: 'done', stops: [] });
   });
 });
 

@@ -46,6 +46,8 @@ const stopColumns = {
       where order_lines.order_id = orders.id group by products.id order by min(order_lines.seq)))`,
     boxMarks: sql<string[]>`array(
       select mark from boxes where boxes.order_id = orders.id and voided_at is null order by boxes.seq)`,
+    trackingNo: sql<string | null>`(
+      select tracking_no from shipments where shipments.order_id = orders.id and voided_at is null limit 1)`,
   },
 };
 

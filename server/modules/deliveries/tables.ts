@@ -2,7 +2,6 @@ import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
-  customType,
   date,
   doublePrecision,
   index,
@@ -23,12 +22,16 @@ import {
   type FailReason,
   type RefusedLine,
 } from '@/domain/deliveries/schemas';
-import { dateTime, defineIdColumn, defineNowColumn, defineReferenceColumn } from '@/server/db/columns';
+import {
+  binaryData,
+  dateTime,
+  defineIdColumn,
+  defineNowColumn,
+  defineReferenceColumn,
+} from '@/server/db/columns';
 import { locations } from '@/server/modules/locations/tables';
 import { orders } from '@/server/modules/orders/tables';
 import { users } from '@/server/modules/users/tables';
-
-const binaryData = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' });
 
 export const routeStatus = pgEnum('route_status', routeStatusSchema.enum);
 export const stopStatus = pgEnum('stop_status', stopStatusSchema.enum);

@@ -15,6 +15,7 @@ import { assertNoViolation } from '@/server/http/problems';
 import { openIncident } from '@/server/modules/incidents/service';
 import { lockOrder, type LockedOrder } from '@/server/modules/orders/lockedOrders';
 import { completeDelivery, updateShipment } from '@/server/modules/orders/shipments';
+import { createReturn } from '@/server/modules/returns/service';
 
 import type { LockedStop } from './locks';
 import { deriveDeliveryStatus } from './orderStops';
@@ -89,6 +90,11 @@ export async function signStop(
     .values({ stopId: stop.id, recipientName, svgPath, capturedAt: tx.occurredAt });
   await closeStop(tx, stop, { status: 'delivered', refusedLines });
   await completeDelivery(tx, order);
+  if (refusedLines.length === 0) return;
+  await createReturn(tx, order, {
+    reason: 'Refused at the door',
+    lines: refusedLines.map((line) => ({ ...line, condition: 'resellable' })),
+  });
 }
 
 export async function failStop(
