@@ -10,9 +10,8 @@ import type {
   ReceivingOrder,
   ReorderSuggestions,
 } from '@/domain/purchasing/schemas';
-import { cachePurchaseOrder, purchasingCommands } from '@/store/commands/purchasing';
+import { cachePurchaseOrder, findCachedPurchaseOrder, purchasingCommands } from '@/store/commands/purchasing';
 import { useOutboxStore } from '@/store/outboxState';
-import { apiCache } from '@/store/queryCache';
 
 import { useApiFile, type ApiFile } from './useApiFile';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
@@ -51,18 +50,11 @@ function useQueuedReceipts(): <Order extends ReceivingOrder>(order: Order) => Or
   );
 }
 
-function findCachedOrder(id: string): ReceivingOrder | undefined {
-  return (
-    apiCache.getListItems(purchasingApi.listReceivingOrders).find((order) => order.id === id) ??
-    apiCache.getReply(purchasingApi.getPurchaseOrder, { params: { id } })
-  );
-}
-
 /** Returns a list row with its queued receipts applied. */
 export function useDisplayedSummary(order: PurchaseOrderSummary | ReceivingOrder): PurchaseOrderSummary {
   const applyQueuedReceipts = useQueuedReceipts();
   const hasQueuedReceipt = useHasQueuedReceipt(order.id);
-  const orderWithLines = hasQueuedReceipt && ('lines' in order ? order : findCachedOrder(order.id));
+  const orderWithLines = hasQueuedReceipt && ('lines' in order ? order : findCachedPurchaseOrder(order.id));
   return orderWithLines ? applyQueuedReceipts(orderWithLines) : order;
 }
 
@@ -106,7 +98,7 @@ export function useReceivingOrder(id: string): OrderQuery<ReceivingOrder> {
   const newerOrders = workingSet.dataUpdatedAt > dataUpdatedAt ? workingSet.data : undefined;
   const newestOrder = newerOrders?.find((order) => order.id === id) ?? data;
   const order = useMemo(() => {
-    const cachedOrder = newestOrder ?? findCachedOrder(id);
+    const cachedOrder = newestOrder ?? findCachedPurchaseOrder(id);
     return cachedOrder && applyQueuedReceipts(cachedOrder);
   }, [id, newestOrder, applyQueuedReceipts]);
   return { data: order, error, isPaused, refetch };

@@ -14,6 +14,13 @@ import { apiCache } from '@/store/queryCache';
 
 import { cacheStockBalances } from './inventory';
 
+export function findCachedPurchaseOrder(id: string): ReceivingOrder | undefined {
+  return (
+    apiCache.getListItems(purchasingApi.listReceivingOrders).find((order) => order.id === id) ??
+    apiCache.getReply(purchasingApi.getPurchaseOrder, { params: { id } })
+  );
+}
+
 export function cachePurchaseOrder(order: PurchaseOrder): void {
   const { id, locationId } = order;
   apiCache.setReply(purchasingApi.getPurchaseOrder, { params: { id } }, order);
