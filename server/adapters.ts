@@ -1,11 +1,17 @@
 import type { ServerConfig } from './config';
+import { createOutboundClient, type OutboundClient } from './integrations/outbound/client';
 import { createWorkerPool, type WorkerPool } from './workers/pool';
 
 /** Everything outside the database that the server calls. None of it is called inside a transaction. */
 export interface Adapters {
   workerPool: WorkerPool;
+  /** Calls the shops and feeds whose URLs users enter. */
+  outboundClient: OutboundClient;
 }
 
-export function createAdapters(_config: ServerConfig, workerUrl: URL): Adapters {
-  return { workerPool: createWorkerPool({ workerUrl }) };
+export function createAdapters(config: ServerConfig, workerUrl: URL): Adapters {
+  return {
+    workerPool: createWorkerPool({ workerUrl }),
+    outboundClient: createOutboundClient({ allowedHosts: config.OUTBOUND_ALLOWED_HOSTS }),
+  };
 }

@@ -2,6 +2,7 @@ export * from '@/server/modules/auth/tables';
 export * from '@/server/modules/company/tables';
 export * from '@/server/modules/customers/tables';
 export * from '@/server/modules/deliveries/tables';
+export * from '@/server/modules/imports/tables';
 export * from '@/server/modules/incidents/tables';
 export * from '@/server/modules/inventory/tables';
 export * from '@/server/modules/inventory/transferTables';

@@ -3,6 +3,7 @@ import { pick } from 'es-toolkit';
 import type { Endpoint } from '@/domain/api/endpoint';
 import type { Problem } from '@/domain/api/problems';
 import type { RejectedCommand } from '@/domain/incidents/schemas';
+import type { ServerConfig } from '@/server/config';
 import type { Database } from '@/server/db/pool';
 import { runTransaction, type UserTransaction } from '@/server/db/transaction';
 import { getCommandIncidentKey, openIncident, resolveIncidents } from '@/server/modules/incidents/service';
@@ -32,7 +33,7 @@ interface CommandInput {
 /** Implements a write: one transaction that holds the idempotency key, the effect and the stored reply. */
 export function defineCommand<E extends Endpoint>(
   endpoint: E,
-  runCommand: (tx: UserTransaction, input: RouteInput<E>) => Promise<RouteReply<E>>,
+  runCommand: (tx: UserTransaction, input: RouteInput<E>, config: ServerConfig) => Promise<RouteReply<E>>,
   { findRejectionSubject }: CommandOptions<E> = {},
 ): Route {
   return {
@@ -45,14 +46,16 @@ export function defineCommand<E extends Endpoint>(
       const origin = { actor, occurredAt: commandInput.body?.occurredAt };
 
       if (!idempotency || !findRejectionSubject) {
-        return runTransaction(context, origin, (tx) => runOnce(tx, idempotency, () => runCommand(tx, input)));
+        return runTransaction(context, origin, (tx) =>
+          runOnce(tx, idempotency, () => runCommand(tx, input, context.config)),
+        );
       }
 
       const incidentKey = getCommandIncidentKey(actor.id, idempotency.key);
       try {
         return await runTransaction(context, origin, (tx) =>
           runOnce(tx, idempotency, async () => {
-            const reply = await runCommand(tx, input);
+            const reply = await runCommand(tx, input, context.config);
             await resolveIncidents(tx, 'rejected_command', [incidentKey]);
             return reply;
           }),

@@ -11,6 +11,9 @@ import { deliveryRoutes } from './deliveries/routes';
 import { dispatchInvariants } from './dispatch/invariants';
 import { dispatchJobHandlers } from './dispatch/jobs';
 import { dispatchRoutes } from './dispatch/routes';
+import { importInvariants } from './imports/invariants';
+import { importJobHandlers } from './imports/jobs';
+import { importRoutes } from './imports/routes';
 import { inventoryInvariants } from './inventory/invariants';
 import { inventoryRoutes } from './inventory/routes';
 import { locationRoutes } from './locations/routes';
@@ -33,6 +36,7 @@ export const routes: Route[] = [
   ...customerRoutes,
   ...deliveryRoutes,
   ...dispatchRoutes,
+  ...importRoutes,
   ...inventoryRoutes,
   ...locationRoutes,
   ...orderRoutes,
@@ -47,6 +51,7 @@ export const routes: Route[] = [
 export const jobHandlers: JobHandler[] = [
   ...authJobHandlers,
   ...dispatchJobHandlers,
+  ...importJobHandlers,
   ...orderJobHandlers,
   ...systemJobHandlers,
 ];
@@ -58,4 +63,5 @@ export const invariants: Invariant[] = [
   ...purchasingInvariants,
   ...returnInvariants,
   ...deliveryInvariants,
+  ...importInvariants,
 ];

@@ -123,6 +123,60 @@ CREATE TABLE "stops" (
 	"removed_at" timestamp(3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "connections" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"code" text NOT NULL,
+	"name" text collate "und-x-icu" NOT NULL,
+	"type" text NOT NULL,
+	"channel" "order_channel" NOT NULL,
+	"fulfillment_method" "fulfillment_method" NOT NULL,
+	"fulfillment_location_id" uuid NOT NULL,
+	"url" text,
+	"has_credentials" boolean DEFAULT false NOT NULL,
+	"encrypted_access" text,
+	"notation" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"interval_minutes" integer,
+	"is_paused" boolean DEFAULT false NOT NULL,
+	"is_write_back_enabled" boolean DEFAULT false NOT NULL,
+	"cursor" text,
+	"last_scheduled_at" timestamp(3) with time zone,
+	"last_run_at" timestamp(3) with time zone,
+	"last_run_summary" jsonb,
+	"version" integer DEFAULT 1 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sku_mappings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"connection_id" uuid NOT NULL,
+	"item_hash" text NOT NULL,
+	"source_sku" text,
+	"source_title" text NOT NULL,
+	"product_id" uuid NOT NULL,
+	"quantity_multiplier" integer NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "source_orders" (
+	"connection_id" uuid NOT NULL,
+	"source_id" text NOT NULL,
+	"source_number" text NOT NULL,
+	"order_id" uuid,
+	"skip_reason" text,
+	"problem" jsonb,
+	"outcome" text GENERATED ALWAYS AS (case when problem is not null then 'failed' when order_id is null then 'skipped' else 'imported' end) STORED NOT NULL,
+	"state_hash" text NOT NULL,
+	"earlier_state_hashes" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"content" jsonb,
+	"pending_content" jsonb,
+	"review_reason" text,
+	"sent_tracking_nos" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"write_back_due_at" timestamp(3) with time zone,
+	"write_back_failure_count" integer DEFAULT 0 NOT NULL,
+	"write_back_problem" jsonb,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "source_orders_source_id_connection_id_pk" PRIMARY KEY("source_id","connection_id")
+);
+--> statement-breakpoint
 CREATE TABLE "incidents" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"type" text NOT NULL,
@@ -443,6 +497,11 @@ ALTER TABLE "stop_photos" ADD CONSTRAINT "stop_photos_taken_by_users_id_fk" FORE
 ALTER TABLE "stops" ADD CONSTRAINT "stops_route_id_routes_id_fk" FOREIGN KEY ("route_id") REFERENCES "public"."routes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stops" ADD CONSTRAINT "stops_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stops" ADD CONSTRAINT "stops_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "connections" ADD CONSTRAINT "connections_fulfillment_location_id_locations_id_fk" FOREIGN KEY ("fulfillment_location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sku_mappings" ADD CONSTRAINT "sku_mappings_connection_id_connections_id_fk" FOREIGN KEY ("connection_id") REFERENCES "public"."connections"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sku_mappings" ADD CONSTRAINT "sku_mappings_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "source_orders" ADD CONSTRAINT "source_orders_connection_id_connections_id_fk" FOREIGN KEY ("connection_id") REFERENCES "public"."connections"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "source_orders" ADD CONSTRAINT "source_orders_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incidents" ADD CONSTRAINT "incidents_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "product_barcodes" ADD CONSTRAINT "product_barcodes_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "product_images" ADD CONSTRAINT "product_images_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -501,6 +560,13 @@ CREATE INDEX "routes_active_index" ON "routes" USING btree ("driver_id") WHERE s
 CREATE INDEX "stops_route_id_index" ON "stops" USING btree ("route_id");--> statement-breakpoint
 CREATE INDEX "stops_order_id_index" ON "stops" USING btree ("order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "stops_open_order_index" ON "stops" USING btree ("order_id") WHERE removed_at is null and status in ('pending', 'arrived');--> statement-breakpoint
+CREATE UNIQUE INDEX "connections_code_index" ON "connections" USING btree (upper(code));--> statement-breakpoint
+CREATE UNIQUE INDEX "sku_mappings_item_hash_connection_id_index" ON "sku_mappings" USING btree ("item_hash","connection_id");--> statement-breakpoint
+CREATE INDEX "sku_mappings_created_at_id_index" ON "sku_mappings" USING btree ("created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "source_orders_order_id_index" ON "source_orders" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "source_orders_outcome_index" ON "source_orders" USING btree ("outcome","connection_id","updated_at","source_id");--> statement-breakpoint
+CREATE INDEX "source_orders_pending_index" ON "source_orders" USING btree ("order_id") WHERE pending_content is not null;--> statement-breakpoint
+CREATE INDEX "source_orders_open_index" ON "source_orders" USING btree ("connection_id") WHERE order_id is not null and skip_reason is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "incidents_type_key_index" ON "incidents" USING btree ("type","key") WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "incidents_created_at_id_index" ON "incidents" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "product_barcodes_product_id_index" ON "product_barcodes" USING btree ("product_id");--> statement-breakpoint

@@ -1,0 +1,91 @@
+import { z } from 'zod';
+
+import type { ConnectionProblem, FileProblem, ValueProblemCode } from '@/domain/imports/sourceErrors';
+
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
+/** The fields of every file, value and connection problem. */
+export const sourceProblemSchema = z.object({
+  code: z.string(),
+  host: z.string().default('the shop'),
+  status: z.number().optional(),
+  targetOrigin: z.string().nullish(),
+  maxBytes: z.number().default(0),
+  row: z.number().nullish(),
+  column: z.string().nullish(),
+  value: z.string().nullish(),
+  columns: z.array(z.string()).default([]),
+  sheetNames: z.array(z.string()).default([]),
+  lacks: z.string().optional(),
+  reportToDownload: z.string().optional(),
+  sourceNumber: z.string().nullish(),
+  cause: z.string().optional(),
+});
+type SourceProblem = z.infer<typeof sourceProblemSchema>;
+type Messages<Code extends string> = Record<Code, (problem: SourceProblem) => string>;
+
+const fileMessages: Messages<string> = {
+  file_too_large: ({ maxBytes }) =>
+    `The file is larger than ${maxBytes / BYTES_PER_MEGABYTE} MB. Split it, or export less at a time.`,
+  empty_file: () => 'The file is empty.',
+  unreadable_file: () => "The file can't be read. Save it as CSV or XLSX, with no password.",
+  malformed_json: () => 'The file is not valid JSON.',
+  malformed_quotes: ({ row }) => `A quotation mark in row ${row} is never closed.`,
+  missing_columns: ({ columns }) => `The file lacks these columns: ${columns.join(', ')}.`,
+  duplicate_column: ({ column }) => `The file has two columns named “${column}”.`,
+  ambiguous_sheet: ({ sheetNames }) => `Several sheets fit: ${sheetNames.join(', ')}. Keep only one.`,
+  unknown_order_format: () =>
+    "This isn't an order export from Shopify, Amazon, eBay or Etsy, and it has no “Order number” column.",
+  wrong_report: ({ lacks, reportToDownload }) =>
+    `This report has no ${lacks === 'lines' ? 'items' : 'addresses'}, so it can't be shipped from. Download this one instead: ${reportToDownload}.`,
+} satisfies Messages<FileProblem['code']>;
+
+const valueMessages: Messages<string> = {
+  missing_value: () => 'a value is missing.',
+  missing_address: () => 'there is no delivery address.',
+  invalid_value: ({ value }) => `${value ? `“${value}”` : 'a value'} can't be used.`,
+  invalid_number: ({ value }) => `“${value}” is not a number.`,
+  invalid_date: ({ value }) => `“${value}” is not a date.`,
+  ambiguous_number: ({ value }) => `“${value}” could be a decimal or thousands.`,
+  ambiguous_date: ({ value }) => `“${value}” could have the day or the month first.`,
+  fractional_quantity: ({ value }) => `“${value}” is not a whole number.`,
+  out_of_range: ({ value }) => `${value ? `“${value}”` : 'a value'} is too large or too small.`,
+  too_long: () => 'the text is too long.',
+  rounded_identifier: ({ value }) => `a spreadsheet shortened this to “${value}”. Use the original file.`,
+  extra_cells: () => 'the row has more cells than the header.',
+  truncated_row: () => 'the file ends in the middle of the row.',
+  conflicting_values: () => 'its rows disagree.',
+  partly_shipped_line: () => "an item is partly shipped, and the export doesn't say how many are left.",
+  refunds_unavailable: () => "the shop didn't send its refunds. The next fetch tries again.",
+} satisfies Messages<ValueProblemCode>;
+
+const connectionMessages: Messages<string> = {
+  invalid_url: () => 'The web address is not valid.',
+  address_not_allowed: ({ host }) =>
+    `${host} is a private address. Whoever runs the server must allow it first.`,
+  html_reply: ({ host }) =>
+    `${host} answered with a web page. It may be down for maintenance, or the address may be wrong.`,
+  unexpected_reply: ({ host }) => `${host} didn't answer like a WooCommerce shop. Check the address.`,
+  unreachable: ({ host }) => `Can't reach ${host}. Check the address, or try again later.`,
+  timeout: ({ host }) => `${host} took too long to answer. Try again later.`,
+  reply_too_large: ({ host, maxBytes }) => `${host} sent more than ${maxBytes / BYTES_PER_MEGABYTE} MB.`,
+  redirected: ({ host, targetOrigin }) =>
+    `${host} redirects to ${targetOrigin ?? 'another address'}. Enter the shop's exact address.`,
+  throttled: ({ host }) => `${host} is limiting requests. Try again in a few minutes.`,
+  unauthorized: ({ host }) => `${host} refused the key or password. Check it and its permissions.`,
+  http_error: ({ host, status }) => `${host} answered with error ${status}.`,
+  stock_refused: ({ value }) => `The shop refused the products with these IDs: ${value}.`,
+} satisfies Messages<ConnectionProblem['code'] | 'stock_refused'>;
+
+export function formatFileProblem(problem: SourceProblem): string {
+  return fileMessages[problem.code]?.(problem) ?? "This file can't be imported.";
+}
+
+export function formatConnectionProblem(problem: SourceProblem): string {
+  return connectionMessages[problem.code]?.(problem) ?? `The request to ${problem.host} failed.`;
+}
+
+/** Returns a clause, for a caller that first names the row or order. */
+export function formatValueProblem(problem: SourceProblem): string {
+  return valueMessages[problem.code]?.(problem) ?? "a value can't be used.";
+}

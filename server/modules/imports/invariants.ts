@@ -1,0 +1,21 @@
+import { sql } from 'drizzle-orm';
+
+import type { Invariant } from '@/server/db/invariants';
+
+export const importInvariants: Invariant[] = [
+  {
+    description: "an imported order has its connection's channel and the externalRef of its source order",
+    violationQuery: sql`
+      select number as record
+      from source_orders
+      join connections on connections.id = source_orders.connection_id
+      join orders on orders.id = order_id
+      where (orders.channel, external_ref) is distinct from (connections.channel, code || ':' || source_id)`,
+  },
+  {
+    description: 'an order that has a line without a product is cancelled, or is new and has needsReview',
+    violationQuery: sql`
+      select number as record from orders join order_lines on order_id = orders.id
+      where product_id is null and status <> 'cancelled' and not (status = 'new' and needs_review)`,
+  },
+];

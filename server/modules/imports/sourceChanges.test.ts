@@ -1,0 +1,138 @@
+import { expect, test } from 'vitest';
+
+import { buildShopifyExport } from '@/dev/standIns/marketplaceExport';
+import { createTestConnection, getOpenIncidents } from '@/tests/helpers/imports';
+import { advanceOrder, createTestProduct, getStockLevel } from '@/tests/helpers/records';
+import { setUpTestCompany } from '@/tests/helpers/server';
+
+const company = await setUpTestCompany();
+const { office } = company;
+
+/** Imports an order of 2 units and takes it to `status`. */
+async function importOrder(status: string) {
+  const product = await createTestProduct(company);
+  const { uploadFile, getOrder } = await createTestConnection(company);
+  function uploadChange(changes: object) {
+    return uploadFile(buildShopifyExport([{ name: '1', lines: [{ sku: product.sku, qty: 2 }], ...changes }]));
+  }
+  await uploadChange({});
+  const order = await advanceOrder(company, await getOrder(1), status);
+  const path = `/orders/${order.id}`;
+  async function settleReview(action: string) {
+    return office.post(`${path}/review`, { action, version: (await office.get(`${path}/review`)).version });
+  }
+  return { order, path, product, uploadChange, settleReview };
+}
+
+test.each([
+  ['new', 'cancelled', 0],
+  ['confirmed', 'cancelled', 0],
+  ['packed', 'cancelled', 1],
+  ['labelled', 'cancelled', 1],
+  ['dispatched', 'dispatched', 1],
+])(
+  'a source cancellation leaves a %s order %s, with %i incidents',
+  async (status, expectedStatus, incidentCount) => {
+    const { order, path, product, uploadChange } = await importOrder(status);
+    expect(await uploadChange({ status: 'cancelled' })).toMatchObject({ cancelledCount: 1 });
+    expect(await uploadChange({ status: 'cancelled' })).toMatchObject({ cancelledCount: 0, skippedCount: 1 });
+    expect((await office.get(path)).status).toBe(expectedStatus);
+    expect((await getStockLevel(company, product.id)).reserved).toBe(0);
+    expect(await getOpenIncidents(company, order.id)).toHaveLength(incidentCount);
+  },
+);
+
+test('a split order has its line edits reviewed, and is cancelled in every part', async () => {
+  const { order, path, product, uploadChange, settleReview } = await importOrder('confirmed');
+  await office.post(`${path}/split`, {
+    version: order.version,
+    lines: [{ lineId: order.lines[0].id, qty: 1 }],
+  });
+  await uploadChange({ lines: [{ sku: product.sku, qty: 5 }] });
+  await expect(settleReview('apply')).rejects.toMatchObject({ data: { blocker: 'split' } });
+
+  await uploadChange({ status: 'cancelled' });
+  const { rows } = await company.pool.query(
+    'select status, needs_review from orders where $1 in (id, root_order_id)',
+    [order.id],
+  );
+  expect(rows).toEqual(Array(2).fill({ status: 'cancelled', needs_review: false }));
+});
+
+test('a source edit updates a new order, and keeps local edits of other fields', async () => {
+  const { order, path, product, uploadChange } = await importOrder('new');
+  await office.patch(path, { version: order.version, shipAddress: 'Corrected by phone' });
+  expect(await uploadChange({ lines: [{ sku: product.sku, qty: 3 }], note: 'Side door' })).toMatchObject({
+    updatedCount: 1,
+    needsReviewCount: 0,
+  });
+  expect(await office.get(path)).toMatchObject({
+    shipAddress: 'Corrected by phone',
+    note: 'Side door',
+    total: '30.00',
+    needsReview: false,
+  });
+});
+
+test('a source edit of a confirmed order waits for review, and applying it moves the reservation', async () => {
+  const { order, path, product, uploadChange, settleReview } = await importOrder('confirmed');
+  const lines = [{ sku: product.sku, qty: 5 }, { sku: 'ADDED' }];
+  expect(await uploadChange({ lines, street: '1 New Street' })).toMatchObject({
+    updatedCount: 1,
+    needsReviewCount: 1,
+  });
+  expect(await office.get(path)).toMatchObject({ needsReview: true, lines: [{ qty: 2 }] });
+  expect((await office.get(`${path}/review`)).change).toMatchObject({
+    blocker: 'unmapped',
+    differences: [
+      { field: 'lines' },
+      { field: 'shipAddress', after: expect.stringContaining('1 New Street') },
+    ],
+  });
+  await expect(
+    office.post(`${path}/review`, { action: 'dismiss', version: order.version }),
+  ).rejects.toMatchObject({ code: 'stale_version' });
+
+  const [item] = (await office.get(`/unmapped-items?orderId=${order.id}`)).items;
+  await office.post('/sku-mappings', { mappings: [{ ...item, productId: product.id }] });
+  expect(await settleReview('apply')).toMatchObject({
+    needsReview: false,
+    shipAddress: expect.stringContaining('1 New Street'),
+  });
+  expect((await getStockLevel(company, product.id)).reserved).toBe(6);
+});
+
+test('a dismissed edit of a packed order does not return with the next import', async () => {
+  const { path, product, uploadChange, settleReview } = await importOrder('packed');
+  const edit = { lines: [{ sku: product.sku, qty: 1 }] };
+  await uploadChange(edit);
+  await expect(settleReview('apply')).rejects.toMatchObject({
+    code: 'source_edit_blocked',
+    data: { blocker: 'packed' },
+  });
+  await settleReview('dismiss');
+  await uploadChange(edit);
+  expect(await office.get(path)).toMatchObject({ needsReview: false, lines: [{ qty: 2 }] });
+});
+
+test("an outdated export, or another shop's order with the same number, is reviewed instead of applied", async () => {
+  const { path, uploadChange } = await importOrder('new');
+  await uploadChange({ street: '1 New Street' });
+  for (const changes of [{}, { customerName: 'Another Buyer', street: '5 Far Road' }]) {
+    await uploadChange(changes);
+    expect(await office.get(path)).toMatchObject({
+      needsReview: true,
+      shipAddress: expect.stringContaining('1 New Street'),
+    });
+  }
+});
+
+test('an order that the source ships itself, or restores after a cancellation, needs review', async () => {
+  const { path, uploadChange, settleReview } = await importOrder('new');
+  await uploadChange({ status: 'fulfilled' });
+  expect((await office.get(`${path}/review`)).change.reason).toBe('shipped');
+  await uploadChange({ status: 'cancelled' });
+  await uploadChange({});
+  expect((await office.get(`${path}/review`)).change.reason).toBe('reopened');
+  expect(await settleReview('dismiss')).toMatchObject({ status: 'cancelled', needsReview: false });
+});
