@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -5,6 +6,7 @@ import { Button, Card, IconBox, Row, Stack, Text } from '@/components/core';
 import { statuses, type IconName, type Tone } from '@/constants';
 import type { DispatchOrder } from '@/domain/dispatch/schemas';
 import type { DispatchOutcome } from '@/hooks/dispatch/useDispatchFlow';
+import { formatDateTime } from '@/lib/format';
 
 import { describeHandover, formatBoxCount } from './orderTexts';
 
@@ -76,6 +78,11 @@ export function DispatchOutcomeCard({
             {title}
           </Text>
           <Text color="subtle">{message}</Text>
+          {outcome.state === 'dispatched' && order.dispatchedAt ? (
+            <Text variant="bodySmall" color="muted">
+              {compact([order.dispatchedByName, formatDateTime(order.dispatchedAt)]).join(' · ')}
+            </Text>
+          ) : null}
         </Stack>
       </Row>
       {link && (

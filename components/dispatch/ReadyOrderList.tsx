@@ -1,4 +1,4 @@
-import { deburr, partition, sumBy } from 'es-toolkit';
+import { partition, sumBy } from 'es-toolkit';
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { EmptyState, LastUpdated, QueryFallback, Row, Text, VirtualList } from '@/components/core';
@@ -6,6 +6,7 @@ import type { DispatchOrder } from '@/domain/dispatch/schemas';
 import { useQueuedDispatchIds, useReadyOrders } from '@/hooks/useDispatch';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOpenTab } from '@/hooks/useOpenTab';
+import { filterBySearch } from '@/lib/filterBySearch';
 import { formatCount } from '@/lib/format';
 
 import { describeHandover, formatBoxCount, formatOrderNumbers } from './orderTexts';
@@ -20,21 +21,14 @@ interface ReadyOrderListProps {
   onClearSearch: () => void;
 }
 
-/** Searches on the device, so that it works offline. */
-function filterOrders(orders: readonly DispatchOrder[], search: string): readonly DispatchOrder[] {
-  const words = deburr(search).toLowerCase().match(/\S+/g);
-  if (!words) return orders;
-  return orders.filter((order) => {
-    const fields = [
-      formatOrderNumbers(order),
-      order.customerName,
-      describeHandover(order).text,
-      order.trackingNo,
-      ...order.boxMarks,
-    ];
-    const orderText = deburr(fields.join(' ')).toLowerCase();
-    return words.every((word) => orderText.includes(word));
-  });
+function getSearchFields(order: DispatchOrder): (string | null)[] {
+  return [
+    formatOrderNumbers(order),
+    order.customerName,
+    describeHandover(order).text,
+    order.trackingNo,
+    ...order.boxMarks,
+  ];
 }
 
 function getOrderKey(order: DispatchOrder): string {
@@ -53,7 +47,10 @@ export function ReadyOrderList({
   const openTab = useOpenTab();
   const isOutdated = !useIsOnline() || query.isError;
   const [queuedOrders, readyOrders] = useMemo(
-    () => partition(filterOrders(query.data ?? [], search), (order) => queuedIds.has(order.id)),
+    () =>
+      partition(filterBySearch(query.data ?? [], search, getSearchFields), (order) =>
+        queuedIds.has(order.id),
+      ),
     [query.data, search, queuedIds],
   );
   const items = useMemo(() => [...readyOrders, ...queuedOrders], [readyOrders, queuedOrders]);

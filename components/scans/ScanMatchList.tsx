@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { ListRow, Section } from '@/components/core';
 import type { IconName } from '@/constants';
 import type { ScanMatch } from '@/domain/scans/schemas';
-import { getMatchHref } from '@/hooks/scans/useScanOpener';
+import { useMatchHref } from '@/hooks/scans/useScanOpener';
 import { formatEnumLabel } from '@/lib/format';
 
 const iconsByEntityType: Record<ScanMatch['entityType'], IconName> = {
@@ -18,6 +18,7 @@ const iconsByEntityType: Record<ScanMatch['entityType'], IconName> = {
 };
 
 export function ScanMatchList({ matches }: { matches: readonly ScanMatch[] }): ReactNode {
+  const getMatchHref = useMatchHref();
   const isVoided = matches.some((match) => match.packaging?.isVoided);
   return (
     <Section

@@ -1,14 +1,16 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { SearchBar, SplitView } from '@/components/core';
+import { SearchBar, SegmentedControl, SplitView } from '@/components/core';
 import { DispatchScreen, ReadyOrderList } from '@/components/dispatch';
+import { ReceivingList, ReceivingScreen } from '@/components/purchasing';
 import { ScreenLayout } from '@/components/shell';
 import { findOrderByPackaging } from '@/domain/dispatch/scanCheck';
 import { recordPackagingScan } from '@/hooks/dispatch/usePackagingScans';
 import { useDefaultLocation } from '@/hooks/useDefaultLocation';
-import { useReadyOrders } from '@/hooks/useDispatch';
+import { useQueuedDispatchIds, useReadyOrders } from '@/hooks/useDispatch';
 import { useLocation } from '@/hooks/useLocations';
+import { useReceivingOrders } from '@/hooks/usePurchaseOrders';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
 
 import { ALL_LOCATIONS, LocationFilterButton } from './LocationFilterButton';
@@ -27,6 +29,17 @@ const sections = {
       message: 'Or scan its label or one of its box marks.',
     },
   },
+  receiving: {
+    searchLabel: 'Search purchase orders',
+    List: ReceivingList,
+    getDetailHref: (id: string) => `/receiving/${id}`,
+    renderDetail: (id: string) => <ReceivingScreen key={id} id={id} isPane />,
+    placeholder: {
+      icon: 'move-to-inbox',
+      title: 'Choose a delivery to receive',
+      message: 'Or scan the barcode on its purchase order.',
+    },
+  },
 } as const;
 
 function setSearch(search: string): void {
@@ -36,18 +49,21 @@ function setSearch(search: string): void {
 export function WarehouseScreen(): ReactNode {
   const params = useLocalSearchParams<{ section?: string; search?: string; locationId?: string }>();
   const { search = '' } = params;
-  const { searchLabel, List, getDetailHref, renderDetail, placeholder } = sections.dispatch;
+  const section = params.section === 'receiving' ? 'receiving' : 'dispatch';
+  const { searchLabel, List, getDetailHref, renderDetail, placeholder } = sections[section];
   const { selectedId, selectItem } = useSplitSelection(getDetailHref);
   const { defaultLocationId } = useDefaultLocation();
   const locationFilter = params.locationId ?? defaultLocationId ?? ALL_LOCATIONS;
   const locationId = locationFilter === ALL_LOCATIONS ? undefined : locationFilter;
   const location = useLocation(locationId ?? null);
   const { data: readyOrders = [] } = useReadyOrders(locationId);
+  const { data: purchaseOrders = [] } = useReceivingOrders(locationId);
+  const queuedOrderIds = useQueuedDispatchIds();
   const [searchResetCount, setSearchResetCount] = useState(0);
 
   /** A hardware scanner types into the search field while that has the focus. */
   function openScannedOrder(text: string): void {
-    const order = findOrderByPackaging(readyOrders, text);
+    const order = section === 'dispatch' && findOrderByPackaging(readyOrders, text);
     if (!order) return;
     recordPackagingScan('dispatch', order, text);
     setSearch('');
@@ -57,6 +73,19 @@ export function WarehouseScreen(): ReactNode {
 
   const toolbar = (
     <>
+      <SegmentedControl
+        label="Warehouse work"
+        options={[
+          {
+            value: 'dispatch',
+            label: 'Dispatch',
+            badgeCount: readyOrders.filter((order) => !queuedOrderIds.has(order.id)).length,
+          },
+          { value: 'receiving', label: 'Receiving', badgeCount: purchaseOrders.length },
+        ]}
+        value={section}
+        onChange={(value) => router.setParams({ section: value, search: undefined, selected: undefined })}
+      />
       <SearchBar
         key={searchResetCount}
         label={searchLabel}

@@ -30,6 +30,8 @@ export const dispatchOrderSchema = orderSchema
     carrierName: z.string().nullable(),
     /** The driver of the route on which the order has an open stop. */
     driverName: z.string().nullable(),
+    dispatchedByName: z.string().nullable(),
+    dispatchedAt: z.string().nullable(),
   });
 export type DispatchOrder = z.infer<typeof dispatchOrderSchema>;
 

@@ -10,7 +10,7 @@ import { getRejectionMessage } from '@/lib/messages';
 import type { ScanResult } from '@/lib/scanner/types';
 import { dispatchCommands } from '@/store/commands/dispatch';
 
-import { describeMatches, getMatchHref } from '../scans/useScanOpener';
+import { describeMatches } from '../scans/useScanOpener';
 import { createAlreadyDispatchedResult, useScanResolver } from '../scans/useScanResolver';
 import { useDispatchWorkingSet, useQueuedDispatchIds, useRejectedDispatch } from '../useDispatch';
 import { useOutboxCommand } from '../useOutbox';
@@ -95,7 +95,7 @@ export function useDispatchFlow(order: DispatchOrder, onOpenOrder: (id: string) 
     }
     return {
       ...describeUnreadyOrder(match),
-      action: { label: 'View order', onPress: () => router.push(getMatchHref(match)) },
+      action: { label: 'View order', onPress: () => router.push(`/order/${match.id}`) },
     };
   }
 

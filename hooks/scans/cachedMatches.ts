@@ -4,12 +4,15 @@ import { deliveryApi } from '@/apis/deliveries';
 import { dispatchApi } from '@/apis/dispatch';
 import { inventoryApi } from '@/apis/inventory';
 import { orderApi } from '@/apis/orders';
+import { purchasingApi } from '@/apis/purchasing';
 import { normalizeCode } from '@/domain/barcodes/normalize';
 import { createProductMatcher } from '@/domain/barcodes/productMatcher';
 import type { Scan } from '@/domain/barcodes/scan';
 import { findOrderByPackaging, getPackaging, type Packaging } from '@/domain/dispatch/scanCheck';
 import type { ScanMatch } from '@/domain/scans/schemas';
 import { apiCache } from '@/store/queryCache';
+
+import { findCachedReturns } from '../useReturns';
 
 function findScannedOrder<Order extends Packaging & { number: string }>(
   orders: readonly Order[],
@@ -47,9 +50,22 @@ function findCachedProducts(scan: Scan): ScanMatch[] {
     : [];
 }
 
+function findCachedPurchaseOrders(code: string): ScanMatch[] {
+  const order = apiCache.getListItems(purchasingApi.listReceivingOrders).find((item) => item.number === code);
+  return order
+    ? [{ entityType: 'purchase_order', id: order.id, code, name: order.supplier, status: order.status }]
+    : [];
+}
+
 /** Finds the scanned records among those that are saved on the device. */
 export function findCachedRecords(scan: Scan): ScanMatch[] {
-  return [findCachedOrders, findCachedProducts].flatMap((findRecords) => findRecords(scan));
+  const code = normalizeCode(scan.text);
+  return [
+    findCachedOrders(scan),
+    findCachedProducts(scan),
+    findCachedPurchaseOrders(code),
+    findCachedReturns(code),
+  ].flat();
 }
 
 /** Finds the scanned order's stop on the user's own routes, preferring an open one. */

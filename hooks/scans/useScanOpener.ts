@@ -2,10 +2,12 @@ import type { Href } from 'expo-router';
 
 import { scanApi } from '@/apis/scans';
 import type { Scan } from '@/domain/barcodes/scan';
+import { AWAITED_STATUSES } from '@/domain/purchasing/purchaseOrders';
 import { createScanQuery, type ScanMatch, type ScanQuery } from '@/domain/scans/schemas';
 import type { ScanResult } from '@/lib/scanner/types';
 import { apiCache } from '@/store/queryCache';
 
+import { usePermission } from '../useSession';
 import { useScanResolver } from './useScanResolver';
 
 interface ScanOpenerOptions {
@@ -14,8 +16,14 @@ interface ScanOpenerOptions {
   onUnresolved: (query: ScanQuery) => void;
 }
 
-export function getMatchHref({ entityType, id }: ScanMatch): Href {
-  return `/${entityType.replace('_', '-')}/${id}`;
+/** Returns a function that gives the screen on which the user's role works with a record. */
+export function useMatchHref(): (match: ScanMatch) => Href {
+  const canReceive = usePermission('warehouse.operate');
+  return ({ entityType, id, status }) => {
+    if (entityType !== 'purchase_order') return `/${entityType}/${id}`;
+    const isAwaited = AWAITED_STATUSES.some((awaitedStatus) => awaitedStatus === status);
+    return canReceive && isAwaited ? `/receiving/${id}` : `/purchase-order/${id}`;
+  };
 }
 
 export function describeMatches(matches: readonly ScanMatch[]): ScanResult {
@@ -34,6 +42,7 @@ export function useScanOpener({
   onUnresolved,
 }: ScanOpenerOptions): (scan: Scan) => Promise<ScanResult> {
   const resolveScan = useScanResolver();
+  const getMatchHref = useMatchHref();
   return async (scan) => {
     const resolution = await resolveScan(scan);
     if (resolution.kind === 'dispatch') {

@@ -28,14 +28,14 @@ export function createAlreadyDispatchedResult(orderNumber: string): ScanResult {
   return { outcome: 'duplicate', message: `${orderNumber} is already dispatched` };
 }
 
-async function lookUpScan(scan: Scan, canReadOrders: boolean): Promise<ScanMatch[]> {
+/** Asks the server for the scanned records. Without a reply it uses `findCachedMatches`, and rejects if that finds none. */
+export async function lookUpScan(scan: Scan, findCachedMatches = findCachedRecords): Promise<ScanMatch[]> {
   try {
     assertOnline();
     const query = createScanQuery(scan);
     return (await scanApi.lookUpScan.send({ query }, { timeoutMs: LOOKUP_TIMEOUT_MS })).matches;
   } catch (error) {
-    if (!(error instanceof TransportError)) throw error;
-    const cachedMatches = canReadOrders ? findCachedRecords(scan) : findCachedStops(scan);
+    const cachedMatches = error instanceof TransportError ? findCachedMatches(scan) : [];
     if (cachedMatches.length === 0) throw error;
     return cachedMatches;
   }
@@ -67,7 +67,7 @@ export function useScanResolver(): (scan: Scan) => Promise<ScanResolution> {
     const readyOrder = findOrderByPackaging(readyOrders, scan.text);
     if (readyOrder) return startDispatch(readyOrder, scan);
 
-    const matches = await lookUpScan(scan, canReadOrders);
+    const matches = await lookUpScan(scan, canReadOrders ? findCachedRecords : findCachedStops);
     const readyMatch = matches.find(
       ({ status, packaging }) => status === 'labelled' && packaging?.isVoided === false,
     );

@@ -16,6 +16,9 @@ export function cacheShippingChange(order: Order): void {
     ...order,
     ...getPackaging(order),
     carrierName: shipment?.carrierName ?? null,
+    dispatchedByName:
+      (shipment && order.events.filter((event) => event.type === 'dispatch').at(-1)?.actorName) ?? null,
+    dispatchedAt: shipment?.dispatchedAt ?? null,
     driverName: readyOrder?.driverName ?? null,
   });
   apiCache.setReply(dispatchApi.getDispatchOrder, request, dispatchOrder);

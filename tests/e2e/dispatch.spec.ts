@@ -64,7 +64,7 @@ test('acceptance check 3: dispatch is confirmed only after every box and the lab
 
   await camera.showPdfPage(pdf, 0);
   await getConfirmButton(page).click();
-  await expect(getDispatchResult(page)).toContainText('Dispatched');
+  await expect(getDispatchResult(page)).toContainText(/Dispatched.*Will Hartley/);
   await expect(page.getByTestId('scan-result')).toContainText('Scan the next label or box mark');
   expect(await company.manager.get(`/orders/${order.id}`)).toMatchObject({
     status: 'dispatched',

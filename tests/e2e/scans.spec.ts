@@ -1,4 +1,5 @@
 import { createTestRoute } from '@/tests/helpers/deliveries';
+import { createTestPurchaseOrder } from '@/tests/helpers/purchasing';
 import { advanceOrder, createTestOrder, createTestProduct } from '@/tests/helpers/records';
 import { sendHardwareScan } from '@/tests/helpers/scanner';
 
@@ -14,6 +15,7 @@ test('the scan button and a hardware scanner open the scanned record from every 
   camera,
 }) => {
   const product = await createTestProduct(company, { barcode: '5012345678900' });
+  const purchaseOrder = await createTestPurchaseOrder(company);
   const [order, dispatchedOrder] = await Promise.all(
     ['labelled', 'dispatched'].map((status) => createTestOrder(company, { status })),
   );
@@ -28,6 +30,7 @@ test('the scan button and a hardware scanner open the scanned record from every 
   const cases = [
     ['Orders', order.shipment.trackingNo, `/dispatch/${order.id}`],
     ['Warehouse', '5012345678900', `/product/${product.id}`],
+    ['Dashboard', purchaseOrder.number, `/receiving/${purchaseOrder.id}`],
     ['Deliveries', dispatchedOrder.boxes[0].mark, `/order/${dispatchedOrder.id}`],
     ['More', order.number, `/order/${order.id}`],
   ];

@@ -22,12 +22,22 @@ const dispatchOrderColumns = {
     getTableColumns(orders),
     dispatchOrderSchema
       .keyof()
-      .exclude(['customerName', 'boxMarks', 'trackingNo', 'carrierName', 'driverName']).options,
+      .exclude([
+        'customerName',
+        'boxMarks',
+        'trackingNo',
+        'carrierName',
+        'driverName',
+        'dispatchedByName',
+        'dispatchedAt',
+      ]).options,
   ),
   customerName: customers.name,
   boxMarks: boxMarksColumn,
   trackingNo: shipments.trackingNo,
   carrierName: sql<string | null>`(select name from carriers where id = shipments.carrier_id)`,
+  dispatchedByName: sql<string | null>`(select name from users where id = shipments.dispatched_by)`,
+  dispatchedAt: shipments.dispatchedAt,
   driverName: sql<string | null>`(
     select users.name from stops join routes on routes.id = route_id join users on users.id = routes.driver_id
     where order_id = orders.id and ${isOpenStopRow})`,

@@ -12,6 +12,7 @@ import { matchScannedProducts } from '@/server/modules/inventory/queries';
 import { transfers } from '@/server/modules/inventory/transferTables';
 import { locations } from '@/server/modules/locations/tables';
 import { purchaseOrders } from '@/server/modules/purchasing/tables';
+import { findScannedReturns } from '@/server/modules/returns/queries';
 
 import { findScannedOrders } from './orderQueries';
 
@@ -72,6 +73,7 @@ const recordFinders: [Permission, RecordFinder][] = [
   ['inventory.read', findProducts],
   ['inventory.read', findTransfers],
   ['purchasing.read', findPurchaseOrders],
+  ['warehouse.operate', findScannedReturns],
 ];
 
 export async function findScannedRecords(db: Database, actor: User, scan: Scan): Promise<ScanMatch[]> {

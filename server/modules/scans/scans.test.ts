@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { TEST_WAREHOUSE } from '@/tests/helpers/company';
-import { createTestRoute } from '@/tests/helpers/deliveries';
+import { createDeliveredOrder, createTestRoute } from '@/tests/helpers/deliveries';
+import { createTestPurchaseOrder } from '@/tests/helpers/purchasing';
 import { advanceOrder, createTestOrder, createTestProduct } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
 
@@ -51,7 +52,14 @@ test('a product is found by any form of its barcode, and a document by its numbe
 
   const store = await manager.post('/locations', { ...TEST_WAREHOUSE, name: 'Clifton shop' });
   const lines = [{ productId: product.id, qty: 1 }];
+  const { id: orderId } = await createDeliveredOrder(company, { lines });
   const documentsByType = {
+    purchase_order: await createTestPurchaseOrder(company),
+    return: await warehouse.post('/returns', {
+      orderId,
+      reason: 'Chipped',
+      lines: [{ ...lines[0], condition: 'damaged' }],
+    }),
     transfer: await warehouse.post('/transfers', {
       fromLocationId: company.location.id,
       toLocationId: store.id,
