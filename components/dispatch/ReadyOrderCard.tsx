@@ -33,17 +33,17 @@ export const ReadyOrderCard = memo(function ReadyOrderCard({
 
   return (
     <Card isCompact isSelected={isSelected} onPress={() => onSelect(order.id)}>
-      <Row gap="md">
-        <Stack isFlexible>
-          <Text variant="titleMedium" isTabular>
+      <Row align="start" gap="md">
+        <Stack gap="xs" isFlexible>
+          <Text variant="titleMedium" numberOfLines={2}>
+            {order.customerName}
+          </Text>
+          <Text color="subtle" isTabular>
             {formatOrderNumbers(order)}
           </Text>
         </Stack>
         {isQueued ? <StatusChip {...statuses.flag.queued} /> : progressChip}
       </Row>
-      <Text variant="bodyLarge" color="subtle">
-        {order.customerName}
-      </Text>
       <Row>
         <Icon name={handover.icon} size={16} color="muted" />
         <Stack isFlexible>

@@ -76,7 +76,7 @@ export function findCachedStops(scan: Scan): ScanMatch[] {
     [(stop) => Number(stop.closedAt !== null)],
   );
   const stop = findScannedOrder(
-    stops.map(({ id, status, order }) => ({ trackingNo: null, ...order, id, status })),
+    stops.map(({ id, status, order }) => ({ ...order, id, status })),
     scan,
   );
   return stop

@@ -5,12 +5,14 @@ import type { Scan } from '@/domain/barcodes/scan';
 import type { ScanMatch } from '@/domain/scans/schemas';
 import type { Database } from '@/server/db/pool';
 import { defineStatement } from '@/server/db/statements';
-import { customers } from '@/server/modules/customers/tables';
 import { boxes, orders, shipments } from '@/server/modules/orders/tables';
 
-const MAX_MATCH_COUNT = 20;
-
-const orderColumns = { id: orders.id, code: orders.number, name: customers.name, status: orders.status };
+const orderColumns = {
+  id: orders.id,
+  code: orders.number,
+  name: sql<string>`(select name from customers where id = orders.customer_id)`,
+  status: orders.status,
+};
 const exactCode = sql.placeholder('exactCode');
 
 const prepareBoxLookup = defineStatement('select_scanned_box', (db) =>
@@ -18,7 +20,6 @@ const prepareBoxLookup = defineStatement('select_scanned_box', (db) =>
     .select({ ...orderColumns, voidedAt: boxes.voidedAt })
     .from(boxes)
     .innerJoin(orders, eq(orders.id, boxes.orderId))
-    .innerJoin(customers, eq(customers.id, orders.customerId))
     .where(eq(boxes.mark, exactCode)),
 );
 
@@ -28,24 +29,22 @@ const prepareLabelLookup = defineStatement('select_scanned_label', (db) =>
     .select({ ...orderColumns, voidedAt: shipments.voidedAt })
     .from(shipments)
     .innerJoin(orders, eq(orders.id, shipments.orderId))
-    .innerJoin(customers, eq(customers.id, orders.customerId))
     .where(sql`${shipments.trackingNo} = any(${sql.placeholder('trackingNos')})`)
     .orderBy(desc(shipments.voidedAt), desc(shipments.dispatchedAt))
     .limit(1),
 );
 
+// The planner overestimates the matches of a partial expression index, so a LIMIT makes it scan the table.
 const prepareNumberLookup = defineStatement('select_scanned_order', (db) =>
   db
     .select(orderColumns)
     .from(orders)
-    .innerJoin(customers, eq(customers.id, orders.customerId))
     .where(
       or(
         eq(orders.number, exactCode),
         sql`upper(${orders.sourceNumber}) in (${exactCode}, '#' || ${exactCode})`,
       ),
-    )
-    .limit(MAX_MATCH_COUNT),
+    ),
 );
 
 /** Finds orders by box mark, else by tracking number, else by their own or their shop's number. */
