@@ -10,12 +10,19 @@ import { apiCache } from '@/store/queryCache';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useApiQuery, useListQuery, type ListQueryResult } from './useApiQuery';
 import { useOutboxCommand, usePendingCommands } from './useOutbox';
+import { usePermission } from './useSession';
 
 export function useReturns(
   status: readonly ReturnStatus[] | undefined,
   search: string,
 ): ListQueryResult<CustomerReturn> {
   return useListQuery(returnApi.listReturns, { query: { status, search } });
+}
+
+/** Keeps the newest open returns cached all session, so that they can be checked in offline. */
+export function useReturnWorkingSet(): void {
+  const canCheckIn = usePermission('warehouse.operate');
+  useListQuery(returnApi.listReturns, canCheckIn ? { query: { status: ['open'], search: '' } } : null);
 }
 
 /** Returns every return in a cached list. One that several lists hold is repeated. */

@@ -1,8 +1,8 @@
-import { uniqBy } from 'es-toolkit';
+import { compact, uniqBy } from 'es-toolkit';
 
 import { statuses, type StatusAppearance } from '@/constants';
-import { sumQty } from '@/domain/returns/rules';
-import type { CustomerReturn, ReturnLine } from '@/domain/returns/schemas';
+import { sumConditionQty, sumQty } from '@/domain/returns/rules';
+import type { CustomerReturn, ReturnLine, ReturnLineInput } from '@/domain/returns/schemas';
 import { formatCount, formatNumber } from '@/lib/format';
 
 export const conditionAppearances = {
@@ -26,4 +26,14 @@ export function summarizeLines(lines: readonly ReturnLine[]): string {
   return otherProducts.length > 0
     ? `${summary} and ${formatCount(otherProducts.length, 'other product')}`
     : summary;
+}
+
+/** For example "2 back into stock, 1 damaged". */
+export function summarizeConditions(lines: readonly ReturnLineInput[]): string {
+  const resellableQty = sumConditionQty(lines, 'resellable');
+  const damagedQty = sumConditionQty(lines, 'damaged');
+  return compact([
+    `${resellableQty > 0 ? formatNumber(resellableQty) : 'Nothing'} back into stock`,
+    damagedQty > 0 && `${formatNumber(damagedQty)} damaged`,
+  ]).join(', ');
 }

@@ -2,6 +2,7 @@ import { seedRoutes } from './deliveries';
 import { seedStockHistory, seedTransfer } from './inventory';
 import { seedLowStockOrder, seedWaitingOrders } from './orders';
 import { seedExpectedDeliveries, seedPurchasingHistory } from './purchasing';
+import { seedReturns } from './returns';
 import type { SeedContext } from './seedContext';
 
 export type SeedStep = (seed: SeedContext) => Promise<void>;
@@ -10,4 +11,10 @@ export type SeedStep = (seed: SeedContext) => Promise<void>;
 export const initialSteps: SeedStep[] = [seedStockHistory, seedPurchasingHistory, seedLowStockOrder];
 
 /** Run at the first start of each business day, so that every role has work waiting. */
-export const dailySteps: SeedStep[] = [seedRoutes, seedWaitingOrders, seedTransfer, seedExpectedDeliveries];
+export const dailySteps: SeedStep[] = [
+  seedRoutes,
+  seedWaitingOrders,
+  seedTransfer,
+  seedReturns,
+  seedExpectedDeliveries,
+];

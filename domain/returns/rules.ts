@@ -22,7 +22,7 @@ interface ReturnQuantities {
 }
 
 /** The units of each product of an order that were delivered, and that are on its returns. */
-export interface ReturnBalance {
+interface ReturnBalance {
   qtyDeliveredByProductId: ReadonlyMap<string | null, number>;
   qtyReturnedByProductId: ReadonlyMap<string | null, number>;
 }
@@ -88,16 +88,6 @@ export function validateNewReturn(
 ): Violation | null {
   if (order.status !== 'delivered') return createInvalidTransition(order, 'create_return');
   return validateLines(lines, getReturnBalance(order.lines, returns));
-}
-
-export function canCreateReturn(
-  order: { status: OrderStatus; lines: readonly ProductQty[] },
-  returns: readonly ReturnQuantities[],
-): boolean {
-  const balance = getReturnBalance(order.lines, returns);
-  return (
-    order.status === 'delivered' && order.lines.some((line) => getReturnableQty(balance, line.productId) > 0)
-  );
 }
 
 export function validateReturnIsOpen({ number, status }: CustomerReturn): Violation | null {

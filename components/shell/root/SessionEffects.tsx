@@ -7,6 +7,7 @@ import { useCompany } from '@/hooks/useCompany';
 import { useDeliveryWorkingSet } from '@/hooks/deliveries/useDeliveries';
 import { useDispatchWorkingSet } from '@/hooks/useDispatch';
 import { useLocations } from '@/hooks/useLocations';
+import { useReturnWorkingSet } from '@/hooks/useReturns';
 import { useAppliedItemCleanup } from '@/hooks/useSyncProblems';
 import { useTransferWorkingSet } from '@/hooks/useTransfers';
 
@@ -21,5 +22,6 @@ export function SessionEffects(): ReactNode {
   useDispatchWorkingSet();
   useDeliveryWorkingSet();
   useTransferWorkingSet();
+  useReturnWorkingSet();
   return <HardwareScannerInput />;
 }

@@ -15,8 +15,8 @@ import { assertNoViolation, requireRecord } from '@/server/http/problems';
 import { postStockMovements } from '@/server/modules/inventory/ledger';
 import {
   lockOrder,
+  recordOrderEvent,
   transitionOrder,
-  updateOrder,
   type LockedOrder,
 } from '@/server/modules/orders/lockedOrders';
 
@@ -79,7 +79,7 @@ export async function createReturn(
   tx.recordChange('return', id);
 
   const customerReturn = await getReturn(tx.db, id);
-  tx.recordChange('order', order.id);
+  await recordOrderEvent(tx, order, 'open_return', { note: `${customerReturn.number}: ${reason}` });
   return customerReturn;
 }
 
@@ -101,7 +101,7 @@ export async function checkInReturn(
   if (isFullyReturned(order.lines, await listOrderReturns(tx.db, order.id))) {
     await transitionOrder(tx, order, 'complete_return', { changes: { isPartlyReturned: false }, note });
   } else {
-    await updateOrder(tx, order, { isPartlyReturned: true });
+    await recordOrderEvent(tx, order, 'check_in_return', { changes: { isPartlyReturned: true }, note });
   }
 
   await postStockMovements(
@@ -123,6 +123,6 @@ export async function checkInReturn(
 export async function cancelReturn(tx: UserTransaction, id: string): Promise<CustomerReturn> {
   const { order, customerReturn } = await lockReturn(tx, id);
   assertNoViolation(validateReturnIsOpen(customerReturn));
-  tx.recordChange('order', order.id);
+  await recordOrderEvent(tx, order, 'cancel_return', { note: customerReturn.number });
   return closeReturn(tx, id, { status: 'cancelled' });
 }

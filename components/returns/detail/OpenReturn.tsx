@@ -1,0 +1,80 @@
+import { useMemo, useRef, type ReactNode } from 'react';
+
+import { ActionBar, Button, Section, StatusChip } from '@/components/core';
+import { FormLocationField } from '@/components/locations';
+import { ScreenLayout, UnsavedChangesGuard } from '@/components/shell';
+import { statuses } from '@/constants';
+import { createCheckInEntries } from '@/domain/returns/entries';
+import { checkInReturnSchema, type CustomerReturn } from '@/domain/returns/schemas';
+import { useReturnEntries, type EntryListRef } from '@/hooks/returns/useReturnEntries';
+import { useDefaultLocation } from '@/hooks/useDefaultLocation';
+import { useCheckInReturn } from '@/hooks/useReturns';
+import { useZodForm } from '@/hooks/useZodForm';
+
+import { summarizeConditions } from '../returnAppearance';
+import { ReturnEntryList } from '../ReturnEntryList';
+import { CancelReturnButton } from './CancelReturnButton';
+import { ReturnFacts } from './ReturnFacts';
+
+export function OpenReturn({
+  customerReturn,
+  isPane,
+}: {
+  customerReturn: CustomerReturn;
+  isPane?: boolean;
+}): ReactNode {
+  const listRef: EntryListRef = useRef(null);
+  const editor = useReturnEntries(
+    useMemo(() => createCheckInEntries(customerReturn), [customerReturn]),
+    listRef,
+  );
+  const form = useZodForm(checkInReturnSchema, { locationId: useDefaultLocation().defaultLocationId ?? '' });
+  const checkInReturn = useCheckInReturn();
+
+  const handleSubmit = form.handleSubmit(async ({ locationId }) => {
+    if (!editor.validateEntries()) return;
+    await checkInReturn(customerReturn, { locationId, lines: editor.isEdited ? editor.lines : undefined });
+  });
+
+  return (
+    <ScreenLayout
+      title={customerReturn.number}
+      subtitle={customerReturn.customerName}
+      status={<StatusChip {...statuses.return.open} />}
+      backHref="/returns"
+      isPane={isPane}
+      isScrollable={false}
+      footer={
+        <ActionBar
+          hint={editor.isValid ? summarizeConditions(editor.lines) : null}
+          errorMessage={form.formState.errors.locationId && 'Choose where to check this return in.'}
+        >
+          <Button
+            label="Check in"
+            icon="check"
+            isLoading={form.formState.isSubmitting}
+            onPress={() => void handleSubmit()}
+          />
+        </ActionBar>
+      }
+    >
+      <ReturnEntryList
+        editor={editor}
+        listRef={listRef}
+        header={
+          <>
+            <FormLocationField control={form.control} name="locationId" label="Check in at" />
+            <Section title="Check what came back">{null}</Section>
+          </>
+        }
+        footer={
+          <>
+            <ReturnFacts customerReturn={customerReturn} />
+            <CancelReturnButton customerReturn={customerReturn} />
+          </>
+        }
+      />
+      <UnsavedChangesGuard hasUnsavedChanges={editor.isEdited} />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,87 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useMemo, useState, type RefObject } from 'react';
+
+import { convertEntriesToLines, type ReturnEntry, type ReturnEntryValues } from '@/domain/returns/entries';
+import { validateReturnQty } from '@/domain/returns/rules';
+import type { ReturnLineInput } from '@/domain/returns/schemas';
+import { formatNumber } from '@/lib/format';
+import { getProblemMessage } from '@/lib/messages';
+
+export interface ValidatedEntry extends ReturnEntry {
+  qtyError?: string;
+  damagedQtyError?: string;
+}
+
+export type EntryListRef = RefObject<FlashListRef<ValidatedEntry> | null>;
+
+export interface ReturnEntryEditor {
+  entries: ValidatedEntry[];
+  lines: ReturnLineInput[];
+  isEdited: boolean;
+  isValid: boolean;
+  updateEntry: (productId: string, changes: Partial<ReturnEntryValues>) => void;
+  /** Shows every error and scrolls to the first. Returns true when there is none. */
+  validateEntries: () => boolean;
+}
+
+function getQtyError({ qty, maxQty }: ReturnEntry): string | undefined {
+  const violation = validateReturnQty(qty, maxQty);
+  return violation ? getProblemMessage(violation) : undefined;
+}
+
+function getDamagedQtyError({ qty, condition, damagedQty }: ReturnEntry): string | undefined {
+  if (condition !== 'mixed' || !qty || damagedQty <= qty) return undefined;
+  return `Only ${formatNumber(qty)} came back`;
+}
+
+/** Holds the user's changes on top of `baseEntries`, whose limits follow the server. */
+export function useReturnEntries(
+  baseEntries: readonly ReturnEntry[],
+  listRef: EntryListRef,
+): ReturnEntryEditor {
+  const [changesByProductId, setChangesByProductId] = useState<Record<string, Partial<ReturnEntryValues>>>(
+    {},
+  );
+  const [isSubmitAttempted, setIsSubmitAttempted] = useState(false);
+
+  const entries = useMemo(
+    () =>
+      baseEntries.map((baseEntry): ValidatedEntry => {
+        const entry = { ...baseEntry, ...changesByProductId[baseEntry.productId] };
+        return { ...entry, qtyError: getQtyError(entry), damagedQtyError: getDamagedQtyError(entry) };
+      }),
+    [baseEntries, changesByProductId],
+  );
+  const updateEntry = useCallback<ReturnEntryEditor['updateEntry']>(
+    (productId, changes) =>
+      setChangesByProductId((current) => ({
+        ...current,
+        [productId]: { ...current[productId], ...changes },
+      })),
+    [],
+  );
+
+  const isEmpty = entries.every((entry) => entry.qty === 0);
+  const invalidIndex = entries.findIndex((entry) =>
+    isEmpty ? entry.maxQty > 0 : (entry.qtyError ?? entry.damagedQtyError),
+  );
+  const isValid = !isEmpty && invalidIndex < 0;
+
+  function addEmptyError(entry: ValidatedEntry, index: number): ValidatedEntry {
+    const qtyError = entries.length > 1 ? 'Enter 1 or more for at least one item' : 'Enter 1 or more';
+    return index === invalidIndex ? { ...entry, qtyError } : entry;
+  }
+
+  return {
+    entries: isEmpty && isSubmitAttempted ? entries.map(addEmptyError) : entries,
+    lines: convertEntriesToLines(entries),
+    isEdited: Object.keys(changesByProductId).length > 0,
+    isValid,
+    updateEntry,
+    validateEntries() {
+      setIsSubmitAttempted(true);
+      if (invalidIndex >= 0) void listRef.current?.scrollToIndex({ index: invalidIndex, viewPosition: 0.5 });
+      return isValid;
+    },
+  };
+}
