@@ -115,7 +115,7 @@ export function DriverRoutesScreen(): ReactNode {
             header={header}
             selectedStopId={selectedId}
             onSelectStop={selectItem}
-            onRefresh={routesQuery.refetch}
+            query={routesQuery}
           />
         </ScreenLayout>
       }

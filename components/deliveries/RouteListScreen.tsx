@@ -52,7 +52,7 @@ const RouteCard = memo(function RouteCard({
         <Stack gap="none" isFlexible>
           <Text variant="titleMedium">{driverName}</Text>
           <Text color={isOverdue ? 'warning' : 'muted'}>
-            {isOverdue ? `Unfinished from ${formatWeekdayDate(route.date)}` : departure}
+            {isOverdue ? `Was due ${formatWeekdayDate(route.date)}` : departure}
           </Text>
         </Stack>
         <StatusChip {...statuses.route[route.status]} />

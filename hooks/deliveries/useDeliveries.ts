@@ -26,6 +26,7 @@ const routeQueryOptions = { staleTimeMs: 30_000 };
 
 export interface RecordQuery<Data> {
   data: Data | undefined;
+  dataUpdatedAt: number;
   error: unknown;
   isPaused: boolean;
   isFetching: boolean;
@@ -76,14 +77,29 @@ export function useDeliveryWorkingSet(): UseQueryResult<{ items: DeliveryRoute[]
   return useApiQuery(deliveryApi.listAssignedRoutes, canWorkRoutes ? {} : null, routeQueryOptions);
 }
 
-export function useAssignedRoutes(): Omit<RecordQuery<DisplayedRoute[]>, 'isMissing' | 'isFetching'> {
-  const { data, error, isPaused, refetch } = useDeliveryWorkingSet();
+function createRecordQuery<Data>(query: UseQueryResult, data: Data | undefined): RecordQuery<Data> {
+  const { dataUpdatedAt, error, isPaused, isFetching, refetch } = query;
+  const isMissing = isAccessError(error);
+  return {
+    data: isMissing ? undefined : data,
+    dataUpdatedAt,
+    error,
+    isPaused,
+    isFetching,
+    isMissing,
+    refetch,
+  };
+}
+
+export function useAssignedRoutes(): RecordQuery<DisplayedRoute[]> {
+  const workingSet = useDeliveryWorkingSet();
+  const cachedRoutes = workingSet.data?.items;
   const commands = useQueuedRouteCommands();
   const routes = useMemo(
-    () => data?.items.map((route) => applyQueuedCommands(route, commands)),
-    [data, commands],
+    () => cachedRoutes?.map((route) => applyQueuedCommands(route, commands)),
+    [cachedRoutes, commands],
   );
-  return { data: routes, error, isPaused, refetch };
+  return createRecordQuery(workingSet, routes);
 }
 
 /** Reads one of the user's own routes from the working set, and any other from its own query. */
@@ -91,13 +107,13 @@ export function useRoute(id: string | undefined): RecordQuery<DisplayedRoute> {
   const workingSet = useDeliveryWorkingSet();
   const assignedRoute = workingSet.data?.items.find((route) => route.id === id);
   const routeQuery = useApiQuery(deliveryApi.getRoute, id && !assignedRoute ? { params: { id } } : null);
-  const { error, isPaused, isFetching, refetch } = assignedRoute ? workingSet : routeQuery;
-
-  const isMissing = isAccessError(error);
-  const route = isMissing ? undefined : (assignedRoute ?? routeQuery.data);
+  const cachedRoute = assignedRoute ?? routeQuery.data;
   const commands = useQueuedRouteCommands();
-  const data = useMemo(() => route && applyQueuedCommands(route, commands), [route, commands]);
-  return { data, error, isPaused, isFetching, isMissing, refetch };
+  const route = useMemo(
+    () => cachedRoute && applyQueuedCommands(cachedRoute, commands),
+    [cachedRoute, commands],
+  );
+  return createRecordQuery(assignedRoute ? workingSet : routeQuery, route);
 }
 
 export function useStopDetail(id: string | null): UseQueryResult<StopDetail> {
@@ -112,12 +128,11 @@ function findRouteId(routes: readonly DeliveryRoute[] | undefined, stopId: strin
 export function useRouteStop(id: string): RecordQuery<RouteStop> {
   const cachedRouteId = useMemo(() => findRouteId(apiCache.getReplies(deliveryApi.getRoute), id), [id]);
   const knownRouteId = findRouteId(useDeliveryWorkingSet().data?.items, id) ?? cachedRouteId;
-  const { data: detail, error, isPaused, isFetching, refetch } = useStopDetail(knownRouteId ? null : id);
-  const routeId = knownRouteId ?? detail?.routeId;
+  const detailQuery = useStopDetail(knownRouteId ? null : id);
+  const routeId = knownRouteId ?? detailQuery.data?.routeId;
   const { data: route, ...routeQuery } = useRoute(routeId);
 
-  if (!routeId)
-    return { data: undefined, error, isPaused, isFetching, refetch, isMissing: isAccessError(error) };
+  if (!routeId) return createRecordQuery<RouteStop>(detailQuery, undefined);
   const stop = route?.stops.find((item) => item.id === id);
   const isRemoved = route !== undefined && !stop && !routeQuery.isFetching && !routeQuery.error;
   return {

@@ -12,6 +12,7 @@ import { useDeliveryPhotoSource, useDeliveryProofFile } from '@/hooks/deliveries
 import { usePermission } from '@/hooks/useSession';
 import { formatDateTime } from '@/lib/format';
 
+import { formatCashDue } from '../formatting';
 import { inkProps } from '../signature/SignaturePad';
 import { CheckInRow } from './CheckInRow';
 import { DeliveryPhoto } from './DeliveryPhoto';
@@ -42,6 +43,7 @@ export function ProofSection({ stop }: { stop: Stop & Partial<StopDetail> }): Re
   const canDownload = usePermission('orders.read') && Boolean(signature);
   const proofFile = useDeliveryProofFile();
   const photoSource = useDeliveryPhotoSource(orderId);
+  const cashDue = formatCashDue(stop.order);
   const pdfAction = {
     label: 'Open PDF',
     'aria-label': 'Open PDF of the proof of delivery',
@@ -67,6 +69,7 @@ export function ProofSection({ stop }: { stop: Stop & Partial<StopDetail> }): Re
         />
       )}
       <CheckInRow stop={stop} />
+      {cashDue !== null && <ListRow icon="payments" title="Cash on delivery" value={cashDue} />}
       {stop.refusedLines.length > 0 && (
         <ListRow
           icon="assignment-return"

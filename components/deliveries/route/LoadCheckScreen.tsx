@@ -20,6 +20,7 @@ import type { Scan } from '@/domain/barcodes/scan';
 import { isStopOpen } from '@/domain/deliveries/rules';
 import type { DeliveryRoute, Stop } from '@/domain/deliveries/schemas';
 import { useRoute } from '@/hooks/deliveries/useDeliveries';
+import { useBusinessClock } from '@/hooks/useBusinessClock';
 import { useDraft } from '@/hooks/useDraft';
 import { useStartRoute } from '@/hooks/deliveries/useVisitCommands';
 import { formatCount } from '@/lib/format';
@@ -28,25 +29,25 @@ import { goBack } from '@/lib/navigation';
 import { RecordFallback } from '../RecordFallback';
 import { StopNumber } from './StopNumber';
 
-const MAX_NAMED_STOP_COUNT = 5;
+const MAX_NAMED_BOX_COUNT = 6;
 const scannedMarksSchema = z.array(z.string());
 const noScannedMarks: string[] = [];
 
 type LoadedStop = Stop & { missingMarks: string[] };
 
-function formatMissingBoxes({ missingMarks }: LoadedStop): string {
-  return missingMarks.join(', ') || 'Not packed yet';
-}
-
 function summarizeMissingBoxes(stops: readonly LoadedStop[]): string {
-  const lines = stops.map((stop) => `${stop.order.customerName}: ${formatMissingBoxes(stop)}`);
-  const otherCount = lines.splice(MAX_NAMED_STOP_COUNT).length;
-  return [...lines, ...(otherCount > 0 ? [`and ${formatCount(otherCount, 'more stop')}`] : [])].join('\n');
+  const lines = stops.flatMap(({ seq, missingMarks }) =>
+    (missingMarks.length > 0 ? missingMarks : ['not packed yet']).map((mark) => `Stop ${seq}: ${mark}`),
+  );
+  const otherCount = lines.splice(MAX_NAMED_BOX_COUNT).length;
+  return [...lines, ...(otherCount > 0 ? [`and ${otherCount} more`] : [])].join('\n');
 }
 
 function LoadCheck({ route }: { route: DeliveryRoute }): ReactNode {
   const draft = useDraft(`load:${route.id}`, scannedMarksSchema, noScannedMarks);
   const startRoute = useStartRoute(route);
+  // A van can be loaded the evening before, which must not start its route.
+  const isStarting = route.date <= useBusinessClock().today && !route.startedAt;
   const [isConfirming, setIsConfirming] = useState(false);
 
   const stops = route.stops
@@ -81,9 +82,9 @@ function LoadCheck({ route }: { route: DeliveryRoute }): ReactNode {
 
   async function finishCheck(): Promise<void> {
     setIsConfirming(false);
-    if (!route.startedAt && !(await startRoute())) return;
+    if (isStarting && !(await startRoute())) return;
     goBack('/deliveries');
-    draft.clear();
+    if (isStarting || route.startedAt) draft.clear();
   }
 
   const isComplete = missingStops.length === 0;
@@ -95,7 +96,7 @@ function LoadCheck({ route }: { route: DeliveryRoute }): ReactNode {
       footer={
         <ActionBar>
           <Button
-            label={route.startedAt ? 'Finish check' : 'Start route'}
+            label={isStarting ? 'Start route' : 'Finish check'}
             variant={isComplete ? 'primary' : 'secondary'}
             onPress={() => (isComplete ? void finishCheck() : setIsConfirming(true))}
           />
@@ -116,7 +117,7 @@ function LoadCheck({ route }: { route: DeliveryRoute }): ReactNode {
               key={stop.id}
               leading={<StopNumber stop={stop} />}
               title={stop.order.customerName}
-              subtitle={formatMissingBoxes(stop)}
+              subtitle={stop.missingMarks.join(', ') || 'Not packed yet'}
             />
           ))}
         </Section>
@@ -139,7 +140,7 @@ function LoadCheck({ route }: { route: DeliveryRoute }): ReactNode {
         icon="inventory-2"
         title="Some boxes aren't loaded"
         message={summarizeMissingBoxes(missingStops)}
-        confirmLabel={route.startedAt ? 'Finish anyway' : 'Start anyway'}
+        confirmLabel={isStarting ? 'Start anyway' : 'Finish anyway'}
         dismissLabel="Keep scanning"
         onConfirm={() => void finishCheck()}
         onClose={() => setIsConfirming(false)}

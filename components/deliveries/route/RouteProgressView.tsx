@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ProgressBar, Row, Stack, StatusChip, Text } from '@/components/core';
 import { statuses } from '@/constants';
 import type { RouteProgress, RouteSummary } from '@/domain/deliveries/schemas';
+import { formatCount } from '@/lib/format';
 
 import { formatRouteLength, useDistanceFormatter } from '../formatting';
 
@@ -14,18 +15,19 @@ interface RouteProgressViewProps {
 export function RouteProgressView({ route, progress }: RouteProgressViewProps): ReactNode {
   const formatLength = useDistanceFormatter();
   const { stopCount, deliveredCount, failedCount, flaggedCount } = progress;
+  const isDraft = route.status === 'draft';
   if (stopCount === 0) return <Text color="muted">No stops</Text>;
   return (
     <Stack gap="sm">
-      <Row canWrap justify="between" gap="xs">
-        <Text variant="titleSmall" isTabular>
-          {deliveredCount} of {stopCount} delivered
-        </Text>
-        <Text variant="bodySmall" color="muted" isTabular>
-          {formatRouteLength(route, formatLength)}
-        </Text>
-      </Row>
-      <ProgressBar label="Stops finished" value={deliveredCount + failedCount} max={stopCount} />
+      <Text variant="titleSmall" isTabular>
+        {isDraft ? formatCount(stopCount, 'stop') : `${deliveredCount} of ${stopCount} delivered`}
+      </Text>
+      {!isDraft && (
+        <ProgressBar label="Stops finished" value={deliveredCount + failedCount} max={stopCount} />
+      )}
+      <Text variant="bodySmall" color="muted" isTabular>
+        {formatRouteLength(route, formatLength)}
+      </Text>
       {failedCount + flaggedCount > 0 && (
         <Row canWrap>
           {failedCount > 0 && <StatusChip {...statuses.stop.failed} label={`${failedCount} failed`} />}

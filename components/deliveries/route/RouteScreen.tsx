@@ -57,7 +57,7 @@ export function RouteScreen({ id, isPane }: { id: string; isPane?: boolean }): R
           )
         }
         onSelectStop={openStop}
-        onRefresh={routeQuery.refetch}
+        query={routeQuery}
       />
     </ScreenLayout>
   );

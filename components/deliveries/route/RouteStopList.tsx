@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 
-import { Banner, Card, Section, VirtualList } from '@/components/core';
+import { Banner, Card, LastUpdated, Section, VirtualList } from '@/components/core';
 import type { DisplayedRoute, DisplayedStop } from '@/domain/deliveries/queuedCommands';
 import { findNextStop, getRouteProgress, isAwaitingRedelivery } from '@/domain/deliveries/rules';
-import { useStopEtas } from '@/hooks/deliveries/useDeliveries';
+import { useStopEtas, type RecordQuery } from '@/hooks/deliveries/useDeliveries';
+import { useCurrentUser } from '@/hooks/useSession';
 import { formatCount } from '@/lib/format';
 
 import { NextStopCard } from './NextStopCard';
@@ -16,7 +17,7 @@ interface RouteStopListProps {
   header?: ReactNode;
   selectedStopId?: string;
   onSelectStop: (stopId: string) => void;
-  onRefresh: () => Promise<unknown>;
+  query: Pick<RecordQuery<unknown>, 'dataUpdatedAt' | 'refetch'>;
 }
 
 function RouteDoneBanner({ route }: { route: DisplayedRoute }): ReactNode {
@@ -33,10 +34,12 @@ export function RouteStopList({
   header,
   selectedStopId,
   onSelectStop,
-  onRefresh,
+  query,
 }: RouteStopListProps): ReactNode {
   const etasByStopId = useStopEtas(route);
   const nextStop = route.status === 'active' ? findNextStop(route.stops) : undefined;
+  const isDriving =
+    useCurrentUser().id === route.driverId && route.startedAt !== null && nextStop !== undefined;
   const loadCheckAction = { label: 'Check load', onPress: () => router.navigate(`/route/${route.id}/load`) };
 
   const renderStop = useCallback(
@@ -56,7 +59,8 @@ export function RouteStopList({
       items={route.stops}
       getItemKey={(stop) => stop.id}
       renderItem={renderStop}
-      onRefresh={onRefresh}
+      onRefresh={query.refetch}
+      footer={<LastUpdated at={query.dataUpdatedAt} />}
       header={
         <>
           {header}
@@ -68,7 +72,7 @@ export function RouteStopList({
             <RouteProgressView route={route} progress={getRouteProgress(route.stops)} />
           </Card>
           {route.stops.length > 0 && (
-            <Section title="Stops" action={nextStop && route.startedAt ? loadCheckAction : undefined}>
+            <Section title="Stops" action={isDriving ? loadCheckAction : undefined}>
               {null}
             </Section>
           )}

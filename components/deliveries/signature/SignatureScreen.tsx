@@ -26,19 +26,23 @@ export function SignatureScreen({ id }: { id: string }): ReactNode {
   const isOnline = useIsOnline();
   const openTab = useOpenTab();
   const [isSaving, setIsSaving] = useState(false);
-  if (!stopQuery.data) return <RecordFallback title="Signature" recordType="stop" query={stopQuery} />;
-  const { route, stop } = stopQuery.data;
+  // If the stop is taken away while the recipient signs, the signature must still reach a manager.
+  const [openedStop, setOpenedStop] = useState(stopQuery.data);
+  if (stopQuery.data && !openedStop) setOpenedStop(stopQuery.data);
+
+  const routeStop = stopQuery.data ?? openedStop;
+  if (!routeStop) return <RecordFallback title="Signature" recordType="stop" query={stopQuery} />;
+  const { route, stop } = routeStop;
   const stopHref = getStopHref(id);
 
   async function completeDelivery(saveSignature: () => Promise<boolean>): Promise<void> {
     setIsSaving(true);
     if (!(await saveSignature())) return setIsSaving(false);
-    if (!isOnline)
-      showToast({
-        type: 'info',
-        title: 'Signature queued',
-        message: "It will be sent when you're back online.",
-      });
+    const queuedNotice = {
+      type: 'info',
+      message: "Queued. It will be sent when you're back online.",
+    } as const;
+    showToast({ title: `Stop ${stop.seq} signed for`, ...(!isOnline && queuedNotice) });
     // A driver goes on to the next stop; a manager returns to the proof.
     if (isManager) goBack(stopHref);
     else openTab('/deliveries');

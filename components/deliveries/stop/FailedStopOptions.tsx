@@ -11,7 +11,6 @@ import { showToast } from '@/lib/toast';
 /** The ways forward from a failed stop that the user's role allows. */
 export function FailedStopOptions({ stop }: { stop: DisplayedStop }): ReactNode {
   const retryStop = useRetryStop();
-  const canRetry = usePermission('routes.work');
   const canPlan = usePermission('routes.plan');
   const canEditOrder = usePermission('orders.manage');
   const canRestock = usePermission('warehouse.operate');
@@ -35,19 +34,18 @@ export function FailedStopOptions({ stop }: { stop: DisplayedStop }): ReactNode 
         <ListRow
           icon="edit-location-alt"
           title="Correct the address"
-          subtitle="Do this before the next attempt"
-          onPress={() => router.navigate(`/order/${stop.orderId}/edit`)}
+          subtitle="Before the next attempt"
+          onPress={() => router.navigate(`/order/${stop.orderId}/edit?section=delivery`)}
         />
       )}
-      {canRetry && (
-        <ListRow
-          icon="replay"
-          title="Try again today"
-          subtitle={stop.isQueued ? 'Needs a connection' : 'Adds a stop at the end of the route'}
-          isDisabled={stop.isQueued || retryStop.isPending}
-          onPress={() => void addAttempt()}
-        />
-      )}
+
+      <ListRow
+        icon="replay"
+        title="Try again today"
+        subtitle={stop.isQueued ? 'Needs a connection' : 'At the end of this route'}
+        isDisabled={stop.isQueued || retryStop.isPending}
+        onPress={() => void addAttempt()}
+      />
       {canPlan && (
         <ListRow
           icon="alt-route"

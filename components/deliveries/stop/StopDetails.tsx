@@ -16,6 +16,7 @@ import { CashDueRow } from './CashDueRow';
 export function StopAddressCard({ route, stop }: RouteStop): ReactNode {
   const eta = useStopEtas(route).get(stop.id);
   const { customerName, address, phone, note, deliveryWindow } = stop.order;
+  const isPending = stop.status === 'pending';
   const timing = joinDetails([
     eta && `ETA ${eta.time}`,
     deliveryWindow && `${eta?.isLate ? 'Late for' : 'Window'} ${formatWindow(deliveryWindow)}`,
@@ -35,9 +36,9 @@ export function StopAddressCard({ route, stop }: RouteStop): ReactNode {
           ) : null}
         </Stack>
         {note ? <Banner icon="sticky-note-2" message={note} /> : null}
-        {(isStopOpen(stop) || phone !== null) && (
+        {(isPending || phone !== null) && (
           <ButtonGroup>
-            {isStopOpen(stop) && (
+            {isPending && (
               <Button
                 label="Navigate"
                 icon="navigation"
@@ -59,7 +60,7 @@ export function StopAddressCard({ route, stop }: RouteStop): ReactNode {
           </ButtonGroup>
         )}
       </Card>
-      {stop.status !== 'failed' && <CashDueRow order={stop.order} />}
+      {isStopOpen(stop) && <CashDueRow order={stop.order} />}
     </>
   );
 }

@@ -1,27 +1,35 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ProgressSteps, StatusChip } from '@/components/core';
+import { ProgressSteps, Section, StatusChip } from '@/components/core';
 import { ScreenLayout } from '@/components/shell';
-import { useRouteStop } from '@/hooks/deliveries/useDeliveries';
+import type { DisplayedStop } from '@/domain/deliveries/queuedCommands';
+import { useRouteStop, useStopDetail } from '@/hooks/deliveries/useDeliveries';
 
 import { getStopHref } from '../formatting';
+import { CheckInRow } from '../proof/CheckInRow';
+import { ProofSection } from '../proof/ProofSection';
 import { RecordFallback } from '../RecordFallback';
 import { getStopStatusChips } from '../route/StopChips';
 import { FailedStopOptions } from './FailedStopOptions';
 import { StopActionBar } from './StopActionBar';
 import { StopAddressCard, StopItems } from './StopDetails';
 import { StopNotices } from './StopNotices';
-import { VisitSection } from './VisitSection';
 
 const VISIT_STEPS = ['Check in', 'Sign', 'Delivered'];
 const stepIndexesByStatus = { pending: 0, arrived: 1, delivered: VISIT_STEPS.length };
+
+function StopProof({ stop }: { stop: DisplayedStop }): ReactNode {
+  const { data: detail } = useStopDetail(stop.isQueued ? null : stop.id);
+  return <ProofSection stop={detail?.signature ? detail : stop} />;
+}
 
 export function StopScreen({ id, isPane }: { id: string; isPane?: boolean }): ReactNode {
   const stopQuery = useRouteStop(id);
   if (!stopQuery.data)
     return <RecordFallback title="Stop" recordType="stop" query={stopQuery} isPane={isPane} />;
   const { route, stop } = stopQuery.data;
+  const isDelivered = stop.status === 'delivered';
 
   function switchToStop(stopId: string): void {
     if (isPane) router.setParams({ selected: stopId });
@@ -47,8 +55,13 @@ export function StopScreen({ id, isPane }: { id: string; isPane?: boolean }): Re
       )}
       <StopNotices route={route} stop={stop} />
       <FailedStopOptions stop={stop} />
+      {isDelivered && <StopProof stop={stop} />}
       <StopAddressCard route={route} stop={stop} />
-      <VisitSection stop={stop} />
+      {!isDelivered && stop.checkInAt !== null && (
+        <Section>
+          <CheckInRow stop={stop} />
+        </Section>
+      )}
       <StopItems stop={stop} />
     </ScreenLayout>
   );
