@@ -13,9 +13,12 @@ import { createBarcodeSection } from './console/barcodeSection';
 import { createFaultSection, createResetSection, loginSection } from './console/basicSections';
 import { createLocationSection } from './console/locationSection';
 import { createConsoleRouter } from './console/page';
+import { createMarketplaceSection, createWooCommerceSection } from './console/shopSections';
 import { createFaultMiddleware, type FaultState } from './faults';
+import { fillStandInShops } from './seed/imports';
 import { resetDatabase, seedDatabase } from './seed/seedDatabase';
 import { startMarketplaceStandIn } from './standIns/marketplace';
+import { startWooCommerceStandIn } from './standIns/wooCommerce';
 import { sourceWorkerUrl } from './workerUrl';
 
 interface DevServerOptions {
@@ -24,6 +27,7 @@ interface DevServerOptions {
   /** Port 0 selects a free port. */
   apiPort: number;
   marketplacePort: number;
+  wooCommercePort?: number;
   /** The origins of Expo's web server. The console links to the first. */
   webOrigins: [string, ...string[]];
 }
@@ -36,6 +40,7 @@ interface DevServer {
 /** Starts the real API on a seeded database, with the stand-ins behind it and the dev console beside it. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const marketplace = await startMarketplaceStandIn({ port: options.marketplacePort });
+  const shop = await startWooCommerceStandIn({ port: options.wooCommercePort });
   const defaults = {
     DATABASE_URL: options.databaseUrl,
     SECRET_KEY: 'development-only-secret-key-00000',
@@ -51,11 +56,14 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   await seedDatabase(app.context, { marketplace }).catch((error: unknown) => {
     logger.error({ error }, 'seed failed; reset it in the dev console');
   });
+  await fillStandInShops(app.context, marketplace, shop);
 
   const faultState: FaultState = { mode: 'none', slowDelayMs: 4_000 };
   const locationSection = createLocationSection(pool);
   const consoleSections = [
     loginSection,
+    createMarketplaceSection(marketplace),
+    createWooCommerceSection(shop),
     locationSection,
     createFaultSection(faultState),
     createBarcodeSection(pool),
@@ -76,6 +84,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       await listener.close();
       await app.close();
       await marketplace.close();
+      await shop.close();
     },
   };
 }

@@ -30,11 +30,12 @@ export const menuSections: { title: string; entries: MenuEntry[] }[] = [
     entries: [
       { title: 'Customers', icon: 'people', href: '/customers', permission: 'customers.manage' },
       { title: 'Returns', icon: 'assignment-return', href: '/returns', permission: 'warehouse.operate' },
+      { title: 'Map SKUs', icon: 'link', href: '/sku-mapping', permission: 'orders.manage' },
     ],
   },
   {
     title: 'Company',
-    entries: [],
+    entries: [{ title: 'Connections', icon: 'cable', href: '/connections', permission: 'company.manage' }],
   },
   {
     title: 'App',

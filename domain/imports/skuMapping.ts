@@ -82,6 +82,9 @@ export type SkuMapping = z.infer<typeof skuMappingSchema>;
 
 export const newProductSchema = createProductSchema.pick({ sku: true, name: true, unitPrice: true });
 
+/** The units of the product in one source item. */
+export const quantityMultiplierSchema = z.int().min(1).max(MAX_QUANTITY_MULTIPLIER);
+
 const mappingRequestSchema = z
   .object({
     connectionId: idSchema,
@@ -89,8 +92,7 @@ const mappingRequestSchema = z
     sourceTitle: createRequiredTextSchema(3_100),
     productId: idSchema.optional(),
     newProduct: newProductSchema.optional(),
-    /** The units of the product in one source item. */
-    quantityMultiplier: z.int().min(1).max(MAX_QUANTITY_MULTIPLIER).default(1),
+    quantityMultiplier: quantityMultiplierSchema.default(1),
   })
   .refine(({ productId, newProduct }) => !productId !== !newProduct, {
     path: ['productId'],

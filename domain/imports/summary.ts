@@ -66,3 +66,22 @@ export function summarizeRuns(runs: readonly ImportRun[]): ImportSummary {
   }
   return summary;
 }
+
+/** Combines two passes over one file. The second reports the orders that the first imported as duplicates. */
+export function mergeRepeatedImport(first: ImportSummary, second: ImportSummary): ImportSummary {
+  const { duplicate = 0, cancelled = 0 } = second.skippedCountsByReason;
+  const skippedCounts = {
+    ...second.skippedCountsByReason,
+    duplicate: duplicate - first.importedCount - first.updatedCount,
+    cancelled: cancelled - first.cancelledCount,
+  };
+  return {
+    ...second,
+    importedCount: first.importedCount + second.importedCount,
+    updatedCount: first.updatedCount + second.updatedCount,
+    cancelledCount: first.cancelledCount + second.cancelledCount,
+    needsReviewCount: first.needsReviewCount + second.needsReviewCount,
+    skippedCount: second.skippedCount - first.importedCount - first.updatedCount - first.cancelledCount,
+    skippedCountsByReason: Object.fromEntries(Object.entries(skippedCounts).filter(([, count]) => count > 0)),
+  };
+}

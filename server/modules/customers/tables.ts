@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import { index, pgTable, text } from 'drizzle-orm/pg-core';
 
 import {
@@ -9,6 +8,8 @@ import {
   defineVersionColumn,
   sortableText,
 } from '@/server/db/columns';
+
+import { customerMatchKeys } from './matchKeys';
 
 export const customers = pgTable(
   'customers',
@@ -28,7 +29,9 @@ export const customers = pgTable(
   },
   (table) => [
     index().on(table.name, table.id),
-    index('customers_email_index').on(sql`lower(email)`),
+    index('customers_email_index').on(customerMatchKeys.email),
+    index('customers_phone_index').on(customerMatchKeys.phone),
+    index('customers_name_and_address_index').on(customerMatchKeys.nameAndAddress),
     defineSearchIndex(table.searchName),
     defineSearchIndex(table.searchText),
   ],

@@ -1,0 +1,2 @@
+export { ImportOrdersActions } from './orderImport/ImportOrdersActions';
+export { OrderReviewSection } from './OrderReviewSection';
