@@ -1,4 +1,5 @@
 import { seedRoutes } from './deliveries';
+import { seedConnections, seedFeedOrders } from './imports';
 import { seedStockHistory, seedTransfer } from './inventory';
 import { seedLowStockOrder, seedWaitingOrders } from './orders';
 import { seedExpectedDeliveries, seedPurchasingHistory } from './purchasing';
@@ -8,7 +9,12 @@ import type { SeedContext } from './seedContext';
 export type SeedStep = (seed: SeedContext) => Promise<void>;
 
 /** Run once, after the company is created. */
-export const initialSteps: SeedStep[] = [seedStockHistory, seedPurchasingHistory, seedLowStockOrder];
+export const initialSteps: SeedStep[] = [
+  seedStockHistory,
+  seedPurchasingHistory,
+  seedLowStockOrder,
+  seedConnections,
+];
 
 /** Run at the first start of each business day, so that every role has work waiting. */
 export const dailySteps: SeedStep[] = [
@@ -17,4 +23,5 @@ export const dailySteps: SeedStep[] = [
   seedTransfer,
   seedReturns,
   seedExpectedDeliveries,
+  seedFeedOrders,
 ];

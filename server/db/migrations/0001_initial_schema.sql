@@ -552,6 +552,8 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE UNIQUE INDEX "carriers_name_index" ON "carriers" USING btree (upper(name));--> statement-breakpoint
 CREATE INDEX "customers_name_id_index" ON "customers" USING btree ("name","id");--> statement-breakpoint
 CREATE INDEX "customers_email_index" ON "customers" USING btree (lower(email));--> statement-breakpoint
+CREATE INDEX "customers_phone_index" ON "customers" USING btree (right(substring(regexp_replace(phone, '[^0-9]', '', 'g') from '[1-9][0-9]{6,}'), 10));--> statement-breakpoint
+CREATE INDEX "customers_name_and_address_index" ON "customers" USING btree (md5(regexp_replace(normalize_text(name || '|' || nullif(default_address, '')), '[[:space:],.]+', ' ', 'g')));--> statement-breakpoint
 CREATE INDEX "customers_search_name_index" ON "customers" USING gin ("search_name" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "customers_search_text_index" ON "customers" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "routes_date_created_at_id_index" ON "routes" USING btree ("date","created_at","id");--> statement-breakpoint
