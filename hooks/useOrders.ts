@@ -1,5 +1,5 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import { uniq } from 'es-toolkit';
+import type { RefetchOptions, UseQueryResult } from '@tanstack/react-query';
+import { compact, uniq } from 'es-toolkit';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 
@@ -11,27 +11,42 @@ import type { LineHint, Order, OrderSummary } from '@/domain/orders/schemas';
 import { useApiQuery, useListQuery, type ListQueryResult } from './useApiQuery';
 
 const LABEL_POLL_INTERVAL_MS = 1_000;
+const MAX_LABEL_POLL_COUNT = 30;
 
 type OrderListRequest = EndpointRequest<typeof orderApi.listOrders>['query'];
 
+/** Refetches while a job creates a label: a packer waits for it, and a change event can be missed. */
+function useLabelPolling(
+  orders: readonly OrderSummary[],
+  refetch: (options: RefetchOptions) => unknown,
+): void {
+  const isPolling =
+    useIsFocused() &&
+    orders.some((order) => order.labelStatus === 'pending' && order.fulfillmentMethod !== 'carrier');
+
+  useEffect(() => {
+    if (!isPolling) return undefined;
+    let pollCount = 0;
+    const timer = setInterval(() => {
+      pollCount += 1;
+      if (pollCount === MAX_LABEL_POLL_COUNT) clearInterval(timer);
+      refetch({ cancelRefetch: false });
+    }, LABEL_POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isPolling, refetch]);
+}
+
 /** A null `query` disables the list. */
 export function useOrders(query: OrderListRequest | null): ListQueryResult<OrderSummary> {
-  return useListQuery(orderApi.listOrders, query && { query });
+  const result = useListQuery(orderApi.listOrders, query && { query });
+  useLabelPolling((query && result.data?.pages.flatMap((page) => page.items)) ?? [], result.refetch);
+  return result;
 }
 
 export function useOrder(id: string | null | undefined): UseQueryResult<Order> {
-  const query = useApiQuery(orderApi.getOrder, id ? { params: { id } } : null);
-  const { data: order, refetch } = query;
-  const isPolling =
-    useIsFocused() && order?.labelStatus === 'pending' && order.fulfillmentMethod !== 'carrier';
-
-  // A packer waits for this label, and a change event is not guaranteed to arrive.
-  useEffect(() => {
-    if (!isPolling) return undefined;
-    const timer = setInterval(() => void refetch({ cancelRefetch: false }), LABEL_POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [isPolling, refetch]);
-  return query;
+  const result = useApiQuery(orderApi.getOrder, id ? { params: { id } } : null);
+  useLabelPolling(compact([result.data]), result.refetch);
+  return result;
 }
 
 /** Returns the hints of the last `MAX_PAGE_SIZE` products, by product id. */

@@ -9,6 +9,8 @@ import { formatDate, formatEnumLabel, formatMoney, formatWeekdayDate } from '@/l
 
 import { getOrderFlags, methodAppearances, queuedDispatchFlag } from './orderAppearance';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface OrderCardProps {
   order: OrderSummary;
   /** Receives the order's id. Pass a stable function, since the card is memoized. */
@@ -28,19 +30,32 @@ export const OrderCard = memo(function OrderCard({
   isChecked,
   isDispatchQueued,
 }: OrderCardProps): ReactNode {
-  const status = statuses.order[order.status];
   const numbers = compact([order.number, order.sourceNumber]).join(' · ');
-  const flags = isDispatchQueued ? [queuedDispatchFlag] : getOrderFlags(order);
-  const accessibleName = [numbers, order.customerName, ...[status, ...flags].map(({ label }) => label)].join(
-    ', ',
-  );
-  const dueDate = isOrderOpen(order) && order.dueDate;
-  const flagRow = (flags.length > 0 || dueDate) && (
+  const chips = [
+    statuses.order[order.status],
+    ...(isDispatchQueued ? [queuedDispatchFlag] : getOrderFlags(order)),
+  ];
+  if (order.dueDate && isOrderOpen(order)) {
+    chips.push({ label: `Due ${formatWeekdayDate(order.dueDate)}`, tone: 'neutral', icon: 'event' });
+  }
+  const accessibleName = [numbers, order.customerName, ...chips.map((chip) => chip.label)].join(', ');
+  const details = [
+    numbers,
+    formatEnumLabel(order.channel),
+    formatDate(order.createdAt).replaceAll(' ', NO_BREAK_SPACE),
+  ].join(' · ');
+  const statusRow = (
     <Row gap="xs" canWrap>
-      {flags.map((flag) => (
-        <StatusChip key={flag.label} {...flag} />
+      {chips.map((chip) => (
+        <StatusChip key={chip.label} {...chip} />
       ))}
-      {dueDate && <StatusChip label={`Due ${formatWeekdayDate(dueDate)}`} tone="neutral" icon="event" />}
+      {chips.length === 1 && (
+        <Stack isFlexible>
+          <Text variant="bodySmall" color="muted" align="right">
+            {methodAppearances[order.fulfillmentMethod].label}
+          </Text>
+        </Stack>
+      )}
     </Row>
   );
 
@@ -50,12 +65,11 @@ export const OrderCard = memo(function OrderCard({
         isCard
         aria-label={accessibleName}
         title={order.customerName}
-        subtitle={numbers}
-        trailing={<StatusChip {...status} />}
+        subtitle={details}
         isChecked={isChecked}
         onChange={() => onPress(order.id)}
       >
-        {flagRow}
+        {statusRow}
       </CheckboxRow>
     );
   }
@@ -68,32 +82,20 @@ export const OrderCard = memo(function OrderCard({
       onPress={() => onPress(order.id)}
       onLongPress={onLongPress && (() => onLongPress(order.id))}
     >
-      <Row align="start">
-        <Stack isFlexible gap="none">
-          <Text variant="titleMedium" numberOfLines={2}>
-            {order.customerName}
+      <Stack gap="none">
+        <Row gap="md" align="baseline">
+          <Stack isFlexible>
+            <Text variant="titleMedium" numberOfLines={2}>
+              {order.customerName}
+            </Text>
+          </Stack>
+          <Text variant="titleSmall" isTabular>
+            {formatMoney(order.total, order.currency)}
           </Text>
-          <Text color="subtle" isTabular>
-            {numbers}
-          </Text>
-        </Stack>
-        <StatusChip {...status} />
-      </Row>
-      {flagRow}
-      <Row>
-        <Stack isFlexible>
-          <Text variant="bodySmall" color="muted">
-            {[
-              formatEnumLabel(order.channel),
-              methodAppearances[order.fulfillmentMethod].label,
-              formatDate(order.createdAt),
-            ].join(' · ')}
-          </Text>
-        </Stack>
-        <Text variant="titleSmall" isTabular>
-          {formatMoney(order.total, order.currency)}
-        </Text>
-      </Row>
+        </Row>
+        <Text color="muted">{details}</Text>
+      </Stack>
+      {statusRow}
     </Card>
   );
 });

@@ -32,7 +32,9 @@ export function AttachLabelSheet({ order, onClose }: { order: Order; onClose: ()
     ),
     { value: OTHER_CARRIER, label: 'Other' },
   ];
-  const choice = (options.find((option) => option.value === lastChoice.value) ?? options[0])?.value;
+  // The carrier decides when delivery is assumed, so only a company's sole carrier is preselected.
+  const defaultOption = options.length === 2 ? options[0] : options.at(-1);
+  const choice = (options.find((option) => option.value === lastChoice.value) ?? defaultOption)?.value;
 
   async function handleScan({ text }: Scan): Promise<ScanResult> {
     const body = {

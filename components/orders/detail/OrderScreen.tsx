@@ -4,12 +4,15 @@ import type { ReactNode } from 'react';
 
 import { ActionMenu, QueryView, StatusChip } from '@/components/core';
 import { OrderDeliverySection } from '@/components/deliveries';
+import { OrderReviewSection } from '@/components/imports';
+import { OrderReturnsSection } from '@/components/returns/OrderReturnsSection';
 import { ScreenLayout } from '@/components/shell';
 import { statuses } from '@/constants';
 import type { Order } from '@/domain/orders/schemas';
+import { PACKED_STATUSES } from '@/domain/orders/transitions';
 import { useOrder } from '@/hooks/useOrders';
 
-import { getOrderFlags, queuedDispatchFlag } from '../orderAppearance';
+import { getOrderFlags, methodAppearances, queuedDispatchFlag } from '../orderAppearance';
 import { CustomerSection } from './CustomerSection';
 import { DestinationSection } from './DestinationSection';
 import { HistorySection } from './HistorySection';
@@ -30,9 +33,12 @@ interface LoadedOrderProps {
 function LoadedOrderScreen({ order, query, isPane }: LoadedOrderProps): ReactNode {
   const controls = useOrderActions(order);
   const flags = controls.isDispatchQueued ? [queuedDispatchFlag] : getOrderFlags(order);
+  const isPacked = PACKED_STATUSES.includes(order.status);
+  const labelSection = <LabelSection order={order} controls={controls} />;
   return (
     <ScreenLayout
       title={order.number}
+      subtitle={methodAppearances[order.fulfillmentMethod].label}
       backHref="/orders"
       isPane={isPane}
       status={[statuses.order[order.status], ...flags].map((status) => (
@@ -45,8 +51,10 @@ function LoadedOrderScreen({ order, query, isPane }: LoadedOrderProps): ReactNod
       <QueryView query={query}>
         {() => (
           <>
+            <OrderReviewSection order={order} />
             <LabelFailureBanner order={order} controls={controls} />
             <OrderProgress order={order} />
+            {isPacked && labelSection}
             <LinesSection order={order} />
             <PartsSection parts={order.parts} isPane={isPane} />
             <CustomerSection order={order} />
@@ -56,8 +64,9 @@ function LoadedOrderScreen({ order, query, isPane }: LoadedOrderProps): ReactNod
                 controls.findAction('edit') && (() => router.push(`/order/${order.id}/edit?section=delivery`))
               }
             />
-            <LabelSection order={order} controls={controls} />
+            {!isPacked && labelSection}
             <OrderDeliverySection order={order} />
+            <OrderReturnsSection order={order} />
             <HistorySection events={order.events} />
           </>
         )}

@@ -29,7 +29,6 @@ export function CustomerFields({
 
   /** The destination goes with the customer, so that one customer's goods never reach another's address. */
   function handleSelect(customer: Customer): void {
-    setIsPickerOpen(false);
     if (customer.id === field.value) return;
     const values = getCustomerValues(customer);
     field.onChange(values.customerId);

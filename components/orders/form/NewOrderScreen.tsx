@@ -1,13 +1,22 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
-import { ActionBar, Banner, Button, ProgressSteps, QueryView } from '@/components/core';
+import {
+  ActionBar,
+  Banner,
+  Button,
+  ConfirmDialog,
+  IconButton,
+  ProgressSteps,
+  QueryView,
+} from '@/components/core';
 import { ScreenLayout } from '@/components/shell';
 import { useCompany } from '@/hooks/useCompany';
 import { useCustomer } from '@/hooks/useCustomers';
 import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { useOrder } from '@/hooks/useOrders';
 import { formatCount, formatEnumLabel } from '@/lib/format';
+import { goBack } from '@/lib/navigation';
 
 import { CustomerFields } from './CustomerFields';
 import { DeliveryFields } from './DeliveryFields';
@@ -31,6 +40,28 @@ function ReviewActionBar({ entry }: { entry: OrderEntry }): ReactNode {
         onPress={() => submitOrder({ allowBackorder })}
       />
     </ActionBar>
+  );
+}
+
+function RestoredDraftBanner({ entry }: { entry: OrderEntry }): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Banner
+        icon="history"
+        message={`Your unfinished order for ${entry.form.getValues('customerName') || 'a customer'} was kept.`}
+        action={{ label: 'Start again', onPress: () => setIsConfirming(true) }}
+      />
+      <ConfirmDialog
+        isOpen={isConfirming}
+        isDestructive
+        title="Discard the unfinished order?"
+        message="What you entered will be lost."
+        confirmLabel="Discard"
+        onConfirm={entry.discardDraft}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
   );
 }
 
@@ -59,6 +90,9 @@ function OrderEntryForm({ draftKey, initialValues, currency, subtitle }: OrderEn
       subtitle={subtitle}
       backHref="/orders"
       onBack={previousStep && (() => openStep(previousStep))}
+      actions={
+        previousStep && <IconButton icon="close" label="Finish later" onPress={() => goBack('/orders')} />
+      }
       scrollRef={scrollRef}
       footer={
         nextStep ? (
@@ -71,13 +105,7 @@ function OrderEntryForm({ draftKey, initialValues, currency, subtitle }: OrderEn
       }
     >
       <ProgressSteps steps={STEPS.map(formatEnumLabel)} currentIndex={stepIndex} />
-      {entry.isRestored && (
-        <Banner
-          icon="history"
-          message={`Your unfinished order for ${form.getValues('customerName') || 'a customer'} was kept.`}
-          action={{ label: 'Discard it', onPress: entry.discardDraft }}
-        />
-      )}
+      {entry.isRestored && <RestoredDraftBanner entry={entry} />}
       {step === 'customer' && <CustomerFields form={form} />}
       {step === 'items' && <LineFields form={form} currency={currency} />}
       {step === 'delivery' && <DeliveryFields form={form} currency={currency} />}

@@ -1,5 +1,5 @@
 import { compact, sumBy } from 'es-toolkit';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { ActionBar, Button, ListRow, QuantityStepper, Section, Text } from '@/components/core';
 import { ScreenLayout } from '@/components/shell';
@@ -7,6 +7,7 @@ import { sumLineValues } from '@/domain/common/money';
 import { splitOrderSchema } from '@/domain/orders/requests';
 import type { Order, OrderLine } from '@/domain/orders/schemas';
 import { divideOrder, getUnreservedMoves, validateSplit, type OrderPart } from '@/domain/orders/split';
+import { DOUBLE_TAP_WINDOW_MS } from '@/hooks/useApiMutation';
 import { useSplitOrder } from '@/hooks/useOrderMutations';
 import { formatCount, formatMoney, formatNumber } from '@/lib/format';
 import { getErrorMessage, getProblemMessage } from '@/lib/messages';
@@ -61,6 +62,13 @@ function SplitOrderForm({ order }: { order: Order }): ReactNode {
   const violation = hasInvalidText ? null : validateSplit(order, body.lines);
   const parts = hasInvalidText || violation ? null : divideOrder(order, body.lines);
 
+  // The submit button appears where the one that opens this screen was, and the quantities can be prefilled.
+  const [isOpening, setIsOpening] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOpening(false), DOUBLE_TAP_WINDOW_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   function findFieldMessage(field: string): string | undefined {
     return findCodeMessage(violation?.errors?.find((error) => error.field === field)?.code);
   }
@@ -91,7 +99,7 @@ function SplitOrderForm({ order }: { order: Order }): ReactNode {
           <Button
             icon="call-split"
             label="Split order"
-            isDisabled={!parts}
+            isDisabled={!parts || isOpening}
             isLoading={splitOrder.isPending}
             onPress={() => void handleSubmit()}
           />

@@ -2,7 +2,9 @@ import { pickBy } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 
 import type { Order } from '@/domain/orders/schemas';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useUpdateOrder } from '@/hooks/useOrderMutations';
+import { useOrder } from '@/hooks/useOrders';
 import { useZodForm } from '@/hooks/useZodForm';
 import { getProblem } from '@/lib/errors';
 import { getErrorMessage, getProblemMessage } from '@/lib/messages';
@@ -32,10 +34,12 @@ interface OrderEditor {
   submitEdit: (allowBackorder: boolean) => void;
 }
 
-/** Edits `order`, which stays current meanwhile. Only the fields that the user changed are sent. */
+/** Sends only the fields that the user changed, so that a concurrent change to other fields is no conflict. */
 export function useOrderEditor(order: Order): OrderEditor {
   const [baseValues, setBaseValues] = useState<OrderValues>(() => getOrderValues(order));
   const form = useZodForm(orderFormSchema, baseValues);
+  const { refetch } = useOrder(order.id);
+  const isOnline = useIsOnline();
   const updateOrder = useUpdateOrder();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [shortageMessage, setShortageMessage] = useState<string | null>(null);
@@ -55,7 +59,9 @@ export function useOrderEditor(order: Order): OrderEditor {
     setErrorMessage(null);
     setShortageMessage(null);
     const ownChanges = getChangedValues(form.getValues(), baseValues);
-    const currentValues = getOrderValues(order);
+    // A refetch would stay pending while offline, where the submission reports the missing connection.
+    const currentOrder = (isOnline && (await refetch()).data) || order;
+    const currentValues = getOrderValues(currentOrder);
     const hasConflict = Object.keys(getChangedValues(currentValues, baseValues)).some(
       (name) => name in ownChanges,
     );
@@ -72,7 +78,7 @@ export function useOrderEditor(order: Order): OrderEditor {
       unitPrice,
     }));
     const changes = pickBy({ ...fields, lines: editedLines }, (_, name) => name in ownChanges);
-    const body = { ...changes, version: order.version, allowBackorder };
+    const body = { ...changes, version: currentOrder.version, allowBackorder };
     if (await updateOrder.submit({ params: { id: order.id }, body }, { onError: handleError }))
       setIsSaved(true);
   }
@@ -80,7 +86,7 @@ export function useOrderEditor(order: Order): OrderEditor {
   return {
     form,
     hasUnsavedChanges: form.formState.isDirty && !isSaved,
-    isSaving: updateOrder.isPending,
+    isSaving: form.formState.isSubmitting,
     errorMessage,
     shortageMessage,
     dismissShortage: () => setShortageMessage(null),

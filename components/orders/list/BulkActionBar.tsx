@@ -57,7 +57,9 @@ export function BulkActionBar({ orders, onOpenOrder }: BulkActionBarProps): Reac
       const wording = bulkActions.find((entry) => entry.action === action);
       setDeliveryIds([]);
       if (!reply || !wording) return;
-      const title = `${formatCount(reply.orders.length, wording.noun)} ${wording.result}`;
+      const subject =
+        reply.orders.length > 0 ? formatCount(reply.orders.length, wording.noun) : `No ${wording.noun}s`;
+      const title = `${subject} ${wording.result}`;
       setReport(reply.refusals.length > 0 ? { action, title, refusals: reply.refusals } : null);
       if (reply.refusals.length === 0) showToast({ title });
     });

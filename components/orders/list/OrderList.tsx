@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 
 import { EmptyState, IconButton, PagedList, SearchBar } from '@/components/core';
+import { ImportOrdersActions } from '@/components/imports';
 import { ScreenLayout } from '@/components/shell';
 import type { OrderSummary } from '@/domain/orders/schemas';
 import { useQueuedDispatchIds } from '@/hooks/useDispatch';
@@ -104,11 +105,13 @@ export function OrderList({ selectedId, onOpenOrder }: OrderListProps): ReactNod
               )
             }
           />
-          {checkedIds && (
+          {checkedIds ? (
             <SelectionToolbar
               selection={selection}
               loadedCount={query.hasNextPage ? orders.length : undefined}
             />
+          ) : (
+            <ImportOrdersActions />
           )}
         </>
       }
