@@ -1,3 +1,4 @@
+import { companyEndpoints } from '@/domain/company/endpoints';
 import { inventoryEndpoints } from '@/domain/inventory/endpoints';
 import { orderEndpoints } from '@/domain/orders/endpoints';
 
@@ -22,6 +23,21 @@ export async function seedLowStockOrder(seed: SeedContext): Promise<void> {
     body: { locationId: seed.locationIds.warehouse, lines: [{ productId, qtyCounted: 6 }] },
   });
   await createSeedOrder(seed, 1, 'new', {}, { lines: [{ productId, qty: 1 }] });
+}
+
+export async function seedCarriers(seed: SeedContext): Promise<void> {
+  for (const body of [{ name: 'Parcelforce', autoDeliverAfterDays: 3 }, { name: 'Avon Pallets' }]) {
+    await seed.callAs('manager', companyEndpoints.createCarrier, { body });
+  }
+}
+
+/** One line is fully reserved and the other partly, so the order can wait or be split. */
+export async function seedBackorder(seed: SeedContext): Promise<void> {
+  const { id } = await createSeedOrder(seed, 5, 'new', { 'TEA-BRK-100': 4, 'TEA-MAT-100': 10 });
+  await seed.callAs('office', orderEndpoints.confirmOrder, {
+    params: { id },
+    body: { allowBackorder: true },
+  });
 }
 
 /** Orders that wait for the office and the warehouse, at each step up to dispatch. */

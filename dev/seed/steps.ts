@@ -1,7 +1,7 @@
 import { seedRoutes } from './deliveries';
 import { seedConnections, seedFeedOrders } from './imports';
 import { seedStockHistory, seedTransfer } from './inventory';
-import { seedLowStockOrder, seedWaitingOrders } from './orders';
+import { seedBackorder, seedCarriers, seedLowStockOrder, seedWaitingOrders } from './orders';
 import { seedExpectedDeliveries, seedPurchasingHistory } from './purchasing';
 import { seedReturns } from './returns';
 import type { SeedContext } from './seedContext';
@@ -12,6 +12,8 @@ export type SeedStep = (seed: SeedContext) => Promise<void>;
 export const initialSteps: SeedStep[] = [
   seedStockHistory,
   seedPurchasingHistory,
+  seedCarriers,
+  seedBackorder,
   seedLowStockOrder,
   seedConnections,
 ];

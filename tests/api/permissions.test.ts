@@ -49,6 +49,14 @@ const expectedRolesByOperation = {
   'POST /orders/{id}/label': ['warehouse', 'office', 'manager'],
   'POST /orders/{id}/cancel': ['office', 'manager'],
   'POST /orders/{id}/deliver': ['office', 'manager'],
+  'PATCH /orders/{id}': ['office', 'manager'],
+  'POST /orders/{id}/copy': ['office', 'manager'],
+  'POST /orders/{id}/split': ['warehouse', 'office', 'manager'],
+  'POST /orders/{id}/unpack': ['warehouse', 'office', 'manager'],
+  'POST /orders/bulk-confirm': ['office', 'manager'],
+  'POST /orders/bulk-pack': ['warehouse', 'office', 'manager'],
+  'POST /orders/bulk-label': ['warehouse', 'office', 'manager'],
+  'POST /orders/bulk-deliver': ['office', 'manager'],
 };
 
 function getDocumentedRoles({ description }) {

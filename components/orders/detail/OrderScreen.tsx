@@ -9,7 +9,7 @@ import { OrderReturnsSection } from '@/components/returns/OrderReturnsSection';
 import { ScreenLayout } from '@/components/shell';
 import { statuses } from '@/constants';
 import type { Order } from '@/domain/orders/schemas';
-import { PACKED_STATUSES } from '@/domain/orders/transitions';
+import { PACKED_STATUSES, SHIPPED_STATUSES } from '@/domain/orders/transitions';
 import { useOrder } from '@/hooks/useOrders';
 
 import { getOrderFlags, methodAppearances, queuedDispatchFlag } from '../orderAppearance';
@@ -34,6 +34,7 @@ function LoadedOrderScreen({ order, query, isPane }: LoadedOrderProps): ReactNod
   const controls = useOrderActions(order);
   const flags = controls.isDispatchQueued ? [queuedDispatchFlag] : getOrderFlags(order);
   const isPacked = PACKED_STATUSES.includes(order.status);
+  const isShipped = SHIPPED_STATUSES.includes(order.status);
   const labelSection = <LabelSection order={order} controls={controls} />;
   return (
     <ScreenLayout
@@ -55,6 +56,7 @@ function LoadedOrderScreen({ order, query, isPane }: LoadedOrderProps): ReactNod
             <LabelFailureBanner order={order} controls={controls} />
             <OrderProgress order={order} />
             {isPacked && labelSection}
+            {isShipped && <OrderDeliverySection order={order} />}
             <LinesSection order={order} />
             <PartsSection parts={order.parts} isPane={isPane} />
             <CustomerSection order={order} />
@@ -65,7 +67,7 @@ function LoadedOrderScreen({ order, query, isPane }: LoadedOrderProps): ReactNod
               }
             />
             {!isPacked && labelSection}
-            <OrderDeliverySection order={order} />
+            {!isShipped && <OrderDeliverySection order={order} />}
             <OrderReturnsSection order={order} />
             <HistorySection events={order.events} />
           </>

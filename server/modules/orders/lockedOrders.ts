@@ -3,6 +3,7 @@ import { groupBy } from 'es-toolkit';
 
 import type { OrderEventType } from '@/domain/orders/schemas';
 import { orderTransitions, validateTransition, type OrderTransition } from '@/domain/orders/transitions';
+import { matchAny } from '@/server/db/conditions';
 import { defineStatement, getOnlyRow, insertRows } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { assertNoViolation, requireRecord } from '@/server/http/problems';
@@ -112,7 +113,7 @@ export function recordOrderEvent(
   return writeOrderWithEvent(tx, order, { type, toStatus: order.status }, update);
 }
 
-/** The only way to change an order's status. */
+/** With `transitionOrders`, the only way to change an order's status. */
 export async function transitionOrder(
   tx: Transaction,
   order: LockedOrder,
@@ -126,4 +127,33 @@ export async function transitionOrder(
     { type: transition, toStatus: orderTransitions[transition].to },
     update,
   );
+}
+
+/** Applies a transition that changes only the status to any number of orders, in two statements. */
+export async function transitionOrders(
+  tx: Transaction,
+  lockedOrders: readonly LockedOrder[],
+  type: OrderTransition,
+): Promise<void> {
+  for (const order of lockedOrders) assertNoViolation(validateTransition(order, type));
+  const status = orderTransitions[type].to;
+  const event = { type, toStatus: status, actorId: tx.actor?.id, occurredAt: tx.occurredAt };
+  await insertRows(
+    tx.db,
+    orderEvents,
+    lockedOrders.map((order) => ({ ...event, orderId: order.id, fromStatus: order.status })),
+  );
+  await tx.db
+    .update(orders)
+    .set({ status, version: sql`${orders.version} + 1`, updatedAt: sql`now()` })
+    .where(
+      matchAny(
+        orders.id,
+        lockedOrders.map((order) => order.id),
+      ),
+    );
+  for (const order of lockedOrders) {
+    Object.assign(order, { status, version: order.version + 1 });
+    tx.recordChange('order', order.id);
+  }
 }
