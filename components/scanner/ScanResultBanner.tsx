@@ -9,11 +9,11 @@ const TONES_BY_OUTCOME = { match: 'success', duplicate: 'warning', mismatch: 'da
 const MAX_SHOWN_CODE_LENGTH = 100;
 
 /** A mismatch also shows the code, so that a typing error or a neighbouring barcode is recognisable. */
-function getBannerTexts({ outcome, message, scan }: HandledScan): { title?: string; message: string } {
+function getBannerTexts({ outcome, title, message, scan }: HandledScan): { title?: string; message: string } {
   const code = cleanScanText(scan.text);
   const isCodeShown =
     outcome === 'mismatch' && code.length <= MAX_SHOWN_CODE_LENGTH && !message.includes(code);
-  return isCodeShown ? { title: message, message: code } : { message };
+  return isCodeShown ? { title: message, message: code } : { title, message };
 }
 
 /** Shows `hint` until a scan is handled after mounting. */

@@ -10,7 +10,7 @@ import type { Product } from '@/domain/inventory/schemas';
 import { getAllLines, getOutstandingQty } from '@/domain/purchasing/purchaseOrders';
 import { getExcessQty } from '@/domain/purchasing/receipts';
 import type { PurchaseOrderLine, ReceivingOrder } from '@/domain/purchasing/schemas';
-import { formatNumber } from '@/lib/format';
+import { formatCount, formatNumber } from '@/lib/format';
 import { addScannedQty, getLastScannedLineId, undoAddition } from '@/lib/purchasing/receiptDraft';
 import type { ScanHandler, ScanResult } from '@/lib/scanner/types';
 import { cacheLineBarcodes } from '@/store/commands/purchasing';
@@ -54,7 +54,11 @@ export function useReceiptScanner(
     updateReceiptDraft(order.id, (draft) => addScannedQty(draft, line.id, addedQty));
     const progress = `${formatNumber(qty)} of ${formatNumber(getOutstandingQty(line))}`;
     const warning = getExcessQty(line, qty) > 0 ? ', more than ordered' : '';
-    return { outcome: 'match', message: `+${formatNumber(addedQty)} ${line.name} · ${progress}${warning}` };
+    return {
+      outcome: 'match',
+      title: `+${formatNumber(addedQty)} · ${progress}${warning}`,
+      message: line.name,
+    };
   }
 
   /** For a code that the cached lines lack. */
@@ -92,7 +96,12 @@ export function useReceiptScanner(
 
   function countLinkedScan(scan: Scan, product: Product): void {
     const match = createProductMatcher([product])(scan);
-    showHint(match ? countProduct(product, match.qty).message : 'Barcode linked. Scan it again to count it.');
+    const isCounted = match && countProduct(product, match.qty).outcome === 'match';
+    showHint(
+      isCounted
+        ? `Barcode linked, and ${formatCount(match.qty, 'unit')} added`
+        : 'Barcode linked. Scan it again to count it.',
+    );
   }
 
   function undoLastAddition(): void {

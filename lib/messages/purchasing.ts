@@ -17,7 +17,7 @@ function formatOverReceipt({ lines }: z.infer<typeof overReceiptSchema>): string
     .slice(0, MAX_NAMED_LINE_COUNT)
     .map(
       ({ name, qtyOrdered, qtyTotal }) =>
-        `${name}: ${formatNumber(qtyTotal)} in all, ${formatNumber(qtyOrdered)} ordered.`,
+        `${name}: ${formatNumber(qtyTotal)} received in all, ${formatNumber(qtyOrdered)} ordered.`,
     );
   const otherLineCount = lines.length - lineTexts.length;
   if (otherLineCount > 0) lineTexts.push(`And ${formatCount(otherLineCount, 'other product')}.`);

@@ -4,6 +4,8 @@ export type ScanOutcome = 'match' | 'duplicate' | 'mismatch';
 
 export interface ScanResult {
   outcome: ScanOutcome;
+  /** A heading above `message`, such as the running count. */
+  title?: string;
   message: string;
   /** Offered beside the message, such as "Link barcode". */
   action?: { label: string; onPress: () => void };

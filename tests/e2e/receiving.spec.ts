@@ -81,7 +81,7 @@ test('the second of two phones that each receive 6 of 10 confirms the over-recei
   await expect(page.getByText('A receipt was not saved.')).toBeVisible();
   await expect(page.getByText('Receipt saved')).toBeHidden();
   await getButton(page.getByRole('main'), 'Review').click();
-  await expect(page.getByText(`${BEANS}: 12 in all, 10 ordered.`)).toBeVisible();
+  await expect(page.getByText(`${BEANS}: 12 received in all, 10 ordered.`)).toBeVisible();
   await page.getByRole('button', { name: 'Confirm over-receipt' }).click();
   await expect.poll(() => getStockLevel(company, beans.id)).toMatchObject({ onHand: 24 });
 });
@@ -133,7 +133,7 @@ test('scans on a long order scroll to their line, and an unknown case barcode ca
   const page = await openApp(company.warehouse, `/receiving/${order.id}`);
   const scanResult = page.getByTestId('scan-result');
   await enterCode(page, UPC_CODE);
-  await expect(scanResult).toContainText(`+1 ${BEANS} · 1 of 24`);
+  await expect(scanResult).toContainText(`+1 · 1 of 24${BEANS}`);
   await expect(getQuantity(page)).toBeInViewport();
   await enterCode(page, products[9].sku);
   await expect(getQuantity(page, products[9].name)).toBeInViewport();
@@ -186,7 +186,7 @@ test('bad quantities are refused at the field, and an over-receipt into a chosen
   await page.getByRole('combobox', { name: 'Location' }).click();
   await page.getByRole('radio', { name: store.name }).click();
   await getButton(page, 'Complete receipt').click();
-  await expect(page.getByText(`${BEANS}: 11 in all, 10 ordered.`)).toBeVisible();
+  await expect(page.getByText(`${BEANS}: 11 received in all, 10 ordered.`)).toBeVisible();
   await getButton(page, 'Confirm over-receipt').click();
   await expect(page.getByText(`14 units added to ${store.name}.`)).toBeVisible();
   expect(await getStockLevel(company, beans.id, store.id)).toMatchObject({ onHand: 11 });

@@ -45,7 +45,7 @@ export const ReceiptLineRow = memo(function ReceiptLineRow({ line }: { line: Pur
             key={id}
             label={`Quantity of ${name}`}
             value={qty}
-            total={getOutstandingQty(line)}
+            total={getOutstandingQty(line) || undefined}
             errorMessage={draftQty === null ? 'Enter this quantity again' : undefined}
             onChange={saveQty}
             onInvalidText={() => saveQty(null)}

@@ -14,6 +14,7 @@ import { EmptyState, SearchBar, VirtualList } from '@/components/core';
 import { getRecordKey } from '@/components/purchasing/PurchaseOrderCard';
 import type { PurchaseOrderLine, ReceivingOrder } from '@/domain/purchasing/schemas';
 import { getReceiptDraft } from '@/hooks/purchasing/useReceiptDraft';
+import { useScrollIntoView } from '@/hooks/useScrollIntoView';
 import { filterBySearch } from '@/lib/filterBySearch';
 
 import { getLineSearchFields } from './lineSearch';
@@ -45,17 +46,14 @@ export const ReceiptLines = memo(function ReceiptLines({
   ref: Ref<ReceiptLinesHandle>;
 }): ReactNode {
   const listRef = useRef<FlashListRef<PurchaseOrderLine>>(null);
+  const scrollIntoView = useScrollIntoView(listRef);
   const [search, setSearch] = useState('');
   const lines = useMemo(() => getListedLines(order), [order]);
 
   useImperativeHandle(ref, () => ({
     scrollToLine(lineId) {
       if (search) setSearch('');
-      const index = lines.findIndex((line) => line.id === lineId);
-      // Rendering other rows waits until the frame with the scan's feedback has been drawn.
-      requestAnimationFrame(() =>
-        setTimeout(() => void listRef.current?.scrollToIndex({ index, animated: false, viewPosition: 0.5 })),
-      );
+      void scrollIntoView(lines.findIndex((line) => line.id === lineId));
     },
   }));
 

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 
-import { ConfirmDialog, EmptyState, QueryFallback } from '@/components/core';
-import { PurchaseOrderChips } from '@/components/purchasing/PurchaseOrderChips';
+import { ConfirmDialog, EmptyState, QueryFallback, StatusChip } from '@/components/core';
 import { RejectedReceiptBanner } from '@/components/purchasing/RejectedReceiptBanner';
 import { ScannerViewfinder } from '@/components/scanner';
 import { ScreenLayout } from '@/components/shell';
+import { statuses } from '@/constants';
 import type { ReceivingOrder } from '@/domain/purchasing/schemas';
 import { useReceiptScanner } from '@/hooks/purchasing/useReceiptScanner';
 import { useReceiptSubmission } from '@/hooks/purchasing/useReceiptSubmission';
@@ -20,6 +20,10 @@ import { ReceivingMenu } from './ReceivingMenu';
 
 const BACK_HREF = '/warehouse?section=receiving';
 
+function formatOrderName({ number, supplier }: ReceivingOrder): string {
+  return `${number} · ${supplier}`;
+}
+
 function OrderReceiving({ order, isPane }: { order: ReceivingOrder; isPane?: boolean }): ReactNode {
   const linesRef = useRef<ReceiptLinesHandle>(null);
   const isCameraHidden = useSettingsStore((settings) => settings.isReceivingCameraHidden);
@@ -30,9 +34,9 @@ function OrderReceiving({ order, isPane }: { order: ReceivingOrder; isPane?: boo
 
   return (
     <ScreenLayout
-      title={`Receive ${order.number}`}
-      subtitle={order.supplier}
-      status={<PurchaseOrderChips order={order} />}
+      title="Receiving"
+      subtitle={formatOrderName(order)}
+      status={<StatusChip {...statuses.purchaseOrder[order.status]} />}
       actions={<ReceivingMenu poId={order.id} onDraftCleared={scanner.showHint} />}
       backHref={BACK_HREF}
       isPane={isPane}
@@ -88,8 +92,8 @@ export function ReceivingScreen({ id, isPane }: { id: string; isPane?: boolean }
   if (order && order.status !== 'closed') return <OrderReceiving key={id} order={order} isPane={isPane} />;
   return (
     <ScreenLayout
-      title={order ? `Receive ${order.number}` : 'Receiving'}
-      subtitle={order?.supplier}
+      title="Receiving"
+      subtitle={order && formatOrderName(order)}
       backHref={BACK_HREF}
       isPane={isPane}
     >

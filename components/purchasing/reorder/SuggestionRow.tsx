@@ -1,17 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import {
-  Button,
-  Card,
-  Checkbox,
-  IconButton,
-  QuantityStepper,
-  Row,
-  Stack,
-  StatusChip,
-  Text,
-} from '@/components/core';
+import { Button, Card, Checkbox, QuantityStepper, Row, Stack, StatusChip, Text } from '@/components/core';
 import { statuses, type StatusAppearance } from '@/constants';
 import { SALES_PERIOD_DAYS } from '@/domain/purchasing/reorder';
 import type { ReorderReason } from '@/domain/purchasing/schemas';
@@ -98,9 +88,11 @@ export function SuggestionRow({ line, onChange, onChooseSupplier }: SuggestionRo
               onInvalidText={() => onChange([line], { qtyOrdered: NaN })}
             />
           </Stack>
-          <IconButton
-            icon="swap-horiz"
-            label={`Change supplier of ${name}`}
+          <Button
+            variant="text"
+            isCompact
+            label="Supplier"
+            aria-label={`Change supplier of ${name}`}
             onPress={() => onChooseSupplier([line])}
           />
         </Row>
