@@ -1,11 +1,20 @@
 import { router, useLocalSearchParams, type Href } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 
-import { ActionMenu, ActiveFilterChip, ChipRow, FilterChip, IconButton, SplitView } from '@/components/core';
+import {
+  ActionMenu,
+  ActiveFilterChip,
+  ChipRow,
+  FilterChip,
+  IconButton,
+  SplitView,
+  type MenuAction,
+} from '@/components/core';
 import { LocationFilterChip } from '@/components/locations';
 import { ScreenLayout } from '@/components/shell';
 import type { InventoryFilters, InventoryItem } from '@/domain/inventory/schemas';
 import { useStockDrafts } from '@/hooks/inventory/useStockDrafts';
+import { useResponsive } from '@/hooks/useResponsive';
 import { useCurrentUser, usePermission } from '@/hooks/useSession';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
 
@@ -17,6 +26,12 @@ import { StockDraftBanners } from './StockDraftBanners';
 import { createStockTaskActions } from './stockTasks';
 
 type InventoryParams = Partial<Record<'search' | 'isLowStock' | 'isArchived' | 'locationId', string>>;
+
+const newProductAction: MenuAction = {
+  label: 'New product',
+  icon: 'add',
+  onPress: () => router.push('/product/new'),
+};
 
 function setFlagParam(name: 'isLowStock' | 'isArchived', isSet: boolean): void {
   router.setParams({ [name]: isSet ? 'true' : undefined });
@@ -34,6 +49,7 @@ function clearFilters(): void {
 export function InventoryScreen(): ReactNode {
   const { role } = useCurrentUser();
   const canManage = usePermission('products.manage');
+  const { isPhone } = useResponsive();
   const drafts = useStockDrafts();
   const { search = '', ...params } = useLocalSearchParams<InventoryParams>();
   const locationId = params.locationId || undefined;
@@ -61,11 +77,10 @@ export function InventoryScreen(): ReactNode {
       isScrollable={false}
       actions={
         <>
-          {canManage && (
-            <IconButton icon="add" label="New product" onPress={() => router.push('/product/new')} />
-          )}
+          {canManage && !isPhone && <IconButton {...newProductAction} />}
           <ActionMenu
             actions={[
+              canManage && isPhone && newProductAction,
               ...createStockTaskActions(role, ['count', 'adjustment', 'counter_sale', 'labels'], {
                 locationId,
               }),

@@ -3,10 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { IconButton, SearchBar, Sheet } from '@/components/core';
 import { ScannerViewfinder, type ScanResult } from '@/components/scanner';
 import type { Scan } from '@/domain/barcodes/scan';
-import { useHardwareScanner } from '@/hooks/scanner/useHardwareScanner';
-import { playScanFeedback } from '@/lib/scanner/scanFeedback';
+import { useHardwareScanHandler } from '@/hooks/inventory/useHardwareScanHandler';
 import { showErrorToast } from '@/lib/showErrorToast';
-import { showToast } from '@/lib/toast';
 import { lookUpProduct } from '@/store/productLookup';
 
 import { createUnknownCodeResult } from './scanResults';
@@ -40,12 +38,7 @@ export function InventorySearchBar({
     return { outcome: 'match', message: match.product.name };
   }
 
-  async function handleHardwareScan(scan: Scan): Promise<void> {
-    const { outcome, message, action } = await handleScan(scan);
-    playScanFeedback(outcome);
-    if (outcome === 'mismatch') showToast({ type: 'warning', title: message, message: scan.text, action });
-  }
-  useHardwareScanner((scan) => void handleHardwareScan(scan).catch(showErrorToast));
+  useHardwareScanHandler(handleScan);
 
   return (
     <>

@@ -1,8 +1,6 @@
-import type { IconName, StatusAppearance } from '@/constants';
+import type { IconName } from '@/constants';
 import type { MovementSourceType, MovementType } from '@/domain/inventory/stock';
 import { formatNumber } from '@/lib/format';
-
-export const ARCHIVED_STATUS: StatusAppearance = { label: 'Archived', tone: 'neutral', icon: 'archive' };
 
 export const movementAppearances: Record<MovementType, { label: string; icon: IconName }> = {
   reservation: { label: 'Reserved', icon: 'lock' },

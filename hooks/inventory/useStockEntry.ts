@@ -1,17 +1,28 @@
+import { retry } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import type { Product } from '@/domain/inventory/schemas';
 import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLocation } from '@/hooks/useLocations';
 import { useProduct } from '@/hooks/useProducts';
-import { findLine, isCodeLine, resolveCodeLine, updateLine } from '@/lib/inventory/scanList';
+import {
+  findLine,
+  isCodeLine,
+  resolveCodeLine,
+  undoLastAddition,
+  updateLine,
+  type ScanList,
+} from '@/lib/inventory/scanList';
 import { logError } from '@/lib/logError';
 import { saveDraft } from '@/store/drafts';
 import { lookUpProduct } from '@/store/productLookup';
 
 import { useScanList, type ScanListDraft } from './useScanList';
 import { getStockDraftKey, useStockDrafts, type StockTask } from './useStockDrafts';
+
+const LOOKUP_RETRY_DELAY_MS = 5_000;
 
 export interface StockEntry {
   draft: ScanListDraft;
@@ -27,8 +38,9 @@ function useCodeResolution({ value, update }: ScanListDraft): void {
   const isOnline = useIsOnline();
   const { key, scan } = value.lines.filter(isCodeLine).find((line) => !line.isUnknown) ?? {};
   useEffect(() => {
-    if (!isOnline || !key || !scan) return;
-    lookUpProduct(scan)
+    if (!isOnline || !key || !scan) return undefined;
+    const controller = new AbortController();
+    retry(() => lookUpProduct(scan), { delay: LOOKUP_RETRY_DELAY_MS, signal: controller.signal })
       .then((match) =>
         update((list) =>
           match
@@ -36,8 +48,30 @@ function useCodeResolution({ value, update }: ScanListDraft): void {
             : updateLine(list, key, { isUnknown: true }),
         ),
       )
-      .catch(logError);
+      .catch((error: unknown) => controller.signal.aborted || logError(error));
+    return () => controller.abort();
   }, [isOnline, key, scan, update]);
+}
+
+/** Adds the URL's product. Leaving without any input removes it, so that it cannot join a later list. */
+function useInitialProduct(draft: ScanListDraft, productId: string | undefined, qty: number): void {
+  const product = useProduct(productId ?? null).data;
+  const initialListRef = useRef<ScanList>(null);
+
+  const addProduct = useEffectEvent((initialProduct: Product) => {
+    router.setParams({ productId: undefined });
+    if (findLine(draft.getValue(), initialProduct.id)) return;
+    draft.actions.addProduct(initialProduct, qty);
+    initialListRef.current = draft.getValue();
+  });
+  const removeUneditedLine = useEffectEvent(() => {
+    if (draft.getValue() === initialListRef.current) draft.update(undoLastAddition);
+  });
+
+  useEffect(() => {
+    if (product) addProduct(product);
+  }, [product]);
+  useEffect(() => () => removeUneditedLine(), []);
 }
 
 /** The scan list of `task` at the URL's `locationId`, which starts with the URL's `productId`. */
@@ -51,19 +85,12 @@ export function useStockEntry(task: StockTask): StockEntry {
   const locationId = params.locationId ?? resumedLocationId ?? defaultLocationId ?? '';
   const draft = useScanList(getStockDraftKey(task, locationId));
   useCodeResolution(draft);
-
-  const product = useProduct(params.productId ?? null).data;
-  const { getValue, actions } = draft;
-  useEffect(() => {
-    if (!product) return;
-    if (!findLine(getValue(), product.id)) actions.addProduct(product, task === 'count' ? 0 : 1);
-    router.setParams({ productId: undefined });
-  }, [product, task, getValue, actions]);
+  useInitialProduct(draft, params.productId, task === 'count' ? 0 : 1);
 
   function changeLocation(nextLocationId: string): void {
     if (nextLocationId === locationId) return;
     if (!draftLocationIds.includes(nextLocationId)) {
-      saveDraft(getStockDraftKey(task, nextLocationId), getValue());
+      saveDraft(getStockDraftKey(task, nextLocationId), draft.getValue());
       draft.clear();
     }
     router.setParams({ locationId: nextLocationId });

@@ -4,7 +4,7 @@ import { AccessibilityInfo, Platform } from 'react-native';
 import type { Scan } from '@/domain/barcodes/scan';
 import { logError } from '@/lib/logError';
 import { getErrorMessage } from '@/lib/messages';
-import { loadTonePlayers, playScanFeedback } from '@/lib/scanner/scanFeedback';
+import { playScanFeedback } from '@/lib/scanner/scanFeedback';
 import type { ScanHandler, ScanResult } from '@/lib/scanner/types';
 
 import { useLatestRef } from './useLatestRef';
@@ -35,10 +35,6 @@ export function useScanQueue(onScan: ScanHandler): {
   const queueTailRef = useRef(Promise.resolve());
   const onRenderedRef = useRef<() => void>(null);
   const [lastScan, setLastScan] = useState<HandledScan | null>(null);
-
-  useEffect(() => {
-    loadTonePlayers();
-  }, []);
 
   useEffect(() => {
     onRenderedRef.current?.();

@@ -8,7 +8,7 @@ export default function ProductRoute(): ReactNode {
   const { id, locationId } = useLocalSearchParams<{ id: string; locationId?: string }>();
   return (
     <RequirePermission permission="inventory.read">
-      <ProductScreen id={id} locationId={locationId} />
+      <ProductScreen key={id} id={id} locationId={locationId} />
     </RequirePermission>
   );
 }

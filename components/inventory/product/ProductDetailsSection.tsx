@@ -15,7 +15,6 @@ export function ProductDetailsSection({ product }: { product: Product }): ReactN
           </Text>
         </Stack>
       )}
-      <DetailRow label="Price" value={formatAmount(product.unitPrice)} />
       <DetailRow label="Cost" value={product.unitCost && formatAmount(product.unitCost)} />
       <DetailRow label="Supplier" value={product.supplier} />
       <DetailRow label="Reorder point" value={product.reorderPoint} />

@@ -11,6 +11,7 @@ import {
   TileGrid,
 } from '@/components/core';
 import { FormBarcodeField } from '@/components/inventory/FormBarcodeField';
+import { FormSupplierField } from '@/components/purchasing/FormSupplierField';
 import { ScreenLayout, UnsavedChangesGuard } from '@/components/shell';
 import type { CreateProduct, createProductSchema } from '@/domain/inventory/schemas';
 import { useCompany } from '@/hooks/useCompany';
@@ -64,7 +65,7 @@ export function ProductFormScreen({
         label="Reorder point"
         hint="A location is low on stock when it has this many available, or fewer."
       />
-      <FormTextField control={control} name="supplier" label="Supplier (optional)" autoCapitalize="words" />
+      <FormSupplierField control={control} name="supplier" label="Supplier (optional)" />
       <FormTextField control={control} name="description" label="Description (optional)" multiline />
       <UnsavedChangesGuard hasUnsavedChanges={isDirty && !isSubmitting} />
     </ScreenLayout>

@@ -1,13 +1,14 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { LastUpdated, QueryView, StatusChip } from '@/components/core';
-import { ARCHIVED_STATUS } from '@/components/inventory/stockTexts';
+import { LastUpdated, QueryView } from '@/components/core';
+import { UNKNOWN_CODE_RESULT } from '@/components/inventory/scanResults';
 import { ScreenLayout } from '@/components/shell';
-import { statuses } from '@/constants';
+import { useHardwareScanHandler } from '@/hooks/inventory/useHardwareScanHandler';
 import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { useIncomingStock, useProduct } from '@/hooks/useProducts';
+import { lookUpProduct } from '@/store/productLookup';
 import { invalidateEntityTypes } from '@/store/queryCache';
 
 import { BarcodesSection } from './BarcodesSection';
@@ -30,22 +31,21 @@ export function ProductScreen({ id, locationId, isPane }: ProductScreenProps): R
   const query = useProduct(id);
   const incoming = useIncomingStock(id).data?.items;
   const { defaultLocationId } = useDefaultLocation();
-  const formatAmount = useMoneyFormatter();
   const isOnline = useIsOnline();
   const { data } = query;
 
+  useHardwareScanHandler(async (scan) => {
+    const match = await lookUpProduct(scan);
+    if (!match) return UNKNOWN_CODE_RESULT;
+    router.setParams({ id: match.product.id });
+    return { outcome: 'match', message: match.product.name };
+  }, !isPane);
+
   return (
     <ScreenLayout
-      title={data?.name ?? 'Product'}
-      subtitle={data && `${data.sku} · ${formatAmount(data.unitPrice)}`}
+      title={data?.sku ?? 'Product'}
       backHref="/inventory"
       isPane={isPane}
-      status={
-        <>
-          {Boolean(data?.archivedAt) && <StatusChip {...ARCHIVED_STATUS} />}
-          {query.isQueued && <StatusChip {...statuses.flag.queued} />}
-        </>
-      }
       actions={data && <ProductMenu product={data} locationId={locationId} />}
       footer={data && <ProductActionBar product={data} locationId={locationId} />}
       onRefresh={() => invalidateEntityTypes(['product'])}
@@ -54,7 +54,7 @@ export function ProductScreen({ id, locationId, isPane }: ProductScreenProps): R
         {(product) => (
           <>
             {!isOnline && <LastUpdated at={query.dataUpdatedAt} />}
-            <ProductSummaryCard product={product} incoming={incoming} />
+            <ProductSummaryCard isQueued={query.isQueued} product={product} incoming={incoming} />
             <LocationStockSection
               product={product}
               incoming={incoming}

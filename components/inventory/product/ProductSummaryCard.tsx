@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, Row, Stack, Text } from '@/components/core';
+import { Card, Row, Stack, StatusChip, Text } from '@/components/core';
 import { ProductImage } from '@/components/inventory/ProductImage';
+import { statuses } from '@/constants';
 import type { IncomingStock, Product } from '@/domain/inventory/schemas';
 import { sumIncomingQty, summarizeProduct } from '@/domain/inventory/stockChanges';
+import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { usePermission } from '@/hooks/useSession';
 import { formatNumber } from '@/lib/format';
 
@@ -14,14 +16,28 @@ import { StockFigures } from './StockFigures';
 interface ProductSummaryCardProps {
   product: Product;
   incoming: IncomingStock[] | undefined;
+  isQueued: boolean;
 }
 
-export function ProductSummaryCard({ product, incoming }: ProductSummaryCardProps): ReactNode {
+export function ProductSummaryCard({ product, incoming, isQueued }: ProductSummaryCardProps): ReactNode {
   const canManage = usePermission('products.manage');
+  const formatAmount = useMoneyFormatter();
   const { onHand, reserved, available } = summarizeProduct(product);
   const figures = { 'On hand': onHand, Reserved: reserved, Incoming: incoming && sumIncomingQty(incoming) };
   return (
     <Card aria-label="All locations" footer={<StockFigures figures={figures} />}>
+      <Stack gap="xs">
+        <Text role="heading" aria-level={2} variant="titleLarge" selectable>
+          {product.name}
+        </Text>
+        <Row canWrap>
+          <Text variant="bodyLarge" color="subtle">
+            {formatAmount(product.unitPrice)}
+          </Text>
+          {product.archivedAt !== null && <StatusChip label="Archived" tone="neutral" icon="archive" />}
+          {isQueued && <StatusChip {...statuses.flag.queued} />}
+        </Row>
+      </Stack>
       <Row gap="md">
         <Stack gap="xs" isFlexible>
           <Text variant="labelSmall" color="muted">

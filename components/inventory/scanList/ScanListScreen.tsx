@@ -1,10 +1,12 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import {
   ActionBar,
   Button,
   ConfirmDialog,
+  Divider,
   IconButton,
   Row,
   Stack,
@@ -15,6 +17,7 @@ import {
 import { ScannerViewfinder, type ScanHandler } from '@/components/scanner';
 import { ScreenLayout } from '@/components/shell';
 import { sizes, spacing } from '@/constants';
+import type { Scan } from '@/domain/barcodes/scan';
 import type { ScanListDraft } from '@/hooks/inventory/useScanList';
 import { useResponsive } from '@/hooks/useResponsive';
 import { undoLastAddition, type ScanListLine } from '@/lib/inventory/scanList';
@@ -52,7 +55,26 @@ export function ScanListScreen<Line extends ScanListLine>(props: ScanListScreenP
   const { draft, submitButton } = props;
   const { isDesktop } = useResponsive();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const listRef = useRef<FlashListRef<Line>>(null);
   const hint = getLineProblem(draft.value) ?? props.disabledReason;
+
+  // The last scan's message no longer applies once that scan is undone, submitted or discarded.
+  const { additions } = draft.value;
+  const [{ additionCount, resetCount }, setCounts] = useState({
+    additionCount: additions.length,
+    resetCount: 0,
+  });
+  if (additions.length !== additionCount) {
+    setCounts({
+      additionCount: additions.length,
+      resetCount: resetCount + Number(additions.length < additionCount),
+    });
+  }
+
+  function handleScan(scan: Scan): ReturnType<ScanHandler> {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    return props.onScan(scan);
+  }
 
   function discardDraft(): void {
     draft.clear();
@@ -65,7 +87,9 @@ export function ScanListScreen<Line extends ScanListLine>(props: ScanListScreenP
       <ScannerViewfinder
         hint={props.scanHint}
         isPaused={props.isPaused || isConfirmingDiscard || submitButton.isLoading}
-        onScan={props.onScan}
+        onScan={handleScan}
+        size={isDesktop ? 'full' : 'compact'}
+        resetKey={resetCount}
       />
     </>
   );
@@ -92,7 +116,7 @@ export function ScanListScreen<Line extends ScanListLine>(props: ScanListScreenP
             variant="secondary"
             label="Undo"
             aria-label="Undo last scan"
-            isDisabled={draft.value.additions.length === 0}
+            isDisabled={additions.length === 0}
             onPress={() => draft.update(undoLastAddition)}
           />
           <Button {...submitButton} isDisabled={Boolean(hint) || submitButton.isDisabled} />
@@ -107,6 +131,7 @@ export function ScanListScreen<Line extends ScanListLine>(props: ScanListScreenP
         )}
         <Stack isFlexible>
           <VirtualList
+            listRef={listRef}
             items={props.lines}
             getItemKey={getLineKey}
             renderItem={props.renderLine}
@@ -122,7 +147,12 @@ export function ScanListScreen<Line extends ScanListLine>(props: ScanListScreenP
               </>
             }
           />
-          {props.total ? <Stack style={styles.total}>{props.total}</Stack> : null}
+          {props.total ? (
+            <>
+              <Divider />
+              <Stack style={styles.total}>{props.total}</Stack>
+            </>
+          ) : null}
         </Stack>
       </Row>
       <ConfirmDialog

@@ -42,7 +42,7 @@ export const StockEntryRow = memo(function StockEntryRow({
         {...cardProps}
         line={line}
         leading={<IconBox icon="cloud-off" tone="warning" />}
-        subtitle="Will be matched once online"
+        subtitle="Not matched yet"
       />
     );
   }

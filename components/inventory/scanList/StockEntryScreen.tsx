@@ -70,7 +70,7 @@ export function StockEntryScreen({
       : await attemptAsync(() => lookUpProduct(scan));
     if (lookupError) {
       draft.actions.addCode(scan);
-      return { outcome: 'match', message: 'Scan kept. Its product will be matched once online.' };
+      return { outcome: 'match', message: 'Kept, to be matched once online' };
     }
     if (!match) return createUnknownCodeResult(() => setUnknownScan(scan));
     draft.actions.addProduct(match.product, match.qty);

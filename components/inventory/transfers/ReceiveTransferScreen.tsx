@@ -1,7 +1,7 @@
 import { keyBy, sumBy } from 'es-toolkit';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
-import { EmptyState, ListRow, Sheet, QueryFallback } from '@/components/core';
+import { EmptyState, QueryFallback } from '@/components/core';
 import { ProductLineRow, ScanListScreen } from '@/components/inventory/scanList';
 import { createAddedResult } from '@/components/inventory/scanResults';
 import type { ScanResult } from '@/components/scanner';
@@ -24,6 +24,8 @@ import {
 } from '@/lib/inventory/scanList';
 import { getProblemMessage } from '@/lib/messages';
 import { goBack } from '@/lib/navigation';
+
+import { ShortReceiptSheet } from './ShortReceiptSheet';
 
 /** Returns a line for each outstanding product, with nothing or with everything received. */
 function createReceiptList({ lines, sentAt }: Transfer, isComplete: boolean): ScanList {
@@ -117,27 +119,13 @@ function TransferReceipt({ transfer }: { transfer: Transfer }): ReactNode {
           onPress: () => (qtyMissing > 0 ? setStep('short') : void completeReceipt(false)),
         }}
       />
-      <Sheet
-        isOpen={step === 'short'}
-        isFullBleed
-        title={`${formatCount(qtyMissing, 'unit')} short`}
-        subtitle="What happened to the rest?"
-        onClose={() => setStep('scanning')}
-      >
-        <ListRow
-          icon="timelapse"
-          title="Still to come"
-          subtitle="Keep the transfer open"
-          onPress={() => void completeReceipt(false)}
+      {step === 'short' && (
+        <ShortReceiptSheet
+          qtyMissing={qtyMissing}
+          onSubmit={(closeShort) => void completeReceipt(closeShort)}
+          onClose={() => setStep('scanning')}
         />
-        <ListRow
-          icon="delete"
-          tone="danger"
-          title="Lost on the way"
-          subtitle="Write it off and close the transfer"
-          onPress={() => void completeReceipt(true)}
-        />
-      </Sheet>
+      )}
     </>
   );
 }

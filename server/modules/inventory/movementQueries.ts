@@ -42,6 +42,7 @@ export function listMovements(
         case source_type
           when 'order' then (select number from orders where id = source_id)
           when 'purchase_order' then (select number from purchase_orders where id = source_id)
+          when 'return' then (select number from returns where id = source_id)
           when 'transfer' then (select number from transfers where id = source_id)
         end as "sourceNumber",
         (select reason from stock_documents where source_type = 'stock_document' and id = source_id),

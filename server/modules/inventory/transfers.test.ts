@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 
 import { createTestStore } from '@/tests/helpers/inventory';
 import { decodePdfPageBarcodes, extractPdfPageTexts } from '@/tests/helpers/pdf';
+import { createReceiptBody, createTestPurchaseOrder } from '@/tests/helpers/purchasing';
 import { createTestProduct, getStockLevel } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
 
@@ -43,6 +44,18 @@ test('units in transit are on hand at neither location, and can arrive in parts'
   const transfer = await manager.post(`${path}/receive`, { lines: [{ productId, qty: 6 }] });
   expect(transfer).toMatchObject({ status: 'received', qtyReceived: 10, closedByName: 'Maya Okafor' });
   expect(await getQuantities(productId)).toEqual({ sender: 20, incoming: 0, receiver: 10 });
+});
+
+test('incoming stock lists transfers, then the outstanding units of open purchase orders', async () => {
+  const { transfer, productId } = await sendTestTransfer();
+  const order = await createTestPurchaseOrder(company, { lines: [{ productId, qtyOrdered: 24 }] });
+  await warehouse.post('/receipts', createReceiptBody(order, [4]));
+  expect((await warehouse.get(`/products/${productId}/incoming`)).items).toMatchObject([
+    { sourceNumber: transfer.number, senderName: location.name, locationId: store.id, qty: 10 },
+    { sourceNumber: order.number, expectedDate: order.expectedDate, locationId: location.id, qty: 20 },
+  ]);
+  await manager.post(`/purchase-orders/${order.id}/close`, {});
+  expect((await warehouse.get(`/products/${productId}/incoming`)).items).toHaveLength(1);
 });
 
 test('closing short writes off the missing units', async () => {
