@@ -1,4 +1,5 @@
 export type { ScanHandler, ScanResult } from '@/lib/scanner/types';
 
+export { CameraToggleButton } from './CameraToggleButton';
 export { HardwareScannerInput } from './HardwareScannerInput';
 export { ScannerViewfinder } from './ScannerViewfinder';

@@ -117,14 +117,13 @@ export function mergeReturnLines(lines: readonly ReturnLineInput[]): ReturnLineI
 /** Returns `customerReturn` as it will be once a queued check-in is accepted. */
 export function applyReturnCheckIn(
   customerReturn: CustomerReturn,
-  { locationId, occurredAt, lines = customerReturn.lines }: CheckInReturn,
+  { locationId, lines = customerReturn.lines }: CheckInReturn,
 ): CustomerReturn {
   const linesByProductId = keyBy(customerReturn.lines, (line) => line.productId);
   return {
     ...customerReturn,
     status: 'checked_in',
     locationId,
-    closedAt: occurredAt ?? null,
     lines: lines.flatMap((line) => {
       const originalLine = linesByProductId[line.productId];
       return originalLine ? { ...originalLine, ...line } : [];

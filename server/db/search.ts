@@ -1,6 +1,7 @@
-import { and, getTableName, type SQL, type Subquery } from 'drizzle-orm';
+import { and, getTableName, like, or, type Column, type SQL, type Subquery } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
+import { matchSearchTerm } from './conditions';
 import type { Database } from './pool';
 
 /** How many rows are scanned in sort order, per requested row, before the search indexes are used. */
@@ -16,6 +17,16 @@ interface PageSearch<Row> {
   rowCondition?: SQL;
   /** Selects one sorted page from `source`, which has the name and the columns of `table`. */
   selectRows: (source: Subquery, condition?: SQL) => Promise<Row[]>;
+}
+
+/**
+ * The same as `matchSearchTerm`, except that one or two letters match only the start of a word: anywhere
+ * else they contain no trigram, and the query would read the whole table.
+ */
+export function matchTypeAheadTerm(searchColumn: Column, searchTerm: string): SQL | undefined {
+  if (!/^[a-z]{1,2}$/i.test(searchTerm)) return matchSearchTerm(searchColumn, searchTerm);
+  const prefix = searchTerm.toLowerCase();
+  return or(like(searchColumn, `${prefix}%`), like(searchColumn, `% ${prefix}%`));
 }
 
 /**

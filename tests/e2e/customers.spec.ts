@@ -85,3 +85,31 @@ test('a new customer is validated and checked for duplicates, and a stale edit k
     version: 3,
   });
 });
+
+test('order entry creates a customer in place, or takes the likely duplicate', async ({
+  company,
+  openApp,
+}) => {
+  const existingCustomer = await createTestCustomer(company, { name: 'Harbour Café' });
+  const page = await openApp(company.office, '/order/new');
+  const dialog = page.getByRole('dialog');
+  const customerField = page.getByRole('combobox', { name: 'Customer' });
+  await getField(dialog, 'Search customers').fill('07700 900123');
+  await dialog.getByRole('button', { name: 'Add as a new customer' }).click();
+  await getField(dialog, 'Name').fill('Ada Byrne');
+  await getField(dialog, 'Address').fill('2 King Street, Bristol');
+  await dialog.getByRole('button', { name: 'Save customer' }).click();
+  await expect(dialog).toBeHidden();
+  await expect(customerField).toContainText('Ada Byrne');
+
+  await customerField.click();
+  await dialog.getByRole('button', { name: 'New customer' }).click();
+  await getField(dialog, 'Name').fill('harbour cafe');
+  await dialog.getByRole('button', { name: 'Use this customer' }).click();
+  await expect(dialog).toBeHidden();
+  await expect(customerField).toContainText(existingCustomer.name);
+  expect((await company.office.get('/customers')).items).toMatchObject([
+    { name: 'Ada Byrne', phone: '07700 900123' },
+    existingCustomer,
+  ]);
+});

@@ -172,4 +172,9 @@ test('on a desktop, a scanned label selects its open return, which can be cancel
   await clickButton(page, 'Search all returns');
   await expect(page.getByRole('button', { name: 'RT-1001' })).toContainText('Cancelled');
   expect(await getOnHand(company, order)).toBe(10);
+
+  await page.getByRole('button', { name: `Order ${order.number}` }).click();
+  await expect(page.getByRole('group', { name: 'Returns' })).toContainText('RT-1001');
+  await clickButton(page, 'Start a return');
+  await expect(page.getByText('of 2', { exact: true })).toBeVisible();
 });

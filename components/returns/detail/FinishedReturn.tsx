@@ -49,16 +49,19 @@ function OutcomeBanner({ customerReturn, isQueued }: FinishedReturnProps): React
     return <Banner tone="neutral" message="Stock was not changed. These items can go on a new return." />;
   }
   const summary = `${summarizeConditions(customerReturn.lines)}.`;
-  const locationText = location ? ` at ${location.name}` : '';
   return isQueued ? (
     <Banner
       tone="warning"
       icon="cloud-upload"
-      title={`Check-in${locationText} is waiting to be sent`}
-      message={`${summary} It is saved on this device.`}
+      title="Check-in is waiting to be sent"
+      message={location ? `${location.name}: ${summary}` : summary}
     />
   ) : (
-    <Banner tone="success" title={`Checked in${locationText}`} message={summary} />
+    <Banner
+      tone="success"
+      title={location ? `Checked in at ${location.name}` : 'Checked in'}
+      message={summary}
+    />
   );
 }
 

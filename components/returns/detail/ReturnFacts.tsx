@@ -16,7 +16,7 @@ export function ReturnFacts({ customerReturn }: { customerReturn: CustomerReturn
     status,
     orderId,
     orderNumber,
-    customerName,
+
     reason,
     createdAt,
     createdByName,
@@ -44,7 +44,7 @@ export function ReturnFacts({ customerReturn }: { customerReturn: CustomerReturn
         <ListRow
           icon="receipt-long"
           title={`Order ${orderNumber}`}
-          subtitle={customerName}
+
           onPress={() => router.push(`/order/${orderId}`)}
         />
       </Section>

@@ -1,17 +1,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import {
-  ActionBar,
-  Banner,
-  Button,
-  ConfirmDialog,
-  IconButton,
-  ProgressSteps,
-  Section,
-} from '@/components/core';
+import { ActionBar, Banner, Button, ConfirmDialog, ProgressSteps, Section } from '@/components/core';
 import { createAddedResult, UNKNOWN_CODE_RESULT } from '@/components/inventory/scanResults';
-import { ScannerViewfinder, type ScanResult } from '@/components/scanner';
+import { CameraToggleButton, ScannerViewfinder, type ScanResult } from '@/components/scanner';
 import { ScreenLayout } from '@/components/shell';
 import type { Scan } from '@/domain/barcodes/scan';
 import type { Order } from '@/domain/orders/schemas';
@@ -64,6 +56,7 @@ export function ItemsStep({ order, returns, editor, listRef, onBack, onNext }: I
 
   const header = (
     <>
+      {!isCameraOpen && <ProgressSteps steps={RETURN_STEPS} currentIndex={RETURN_STEPS.indexOf('Items')} />}
       {returns
         .filter((item) => item.status === 'open')
         .map(({ id, number, lines }) => (
@@ -85,23 +78,14 @@ export function ItemsStep({ order, returns, editor, listRef, onBack, onNext }: I
     <ScreenLayout
       {...getStepLayoutProps(order)}
       isScrollable={false}
-      actions={
-        <IconButton
-          variant="secondary"
-          icon={isCameraOpen ? 'videocam-off' : 'qr-code-scanner'}
-          label={isCameraOpen ? 'Close camera' : 'Scan items'}
-          onPress={() => setIsCameraOpen(!isCameraOpen)}
-        />
-      }
+      actions={<CameraToggleButton label="Scan items" isOpen={isCameraOpen} onChange={setIsCameraOpen} />}
       toolbar={
-        isCameraOpen ? (
+        isCameraOpen && (
           <ScannerViewfinder
             hint="Scan each item that came back"
             isPaused={isConfirmingBack}
             onScan={handleScan}
           />
-        ) : (
-          <ProgressSteps steps={RETURN_STEPS} currentIndex={RETURN_STEPS.indexOf('Items')} />
         )
       }
       footer={

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 
-import { EmptyState, IconButton, PagedList, ProgressSteps, SearchBar, Section } from '@/components/core';
+import { EmptyState, PagedList, ProgressSteps, SearchBar, Section } from '@/components/core';
 import { OrderCard } from '@/components/orders/OrderCard';
-import { ScannerViewfinder } from '@/components/scanner';
+import { CameraToggleButton, ScannerViewfinder } from '@/components/scanner';
 import { ScreenLayout } from '@/components/shell';
 import type { OrderSummary } from '@/domain/orders/schemas';
 import { SHIPPED_STATUSES } from '@/domain/orders/transitions';
@@ -46,14 +46,7 @@ export function OrderStep({ onSelect }: { onSelect: (orderId: string) => void })
         value={search}
         onChange={setSearch}
         onSubmit={submitCode}
-        actions={
-          <IconButton
-            variant="secondary"
-            icon={isCameraOpen ? 'videocam-off' : 'qr-code-scanner'}
-            label={isCameraOpen ? 'Close camera' : 'Scan parcel'}
-            onPress={() => setIsCameraOpen(!isCameraOpen)}
-          />
-        }
+        actions={<CameraToggleButton label="Scan parcel" isOpen={isCameraOpen} onChange={setIsCameraOpen} />}
       />
     </>
   );

@@ -23,6 +23,9 @@ const olga = await createCustomer('Ольга Иванова');
 test.each([
   ['zoe muller', zoe],
   ['MÜLLER ZOË', zoe],
+  ['Z', zoe],
+  ['we', lukasz],
+  ['ller', zoe],
   ['zoe.m@example', zoe],
   ["sean o'brien", sean],
   ['Lukasz weiss', lukasz],

@@ -9,9 +9,8 @@ import {
   type DuplicateCustomer,
   type DuplicateQuery,
 } from '@/domain/customers/schemas';
-import { matchSearchTerm } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
-import { searchPage } from '@/server/db/search';
+import { matchTypeAheadTerm, searchPage } from '@/server/db/search';
 import { selectPage } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
 
@@ -29,7 +28,7 @@ function matchPhrase(phrase: string): SQL {
 
 /** A term of digits is a phone number in any spelling, or else part of a name such as "24/7". */
 function matchCustomer(searchTerm: string): SQL | undefined {
-  if (!isPhoneLike(searchTerm)) return matchSearchTerm(customers.searchText, searchTerm);
+  if (!isPhoneLike(searchTerm)) return matchTypeAheadTerm(customers.searchText, searchTerm);
   return or(
     matchPhrase(searchTerm),
     matchPhrase(getSignificantDigits(searchTerm) || searchTerm.replace(/\D/g, '')),

@@ -6,9 +6,9 @@ import { normalizeCode } from '@/domain/barcodes/normalize';
 import type { Scan } from '@/domain/barcodes/scan';
 import type { CustomerReturn, ReturnLine, ReturnListQuery } from '@/domain/returns/schemas';
 import type { ScanMatch } from '@/domain/scans/schemas';
-import { matchFilter, matchSearchTerm } from '@/server/db/conditions';
+import { matchFilter } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
-import { searchPage } from '@/server/db/search';
+import { matchTypeAheadTerm, searchPage } from '@/server/db/search';
 import { defineStatement } from '@/server/db/statements';
 import { selectPage } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
@@ -95,8 +95,8 @@ export function listReturns(db: Database, query: ReturnListQuery): Promise<Page<
     const filterCondition = and(page.cursorCondition, matchFilter(returns.status, query.status));
     if (!query.search) return selectRows(returns, filterCondition);
 
-    const numberCondition = matchSearchTerm(returns.searchText, query.search);
-    const nameCondition = matchSearchTerm(customers.searchName, query.search);
+    const numberCondition = matchTypeAheadTerm(returns.searchText, query.search);
+    const nameCondition = matchTypeAheadTerm(customers.searchName, query.search);
     return searchPage(db, page, {
       table: returns,
       filterCondition,
