@@ -1,10 +1,13 @@
 import { createContext, type ReactElement, type ReactNode, use } from 'react';
 
 import type { LocationService } from '@/lib/location/locationService';
+import type { PushService } from '@/lib/push/pushService';
 
 /** The device services that an entry point hands to the app. */
 export interface Services {
   location: LocationService;
+  /** The app shows the notifications of each. */
+  pushServices: readonly PushService[];
 }
 
 interface ServicesProviderProps {

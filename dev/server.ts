@@ -8,17 +8,20 @@ import { createPool } from '@/server/db/pool';
 import type { Router } from '@/server/http/apiRouter';
 import { startListener } from '@/server/http/listener';
 import { createLogger } from '@/server/logger';
+import { refreshWeather } from '@/server/modules/dashboard/weather';
 
 import { createBarcodeSection } from './console/barcodeSection';
 import { createFaultSection, createResetSection, loginSection } from './console/basicSections';
 import { createLocationSection } from './console/locationSection';
 import { createConsoleRouter } from './console/page';
 import { createMarketplaceSection, createWooCommerceSection } from './console/shopSections';
+import { createPushSection } from './console/pushSection';
 import { createFaultMiddleware, type FaultState } from './faults';
 import { fillStandInShops } from './seed/imports';
 import { resetDatabase, seedDatabase } from './seed/seedDatabase';
 import { startMarketplaceStandIn } from './standIns/marketplace';
 import { startWooCommerceStandIn } from './standIns/wooCommerce';
+import { startWeatherStandIn } from './standIns/weather';
 import { sourceWorkerUrl } from './workerUrl';
 
 interface DevServerOptions {
@@ -41,10 +44,12 @@ interface DevServer {
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const marketplace = await startMarketplaceStandIn({ port: options.marketplacePort });
   const shop = await startWooCommerceStandIn({ port: options.wooCommercePort });
+  const weather = await startWeatherStandIn();
   const defaults = {
     DATABASE_URL: options.databaseUrl,
     SECRET_KEY: 'development-only-secret-key-00000',
     LOG_LEVEL: 'warn',
+    WEATHER_URL: weather.url,
     OUTBOUND_ALLOWED_HOSTS: '127.0.0.1',
   };
   const config = { ...readConfig(serverConfigSchema, defaults), DATABASE_URL: options.databaseUrl };
@@ -57,14 +62,17 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     logger.error({ error }, 'seed failed; reset it in the dev console');
   });
   await fillStandInShops(app.context, marketplace, shop);
+  await refreshWeather(app.context);
 
   const faultState: FaultState = { mode: 'none', slowDelayMs: 4_000 };
   const locationSection = createLocationSection(pool);
+  const pushSection = createPushSection(pool);
   const consoleSections = [
     loginSection,
     createMarketplaceSection(marketplace),
     createWooCommerceSection(shop),
     locationSection,
+    pushSection,
     createFaultSection(faultState),
     createBarcodeSection(pool),
     createResetSection(() => resetDatabase(app.context, { marketplace })),
@@ -73,6 +81,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const router: Router = new Hono();
   router.use(cors({ origin: options.webOrigins, exposeHeaders: ['*'], maxAge: 600 }));
   router.get('/dev/location', (http) => http.json({ override: locationSection.getOverride() }));
+  router.get('/dev/push', pushSection.acceptSocket);
   router.route('/dev', createConsoleRouter(options.webOrigins[0], consoleSections));
   router.use('/api/*', createFaultMiddleware(faultState));
   router.route('/', app.router);
@@ -84,6 +93,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       await listener.close();
       await app.close();
       await marketplace.close();
+      await weather.close();
       await shop.close();
     },
   };

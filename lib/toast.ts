@@ -14,7 +14,32 @@ interface ToastOptions {
   action?: ToastAction;
 }
 
+let isToastVisible = false;
+let showDeferredToast: (() => void) | null = null;
+
+function handleHide(): void {
+  isToastVisible = false;
+  showDeferredToast?.();
+}
+
 export function showToast({ title, message, type = 'success', action }: ToastOptions): void {
-  Toast.show({ type, text1: title, text2: message, autoHide: type !== 'error', props: { action } });
+  isToastVisible = true;
+  Toast.show({
+    type,
+    text1: title,
+    text2: message,
+    autoHide: type !== 'error',
+    props: { action },
+    onHide: handleHide,
+  });
   AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
+}
+
+/** For a message that the user did not ask for. It waits for the visible toast, and replaces an older waiting one. */
+export function showToastWhenIdle(options: ToastOptions, signal: AbortSignal): void {
+  showDeferredToast = () => {
+    showDeferredToast = null;
+    if (!signal.aborted) showToast(options);
+  };
+  if (!isToastVisible) showDeferredToast();
 }

@@ -1,9 +1,14 @@
+import { upgradeWebSocket } from '@hono/node-server';
 import { Hono } from 'hono';
+import type { WebSocket } from 'ws';
+
+import { EVENT_SOCKET_PATH } from '@/domain/api/eventSocket';
 
 import type { ServerContext, ServerDependencies } from './context';
 import { migrateDatabase } from './db/migrate';
 import { createDatabase } from './db/pool';
 import { createChangePublisher } from './events/changePublisher';
+import { startSocketHub } from './events/socketHub';
 import { createApiRouter, type Router } from './http/apiRouter';
 import { createOpenApiRoute } from './http/openApi';
 import { startJobRunner } from './jobs/runner';
@@ -30,14 +35,20 @@ export async function createApp(dependencies: ServerDependencies): Promise<App> 
     publishChanges,
   };
   const jobRunner = await startJobRunner(context);
+  const socketHub = await startSocketHub(context);
 
   const router: Router = new Hono();
+  router.get(
+    `/api${EVENT_SOCKET_PATH}`,
+    upgradeWebSocket(() => ({ onOpen: (_, { raw }) => socketHub.acceptSocket(raw as WebSocket) })),
+  );
   router.route('/api', createApiRouter(context, [...routes, createOpenApiRoute(routes)]));
 
   return {
     router,
     context,
     close: async () => {
+      await socketHub.close();
       await jobRunner.stop();
       await flushChanges();
       await adapters.workerPool.close();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { ScreenLayout } from '@/components/shell';
+import { DashboardScreen } from '@/components/dashboard';
 
 export default function DashboardRoute(): ReactNode {
-  return <ScreenLayout title="Dashboard" hasGlow />;
+  return <DashboardScreen />;
 }

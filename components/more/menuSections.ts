@@ -1,6 +1,8 @@
 import type { Href } from 'expo-router';
 import type { ComponentType } from 'react';
 
+import { IncidentBadge } from '@/components/incidents';
+import { UnreadBadge } from '@/components/notifications';
 import { SyncStatusChip } from '@/components/shell';
 import type { IconName } from '@/constants';
 import type { Permission } from '@/domain/auth/permissions';
@@ -28,6 +30,13 @@ export const menuSections: { title: string; entries: MenuEntry[] }[] = [
   {
     title: 'Work',
     entries: [
+      {
+        title: 'Needs attention',
+        icon: 'flag',
+        href: '/attention',
+        permission: 'incidents.manage',
+        Status: IncidentBadge,
+      },
       { title: 'Customers', icon: 'people', href: '/customers', permission: 'customers.manage' },
       { title: 'Returns', icon: 'assignment-return', href: '/returns', permission: 'warehouse.operate' },
       { title: 'Map SKUs', icon: 'link', href: '/sku-mapping', permission: 'orders.manage' },
@@ -40,6 +49,14 @@ export const menuSections: { title: string; entries: MenuEntry[] }[] = [
   {
     title: 'App',
     entries: [
+      {
+        title: 'Notifications',
+        icon: 'notifications',
+        href: '/notifications',
+        permission: 'account.use',
+        Status: UnreadBadge,
+      },
+      { title: 'Settings', icon: 'settings', href: '/settings', permission: 'account.use' },
       {
         title: 'Sync problems',
         icon: 'sync',

@@ -16,9 +16,13 @@ export const entityTypeSchema = z.enum([
   'todo',
   'transfer',
   'user',
+  'weather',
 ]);
 export type EntityType = z.infer<typeof entityTypeSchema>;
 
-/** Identifies a changed record. It carries no record data. */
-export const changeEventSchema = z.object({ entityType: entityTypeSchema, id: z.string() });
+/**
+ * Identifies a changed record, and carries none of its data. `id` is null for a bulk change. It is the
+ * owner's for a to-do, and the location's for weather.
+ */
+export const changeEventSchema = z.object({ entityType: entityTypeSchema, id: z.string().nullable() });
 export type ChangeEvent = z.infer<typeof changeEventSchema>;

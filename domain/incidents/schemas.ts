@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
+import { booleanParamSchema, listQuerySchema } from '@/domain/api/pagination';
 import { problemSchema } from '@/domain/api/problems';
+import { reasonSchema } from '@/domain/common/schemas';
+import { checkInFlagSchema, failReasonSchema } from '@/domain/deliveries/schemas';
+import { orderStatusSchema } from '@/domain/orders/transitions';
 
 const stockSubject = {
   productId: z.string(),
@@ -33,15 +37,15 @@ export const incidentContentSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('flagged_checkin'),
     ...stopSubject,
-    flag: z.string(),
+    flag: checkInFlagSchema,
     distanceM: z.int().nullable(),
     note: z.string().nullable(),
   }),
-  z.object({ type: z.literal('failed_delivery'), ...stopSubject, failReason: z.string() }),
+  z.object({ type: z.literal('failed_delivery'), ...stopSubject, failReason: failReasonSchema }),
   rejectedCommandSchema,
   z.object({ type: z.literal('negative_stock'), ...stockSubject, onHand: z.int() }),
   z.object({ type: z.literal('recount_required'), ...stockSubject }),
-  z.object({ type: z.literal('source_cancelled'), ...orderSubject, orderStatus: z.string() }),
+  z.object({ type: z.literal('source_cancelled'), ...orderSubject, orderStatus: orderStatusSchema }),
   z.object({
     type: z.literal('import_failed'),
     connectionId: z.string(),
@@ -51,3 +55,25 @@ export const incidentContentSchema = z.discriminatedUnion('type', [
 ]);
 export type IncidentContent = z.infer<typeof incidentContentSchema>;
 export type IncidentType = IncidentContent['type'];
+
+export const incidentTypeSchema = z.enum(incidentContentSchema.options.map(({ shape }) => shape.type.value));
+
+export const incidentSchema = z.object({
+  id: z.string(),
+  type: incidentTypeSchema,
+  content: incidentContentSchema,
+  createdAt: z.string(),
+  closedAt: z.string().nullable(),
+  closedByName: z.string().nullable(),
+  /** Null when the incident closed because its cause was removed. */
+  closingNote: z.string().nullable(),
+});
+export type Incident = z.infer<typeof incidentSchema>;
+
+export const incidentListQuerySchema = listQuerySchema.extend({
+  isClosed: booleanParamSchema.optional(),
+  type: incidentTypeSchema.optional(),
+});
+export type IncidentListQuery = z.infer<typeof incidentListQuerySchema>;
+
+export const closeIncidentSchema = z.object({ note: reasonSchema });

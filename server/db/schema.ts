@@ -1,6 +1,7 @@
 export * from '@/server/modules/auth/tables';
 export * from '@/server/modules/company/tables';
 export * from '@/server/modules/customers/tables';
+export * from '@/server/modules/dashboard/tables';
 export * from '@/server/modules/deliveries/tables';
 export * from '@/server/modules/imports/tables';
 export * from '@/server/modules/incidents/tables';
@@ -12,4 +13,5 @@ export * from '@/server/modules/orders/tables';
 export * from '@/server/modules/purchasing/tables';
 export * from '@/server/modules/returns/tables';
 export * from '@/server/modules/system/tables';
+export * from '@/server/modules/todos/tables';
 export * from '@/server/modules/users/tables';

@@ -17,6 +17,8 @@ export interface Transaction<Actor extends User | null = User | null> {
   occurredAt: string;
   /** Publishes a change event after the commit. */
   recordChange: (entityType: EntityType, id: string) => void;
+  /** Runs `callback` inside the transaction, after its other writes. */
+  runBeforeCommit: (callback: () => Promise<void>) => void;
   /** Runs `callback` after the commit and before the reply. Its failure is logged and does not fail the write. */
   runAfterCommit: (callback: CommitCallback) => void;
 }
@@ -60,15 +62,19 @@ export async function runTransaction<Actor extends User | null, Result>(
 ): Promise<Result> {
   const changes: ChangeEvent[] = [];
   const commitCallbacks: CommitCallback[] = [];
-  const result = await commitOrRollBack(context, (db) =>
-    runWrites({
+  const finalWrites: (() => Promise<void>)[] = [];
+  const result = await commitOrRollBack(context, async (db) => {
+    const writeResult = await runWrites({
       db,
       actor: origin.actor,
       occurredAt: clampToNow(origin.occurredAt),
       recordChange: (entityType, id) => changes.push({ entityType, id }),
+      runBeforeCommit: (callback) => finalWrites.push(callback),
       runAfterCommit: (callback) => commitCallbacks.push(callback),
-    }),
-  );
+    });
+    for (const runWrite of finalWrites) await runWrite();
+    return writeResult;
+  });
   context.publishChanges(changes);
   for (const callback of commitCallbacks) {
     await callback(context).catch((error: unknown) =>

@@ -1,8 +1,10 @@
-import { chunk } from 'es-toolkit';
+import { chunk, groupBy } from 'es-toolkit';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 
 import type { ChangeEvent } from '@/domain/api/changeEvents';
+
+import { RECORD_SCOPED_TYPES } from './eventAudience';
 
 export const CHANGE_CHANNEL = 'loadbay_changes';
 
@@ -16,6 +18,14 @@ interface ChangePublisher {
   flushChanges: () => Promise<void>;
 }
 
+/** Replaces the events of a bulk change with one event that has no `id`. */
+function mergeBulkEvents(events: readonly ChangeEvent[]): ChangeEvent[] {
+  return Object.values(groupBy(events, (event) => event.entityType)).flatMap((group) => {
+    const entityType = group[MAX_BATCH_SIZE]?.entityType;
+    return entityType && !RECORD_SCOPED_TYPES.includes(entityType) ? [{ entityType, id: null }] : group;
+  });
+}
+
 /** Sends change events in batches after their commit, because `NOTIFY` in a transaction serialises commits. */
 export function createChangePublisher(pool: Pool, logger: Logger): ChangePublisher {
   const pendingEvents = new Map<string, ChangeEvent>();
@@ -24,7 +34,9 @@ export function createChangePublisher(pool: Pool, logger: Logger): ChangePublish
   async function flushChanges(): Promise<void> {
     clearTimeout(timer);
     timer = undefined;
-    const payloads = chunk([...pendingEvents.values()], MAX_BATCH_SIZE).map((batch) => JSON.stringify(batch));
+    const payloads = chunk(mergeBulkEvents([...pendingEvents.values()]), MAX_BATCH_SIZE).map((batch) =>
+      JSON.stringify(batch),
+    );
     pendingEvents.clear();
     if (payloads.length === 0) return;
     await pool

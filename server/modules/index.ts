@@ -6,6 +6,8 @@ import { authJobHandlers } from './auth/jobs';
 import { authRoutes } from './auth/routes';
 import { companyRoutes } from './company/routes';
 import { customerRoutes } from './customers/routes';
+import { dashboardJobHandlers } from './dashboard/jobs';
+import { dashboardRoutes } from './dashboard/routes';
 import { deliveryInvariants } from './deliveries/invariants';
 import { deliveryRoutes } from './deliveries/routes';
 import { dispatchInvariants } from './dispatch/invariants';
@@ -14,9 +16,12 @@ import { dispatchRoutes } from './dispatch/routes';
 import { importInvariants } from './imports/invariants';
 import { importJobHandlers } from './imports/jobs';
 import { importRoutes } from './imports/routes';
+import { incidentRoutes } from './incidents/routes';
 import { inventoryInvariants } from './inventory/invariants';
 import { inventoryRoutes } from './inventory/routes';
 import { locationRoutes } from './locations/routes';
+import { notificationJobHandlers } from './notifications/jobs';
+import { notificationRoutes } from './notifications/routes';
 import { orderInvariants } from './orders/invariants';
 import { orderJobHandlers } from './orders/jobs';
 import { orderRoutes } from './orders/routes';
@@ -28,30 +33,37 @@ import { scanRoutes } from './scans/routes';
 import { syncRoutes } from './sync/routes';
 import { systemJobHandlers } from './system/jobs';
 import { systemRoutes } from './system/routes';
+import { todoRoutes } from './todos/routes';
 import { userRoutes } from './users/routes';
 
 export const routes: Route[] = [
   ...authRoutes,
   ...companyRoutes,
   ...customerRoutes,
+  ...dashboardRoutes,
   ...deliveryRoutes,
   ...dispatchRoutes,
   ...importRoutes,
+  ...incidentRoutes,
   ...inventoryRoutes,
   ...locationRoutes,
+  ...notificationRoutes,
   ...orderRoutes,
   ...purchasingRoutes,
   ...returnRoutes,
   ...scanRoutes,
   ...syncRoutes,
   ...systemRoutes,
+  ...todoRoutes,
   ...userRoutes,
 ];
 
 export const jobHandlers: JobHandler[] = [
   ...authJobHandlers,
+  ...dashboardJobHandlers,
   ...dispatchJobHandlers,
   ...importJobHandlers,
+  ...notificationJobHandlers,
   ...orderJobHandlers,
   ...systemJobHandlers,
 ];

@@ -5,6 +5,7 @@ import { dispatchCommands } from './dispatch';
 import { inventoryCommands } from './inventory';
 import { purchasingCommands } from './purchasing';
 import { returnCommands } from './returns';
+import { todoCommands } from './todos';
 
 /** Every command that the outbox can send. Queued items refer to one by its endpoint's name. */
 export const outboxCommands = Object.values<UntypedOutboxCommand>({
@@ -13,4 +14,5 @@ export const outboxCommands = Object.values<UntypedOutboxCommand>({
   ...inventoryCommands,
   ...purchasingCommands,
   ...returnCommands,
+  ...todoCommands,
 });

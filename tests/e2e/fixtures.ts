@@ -83,6 +83,8 @@ export const test = baseTest.extend<TestFixtures, { cameraFilePath: string }>({
       const context = await browser.newContext({
         storageState: { cookies: [], origins: [{ origin: company.origin, localStorage }] },
         ...contextOptions,
+        // Without this permission, push notifications appear as toasts over the screen under test.
+        permissions: ['notifications', ...(contextOptions.permissions ?? [])],
       });
       contexts.push(context);
       collectFailures(context, failures);

@@ -23,6 +23,8 @@ interface StatTileProps {
   tone?: Tone;
   caption?: string;
   updatedAt?: DateInput | null;
+  /** Names the outside page that `onPress` opens. */
+  linkText?: string;
   onPress?: () => void;
 }
 
@@ -33,6 +35,7 @@ export function StatTile({
   tone,
   caption,
   updatedAt,
+  linkText,
   onPress,
 }: StatTileProps): ReactNode {
   const { isDesktop } = useResponsive();
@@ -50,6 +53,11 @@ export function StatTile({
           {valueText}
         </Text>
         {caption ? <Text color="subtle">{caption}</Text> : null}
+        {linkText ? (
+          <Text variant="bodySmall" color="link">
+            {linkText}
+          </Text>
+        ) : null}
       </View>
       {updatedAt ? <LastUpdated at={updatedAt} /> : null}
     </Card>

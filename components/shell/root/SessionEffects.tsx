@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { HardwareScannerInput } from '@/components/scanner';
+import { usePushNotifications } from '@/hooks/push/usePushNotifications';
 import { useScannerPreload } from '@/hooks/scanner/useScannerPreload';
 import { useProfileRefresh } from '@/hooks/useAuth';
 import { useCompany } from '@/hooks/useCompany';
 import { useDeliveryWorkingSet } from '@/hooks/deliveries/useDeliveries';
 import { useDispatchWorkingSet } from '@/hooks/useDispatch';
+import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useLocations } from '@/hooks/useLocations';
 import { useReturnWorkingSet } from '@/hooks/useReturns';
 import { useAppliedItemCleanup } from '@/hooks/useSyncProblems';
@@ -15,6 +17,8 @@ import { useTransferWorkingSet } from '@/hooks/useTransfers';
 export function SessionEffects(): ReactNode {
   useProfileRefresh();
   useAppliedItemCleanup();
+  useLiveUpdates();
+  usePushNotifications();
   // Loaded at sign-in, so that any screen can read them offline.
   useCompany();
   useLocations();

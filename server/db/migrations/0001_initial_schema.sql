@@ -63,6 +63,22 @@ CREATE TABLE "customers" (
 	"search_text" text GENERATED ALWAYS AS (normalize_text(name || ' ' || coalesce(email, '') || ' ' || regexp_replace(coalesce(phone, ''), '[^0-9]', '', 'g'))) STORED NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "traffic_factors" (
+	"location_id" uuid NOT NULL,
+	"hour" integer,
+	"factor" double precision NOT NULL,
+	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "weather_readings" (
+	"location_id" uuid PRIMARY KEY NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"temp_c" double precision NOT NULL,
+	"condition" text NOT NULL,
+	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "routes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"date" date NOT NULL,
@@ -300,10 +316,36 @@ CREATE TABLE "locations" (
 	"type" "location_type" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "devices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"platform" text NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notification_prefs" (
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"enabled" boolean NOT NULL,
+	CONSTRAINT "notification_prefs_user_id_type_pk" PRIMARY KEY("user_id","type")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"type" text NOT NULL,
 	"content" jsonb NOT NULL,
+	"record_count" integer NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "user_notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"notification_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"delivered_device_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"read_at" timestamp(3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "boxes" (
@@ -474,6 +516,14 @@ CREATE TABLE "idempotency_keys" (
 	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "todos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"done" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"auth_sub" text DEFAULT gen_random_uuid()::text NOT NULL,
@@ -489,6 +539,8 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "traffic_factors" ADD CONSTRAINT "traffic_factors_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "weather_readings" ADD CONSTRAINT "weather_readings_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routes" ADD CONSTRAINT "routes_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "routes" ADD CONSTRAINT "routes_driver_id_users_id_fk" FOREIGN KEY ("driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "signatures" ADD CONSTRAINT "signatures_stop_id_stops_id_fk" FOREIGN KEY ("stop_id") REFERENCES "public"."stops"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -518,6 +570,9 @@ ALTER TABLE "transfers" ADD CONSTRAINT "transfers_from_location_id_locations_id_
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_to_location_id_locations_id_fk" FOREIGN KEY ("to_location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_sent_by_users_id_fk" FOREIGN KEY ("sent_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "transfers" ADD CONSTRAINT "transfers_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_prefs" ADD CONSTRAINT "notification_prefs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_notifications" ADD CONSTRAINT "user_notifications_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "boxes" ADD CONSTRAINT "boxes_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -547,6 +602,7 @@ ALTER TABLE "returns" ADD CONSTRAINT "returns_customer_id_customers_id_fk" FOREI
 ALTER TABLE "returns" ADD CONSTRAINT "returns_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "returns" ADD CONSTRAINT "returns_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "returns" ADD CONSTRAINT "returns_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "todos" ADD CONSTRAINT "todos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_home_location_id_locations_id_fk" FOREIGN KEY ("home_location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "carriers_name_index" ON "carriers" USING btree (upper(name));--> statement-breakpoint
@@ -556,6 +612,7 @@ CREATE INDEX "customers_phone_index" ON "customers" USING btree (right(substring
 CREATE INDEX "customers_name_and_address_index" ON "customers" USING btree (md5(regexp_replace(normalize_text(name || '|' || nullif(default_address, '')), '[[:space:],.]+', ' ', 'g')));--> statement-breakpoint
 CREATE INDEX "customers_search_name_index" ON "customers" USING gin ("search_name" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "customers_search_text_index" ON "customers" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "traffic_factors_location_id_index" ON "traffic_factors" USING btree ("location_id");--> statement-breakpoint
 CREATE INDEX "routes_date_created_at_id_index" ON "routes" USING btree ("date","created_at","id");--> statement-breakpoint
 CREATE INDEX "routes_driver_id_date_index" ON "routes" USING btree ("driver_id","date");--> statement-breakpoint
 CREATE INDEX "routes_active_index" ON "routes" USING btree ("driver_id") WHERE status = 'active';--> statement-breakpoint
@@ -571,6 +628,7 @@ CREATE INDEX "source_orders_pending_index" ON "source_orders" USING btree ("orde
 CREATE INDEX "source_orders_open_index" ON "source_orders" USING btree ("connection_id") WHERE order_id is not null and skip_reason is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "incidents_type_key_index" ON "incidents" USING btree ("type","key") WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "incidents_created_at_id_index" ON "incidents" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "incidents_open_index" ON "incidents" USING btree ("created_at","id") WHERE closed_at is null;--> statement-breakpoint
 CREATE INDEX "product_barcodes_product_id_index" ON "product_barcodes" USING btree ("product_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "products_sku_index" ON "products" USING btree (upper(sku));--> statement-breakpoint
 CREATE INDEX "products_active_index" ON "products" USING btree ("name","id","search_text") WHERE archived_at is null;--> statement-breakpoint
@@ -585,6 +643,10 @@ CREATE INDEX "transfer_lines_outstanding_index" ON "transfer_lines" USING btree 
 CREATE INDEX "transfers_sent_at_id_index" ON "transfers" USING btree ("sent_at","id");--> statement-breakpoint
 CREATE INDEX "transfers_status_sent_at_id_index" ON "transfers" USING btree ("status","sent_at","id");--> statement-breakpoint
 CREATE INDEX "transfers_search_text_index" ON "transfers" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE UNIQUE INDEX "devices_user_id_token_index" ON "devices" USING btree ("user_id","token");--> statement-breakpoint
+CREATE INDEX "user_notifications_notification_id_index" ON "user_notifications" USING btree ("notification_id");--> statement-breakpoint
+CREATE INDEX "user_notifications_user_id_created_at_id_index" ON "user_notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "user_notifications_unread_index" ON "user_notifications" USING btree ("user_id","created_at") WHERE read_at is null;--> statement-breakpoint
 CREATE INDEX "boxes_order_id_index" ON "boxes" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "order_lines_order_id_index" ON "order_lines" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "order_lines_reserved_index" ON "order_lines" USING btree ("product_id") WHERE qty_reserved > 0;--> statement-breakpoint
@@ -617,4 +679,5 @@ CREATE INDEX "returns_status_created_at_id_index" ON "returns" USING btree ("sta
 CREATE INDEX "returns_order_id_index" ON "returns" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "returns_customer_id_index" ON "returns" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "returns_search_text_index" ON "returns" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
-CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");
+CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "todos_user_id_created_at_id_index" ON "todos" USING btree ("user_id","created_at","id");

@@ -1,10 +1,11 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
-import type { IncidentContent, IncidentType } from '@/domain/incidents/schemas';
+import type { Incident, IncidentContent, IncidentType } from '@/domain/incidents/schemas';
 import { matchAny } from '@/server/db/conditions';
 import { getOnlyRow } from '@/server/db/statements';
-import type { Transaction } from '@/server/db/transaction';
+import type { Transaction, UserTransaction } from '@/server/db/transaction';
 
+import { getIncident, matchReadableIncidents } from './queries';
 import { incidents } from './tables';
 
 export function getCommandIncidentKey(userId: string, idempotencyKey: string): string {
@@ -38,4 +39,18 @@ export async function resolveIncidents(
     .where(and(eq(incidents.type, type), matchAny(incidents.key, keys), isNull(incidents.closedAt)))
     .returning({ id: incidents.id });
   for (const { id } of closedIncidents) tx.recordChange('incident', id);
+}
+
+/** An incident that closed in the meantime keeps its closing time and user, and gains `note`. */
+export async function closeIncident(tx: UserTransaction, id: string, note: string): Promise<Incident> {
+  await tx.db
+    .update(incidents)
+    .set({
+      closedAt: sql`coalesce(closed_at, now())`,
+      closedBy: sql`coalesce(closed_by, ${tx.actor.id})`,
+      closingNote: sql`concat_ws(chr(10), closing_note, ${note}::text)`,
+    })
+    .where(and(eq(incidents.id, id), matchReadableIncidents(tx.actor)));
+  tx.recordChange('incident', id);
+  return getIncident(tx.db, tx.actor, id);
 }

@@ -23,5 +23,8 @@ export const incidents = pgTable(
       .on(table.type, table.key)
       .where(sql`closed_at is null`),
     index().on(table.createdAt, table.id),
+    index('incidents_open_index')
+      .on(table.createdAt, table.id)
+      .where(sql`closed_at is null`),
   ],
 );

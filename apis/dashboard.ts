@@ -1,0 +1,5 @@
+import { dashboardEndpoints } from '@/domain/dashboard/endpoints';
+
+import { apiClient } from './client';
+
+export const dashboardApi = apiClient.bindEndpoints(dashboardEndpoints);

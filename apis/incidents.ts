@@ -1,0 +1,5 @@
+import { incidentEndpoints } from '@/domain/incidents/endpoints';
+
+import { apiClient } from './client';
+
+export const incidentApi = apiClient.bindEndpoints(incidentEndpoints);

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Badge, Button, Card, IconBox, LastUpdated, Row, Stack, Text } from '@/components/core';
+import { getIncidentHeading } from '@/components/incidents';
+import { useIncidents } from '@/hooks/useIncidents';
+import { formatNumber } from '@/lib/format';
+
+import { CardRow } from './CardRow';
+
+const MAX_ROW_COUNT = 3;
+
+function openIncidents(): void {
+  router.push('/attention');
+}
+
+function NewestIncidents(): ReactNode {
+  const incidents = useIncidents(false).data?.pages[0]?.items ?? [];
+  return incidents
+    .slice(0, MAX_ROW_COUNT)
+    .map(({ id, content }) => <CardRow key={id} {...getIncidentHeading(content)} onPress={openIncidents} />);
+}
+
+export function AttentionCard({
+  incidentCount,
+  updatedAt,
+}: {
+  incidentCount: number;
+  updatedAt: number;
+}): ReactNode {
+  return (
+    <Card title="Needs attention" trailing={<Badge count={incidentCount} />}>
+      {incidentCount > 0 ? (
+        <NewestIncidents />
+      ) : (
+        <Row gap="md">
+          <IconBox icon="check-circle" tone="success" />
+          <Stack isFlexible>
+            <Text color="subtle">Nothing is stuck.</Text>
+          </Stack>
+        </Row>
+      )}
+      {incidentCount > MAX_ROW_COUNT && (
+        <Button
+          variant="secondary"
+          isCompact
+          label={`See all ${formatNumber(incidentCount)}`}
+          onPress={openIncidents}
+        />
+      )}
+      <LastUpdated at={updatedAt} />
+    </Card>
+  );
+}

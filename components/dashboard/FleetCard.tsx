@@ -1,0 +1,51 @@
+import { sortBy } from 'es-toolkit';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button, Card, LastUpdated } from '@/components/core';
+import { getRouteHref, joinDetails } from '@/components/deliveries/formatting';
+import { statuses } from '@/constants';
+import { useRouteList } from '@/hooks/deliveries/useDeliveries';
+import { useBusinessClock } from '@/hooks/useBusinessClock';
+import { useOpenTab } from '@/hooks/useOpenTab';
+
+import { CardRow } from './CardRow';
+import { RouteBar } from './RouteBar';
+
+const MAX_ROW_COUNT = 4;
+
+/** The progress of today's published routes, unfinished ones first. */
+export function FleetCard({ locationId }: { locationId: string | undefined }): ReactNode {
+  const openTab = useOpenTab();
+  const { data, dataUpdatedAt, hasNextPage, isPlaceholderData } = useRouteList(
+    useBusinessClock().today,
+    true,
+  );
+  const routes = (data?.pages[0]?.items ?? []).filter(
+    (route) => route.status !== 'draft' && (!locationId || route.locationId === locationId),
+  );
+  if (routes.length === 0 || isPlaceholderData) return null;
+
+  return (
+    <Card title="Today's routes">
+      {sortBy(routes, ['status', 'startTime'])
+        .slice(0, MAX_ROW_COUNT)
+        .map(({ id, driverName, status, progress }) => (
+          <CardRow
+            key={id}
+            icon={statuses.route[status].icon}
+            tone={statuses.route[status].tone}
+            title={joinDetails([driverName, progress.failedCount > 0 && `${progress.failedCount} failed`])}
+            value={`${progress.deliveredCount} of ${progress.stopCount}`}
+            onPress={() => router.push(getRouteHref(id))}
+          >
+            <RouteBar progress={progress} />
+          </CardRow>
+        ))}
+      {(routes.length > MAX_ROW_COUNT || hasNextPage) && (
+        <Button variant="secondary" isCompact label="See all routes" onPress={() => openTab('/deliveries')} />
+      )}
+      <LastUpdated at={dataUpdatedAt} />
+    </Card>
+  );
+}

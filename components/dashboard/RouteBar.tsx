@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+
+import type { RouteProgress } from '@/domain/deliveries/schemas';
+
+import { SegmentBar } from './SegmentBar';
+
+export function RouteBar({ progress }: { progress: RouteProgress }): ReactNode {
+  const { stopCount, deliveredCount, failedCount } = progress;
+  return (
+    <SegmentBar
+      segments={[
+        { weight: deliveredCount, tone: 'success' },
+        { weight: failedCount, tone: 'danger' },
+        { weight: stopCount - deliveredCount - failedCount },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, type Tone } from '@/constants';
+import { useAppTheme } from '@/hooks/useAppTheme';
+
+/** A segment without a `tone` is drawn as the empty track. */
+interface Segment {
+  weight: number;
+  tone?: Tone;
+}
+
+/** Decorative: the card states the same figures in text. */
+export function SegmentBar({ segments }: { segments: readonly Segment[] }): ReactNode {
+  const { colors, tones } = useAppTheme();
+  const filledSegments = segments.filter((segment) => segment.weight > 0);
+  const shownSegments: Segment[] = filledSegments.length > 0 ? filledSegments : [{ weight: 1 }];
+  return (
+    <View aria-hidden style={styles.bar}>
+      {shownSegments.map(({ weight, tone }, index) => (
+        <View
+          key={index}
+          style={[
+            styles.segment,
+            { flexGrow: weight, backgroundColor: tone ? tones[tone].text : colors.surfaceVariant },
+          ]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: 3 },
+  segment: { minWidth: 8, height: 8, borderRadius: radius.pill },
+});

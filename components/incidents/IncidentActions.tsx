@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, Row, type ButtonProps } from '@/components/core';
+import { spacing } from '@/constants';
+import { hasPermission } from '@/domain/auth/permissions';
+import type { Incident } from '@/domain/incidents/schemas';
+import { SHIPPED_STATUSES } from '@/domain/orders/transitions';
+import { useCloseIncident } from '@/hooks/useIncidents';
+import { useResponsive } from '@/hooks/useResponsive';
+import { useCurrentUser } from '@/hooks/useSession';
+
+import { getResolutionLinks } from './incidentLinks';
+
+function ActionButton(props: ButtonProps): ReactNode {
+  const { isPhone } = useResponsive();
+  return <Button variant="outlined" isCompact style={isPhone && styles.phoneButton} {...props} />;
+}
+
+/** Closes the incident in one tap, for a cause that is settled outside the app. */
+function QuickCloseButton({ id, label, note }: { id: string; label: string; note: string }): ReactNode {
+  const { submit, isPending } = useCloseIncident();
+  return (
+    <ActionButton
+      label={label}
+      isLoading={isPending}
+      onPress={() => void submit({ params: { id }, body: { note } })}
+    />
+  );
+}
+
+export function IncidentActions({
+  incident: { id, content },
+  onClose,
+}: {
+  incident: Incident;
+  onClose: () => void;
+}): ReactNode {
+  const { role } = useCurrentUser();
+  const links = getResolutionLinks(content).filter((link) => hasPermission(role, link.permission));
+  return (
+    <Row canWrap>
+      {content.type === 'flagged_checkin' && (
+        <QuickCloseButton id={id} label="Accept" note="Check-in accepted" />
+      )}
+      {content.type === 'source_cancelled' && !SHIPPED_STATUSES.includes(content.orderStatus) && (
+        <QuickCloseButton id={id} label="Unpacked" note="Unpacked and put back" />
+      )}
+      {links.map(({ label, path }) => (
+        <ActionButton key={label} label={label} onPress={() => router.push(path)} />
+      ))}
+      <ActionButton variant="secondary" label="Close with a note" onPress={onClose} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ phoneButton: { flexGrow: 1, paddingHorizontal: spacing.lg } });

@@ -1,0 +1,92 @@
+import { compact } from 'es-toolkit';
+
+import type { DistanceFormatter } from '@/components/deliveries/formatting';
+import { statuses, type IconName, type Tone } from '@/constants';
+import { checkInFlagLabels, failReasonLabels } from '@/domain/deliveries/labels';
+import { canRestockOrder } from '@/domain/dispatch/scanCheck';
+import type { IncidentContent } from '@/domain/incidents/schemas';
+import { SHIPPED_STATUSES, type OrderStatus } from '@/domain/orders/transitions';
+import { formatNumber } from '@/lib/format';
+import { getProblemMessage } from '@/lib/messages';
+
+import { describeRejectedCommand, getCommandText } from './rejectedCommandTexts';
+
+interface IncidentHeading {
+  title: string;
+  /** Names the record. */
+  subtitle: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+function getSubjectName(content: IncidentContent): string {
+  if ('productName' in content) return `${content.productName} at ${content.locationName}`;
+  if ('connectionName' in content) return content.connectionName;
+  return 'subject' in content ? content.subject.number : content.orderNumber;
+}
+
+export function getIncidentHeading(content: IncidentContent): IncidentHeading {
+  const subtitle = getSubjectName(content);
+  switch (content.type) {
+    case 'flagged_checkin':
+      return { title: 'Check-in flagged', subtitle, icon: 'flag', tone: 'warning' };
+    case 'failed_delivery':
+      return { title: 'Delivery failed', subtitle, icon: 'local-shipping', tone: 'danger' };
+    case 'rejected_command':
+      return {
+        title: `${getCommandText(content).name} rejected`,
+        subtitle,
+        icon: 'sync-problem',
+        tone: 'danger',
+      };
+    case 'negative_stock':
+      return { title: 'Stock below zero', subtitle, icon: 'trending-down', tone: 'danger' };
+    case 'recount_required':
+      return { title: 'Recount needed', subtitle, icon: 'fact-check', tone: 'warning' };
+    case 'source_cancelled':
+      return { title: 'Cancelled in the shop', subtitle, icon: 'remove-shopping-cart', tone: 'warning' };
+    case 'import_failed':
+      return { title: 'Import failed', subtitle, icon: 'cloud-off', tone: 'danger' };
+  }
+}
+
+function getCancellationAdvice(status: OrderStatus): string {
+  if (canRestockOrder(status)) return 'Stop the delivery and restock the boxes when they are back.';
+  return SHIPPED_STATUSES.includes(status)
+    ? 'Ask the customer to return the goods.'
+    : 'It is now cancelled here too. Unpack its boxes and put the goods back.';
+}
+
+/** Says what happened, as paragraphs. */
+export function describeIncident(content: IncidentContent, formatLength: DistanceFormatter): string[] {
+  switch (content.type) {
+    case 'flagged_checkin': {
+      const distance =
+        content.distanceM === null ? '' : ` The driver checked in ${formatLength(content.distanceM)} away.`;
+      return compact([
+        `${checkInFlagLabels[content.flag]}.${distance}`,
+        content.note && `Driver's note: “${content.note}”`,
+      ]);
+    }
+    case 'failed_delivery':
+      return [
+        `${failReasonLabels[content.failReason]}. The order needs another attempt, or must go back into stock.`,
+      ];
+    case 'rejected_command':
+      return describeRejectedCommand(content);
+    case 'negative_stock':
+      return [
+        `On hand is ${formatNumber(content.onHand)}. A receipt may still be waiting on someone's phone. If not, count the product.`,
+      ];
+    case 'recount_required':
+      return [
+        'Stock moved just before the last count, and was only reported afterwards. Count it again to be sure.',
+      ];
+    case 'source_cancelled':
+      return [
+        `The order was already ${statuses.order[content.orderStatus].label.toLowerCase()}. ${getCancellationAdvice(content.orderStatus)}`,
+      ];
+    case 'import_failed':
+      return [getProblemMessage(content.problem)];
+  }
+}

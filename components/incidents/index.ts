@@ -1,0 +1,3 @@
+export { getIncidentHeading } from './incidentTexts';
+export { IncidentBadge } from './IncidentBadge';
+export { IncidentsScreen } from './IncidentsScreen';

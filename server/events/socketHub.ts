@@ -1,0 +1,155 @@
+import { attempt } from 'es-toolkit';
+import type { WebSocket } from 'ws';
+
+import type { ChangeEvent } from '@/domain/api/changeEvents';
+import {
+  closeCodes,
+  HEARTBEAT_INTERVAL_MS,
+  socketCredentialsSchema,
+  type SocketMessage,
+} from '@/domain/api/eventSocket';
+import type { User } from '@/domain/users/schemas';
+import type { ServerContext } from '@/server/context';
+import { ProblemError } from '@/server/http/problems';
+import { authenticateToken } from '@/server/modules/auth/sessions';
+
+import { startChangeListener } from './changeListener';
+import { loadMessageBuilder } from './eventAudience';
+
+const CREDENTIALS_TIMEOUT_MS = 10_000;
+/** A session expires without a change event, so it is also checked at this interval. */
+const SESSION_CHECK_INTERVAL_MS = 5 * 60_000;
+
+interface Subscriber {
+  token: string;
+  user: User;
+  checkedAtMs: number;
+  hasAnsweredPing: boolean;
+}
+
+interface SocketHub {
+  acceptSocket: (socket: WebSocket) => void;
+  close: () => Promise<void>;
+}
+
+function sendMessage(socket: WebSocket, message: SocketMessage): void {
+  socket.send(JSON.stringify(message));
+}
+
+/**
+ * Forwards change events and notifications to this instance's sockets. Whenever an event may have been
+ * lost, the sockets are closed, because a client refetches everything when it reconnects.
+ */
+export async function startSocketHub(context: ServerContext): Promise<SocketHub> {
+  const { db, logger } = context;
+  const subscribers = new Map<WebSocket, Subscriber>();
+  const pendingEvents: ChangeEvent[] = [];
+  let forwarding = Promise.resolve();
+  let isListening = false;
+
+  function closeSocket(socket: WebSocket, code: number, reason?: string): void {
+    subscribers.delete(socket);
+    socket.close(code, reason);
+  }
+
+  function closeSubscribers(): void {
+    for (const socket of subscribers.keys()) closeSocket(socket, closeCodes.tryAgainLater);
+  }
+
+  /** Subscribes `socket` as the current user of `token`, or closes it. */
+  async function checkSession(socket: WebSocket, token: string): Promise<void> {
+    try {
+      const { user } = await authenticateToken(db, token);
+      if (!isListening) return closeSocket(socket, closeCodes.tryAgainLater);
+      if (socket.readyState === socket.OPEN)
+        subscribers.set(socket, { token, user, checkedAtMs: Date.now(), hasAnsweredPing: true });
+    } catch (error) {
+      if (error instanceof ProblemError) closeSocket(socket, closeCodes.unauthenticated, error.problem.code);
+      else closeSocket(socket, closeCodes.tryAgainLater);
+    }
+  }
+
+  async function forwardPendingEvents(): Promise<void> {
+    const events = pendingEvents.splice(0);
+    const changedUserIds = new Set(events.filter((event) => event.entityType === 'user').map(({ id }) => id));
+    const changedSubscribers = [...subscribers].filter(([, { user }]) => changedUserIds.has(user.id));
+    await Promise.all(changedSubscribers.map(([socket, { token }]) => checkSession(socket, token)));
+    const buildMessages = await loadMessageBuilder(db, events);
+    for (const [socket, { user }] of subscribers) {
+      for (const message of buildMessages(user)) sendMessage(socket, message);
+    }
+  }
+
+  /** Events that arrive while a batch is being forwarded share the next batch. */
+  function enqueueEvents(events: ChangeEvent[]): void {
+    if (subscribers.size === 0) return;
+    const isScheduled = pendingEvents.length > 0;
+    pendingEvents.push(...events);
+    if (isScheduled) return;
+    forwarding = forwarding.then(forwardPendingEvents).catch((error: unknown) => {
+      logger.warn({ error }, 'change events were not forwarded');
+      closeSubscribers();
+    });
+  }
+
+  async function subscribeSocket(socket: WebSocket, message: Buffer): Promise<void> {
+    const [, credentials] = attempt(() => socketCredentialsSchema.parse(JSON.parse(message.toString())));
+    if (!credentials) return closeSocket(socket, closeCodes.unauthenticated, 'expected JSON with token');
+    await checkSession(socket, credentials.token);
+    // A sign-out during the first check published its event before the socket was subscribed.
+    if (subscribers.has(socket)) await checkSession(socket, credentials.token);
+    if (subscribers.has(socket)) sendMessage(socket, { type: 'ready' });
+  }
+
+  function acceptSocket(socket: WebSocket): void {
+    const timer = setTimeout(
+      () => closeSocket(socket, closeCodes.unauthenticated, 'no token'),
+      CREDENTIALS_TIMEOUT_MS,
+    );
+    socket.once('message', (message: Buffer) => {
+      clearTimeout(timer);
+      void subscribeSocket(socket, message);
+    });
+    socket.on('pong', () => {
+      const subscriber = subscribers.get(socket);
+      if (subscriber) subscriber.hasAnsweredPing = true;
+    });
+    socket.on('close', () => {
+      clearTimeout(timer);
+      subscribers.delete(socket);
+    });
+  }
+
+  /** The ping detects a dead or stalled client. Clients cannot observe pings, so they also get a message. */
+  function sendHeartbeats(): void {
+    for (const [socket, subscriber] of subscribers) {
+      if (!subscriber.hasAnsweredPing) {
+        socket.terminate();
+        continue;
+      }
+      subscriber.hasAnsweredPing = false;
+      socket.ping();
+      sendMessage(socket, { type: 'heartbeat' });
+      if (Date.now() - subscriber.checkedAtMs > SESSION_CHECK_INTERVAL_MS)
+        void checkSession(socket, subscriber.token);
+    }
+  }
+
+  const stopListener = await startChangeListener(context, {
+    onEvents: enqueueEvents,
+    onStatusChange: (isConnected) => {
+      isListening = isConnected;
+      if (!isConnected) closeSubscribers();
+    },
+  });
+  const heartbeatTimer = setInterval(sendHeartbeats, HEARTBEAT_INTERVAL_MS);
+
+  return {
+    acceptSocket,
+    close: async () => {
+      clearInterval(heartbeatTimer);
+      await stopListener();
+      await forwarding;
+    },
+  };
+}
