@@ -11,6 +11,7 @@ const LOOPBACK_HOST = '127.0.0.1';
 const WEB_PORT = 3000;
 const API_PORT = 3001;
 const MARKETPLACE_PORT = 3002;
+const WOOCOMMERCE_PORT = 3003;
 
 await runProgram(async () => {
   const databaseUrl = getDevDatabaseUrl();
@@ -25,6 +26,7 @@ await runProgram(async () => {
     host,
     apiPort: API_PORT,
     marketplacePort: MARKETPLACE_PORT,
+    wooCommercePort: WOOCOMMERCE_PORT,
     webOrigins: [webUrl, hostWebUrl],
   });
 
