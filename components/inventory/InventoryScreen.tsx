@@ -50,7 +50,8 @@ export function InventoryScreen(): ReactNode {
   const { role } = useCurrentUser();
   const canManage = usePermission('products.manage');
   const { isPhone } = useResponsive();
-  const drafts = useStockDrafts();
+  // A label list changes no stock and is kept after printing, so it is never unfinished work.
+  const drafts = useStockDrafts().filter((draft) => draft.task !== 'labels');
   const { search = '', ...params } = useLocalSearchParams<InventoryParams>();
   const locationId = params.locationId || undefined;
   const isLowStock = params.isLowStock === 'true';

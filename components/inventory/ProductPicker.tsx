@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import { EmptyState, IconButton, SearchBar, Sheet } from '@/components/core';
-import { ScannerViewfinder, type ScanResult } from '@/components/scanner';
+import { EmptyState, SearchBar, Sheet } from '@/components/core';
+import { CameraToggleButton, ScannerViewfinder, type ScanResult } from '@/components/scanner';
 import type { Scan } from '@/domain/barcodes/scan';
 import type { InventoryItem } from '@/domain/inventory/schemas';
 import { summarizeProduct } from '@/domain/inventory/stockChanges';
@@ -76,12 +76,7 @@ function OpenProductPicker({
             onChange={setSearch}
             onSubmit={submitCode}
             actions={
-              <IconButton
-                variant="secondary"
-                icon={isCameraOpen ? 'videocam-off' : 'qr-code-scanner'}
-                label={isCameraOpen ? 'Close camera' : 'Scan product'}
-                onPress={() => setIsCameraOpen(!isCameraOpen)}
-              />
+              <CameraToggleButton label="Scan product" isOpen={isCameraOpen} onChange={setIsCameraOpen} />
             }
           />
           {isCameraOpen && <ScannerViewfinder hint="Scan a product's barcode" onScan={handleScan} />}

@@ -13,7 +13,7 @@ import {
 import { scanSchema } from './schemas';
 import { movementTypeSchema } from './stock';
 
-export const stockDocumentTypeSchema = movementTypeSchema.extract(['count', 'adjustment', 'counter_sale']);
+const stockDocumentTypeSchema = movementTypeSchema.extract(['count', 'adjustment', 'counter_sale']);
 export type StockDocumentType = z.infer<typeof stockDocumentTypeSchema>;
 
 /** At most `MAX_LINE_COUNT` lines, each of a different product. */

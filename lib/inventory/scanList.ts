@@ -26,7 +26,7 @@ const codeLineSchema = lineStateSchema.extend({
   /** The server has since answered that no product has the code. */
   isUnknown: z.boolean(),
 });
-export type CodeLine = z.infer<typeof codeLineSchema>;
+type CodeLine = z.infer<typeof codeLineSchema>;
 
 export type ScanListLine = ProductLine | CodeLine;
 type LineSubject = Pick<ProductLine, 'key' | 'product'> | Pick<CodeLine, 'key' | 'scan' | 'isUnknown'>;

@@ -15,6 +15,7 @@ export function ProductDetailsSection({ product }: { product: Product }): ReactN
           </Text>
         </Stack>
       )}
+      <DetailRow label="SKU" value={product.sku} />
       <DetailRow label="Cost" value={product.unitCost && formatAmount(product.unitCost)} />
       <DetailRow label="Supplier" value={product.supplier} />
       <DetailRow label="Reorder point" value={product.reorderPoint} />
