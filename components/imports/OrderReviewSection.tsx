@@ -27,7 +27,9 @@ const fieldLabels: Record<SourceField, string> = {
 
 const reasonMessages: Record<ReviewReason, string> = {
   edited: 'This order was edited there after it was imported.',
-  reopened: 'This order was cancelled there, and is now open again. Copy it to a new order to send it.',
+  reopened:
+    'This order was cancelled there, but the last import lists it as open. If it is, copy it to a new order.',
+  closed_earlier: 'An earlier export listed this order as shipped or cancelled. Check it before you send it.',
   unpaid: 'This order is no longer marked as paid there. Check the payment before you send it.',
   shipped: 'This order is marked as shipped there. Cancel it here if it has already gone.',
   fulfilled_by_marketplace: 'The marketplace now ships this order itself. Cancel it here.',
@@ -112,7 +114,7 @@ function SourceChangeSection({
 
 function PendingReview({ order }: { order: Order }): ReactNode {
   const review = useOrderReview(order.id).data;
-  const unmappedCount = order.lines.filter((line) => !line.productId).length;
+  const unmappedCount = order.status === 'new' ? order.lines.filter((line) => !line.productId).length : 0;
   return (
     <>
       {unmappedCount > 0 && (

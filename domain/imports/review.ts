@@ -17,10 +17,14 @@ export const sourceFieldSchema = z.enum([
 ]);
 export type SourceField = z.infer<typeof sourceFieldSchema>;
 
-/** `reopened`: the source cancelled the order and then restored it. The last four are its new state there. */
+/**
+ * `reopened`: the source cancelled the imported order and then restored it. `closed_earlier`: a file imported
+ * an order that an earlier file listed as shipped or cancelled. The last four are its new state at the source.
+ */
 const reviewReasonSchema = z.enum([
   'edited',
   'reopened',
+  'closed_earlier',
   'unpaid',
   'shipped',
   'fulfilled_by_marketplace',

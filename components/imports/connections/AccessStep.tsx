@@ -110,6 +110,7 @@ export function AccessStep({ form, connection }: StepProps): ReactNode {
           autoCorrect={false}
         />
       ))}
+      {result?.testedValues === testedValues && <Banner tone={result.tone} message={result.message} />}
       <Button
         variant="outlined"
         icon="network-check"
@@ -117,7 +118,6 @@ export function AccessStep({ form, connection }: StepProps): ReactNode {
         isLoading={testConnection.isPending}
         onPress={() => void runTest()}
       />
-      {result?.testedValues === testedValues && <Banner tone={result.tone} message={result.message} />}
     </>
   );
 }

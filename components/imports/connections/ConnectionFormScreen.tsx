@@ -84,7 +84,6 @@ export function ConnectionFormScreen({ connection }: { connection?: Connection }
     <ScreenLayout
       title={connection ? 'Edit connection' : 'New connection'}
       backHref={backHref}
-      toolbar={<ProgressSteps steps={steps.map(({ title }) => title)} currentIndex={stepIndex} />}
       footer={
         <ActionBar errorMessage={errors.root?.message}>
           {stepIndex > 0 && (
@@ -102,6 +101,7 @@ export function ConnectionFormScreen({ connection }: { connection?: Connection }
         </ActionBar>
       }
     >
+      <ProgressSteps steps={steps.map(({ title }) => title)} currentIndex={stepIndex} />
       <step.Fields form={form} connection={connection} />
       <UnsavedChangesGuard hasUnsavedChanges={isDirty && !isSubmitting} />
     </ScreenLayout>

@@ -55,7 +55,7 @@ export function WriteBackSheet({ connection, preview, onClose }: WriteBackSheetP
           "Dispatched orders are completed with their tracking number, which e-mails the customer. Your available stock replaces the shop's. "
         }
         {orderCount + stockChangeCount > 0
-          ? 'These change straight away:'
+          ? 'The first changes would be:'
           : 'Nothing would change right now.'}
       </Text>
       {orderCount > 0 && (

@@ -18,7 +18,7 @@ export function MapAllDialog({ items, onMapped, onClose }: MapAllDialogProps): R
   const newCount = items.length - suggestedCount;
   const consequences = [
     newCount > 0 &&
-      `This creates ${formatCount(newCount, 'product')} with the shop's name, SKU and price, and no stock.`,
+      `This creates ${formatCount(newCount, 'product')} from the shop's details, with no stock. A price in another currency is left at zero.`,
     suggestedCount > 0 &&
       `${formatCount(suggestedCount, 'item is', 'items are')} mapped to the suggested product.`,
   ];

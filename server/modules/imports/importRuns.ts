@@ -2,21 +2,14 @@ import { and, desc, eq, ne, type SQL } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 
 import type { SourceOrder } from '@/domain/imports/sourceOrder';
-import {
-  summarizeRuns,
-  type ImportRun,
-  type ImportSummary,
-  type OrderResult,
-} from '@/domain/imports/summary';
+import { summarizeRuns, type ImportRun, type ImportSummary } from '@/domain/imports/summary';
 import { runTransaction, type Transaction } from '@/server/db/transaction';
-import { convertToProblem } from '@/server/http/errorMapping';
 import type { OrderBatch } from '@/server/integrations/woocommerce/orders';
 import { notifyNewOrders } from '@/server/modules/orders/creation';
 
-import { runImportTransaction, type ImportContext } from './importLock';
+import type { ImportContext } from './importLock';
 import { setImportIncident } from './incidents';
-import { storeOrderBatch } from './orderBatch';
-import { applySourceChange } from './sourceChanges';
+import { importBatch } from './orderBatch';
 import { convertToImportProblem, fetchOrderBatches } from './sources';
 import {
   createImportError,
@@ -32,40 +25,6 @@ const BATCH_SIZE = 500;
 
 export function matchFetchableConnections(): SQL | undefined {
   return and(ne(connections.type, 'file'), eq(connections.isPaused, false));
-}
-
-/** A batch that a rule or the database refuses is bisected, so that only the order at fault fails. */
-async function importBatch(
-  context: ImportContext,
-  read: SourceRead,
-  batch: IdentifiedSourceOrder[],
-  results: OrderResult[],
-): Promise<void> {
-  let remainingOrders = batch;
-  try {
-    const stored = await runImportTransaction(context, (tx) => storeOrderBatch(tx, read, batch));
-    results.push(...stored.results);
-    for (const [orderIndex, order] of stored.changedOrders.entries()) {
-      remainingOrders = stored.changedOrders.slice(orderIndex);
-      results.push(await runImportTransaction(context, (tx) => applySourceChange(tx, read, order)));
-    }
-  } catch (error) {
-    const { status, detail } = convertToProblem(error);
-    if (status >= 500) throw error;
-    if (remainingOrders.length > 1) {
-      for (const half of chunk(remainingOrders, Math.ceil(remainingOrders.length / 2)))
-        await importBatch(context, read, half, results);
-      return;
-    }
-    // Encoding replaces a lone surrogate, which PostgreSQL refuses in JSON.
-    const sourceNumber = Buffer.from(remainingOrders[0]?.sourceNumber ?? '').toString();
-    const problem = {
-      code: 'unusable_order',
-      detail: `order ${sourceNumber}: ${detail}`,
-      data: { code: 'invalid_value', sourceNumber },
-    };
-    results.push({ outcome: 'failed', error: createImportError(read.connection, problem) });
-  }
 }
 
 /** An order that is still unusable in a later run does not reopen an incident that a user has closed. */

@@ -120,6 +120,7 @@ test('an order that the reader or the database refuses does not block the others
   expect(summary).toMatchObject({ importedCount: 2, failedCount: 2, skippedCount: 0 });
   expect(summary.errors.map((error) => error.data.sourceNumber)).toEqual(['A2', 'A3']);
   expect((await manager.get(`${path}/orders?outcome=failed`)).items).toMatchObject([
+    { sourceNumber: 'A3', problem: { data: { code: 'invalid_value' } } },
     { sourceNumber: 'A2', problem: { data: { code: 'missing_address' } } },
   ]);
 

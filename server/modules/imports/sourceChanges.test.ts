@@ -9,12 +9,13 @@ const company = await setUpTestCompany();
 const { office } = company;
 
 /** Imports an order of 2 units and takes it to `status`. */
-async function importOrder(status: string) {
+async function importOrder(status: string, earlierState?: object) {
   const product = await createTestProduct(company);
   const { uploadFile, getOrder } = await createTestConnection(company);
   function uploadChange(changes: object) {
     return uploadFile(buildShopifyExport([{ name: '1', lines: [{ sku: product.sku, qty: 2 }], ...changes }]));
   }
+  if (earlierState) await uploadChange(earlierState);
   await uploadChange({});
   const order = await advanceOrder(company, await getOrder(1), status);
   const path = `/orders/${order.id}`;
@@ -135,4 +136,18 @@ test('an order that the source ships itself, or restores after a cancellation, n
   await uploadChange({});
   expect((await office.get(`${path}/review`)).change.reason).toBe('reopened');
   expect(await settleReview('dismiss')).toMatchObject({ status: 'cancelled', needsReview: false });
+});
+
+test('a dispatched order that the source now lists as shipped is only counted', async () => {
+  const { path, uploadChange } = await importOrder('dispatched');
+  expect(await uploadChange({ status: 'fulfilled' })).toMatchObject({
+    skippedCountsByReason: { shipped: 1 },
+  });
+  expect((await office.get(path)).needsReview).toBe(false);
+});
+
+test('an order that an earlier file listed as shipped is imported for review', async () => {
+  const { order, path } = await importOrder('new', { status: 'fulfilled' });
+  expect(order.needsReview).toBe(true);
+  expect((await office.get(`${path}/review`)).change.reason).toBe('closed_earlier');
 });
