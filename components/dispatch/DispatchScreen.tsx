@@ -5,9 +5,10 @@ import type { ReactNode } from 'react';
 import { ActionBar, ActionMenu, Banner, Button, ListRow, QueryFallback, Section } from '@/components/core';
 import { ScannerViewfinder } from '@/components/scanner';
 import { ScreenLayout } from '@/components/shell';
-import type { Packaging } from '@/domain/dispatch/scanCheck';
+import { validateDispatch, type Packaging } from '@/domain/dispatch/scanCheck';
 import type { DispatchOrder } from '@/domain/dispatch/schemas';
 import { useDispatchFlow } from '@/hooks/dispatch/useDispatchFlow';
+import { usePackagingScans } from '@/hooks/dispatch/usePackagingScans';
 import { useDispatchOrder } from '@/hooks/useDispatch';
 import { usePrintLabels } from '@/hooks/usePrintLabels';
 
@@ -34,16 +35,32 @@ function formatMissingScans(order: DispatchOrder, scanned: Packaging): string | 
   return missingParts.length > 0 ? `Still to scan: ${missingParts.join(' and ')}` : null;
 }
 
+/** Subscribes to the scans itself, so that a scan does not render the whole screen. */
+function ConfirmBar({ order, onConfirm }: { order: DispatchOrder; onConfirm: () => void }): ReactNode {
+  const scanned = usePackagingScans('dispatch', order);
+  return (
+    <ActionBar hint={formatMissingScans(order, scanned)}>
+      <Button
+        label="Confirm dispatch"
+        icon="outbox"
+        isDisabled={validateDispatch(order, scanned) !== null}
+        onPress={onConfirm}
+      />
+    </ActionBar>
+  );
+}
+
 function OrderDispatch({
   order,
   onOpenOrder,
   isPane,
 }: Omit<DispatchScreenProps, 'id'> & { order: DispatchOrder }): ReactNode {
-  const { outcome, scanned, canConfirm, resetCount, handleScan, confirmDispatch, clearScans, openOrder } =
-    useDispatchFlow(order, onOpenOrder);
+  const { outcome, resetCount, handleScan, confirmDispatch, clearScans, openOrder } = useDispatchFlow(
+    order,
+    onOpenOrder,
+  );
   const { printLabels } = usePrintLabels();
   const handover = describeHandover(order);
-  const hasScans = scanned.boxMarks.length > 0 || scanned.trackingNo !== null;
 
   const menu = (
     <ActionMenu
@@ -54,14 +71,9 @@ function OrderDispatch({
           icon: 'print',
           onPress: () => printLabels([order.id]),
         },
-        !outcome && hasScans && { label: 'Clear scans', icon: 'restart-alt', onPress: clearScans },
+        !outcome && { label: 'Clear scans', icon: 'restart-alt', onPress: clearScans },
       ]}
     />
-  );
-  const confirmBar = (
-    <ActionBar hint={formatMissingScans(order, scanned)}>
-      <Button label="Confirm dispatch" icon="outbox" isDisabled={!canConfirm} onPress={confirmDispatch} />
-    </ActionBar>
   );
 
   return (
@@ -71,7 +83,7 @@ function OrderDispatch({
       actions={menu}
       backHref={BACK_HREF}
       isPane={isPane}
-      footer={!outcome && confirmBar}
+      footer={!outcome && <ConfirmBar order={order} onConfirm={confirmDispatch} />}
     >
       {outcome && <DispatchOutcomeCard order={order} outcome={outcome} />}
       <ScannerViewfinder
@@ -86,7 +98,7 @@ function OrderDispatch({
           {order.note ? (
             <Banner tone="warning" icon="sticky-note-2" title="Note" message={order.note} />
           ) : null}
-          <PackagingChecklist expected={order} scanned={scanned} />
+          <PackagingChecklist task="dispatch" order={order} />
           <Section>
             <ListRow icon={handover.icon} tone="transit" title="Leaves with" subtitle={handover.text} />
           </Section>

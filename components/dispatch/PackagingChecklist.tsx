@@ -2,7 +2,8 @@ import { memo, type ReactNode } from 'react';
 
 import { ListRow, ProgressBar, Row, Section, Stack, Text } from '@/components/core';
 import type { IconName } from '@/constants';
-import type { Packaging } from '@/domain/dispatch/scanCheck';
+import type { DispatchOrder } from '@/domain/dispatch/schemas';
+import { usePackagingScans, type ScanTask } from '@/hooks/dispatch/usePackagingScans';
 
 import { formatBoxCount } from './orderTexts';
 
@@ -11,12 +12,6 @@ interface ChecklistRowProps {
   code: string;
   icon: IconName;
   isScanned: boolean;
-}
-
-interface PackagingChecklistProps {
-  /** Without a tracking number, only boxes are listed. */
-  expected: Packaging;
-  scanned: Packaging;
 }
 
 const ChecklistRow = memo(function ChecklistRow({
@@ -42,8 +37,10 @@ const ChecklistRow = memo(function ChecklistRow({
   );
 });
 
-export function PackagingChecklist({ expected, scanned }: PackagingChecklistProps): ReactNode {
-  const { boxMarks, trackingNo } = expected;
+export function PackagingChecklist({ task, order }: { task: ScanTask; order: DispatchOrder }): ReactNode {
+  const scanned = usePackagingScans(task, order);
+  const { boxMarks } = order;
+  const trackingNo = task === 'dispatch' ? order.trackingNo : null;
   const rows: ChecklistRowProps[] = boxMarks.map((code, boxIndex) => ({
     title: `Box ${boxIndex + 1}`,
     code,

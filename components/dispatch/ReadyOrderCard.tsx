@@ -21,7 +21,7 @@ export const ReadyOrderCard = memo(function ReadyOrderCard({
   isSelected,
   onSelect,
 }: ReadyOrderCardProps): ReactNode {
-  const { scanned } = usePackagingScans('dispatch', order);
+  const scanned = usePackagingScans('dispatch', order);
   const isStarted = scanned.boxMarks.length > 0 || scanned.trackingNo !== null;
   const boxCountText = formatBoxCount(order.boxMarks.length);
   const handover = describeHandover(order);

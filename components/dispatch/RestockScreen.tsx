@@ -8,7 +8,11 @@ import { statuses } from '@/constants';
 import { canRestockOrder, validateRestock } from '@/domain/dispatch/scanCheck';
 import type { DispatchOrder } from '@/domain/dispatch/schemas';
 import type { Order } from '@/domain/orders/schemas';
-import { recordPackagingScan, usePackagingScans } from '@/hooks/dispatch/usePackagingScans';
+import {
+  clearPackagingScans,
+  recordPackagingScan,
+  usePackagingScans,
+} from '@/hooks/dispatch/usePackagingScans';
 import { useDispatchOrder, useRestockOrder } from '@/hooks/useDispatch';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePermission } from '@/hooks/useSession';
@@ -26,7 +30,7 @@ function getRestockHint(missingBoxCount: number, isOnline: boolean): string {
 }
 
 function OrderRestock({ order }: { order: DispatchOrder }): ReactNode {
-  const { draft, scanned } = usePackagingScans('restock', order);
+  const scanned = usePackagingScans('restock', order);
   const restockOrder = useRestockOrder();
   const isOnline = useIsOnline();
   const canWriteOff = usePermission('parcels.write_off');
@@ -39,7 +43,7 @@ function OrderRestock({ order }: { order: DispatchOrder }): ReactNode {
   };
 
   function finishRestock(title: string, { isBackordered }: Order): void {
-    draft.clear();
+    clearPackagingScans('restock', order);
     showToast({
       title,
       message: isBackordered
@@ -90,7 +94,7 @@ function OrderRestock({ order }: { order: DispatchOrder }): ReactNode {
         hint="Scan each box that came back"
         isPaused={isLostSheetOpen || restockOrder.isPending}
       />
-      <PackagingChecklist expected={{ boxMarks: order.boxMarks, trackingNo: null }} scanned={scanned} />
+      <PackagingChecklist task="restock" order={order} />
       {canWriteOff && (
         <Section>
           <ListRow

@@ -54,6 +54,6 @@ export type LabelPart = z.infer<typeof labelPartSchema>;
 
 export const labelsQuerySchema = z.object({
   orderIds: createListParamSchema(idSchema),
-  parts: createListParamSchema(labelPartSchema).default(labelPartSchema.options),
+  parts: createListParamSchema<LabelPart>(labelPartSchema).default(labelPartSchema.options),
 });
 export type LabelsQuery = z.infer<typeof labelsQuerySchema>;

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 
 import type { Scan } from '@/domain/barcodes/scan';
-import { findOrderByPackaging, validateDispatch, type Packaging } from '@/domain/dispatch/scanCheck';
+import { findOrderByPackaging } from '@/domain/dispatch/scanCheck';
 import type { DispatchOrder } from '@/domain/dispatch/schemas';
 import { SHIPPED_STATUSES } from '@/domain/orders/transitions';
 import type { ScanMatch } from '@/domain/scans/schemas';
@@ -14,7 +14,12 @@ import { describeMatches } from '../scans/useScanOpener';
 import { createAlreadyDispatchedResult, useScanResolver } from '../scans/useScanResolver';
 import { useDispatchWorkingSet, useQueuedDispatchIds, useRejectedDispatch } from '../useDispatch';
 import { useOutboxCommand } from '../useOutbox';
-import { recordPackagingScan, usePackagingScans } from './usePackagingScans';
+import {
+  clearPackagingScans,
+  getDraftKey,
+  getPackagingScans,
+  recordPackagingScan,
+} from './usePackagingScans';
 
 export type DispatchOutcome =
   { state: 'queued' | 'dispatched' | 'not_ready' } | { state: 'rejected'; reason: string };
@@ -22,8 +27,6 @@ export type DispatchOutcome =
 interface DispatchFlow {
   /** Null while the order is being scanned. */
   outcome: DispatchOutcome | null;
-  scanned: Packaging;
-  canConfirm: boolean;
   /** Changes whenever the last scan's result becomes obsolete. */
   resetCount: number;
   handleScan: (scan: Scan) => Promise<ScanResult>;
@@ -53,7 +56,6 @@ function describeUnreadyOrder(match: ScanMatch): ScanResult {
 /** Scans count towards `order` until it is confirmed; the scan after that opens the next order. */
 export function useDispatchFlow(order: DispatchOrder, onOpenOrder: (id: string) => void): DispatchFlow {
   const outcome = useDispatchOutcome(order);
-  const { draft, scanned } = usePackagingScans('dispatch', order);
   const { data: readyOrders = [] } = useDispatchWorkingSet();
   const resolveScan = useScanResolver();
   const enqueueDispatch = useOutboxCommand(dispatchCommands.confirmDispatch);
@@ -106,22 +108,25 @@ export function useDispatchFlow(order: DispatchOrder, onOpenOrder: (id: string) 
   }
 
   function confirmDispatch(): void {
-    const { boxMarks, trackingNo } = scanned;
+    const { boxMarks, trackingNo } = getPackagingScans('dispatch', order);
     if (trackingNo === null || confirmationRef.current) return;
     resetScanResult();
     confirmationRef.current = enqueueDispatch(
       { body: { orderId: order.id, boxMarks, trackingNo } },
-      { title: `Dispatch of ${order.number}`, link: `/order/${order.id}`, draft },
+      {
+        title: `Dispatch of ${order.number}`,
+        link: `/order/${order.id}`,
+        draft: { key: getDraftKey('dispatch', order) },
+      },
     ).finally(() => {
       confirmationRef.current = null;
     });
   }
 
   function clearScans(): void {
-    draft.clear();
+    clearPackagingScans('dispatch', order);
     resetScanResult();
   }
 
-  const canConfirm = validateDispatch(order, scanned) === null;
-  return { outcome, scanned, canConfirm, resetCount, handleScan, confirmDispatch, clearScans, openOrder };
+  return { outcome, resetCount, handleScan, confirmDispatch, clearScans, openOrder };
 }

@@ -6,31 +6,35 @@ import {
 } from '@/domain/dispatch/scanCheck';
 import type { DispatchOrder } from '@/domain/dispatch/schemas';
 import type { ScanResult } from '@/lib/scanner/types';
-import { getDraftValue, saveDraft, useDraftStore } from '@/store/drafts';
+import { deleteDraft, getDraftValue, saveDraft, useDraftStore } from '@/store/drafts';
 
-import { useDraft, type Draft } from '../useDraft';
+import { useDraft } from '../useDraft';
 
-type ScanTask = 'dispatch' | 'restock';
+export type ScanTask = 'dispatch' | 'restock';
 
 const NO_SCANS: Packaging = { boxMarks: [], trackingNo: null };
 
-function getDraftKey(task: ScanTask, order: DispatchOrder): string {
+export function getDraftKey(task: ScanTask, order: DispatchOrder): string {
   return `${task}:${order.id}`;
 }
 
-export function usePackagingScans(
-  task: ScanTask,
-  order: DispatchOrder,
-): { draft: Draft<Packaging>; scanned: Packaging } {
-  const draft = useDraft(getDraftKey(task, order), packagingSchema, NO_SCANS);
-  return { draft, scanned: getValidScans(order, draft.value) };
+export function usePackagingScans(task: ScanTask, order: DispatchOrder): Packaging {
+  return getValidScans(order, useDraft(getDraftKey(task, order), packagingSchema, NO_SCANS).value);
+}
+
+/** Reads the scans without subscribing to them. */
+export function getPackagingScans(task: ScanTask, order: DispatchOrder): Packaging {
+  const draft = useDraftStore.getState()[getDraftKey(task, order)];
+  return getValidScans(order, getDraftValue(draft, packagingSchema) ?? NO_SCANS);
+}
+
+export function clearPackagingScans(task: ScanTask, order: DispatchOrder): void {
+  deleteDraft(getDraftKey(task, order));
 }
 
 /** Adds a matching scan to the order's draft. The order need not be on screen. */
 export function recordPackagingScan(task: ScanTask, order: DispatchOrder, text: string): ScanResult {
-  const draftKey = getDraftKey(task, order);
-  const scanned = getDraftValue(useDraftStore.getState()[draftKey], packagingSchema) ?? NO_SCANS;
-  const scan = evaluatePackagingScan(order, scanned, text);
+  const scan = evaluatePackagingScan(order, getPackagingScans(task, order), text);
   if (scan.outcome === 'mismatch') {
     return { outcome: 'mismatch', message: `${scan.part === 'box' ? 'Box' : 'Label'} not on this order` };
   }
@@ -39,6 +43,6 @@ export function recordPackagingScan(task: ScanTask, order: DispatchOrder, text: 
   }
   const partName = scan.part === 'box' ? `Box ${scan.boxNumber}` : 'Label';
   if (scan.outcome === 'duplicate') return { outcome: 'duplicate', message: `${partName} already scanned` };
-  saveDraft(draftKey, scan.scanned);
+  saveDraft(getDraftKey(task, order), scan.scanned);
   return { outcome: 'match', message: `${partName} scanned` };
 }
