@@ -7,6 +7,7 @@ import { invariants } from '@/server/modules';
 import { signInClient } from '@/tests/helpers/company';
 import { createTestDatabase } from '@/tests/helpers/database';
 
+import { createFakeLocationService } from './fakeLocationService';
 import { startDevServer } from './server';
 import { TEST_LOGIN_PASSWORD, testLogins } from './testLogins';
 
@@ -50,6 +51,24 @@ test('a reset runs every seed step, and leaves working logins and intact invaria
   expect(items.length).toBeGreaterThanOrEqual(2);
   const results = await verifyInvariants(createDatabase(pool), invariants);
   expect(results.flatMap((result) => result.records)).toEqual([]);
+});
+
+test("the fake location service reports the console's position, and otherwise the device's", async () => {
+  const deviceResult = { status: 'unavailable' };
+  const { getCurrentFix } = createFakeLocationService(`${server.origin}/api`, {
+    getCurrentFix: async () => deviceResult,
+  });
+  expect(await getCurrentFix()).toBe(deviceResult);
+  await submitConsoleSection('Device location', { choice: 'Denied' });
+  expect(await getCurrentFix()).toEqual({ status: 'denied' });
+
+  const driver = await signIn('driver');
+  const [stop] = (await driver.get('/routes/assigned')).items.find(
+    (route) => route.status === 'active',
+  ).stops;
+  await submitConsoleSection('Device location', { choice: '80 m away', stopId: stop.id });
+  const { fix } = await getCurrentFix();
+  expect(await driver.post(`/stops/${stop.id}/checkin`, fix)).toMatchObject({ distanceM: 80, flag: null });
 });
 
 test('the fault switches refuse writes and drop connections until they are cleared', async () => {

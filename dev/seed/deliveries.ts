@@ -1,3 +1,5 @@
+import { sumBy, zip } from 'es-toolkit';
+
 import { deliveryEndpoints } from '@/domain/deliveries/endpoints';
 import type { DeliveryRoute, Stop } from '@/domain/deliveries/schemas';
 import type { Order } from '@/domain/orders/schemas';
@@ -7,6 +9,8 @@ import { createSeedOrder } from './orderFactory';
 import type { SeedContext } from './seedContext';
 
 const METRES_PER_DEGREE_LATITUDE = 111_250;
+const TRAFFIC_FACTOR = 1.4;
+const SERVICE_S = 240;
 const SIGNATURE_PATH =
   'M20 130C40 40 70 20 66 70C62 120 40 150 56 120C76 84 100 70 98 104C96 128 118 96 130 88C124 122 150 112 164 84C160 118 186 116 204 78C200 120 240 108 290 86';
 
@@ -26,34 +30,44 @@ async function publishRoute(
   return seed.callAs('manager', deliveryEndpoints.publishRoute, { params: { id } });
 }
 
-function getPastTime(minutesAgo: number): string {
-  return new Date(Date.now() - minutesAgo * 60_000).toISOString();
+interface SeedVisit {
+  distanceM: number;
+  note?: string;
+  /** Without it, nobody is in. */
+  recipientName?: string;
 }
 
-/** Checks in `distanceM` from the stop, and delivers to `recipientName` or else finds nobody in. */
-async function visitStop(
-  { callAs }: SeedContext,
-  { id, lat, lng }: Stop,
-  visit: { minutesAgo: number; distanceM: number; note?: string; recipientName?: string },
-): Promise<void> {
-  const { minutesAgo, distanceM, note, recipientName } = visit;
-  const params = { id };
-  const fix = { lat: (lat ?? 0) + distanceM / METRES_PER_DEGREE_LATITUDE, lng, accuracyM: 12 };
-  await callAs('driver2', deliveryEndpoints.checkInStop, {
-    params,
-    body: { ...fix, note, occurredAt: getPastTime(minutesAgo) },
-  });
+/** Records `visits` at the route's first stops, timed so that the last one ends now. */
+async function driveRoute({ callAs }: SeedContext, route: DeliveryRoute, visits: SeedVisit[]): Promise<void> {
+  const getDriveS = (stop: Stop): number => (stop.legDurationSeconds ?? 0) * TRAFFIC_FACTOR;
+  const stops = route.stops.slice(0, visits.length);
+  let timeMs = Date.now() - sumBy(stops, (stop) => getDriveS(stop) + SERVICE_S) * 1_000;
 
-  const occurredAt = getPastTime(minutesAgo - 4);
-  await (recipientName
-    ? callAs('driver2', deliveryEndpoints.signStop, {
-        params,
-        body: { recipientName, svgPath: SIGNATURE_PATH, occurredAt },
-      })
-    : callAs('driver2', deliveryEndpoints.failStop, {
-        params,
-        body: { reason: 'absent', note: 'Left a card.', occurredAt },
-      }));
+  function advanceTime(durationS: number): { occurredAt: string } {
+    timeMs += durationS * 1_000;
+    return { occurredAt: new Date(timeMs).toISOString() };
+  }
+
+  await callAs('driver2', deliveryEndpoints.startRoute, { params: { id: route.id }, body: advanceTime(0) });
+  for (const [stop, { distanceM, note, recipientName }] of zip(stops, visits)) {
+    const params = { id: stop.id };
+    const fix = {
+      lat: (stop.lat ?? 0) + distanceM / METRES_PER_DEGREE_LATITUDE,
+      lng: stop.lng,
+      accuracyM: 12,
+    };
+    await callAs('driver2', deliveryEndpoints.checkInStop, {
+      params,
+      body: { ...fix, note, ...advanceTime(getDriveS(stop)) },
+    });
+    if (recipientName) {
+      const body = { recipientName, svgPath: SIGNATURE_PATH, ...advanceTime(SERVICE_S) };
+      await callAs('driver2', deliveryEndpoints.signStop, { params, body });
+    } else {
+      const body = { reason: 'absent', note: 'Left a card.', ...advanceTime(SERVICE_S) } as const;
+      await callAs('driver2', deliveryEndpoints.failStop, { params, body });
+    }
+  }
 }
 
 /** A route that waits for its driver, and one under way with a flagged check-in and a failed stop. */
@@ -77,28 +91,17 @@ export async function seedRoutes(seed: SeedContext): Promise<void> {
     ),
   ]);
 
-  const { id, stops } = await publishRoute(seed, 'driver2', [
+  const startedRoute = await publishRoute(seed, 'driver2', [
     await createSeedOrder(seed, 11, 'dispatched', { 'CUP-MUG-350': 2 }),
     await createSeedOrder(seed, 4, 'dispatched', { 'COF-ETH-250': 1 }),
     await createSeedOrder(seed, 5, 'dispatched', { 'COF-HSE-1K': 1, 'SYR-VAN-1L': 1 }),
     await createSeedOrder(seed, 10, 'dispatched', { 'TEA-BRK-100': 1 }),
+    await createSeedOrder(seed, 8, 'dispatched', { 'FLT-CON-100': 2 }),
   ]);
-  await seed.callAs('driver2', deliveryEndpoints.startRoute, {
-    params: { id },
-    body: { occurredAt: getPastTime(32) },
-  });
-  const visits = [
-    { minutesAgo: 28, distanceM: 15, recipientName: 'Mei Lin Chen' },
-    { minutesAgo: 19, distanceM: 30 },
-    {
-      minutesAgo: 8,
-      distanceM: 220,
-      note: 'Road closed, walked from the corner.',
-      recipientName: 'Hannah Price',
-    },
-  ];
-  for (const [index, stop] of stops.entries()) {
-    const visit = visits[index];
-    if (visit) await visitStop(seed, stop, visit);
-  }
+  await driveRoute(seed, startedRoute, [
+    { distanceM: 15, recipientName: 'Mei Lin Chen' },
+    { distanceM: 30 },
+    { distanceM: 20, recipientName: 'Hannah Price' },
+    { distanceM: 220, note: 'Road closed, walked from the corner.', recipientName: 'Sam Adeyemi' },
+  ]);
 }

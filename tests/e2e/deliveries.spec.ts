@@ -211,6 +211,12 @@ test('stops that were never opened are visited offline, with a photo, across rel
   await pollStop(company, stops[0]).toMatchObject({ status: 'delivered', hasPhoto: true });
   await expect(getButton(page, 'Sync status: Synced')).toBeVisible();
   await expect(page.getByTestId('stop-1')).not.toContainText('Queued');
+
+  const officePage = await openApp(company.office, `/order/${stops[0].orderId}`);
+  const proof = officePage.getByRole('group', { name: 'Proof of delivery' });
+  await expect(proof.getByRole('img', { name: 'Signature of Priya Shah' })).toBeVisible();
+  await proof.scrollIntoViewIfNeeded();
+  await expect(proof.locator('img')).toHaveJSProperty('naturalWidth', 1_280);
 });
 
 test("a manager completes a driver's stop, and the route and the proof say so", async ({

@@ -1,4 +1,5 @@
 import { and, eq, isNull } from 'drizzle-orm';
+import { partition } from 'es-toolkit';
 
 import { MAX_STOP_COUNT } from '@/domain/deliveries/requests';
 import { matchAny } from '@/server/db/conditions';
@@ -13,20 +14,27 @@ import { refreshRoute } from './refresh';
 import { stops } from './tables';
 
 /**
- * Makes a dispatched order `out_for_delivery` exactly while it has an open stop on a started route. Call it
- * after a dispatch; this module calls it after its own changes. `note` explains a return to `dispatched`.
+ * Makes each dispatched order `out_for_delivery` exactly while it has an open stop on a started route.
+ * `note` explains a return to `dispatched`.
  */
-export async function deriveDeliveryStatus(
+export async function deriveDeliveryStatuses(
   tx: Transaction,
-  order: RoutedOrder,
+  orders: readonly RoutedOrder[],
   note?: string,
 ): Promise<void> {
-  const route = order.openStop?.route;
-  if (route) tx.recordChange('route', route.id);
-  if (order.status === 'dispatched' && route?.startedAt) await startDelivery(tx, order);
-  else if (order.status === 'out_for_delivery' && !route?.startedAt) {
-    await transitionOrder(tx, order, 'abort_delivery', { note });
+  const [startedOrders, waitingOrders] = partition(orders, (order) =>
+    Boolean(order.openStop?.route.startedAt),
+  );
+  await startDelivery(tx, ...startedOrders.filter((order) => order.status === 'dispatched'));
+  for (const order of waitingOrders) {
+    if (order.status === 'out_for_delivery') await transitionOrder(tx, order, 'abort_delivery', { note });
   }
+}
+
+/** Call it after dispatching `order`, which also changes what its route shows. */
+export function deriveDeliveryStatus(tx: Transaction, order: RoutedOrder): Promise<void> {
+  if (order.openStop) tx.recordChange('route', order.openStop.route.id);
+  return deriveDeliveryStatuses(tx, [order]);
 }
 
 /** Marks the orders' open stops removed. The caller derives the orders' statuses afterwards. */
@@ -72,8 +80,8 @@ export async function appendStops(
   for (const order of orders) {
     order.openStop = stopsByOrderId.get(order.id) ?? null;
     tx.recordChange('order', order.id);
-    await deriveDeliveryStatus(tx, order);
   }
+  await deriveDeliveryStatuses(tx, orders);
   await resolveIncidents(tx, 'failed_delivery', [...stopsByOrderId.keys()]);
   await refreshRoute(tx, route);
 }
@@ -85,6 +93,6 @@ export async function appendStops(
 export async function removeOpenStop(tx: Transaction, order: RoutedOrder): Promise<void> {
   if (order.fulfillmentMethod !== 'own_delivery' && !order.openStop) return;
   await detachStops(tx, [order]);
-  await deriveDeliveryStatus(tx, order);
+  await deriveDeliveryStatuses(tx, [order]);
   await resolveIncidents(tx, 'failed_delivery', [order.id]);
 }

@@ -9,7 +9,7 @@ import { assertNoViolation, createInputError, ProblemError } from '@/server/http
 import { raiseNotifications } from '@/server/modules/notifications/service';
 
 import { lockOrdersWithRoutes, type LockedRoute } from './locks';
-import { deriveDeliveryStatus, detachStops } from './orderStops';
+import { deriveDeliveryStatuses, detachStops } from './orderStops';
 import { refreshRoute, writeRoute } from './refresh';
 import { isDriver } from './routeQueries';
 import { addStops } from './stopPlanning';
@@ -89,7 +89,5 @@ export async function startRoute(tx: Transaction, route: LockedRoute): Promise<v
   if (route.startedAt) return;
   assertNoViolation(validateStatus('route', route, ['active']));
   await writeRoute(tx, route, { startedAt: tx.occurredAt });
-  for (const order of await lockOrdersWithRoutes(tx, await listOpenOrderIds(tx, route))) {
-    await deriveDeliveryStatus(tx, order);
-  }
+  await deriveDeliveryStatuses(tx, await lockOrdersWithRoutes(tx, await listOpenOrderIds(tx, route)));
 }

@@ -19,7 +19,7 @@ import {
   type LockedRoute,
   type RoutedOrder,
 } from './locks';
-import { appendStops, deriveDeliveryStatus, detachStops } from './orderStops';
+import { appendStops, deriveDeliveryStatuses, detachStops } from './orderStops';
 import { refreshRoute } from './refresh';
 import { stops } from './tables';
 
@@ -59,7 +59,7 @@ export async function removeStop(tx: UserTransaction, stopId: string): Promise<s
   assertNoViolation(validateStatus('stop', stop, ['pending']));
   const order = await lockOrderWithRoute(tx, stop.orderId);
   await detachStops(tx, [order]);
-  await deriveDeliveryStatus(tx, order, 'Taken off the route');
+  await deriveDeliveryStatuses(tx, [order], 'Taken off the route');
   return stop.routeId;
 }
 

@@ -18,7 +18,7 @@ import { completeDelivery, updateShipment } from '@/server/modules/orders/shipme
 import { createReturn } from '@/server/modules/returns/service';
 
 import type { LockedStop } from './locks';
-import { deriveDeliveryStatus } from './orderStops';
+import { deriveDeliveryStatuses } from './orderStops';
 import { writeRoute } from './refresh';
 import { startRoute } from './routeLifecycle';
 import { isOpenStopRow } from './stopQueries';
@@ -108,7 +108,7 @@ export async function failStop(
   const order = { ...(await lockOrder(tx, stop.orderId)), openStop: null };
 
   await closeStop(tx, stop, { status: 'failed', failReason: reason, failNote: note });
-  await deriveDeliveryStatus(tx, order, failReasonLabels[reason]);
+  await deriveDeliveryStatuses(tx, [order], failReasonLabels[reason]);
   if (order.status === 'dispatched') await updateShipment(tx, order, { status: 'failed' });
   await openIncident(tx, order.id, {
     type: 'failed_delivery',
