@@ -146,3 +146,4 @@ export const requestLabelSchema = z.object({
 export type RequestLabel = z.infer<typeof requestLabelSchema>;
 
 export const cancelOrderSchema = z.object({ reason: reasonSchema });
+export type CancelOrder = z.infer<typeof cancelOrderSchema>;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { ChoiceChips, FormSheet, FormTextField, Text } from '@/components/core';
-import { cancelOrderSchema } from '@/domain/orders/requests';
+import { cancelOrderSchema, type CancelOrder } from '@/domain/orders/requests';
 import type { Order } from '@/domain/orders/schemas';
 import { useCancelOrder } from '@/hooks/useOrderMutations';
 import { useZodForm } from '@/hooks/useZodForm';
@@ -21,7 +21,7 @@ function describeConsequence({ status, boxes }: Order): string {
 
 export function CancelOrderSheet({ order, onClose }: { order: Order; onClose: () => void }): ReactNode {
   const cancelOrder = useCancelOrder();
-  const form = useZodForm(cancelOrderSchema, { reason: '' });
+  const form = useZodForm<CancelOrder, CancelOrder>(cancelOrderSchema, { reason: '' });
   const { control } = form;
   const reason = useWatch({ control, name: 'reason' });
 

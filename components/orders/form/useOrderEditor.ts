@@ -37,7 +37,7 @@ interface OrderEditor {
 /** Sends only the fields that the user changed, so that a concurrent change to other fields is no conflict. */
 export function useOrderEditor(order: Order): OrderEditor {
   const [baseValues, setBaseValues] = useState<OrderValues>(() => getOrderValues(order));
-  const form = useZodForm(orderFormSchema, baseValues);
+  const form: OrderForm = useZodForm(orderFormSchema, baseValues);
   const { refetch } = useOrder(order.id);
   const isOnline = useIsOnline();
   const updateOrder = useUpdateOrder();

@@ -37,7 +37,7 @@ export function ActiveOrderFilters({
 
   const chips: { label: string; removal: OrderFilters }[] = compact([
     ...LIST_FILTER_NAMES.flatMap((name) => {
-      const values: string[] = filters[name] ?? [];
+      const values = (filters[name] ?? []).map(String);
       return values.map((value) => ({
         label: formatEnumLabel(name === 'labelStatus' ? `label_${value}` : value),
         removal: { [name]: values.filter((otherValue) => otherValue !== value) },

@@ -5,7 +5,7 @@ import { createTestOrder, createTestProduct, getStockLevel } from '@/tests/helpe
 import { setUpTestCompany } from '@/tests/helpers/server';
 
 const company = await setUpTestCompany();
-const { manager, office, warehouse, location } = company;
+const { manager, office, warehouse } = company;
 
 test('a new order takes its prices from the products unless a line has its own', async () => {
   const product = await createTestProduct(company, { unitPrice: '0.10' });

@@ -53,3 +53,11 @@ test("a date filter follows the company's time zone", async () => {
   ]);
   expect(await listAllNumbers({ createdFrom: '2025-12-02', createdTo: '2025-12-02' })).toEqual([]);
 });
+
+test('a whole order number excludes the longer numbers that start with it', async () => {
+  await pool.query('update orders set number = $1 where id = $2', [
+    `${oldestOrder.number}5`,
+    allOrders[1].id,
+  ]);
+  expect(await listAllNumbers({ search: oldestOrder.number.toLowerCase() })).toEqual([oldestOrder.number]);
+});

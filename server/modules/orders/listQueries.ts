@@ -1,8 +1,22 @@
-import { and, asc, eq, getTableColumns, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNull,
+  or,
+  sql,
+  type SQL,
+  type SQLWrapper,
+  type Subquery,
+} from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import { pick } from 'es-toolkit';
 
 import type { Page } from '@/domain/api/pagination';
+import { normalizeCode } from '@/domain/barcodes/normalize';
+import { getOwnCodeType } from '@/domain/barcodes/ownCodes';
 import type { OrderListQuery } from '@/domain/orders/requests';
 import { orderSummarySchema, type OrderSummary } from '@/domain/orders/schemas';
 import { matchAny, matchFilter, matchSearchTerm } from '@/server/db/conditions';
@@ -16,6 +30,9 @@ import { orders, shipments } from './tables';
 /** How many of the newest orders a search scans, per requested row, in its first and second attempt. */
 const SCAN_FACTORS = [4, 200];
 const MIN_BROAD_MATCH_COUNT = 2;
+
+/** One or two letters have no trigram to look up, so they are compared with customer names only. */
+const NAME_FRAGMENT_PATTERN = /^\p{L}{1,2}$/u;
 
 export type OrderFilters = Omit<OrderListQuery, 'search' | 'cursor' | 'pageSize'>;
 
@@ -53,14 +70,20 @@ function selectSummaries(
   db: Database,
   page: Pick<PageClauses, 'orderBy' | 'limit'>,
   condition: SQL | undefined,
+  source: typeof orders | Subquery<'orders'> = orders,
 ): Promise<OrderSummary[]> {
   return db
     .select(orderSummaryColumns)
-    .from(orders)
+    .from(source)
     .innerJoin(customers, eq(customers.id, orders.customerId))
     .where(condition)
     .orderBy(...page.orderBy)
     .limit(page.limit);
+}
+
+/** The array makes the planner run `idQuery` first, instead of filtering the whole list in its sort order. */
+function matchSelectedIds(idQuery: SQLWrapper): SQL {
+  return sql`${orders.id} = any(array${idQuery})`;
 }
 
 /**
@@ -74,23 +97,31 @@ async function searchOrders(
   filterCondition: SQL | undefined,
   searchTerm: string,
 ): Promise<OrderSummary[]> {
-  const orderCondition = matchSearchTerm(orders.searchText, searchTerm);
+  // A whole number finds only its order, and not the later orders whose numbers start with it.
+  if (getOwnCodeType(searchTerm) === 'order') {
+    const numberedIds = db
+      .select({ id: orders.id })
+      .from(orders)
+      .where(sql`${normalizeCode(searchTerm)} in (${orders.number}, upper(${orders.sourceNumber}))`);
+    const rows = await selectSummaries(db, page, and(filterCondition, matchSelectedIds(numberedIds)));
+    if (rows.length > 0) return rows;
+  }
+
+  const orderCondition = NAME_FRAGMENT_PATTERN.test(searchTerm)
+    ? sql`false`
+    : matchSearchTerm(orders.searchText, searchTerm);
   const customerCondition = matchSearchTerm(customers.searchName, searchTerm);
 
   for (const scanFactor of SCAN_FACTORS) {
-    const scanStart = db
-      .select({ createdAt: orders.createdAt })
+    // The subquery's limit bounds the work. With a bound on `createdAt`, the planner can scan the whole table.
+    const newestOrders = db
+      .select()
       .from(orders)
       .where(filterCondition)
       .orderBy(...page.orderBy)
-      .offset(page.limit * scanFactor)
-      .limit(1);
-    const scanCondition = sql`${orders.createdAt} >= coalesce(${scanStart}, '-infinity')`;
-    const rows = await selectSummaries(
-      db,
-      page,
-      and(filterCondition, scanCondition, or(orderCondition, customerCondition)),
-    );
+      .limit(page.limit * scanFactor)
+      .as('orders');
+    const rows = await selectSummaries(db, page, or(orderCondition, customerCondition), newestOrders);
     if (rows.length === page.limit) return rows;
     if (rows.length < MIN_BROAD_MATCH_COUNT) break;
   }
@@ -103,7 +134,7 @@ async function searchOrders(
       .innerJoin(customers, eq(customers.id, orders.customerId))
       .where(customerCondition),
   );
-  return selectSummaries(db, page, and(filterCondition, sql`${orders.id} = any(array${matchingIds})`));
+  return selectSummaries(db, page, and(filterCondition, matchSelectedIds(matchingIds)));
 }
 
 export function listOrders(db: Database, query: OrderListQuery): Promise<Page<OrderSummary>> {
