@@ -3,6 +3,7 @@ import { delay } from 'es-toolkit';
 import type { Scan } from '@/domain/barcodes/scan';
 
 import { loadFrameDecoder } from './frameDecoder';
+import type { CameraFrame } from './frameDecoder.worker';
 
 const MIN_FRAME_INTERVAL_MS = 100;
 
@@ -28,10 +29,9 @@ export function setTorch(track: MediaStreamTrack, isOn: boolean): Promise<void> 
   return track.applyConstraints({ advanced: [constraints] });
 }
 
-/** Crops a portrait frame to its central square, because the viewfinder hides the rest. */
-function captureFrame(video: HTMLVideoElement): Promise<ImageBitmap> {
-  const height = Math.min(video.videoWidth, video.videoHeight);
-  return createImageBitmap(video, 0, (video.videoHeight - height) / 2, video.videoWidth, height);
+/** A `VideoFrame` copies no pixels on the UI thread, but not every browser has it. */
+async function captureFrame(video: HTMLVideoElement): Promise<CameraFrame> {
+  return typeof VideoFrame === 'undefined' ? await createImageBitmap(video) : new VideoFrame(video);
 }
 
 /** Decodes the frames of `video` in a worker until `signal` aborts. Rejects when decoding fails. */

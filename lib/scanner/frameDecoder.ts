@@ -3,9 +3,9 @@ import decoderWasm from 'zxing-wasm/reader/zxing_reader.wasm';
 
 import type { Scan } from '@/domain/barcodes/scan';
 
-import type { DecoderReply, DecoderRequest } from './frameDecoder.worker';
+import type { CameraFrame, DecoderReply, DecoderRequest } from './frameDecoder.worker';
 
-type FrameDecoder = (frame: ImageBitmap) => Promise<Scan[]>;
+type FrameDecoder = (frame: CameraFrame) => Promise<Scan[]>;
 
 let decoderPromise: Promise<FrameDecoder> | null = null;
 

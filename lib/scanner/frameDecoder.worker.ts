@@ -2,7 +2,8 @@ import { BarcodeDetector, type BarcodeFormat, prepareZXingModule } from 'barcode
 
 import type { Scan } from '@/domain/barcodes/scan';
 
-export type DecoderRequest = { wasmUrl: string } | { frame: ImageBitmap };
+export type CameraFrame = VideoFrame | ImageBitmap;
+export type DecoderRequest = { wasmUrl: string } | { frame: CameraFrame };
 export type DecoderReply = { scans: Scan[] } | { errorMessage: string };
 
 /** The values are expo-camera's names, so that a scan looks the same on every platform. */
@@ -21,6 +22,14 @@ const SYMBOLOGIES_BY_FORMAT = new Map<BarcodeFormat, string>([
 
 let detector: BarcodeDetector | undefined;
 
+/** Crops a portrait frame to its central square, because the viewfinder hides the rest. */
+function cropFrame(frame: CameraFrame): Promise<ImageBitmap> {
+  const { width, height } =
+    'displayWidth' in frame ? { width: frame.displayWidth, height: frame.displayHeight } : frame;
+  const croppedHeight = Math.min(width, height);
+  return createImageBitmap(frame, 0, (height - croppedHeight) / 2, width, croppedHeight);
+}
+
 async function handleRequest(request: DecoderRequest): Promise<Scan[]> {
   if ('wasmUrl' in request) {
     // Without `locateFile`, the library downloads its WebAssembly module from a public CDN.
@@ -28,7 +37,8 @@ async function handleRequest(request: DecoderRequest): Promise<Scan[]> {
     return [];
   }
   detector ??= new BarcodeDetector({ formats: [...SYMBOLOGIES_BY_FORMAT.keys()] });
-  const barcodes = await detector.detect(request.frame).finally(() => request.frame.close());
+  const image = await cropFrame(request.frame).finally(() => request.frame.close());
+  const barcodes = await detector.detect(image).finally(() => image.close());
   return barcodes.map(({ rawValue, format }) => ({
     text: rawValue,
     symbology: SYMBOLOGIES_BY_FORMAT.get(format),

@@ -1,3 +1,5 @@
+import type { Ref } from 'react';
+
 import type { Scan } from '@/domain/barcodes/scan';
 
 export type ScanOutcome = 'match' | 'duplicate' | 'mismatch';
@@ -23,4 +25,14 @@ export interface CameraPreviewProps {
   onFrame: (scans: Scan[]) => void;
   /** Must be a stable function. */
   onStatusChange: (status: CameraStatus) => void;
+}
+
+export interface FlashLayerHandle {
+  fadeFromOpacity: (initialOpacity: number) => void;
+}
+
+export interface FlashLayerProps {
+  color: string;
+  testID: string;
+  ref: Ref<FlashLayerHandle>;
 }

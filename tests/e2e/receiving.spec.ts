@@ -80,6 +80,7 @@ test('the second of two phones that each receive 6 of 10 confirms the over-recei
   await page.context().setOffline(false);
   await expect(page.getByText('A receipt was not saved.')).toBeVisible();
   await expect(page.getByText('Receipt saved')).toBeHidden();
+  await getButton(page, 'Dismiss message').click();
   await getButton(page.getByRole('main'), 'Review').click();
   await expect(page.getByText(`${BEANS}: 12 received in all, 10 ordered.`)).toBeVisible();
   await page.getByRole('button', { name: 'Confirm over-receipt' }).click();

@@ -21,6 +21,8 @@ export interface VirtualListProps<Item> {
   empty?: ReactElement;
   onRefresh?: () => Promise<unknown>;
   onEndReached?: () => void;
+  /** How far outside the viewport rows are rendered, in dp. */
+  drawDistance?: number;
   listRef?: RefObject<FlashListRef<Item> | null>;
 }
 
@@ -34,6 +36,7 @@ export function VirtualList<Item>({
   empty,
   onRefresh,
   onEndReached,
+  drawDistance,
   listRef,
 }: VirtualListProps<Item>): ReactNode {
   const refreshControl = useRefreshControl(onRefresh);
@@ -52,6 +55,7 @@ export function VirtualList<Item>({
       ListEmptyComponent={empty}
       refreshControl={refreshControl}
       onEndReached={onEndReached}
+      drawDistance={drawDistance}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={scrollAnchoring}
       keyboardShouldPersistTaps="handled"

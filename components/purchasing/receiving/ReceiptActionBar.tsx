@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ActionBar, Banner, Button, IconButton, Row, Stack } from '@/components/core';
+import { ActionBar, Banner, Button, IconButton, Row, Stack, Text } from '@/components/core';
 import { getAllLines } from '@/domain/purchasing/purchaseOrders';
 import type { ReceivingOrder } from '@/domain/purchasing/schemas';
 import { useReceiptDraft } from '@/hooks/purchasing/useReceiptDraft';
@@ -28,18 +28,13 @@ function formatHint(order: ReceivingOrder, locationName: string, draft: ReceiptD
     : 'Scan an item, or enter a quantity above 0';
 }
 
-/** Takes the buttons as `children`, so that a scan renders the hint alone. */
-function DraftTotalBar({
-  order,
-  locationName,
-  children,
-}: {
-  order: ReceivingOrder;
-  locationName: string;
-  children: ReactNode;
-}): ReactNode {
+function DraftTotal({ order, locationName }: { order: ReceivingOrder; locationName: string }): ReactNode {
   const hint = useReceiptDraft(order.id, (draft) => formatHint(order, locationName, draft));
-  return <ActionBar hint={hint}>{children}</ActionBar>;
+  return (
+    <Text color="muted" align="center">
+      {hint}
+    </Text>
+  );
 }
 
 function ReceiptOutcome({ outboxItemId, unitCount, locationId }: CompletedReceipt): ReactNode {
@@ -82,24 +77,27 @@ export function ReceiptActionBar({
     );
   }
   return (
-    <DraftTotalBar order={order} locationName={location?.name ?? order.locationName}>
-      <Row>
-        <IconButton
-          variant="secondary"
-          icon="undo"
-          label={undoType === 'receive_all' ? 'Undo receive all' : 'Undo last scan'}
-          isDisabled={!undoType}
-          onPress={onUndo}
-        />
-        <Stack isFlexible>
-          <Button
-            label="Complete receipt"
-            icon="move-to-inbox"
-            isDisabled={!hasUnits || hasInvalidQty}
-            onPress={onComplete}
+    <ActionBar>
+      <Stack gap="sm">
+        <DraftTotal order={order} locationName={location?.name ?? order.locationName} />
+        <Row>
+          <IconButton
+            variant="secondary"
+            icon="undo"
+            label={undoType === 'receive_all' ? 'Undo receive all' : 'Undo last scan'}
+            isDisabled={!undoType}
+            onPress={onUndo}
           />
-        </Stack>
-      </Row>
-    </DraftTotalBar>
+          <Stack isFlexible>
+            <Button
+              label="Complete receipt"
+              icon="move-to-inbox"
+              isDisabled={!hasUnits || hasInvalidQty}
+              onPress={onComplete}
+            />
+          </Stack>
+        </Row>
+      </Stack>
+    </ActionBar>
   );
 }

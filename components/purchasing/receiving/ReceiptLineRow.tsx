@@ -18,10 +18,19 @@ function LineStatus({ line, qty }: { line: PurchaseOrderLine; qty: number }): Re
   return null;
 }
 
+/** Separate from the row, so that losing the highlight does not render the row's content. */
+function LineFrame({ line, children }: { line: PurchaseOrderLine; children: ReactNode }): ReactNode {
+  const isLastScanned = useReceiptDraft(line.poId, (draft) => getLastScannedLineId(draft) === line.id);
+  return (
+    <Card isCompact aria-label={line.name} isSelected={isLastScanned} style={styles.card}>
+      {children}
+    </Card>
+  );
+}
+
 export const ReceiptLineRow = memo(function ReceiptLineRow({ line }: { line: PurchaseOrderLine }): ReactNode {
   const { id, poId, name, sku, qtyOrdered, qtyReceived } = line;
   const draftQty = useReceiptDraft(poId, (draft) => draft.qtyByLineId[id]);
-  const isLastScanned = useReceiptDraft(poId, (draft) => getLastScannedLineId(draft) === id);
   const qty = draftQty === null ? NaN : (draftQty ?? 0);
 
   function saveQty(typedQty: number | null): void {
@@ -29,7 +38,7 @@ export const ReceiptLineRow = memo(function ReceiptLineRow({ line }: { line: Pur
   }
 
   return (
-    <Card isCompact aria-label={name} isSelected={isLastScanned} style={styles.card}>
+    <LineFrame line={line}>
       <Stack gap="none">
         <Text variant="titleMedium" weight="semiBold">
           {name}
@@ -53,7 +62,7 @@ export const ReceiptLineRow = memo(function ReceiptLineRow({ line }: { line: Pur
         </Stack>
         <LineStatus line={line} qty={qty} />
       </Row>
-    </Card>
+    </LineFrame>
   );
 });
 

@@ -23,6 +23,9 @@ import { ReceiptOptions } from './ReceiptOptions';
 
 const MAX_LINE_COUNT_WITHOUT_SEARCH = 8;
 
+/** Short, because a scan of a distant line renders every row again. */
+const DRAW_DISTANCE = 80;
+
 export interface ReceiptLinesHandle {
   scrollToLine: (lineId: string) => void;
 }
@@ -60,6 +63,7 @@ export const ReceiptLines = memo(function ReceiptLines({
   return (
     <VirtualList
       listRef={listRef}
+      drawDistance={DRAW_DISTANCE}
       items={filterBySearch(lines, search, getLineSearchFields)}
       getItemKey={getRecordKey}
       renderItem={renderLine}

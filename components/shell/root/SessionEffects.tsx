@@ -10,6 +10,7 @@ import { useDispatchWorkingSet } from '@/hooks/useDispatch';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useLocations } from '@/hooks/useLocations';
 import { useReturnWorkingSet } from '@/hooks/useReturns';
+import { useReceivingWorkingSet } from '@/hooks/usePurchaseOrders';
 import { useAppliedItemCleanup } from '@/hooks/useSyncProblems';
 import { useTransferWorkingSet } from '@/hooks/useTransfers';
 
@@ -24,6 +25,7 @@ export function SessionEffects(): ReactNode {
   useLocations();
   useScannerPreload();
   useDispatchWorkingSet();
+  useReceivingWorkingSet();
   useDeliveryWorkingSet();
   useTransferWorkingSet();
   useReturnWorkingSet();
