@@ -25,6 +25,7 @@ import { notificationRoutes } from './notifications/routes';
 import { orderInvariants } from './orders/invariants';
 import { orderJobHandlers } from './orders/jobs';
 import { orderRoutes } from './orders/routes';
+import { planningRoutes } from './planning/routes';
 import { purchasingInvariants } from './purchasing/invariants';
 import { purchasingRoutes } from './purchasing/routes';
 import { returnInvariants } from './returns/invariants';
@@ -49,6 +50,7 @@ export const routes: Route[] = [
   ...locationRoutes,
   ...notificationRoutes,
   ...orderRoutes,
+  ...planningRoutes,
   ...purchasingRoutes,
   ...returnRoutes,
   ...scanRoutes,

@@ -432,6 +432,22 @@ CREATE TABLE "shipments" (
 	"voided_at" timestamp(3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "address_positions" (
+	"address_key" text PRIMARY KEY NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"is_approximate" boolean DEFAULT false NOT NULL,
+	"saved_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "road_legs" (
+	"leg_key" text PRIMARY KEY NOT NULL,
+	"distance_m" integer NOT NULL,
+	"duration_s" integer NOT NULL,
+	"polyline" text NOT NULL,
+	"saved_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "purchase_order_lines" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"po_id" uuid NOT NULL,

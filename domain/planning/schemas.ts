@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { deliveryWindowSchema } from '@/domain/orders/schemas';
+import { orderStatusSchema } from '@/domain/orders/transitions';
+
+/** An own-delivery order that can join a route and has no open stop. */
+const unplannedOrderSchema = z.object({
+  id: z.string(),
+  number: z.string(),
+  status: orderStatusSchema,
+  locationId: z.string(),
+  customerName: z.string(),
+  address: z.string(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  isPositionApproximate: z.boolean(),
+  dueDate: z.string().nullable(),
+  deliveryWindow: deliveryWindowSchema.nullable(),
+  /** 0 until the order is packed. */
+  boxCount: z.int(),
+  failedStopCount: z.int(),
+});
+export type UnplannedOrder = z.infer<typeof unplannedOrderSchema>;
+
+export const unplannedOrderListSchema = z.object({
+  items: z.array(unplannedOrderSchema),
+  /** Exceeds the length of `items` when the list is truncated. */
+  totalCount: z.int(),
+});
+export type UnplannedOrderList = z.infer<typeof unplannedOrderListSchema>;

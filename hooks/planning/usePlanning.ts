@@ -1,0 +1,64 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { deliveryApi } from '@/apis/deliveries';
+import { planningApi } from '@/apis/planning';
+import type { DeliveryRoute, RouteSummary } from '@/domain/deliveries/schemas';
+import type { UnplannedOrderQuery } from '@/domain/planning/requests';
+import type { UnplannedOrderList } from '@/domain/planning/schemas';
+import type { User } from '@/domain/users/schemas';
+import { cacheRoute } from '@/store/commands/deliveries';
+import { apiCache } from '@/store/queryCache';
+
+import { useApiMutation, type ApiMutation } from '../useApiMutation';
+import { useAllItemsQuery, useApiQuery } from '../useApiQuery';
+
+export function useUnplannedOrders(query: UnplannedOrderQuery | null): UseQueryResult<UnplannedOrderList> {
+  return useApiQuery(planningApi.listUnplannedOrders, query && { query }, { isPreviousDataKept: true });
+}
+
+export function useDrivers(): UseQueryResult<User[]> {
+  return useAllItemsQuery(deliveryApi.listDrivers, { query: {} }, { staleTimeMs: 60_000 });
+}
+
+export function useDayRoutes(date: string, includeUnfinished = false): UseQueryResult<RouteSummary[]> {
+  return useAllItemsQuery(deliveryApi.listRoutes, { query: { date, includeUnfinished } });
+}
+
+function cacheEditedRoute(route: DeliveryRoute): void {
+  apiCache.setReply(deliveryApi.getRoute, { params: { id: route.id } }, route);
+  cacheRoute(route);
+}
+
+const routeEditOptions = { entityTypes: ['route', 'order'], cacheReply: cacheEditedRoute } as const;
+
+export function useCreateRoute(): ApiMutation<typeof deliveryApi.createRoute> {
+  return useApiMutation(deliveryApi.createRoute, routeEditOptions);
+}
+
+export function useUpdateRoute(): ApiMutation<typeof deliveryApi.updateRoute> {
+  return useApiMutation(deliveryApi.updateRoute, routeEditOptions);
+}
+
+export function usePublishRoute(): ApiMutation<typeof deliveryApi.publishRoute> {
+  return useApiMutation(deliveryApi.publishRoute, routeEditOptions);
+}
+
+export function useAddStops(): ApiMutation<typeof deliveryApi.addStops> {
+  return useApiMutation(deliveryApi.addStops, routeEditOptions);
+}
+
+export function useRemoveStop(): ApiMutation<typeof deliveryApi.removeStop> {
+  return useApiMutation(deliveryApi.removeStop, routeEditOptions);
+}
+
+export function useMoveStops(): ApiMutation<typeof deliveryApi.moveStops> {
+  return useApiMutation(deliveryApi.moveStops, routeEditOptions);
+}
+
+export function useReorderStops(): ApiMutation<typeof deliveryApi.reorderStops> {
+  return useApiMutation(deliveryApi.reorderStops, routeEditOptions);
+}
+
+export function useDiscardRoute(): ApiMutation<typeof deliveryApi.discardRoute> {
+  return useApiMutation(deliveryApi.discardRoute, { entityTypes: ['route', 'order'] });
+}
