@@ -115,8 +115,10 @@ export type RouteSummary = z.infer<typeof routeSummarySchema>;
 
 /** A stop with its proof of delivery. */
 export const stopDetailSchema = stopSchema.extend({
-  route: routeHeaderSchema.pick({ date: true, driverName: true, status: true, startedAt: true }),
-  /** Somebody other than the route's driver closed the stop. */
+  route: routeHeaderSchema.pick({ date: true, status: true, startedAt: true }),
+  /** The route's driver; for a closed stop, the one at that time. */
+  driverName: z.string().nullable(),
+  /** Somebody other than that driver closed the stop. */
   isClosedByManager: z.boolean(),
   signature: z
     .object({

@@ -25,7 +25,7 @@ function updateCachedStop(
   });
 }
 
-function cacheStop({ route, signature, isClosedByManager, ...stop }: StopDetail): void {
+function cacheStop({ route, signature, driverName, isClosedByManager, ...stop }: StopDetail): void {
   updateCachedStop(stop.id, stop, route);
 }
 

@@ -17,9 +17,8 @@ import { ProofSection } from './ProofSection';
 
 function AttemptRow({ stop }: { stop: StopDetail }): ReactNode {
   const canOpenStop = usePermission('routes.plan');
-  const { route, failReason } = stop;
+  const { route, driverName, failReason } = stop;
   const isDraft = route.status === 'draft';
-  const driverName = (stop.isClosedByManager ? null : stop.closedByName) ?? route.driverName;
   return (
     <ListRow
       title={formatWeekdayDate(route.date)}

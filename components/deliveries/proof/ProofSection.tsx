@@ -65,7 +65,7 @@ export function ProofSection({ stop }: { stop: Stop & Partial<StopDetail> }): Re
         <ListRow
           icon="badge"
           title={`Completed by ${closedByName}`}
-          subtitle={`A manager, in place of ${stop.route?.driverName}`}
+          subtitle={`A manager, in place of ${stop.driverName}`}
         />
       )}
       <CheckInRow stop={stop} />

@@ -135,7 +135,7 @@ CREATE TABLE "stops" (
 	"refused_lines" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"closed_at" timestamp(3) with time zone,
 	"closed_by" uuid,
-	"is_closed_by_manager" boolean DEFAULT false NOT NULL,
+	"closing_driver_id" uuid,
 	"removed_at" timestamp(3) with time zone
 );
 --> statement-breakpoint
@@ -565,6 +565,7 @@ ALTER TABLE "stop_photos" ADD CONSTRAINT "stop_photos_taken_by_users_id_fk" FORE
 ALTER TABLE "stops" ADD CONSTRAINT "stops_route_id_routes_id_fk" FOREIGN KEY ("route_id") REFERENCES "public"."routes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stops" ADD CONSTRAINT "stops_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stops" ADD CONSTRAINT "stops_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stops" ADD CONSTRAINT "stops_closing_driver_id_users_id_fk" FOREIGN KEY ("closing_driver_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "connections" ADD CONSTRAINT "connections_fulfillment_location_id_locations_id_fk" FOREIGN KEY ("fulfillment_location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sku_mappings" ADD CONSTRAINT "sku_mappings_connection_id_connections_id_fk" FOREIGN KEY ("connection_id") REFERENCES "public"."connections"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sku_mappings" ADD CONSTRAINT "sku_mappings_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

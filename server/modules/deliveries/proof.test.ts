@@ -70,3 +70,18 @@ test("a former driver's photo is kept out of the proof, and a closed stop's phot
   await uploadPhoto(secondDriver, stop);
   await expect(uploadPhoto(secondDriver, stop)).rejects.toMatchObject({ code: 'invalid_transition' });
 });
+
+test('a later change of driver does not alter the proof', async () => {
+  const { id, stops } = await createTestRoute(company, { stopCount: 2 });
+  await deliverStop(manager, stops[0]);
+  await manager.patch(`/routes/${id}`, { driverId: manager.user.id });
+  expect(await manager.get(`/stops/${stops[0].id}`)).toMatchObject({
+    driverName: 'Dana Petrova',
+    closedByName: 'Maya Okafor',
+    isClosedByManager: true,
+  });
+  expect(await manager.get(`/stops/${stops[1].id}`)).toMatchObject({
+    driverName: 'Maya Okafor',
+    isClosedByManager: false,
+  });
+});

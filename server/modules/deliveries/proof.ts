@@ -68,7 +68,7 @@ function buildProofDocument(
         { label: 'Customer', value: order.customerName },
         { label: 'Address', value: order.address },
         { label: 'Delivered', value: deliveredAt },
-        { label: 'Driver', value: isClosedByManager ? stop.route.driverName : stop.closedByName },
+        { label: 'Driver', value: stop.driverName },
         { label: 'Completed by', value: isClosedByManager ? `${stop.closedByName} (manager)` : null },
         { label: 'Boxes', value: order.boxMarks.join(', ') },
       ],

@@ -19,7 +19,7 @@ export const isOpenStopRow = sql`${stops.removedAt} is null and ${stops.status} 
 const drivers = alias(users, 'drivers');
 
 const stopColumns = {
-  ...omit(getTableColumns(stops), ['creationSeq', 'closedBy', 'isClosedByManager', 'removedAt']),
+  ...omit(getTableColumns(stops), ['creationSeq', 'closedBy', 'closingDriverId', 'removedAt']),
   lat: orders.lat,
   lng: orders.lng,
   closedByName: sql<string | null>`(select name from users where users.id = stops.closed_by)`,
@@ -74,10 +74,10 @@ function defineStopDetailLookup(
     db
       .select({
         ...stopColumns,
-        isClosedByManager: stops.isClosedByManager,
+        driverName: drivers.name,
+        isClosedByManager: sql<boolean>`${stops.closedBy} is distinct from ${stops.closingDriverId}`,
         route: {
           date: routes.date,
-          driverName: sql<string | null>`${drivers.name}`,
           status: routes.status,
           startedAt: routes.startedAt,
         },
@@ -87,7 +87,7 @@ function defineStopDetailLookup(
       .innerJoin(routes, eq(routes.id, stops.routeId))
       .innerJoin(orders, eq(orders.id, stops.orderId))
       .innerJoin(customers, eq(customers.id, orders.customerId))
-      .leftJoin(drivers, eq(drivers.id, routes.driverId))
+      .leftJoin(drivers, eq(drivers.id, sql`coalesce(${stops.closingDriverId}, ${routes.driverId})`))
       .leftJoin(signatures, eq(signatures.stopId, stops.id))
       .where(and(condition, isNull(stops.removedAt)))
       .orderBy(desc(stops.creationSeq)),

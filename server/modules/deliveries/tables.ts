@@ -93,7 +93,8 @@ export const stops = pgTable(
     /** When the stop became delivered or failed. */
     closedAt: dateTime(),
     closedBy: uuid().references(() => users.id),
-    isClosedByManager: boolean().notNull().default(false),
+    /** The driver at the time of closing, so that a later change of driver cannot alter the proof. */
+    closingDriverId: uuid().references(() => users.id),
     removedAt: dateTime(),
   },
   (table) => [

@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
+import { hasPermission } from '@/domain/auth/permissions';
 import { evaluateCheckIn, validateCheckIn } from '@/domain/deliveries/checkIn';
 import { failReasonLabels } from '@/domain/deliveries/labels';
 import type { CheckIn, FailStop, SignStop } from '@/domain/deliveries/requests';
@@ -46,7 +47,7 @@ async function closeStop(tx: UserTransaction, stop: LockedStop, changes: StopCha
     ...changes,
     closedAt: tx.occurredAt,
     closedBy: tx.actor.id,
-    isClosedByManager: ![route.driverId, ...route.formerDriverIds].includes(tx.actor.id),
+    closingDriverId: hasPermission(tx.actor.role, 'routes.plan') ? route.driverId : tx.actor.id,
   });
   const openStops = await tx.db
     .select({ status: stops.status })
