@@ -19,11 +19,11 @@ function selectOldestCustomer(keyExpression: SQL, keyIndex: number): SQL {
 export async function attachCustomers(
   tx: Transaction,
   orders: readonly ShippableSourceOrder[],
-): Promise<(ShippableSourceOrder & { customerId: string })[]> {
+): Promise<{ order: ShippableSourceOrder; customerId: string }[]> {
   const inputs = orders.map(({ customer, shipAddress }, seq) => ({
-    ...customer,
-    default_address: shipAddress,
     seq,
+    default_address: shipAddress,
+    ...customer,
   }));
   const { rows } = await tx.db.execute<MatchRow>(sql`
     with inputs as materialized (
@@ -41,12 +41,12 @@ export async function attachCustomers(
     const matchedId = keys
       .map((key, keyIndex) => customerIds[keyIndex] ?? newIdsByKey.get(key))
       .find(Boolean);
-    if (matchedId) return { ...order, customerId: matchedId };
+    if (matchedId) return { order, customerId: matchedId };
 
     const id = createId();
-    newCustomers.push({ ...order.customer, id, defaultAddress: order.shipAddress });
+    newCustomers.push({ id, defaultAddress: order.shipAddress, ...order.customer });
     for (const key of keys) if (key) newIdsByKey.set(key, id);
-    return { ...order, customerId: id };
+    return { order, customerId: id };
   });
   await insertCustomers(tx, newCustomers);
   return matchedOrders;

@@ -41,9 +41,10 @@ export async function createOrders(
 ): Promise<OrderResult[]> {
   if (shippableOrders.length === 0) return [];
   const company = await getCompany(tx.db);
-  const entries = (await attachCustomers(tx, shippableOrders)).map((order) => ({
+  const entries = (await attachCustomers(tx, shippableOrders)).map(({ order, customerId }) => ({
     id: createId(),
     order,
+    customerId,
     content: getSourceContent(order),
   }));
   const matches = await matchProducts(
@@ -52,7 +53,7 @@ export async function createOrders(
     entries.flatMap(({ content }) => content.lines),
   );
 
-  const newOrders = entries.map(({ id, order, content }) => {
+  const newOrders = entries.map(({ id, order, customerId, content }) => {
     const lines = content.lines.flatMap((line) => convertSourceLine(line, matches));
     return {
       id,
@@ -60,7 +61,7 @@ export async function createOrders(
       externalRef: `${connection.code}:${order.sourceId}`,
       sourceNumber: order.sourceNumber,
       connectionId: connection.id,
-      customerId: order.customerId,
+      customerId,
       needsReview: hasUnmappedLine(lines) || closedSourceIds.has(order.sourceId),
       fulfillmentMethod: getFulfillmentMethod(connection, order),
       fulfillmentLocationId: connection.fulfillmentLocationId,
@@ -81,9 +82,9 @@ export async function createOrders(
   await saveSourceStates(
     tx,
     entries.map(({ id, order, content }) => ({
-      ...getStateColumns(order, readAt),
       connectionId: connection.id,
       sourceId: order.sourceId,
+      ...getStateColumns(order, readAt),
       orderId: id,
       content,
       reviewReason: closedSourceIds.has(order.sourceId) ? 'closed_earlier' : null,

@@ -22,9 +22,9 @@ export function getItemHash(item: SourceItem): string {
 export function getSourceContent(order: ShippableSourceOrder): SourceContent {
   const { shipName, shipPhone, shipAddress, isPickup, amountDue, note } = order;
   const lines = order.lines.map((line) => ({
-    ...getSourceItem(line),
     qty: line.qty,
     unitPrice: line.unitPrice,
+    ...getSourceItem(line),
   }));
   return {
     customerName: order.customer.name,
