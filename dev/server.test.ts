@@ -1,5 +1,8 @@
+import { once } from 'node:events';
+
 import pg from 'pg';
 import { afterAll, expect, test } from 'vitest';
+import { WebSocket } from 'ws';
 
 import { verifyInvariants } from '@/server/db/invariants';
 import { createDatabase } from '@/server/db/pool';
@@ -80,4 +83,17 @@ test('the fault switches refuse writes and drop connections until they are clear
   await expect(office.get('/customers')).rejects.toThrow('fetch failed');
   await submitConsoleSection('API faults', { choice: 'none' });
   expect(await office.post('/customers', customer)).toMatchObject(customer);
+});
+
+test('the console emits each type of push notification', async () => {
+  const socket = new WebSocket(`${server.origin.replace('http', 'ws')}/dev/push`);
+  await once(socket, 'open');
+  for (const type of ['new_order', 'pending_label', 'low_stock', 'route_assigned']) {
+    const [[data]] = await Promise.all([
+      once(socket, 'message'),
+      submitConsoleSection('Push notifications', { choice: type }),
+    ]);
+    expect(JSON.parse(data)).toMatchObject({ type });
+  }
+  socket.close();
 });

@@ -8,6 +8,7 @@ import { createPool } from '@/server/db/pool';
 import type { Router } from '@/server/http/apiRouter';
 import { startListener } from '@/server/http/listener';
 import { createLogger } from '@/server/logger';
+import { measureTraffic } from '@/server/modules/dashboard/traffic';
 import { refreshWeather } from '@/server/modules/dashboard/weather';
 
 import { createBarcodeSection } from './console/barcodeSection';
@@ -62,7 +63,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     logger.error({ error }, 'seed failed; reset it in the dev console');
   });
   await fillStandInShops(app.context, marketplace, shop);
-  await refreshWeather(app.context);
+  await Promise.all([refreshWeather(app.context), measureTraffic(app.context)]);
 
   const faultState: FaultState = { mode: 'none', slowDelayMs: 4_000 };
   const locationSection = createLocationSection(pool);

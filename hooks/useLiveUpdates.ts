@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 
-import { entityTypeSchema } from '@/domain/api/changeEvents';
 import type { SocketMessage } from '@/domain/api/eventSocket';
 import { apiBaseUrl } from '@/lib/apiBaseUrl';
 import { addSocketListener, openEventSocket } from '@/lib/events/eventSocket';
@@ -11,8 +10,7 @@ import { useIsOnline } from './useIsOnline';
 
 function invalidateQueries(message: SocketMessage): void {
   if (message.type === 'changes') invalidateEntities(message.events);
-  if (message.type === 'ready')
-    invalidateEntities(entityTypeSchema.options.map((entityType) => ({ entityType })));
+  if (message.type === 'ready') invalidateEntities(message.entityTypes.map((entityType) => ({ entityType })));
 }
 
 /** The profile's refetch then ends the session with the server's reason. */

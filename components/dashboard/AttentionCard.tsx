@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Badge, Button, Card, IconBox, LastUpdated, Row, Stack, Text } from '@/components/core';
+import { Badge, Button, Card, IconBox, LastUpdated, ListRow, Row, Stack, Text } from '@/components/core';
 import { getIncidentHeading } from '@/components/incidents';
 import { useIncidents } from '@/hooks/useIncidents';
 import { formatNumber } from '@/lib/format';
@@ -50,5 +50,20 @@ export function AttentionCard({
       )}
       <LastUpdated at={updatedAt} />
     </Card>
+  );
+}
+
+/** The one-line form for a single column, where the card would push the figures off the screen. */
+export function AttentionRow({ incidentCount }: { incidentCount: number | null }): ReactNode {
+  if (!incidentCount) return null;
+  return (
+    <ListRow
+      isCard
+      icon="flag"
+      tone="danger"
+      title="Needs attention"
+      value={formatNumber(incidentCount)}
+      onPress={openIncidents}
+    />
   );
 }

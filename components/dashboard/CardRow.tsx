@@ -20,7 +20,7 @@ export function CardRow({ title, subtitle, icon, tone, value, children, onPress 
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <IconBox icon={icon} tone={tone} />
-      <Stack gap={children ? 'sm' : 'none'} isFlexible>
+      <Stack gap={children ? 'xs' : 'none'} isFlexible>
         <Text variant="titleSmall">{title}</Text>
         {subtitle ? (
           <Text color="muted" numberOfLines={2}>

@@ -7,6 +7,7 @@ import { LocationFilterChip } from '@/components/locations';
 import { NotificationBell } from '@/components/notifications';
 import { ScreenLayout } from '@/components/shell';
 import { TodoCard } from '@/components/todos';
+import { spacing } from '@/constants';
 import { idSchema } from '@/domain/common/schemas';
 import { useBusinessClock } from '@/hooks/useBusinessClock';
 import { refreshDashboard, useDashboard } from '@/hooks/useDashboard';
@@ -16,7 +17,7 @@ import { useResponsive } from '@/hooks/useResponsive';
 import { useCurrentUser, usePermission } from '@/hooks/useSession';
 import { formatWeekdayDate } from '@/lib/format';
 
-import { AttentionCard } from './AttentionCard';
+import { AttentionCard, AttentionRow } from './AttentionCard';
 import { DashboardSkeleton } from './DashboardSkeleton';
 import { DashboardTiles } from './DashboardTiles';
 import { FleetCard } from './FleetCard';
@@ -74,6 +75,7 @@ export function DashboardScreen(): ReactNode {
       {!isDesktop && locationChip && <Row style={styles.filterRow}>{locationChip}</Row>}
       <Columns gap="lg" align={isDesktop ? 'start' : 'stretch'}>
         <Stack gap="lg" style={isDesktop && styles.mainColumn}>
+          {!isDesktop && <AttentionRow incidentCount={incidentCount} />}
           {!canReadOrders && <OwnRouteCard />}
           <QueryView query={query} skeleton={<DashboardSkeleton hasOrderCards={canReadOrders} />}>
             {(dashboard) => (
@@ -86,7 +88,9 @@ export function DashboardScreen(): ReactNode {
           </QueryView>
         </Stack>
         <Stack gap="lg" style={isDesktop && styles.sideColumn}>
-          {incidentCount !== null && <AttentionCard incidentCount={incidentCount} updatedAt={updatedAt} />}
+          {isDesktop && incidentCount !== null && (
+            <AttentionCard incidentCount={incidentCount} updatedAt={updatedAt} />
+          )}
           {canPlanRoutes && <FleetCard locationId={locationId} />}
           <TodoCard />
         </Stack>
@@ -96,7 +100,7 @@ export function DashboardScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  filterRow: { marginBottom: -6, marginTop: -6 },
+  filterRow: { marginBottom: -spacing.sm },
   mainColumn: { flex: 5 },
   sideColumn: { flex: 3 },
 });

@@ -35,8 +35,11 @@ export function FleetCard({ locationId }: { locationId: string | undefined }): R
             key={id}
             icon={statuses.route[status].icon}
             tone={statuses.route[status].tone}
-            title={joinDetails([driverName, progress.failedCount > 0 && `${progress.failedCount} failed`])}
-            value={`${progress.deliveredCount} of ${progress.stopCount}`}
+            title={driverName ?? 'No driver'}
+            subtitle={joinDetails([
+              `${progress.deliveredCount} of ${progress.stopCount} delivered`,
+              progress.failedCount > 0 && `${progress.failedCount} failed`,
+            ])}
             onPress={() => router.push(getRouteHref(id))}
           >
             <RouteBar progress={progress} />

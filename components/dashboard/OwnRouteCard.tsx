@@ -28,6 +28,7 @@ function RouteProgress({ route }: { route: DeliveryRoute }): ReactNode {
   const etas = useStopEtas(route);
   const progress = getRouteProgress(route.stops);
   const nextStop = findNextStop(route.stops);
+  const eta = nextStop && etas.get(nextStop.id);
 
   function openRoute(): void {
     router.push(getRouteHref(route.id));
@@ -46,7 +47,7 @@ function RouteProgress({ route }: { route: DeliveryRoute }): ReactNode {
           {joinDetails([
             nextStop ? `${route.stops.filter(isStopOpen).length} to go` : 'No stops left',
             progress.failedCount > 0 && `${progress.failedCount} failed`,
-            !route.startedAt && `Leaves ${route.location.name} at ${route.startTime}`,
+            route.startedAt ? eta && `Next at ${eta.time}` : `Planned start ${route.startTime}`,
           ])}
         </Text>
       </Stack>
@@ -57,7 +58,6 @@ function RouteProgress({ route }: { route: DeliveryRoute }): ReactNode {
             tone="transit"
             title={`${nextStop.status === 'arrived' ? 'Now' : 'Next'}: ${nextStop.order.customerName}`}
             subtitle={nextStop.order.address}
-            value={etas.get(nextStop.id)?.time}
             onPress={() => router.push(getStopHref(nextStop.id))}
           />
           <Button

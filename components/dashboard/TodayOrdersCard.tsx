@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   statusGrid: { margin: -spacing.sm },
   status: { padding: spacing.sm, borderRadius: radius.control },
   phoneStatus: { width: '33.33%' },
-  wideStatus: { minWidth: 92 },
+  wideStatus: { width: '20%' },
 });

@@ -3,15 +3,20 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Row, type ButtonProps } from '@/components/core';
+import { formatImportedCount } from '@/components/imports/summaryText';
 import { spacing } from '@/constants';
 import { hasPermission } from '@/domain/auth/permissions';
 import type { Incident } from '@/domain/incidents/schemas';
 import { SHIPPED_STATUSES } from '@/domain/orders/transitions';
+import { useImportOrders } from '@/hooks/useImports';
 import { useCloseIncident } from '@/hooks/useIncidents';
 import { useResponsive } from '@/hooks/useResponsive';
 import { useCurrentUser } from '@/hooks/useSession';
+import { getProblemMessage } from '@/lib/messages';
+import { showToast } from '@/lib/toast';
 
 import { getResolutionLinks } from './incidentLinks';
+import { isWriteBackFailure } from './incidentTexts';
 
 function ActionButton(props: ButtonProps): ReactNode {
   const { isPhone } = useResponsive();
@@ -28,6 +33,23 @@ function QuickCloseButton({ id, label, note }: { id: string; label: string; note
       onPress={() => void submit({ params: { id }, body: { note } })}
     />
   );
+}
+
+function FetchOrdersButton(): ReactNode {
+  const { submit, isPending } = useImportOrders();
+
+  async function fetchOrders(): Promise<void> {
+    const summary = await submit({});
+    if (!summary) return;
+    const [problem] = summary.errors;
+    showToast({
+      type: problem ? 'warning' : 'success',
+      title: formatImportedCount(summary),
+      message: problem && getProblemMessage(problem),
+    });
+  }
+
+  return <ActionButton label="Fetch again" isLoading={isPending} onPress={() => void fetchOrders()} />;
 }
 
 export function IncidentActions({
@@ -47,6 +69,7 @@ export function IncidentActions({
       {content.type === 'source_cancelled' && !SHIPPED_STATUSES.includes(content.orderStatus) && (
         <QuickCloseButton id={id} label="Unpacked" note="Unpacked and put back" />
       )}
+      {content.type === 'import_failed' && !isWriteBackFailure(content) && <FetchOrdersButton />}
       {links.map(({ label, path }) => (
         <ActionButton key={label} label={label} onPress={() => router.push(path)} />
       ))}

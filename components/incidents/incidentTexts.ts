@@ -19,6 +19,12 @@ interface IncidentHeading {
   tone: Tone;
 }
 
+export function isWriteBackFailure({
+  problem,
+}: Extract<IncidentContent, { type: 'import_failed' }>): boolean {
+  return problem.data?.cause === 'order_write_back' || problem.data?.cause === 'stock_write_back';
+}
+
 function getSubjectName(content: IncidentContent): string {
   if ('productName' in content) return `${content.productName} at ${content.locationName}`;
   if ('connectionName' in content) return content.connectionName;
@@ -46,7 +52,12 @@ export function getIncidentHeading(content: IncidentContent): IncidentHeading {
     case 'source_cancelled':
       return { title: 'Cancelled in the shop', subtitle, icon: 'remove-shopping-cart', tone: 'warning' };
     case 'import_failed':
-      return { title: 'Import failed', subtitle, icon: 'cloud-off', tone: 'danger' };
+      return {
+        title: isWriteBackFailure(content) ? 'Shop not updated' : 'Import failed',
+        subtitle,
+        icon: 'cloud-off',
+        tone: 'danger',
+      };
   }
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { notificationSchema } from '@/domain/notifications/schemas';
 
-import { changeEventSchema } from './changeEvents';
+import { changeEventSchema, entityTypeSchema } from './changeEvents';
 
 /** Relative to `/api`. */
 export const EVENT_SOCKET_PATH = '/events';
@@ -13,11 +13,15 @@ export const HEARTBEAT_INTERVAL_MS = 45_000;
 export const closeCodes = { goingAway: 1001, tryAgainLater: 1013, unauthenticated: 4401 } as const;
 
 /** The client's first and only message. */
-export const socketCredentialsSchema = z.object({ token: z.string() });
+export const socketCredentialsSchema = z.object({
+  token: z.string(),
+  /** How long the client has been without events. Without it, every entity type counts as changed. */
+  disconnectedMs: z.number().default(Infinity),
+});
 
 export const socketMessageSchema = z.discriminatedUnion('type', [
-  /** Every later change is forwarded, so the client refetches what it may have missed. */
-  z.object({ type: z.literal('ready') }),
+  /** `entityTypes` may have changed within `disconnectedMs`. Every later change is forwarded. */
+  z.object({ type: z.literal('ready'), entityTypes: z.array(entityTypeSchema) }),
   z.object({ type: z.literal('heartbeat') }),
   z.object({ type: z.literal('changes'), events: z.array(changeEventSchema) }),
   z.object({ type: z.literal('notifications'), notifications: z.array(notificationSchema) }),

@@ -24,6 +24,7 @@ interface EventSocketOptions {
 }
 
 const listeners = new Set<MessageListener>();
+let lastMessageAtMs = Date.now();
 
 /** Returns a function that removes `listener`. */
 export function addSocketListener(listener: MessageListener): () => void {
@@ -44,7 +45,7 @@ export function openEventSocket({ apiBaseUrl, token, onSessionRefused }: EventSo
 
   socket.onopen = () => {
     restartIdleTimer();
-    socket.send(JSON.stringify({ token }));
+    socket.send(JSON.stringify({ token, disconnectedMs: Date.now() - lastMessageAtMs }));
   };
   socket.onclose = ({ code }) => {
     restartIdleTimer.cancel();
@@ -52,6 +53,7 @@ export function openEventSocket({ apiBaseUrl, token, onSessionRefused }: EventSo
   };
   socket.onmessage = ({ data }: MessageEvent<string>) => {
     restartIdleTimer();
+    lastMessageAtMs = Date.now();
     const message = parseJson(data, socketMessageSchema);
     if (message) for (const notifyListener of listeners) notifyListener(message);
   };

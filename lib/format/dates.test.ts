@@ -16,11 +16,11 @@ test.each([
 });
 
 test.each([
-  ['2027-03-01T11:59:30Z', 'Last updated just now'],
-  ['2027-03-01T12:07:00Z', 'Last updated just now'],
-  ['2027-03-01T11:55:00Z', 'Last updated 5 minutes ago'],
-  ['2027-03-01T09:00:00Z', 'Last updated 3 hours ago'],
-  ['2027-02-26T12:00:00Z', 'Last updated 3 days ago'],
+  ['2027-03-01T11:59:30Z', 'Last updated just\u00A0now'],
+  ['2027-03-01T12:07:00Z', 'Last updated just\u00A0now'],
+  ['2027-03-01T11:55:00Z', 'Last updated 5\u00A0minutes\u00A0ago'],
+  ['2027-03-01T09:00:00Z', 'Last updated 3\u00A0hours\u00A0ago'],
+  ['2027-02-26T12:00:00Z', 'Last updated 3\u00A0days\u00A0ago'],
 ])('formatLastUpdated(%s) at noon returns %s', (instant, expected) => {
   expect(formatLastUpdated(instant, '2027-03-01T12:00:00Z')).toBe(expected);
 });

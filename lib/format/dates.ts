@@ -27,6 +27,7 @@ export function formatRelativeTime(instant: DateInput, now: DateInput = Date.now
   return dayjs(now).diff(instant, 'minute') < 1 ? 'just now' : dayjs(instant).from(now);
 }
 
+/** No-break spaces keep the age on one line in a narrow tile. */
 export function formatLastUpdated(instant: DateInput, now?: DateInput): string {
-  return `Last updated ${formatRelativeTime(instant, now)}`;
+  return `Last updated ${formatRelativeTime(instant, now).replace(/ /g, '\u00A0')}`;
 }

@@ -28,7 +28,7 @@ function describeRecord(content: NotificationContent): AlertText {
     case 'new_order':
       return {
         title: 'New order',
-        body: `${content.orderNumber} is waiting to be confirmed.`,
+        body: `${content.orderNumber} came in.`,
         path: `/order/${content.orderId}`,
       };
     case 'pending_label':
@@ -60,7 +60,7 @@ function describeRecordList(content: NotificationContent, recordCount: number): 
     case 'new_order':
       return {
         title,
-        body: `${content.orderNumber} ${others} are waiting to be confirmed.`,
+        body: `${content.orderNumber} ${others} came in.`,
         path: `/orders?status=new&fulfillmentLocationId=${content.locationId}`,
       };
     case 'pending_label':

@@ -19,11 +19,16 @@ export function createDeviceInbox(
   api: typeof notificationApi,
   describeDevice: () => Promise<RegisterDevice>,
 ): DeviceInbox {
-  let device: Device | undefined;
+  let registration: Promise<Device> | undefined;
 
-  async function registerDevice(): Promise<Device> {
-    device ??= await api.registerDevice.send({ body: await describeDevice() });
-    return device;
+  function registerDevice(): Promise<Device> {
+    registration ??= describeDevice()
+      .then((body) => api.registerDevice.send({ body }))
+      .catch((error: unknown) => {
+        registration = undefined;
+        throw error;
+      });
+    return registration;
   }
 
   async function deliverNotifications(

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { range } from 'es-toolkit';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { signInClient } from '@/tests/helpers/company';
 import { createTestRoute } from '@/tests/helpers/deliveries';
@@ -87,6 +87,17 @@ test('a socket carries only what its user may read', async () => {
   ]).toEqual([]);
 });
 
+test('a reconnected socket is told which entity types changed while it was disconnected', async () => {
+  const getRealTimeMs = performance.now.bind(performance);
+  const clock = vi.spyOn(performance, 'now').mockImplementation(() => getRealTimeMs() + 3_600_000);
+  const connection = await connectClient(office);
+  await office.post('/todos', { text: 'Ring the carrier' });
+  await waitForPublishedEvents(connection);
+  const { missedTypes } = await openTestSocket(company, { token: office.token, disconnectedMs: 60_000 });
+  clock.mockRestore();
+  expect(missedTypes).toEqual(['company', 'todo']);
+});
+
 test('a bulk change is one event', async () => {
   const connection = await connectClient(office);
   company.context.publishChanges(range(5_000).map(() => ({ entityType: 'transfer', id: randomUUID() })));
@@ -118,7 +129,12 @@ test('a lost database connection closes the sockets, and a reconnected one gets 
     where datname = current_database() and application_name = 'loadbay-events'`);
   expect(await waitUntil(() => connection.closeCode)).toBe(1013);
 
-  const nextConnection = await waitUntil(() => connectClient(office).then((next) => next.isReady && next));
+  const credentials = { token: office.token, disconnectedMs: 60_000 };
+  const nextConnection = await waitUntil(() =>
+    openTestSocket(company, credentials).then((next) => next.isReady && next),
+  );
+  // No return changed, but the instance cannot know that.
+  expect(nextConnection.missedTypes).toContain('return');
   const order = await createTestOrder(company);
   await waitUntil(() => getChangedIds(nextConnection, 'order').includes(order.id));
 });

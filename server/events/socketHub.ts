@@ -1,7 +1,7 @@
 import { attempt } from 'es-toolkit';
 import type { WebSocket } from 'ws';
 
-import type { ChangeEvent } from '@/domain/api/changeEvents';
+import { entityTypeSchema, type ChangeEvent, type EntityType } from '@/domain/api/changeEvents';
 import {
   closeCodes,
   HEARTBEAT_INTERVAL_MS,
@@ -17,6 +17,8 @@ import { startChangeListener } from './changeListener';
 import { loadMessageBuilder } from './eventAudience';
 
 const CREDENTIALS_TIMEOUT_MS = 10_000;
+/** Covers the events that were in transit when a client received its last message. */
+const MAX_EVENT_DELAY_MS = 5_000;
 /** A session expires without a change event, so it is also checked at this interval. */
 const SESSION_CHECK_INTERVAL_MS = 5 * 60_000;
 
@@ -38,7 +40,7 @@ function sendMessage(socket: WebSocket, message: SocketMessage): void {
 
 /**
  * Forwards change events and notifications to this instance's sockets. Whenever an event may have been
- * lost, the sockets are closed, because a client refetches everything when it reconnects.
+ * lost, the sockets are closed, because a client refetches what it missed when it reconnects.
  */
 export async function startSocketHub(context: ServerContext): Promise<SocketHub> {
   const { db, logger } = context;
@@ -46,6 +48,7 @@ export async function startSocketHub(context: ServerContext): Promise<SocketHub>
   const pendingEvents: ChangeEvent[] = [];
   let forwarding = Promise.resolve();
   let isListening = false;
+  const changeTimesMs = new Map<EntityType, number>();
 
   function closeSocket(socket: WebSocket, code: number, reason?: string): void {
     subscribers.delete(socket);
@@ -82,6 +85,7 @@ export async function startSocketHub(context: ServerContext): Promise<SocketHub>
 
   /** Events that arrive while a batch is being forwarded share the next batch. */
   function enqueueEvents(events: ChangeEvent[]): void {
+    for (const { entityType } of events) changeTimesMs.set(entityType, performance.now());
     if (subscribers.size === 0) return;
     const isScheduled = pendingEvents.length > 0;
     pendingEvents.push(...events);
@@ -92,23 +96,28 @@ export async function startSocketHub(context: ServerContext): Promise<SocketHub>
     });
   }
 
-  async function subscribeSocket(socket: WebSocket, message: Buffer): Promise<void> {
+  async function subscribeSocket(socket: WebSocket, message: Buffer, openedAtMs: number): Promise<void> {
     const [, credentials] = attempt(() => socketCredentialsSchema.parse(JSON.parse(message.toString())));
     if (!credentials) return closeSocket(socket, closeCodes.unauthenticated, 'expected JSON with token');
     await checkSession(socket, credentials.token);
     // A sign-out during the first check published its event before the socket was subscribed.
     if (subscribers.has(socket)) await checkSession(socket, credentials.token);
-    if (subscribers.has(socket)) sendMessage(socket, { type: 'ready' });
+    const disconnectedAtMs = openedAtMs - credentials.disconnectedMs - MAX_EVENT_DELAY_MS;
+    const entityTypes = [...changeTimesMs].flatMap(([type, timeMs]) =>
+      timeMs >= disconnectedAtMs ? type : [],
+    );
+    if (subscribers.has(socket)) sendMessage(socket, { type: 'ready', entityTypes });
   }
 
   function acceptSocket(socket: WebSocket): void {
+    const openedAtMs = performance.now();
     const timer = setTimeout(
       () => closeSocket(socket, closeCodes.unauthenticated, 'no token'),
       CREDENTIALS_TIMEOUT_MS,
     );
     socket.once('message', (message: Buffer) => {
       clearTimeout(timer);
-      void subscribeSocket(socket, message);
+      void subscribeSocket(socket, message, openedAtMs);
     });
     socket.on('pong', () => {
       const subscriber = subscribers.get(socket);
@@ -139,6 +148,7 @@ export async function startSocketHub(context: ServerContext): Promise<SocketHub>
     onEvents: enqueueEvents,
     onStatusChange: (isConnected) => {
       isListening = isConnected;
+      for (const entityType of entityTypeSchema.options) changeTimesMs.set(entityType, performance.now());
       if (!isConnected) closeSubscribers();
     },
   });

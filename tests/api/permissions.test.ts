@@ -14,6 +14,12 @@ const operations = await listOperations(company);
 
 /** Written independently of the permission table, so that a wrong entry there fails a test. */
 const expectedRolesByOperation = {
+  'GET /dashboard': ROLES,
+  'GET /notifications': ROLES,
+  'POST /devices': ROLES,
+  'POST /todos': ROLES,
+  'GET /incidents': ['office', 'manager'],
+  'POST /incidents/{id}/close': ['office', 'manager'],
   'GET /users': ['manager'],
   'POST /locations': ['manager'],
   'GET /customers': ['office', 'manager'],

@@ -98,7 +98,7 @@ test("a driver's dashboard follows the route, and a manager settles what went wr
   });
 
   const page = await openApp(manager);
-  await page.getByRole('button', { name: 'Delivery failed' }).click();
+  await page.getByRole('button', { name: 'Needs attention 3' }).click();
   const rejection = page.getByRole('group', { name: `Dispatch rejected: ${order.number}` });
   await expect(rejection).toContainText(/Will Hartley scanned out 2 boxes.*cancelled/);
   await rejection.getByRole('button', { name: 'Close with a note' }).click();

@@ -64,6 +64,7 @@ for (const crossingStep of ['confirm', 'dispatch']) {
     await confirmButton.click();
     await expect.poll(() => getStockLevel(company, product.id)).toMatchObject({ onHand: 5, reserved: 0 });
 
+    await page.goBack();
     await page.getByRole('tab', { name: 'Dashboard' }).click();
     await page.getByRole('button', { name: /^Low stock 1 / }).click();
     await expect(page.getByRole('button', { name: 'Hand grinder' })).toHaveCount(1);

@@ -10,7 +10,8 @@ export async function openTestSocket({ apiUrl }: ApiTarget, firstMessage: object
   const connection = { socket, isReady: false, eventBatches: [], notifications: [], closeCode: null };
   socket.on('message', (data) => {
     const message = JSON.parse(String(data));
-    if (message.type === 'ready') connection.isReady = true;
+    if (message.type === 'ready')
+      Object.assign(connection, { isReady: true, missedTypes: message.entityTypes });
     if (message.type === 'changes') connection.eventBatches.push(message.events);
     if (message.type === 'notifications') connection.notifications.push(...message.notifications);
   });
