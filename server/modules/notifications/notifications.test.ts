@@ -69,7 +69,7 @@ test("a toggle stops one user's notifications of one type", async () => {
 
 test('low stock notifies once until it recovers, under concurrent writes and across a restart', async () => {
   const { id } = await createTestProduct(company, { onHand: 30, reorderPoint: 25 });
-  for (const _ of range(2)) {
+  for (let startCount = 0; startCount < 2; startCount += 1) {
     const instance = await startApiInstance(company.databaseUrl);
     const clients = [warehouse, createHttpClient(instance, office.token)];
     await Promise.all(range(10).map((index) => sellUnit(clients[index % 2], id)));
