@@ -12,10 +12,8 @@ export const fulfillmentMethodSchema = z.enum(['own_delivery', 'carrier', 'picku
 export type FulfillmentMethod = z.infer<typeof fulfillmentMethodSchema>;
 
 export const labelStatusSchema = z.enum(['none', 'pending', 'ready', 'failed']);
-export type LabelStatus = z.infer<typeof labelStatusSchema>;
 
 export const shipmentStatusSchema = z.enum(['ready', 'in_transit', 'delivered', 'failed']);
-export type ShipmentStatus = z.infer<typeof shipmentStatusSchema>;
 
 /** A transition, or a change that leaves the status as it is. */
 export type OrderEventType =
@@ -46,7 +44,7 @@ const orderLineSchema = z.object({
 });
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
-export const boxSchema = z.object({
+const boxSchema = z.object({
   id: z.string(),
   orderId: z.string(),
   mark: z.string(),

@@ -37,7 +37,7 @@ const NAME_FRAGMENT_PATTERN = /^\p{L}{1,2}$/u;
 export type OrderFilters = Omit<OrderListQuery, 'search' | 'cursor' | 'pageSize'>;
 
 /** Requires a join with `customers`. */
-export const orderSummaryColumns = {
+const orderSummaryColumns = {
   ...pick(getTableColumns(orders), orderSummarySchema.keyof().exclude(['customerName']).options),
   customerName: customers.name,
 };
