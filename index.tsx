@@ -5,9 +5,11 @@ import { registerRootComponent } from 'expo';
 import type { Services } from '@/context/ServicesProvider';
 import { deviceLocationService } from '@/lib/location/deviceLocationService';
 import { serverPushService } from '@/lib/push/serverPushService';
+import { registerServiceWorker } from '@/lib/serviceWorker';
 
 import { AppRoot } from './AppRoot';
 
 const services: Services = { location: deviceLocationService, pushServices: [serverPushService] };
 
+registerServiceWorker();
 registerRootComponent(() => <AppRoot services={services} />);

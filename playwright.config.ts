@@ -14,6 +14,8 @@ export default defineConfig({
     viewport: { width: 360, height: 780 },
     locale: 'en-GB',
     timezoneId: 'UTC',
+    // Precaching the build would slow every test. Those that start offline allow it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },

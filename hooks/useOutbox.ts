@@ -11,7 +11,7 @@ import { showToast } from '@/lib/toast';
 import { getValidationMessage } from '@/lib/validation/issueMessages';
 import { deleteDraft, useDraftStore } from '@/store/drafts';
 import { commandRunner, outbox } from '@/store/outbox';
-import { useOutboxStore } from '@/store/outboxState';
+import { savedItemIds, useOutboxStore } from '@/store/outboxState';
 
 import { DOUBLE_TAP_WINDOW_MS } from './useApiMutation';
 
@@ -86,10 +86,10 @@ export function usePendingCommands<E extends Endpoint>({ endpoint }: OutboxComma
   );
 }
 
-/** The state of an item that `useOutboxCommand` returned. */
+/** The state of an item that `useOutboxCommand` returned. A discarded item stays `rejected`. */
 export function useOutboxItemStatus(itemId: string): OutboxItem['status'] | 'saved' {
-  return useOutboxStore(
-    ({ queuedItems, rejectedItems }) =>
-      [...queuedItems, ...rejectedItems].find((item) => item.id === itemId)?.status ?? 'saved',
-  );
+  return useOutboxStore(({ queuedItems }) => {
+    if (savedItemIds.has(itemId)) return 'saved';
+    return queuedItems.some((item) => item.id === itemId) ? 'queued' : 'rejected';
+  });
 }

@@ -1,27 +1,33 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
 
 import { transferApi } from '@/apis/inventory';
 import { getAdjustmentDelta } from '@/domain/inventory/stock';
 import type { StockChange } from '@/domain/inventory/stockChanges';
 import { matchReceiptLines } from '@/domain/purchasing/receipts';
+import { createReadyOrderFinder, dispatchCommands, getDispatchEffect } from '@/store/commands/dispatch';
 import { inventoryCommands } from '@/store/commands/inventory';
 import { findCachedPurchaseOrder, purchasingCommands } from '@/store/commands/purchasing';
+import { getCheckInEffect, returnCommands } from '@/store/commands/returns';
+import { groupStockChanges } from '@/store/commands/stockEffects';
 import { apiCache } from '@/store/queryCache';
 
 import { useLocations } from './useLocations';
 import { usePendingCommands } from './useOutbox';
 
-/** The stock changes of the queued counts, adjustments, sales and receipts, by product, in order. */
+/** The stock changes of all queued commands, by product, in order. */
 export function usePendingStockChanges(): Record<string, StockChange[]> {
   const counts = usePendingCommands(inventoryCommands.createCount);
   const adjustments = usePendingCommands(inventoryCommands.createAdjustment);
   const sales = usePendingCommands(inventoryCommands.createCounterSale);
   const transferReceipts = usePendingCommands(inventoryCommands.receiveTransfer);
   const purchaseReceipts = usePendingCommands(purchasingCommands.createReceipt);
+  const dispatches = usePendingCommands(dispatchCommands.confirmDispatch);
+  const checkIns = usePendingCommands(returnCommands.checkInReturn);
   const locations = useLocations().data;
 
   return useMemo(() => {
+    const findReadyOrder = dispatches.length > 0 ? createReadyOrderFinder() : null;
     const commands = [
       ...counts.map(({ request: { body }, ...item }) => ({
         ...item,
@@ -52,17 +58,19 @@ export function usePendingStockChanges(): Record<string, StockChange[]> {
           ? { ...item, locationId: body.locationId, lines: matchReceiptLines(order, body.lines) }
           : [];
       }),
+      ...dispatches.flatMap(({ request: { body }, ...item }) => {
+        const order = findReadyOrder?.(body.orderId);
+        return order ? { ...item, ...getDispatchEffect(order, item.createdAt) } : [];
+      }),
+      ...checkIns.flatMap(({ request: { params, body }, ...item }) => {
+        const effect = getCheckInEffect(params.id, body, item.createdAt);
+        return effect ? { ...item, ...effect } : [];
+      }),
     ];
-    const changes = sortBy(commands, ['sequence']).flatMap(({ locationId, lines, createdAt }) => {
-      const locationName = locations?.find((location) => location.id === locationId)?.name ?? '';
-      return lines.map((line) => ({
-        isAbsolute: false,
-        ...line,
-        locationId,
-        locationName,
-        occurredAt: createdAt,
-      }));
-    });
-    return groupBy(changes, (change) => change.productId);
-  }, [counts, adjustments, sales, transferReceipts, purchaseReceipts, locations]);
+    const effects = sortBy(commands, ['sequence']).map((command) => ({
+      ...command,
+      occurredAt: command.createdAt,
+    }));
+    return groupStockChanges(effects, locations);
+  }, [counts, adjustments, sales, transferReceipts, purchaseReceipts, dispatches, checkIns, locations]);
 }

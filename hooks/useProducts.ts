@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { mapValues } from 'es-toolkit';
 
 import { inventoryApi } from '@/apis/inventory';
 import type { Page } from '@/domain/api/pagination';
@@ -10,7 +11,7 @@ import type {
   Movement,
   Product,
 } from '@/domain/inventory/schemas';
-import { applyStockChange } from '@/domain/inventory/stockChanges';
+import { applyStockChange, sumReservedDeltas } from '@/domain/inventory/stockChanges';
 import { cacheProduct } from '@/store/productLookup';
 
 import { useApiFile, type ApiFile } from './useApiFile';
@@ -57,7 +58,12 @@ export function useRecentMovements(id: string): UseQueryResult<Page<Movement>> {
 /** The packed units per product at `locationId`, as far as this device knows. */
 export function usePackedStock(locationId: string, staleTimeMs?: number): Record<string, number> {
   const request = locationId ? { query: { locationId } } : null;
-  return useApiQuery(inventoryApi.getPackedStock, request, { staleTimeMs }).data?.qtyByProductId ?? {};
+  const { data } = useApiQuery(inventoryApi.getPackedStock, request, { staleTimeMs });
+  const changesByProductId = usePendingStockChanges();
+  // Only a dispatch releases a reservation through the outbox, and its units were packed.
+  return mapValues(data?.qtyByProductId ?? {}, (qty, productId) =>
+    Math.max(0, qty + sumReservedDeltas(changesByProductId[productId] ?? [], locationId)),
+  );
 }
 
 export function useStockDocument(id: string): UseQueryResult<StockDocument> {

@@ -4,8 +4,7 @@ import { useMemo } from 'react';
 import { returnApi } from '@/apis/returns';
 import type { CheckInReturn, CustomerReturn, ReturnStatus } from '@/domain/returns/schemas';
 import type { ScanMatch } from '@/domain/scans/schemas';
-import { cacheReturn, returnCommands } from '@/store/commands/returns';
-import { apiCache } from '@/store/queryCache';
+import { cacheReturn, getListedReturns, returnCommands } from '@/store/commands/returns';
 
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useApiQuery, useListQuery, type ListQueryResult } from './useApiQuery';
@@ -23,14 +22,6 @@ export function useReturns(
 export function useReturnWorkingSet(): void {
   const canCheckIn = usePermission('warehouse.operate');
   useListQuery(returnApi.listReturns, canCheckIn ? { query: { status: ['open'], search: '' } } : null);
-}
-
-/** Returns every return in a cached list. One that several lists hold is repeated. */
-function getListedReturns(): CustomerReturn[] {
-  return [
-    ...apiCache.getListItems(returnApi.listReturns),
-    ...apiCache.getReplies(returnApi.listOrderReturns).flatMap((reply) => reply.items),
-  ];
 }
 
 export function findCachedReturns(code: string): ScanMatch[] {

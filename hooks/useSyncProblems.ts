@@ -9,18 +9,18 @@ import { ApiError, TransportError } from '@/lib/errors';
 import type { OutboxItem } from '@/lib/outbox/outboxItem';
 import { showErrorToast } from '@/lib/showErrorToast';
 import { commandRunner, outbox } from '@/store/outbox';
-import { useOutboxStore } from '@/store/outboxState';
+import { savedItemIds, useOutboxStore } from '@/store/outboxState';
 
+import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useAllItemsQuery, useApiQuery } from './useApiQuery';
 import { usePermission } from './useSession';
-import { useThrottledOutbox } from './useThrottledOutbox';
 
 /** Keeps the URL within the limit of common proxies. */
 const MAX_CHECKED_KEY_COUNT = 100;
 
 /** The user's rejected items, then their queued ones. */
 export function useUnsentItems(): OutboxItem[] {
-  const { rejectedItems, queuedItems } = useThrottledOutbox((state) => state);
+  const { rejectedItems, queuedItems } = useOutboxStore();
   return useMemo(() => [...rejectedItems, ...queuedItems], [rejectedItems, queuedItems]);
 }
 
@@ -71,8 +71,17 @@ export function useAppliedItemCleanup(): void {
   );
   const { data } = useApiQuery(syncApi.getAppliedCommands, keys ? { query: { keys } } : null);
   useEffect(() => {
-    for (const key of data?.keys ?? []) outbox.discardItem(key).catch(showErrorToast);
+    for (const key of data?.keys ?? []) {
+      savedItemIds.add(key);
+      outbox.discardItem(key).catch(showErrorToast);
+    }
   }, [data]);
+}
+
+export function useApplyRejectedCommand(): ApiMutation<typeof syncApi.applyRejectedCommand> {
+  return useApiMutation(syncApi.applyRejectedCommand, {
+    entityTypes: ['incident', 'order', 'route', 'purchase_order', 'product'],
+  });
 }
 
 export interface DeactivatedUserItems {

@@ -2,7 +2,9 @@ import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 
 import { expoCliPath, expoOfflineEnvironment } from './expoCli';
+import { finishWebBuild } from './finishWebBuild';
 
+const projectDirectory = path.dirname(import.meta.dirname);
 const platforms = process.argv.slice(2);
 const isWeb = platforms.length === 1 && platforms[0] === 'web';
 const isNative = platforms.length > 0 && platforms.every((platform) => ['ios', 'android'].includes(platform));
@@ -24,9 +26,10 @@ const { status } = spawnSync(
     ...(hasHermesCompiler ? [] : ['--no-bytecode']),
   ],
   {
-    cwd: path.dirname(import.meta.dirname),
+    cwd: projectDirectory,
     env: { ...process.env, ...expoOfflineEnvironment, CI: '1' },
     stdio: 'inherit',
   },
 );
+if (status === 0 && isWeb) await finishWebBuild(path.join(projectDirectory, 'dist/web'));
 process.exit(status ?? 1);

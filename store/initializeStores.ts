@@ -37,6 +37,8 @@ function closeUserData(endReason: SessionEndReason | null): void {
 async function reloadOutboxItem(id: string): Promise<void> {
   const previousItem = outbox.findItem(id);
   const item = await outbox.reloadItem(id);
+  // The tab that queued the item may be closed before it has sent it.
+  if (item?.status === 'queued' && previousItem?.status !== 'queued') void outbox.flush();
   if (previousItem && item?.status !== 'queued') {
     invalidateEntities(
       [...commandRunner.getEntityTypes([previousItem])].map((entityType) => ({ entityType })),

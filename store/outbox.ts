@@ -6,13 +6,14 @@ import { systemApi } from '@/apis/system';
 import { getRejectionMessage } from '@/lib/messages';
 import { createCommandRunner } from '@/lib/outbox/commandRunner';
 import { createOutbox } from '@/lib/outbox/createOutbox';
-import { deviceStorage, cacheStorage } from '@/lib/storage/deviceStorage';
-import { runExclusive } from '@/lib/storage/sharedAccess';
+import type { Acceptance } from '@/lib/outbox/sender';
+import { deviceStorage } from '@/lib/storage/deviceStorage';
+import { openTabChannel, runExclusive } from '@/lib/storage/sharedAccess';
 import { showToast } from '@/lib/toast';
 
 import { outboxCommands } from './commands';
-import { useOutboxStore } from './outboxState';
-import { cancelRefetches, invalidateEntityTypes } from './queryCache';
+import { savedItemIds, useOutboxStore } from './outboxState';
+import { cancelRefetches, invalidateEntityTypes, waitForCacheWrites } from './queryCache';
 import { serverClock } from './serverClock';
 import { useSessionStore } from './session';
 
@@ -21,8 +22,10 @@ export const commandRunner = createCommandRunner({
   send: apiClient.send,
   cancelRefetches,
   invalidateEntityTypes,
-  waitForCacheWrites: cacheStorage.waitForWrites,
+  waitForCacheWrites,
 });
+
+let lastRejectedItemId: string | undefined;
 
 export const outbox = createOutbox({
   ...commandRunner,
@@ -36,10 +39,22 @@ export const outbox = createOutbox({
     },
   },
   runExclusive: (task) => runExclusive('outbox', task),
+  onSent: openTabChannel('outbox', handleOtherTabAcceptances),
+  onAccepted(item, reply) {
+    savedItemIds.add(item.id);
+    return commandRunner.onAccepted(item, reply);
+  },
   onChange({ unreadableCount }) {
     publishOutboxState(unreadableCount);
   },
+  onDeleted(item) {
+    // Replaces the rejection's toast, which stays until it is dismissed.
+    if (item.id === lastRejectedItemId && savedItemIds.has(item.id))
+      showToast({ title: `Saved: ${item.title}` });
+    return commandRunner.onDeleted(item);
+  },
   onRejected(item) {
+    lastRejectedItemId = item.id;
     showToast({
       type: 'error',
       title: `Not saved: ${item.title}`,
@@ -49,6 +64,12 @@ export const outbox = createOutbox({
   },
 });
 
+function handleOtherTabAcceptances(acceptances: readonly Acceptance[]): void {
+  void outbox
+    .completeItems(acceptances)
+    .then(() => commandRunner.onFlushed(acceptances.map(({ item }) => item)));
+}
+
 export function publishOutboxState(unreadableCount = useOutboxStore.getState().unreadableCount): void {
   const { token, user } = useSessionStore.getState();
   const [ownItems, otherUsersItems] = partition(
@@ -56,12 +77,16 @@ export function publishOutboxState(unreadableCount = useOutboxStore.getState().u
     (item) => token !== null && item.senderId === user?.id,
   );
   const [queuedItems, rejectedItems] = partition(ownItems, (item) => item.status === 'queued');
-  const queuedEntityTypes = commandRunner.getEntityTypes(queuedItems);
+  // An upload can take minutes, and changes no quantity.
+  const unansweredItems = queuedItems
+    .slice(0, 1)
+    .filter(({ problem, payload }) => !problem && !payload.fileId);
   useOutboxStore.setState({
     queuedItems,
     rejectedItems,
     otherUsersItems,
     unreadableCount,
-    queuedEntityTypes,
+    queuedEntityTypes: commandRunner.getEntityTypes(queuedItems),
+    unansweredEntityTypes: commandRunner.getEntityTypes(unansweredItems),
   });
 }

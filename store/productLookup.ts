@@ -32,8 +32,9 @@ export async function lookUpProduct(scan: Scan): Promise<ProductMatch<Product> |
       { timeoutMs: LOOKUP_TIMEOUT_MS },
     );
     // The reply may already include a queued command, which screens would then apply a second time.
-    const isQueued = useOutboxStore.getState().queuedEntityTypes.has('product');
-    if (!isQueued || !getCachedProduct(product.id)) cacheProduct(product);
+    const { queuedEntityTypes, unansweredEntityTypes } = useOutboxStore.getState();
+    const blockedEntityTypes = getCachedProduct(product.id) ? queuedEntityTypes : unansweredEntityTypes;
+    if (!blockedEntityTypes.has('product')) cacheProduct(product);
     return { product, qty: packQty };
   } catch (error) {
     if (getProblem(error)?.code === 'not_found') return null;

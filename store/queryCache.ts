@@ -5,17 +5,23 @@ import { createQueryOptionsFactory } from '@/lib/query/queryOptions';
 import { createQueryPersistence } from '@/lib/query/queryPersistence';
 import { cacheStorage } from '@/lib/storage/deviceStorage';
 
-import { useOutboxStore } from './outboxState';
+import { useOutboxStore, waitForAnswer } from './outboxState';
 
 export const queryClient = createQueryClient();
 
 const persistence = createQueryPersistence(queryClient, cacheStorage);
 
+export const waitForCacheWrites = persistence.waitForWrites;
+
 export const apiCache = createApiCache(queryClient, persistence);
 
 export const { getReplyOptions, getListOptions, getAllPagesOptions } = createQueryOptionsFactory(
   persistence,
-  () => useOutboxStore.getState().queuedEntityTypes,
+  {
+    getQueuedEntityTypes: () => useOutboxStore.getState().queuedEntityTypes,
+    getUnansweredEntityTypes: () => useOutboxStore.getState().unansweredEntityTypes,
+    waitForAnswer,
+  },
 );
 
 export const { invalidateEntities, invalidateEntityTypes, cancelRefetches } = createInvalidation(queryClient);

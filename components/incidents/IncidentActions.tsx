@@ -6,12 +6,14 @@ import { Button, Row, type ButtonProps } from '@/components/core';
 import { formatImportedCount } from '@/components/imports/summaryText';
 import { spacing } from '@/constants';
 import { hasPermission } from '@/domain/auth/permissions';
+import { canApplyCommand } from '@/domain/incidents/rejectedCommands';
 import type { Incident } from '@/domain/incidents/schemas';
 import { SHIPPED_STATUSES } from '@/domain/orders/transitions';
 import { useImportOrders } from '@/hooks/useImports';
 import { useCloseIncident } from '@/hooks/useIncidents';
 import { useResponsive } from '@/hooks/useResponsive';
 import { useCurrentUser } from '@/hooks/useSession';
+import { useApplyRejectedCommand } from '@/hooks/useSyncProblems';
 import { getProblemMessage } from '@/lib/messages';
 import { showToast } from '@/lib/toast';
 
@@ -52,6 +54,16 @@ function FetchOrdersButton(): ReactNode {
   return <ActionButton label="Fetch again" isLoading={isPending} onPress={() => void fetchOrders()} />;
 }
 
+function ApplyButton({ id }: { id: string }): ReactNode {
+  const { submit, isPending } = useApplyRejectedCommand();
+  async function handlePress(): Promise<void> {
+    if (await submit({ params: { id } })) showToast({ title: 'Applied and saved' });
+  }
+  return (
+    <ActionButton variant="primary" label="Apply" isLoading={isPending} onPress={() => void handlePress()} />
+  );
+}
+
 export function IncidentActions({
   incident: { id, content },
   onClose,
@@ -63,6 +75,7 @@ export function IncidentActions({
   const links = getResolutionLinks(content).filter((link) => hasPermission(role, link.permission));
   return (
     <Row canWrap>
+      {content.type === 'rejected_command' && canApplyCommand(content) && <ApplyButton id={id} />}
       {content.type === 'flagged_checkin' && (
         <QuickCloseButton id={id} label="Accept" note="Check-in accepted" />
       )}

@@ -12,6 +12,7 @@ import { formatDateTime, formatRelativeTime } from '@/lib/format';
 import { IncidentActions } from './IncidentActions';
 import { getRecordPath } from './incidentLinks';
 import { describeIncident, getIncidentHeading } from './incidentTexts';
+import { RejectedCommandDetails } from './RejectedCommandDetails';
 
 interface IncidentCardProps {
   incident: Incident;
@@ -41,6 +42,7 @@ export function IncidentCard({ incident, nowMs, onClose }: IncidentCardProps): R
             </Text>
           ))}
         </Stack>
+        {!closedAt && content.type === 'rejected_command' && <RejectedCommandDetails command={content} />}
         {closedAt ? (
           <Banner
             tone="success"

@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, StatusChip, Touchable } from '@/components/core';
 import { radius, sizes, type StatusAppearance } from '@/constants';
-import { useThrottledOutbox } from '@/hooks/useThrottledOutbox';
 import { formatCount, formatNumber } from '@/lib/format';
+import { useOutboxStore } from '@/store/outboxState';
 
 function useSyncStatus(): StatusAppearance {
-  const problemCount = useThrottledOutbox((state) => state.rejectedItems.length + state.unreadableCount);
-  const queuedCount = useThrottledOutbox((state) => state.queuedItems.length);
+  const problemCount = useOutboxStore((state) => state.rejectedItems.length + state.unreadableCount);
+  const queuedCount = useOutboxStore((state) => state.queuedItems.length);
   if (problemCount > 0)
     return { label: formatCount(problemCount, 'problem'), tone: 'danger', icon: 'sync-problem' };
   if (queuedCount > 0)

@@ -5,7 +5,7 @@ import { IconButton, Row, Stack, StatusChip, Text, Touchable } from '@/component
 import { SelectionMark } from '@/components/core/choices/SelectionMark';
 import { radius, sizes, spacing, statuses } from '@/constants';
 import type { DisplayedTodo } from '@/hooks/useTodos';
-import { useThrottledOutbox } from '@/hooks/useThrottledOutbox';
+import { useOutboxStore } from '@/store/outboxState';
 
 interface TodoRowProps {
   todo: DisplayedTodo;
@@ -15,9 +15,7 @@ interface TodoRowProps {
 
 export function TodoRow({ todo: { text, done, isQueued }, onToggle, onDelete }: TodoRowProps): ReactNode {
   // A command that succeeds at its first attempt would only make the chip flash.
-  const isOutboxDelayed = useThrottledOutbox(({ queuedItems }) =>
-    queuedItems.some((item) => item.attempts > 0),
-  );
+  const isOutboxDelayed = useOutboxStore(({ queuedItems }) => queuedItems.some((item) => item.attempts > 0));
   return (
     <Row gap="none" style={styles.row}>
       <Touchable

@@ -24,6 +24,7 @@ export const dispatchOrderSchema = orderSchema
     createdAt: true,
   })
   .extend({
+    lines: z.array(orderSchema.shape.lines.element.pick({ productId: true, qty: true, qtyReserved: true })),
     /** In box order, without voided boxes. */
     boxMarks: z.array(z.string()),
     trackingNo: z.string().nullable(),

@@ -11,6 +11,7 @@ export interface StockChange {
   /** The new `onHand` when `isAbsolute`, else the difference. */
   qty: number;
   isAbsolute: boolean;
+  reservedDelta?: number;
   occurredAt: string;
 }
 
@@ -20,6 +21,12 @@ export function findStockLevel(product: Product, locationId: string): ProductSto
 
 export function sumIncomingQty(incoming: readonly IncomingStock[], locationId?: string): number {
   return sumBy(incoming, (item) => (!locationId || item.locationId === locationId ? item.qty : 0));
+}
+
+export function sumReservedDeltas(changes: readonly StockChange[], locationId?: string): number {
+  return sumBy(changes, (change) =>
+    !locationId || change.locationId === locationId ? (change.reservedDelta ?? 0) : 0,
+  );
 }
 
 function applyToOnHand(onHand: number, { qty, isAbsolute }: StockChange): number {
@@ -32,13 +39,13 @@ export function applyStockChange(product: Product, change: StockChange): Product
   const quantities = {
     locationId,
     locationName,
-    reserved: 0,
     reorderPoint: product.reorderPoint,
     hasOwnReorderPoint: false,
     binCode: null,
     lastCountedAt: null,
     ...previousLevel,
     onHand: applyToOnHand(previousLevel?.onHand ?? 0, change),
+    reserved: (previousLevel?.reserved ?? 0) + (change.reservedDelta ?? 0),
     updatedAt: change.occurredAt,
   };
   const level = { ...quantities, available: getAvailableQty(quantities), isLowStock: isLowStock(quantities) };
@@ -73,11 +80,12 @@ export function replaceOnHand(item: InventoryItem, onHand: number): InventoryIte
  * that location's previous stock, so without `product` it is left out.
  */
 export function applyChangesToItem(
-  item: InventoryItem,
+  cachedItem: InventoryItem,
   changes: readonly StockChange[],
   locationId: string | undefined,
   product: Product | undefined,
 ): InventoryItem {
+  const item = { ...cachedItem, reserved: cachedItem.reserved + sumReservedDeltas(changes, locationId) };
   const changesByLocationId = groupBy(changes, (change) => change.locationId);
   if (locationId)
     return replaceOnHand(item, (changesByLocationId[locationId] ?? []).reduce(applyToOnHand, item.onHand));

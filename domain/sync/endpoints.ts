@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { defineEndpoints } from '@/domain/api/endpoint';
 import { createListParamSchema } from '@/domain/api/pagination';
-import { idSchema } from '@/domain/common/schemas';
+import { idParamsSchema, idSchema } from '@/domain/common/schemas';
+import { incidentSchema } from '@/domain/incidents/schemas';
 
 export const syncEndpoints = defineEndpoints({
   getAppliedCommands: {
@@ -13,5 +14,13 @@ export const syncEndpoints = defineEndpoints({
     query: z.object({ keys: createListParamSchema<string>(idSchema) }),
     response: z.object({ keys: z.array(z.string()) }),
     entityTypes: ['order', 'purchase_order', 'route'],
+  },
+  applyRejectedCommand: {
+    method: 'POST',
+    path: '/incidents/{id}/apply',
+    summary: "Apply a rejected command, with the rest of its visit, under its author's idempotency key",
+    permission: 'commands.apply',
+    params: idParamsSchema,
+    response: incidentSchema,
   },
 });

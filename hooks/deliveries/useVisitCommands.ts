@@ -61,10 +61,13 @@ export function useVisitCommands(stop: Stop): VisitCommands {
       (await enqueueCheckIn({ params, body }, describeCommand('Check-in'))) !== null,
     async saveSignature() {
       const { photoId, ...body } = draft.getValue();
-      if (!(await enqueueSignature({ params, body }, { ...describeCommand('Signature'), draft })))
-        return false;
-      if (photoId) await enqueuePhoto({ params, body: {}, fileId: photoId }, describeCommand('Photo'));
-      return true;
+      // The signature clears the draft, so the photo is stored first.
+      if (photoId) {
+        if (!(await enqueuePhoto({ params, body: {}, fileId: photoId }, describeCommand('Photo'))))
+          return false;
+        draft.update((value) => ({ ...value, photoId: null }));
+      }
+      return (await enqueueSignature({ params, body }, { ...describeCommand('Signature'), draft })) !== null;
     },
     async saveFailure(body) {
       if (!(await enqueueFailure({ params, body }, describeCommand('Failed delivery')))) return false;

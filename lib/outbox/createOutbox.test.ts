@@ -57,25 +57,37 @@ describe('enqueue', () => {
     expect(outbox.getItems()).toMatchObject([{ payload: { body: { qty: 1 } } }]);
   });
 
-  it('evicts the cache when storage is full, and fails when that is not enough', async () => {
+  it('offline scenario 11: full storage evicts the cache, the working set last, and then fails', async () => {
     const disk = createMemoryStorage();
     const cache = createCacheStorage(disk);
     await cache.open(testUser.id);
-    cache.write('orders', 'x'.repeat(900), 1);
+    cache.setUsageCheck((name) => name === 'route');
+    cache.write('route', 'x'.repeat(300), 1);
+    cache.write('orders', 'x'.repeat(600), 2);
     await cache.waitForWrites();
     disk.capacity = 1_000;
     const { outbox, enqueueItems, getStatuses } = await startTestOutbox({
       ...offline,
-      storage: createPriorityStorage(disk, cache.clear),
+      storage: createPriorityStorage(disk, cache.evictEntry),
     });
 
     await enqueueItems('a');
-    expect([...disk.values.keys()]).toEqual(['outbox:a']);
+    expect([...disk.values.keys()]).toEqual(['cache:user-1:route', 'outbox:a']);
     await expect(outbox.enqueue(createNewItem('b', { note: 'x'.repeat(900) }))).rejects.toThrow(StorageError);
     expect(getStatuses()).toEqual(['a:queued']);
   });
 
-  it('records server time on a device whose clock is 3 hours fast, also after an offline restart', async () => {
+  it('corrects a changed device clock from slow replies alone', () => {
+    const serverTimeMs = Date.parse(START_TIME);
+    let deviceTimeMs = serverTimeMs;
+    const clock = createServerClock(createMemoryStorage(), () => deviceTimeMs);
+    clock.recordSample({ serverTimeMs, roundTripMs: 50 });
+    deviceTimeMs -= 3 * 3_600_000;
+    clock.recordSample({ serverTimeMs, roundTripMs: 5_000 });
+    expect(clock.getTimeMs()).toBe(serverTimeMs);
+  });
+
+  it('offline scenario 10: a clock that is 3 hours fast records server time, also after a restart', async () => {
     const storage = createMemoryStorage();
     let deviceTimeMs = Date.parse('2027-03-01T12:00:00Z');
     const firstClock = createServerClock(storage, () => deviceTimeMs);
@@ -106,7 +118,7 @@ describe('restart', () => {
     expect(getSentIds(sendCommand)).toEqual(['c', 'b', 'a']);
   });
 
-  it('sends a schemaVersion 1 item and keeps items that it cannot read', async () => {
+  it('offline scenario 12: sends a schemaVersion 1 item and keeps items that it cannot read', async () => {
     const versionOneText =
       '{"schemaVersion":1,"id":"a","userId":"user-1","userName":"Wendy Hale","senderId":"user-1","sequence":1,"action":"createCount","payload":{"body":{"qty":3}},"title":"Count","link":null,"createdAt":"2027-01-07T09:00:00.000Z","status":"queued","attempts":0,"failureCount":0,"lastError":null,"problem":null}';
     const storage = createMemoryStorage(
@@ -126,7 +138,7 @@ describe('restart', () => {
     expect([...storage.values.keys()]).toEqual(['outbox:b']);
   });
 
-  it('flushes 1,000 items with one storage scan and one onFlushed call', async () => {
+  it('flushes 1,000 items with one storage scan, few snapshots and one onFlushed call', async () => {
     const storage = createMemoryStorage();
     const ids = Array.from({ length: 1_000 }, (_, index) => `item-${index}`);
     await (await startTestOutbox({ ...offline, storage })).enqueueItems(...ids);
@@ -134,7 +146,10 @@ describe('restart', () => {
     const getAllKeys = vi.spyOn(storage, 'getAllKeys');
     const sendCommand = vi.fn();
     const onFlushed = vi.fn();
-    await startTestOutbox({ storage, sendCommand, onFlushed });
+    const onChange = vi.fn();
+    await startTestOutbox({ storage, sendCommand, onFlushed, onChange });
+    expect(onChange.mock.calls.length).toBeLessThan(30);
+    expect(storage.values.size).toBe(0);
     expect(getSentIds(sendCommand)).toEqual(ids);
     expect(getAllKeys).toHaveBeenCalledOnce();
     expect(onFlushed).toHaveBeenCalledOnce();

@@ -8,7 +8,7 @@ import {
   outboxItemSchema,
   type OutboxPayload,
 } from './outboxItem';
-import { createSender, type Sender, type SenderOptions } from './sender';
+import { type Acceptance, createSender, type Sender, type SenderOptions } from './sender';
 
 interface OutboxUser {
   id: string;
@@ -28,6 +28,8 @@ interface Outbox extends Pick<ItemRepository, 'load' | 'getItems' | 'findItem' |
   discardItem: (id: string) => Promise<void>;
   /** Moves another user's item to the current user's queue. */
   adoptItem: (id: string) => Promise<void>;
+  /** Completes items that another browser tab has sent. */
+  completeItems: (acceptances: readonly Acceptance[]) => Promise<void>;
 }
 
 export function createOutbox(options: RepositoryOptions & SenderOptions): Outbox {
@@ -113,7 +115,10 @@ export function createOutbox(options: RepositoryOptions & SenderOptions): Outbox
     async discardItem(id) {
       const item = repository.findItem(id);
       if (item && (item.status === 'rejected' || item.senderId !== getUser().id))
-        await repository.removeItem(item);
+        await repository.removeItems([item]);
+    },
+    async completeItems(acceptances) {
+      await session?.sender.completeItems(acceptances.filter(({ item }) => item.senderId === getUser().id));
     },
     async adoptItem(id) {
       const item = repository.findItem(id);

@@ -64,7 +64,7 @@ async function startApp(disk, server) {
   return { ...app, lifetime };
 }
 
-it('applies each accepted command once and in order, or keeps it as a problem, under any faults', async () => {
+it('offline scenario 2: each command is applied once and in order, or kept, under kills and other faults', async () => {
   vi.spyOn(console, 'warn').mockReturnValue();
   await fc.assert(
     fc.asyncProperty(

@@ -30,8 +30,8 @@ export interface ItemRepository {
   saveItem: (item: OutboxItem) => Promise<void>;
   /** Records an attempt's outcome. When the write fails, a restart repeats the attempt. */
   saveOutcome: (item: OutboxItem) => Promise<void>;
-  /** Removes the item from the index at once, and from storage when `precondition` has resolved. */
-  removeItem: (item: OutboxItem, precondition?: Promise<void>) => Promise<void>;
+  /** Removes the items from the index at once, and from storage when `precondition` has resolved. */
+  removeItems: (items: readonly OutboxItem[], precondition?: Promise<unknown>) => Promise<void>;
 }
 
 function compareItems(first: OutboxItem, second: OutboxItem): number {
@@ -82,11 +82,12 @@ export function createItemRepository({ storage, onChange, onDeleted }: Repositor
       await writeItem(item).catch(logError);
       indexItem(item.id, item);
     },
-    async removeItem(item, precondition) {
-      indexItem(item.id, null);
+    async removeItems(removedItems, precondition) {
+      const removedIds = new Set(removedItems.map((item) => item.id));
+      publishItems(items.filter((item) => !removedIds.has(item.id)));
       await precondition;
-      await storage.multiRemove([`${OUTBOX_KEY_PREFIX}${item.id}`]);
-      await onDeleted?.(item).catch(logError);
+      await storage.multiRemove(removedItems.map((item) => `${OUTBOX_KEY_PREFIX}${item.id}`));
+      for (const item of removedItems) await onDeleted?.(item).catch(logError);
     },
   };
 }

@@ -87,7 +87,7 @@ it('keeps a 4xx rejection across a restart without resending it, and sends later
 });
 
 it.each([createApiError(401, 'unauthenticated'), createApiError(403, 'deactivated')])(
-  'keeps 200 items after "$message" and sends them in order after sign-in',
+  'offline scenario 9: 200 items are kept after "$message" and sent in order after sign-in',
   async (error) => {
     const sendCommand = vi.fn().mockRejectedValueOnce(error);
     const { outbox, clock, enqueueItems } = await startTestOutbox({ sendCommand });

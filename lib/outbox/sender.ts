@@ -5,6 +5,16 @@ import type { ItemRepository } from './itemRepository';
 import type { OutboxItem } from './outboxItem';
 import { classifySendError, getBackoffDelayMs, MAX_FAILURE_COUNT } from './retryPolicy';
 
+/** While more items than this are waiting, accepted ones are completed in batches, with one render each. */
+const MAX_UNBATCHED_ITEM_COUNT = 20;
+const BATCH_INTERVAL_MS = 400;
+
+export interface Acceptance {
+  item: OutboxItem;
+  /** Undefined when the reply was unreadable. */
+  reply: unknown;
+}
+
 export interface SenderOptions {
   /** Sends the item with its id as the idempotency key. Rejects as the API client does. */
   sendCommand: (item: OutboxItem) => Promise<unknown>;
@@ -23,6 +33,8 @@ export interface SenderOptions {
    * returned promise settles. `reply` is undefined when the reply was unreadable.
    */
   onAccepted?: (item: OutboxItem, reply: unknown) => Promise<void>;
+  /** Called with the items that this sender has had accepted, before their `onAccepted`. */
+  onSent?: (acceptances: readonly Acceptance[]) => void;
   onRejected?: (item: OutboxItem) => void;
   /** Called when a flush stops, with the items that it removed from the queue. */
   onFlushed?: (items: OutboxItem[]) => void;
@@ -31,6 +43,8 @@ export interface SenderOptions {
 export interface Sender {
   /** Sends queued items in order until none is left or one must wait. Never rejects. */
   flush: () => Promise<void>;
+  /** Caches the replies and removes the items. */
+  completeItems: (acceptances: readonly Acceptance[]) => Promise<void>;
   resetBackoff: () => void;
   stop: () => void;
 }
@@ -38,6 +52,9 @@ export interface Sender {
 /** Sends the items of `senderId` for the duration of one session. */
 export function createSender(senderId: string, repository: ItemRepository, options: SenderOptions): Sender {
   const { sendCommand, checkHealth, clock, runExclusive = (task) => task() } = options;
+  /** Accepted items that screens still show as queued. */
+  const batch = new Map<string, Acceptance>();
+  let batchStartMs = 0;
   let activeFlush: Promise<void> | null = null;
   let isFlushRequested = false;
   let isStopped = false;
@@ -47,7 +64,9 @@ export function createSender(senderId: string, repository: ItemRepository, optio
 
   function findNextItem(): OutboxItem | undefined {
     if (isStopped) return undefined;
-    return repository.getItems().find((item) => item.senderId === senderId && item.status === 'queued');
+    return repository
+      .getItems()
+      .find((item) => item.senderId === senderId && item.status === 'queued' && !batch.has(item.id));
   }
 
   function scheduleRetry(error: unknown): void {
@@ -64,11 +83,31 @@ export function createSender(senderId: string, repository: ItemRepository, optio
     );
   }
 
-  async function completeItem(item: OutboxItem, reply: unknown): Promise<void> {
-    // After the session has ended, the cache may belong to another user.
-    const cacheWrite = isStopped ? undefined : options.onAccepted?.(item, reply).catch(logError);
+  async function completeItems(acceptances: readonly Acceptance[]): Promise<void> {
+    const cacheWrites = acceptances.map(async ({ item, reply }) => {
+      // After the session has ended, the cache may belong to another user.
+      if (!isStopped) await options.onAccepted?.(item, reply).catch(logError);
+    });
+    const items = acceptances.map(({ item }) => item);
     // An item that stays in storage is resent after a restart, and the server replays its reply.
-    await repository.removeItem(item, cacheWrite).catch(logError);
+    await repository.removeItems(items, Promise.all(cacheWrites)).catch(logError);
+  }
+
+  function isBatchDue(): boolean {
+    const waitingCount = repository.getItems().length - batch.size;
+    return (
+      waitingCount <= MAX_UNBATCHED_ITEM_COUNT ||
+      Math.abs(clock.getTimeMs() - batchStartMs) >= BATCH_INTERVAL_MS
+    );
+  }
+
+  async function completeBatch(): Promise<void> {
+    const acceptances = [...batch.values()];
+    if (acceptances.length === 0) return;
+    batch.clear();
+    options.onSent?.(acceptances);
+    await completeItems(acceptances);
+    batchStartMs = clock.getTimeMs();
   }
 
   /** Returns whether the item has left the queue. */
@@ -108,7 +147,8 @@ export function createSender(senderId: string, repository: ItemRepository, optio
       }
       if (outcome !== 'accepted') return recordFailure(item, error, outcome === 'retryable');
     }
-    await completeItem(item, reply);
+    batch.set(item.id, { item, reply });
+    if (isBatchDue()) await completeBatch();
     return true;
   }
 
@@ -125,6 +165,7 @@ export function createSender(senderId: string, repository: ItemRepository, optio
         flushedItems.push(item);
       }
     } finally {
+      await completeBatch();
       if (flushedItems.length > 0) options.onFlushed?.(flushedItems);
     }
   }
@@ -155,5 +196,5 @@ export function createSender(senderId: string, repository: ItemRepository, optio
     cancelTimer?.();
   }
 
-  return { flush, resetBackoff, stop };
+  return { flush, completeItems, resetBackoff, stop };
 }

@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 import { logError } from '@/lib/logError';
 import type { KeyValueStorage } from '@/lib/storage/keyValueStorage';
 
@@ -25,9 +27,12 @@ export function createServerClock(storage: KeyValueStorage, getDeviceTimeMs: () 
       offsetMs ??= storedOffsetMs;
     },
     recordSample({ serverTimeMs, roundTripMs }) {
-      // A slow reply may have been stamped long before it arrived.
-      if (offsetMs !== null && roundTripMs > MAX_ROUND_TRIP_MS) return;
-      offsetMs = serverTimeMs - getDeviceTimeMs();
+      const minOffsetMs = serverTimeMs - getDeviceTimeMs();
+      // A slow reply may have been stamped long before it arrived, so it only bounds the offset.
+      offsetMs =
+        roundTripMs > MAX_ROUND_TRIP_MS
+          ? clamp(offsetMs ?? 0, minOffsetMs, minOffsetMs + roundTripMs)
+          : minOffsetMs;
       if (Math.abs(offsetMs - storedOffsetMs) <= STORED_OFFSET_TOLERANCE_MS) return;
       storedOffsetMs = offsetMs;
       storage.setItem(OFFSET_KEY, String(offsetMs)).catch(logError);

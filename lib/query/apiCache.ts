@@ -92,8 +92,10 @@ export function createApiCache(queryClient: QueryClient, persistence: QueryPersi
       getEntries<ListData<ListItem<typeof endpoint>>>(endpoint).flatMap(({ data }) => getItems(data)),
     updateListItems(endpoint, updateItems) {
       for (const { queryKey, data } of getEntries<ListData<ListItem<typeof endpoint>>>(endpoint)) {
-        const items = updateItems(getItems(data), queryKey[2] as EndpointRequest<typeof endpoint>);
-        patchData(queryKey, replaceItems(data, items));
+        const cachedItems = getItems(data);
+        const items = updateItems(cachedItems, queryKey[2] as EndpointRequest<typeof endpoint>);
+        if (items.length !== cachedItems.length || items.some((item, index) => item !== cachedItems[index]))
+          patchData(queryKey, replaceItems(data, items));
       }
     },
   };

@@ -42,12 +42,16 @@ function createSkuListEndpoint() {
   );
 }
 
-async function createQueryLayer(disk = createMemoryStorage(), getQueuedEntityTypes = () => new Set()) {
+async function createQueryLayer(disk = createMemoryStorage(), outboxView = {}) {
   const cacheStorage = createCacheStorage(disk);
   await cacheStorage.open(testUser.id);
   const queryClient = createQueryClient();
   const persistence = createQueryPersistence(queryClient, cacheStorage);
-  const options = createQueryOptionsFactory(persistence, getQueuedEntityTypes);
+  const options = createQueryOptionsFactory(persistence, {
+    getQueuedEntityTypes: () => new Set(),
+    getUnansweredEntityTypes: () => new Set(),
+    ...outboxView,
+  });
 
   async function subscribeObserver(observer) {
     onTestFinished(observer.subscribe(() => {}));
@@ -57,7 +61,7 @@ async function createQueryLayer(disk = createMemoryStorage(), getQueuedEntityTyp
 
   return {
     ...createInvalidation(queryClient),
-    waitForCacheWrites: cacheStorage.waitForWrites,
+    waitForCacheWrites: persistence.waitForWrites,
     apiCache: createApiCache(queryClient, persistence),
     observeReply: (endpoint) =>
       subscribeObserver(new QueryObserver(queryClient, options.getReplyOptions(endpoint, {}))),
@@ -135,9 +139,12 @@ describe('a queued command', () => {
   async function setUpReceiving() {
     const server = { onHand: 10, sendReceipt: vi.fn() };
     const endpoint = createStockEndpoint(() => ({ onHand: server.onHand }));
-    const layer = await createQueryLayer(createMemoryStorage(), () =>
-      runner.getEntityTypes(getQueuedItems()),
-    );
+    const getEntityTypes = () => runner.getEntityTypes(getQueuedItems());
+    const layer = await createQueryLayer(createMemoryStorage(), {
+      getQueuedEntityTypes: getEntityTypes,
+      getUnansweredEntityTypes: getEntityTypes,
+      waitForAnswer: () => new Promise(() => {}),
+    });
     const command = {
       endpoint: { name: 'createReceipt' },
       entityTypes: ['product'],
@@ -166,7 +173,7 @@ describe('a queued command', () => {
     return { server, endpoint, observer, clock, getDisplayedQty, enqueueReceipt };
   }
 
-  it('is not counted twice when its reply is lost after the commit', async () => {
+  it('offline scenario 1: is not counted twice when its reply is lost after the commit', async () => {
     const { server, endpoint, observer, clock, getDisplayedQty, enqueueReceipt } = await setUpReceiving();
     server.onHand = 15;
     server.sendReceipt.mockRejectedValueOnce(new TransportError('timeout')).mockResolvedValue({ onHand: 15 });

@@ -49,10 +49,18 @@ interface QueryOptionsFactory {
   ) => ReplyOptions<Page<ListItem<E>>>;
 }
 
-/** `getQueuedEntityTypes` returns the entity types that queued outbox commands will change. */
+interface OutboxView {
+  /** Returns the entity types that queued commands will change. */
+  getQueuedEntityTypes: () => ReadonlySet<EntityType>;
+  /** Returns the entity types of the command that the server may have committed without the device knowing. */
+  getUnansweredEntityTypes: () => ReadonlySet<EntityType>;
+  /** Resolves when that command has been answered, or the device is offline. */
+  waitForAnswer: () => Promise<void>;
+}
+
 export function createQueryOptionsFactory(
   persistence: QueryPersistence,
-  getQueuedEntityTypes: () => ReadonlySet<EntityType>,
+  { getQueuedEntityTypes, getUnansweredEntityTypes, waitForAnswer }: OutboxView,
 ): QueryOptionsFactory {
   function getBaseOptions<Data>(endpoint: Endpoint, kind: QueryKind, request: unknown): BaseOptions<Data> {
     const queryKey = getQueryKey(endpoint, kind, request);
@@ -85,7 +93,13 @@ export function createQueryOptionsFactory(
     const { signal } = context;
     await cancelRefetchWhileQueued(context);
     assertOnline();
-    return endpoint.send(request as ApiRequest<E>, { signal });
+    const reply = await endpoint.send(request as ApiRequest<E>, { signal });
+    if (!isQueryAffected(context, getUnansweredEntityTypes())) return reply;
+
+    // A first load may include the unanswered command, so it is held until that has left the view.
+    await waitForAnswer();
+    assertOnline();
+    return isQueryAffected(context, getQueuedEntityTypes()) ? reply : fetchReply(endpoint, request, context);
   }
 
   async function fetchPage<E extends ListEndpoint>(

@@ -49,3 +49,15 @@ it("deletes another user's entries on open, and stores nothing once closed", asy
   await cache.waitForWrites();
   expect([...disk.values.keys()]).toEqual(['outbox:a']);
 });
+
+it.each([
+  ['the size bound', Infinity, 450],
+  ["the device's capacity", 500, 200],
+])('keeps the entries in use at %s, although they are older', async (_, capacity, textLength) => {
+  const disk = Object.assign(createMemoryStorage(), { capacity });
+  const cache = await openCache(disk);
+  cache.setUsageCheck((name) => name !== 'b');
+  for (const name of ['a', 'b', 'c']) cache.write(name, 'x'.repeat(textLength), 1);
+  await cache.waitForWrites();
+  expect([...disk.values.keys()]).toEqual(['cache:u1:a', 'cache:u1:c']);
+});

@@ -25,6 +25,10 @@ export interface CacheStorage {
   remove: (name: string) => void;
   waitForWrites: () => Promise<void>;
   clear: () => Promise<void>;
+  /** Entries for which `isInUse` returns true, such as the working set, are evicted last. */
+  setUsageCheck: (isInUse: (name: string) => boolean) => void;
+  /** Frees some space. Resolves to false once the cache is empty. */
+  evictEntry: () => Promise<boolean>;
 }
 
 const textEncoder = new TextEncoder();
@@ -35,6 +39,7 @@ export function createCacheStorage(storage: KeyValueStorage, maxBytes = MAX_CACH
   let totalByteCount = 0;
   let userPrefix: string | null = null;
   let lastOperation = Promise.resolve();
+  let isInUse: (name: string) => boolean = () => false;
 
   function runInOrder(operation: () => Promise<void>): Promise<void> {
     lastOperation = lastOperation.then(operation).catch(logError);
@@ -94,19 +99,41 @@ export function createCacheStorage(storage: KeyValueStorage, maxBytes = MAX_CACH
     void runInOrder(() => storage.multiRemove([key]));
   }
 
+  function findEvictableName(): string | undefined {
+    const names = [...entries.keys()];
+    return names.find((name) => !isInUse(name)) ?? names[0];
+  }
+
+  /** On a full device, an entry in use takes the space of unused ones. */
+  async function storeEntry(prefix: string, name: string, value: string): Promise<void> {
+    try {
+      await storage.setItem(`${prefix}${name}`, value);
+    } catch {
+      const unusedName = isInUse(name) ? [...entries.keys()].find((other) => !isInUse(other)) : undefined;
+      // When nothing can make room, the key's previous value is outdated.
+      if (unusedName === undefined || prefix !== userPrefix) return storage.multiRemove([`${prefix}${name}`]);
+      deleteEntry(unusedName);
+      await storage.multiRemove([`${prefix}${unusedName}`]);
+      await storeEntry(prefix, name, value);
+    }
+  }
+
   function write(name: string, text: string, updatedAtMs: number): void {
-    if (userPrefix === null) return;
+    const prefix = userPrefix;
+    if (prefix === null) return;
     if (addEntry(name, text, updatedAtMs).byteCount > Math.min(MAX_ENTRY_BYTES, maxBytes))
       return remove(name);
-    for (const oldestName of entries.keys()) {
-      if (totalByteCount <= maxBytes) break;
-      remove(oldestName);
-    }
-    const key = `${userPrefix}${name}`;
-    // After a failed write, the key's previous value is outdated.
-    void runInOrder(() =>
-      storage.setItem(key, `${updatedAtMs}:${text}`).catch(() => storage.multiRemove([key])),
-    );
+    while (totalByteCount > maxBytes) remove(findEvictableName() ?? name);
+    void runInOrder(() => storeEntry(prefix, name, `${updatedAtMs}:${text}`));
+  }
+
+  async function evictEntry(): Promise<boolean> {
+    const name = findEvictableName();
+    // Storage can hold entries that are not loaded: a closed cache's, or another browser tab's.
+    if (name === undefined) void clear();
+    else remove(name);
+    await lastOperation;
+    return name !== undefined;
   }
 
   function clear(): Promise<void> {
@@ -124,6 +151,10 @@ export function createCacheStorage(storage: KeyValueStorage, maxBytes = MAX_CACH
     write,
     remove,
     clear,
+    evictEntry,
+    setUsageCheck(check) {
+      isInUse = check;
+    },
     getNames: () => [...entries.keys()],
     waitForWrites: () => lastOperation,
   };

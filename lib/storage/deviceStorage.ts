@@ -7,4 +7,4 @@ import { createPriorityStorage } from './priorityStorage';
 export const cacheStorage = createCacheStorage(AsyncStorage);
 
 /** The outbox, drafts and settings, which take space from the cache when the device has no more. */
-export const deviceStorage = createPriorityStorage(AsyncStorage, cacheStorage.clear);
+export const deviceStorage = createPriorityStorage(AsyncStorage, cacheStorage.evictEntry);

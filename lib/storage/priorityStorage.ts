@@ -5,19 +5,23 @@ import { StorageError } from '@/lib/errors';
 import type { KeyValueStorage } from './keyValueStorage';
 
 /**
- * Storage for data that exists only on the device. Writes apply in call order. A failed write evicts the
- * cache and is tried again; a second failure rejects with `StorageError`.
+ * Storage for data that exists only on the device. Writes apply in call order. A failed write is repeated
+ * after each call of `evictCache`, which resolves to false once nothing is left. It then rejects with `StorageError`.
  */
 export function createPriorityStorage(
   storage: KeyValueStorage,
-  evictCache: () => Promise<void>,
+  evictCache: () => Promise<boolean>,
 ): KeyValueStorage {
   const writeMutex = new Mutex();
+
+  function writeWithEviction(write: () => Promise<void>): Promise<void> {
+    return write().catch(async () => ((await evictCache()) ? writeWithEviction(write) : write()));
+  }
 
   async function runWrite(write: () => Promise<void>): Promise<void> {
     await writeMutex.acquire();
     try {
-      await write().catch(() => evictCache().then(write));
+      await writeWithEviction(write);
     } catch (cause) {
       throw new StorageError('storage write failed after cache eviction', { cause });
     } finally {

@@ -6,7 +6,7 @@ import type { RejectedCommand } from '@/domain/incidents/schemas';
 import type { ServerConfig } from '@/server/config';
 import type { Database } from '@/server/db/pool';
 import { runTransaction, type UserTransaction } from '@/server/db/transaction';
-import { getCommandIncidentKey, openIncident, resolveIncidents } from '@/server/modules/incidents/service';
+import { resolveRejectedCommand, storeRejectedCommand } from '@/server/modules/incidents/rejectedCommands';
 
 import { getCommandActor } from './commandActor';
 import { runOnce } from './idempotency';
@@ -51,12 +51,12 @@ export function defineCommand<E extends Endpoint>(
         );
       }
 
-      const incidentKey = getCommandIncidentKey(actor.id, idempotency.key);
+      const commandKey = { userId: actor.id, idempotencyKey: idempotency.key };
       try {
         return await runTransaction(context, origin, (tx) =>
           runOnce(tx, idempotency, async () => {
             const reply = await runCommand(tx, input, context.config);
-            await resolveIncidents(tx, 'rejected_command', [incidentKey]);
+            await resolveRejectedCommand(tx, commandKey);
             return reply;
           }),
         );
@@ -65,11 +65,10 @@ export function defineCommand<E extends Endpoint>(
         const subject = await findRejectionSubject(context.db, input, error.problem);
         if (!subject) throw error;
         await runTransaction(context, origin, (tx) =>
-          openIncident(tx, incidentKey, {
+          storeRejectedCommand(tx, {
             type: 'rejected_command',
-            userId: actor.id,
+            ...commandKey,
             userName: actor.name,
-            idempotencyKey: idempotency.key,
             requestHash: idempotency.requestHash,
             endpointName: endpoint.name,
             input: pick(commandInput, ['params', 'body']),

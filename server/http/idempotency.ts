@@ -28,21 +28,37 @@ const storeReply = defineSqlStatement(
 );
 
 /**
- * Runs `runCommand` unless the actor already committed this key, in which case it returns the stored
- * reply. A concurrent repeat blocks on the key's row until the first attempt commits or rolls back.
+ * Returns false if the actor already committed this key. A concurrent claim blocks on the key's row until
+ * the first one commits or rolls back, so a transaction claims its keys before it locks any other row.
  */
-export async function runOnce(
+export async function claimIdempotencyKey(
   { db, actor }: UserTransaction,
+  claim: IdempotencyClaim,
+): Promise<boolean> {
+  return (await insertKey(db, { userId: actor.id, ...claim })).length > 0;
+}
+
+export async function storeIdempotentReply(
+  { db, actor }: UserTransaction,
+  key: string,
+  reply: unknown,
+): Promise<void> {
+  await storeReply(db, { userId: actor.id, key, reply: JSON.stringify(reply) });
+}
+
+/** Runs `runCommand` unless the actor already committed this key, in which case it returns the stored reply. */
+export async function runOnce(
+  tx: UserTransaction,
   claim: IdempotencyClaim | null,
   runCommand: () => Promise<unknown>,
 ): Promise<unknown> {
   if (!claim) return runCommand();
+  const { db, actor } = tx;
   const { key, requestHash } = claim;
 
-  const insertedRows = await insertKey(db, { userId: actor.id, key, requestHash });
-  if (insertedRows.length > 0) {
+  if (await claimIdempotencyKey(tx, claim)) {
     const reply = await runCommand();
-    await storeReply(db, { userId: actor.id, key, reply: JSON.stringify(reply) });
+    await storeIdempotentReply(tx, key, reply);
     return reply;
   }
 

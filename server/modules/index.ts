@@ -31,6 +31,7 @@ import { purchasingRoutes } from './purchasing/routes';
 import { returnInvariants } from './returns/invariants';
 import { returnRoutes } from './returns/routes';
 import { scanRoutes } from './scans/routes';
+import { syncJobHandlers } from './sync/jobs';
 import { syncRoutes } from './sync/routes';
 import { systemJobHandlers } from './system/jobs';
 import { systemRoutes } from './system/routes';
@@ -67,6 +68,7 @@ export const jobHandlers: JobHandler[] = [
   ...importJobHandlers,
   ...notificationJobHandlers,
   ...orderJobHandlers,
+  ...syncJobHandlers,
   ...systemJobHandlers,
 ];
 

@@ -1,5 +1,6 @@
 import { deliveryApi } from '@/apis/deliveries';
 import type { DeliveryRoute, Stop, StopDetail } from '@/domain/deliveries/schemas';
+import { CHANGED_POSITION_NOTE } from '@/domain/deliveries/syncNotes';
 import { photoStore } from '@/lib/files/photoStore';
 import { defineOutboxCommand } from '@/lib/outbox/defineOutboxCommand';
 import { apiCache } from '@/store/queryCache';
@@ -33,7 +34,17 @@ const entityTypes = ['route', 'order'] as const;
 
 export const deliveryCommands = {
   startRoute: defineOutboxCommand({ endpoint: deliveryApi.startRoute, entityTypes, cacheReply: cacheRoute }),
-  checkInStop: defineOutboxCommand({ endpoint: deliveryApi.checkInStop, entityTypes, cacheReply: cacheStop }),
+  checkInStop: defineOutboxCommand({
+    endpoint: deliveryApi.checkInStop,
+    entityTypes,
+    cacheReply: cacheStop,
+    fixes: {
+      note_required: {
+        label: 'Save as flagged',
+        amendRequest: ({ params, body }) => ({ params, body: { ...body, note: CHANGED_POSITION_NOTE } }),
+      },
+    },
+  }),
   signStop: defineOutboxCommand({ endpoint: deliveryApi.signStop, entityTypes, cacheReply: cacheStop }),
   failStop: defineOutboxCommand({ endpoint: deliveryApi.failStop, entityTypes, cacheReply: cacheStop }),
   uploadStopPhoto: defineOutboxCommand({

@@ -1,11 +1,30 @@
 import { dispatchApi } from '@/apis/dispatch';
 import { getPackaging } from '@/domain/dispatch/scanCheck';
-import { dispatchOrderSchema } from '@/domain/dispatch/schemas';
+import { dispatchOrderSchema, type DispatchOrder } from '@/domain/dispatch/schemas';
 import { orderEndpoints } from '@/domain/orders/endpoints';
 import type { Order } from '@/domain/orders/schemas';
 import { defineOutboxCommand } from '@/lib/outbox/defineOutboxCommand';
 
 import { apiCache } from '../queryCache';
+import { cacheStockEffect, type StockEffect } from './stockEffects';
+
+/** Returns a function that finds an order which the device still knows as labelled. */
+export function createReadyOrderFinder(): (id: string) => DispatchOrder | undefined {
+  const ordersById = new Map(
+    apiCache.getListItems(dispatchApi.listReadyOrders).map((order) => [order.id, order]),
+  );
+  return (id) => {
+    const order = ordersById.get(id) ?? apiCache.getReply(dispatchApi.getDispatchOrder, { params: { id } });
+    return order?.status === 'labelled' ? order : undefined;
+  };
+}
+
+export function getDispatchEffect(order: DispatchOrder, occurredAt: string): StockEffect {
+  const lines = order.lines.flatMap(({ productId, qty, qtyReserved }) =>
+    productId ? { productId, qty: -qty, reservedDelta: -qtyReserved } : [],
+  );
+  return { locationId: order.fulfillmentLocationId, occurredAt, lines };
+}
 
 /** Writes an order that a dispatch or a restock has changed into every query that shows its status. */
 export function cacheShippingChange(order: Order): void {
@@ -33,6 +52,11 @@ export const dispatchCommands = {
   confirmDispatch: defineOutboxCommand({
     endpoint: dispatchApi.confirmDispatch,
     entityTypes: ['order', 'product', 'route'],
-    cacheReply: cacheShippingChange,
+    cacheReply(order) {
+      const readyOrder = createReadyOrderFinder()(order.id);
+      const dispatchedAt = order.shipment?.dispatchedAt;
+      if (readyOrder && dispatchedAt) cacheStockEffect(getDispatchEffect(readyOrder, dispatchedAt));
+      cacheShippingChange(order);
+    },
   }),
 };

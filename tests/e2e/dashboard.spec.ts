@@ -6,6 +6,7 @@ import { advanceOrder, createTestOrder } from '@/tests/helpers/records';
 
 import { expect, test } from './fixtures';
 import { getScreenHeading, getSyncBadge } from './sessionSteps';
+import { waitForCachedReplies } from './storedOutbox';
 
 async function addTickAndDeleteTodo(page, waitForStep) {
   const card = page.getByRole('group', { name: 'To-dos' });
@@ -20,7 +21,7 @@ async function addTickAndDeleteTodo(page, waitForStep) {
   await expect(card).toContainText('No to-dos');
 }
 
-test('acceptance check 11: add "Check dock 2", tick it, then delete it; the to-do list ends empty, offline too', async ({
+test('acceptance check 11: add "Check dock 2", tick it, then delete it; the to-do list ends empty', async ({
   company,
   openApp,
 }) => {
@@ -31,7 +32,14 @@ test('acceptance check 11: add "Check dock 2", tick it, then delete it; the to-d
   await addTickAndDeleteTodo(page, (expectedTodos) => expect.poll(listTodos).toMatchObject(expectedTodos));
   await expect.poll(listTodos).toEqual([]);
   await expect(getSyncBadge(page, 'Synced')).toBeVisible();
+});
 
+test('offline scenario 15: a to-do that is added, ticked and deleted offline leaves no to-do and no problem', async ({
+  company,
+  openApp,
+}) => {
+  const page = await openApp(company.warehouse);
+  await waitForCachedReplies(page, 'listTodos', 'getDashboard');
   await page.context().setOffline(true);
   await expect(page.getByText('Offline. Showing saved data.')).toBeVisible();
   await expect(page.getByRole('button', { name: /^In transit/ })).toContainText('Last updated');
@@ -41,7 +49,7 @@ test('acceptance check 11: add "Check dock 2", tick it, then delete it; the to-d
   await page.context().setOffline(false);
   await expect(getSyncBadge(page, 'Synced')).toBeVisible();
   await expect(page.getByRole('checkbox')).toHaveCount(0);
-  expect(await listTodos()).toEqual([]);
+  expect((await company.warehouse.get('/todos')).items).toEqual([]);
 });
 
 test('cards update live, and each opens a list of as many orders as it shows', async ({

@@ -154,7 +154,7 @@ for (const [deviceName, contextOptions] of [
   });
 }
 
-test('orders that were never opened are dispatched offline, and rejected ones become sync problems', async ({
+test('offline scenario 5: orders that were never opened are dispatched offline, and rejected ones become sync problems', async ({
   company,
   openApp,
   camera,

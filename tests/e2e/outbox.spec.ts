@@ -28,7 +28,7 @@ const test = appTest.extend({
   },
 });
 
-test('an expired session returns to Sign-in, and the outbox is sent after signing in', async ({
+test('offline scenario 9: an expired session returns to Sign-in, and the outbox is sent after signing in', async ({
   company,
   stock,
   offlinePage: page,

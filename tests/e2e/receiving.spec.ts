@@ -64,7 +64,7 @@ test('acceptance check 8: a receipt of 5 units made offline is queued, then rais
   expect(await getStockLevel(company, beans.id)).toMatchObject({ onHand: 17 });
 });
 
-test('the second of two phones that each receive 6 of 10 confirms the over-receipt', async ({
+test('offline scenario 6: the second of two phones that each receive 6 of 10 confirms the over-receipt', async ({
   company,
   openApp,
   order,

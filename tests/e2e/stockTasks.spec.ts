@@ -10,7 +10,7 @@ async function getOnHand(company, product, locationId?: string) {
   return (await getStockLevel(company, product.id, locationId))?.onHand;
 }
 
-test('a count on a device with a wrong clock adds packed units, survives a restart and keeps a later dispatch', async ({
+test('offline scenario 10: a count on a device with a wrong clock adds packed units, survives a restart and keeps a later dispatch', async ({
   company,
   openApp,
 }) => {

@@ -2,22 +2,27 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-/** Stores queued stock counts as an earlier run of the app would have left them, and restarts the app. */
-export async function restartWithQueuedCounts(
+interface TestUser {
+  id: string;
+  name: string;
+}
+
+/** Stores queued commands as an earlier run of the app would have left them, and restarts the app. */
+export async function restartWithQueuedCommands(
   page: Page,
-  user: { id: string; name: string },
-  bodies: object[],
+  user: TestUser,
+  commands: { action: string; title?: string; params?: object; body: object }[],
 ) {
-  const items = bodies.map((body, index) => ({
+  const items = commands.map(({ action, title = action, ...payload }, index) => ({
     schemaVersion: 1,
     id: randomUUID(),
     userId: user.id,
     userName: user.name,
     senderId: user.id,
     sequence: index,
-    action: 'createCount',
-    payload: { body },
-    title: `Stock count ${index + 1}`,
+    action,
+    payload,
+    title,
     link: null,
     createdAt: new Date().toISOString(),
     status: 'queued',
@@ -31,4 +36,20 @@ export async function restartWithQueuedCounts(
   }, items);
   await page.reload();
   return items;
+}
+
+export function restartWithQueuedCounts(page: Page, user: TestUser, bodies: object[]) {
+  const commands = bodies.map((body, index) => ({
+    action: 'createCount',
+    title: `Stock count ${index + 1}`,
+    body,
+  }));
+  return restartWithQueuedCommands(page, user, commands);
+}
+
+export function waitForCachedReplies(page: Page, ...endpointNames: string[]) {
+  return page.waitForFunction(
+    (names) => names.every((name) => Object.keys(localStorage).some((key) => key.includes(`"${name}"`))),
+    endpointNames,
+  );
 }

@@ -5,10 +5,14 @@ import { createInterface } from 'node:readline';
 const PINO_ERROR_LEVEL = 50;
 
 /** Starts the built server (`npm run build`) as its own process, on a free loopback port. */
-export async function startProductionServer(databaseUrl: string, environment: Record<string, string> = {}) {
+export async function startProductionServer(
+  databaseUrl: string,
+  environment: Record<string, string> = {},
+  buildDirectory = 'dist',
+) {
   // The working directory has no `.env`, and the environment is not inherited, so no real service is called.
   const serverProcess = spawn(process.execPath, ['server/main.js'], {
-    cwd: 'dist',
+    cwd: buildDirectory,
     env: {
       PGPASSWORD: process.env.PGPASSWORD,
       DATABASE_URL: databaseUrl,

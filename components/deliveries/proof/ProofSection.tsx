@@ -17,7 +17,10 @@ import { inkProps } from '../signature/SignaturePad';
 import { CheckInRow } from './CheckInRow';
 import { DeliveryPhoto } from './DeliveryPhoto';
 
-function SignatureImage({ svgPath, recipientName }: NonNullable<StopDetail['signature']>): ReactNode {
+export function SignatureImage({
+  svgPath,
+  recipientName,
+}: Record<'svgPath' | 'recipientName', string>): ReactNode {
   const styles = useStyles();
   const drawing = useMemo(() => parseSignature(svgPath), [svgPath]);
   if (!drawing) return null;

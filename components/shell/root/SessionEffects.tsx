@@ -12,6 +12,7 @@ import { useLocations } from '@/hooks/useLocations';
 import { useReturnWorkingSet } from '@/hooks/useReturns';
 import { useReceivingWorkingSet } from '@/hooks/usePurchaseOrders';
 import { useAppliedItemCleanup } from '@/hooks/useSyncProblems';
+import { useTodoQuery } from '@/hooks/useTodos';
 import { useTransferWorkingSet } from '@/hooks/useTransfers';
 
 /** Hooks that run for as long as a user is signed in, whichever screen is open. */
@@ -29,5 +30,6 @@ export function SessionEffects(): ReactNode {
   useDeliveryWorkingSet();
   useTransferWorkingSet();
   useReturnWorkingSet();
+  useTodoQuery();
   return <HardwareScannerInput />;
 }

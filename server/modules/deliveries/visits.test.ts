@@ -230,7 +230,7 @@ describe('a driver', () => {
 });
 
 describe('concurrent commands', { repeats: 3 }, () => {
-  test("that close a route's last two stops leave it done", async () => {
+  test("offline scenario 16: closing a route's last two stops leaves it done", async () => {
     const { id, stops } = await createTestRoute(company, { stopCount: 2 });
     await checkInAtStop(driver, stops[0]);
     await Promise.all([

@@ -111,7 +111,7 @@ test('a resend under the same key returns the first reply and moves stock once',
   expect(await listOpenRejections(order)).toEqual([]);
 });
 
-test('of two concurrent dispatches one moves the stock, and the other is told who dispatched', async () => {
+test('offline scenario 4: of two concurrent dispatches one moves the stock, and the other is told who dispatched', async () => {
   const product = await createTestProduct(company, { onHand: 10 });
   const order = await createLabelledOrder({ lines: [{ productId: product.id, qty: 2 }] });
   const clients = [warehouse, manager];
@@ -145,7 +145,7 @@ test.each([
   ['confirmed', 'invalid_transition'],
   ['labelled', 'box_mismatch'],
 ])(
-  'a second dispatch after a restock is refused with both events while the order is %s',
+  'offline scenario 4: a second dispatch after a restock is refused with both events while the order is %s',
   async (status, code) => {
     const order = await createLabelledOrder({ fulfillmentMethod: 'carrier' });
     const body = createDispatchBody(order);
@@ -164,7 +164,7 @@ test.each([
   },
 );
 
-test('a queued dispatch of a cancelled order becomes one incident and moves no stock', async () => {
+test('offline scenario 5: a queued dispatch of a cancelled order becomes one incident and moves no stock', async () => {
   const order = await createLabelledOrder();
   await advanceOrder(company, order, 'cancelled');
   const body = createDispatchBody(order);
@@ -178,7 +178,7 @@ test('a queued dispatch of a cancelled order becomes one incident and moves no s
   expect(await getOrderStock(order)).toMatchObject({ onHand: 100, reserved: 0 });
 });
 
-test('orders whose dispatch races the start of their route all end out for delivery', async () => {
+test('offline scenario 16: orders whose dispatch races the start of their route all end out for delivery', async () => {
   const orders = await Promise.all([1, 2, 3, 4].map(() => createLabelledOrder()));
   const route = await createTestRoute(company, { orders });
   expect(await warehouse.get(`/dispatch/orders/${orders[0].id}`)).toMatchObject({

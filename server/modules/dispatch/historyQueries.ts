@@ -52,6 +52,13 @@ export async function getPackagingHistory(db: Database, command: ConfirmDispatch
   };
 }
 
+export async function hasVoidedPackagingSince(db: Database, orderId: string, time: string): Promise<boolean> {
+  for (const table of [boxes, shipments]) {
+    if ((await db.$count(table, and(eq(table.orderId, orderId), gte(table.voidedAt, time)))) > 0) return true;
+  }
+  return false;
+}
+
 export async function hasRestockSince(db: Database, orderId: string, time: string): Promise<boolean> {
   const restockCount = await db.$count(
     orderEvents,

@@ -24,6 +24,7 @@ const dispatchOrderColumns = {
       .keyof()
       .exclude([
         'customerName',
+        'lines',
         'boxMarks',
         'trackingNo',
         'carrierName',
@@ -33,6 +34,9 @@ const dispatchOrderColumns = {
       ]).options,
   ),
   customerName: customers.name,
+  lines: sql<DispatchOrder['lines']>`(
+    select coalesce(json_agg(json_build_object('productId', product_id, 'qty', qty, 'qtyReserved', qty_reserved)), '[]')
+    from order_lines where order_id = orders.id)`,
   boxMarks: boxMarksColumn,
   trackingNo: shipments.trackingNo,
   carrierName: sql<string | null>`(select name from carriers where id = shipments.carrier_id)`,

@@ -39,7 +39,7 @@ async function listOpenIncidentTypes(productId: string) {
   return rows.map((row) => row.type);
 }
 
-test('a count that arrives late keeps the movements that occurred after it', async () => {
+test('offline scenario 13: a count that arrives late keeps the movements that occurred after it', async () => {
   const productId = await createProductCountedYesterday(12);
   await postAdjustment(productId, -2, subtractHours(1));
   const count = await postCount(productId, 10, subtractHours(1.5));

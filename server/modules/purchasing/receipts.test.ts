@@ -156,7 +156,7 @@ test('received stock fills a backorder', async () => {
   expect(await getStockLevel(company, productId)).toMatchObject({ onHand: 5, reserved: 3 });
 });
 
-test('a receipt that syncs after a later count is not added to that count', async () => {
+test('offline scenario 14: a receipt that syncs after a later count is not added to that count', async () => {
   const order = await createOrderWithEarlierStock();
   await postCount(order, 17, subtractHours(1));
   expect(await postReceipt(order, [5], { occurredAt: subtractHours(3) })).toMatchObject({ qtyReceived: 5 });

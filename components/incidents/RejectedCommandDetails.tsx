@@ -1,0 +1,45 @@
+import { useMemo, type ReactNode } from 'react';
+
+import { Text } from '@/components/core';
+import { SignatureImage } from '@/components/deliveries/proof/ProofSection';
+import { canApplyCommand, parseStoredRequest, type StoredRequest } from '@/domain/incidents/rejectedCommands';
+import type { RejectedCommand } from '@/domain/incidents/schemas';
+import { matchReceiptLines } from '@/domain/purchasing/receipts';
+import type { CreateReceipt } from '@/domain/purchasing/requests';
+import { usePurchaseOrder } from '@/hooks/usePurchaseOrders';
+
+function describeConsequence(command: RejectedCommand, { endpointName }: StoredRequest): string {
+  if (!canApplyCommand(command)) return "This can't be applied. Check where the goods are, then close it.";
+  if (command.problem.code === 'order_not_dispatched')
+    return 'It is saved by itself when the order is dispatched, unless the stop, boxes or label change first.';
+  if (endpointName === 'confirmDispatch')
+    return 'Apply dispatches the order with these boxes and this label, and voids any newer ones.';
+  if (endpointName === 'createReceipt') return 'Apply adds these units to stock.';
+  return `Apply records ${command.userName}'s whole visit, and takes the order off any other route.`;
+}
+
+function ReceiptLines({ poId, lines }: CreateReceipt): ReactNode {
+  const { data: order } = usePurchaseOrder(poId);
+  if (!order) return null;
+  return matchReceiptLines(order, lines).map(({ id, qty, name }) => (
+    <Text key={id}>{`${qty} × ${name}`}</Text>
+  ));
+}
+
+/** What a manager needs to decide on an open rejected command. */
+export function RejectedCommandDetails({ command }: { command: RejectedCommand }): ReactNode {
+  const request = useMemo(() => parseStoredRequest(command), [command]);
+  return (
+    <>
+      {request.endpointName === 'signStop' && <SignatureImage {...request.body} />}
+      {request.endpointName === 'createReceipt' && <ReceiptLines {...request.body} />}
+      {request.endpointName === 'confirmDispatch' && (
+        <Text isTabular>{[...request.body.boxMarks, request.body.trackingNo].join(' · ')}</Text>
+      )}
+      {'note' in request.body && request.body.note ? (
+        <Text>{`Driver's note: “${request.body.note}”`}</Text>
+      ) : null}
+      <Text color="muted">{describeConsequence(command, request)}</Text>
+    </>
+  );
+}

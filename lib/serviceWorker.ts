@@ -1,0 +1,2 @@
+// A phone's build holds its own files, and is updated through the app store.
+export function registerServiceWorker(): void {}
