@@ -1,13 +1,21 @@
+import Constants from 'expo-constants';
 import { useEffect } from 'react';
 
 import { authApi } from '@/apis/auth';
-import type { Session } from '@/domain/auth/schemas';
+import { MAX_DEVICE_NAME_LENGTH, type Credentials, type Session } from '@/domain/auth/schemas';
 import { logError } from '@/lib/logError';
+import { describeDevice } from '@/lib/push/describeDevice';
 import { endSession, startSession, updateSessionUser, useSessionStore } from '@/store/session';
 
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 import { useOpenTab } from './useOpenTab';
+
+/** A device whose storage fails signs in without a token. */
+export async function getDeviceIdentity(): Promise<Pick<Credentials, 'deviceToken' | 'deviceName'>> {
+  const device = await describeDevice().catch(logError);
+  return { deviceToken: device?.token, deviceName: Constants.deviceName?.slice(0, MAX_DEVICE_NAME_LENGTH) };
+}
 
 export function useSignIn(): ApiMutation<typeof authApi.signIn> {
   const openTab = useOpenTab();

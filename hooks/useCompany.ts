@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { companyApi } from '@/apis/company';
-import type { Company } from '@/domain/company/schemas';
+import type { Company, CompanyOptions, SetupProgress } from '@/domain/company/schemas';
 import { apiCache } from '@/store/queryCache';
 
 import { type ApiMutation, useApiMutation } from './useApiMutation';
@@ -9,6 +9,14 @@ import { useApiQuery } from './useApiQuery';
 
 export function useCompany(): UseQueryResult<Company> {
   return useApiQuery(companyApi.getCompany, {}, { staleTimeMs: 60_000 });
+}
+
+export function useCompanyOptions(): UseQueryResult<CompanyOptions> {
+  return useApiQuery(companyApi.getCompanyOptions, {});
+}
+
+export function useSetupProgress(isEnabled: boolean): UseQueryResult<SetupProgress> {
+  return useApiQuery(companyApi.getSetupProgress, isEnabled ? {} : null);
 }
 
 export function useUpdateCompany(): ApiMutation<typeof companyApi.updateCompany> {

@@ -1,9 +1,16 @@
 import { hasPermission, type Permission } from '@/domain/auth/permissions';
 import type { User } from '@/domain/users/schemas';
+import { useEnrollmentStore } from '@/store/enrollment';
 import { useSessionStore } from '@/store/session';
 
+export function useIsEnrollmentRequired(): boolean {
+  const restrictedToken = useEnrollmentStore((state) => state.restrictedToken);
+  return useSessionStore((state) => state.isReady && state.token === restrictedToken);
+}
+
 export function useIsSignedIn(): boolean {
-  return useSessionStore((state) => state.isReady);
+  const isEnrollmentRequired = useIsEnrollmentRequired();
+  return useSessionStore((state) => state.isReady) && !isEnrollmentRequired;
 }
 
 export function useCurrentUser(): User {

@@ -40,9 +40,9 @@ export function getProblem(error: unknown): Problem | null {
   return error instanceof ApiError ? error.problem : null;
 }
 
-/** Whether the server no longer accepts the session's token. */
+/** Whether the server refuses the session itself, whatever the request. */
 export function isSessionProblem(problem: Problem): boolean {
-  return problem.code === 'unauthenticated' || problem.code === 'deactivated';
+  return ['unauthenticated', 'deactivated', 'enrollment_required'].includes(problem.code);
 }
 
 /** Whether the record no longer exists for this user, which makes a cached copy of it invalid. */

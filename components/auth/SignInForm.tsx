@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
+import { codeProps } from '@/components/account/fieldProps';
 import { Banner, Button, FormTextField, Stack } from '@/components/core';
 import { type Credentials, credentialsSchema } from '@/domain/auth/schemas';
-import { useSignIn } from '@/hooks/useAuth';
+import { getDeviceIdentity, useSignIn } from '@/hooks/useAuth';
 import { useZodForm } from '@/hooks/useZodForm';
 import { getProblem } from '@/lib/errors';
 import { getErrorMessage, getProblemMessage } from '@/lib/messages';
@@ -29,8 +30,8 @@ export function SignInForm(): ReactNode {
 
   async function submitCredentials({ code, ...credentials }: Credentials): Promise<void> {
     await signIn.submit(
-      { body: { ...credentials, code: code || undefined } },
-      { onError: (error) => setIsCodeRequired((wasRequired) => wasRequired || isCodeRequest(error)) },
+      { body: { ...credentials, ...(await getDeviceIdentity()), code: code || undefined } },
+      { form, onError: (error) => setIsCodeRequired((wasRequired) => wasRequired || isCodeRequest(error)) },
     );
   }
 
@@ -66,11 +67,9 @@ export function SignInForm(): ReactNode {
         <FormTextField
           control={form.control}
           name="code"
-          label="Code"
-          icon="pin"
+          {...codeProps}
+          hint="Lost your phone? Use a recovery code."
           autoFocus
-          autoComplete="one-time-code"
-          inputMode="numeric"
           onSubmitEditing={handleSubmit}
         />
       )}

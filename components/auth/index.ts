@@ -1,2 +1,3 @@
+export { EnrollmentRequiredScreen } from './EnrollmentRequiredScreen';
 export { SignInScreen } from './SignInScreen';
 export { SignOutRow } from './SignOutRow';

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SetupChecklist } from '@/components/admin/SetupChecklist';
 import { IconButton, QueryView, Row, Stack } from '@/components/core';
 import { LocationFilterChip } from '@/components/locations';
 import { NotificationBell } from '@/components/notifications';
@@ -76,6 +77,7 @@ export function DashboardScreen(): ReactNode {
       <Columns gap="lg" align={isDesktop ? 'start' : 'stretch'}>
         <Stack gap="lg" style={isDesktop && styles.mainColumn}>
           {!isDesktop && <AttentionRow incidentCount={incidentCount} />}
+          <SetupChecklist />
           {!canReadOrders && <OwnRouteCard />}
           <QueryView query={query} skeleton={<DashboardSkeleton hasOrderCards={canReadOrders} />}>
             {(dashboard) => (

@@ -44,7 +44,10 @@ export const menuSections: { title: string; entries: MenuEntry[] }[] = [
   },
   {
     title: 'Company',
-    entries: [{ title: 'Connections', icon: 'cable', href: '/connections', permission: 'company.manage' }],
+    entries: [
+      { title: 'Administration', icon: 'admin-panel-settings', href: '/admin', permission: 'company.manage' },
+      { title: 'Connections', icon: 'cable', href: '/connections', permission: 'company.manage' },
+    ],
   },
   {
     title: 'App',
@@ -57,6 +60,7 @@ export const menuSections: { title: string; entries: MenuEntry[] }[] = [
         Status: UnreadBadge,
       },
       { title: 'Settings', icon: 'settings', href: '/settings', permission: 'account.use' },
+      { title: 'Password and security', icon: 'lock', href: '/account', permission: 'account.use' },
       {
         title: 'Sync problems',
         icon: 'sync',

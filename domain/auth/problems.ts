@@ -5,6 +5,9 @@ export const authProblemStatuses = {
   account_disabled: 403,
   deactivated: 403,
   permission_denied: 403,
+  enrollment_required: 403,
+  already_enrolled: 409,
   last_manager: 409,
+  own_credentials: 409,
 } as const;
 export type AuthProblemCode = keyof typeof authProblemStatuses;

@@ -2,7 +2,14 @@ import { defineEndpoints } from '@/domain/api/endpoint';
 import { createPageSchema, listQuerySchema } from '@/domain/api/pagination';
 import { idParamsSchema } from '@/domain/common/schemas';
 
-import { carrierSchema, companySchema, createCarrierSchema, updateCompanySchema } from './schemas';
+import {
+  carrierSchema,
+  companyOptionsSchema,
+  companySchema,
+  createCarrierSchema,
+  setupProgressSchema,
+  updateCompanySchema,
+} from './schemas';
 
 export const companyEndpoints = defineEndpoints({
   getCompany: {
@@ -20,6 +27,22 @@ export const companyEndpoints = defineEndpoints({
     permission: 'company.manage',
     body: updateCompanySchema.partial(),
     response: companySchema,
+  },
+  getCompanyOptions: {
+    method: 'GET',
+    path: '/company/options',
+    summary: 'List the time zones and currencies',
+    permission: 'company.manage',
+    response: companyOptionsSchema,
+    entityTypes: [],
+  },
+  getSetupProgress: {
+    method: 'GET',
+    path: '/company/setup',
+    summary: 'Get which first-run steps are complete',
+    permission: 'company.manage',
+    response: setupProgressSchema,
+    entityTypes: ['company', 'location', 'user', 'product', 'connection', 'order'],
   },
   listCarriers: {
     method: 'GET',

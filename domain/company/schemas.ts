@@ -17,6 +17,9 @@ export const companySchema = z.object({
   timeZone: z.string(),
   currency: z.string(),
   unitSystem: unitSystemSchema,
+  /** Every user must enroll an authenticator. */
+  isCodeRequired: z.boolean(),
+  isChecklistHidden: z.boolean(),
 });
 export type Company = z.infer<typeof companySchema>;
 
@@ -28,8 +31,27 @@ export const updateCompanySchema = z.object({
     .refine(isTimeZone),
   currency: currencySchema,
   unitSystem: unitSystemSchema,
+  isCodeRequired: z.boolean(),
+  isChecklistHidden: z.boolean(),
 });
 export type UpdateCompany = z.infer<typeof updateCompanySchema>;
+
+export const companyOptionsSchema = z.object({
+  timeZones: z.array(z.object({ name: z.string(), offsetMinutes: z.int() })),
+  currencies: z.array(z.object({ code: z.string(), name: z.string() })),
+});
+export type CompanyOptions = z.infer<typeof companyOptionsSchema>;
+
+export const setupProgressSchema = z.object({
+  hasCompanyDetails: z.boolean(),
+  hasLocation: z.boolean(),
+  hasStaff: z.boolean(),
+  hasProducts: z.boolean(),
+  hasStock: z.boolean(),
+  /** A connection exists, or an order that was entered by hand. */
+  hasSalesChannel: z.boolean(),
+});
+export type SetupProgress = z.infer<typeof setupProgressSchema>;
 
 export const createCarrierSchema = z.object({
   name: nameSchema,

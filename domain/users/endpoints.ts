@@ -1,5 +1,6 @@
 import { defineEndpoints } from '@/domain/api/endpoint';
 import { createPageSchema } from '@/domain/api/pagination';
+import { accountSecuritySchema } from '@/domain/auth/accountSchemas';
 import { idParamsSchema } from '@/domain/common/schemas';
 
 import { createUserSchema, updateUserSchema, userListQuerySchema, userSchema } from './schemas';
@@ -32,5 +33,39 @@ export const userEndpoints = defineEndpoints({
     body: updateUserSchema,
     response: userSchema,
     hasSecret: true,
+  },
+  getUser: {
+    method: 'GET',
+    path: '/users/{id}',
+    summary: 'Get a user',
+    permission: 'company.manage',
+    params: idParamsSchema,
+    response: userSchema,
+    entityTypes: ['user'],
+  },
+  getUserSecurity: {
+    method: 'GET',
+    path: '/users/{id}/security',
+    summary: "Get a user's authenticator status and sessions",
+    permission: 'company.manage',
+    params: idParamsSchema,
+    response: accountSecuritySchema,
+    entityTypes: ['user', 'company'],
+  },
+  endUserSessions: {
+    method: 'POST',
+    path: '/users/{id}/end-sessions',
+    summary: "End a user's sessions, except the caller's own",
+    permission: 'company.manage',
+    params: idParamsSchema,
+    response: userSchema,
+  },
+  resetUserAuthenticator: {
+    method: 'POST',
+    path: '/users/{id}/reset-code',
+    summary: "Remove another user's authenticator and end their sessions",
+    permission: 'company.manage',
+    params: idParamsSchema,
+    response: userSchema,
   },
 });

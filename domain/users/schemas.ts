@@ -7,7 +7,7 @@ import { createRequiredTextSchema, idSchema, nameSchema } from '@/domain/common/
 export const MAX_PASSWORD_LENGTH = 256;
 
 export const usernameSchema = createRequiredTextSchema(100).toLowerCase();
-const passwordSchema = z.string().min(8).max(MAX_PASSWORD_LENGTH);
+export const passwordSchema = z.string().min(8).max(MAX_PASSWORD_LENGTH);
 
 export const userSchema = z.object({
   id: z.string(),

@@ -9,5 +9,8 @@ export const authMessages: ProblemMessages<AuthProblemCode> = {
   account_disabled: 'Account disabled',
   deactivated: 'Account disabled',
   permission_denied: "Your role doesn't allow this.",
+  enrollment_required: 'Set up your sign-in code to carry on.',
+  already_enrolled: 'Your sign-in code is already set up.',
+  own_credentials: 'Change your own password and code in Password and security.',
   last_manager: 'The company needs at least one active manager.',
 };

@@ -1,5 +1,3 @@
-import { randomBytes } from 'node:crypto';
-import { text } from 'node:stream/consumers';
 import { parseArgs } from 'node:util';
 
 import { createUserSchema } from '@/domain/users/schemas';
@@ -8,6 +6,7 @@ import { createDatabase } from '@/server/db/pool';
 import { parseInput } from '@/server/http/requestInput';
 import { insertUser } from '@/server/modules/users/service';
 
+import { readOrGeneratePassword } from './passwordInput';
 import { runDatabaseProgram } from './program';
 
 await runDatabaseProgram(async (pool) => {
@@ -19,14 +18,11 @@ await runDatabaseProgram(async (pool) => {
       'password-stdin': { type: 'boolean' },
     },
   });
-  const isPasswordGenerated = !values['password-stdin'];
-  const password = isPasswordGenerated
-    ? randomBytes(15).toString('base64url')
-    : (await text(process.stdin)).replace(/\r?\n$/, '');
+  const password = await readOrGeneratePassword(values['password-stdin']);
   const input = parseInput(createUserSchema, { ...values, password }, 'arguments');
 
   await migrateDatabase(pool);
   const user = await insertUser(createDatabase(pool), input);
   console.log(`Created ${user.role} ${user.username}.`);
-  if (isPasswordGenerated) console.log(`Password: ${password}`);
+  if (!values['password-stdin']) console.log(`Password: ${password}`);
 });

@@ -1,3 +1,4 @@
+export * from '@/server/modules/audit/tables';
 export * from '@/server/modules/auth/tables';
 export * from '@/server/modules/company/tables';
 export * from '@/server/modules/customers/tables';

@@ -1,10 +1,20 @@
 import type { Endpoint } from '@/domain/api/endpoint';
+import { accountEndpoints } from '@/domain/auth/accountEndpoints';
+import { authEndpoints } from '@/domain/auth/endpoints';
 import { hasPermission, type Permission } from '@/domain/auth/permissions';
 import type { User } from '@/domain/users/schemas';
 import type { Database } from '@/server/db/pool';
 import { authenticateToken, type ActiveSession } from '@/server/modules/auth/sessions';
 
 import { ProblemError } from './problems';
+
+/** All that a user without an authenticator may call while the company requires one. */
+const ENROLLMENT_ENDPOINTS = new Set<Endpoint>([
+  authEndpoints.signOut,
+  accountEndpoints.getAccountSecurity,
+  accountEndpoints.startEnrollment,
+  accountEndpoints.confirmEnrollment,
+]);
 
 export function assertPermission({ role }: User, permission: Permission): void {
   if (hasPermission(role, permission)) return;
@@ -24,7 +34,9 @@ export async function authorizeRequest(
   const [, token] = /^Bearer (\S+)$/i.exec(authorizationHeader ?? '') ?? [];
   if (!token)
     throw new ProblemError({ code: 'unauthenticated', detail: 'Authorization has no bearer token' });
-  const session = await authenticateToken(db, token);
+  const session = await authenticateToken(db, token, {
+    isEnrollmentExempt: ENROLLMENT_ENDPOINTS.has(endpoint),
+  });
   assertPermission(session.user, endpoint.permission);
   return session;
 }

@@ -2,6 +2,8 @@ import type { Invariant } from '@/server/db/invariants';
 import type { Route } from '@/server/http/route';
 import type { JobHandler } from '@/server/jobs/job';
 
+import { auditRoutes } from './audit/routes';
+import { accountRoutes } from './auth/accountRoutes';
 import { authJobHandlers } from './auth/jobs';
 import { authRoutes } from './auth/routes';
 import { companyRoutes } from './company/routes';
@@ -39,6 +41,8 @@ import { todoRoutes } from './todos/routes';
 import { userRoutes } from './users/routes';
 
 export const routes: Route[] = [
+  ...accountRoutes,
+  ...auditRoutes,
   ...authRoutes,
   ...companyRoutes,
   ...customerRoutes,

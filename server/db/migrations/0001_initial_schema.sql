@@ -20,6 +20,37 @@ CREATE SEQUENCE "public"."order_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223
 CREATE SEQUENCE "public"."tracking_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1000000001 CACHE 1;--> statement-breakpoint
 CREATE SEQUENCE "public"."purchase_order_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1001 CACHE 1;--> statement-breakpoint
 CREATE SEQUENCE "public"."return_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1001 CACHE 1;--> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"category" text NOT NULL,
+	"action" text NOT NULL,
+	"actor_id" uuid,
+	"actor_name" text,
+	"subject_id" uuid,
+	"subject_name" text NOT NULL,
+	"changes" jsonb NOT NULL,
+	"client_address" text,
+	"search_text" text GENERATED ALWAYS AS (normalize_text(subject_name || ' ' || coalesce(actor_name, '') || ' ' || coalesce(client_address, ''))) STORED NOT NULL,
+	CONSTRAINT "audit_entries_sequence_unique" UNIQUE("sequence")
+);
+--> statement-breakpoint
+CREATE TABLE "authenticators" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"encrypted_secret" text NOT NULL,
+	"is_confirmed" boolean DEFAULT false NOT NULL,
+	"last_used_step" integer DEFAULT 0 NOT NULL,
+	"recovery_code_hashes" text[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "known_devices" (
+	"device_hash" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_sign_in_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "known_devices_device_hash_user_id_pk" PRIMARY KEY("device_hash","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -30,6 +61,9 @@ CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"token_hash" text NOT NULL,
 	"user_id" uuid NOT NULL,
+	"client_address" text DEFAULT '' NOT NULL,
+	"device_name" text,
+	"device_hash" text,
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
 	"last_used_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "sessions_tokenHash_unique" UNIQUE("token_hash")
@@ -48,6 +82,8 @@ CREATE TABLE "company_settings" (
 	"time_zone" text NOT NULL,
 	"currency" text NOT NULL,
 	"unit_system" "unit_system" NOT NULL,
+	"is_code_required" boolean DEFAULT false NOT NULL,
+	"is_checklist_hidden" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "company_settings_singleton" CHECK (is_singleton)
 );
 --> statement-breakpoint
@@ -554,6 +590,9 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_username_unique" UNIQUE("username")
 );
 --> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "authenticators" ADD CONSTRAINT "authenticators_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "known_devices" ADD CONSTRAINT "known_devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "traffic_factors" ADD CONSTRAINT "traffic_factors_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "weather_readings" ADD CONSTRAINT "weather_readings_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -621,6 +660,8 @@ ALTER TABLE "returns" ADD CONSTRAINT "returns_location_id_locations_id_fk" FOREI
 ALTER TABLE "returns" ADD CONSTRAINT "returns_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "todos" ADD CONSTRAINT "todos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_home_location_id_locations_id_fk" FOREIGN KEY ("home_location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "audit_entries_category_sequence_index" ON "audit_entries" USING btree ("category","sequence");--> statement-breakpoint
+CREATE INDEX "audit_entries_search_text_index" ON "audit_entries" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "carriers_name_index" ON "carriers" USING btree (upper(name));--> statement-breakpoint
 CREATE INDEX "customers_name_id_index" ON "customers" USING btree ("name","id");--> statement-breakpoint

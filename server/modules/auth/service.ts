@@ -1,26 +1,48 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
+import type { AuditAction } from '@/domain/audit/schemas';
 import type { Credentials, Session } from '@/domain/auth/schemas';
-import type { User } from '@/domain/users/schemas';
 import type { ServerContext } from '@/server/context';
 import type { Database } from '@/server/db/pool';
 import { runTransaction } from '@/server/db/transaction';
 import { ProblemError } from '@/server/http/problems';
-import { userColumns } from '@/server/modules/users/queries';
+import { recordAuditEntry } from '@/server/modules/audit/service';
 import { users } from '@/server/modules/users/tables';
 
+import { consumeCode, incorrectCodeError } from './authenticators';
 import { verifyPassword } from './passwords';
-import { createSession } from './sessions';
-import { throttleSignIn } from './throttle';
+import { findAccount, type Account } from './queries';
+import { createSession, hashToken } from './sessions';
+import { knownDevices } from './tables';
+import { getNetworkKey, throttleFailures, type FailureCounter } from './throttle';
 
-async function verifyCredentials(db: Database, { username, password }: Credentials): Promise<User> {
-  const [account] = await db
-    .select({ user: userColumns, passwordHash: users.passwordHash })
-    .from(users)
-    .where(eq(users.username, username));
-  const isPasswordCorrect = await verifyPassword(password, account?.passwordHash);
-  if (account && isPasswordCorrect) return account.user;
-  throw new ProblemError({ code: 'invalid_credentials', detail: 'username or password is incorrect' });
+/** A device with an earlier sign-in has counters of its own, which no other client can exhaust. */
+async function getFailureCounters(
+  db: Database,
+  account: Account | undefined,
+  { username, deviceToken }: Credentials,
+  clientAddress: string,
+): Promise<Record<'password' | 'code', FailureCounter[]>> {
+  const deviceUsers = deviceToken
+    ? await db
+        .select({ id: users.id })
+        .from(knownDevices)
+        .innerJoin(users, eq(users.id, knownDevices.userId))
+        .where(and(eq(knownDevices.deviceHash, hashToken(deviceToken)), eq(users.active, true)))
+    : [];
+  const networkKey = getNetworkKey(clientAddress);
+  // The hash is part of the key, so that a new password starts with no failures.
+  const accountKey = [username, account?.passwordHash ?? ''];
+  const sourceKey = [...accountKey, deviceUsers.length > 0 ? `device ${deviceToken}` : networkKey];
+
+  const password: FailureCounter[] = [{ limit: 'source', key: ['password', ...sourceKey] }];
+  const code: FailureCounter[] = [{ limit: 'source', key: ['code', ...sourceKey] }];
+  if (deviceUsers.length === 0) password.push({ limit: 'network', key: [networkKey] });
+  if (!deviceUsers.some(({ id }) => id === account?.user.id)) {
+    password.push({ limit: 'accountPassword', key: accountKey });
+    code.push({ limit: 'accountCode', key: accountKey });
+  }
+  return { password, code };
 }
 
 export async function signIn(
@@ -28,11 +50,50 @@ export async function signIn(
   credentials: Credentials,
   clientAddress: string,
 ): Promise<Session> {
-  const user = await throttleSignIn(context.pool, { username: credentials.username, clientAddress }, () =>
-    verifyCredentials(context.db, credentials),
+  const { db, pool } = context;
+  const { username, password, code, deviceToken, deviceName } = credentials;
+  const account = await findAccount(db, eq(users.username, username));
+  const counters = await getFailureCounters(db, account, credentials, clientAddress);
+
+  /** An unknown username is not recorded, because it can be a password typed into the wrong field. */
+  async function recordRefusal(action: AuditAction): Promise<void> {
+    if (account) await recordAuditEntry({ db, actor: null }, action, account.user, { clientAddress });
+  }
+
+  const isPasswordCorrect = await throttleFailures(pool, counters.password, () =>
+    verifyPassword(password, account?.passwordHash),
   );
-  if (!user.active)
+  const credentialsError = new ProblemError({
+    code: 'invalid_credentials',
+    detail: 'username or password is incorrect',
+  });
+  if (!account || !isPasswordCorrect) {
+    await recordRefusal('password_refused');
+    throw credentialsError;
+  }
+  const { user, authenticator, passwordHash } = account;
+  if (!user.active) {
+    await recordRefusal('deactivated_user_refused');
     throw new ProblemError({ code: 'account_disabled', detail: `user ${user.id} is deactivated` });
-  const token = await runTransaction(context, { actor: user }, (tx) => createSession(tx, user.id));
-  return { token, user };
+  }
+  if (authenticator) {
+    if (!code) throw new ProblemError({ code: 'code_required', detail: 'code is required for this user' });
+    if (!(await throttleFailures(pool, counters.code, () => consumeCode(context, account, code)))) {
+      await recordRefusal('code_refused');
+      const { detail } = incorrectCodeError;
+      throw new ProblemError({ code: 'invalid_credentials', detail, errors: [incorrectCodeError] });
+    }
+  }
+
+  return runTransaction(context, { actor: null }, async (tx) => {
+    // A password change during the checks above ended the user's sessions, and must not miss this one.
+    const unchangedUsers = await tx.db
+      .select({ id: users.id })
+      .from(users)
+      .where(and(eq(users.id, user.id), eq(users.passwordHash, passwordHash)))
+      .for('share');
+    if (unchangedUsers.length === 0) throw credentialsError;
+    await recordAuditEntry(tx, 'signed_in', user, { clientAddress });
+    return { token: await createSession(tx, user.id, { clientAddress, deviceToken, deviceName }), user };
+  });
 }

@@ -1,25 +1,28 @@
 import { hash } from 'node:crypto';
 
+import ipaddr from 'ipaddr.js';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
 import { ProblemError } from '@/server/http/problems';
 
-const WINDOW_SECONDS = 15 * 60;
-const MAX_FAILURES_PER_ACCOUNT = 10;
-const MAX_FAILURES_PER_ADDRESS = 300;
+/** `points` failures in `duration` seconds. docs/security.md says which attempts count against each. */
+const failureLimits = {
+  source: { points: 10, duration: 15 * 60 },
+  network: { points: 300, duration: 15 * 60 },
+  accountPassword: { points: 100, duration: 60 * 60 },
+  accountCode: { points: 20, duration: 24 * 60 * 60 },
+};
 
-function createLimiter(pool: Pool, keyPrefix: string, points: number): RateLimiterPostgres {
-  return new RateLimiterPostgres({
-    storeClient: pool,
-    storeType: 'pool',
-    tableName: 'rate_limits',
-    tableCreated: true,
-    clearExpiredByTimeout: false,
-    duration: WINDOW_SECONDS,
-    keyPrefix,
-    points,
-  });
+export interface FailureCounter {
+  limit: keyof typeof failureLimits;
+  key: string[];
+}
+
+/** One IPv6 subscriber controls a whole /64, so its addresses count as one. */
+export function getNetworkKey(clientAddress: string): string {
+  if (!ipaddr.isValid(clientAddress)) return clientAddress;
+  return ipaddr.process(clientAddress).toByteArray().slice(0, 8).join('.');
 }
 
 function throwThrottledError(rejection: unknown): never {
@@ -27,28 +30,37 @@ function throwThrottledError(rejection: unknown): never {
   const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);
   throw new ProblemError({
     code: 'throttled',
-    detail: `too many failed sign-in attempts; retry after ${retryAfterSeconds} s`,
+    detail: `too many failed attempts; retry after ${retryAfterSeconds} s`,
     data: { retryAfterSeconds },
   });
 }
 
 /**
- * Limits failures of `checkCredentials`. Counts are per client address, so that failures from one
- * network cannot lock a user out of another. An attempt is counted first and refunded on success, so
- * that parallel attempts cannot exceed the limit.
+ * Returns the result of `verifySecret`, unless one of `counters` is exhausted. An attempt is counted first
+ * and refunded on success, so that parallel attempts cannot exceed a limit. It stops at the first exhausted
+ * counter, so that one source cannot use up the shared counters that follow its own.
  */
-export async function throttleSignIn<Result>(
+export async function throttleFailures(
   pool: Pool,
-  { username, clientAddress }: { username: string; clientAddress: string },
-  checkCredentials: () => Promise<Result>,
-): Promise<Result> {
-  const accountLimiter = createLimiter(pool, 'sign_in_account', MAX_FAILURES_PER_ACCOUNT);
-  const addressLimiter = createLimiter(pool, 'sign_in_address', MAX_FAILURES_PER_ADDRESS);
-  const accountKey = hash('sha256', `${clientAddress} ${username}`, 'base64url');
-
-  await accountLimiter.consume(accountKey).catch(throwThrottledError);
-  await addressLimiter.consume(clientAddress).catch(throwThrottledError);
-  const result = await checkCredentials();
-  await Promise.all([accountLimiter.delete(accountKey), addressLimiter.reward(clientAddress)]);
-  return result;
+  counters: readonly FailureCounter[],
+  verifySecret: () => Promise<boolean>,
+): Promise<boolean> {
+  const refunds: (() => Promise<unknown>)[] = [];
+  for (const { limit, key } of counters) {
+    const limiter = new RateLimiterPostgres({
+      ...failureLimits[limit],
+      storeClient: pool,
+      storeType: 'pool',
+      tableName: 'rate_limits',
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      keyPrefix: limit,
+    });
+    const keyHash = hash('sha256', JSON.stringify(key), 'base64url');
+    await limiter.consume(keyHash).catch(throwThrottledError);
+    refunds.push(() => (limit === 'source' ? limiter.delete(keyHash) : limiter.reward(keyHash)));
+  }
+  const isCorrect = await verifySecret();
+  if (isCorrect) await Promise.all(refunds.map((refundAttempt) => refundAttempt()));
+  return isCorrect;
 }

@@ -11,7 +11,14 @@ import { selectPage } from '@/server/http/pagination';
 
 import { carriers, companySettings } from './tables';
 
-const DEFAULT_COMPANY: Company = { name: null, timeZone: 'UTC', currency: 'USD', unitSystem: 'metric' };
+const DEFAULT_COMPANY: Company = {
+  name: null,
+  timeZone: 'UTC',
+  currency: 'USD',
+  unitSystem: 'metric',
+  isCodeRequired: false,
+  isChecklistHidden: false,
+};
 
 const companyTimeZone = sql`coalesce((select time_zone from company_settings), ${DEFAULT_COMPANY.timeZone})`;
 

@@ -4,10 +4,13 @@ import { defineRoute } from '@/server/http/route';
 
 import { getCompany, listCarriers } from './queries';
 import { createCarrier, updateCarrier, updateCompany } from './service';
+import { getCompanyOptions, getSetupProgress } from './setupQueries';
 
 export const companyRoutes = [
   defineRoute(companyEndpoints.getCompany, ({ db }) => getCompany(db)),
   defineCommand(companyEndpoints.updateCompany, (tx, { body }) => updateCompany(tx, body)),
+  defineRoute(companyEndpoints.getCompanyOptions, ({ db }) => getCompanyOptions(db)),
+  defineRoute(companyEndpoints.getSetupProgress, ({ db }) => getSetupProgress(db)),
   defineRoute(companyEndpoints.listCarriers, ({ db }, { query }) => listCarriers(db, query)),
   defineCommand(companyEndpoints.createCarrier, (tx, { body }) => createCarrier(tx, body)),
   defineCommand(companyEndpoints.updateCarrier, (tx, { params, body }) => updateCarrier(tx, params.id, body)),

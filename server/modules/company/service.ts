@@ -1,9 +1,17 @@
 import { eq, sql } from 'drizzle-orm';
 
-import type { Carrier, Company, CreateCarrier, UpdateCompany } from '@/domain/company/schemas';
+import {
+  companySchema,
+  createCarrierSchema,
+  type Carrier,
+  type Company,
+  type CreateCarrier,
+  type UpdateCompany,
+} from '@/domain/company/schemas';
 import { getOnlyRow } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { createInputError, requireRecord } from '@/server/http/problems';
+import { recordFieldChanges } from '@/server/modules/audit/service';
 
 import { getCompany } from './queries';
 import { carriers, companySettings } from './tables';
@@ -21,16 +29,20 @@ async function assertDatabaseTimeZone({ db }: Transaction, timeZone: string): Pr
 
 export async function updateCompany(tx: Transaction, changes: Partial<UpdateCompany>): Promise<Company> {
   if (changes.timeZone) await assertDatabaseTimeZone(tx, changes.timeZone);
+  const before = await getCompany(tx.db);
   await tx.db
     .insert(companySettings)
-    .values({ ...(await getCompany(tx.db)), ...changes })
+    .values({ ...before, ...changes })
     .onConflictDoUpdate({ target: companySettings.isSingleton, set: { ...changes, isSingleton: true } });
   tx.recordChange('company', 'company');
-  return getCompany(tx.db);
+  const after = await getCompany(tx.db);
+  await recordFieldChanges(tx, 'company_updated', { before, after, fields: companySchema.keyof().options });
+  return after;
 }
 
 export async function createCarrier(tx: Transaction, input: CreateCarrier): Promise<Carrier> {
   const carrier = getOnlyRow(await tx.db.insert(carriers).values(input).returning());
+  await recordFieldChanges(tx, 'carrier_created', { after: carrier, fields: ['autoDeliverAfterDays'] });
   tx.recordChange('carrier', carrier.id);
   return carrier;
 }
@@ -40,11 +52,20 @@ export async function updateCarrier(
   id: string,
   changes: Partial<CreateCarrier>,
 ): Promise<Carrier> {
-  const [carrier] = await tx.db
-    .update(carriers)
-    .set({ ...changes, id })
-    .where(eq(carriers.id, id))
-    .returning();
+  const [row] = await tx.db.select().from(carriers).where(eq(carriers.id, id)).for('no key update');
+  const before = requireRecord(row, 'carrier', id);
+  const after = getOnlyRow(
+    await tx.db
+      .update(carriers)
+      .set({ ...changes, id })
+      .where(eq(carriers.id, id))
+      .returning(),
+  );
+  await recordFieldChanges(tx, 'carrier_updated', {
+    before,
+    after,
+    fields: createCarrierSchema.keyof().options,
+  });
   tx.recordChange('carrier', id);
-  return requireRecord(carrier, 'carrier', id);
+  return after;
 }

@@ -15,6 +15,8 @@ export const companySettings = pgTable(
     timeZone: text().notNull(),
     currency: text().notNull(),
     unitSystem: unitSystem().notNull(),
+    isCodeRequired: boolean().notNull().default(false),
+    isChecklistHidden: boolean().notNull().default(false),
   },
   () => [check('company_settings_singleton', sql`is_singleton`)],
 );

@@ -1,55 +1,28 @@
-import { createCipheriv, createDecipheriv, hkdfSync, randomBytes } from 'node:crypto';
-
-import { attempt } from 'es-toolkit';
-
 import {
   getMissingAccessFields,
   type ConnectionAccess,
   type ConnectionType,
 } from '@/domain/imports/connections';
+import { decryptText, encryptText } from '@/server/encryption';
 import { createInputError, ProblemError } from '@/server/http/problems';
 
 import type { ConnectionRow } from './tables';
 
-const ALGORITHM = 'aes-256-gcm';
-const IV_BYTES = 12;
-const AUTH_TAG_BYTES = 16;
-
 type AccessColumns = Pick<ConnectionRow, 'url' | 'hasCredentials' | 'encryptedAccess'>;
-
-function deriveKey(secretKey: string): Buffer {
-  return Buffer.from(hkdfSync('sha256', secretKey, '', 'connection access', 32));
-}
 
 export function encryptAccess(secretKey: string, access: ConnectionAccess): AccessColumns {
   if (!access.url) return { url: null, hasCredentials: false, encryptedAccess: null };
-  const iv = randomBytes(IV_BYTES);
-  const cipher = createCipheriv(ALGORITHM, deriveKey(secretKey), iv);
-  const bytes = Buffer.concat([
-    iv,
-    cipher.update(JSON.stringify(access)),
-    cipher.final(),
-    cipher.getAuthTag(),
-  ]);
   const { origin, pathname } = new URL(access.url);
   return {
     url: pathname === '/' ? origin : origin + pathname,
     hasCredentials: Object.values(access.credentials ?? {}).some(Boolean),
-    encryptedAccess: bytes.toString('base64'),
+    encryptedAccess: encryptText(secretKey, 'connection access', JSON.stringify(access)),
   };
 }
 
 export function decryptAccess(secretKey: string, { code, encryptedAccess }: ConnectionRow): ConnectionAccess {
   if (encryptedAccess === null) return {};
-  const bytes = Buffer.from(encryptedAccess, 'base64');
-  const [, json] = attempt(() => {
-    const decipher = createDecipheriv(ALGORITHM, deriveKey(secretKey), bytes.subarray(0, IV_BYTES));
-    decipher.setAuthTag(bytes.subarray(-AUTH_TAG_BYTES));
-    return Buffer.concat([
-      decipher.update(bytes.subarray(IV_BYTES, -AUTH_TAG_BYTES)),
-      decipher.final(),
-    ]).toString();
-  });
+  const json = decryptText(secretKey, 'connection access', encryptedAccess);
   if (json) return JSON.parse(json) as ConnectionAccess;
   throw new ProblemError({
     code: 'credentials_unreadable',

@@ -12,6 +12,7 @@ import { getOnlyRow } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { assertNoViolation, ProblemError, requireRecord } from '@/server/http/problems';
 import type { OrderFile } from '@/server/integrations/orderFiles/readOrderFile';
+import { recordAuditEntry, recordFieldChanges } from '@/server/modules/audit/service';
 
 import { encryptAccess, resolveAccess } from './access';
 import { resolveImportIncidents } from './incidents';
@@ -27,6 +28,18 @@ const connectionsByFormat: Record<OrderFile['format'], Pick<ConnectionRow, 'code
   plain_table: PLAIN_FILE_CONNECTION,
   plain_json: PLAIN_FILE_CONNECTION,
 };
+
+const AUDITED_FIELDS = [
+  'name',
+  'type',
+  'channel',
+  'url',
+  'fulfillmentMethod',
+  'fulfillmentLocationId',
+  'intervalMinutes',
+  'isPaused',
+  'isWriteBackEnabled',
+] as const;
 
 export function assertConnectionType(
   { type }: { type: ConnectionType },
@@ -46,14 +59,18 @@ export async function createConnection(
   { url, credentials, ...fields }: CreateConnection,
 ): Promise<string> {
   const accessColumns = encryptAccess(secretKey, resolveAccess(secretKey, fields.type, { url, credentials }));
-  const { id } = getOnlyRow(
+  const connection = getOnlyRow(
     await tx.db
       .insert(connections)
       .values({ ...fields, ...accessColumns })
       .returning(),
   );
-  tx.recordChange('connection', id);
-  return id;
+  await recordFieldChanges(tx, 'connection_created', {
+    after: connection,
+    fields: ['type', 'channel', 'url'],
+  });
+  tx.recordChange('connection', connection.id);
+  return connection.id;
 }
 
 export async function updateConnection(
@@ -71,6 +88,7 @@ export async function updateConnection(
     const access = resolveAccess(secretKey, connection.type, { url, credentials }, connection);
     Object.assign(changes, encryptAccess(secretKey, access));
     if (changes.url !== connection.url) changes.cursor = null;
+    await recordAuditEntry(tx, 'connection_access_replaced', connection);
   }
   if (fields.isWriteBackEnabled && !connection.isWriteBackEnabled) {
     assertConnectionType(connection, 'woocommerce');
@@ -78,7 +96,10 @@ export async function updateConnection(
     changes.intervalMinutes ??= connection.intervalMinutes ?? DEFAULT_INTERVAL_MINUTES;
     changes.lastScheduledAt = null;
   }
-  await tx.db.update(connections).set(changes).where(eq(connections.id, id));
+  const after = getOnlyRow(
+    await tx.db.update(connections).set(changes).where(eq(connections.id, id)).returning(),
+  );
+  await recordFieldChanges(tx, 'connection_updated', { before: connection, after, fields: AUDITED_FIELDS });
   if (fields.isPaused) await resolveImportIncidents(tx, id);
   tx.recordChange('connection', id);
 }
@@ -91,7 +112,7 @@ export async function findOrCreateFileConnection(
 ): Promise<ConnectionRow> {
   const identity = connectionsByFormat[format];
   const settings = { fulfillmentMethod, fulfillmentLocationId };
-  await tx.db
+  const { rowCount } = await tx.db
     .insert(connections)
     .values({ ...identity, ...settings, type: 'file' })
     .onConflictDoNothing();
@@ -101,6 +122,7 @@ export async function findOrCreateFileConnection(
       .from(connections)
       .where(sql`upper(code) = upper(${identity.code})`),
   );
+  if (rowCount === 1) await recordAuditEntry(tx, 'connection_created', connection);
   tx.recordChange('connection', connection.id);
   return { ...connection, ...settings };
 }

@@ -1,9 +1,10 @@
 import { eq } from 'drizzle-orm';
 
-import type { CreateLocation, Location } from '@/domain/locations/schemas';
+import { createLocationSchema, type CreateLocation, type Location } from '@/domain/locations/schemas';
 import { getOnlyRow } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { requireRecord } from '@/server/http/problems';
+import { recordFieldChanges } from '@/server/modules/audit/service';
 import { fillMissingHomeLocations } from '@/server/modules/users/service';
 
 import { locations } from './tables';
@@ -12,6 +13,7 @@ export async function createLocation(tx: Transaction, input: CreateLocation): Pr
   const isFirstLocation = (await tx.db.$count(locations)) === 0;
   const location = getOnlyRow(await tx.db.insert(locations).values(input).returning());
   if (isFirstLocation) await fillMissingHomeLocations(tx, location.id);
+  await recordFieldChanges(tx, 'location_created', { after: location, fields: ['type', 'address'] });
   tx.recordChange('location', location.id);
   return location;
 }
@@ -21,11 +23,20 @@ export async function updateLocation(
   id: string,
   changes: Partial<CreateLocation>,
 ): Promise<Location> {
-  const [location] = await tx.db
-    .update(locations)
-    .set({ ...changes, id })
-    .where(eq(locations.id, id))
-    .returning();
+  const [row] = await tx.db.select().from(locations).where(eq(locations.id, id)).for('no key update');
+  const before = requireRecord(row, 'location', id);
+  const after = getOnlyRow(
+    await tx.db
+      .update(locations)
+      .set({ ...changes, id })
+      .where(eq(locations.id, id))
+      .returning(),
+  );
+  await recordFieldChanges(tx, 'location_updated', {
+    before,
+    after,
+    fields: createLocationSchema.keyof().options,
+  });
   tx.recordChange('location', id);
-  return requireRecord(location, 'location', id);
+  return after;
 }

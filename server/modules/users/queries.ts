@@ -1,4 +1,4 @@
-import { and, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import type { Page } from '@/domain/api/pagination';
@@ -6,11 +6,17 @@ import { userSchema, type User, type UserListQuery } from '@/domain/users/schema
 import { matchFilter, matchSearchTerm, normalizeText } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
 import { selectPage } from '@/server/http/pagination';
+import { requireRecord } from '@/server/http/problems';
 
 import { users } from './tables';
 
 /** The columns that may leave the server. */
 export const userColumns = pick(getTableColumns(users), userSchema.keyof().options);
+
+export async function getUser(db: Database, id: string): Promise<User> {
+  const [user] = await db.select(userColumns).from(users).where(eq(users.id, id));
+  return requireRecord(user, 'user', id);
+}
 
 export function listUsers(db: Database, query: UserListQuery): Promise<Page<User>> {
   return selectPage(query, { columns: { name: users.name, id: users.id }, direction: 'asc' }, (page) =>

@@ -3,40 +3,71 @@ import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { CreateUser, UpdateUser, User } from '@/domain/users/schemas';
 import type { Database } from '@/server/db/pool';
 import { getOnlyRow } from '@/server/db/statements';
-import type { Transaction } from '@/server/db/transaction';
-import { ProblemError, requireRecord } from '@/server/http/problems';
+import type { Transaction, UserTransaction } from '@/server/db/transaction';
+import { ProblemError } from '@/server/http/problems';
+import {
+  recordAuditEntry,
+  recordFieldChanges,
+  type AuditedTransaction,
+} from '@/server/modules/audit/service';
+import { removeAuthenticator } from '@/server/modules/auth/authenticators';
+import { assertPasswordAllowed } from '@/server/modules/auth/passwordPolicy';
 import { hashPassword } from '@/server/modules/auth/passwords';
 import { deleteUserSessions } from '@/server/modules/auth/sessions';
 
-import { userColumns } from './queries';
+import { getUser, userColumns } from './queries';
 import { users } from './tables';
 
-export async function insertUser(db: Database, { password, ...profile }: CreateUser): Promise<User> {
+export async function insertUser(
+  db: Database,
+  { password, ...profile }: CreateUser,
+  actor: User | null = null,
+): Promise<User> {
+  await assertPasswordAllowed(db, password, profile);
   const passwordHash = await hashPassword(password);
-  return getOnlyRow(
+  const user = getOnlyRow(
     await db
       .insert(users)
       .values({ ...profile, passwordHash })
       .returning(userColumns),
   );
+  await recordFieldChanges({ db, actor }, 'user_created', {
+    after: user,
+    fields: ['username', 'role', 'homeLocationId'],
+  });
+  return user;
 }
 
 export async function createUser(tx: Transaction, input: CreateUser): Promise<User> {
-  const user = await insertUser(tx.db, input);
+  const user = await insertUser(tx.db, input, tx.actor);
   tx.recordChange('user', user.id);
   return user;
 }
 
+/** A manager's own credentials change only through the routes that ask for the current password. */
+function assertOtherUser({ actor }: AuditedTransaction, id: string): void {
+  if (actor?.id !== id) return;
+  throw new ProblemError({
+    code: 'own_credentials',
+    detail: `user ${id} is the caller; use the /auth routes`,
+  });
+}
+
 export async function updateUser(
-  tx: Transaction,
+  tx: AuditedTransaction,
   id: string,
   { password, ...profile }: UpdateUser,
 ): Promise<User> {
-  const passwordHash = password === undefined ? undefined : await hashPassword(password);
   // Without the lock, two managers could each deactivate the other.
   await tx.db.execute(sql`select pg_advisory_xact_lock(hashtext('loadbay_users'))`);
-  const [storedUser] = await tx.db.select({ active: users.active }).from(users).where(eq(users.id, id));
-  const wasActive = requireRecord(storedUser, 'user', id).active;
+  const before = await getUser(tx.db, id);
+  let passwordHash: string | undefined;
+  if (password !== undefined) {
+    assertOtherUser(tx, id);
+    await assertPasswordAllowed(tx.db, password, { ...before, ...profile });
+    passwordHash = await hashPassword(password);
+    await recordAuditEntry(tx, 'password_reset', before);
+  }
   const user = getOnlyRow(
     await tx.db
       .update(users)
@@ -50,8 +81,39 @@ export async function updateUser(
     throw new ProblemError({ code: 'last_manager', detail: `user ${id} is the last active manager` });
   }
   // A deactivated user's sessions stay, to be answered with `deactivated`; reactivation must not revive them.
-  if (passwordHash || (user.active && !wasActive)) await deleteUserSessions(tx, id);
+  if (passwordHash || (user.active && !before.active)) await deleteUserSessions(tx, id);
+  await recordFieldChanges(tx, 'user_updated', {
+    before,
+    after: user,
+    fields: ['name', 'username', 'role', 'homeLocationId', 'active'],
+  });
   tx.recordChange('user', id);
+  return user;
+}
+
+export async function changeOwnPassword(
+  tx: UserTransaction,
+  newPassword: string,
+  sessionId: string,
+): Promise<void> {
+  await assertPasswordAllowed(tx.db, newPassword, tx.actor, 'newPassword');
+  const passwordHash = await hashPassword(newPassword);
+  await tx.db.update(users).set({ passwordHash }).where(eq(users.id, tx.actor.id));
+  await deleteUserSessions(tx, tx.actor.id, { exceptSessionId: sessionId });
+  await recordAuditEntry(tx, 'password_changed', tx.actor);
+}
+
+export async function endUserSessions(tx: Transaction, id: string, exceptSessionId: string): Promise<User> {
+  const user = await getUser(tx.db, id);
+  await deleteUserSessions(tx, id, { exceptSessionId });
+  await recordAuditEntry(tx, 'sessions_ended', user);
+  return user;
+}
+
+export async function resetUserAuthenticator(tx: Transaction, id: string): Promise<User> {
+  assertOtherUser(tx, id);
+  const user = await getUser(tx.db, id);
+  await removeAuthenticator(tx, user);
   return user;
 }
 

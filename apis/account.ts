@@ -1,0 +1,5 @@
+import { accountEndpoints } from '@/domain/auth/accountEndpoints';
+
+import { apiClient } from './client';
+
+export const accountApi = apiClient.bindEndpoints(accountEndpoints);

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { AccountScreen } from '@/components/account';
+
+export default function AccountRoute(): ReactNode {
+  return <AccountScreen />;
+}

@@ -1,0 +1,70 @@
+import { useState, type ReactNode } from 'react';
+
+import { FormSheet, FormTextField } from '@/components/core';
+import { fullProofSchema } from '@/domain/auth/accountSchemas';
+import { useRemoveOwnAuthenticator, useReplaceRecoveryCodes } from '@/hooks/useAccount';
+import { useZodForm } from '@/hooks/useZodForm';
+import { createSheetSubmitOptions } from '@/lib/validation/sheetSubmitOptions';
+
+import { codeProps, currentPasswordProps } from './fieldProps';
+import { RecoveryCodesSheet } from './RecoveryCodesSheet';
+
+const sheetTexts = {
+  replaceCodes: {
+    title: 'New recovery codes',
+    subtitle: 'Your old ones will stop working.',
+    submitLabel: 'Make new codes',
+  },
+  remove: {
+    title: 'Remove sign-in code',
+    subtitle: 'Your other devices will be signed out.',
+    submitLabel: 'Remove code',
+  },
+};
+
+/** The changes that need both the password and a code. */
+export function AuthenticatorChangeSheet({
+  change,
+  onClose,
+}: {
+  change: keyof typeof sheetTexts;
+  onClose: () => void;
+}): ReactNode {
+  const replaceRecoveryCodes = useReplaceRecoveryCodes();
+  const removeAuthenticator = useRemoveOwnAuthenticator();
+  const [recoveryCodes, setRecoveryCodes] = useState<string[]>();
+  const form = useZodForm(fullProofSchema, { password: '', code: '' });
+  const { control } = form;
+
+  const handleSubmit = form.handleSubmit(async (body) => {
+    const options = createSheetSubmitOptions(form);
+    if (change === 'replaceCodes')
+      setRecoveryCodes((await replaceRecoveryCodes.submit({ body }, options))?.recoveryCodes);
+    else if (await removeAuthenticator.submit({ body }, options)) onClose();
+  });
+
+  if (recoveryCodes) return <RecoveryCodesSheet codes={recoveryCodes} onClose={onClose} />;
+  return (
+    <FormSheet
+      {...sheetTexts[change]}
+      control={control}
+      isDestructive={change === 'remove'}
+      onSubmit={handleSubmit}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="password"
+        {...currentPasswordProps}
+        onSubmitEditing={() => form.setFocus('code')}
+      />
+      <FormTextField
+        control={control}
+        name="code"
+        {...codeProps}
+        hint="From your authenticator app, or a recovery code."
+        onSubmitEditing={() => void handleSubmit()}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,114 @@
+import { round } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+
+import {
+  Banner,
+  Button,
+  ButtonGroup,
+  FormChoiceChips,
+  FormNumberField,
+  FormSheet,
+  FormTextField,
+  Row,
+  Section,
+  Stack,
+} from '@/components/core';
+import { useServices } from '@/context/ServicesProvider';
+import { createLocationSchema, type Location } from '@/domain/locations/schemas';
+import type { Position } from '@/domain/planning/travel';
+import { useCreateLocation, useUpdateLocation } from '@/hooks/useLocations';
+import { useZodForm } from '@/hooks/useZodForm';
+import { createEnumOptions } from '@/lib/format';
+import { showToast } from '@/lib/toast';
+import { createSheetSubmitOptions } from '@/lib/validation/sheetSubmitOptions';
+
+const fixFailureMessages = {
+  denied: "Loadbay isn't allowed to use this device's position. Enter it instead.",
+  unavailable: "This device couldn't find its position. Try again, or enter it instead.",
+};
+
+/** Edits `location`, or creates one. Mount it only while it is open. */
+export function LocationSheet({
+  location,
+  onClose,
+}: {
+  location?: Location;
+  onClose: () => void;
+}): ReactNode {
+  const locationService = useServices().location;
+  const createLocation = useCreateLocation();
+  const updateLocation = useUpdateLocation();
+  const [fixStatus, setFixStatus] = useState<'pending' | 'available' | 'denied' | 'unavailable'>();
+  const form = useZodForm(createLocationSchema, location ?? { name: '', address: '', type: 'warehouse' });
+  const { control } = form;
+
+  function setPosition(position: Position): void {
+    for (const field of ['lat', 'lng'] as const)
+      form.setValue(field, round(position[field], 6), { shouldDirty: true, shouldValidate: true });
+  }
+
+  async function readDevicePosition(): Promise<void> {
+    setFixStatus('pending');
+    const result = await locationService.getCurrentFix();
+    setFixStatus(result.status);
+    if (result.status === 'available') setPosition(result.fix);
+  }
+
+  const handleSubmit = form.handleSubmit(async (body) => {
+    const options = createSheetSubmitOptions(form);
+    const savedLocation = location
+      ? await updateLocation.submit({ params: { id: location.id }, body }, options)
+      : await createLocation.submit({ body }, options);
+    if (!savedLocation) return;
+    showToast({ title: 'Location saved' });
+    onClose();
+  });
+
+  return (
+    <FormSheet
+      title={location ? 'Edit location' : 'New location'}
+      control={control}
+      submitLabel="Save location"
+      onSubmit={handleSubmit}
+      onClose={onClose}
+    >
+      <FormTextField control={control} name="name" label="Name" placeholder="Main warehouse" />
+      <FormChoiceChips
+        control={control}
+        name="type"
+        label="Type"
+        options={createEnumOptions(['warehouse', 'store'])}
+      />
+      <FormTextField
+        control={control}
+        name="address"
+        label="Address"
+        autoComplete="street-address"
+        multiline
+      />
+      <Section title="Position" variant="plain" caption="Routes start here, and it sets the local weather.">
+        <ButtonGroup>
+          <Button
+            variant="secondary"
+            isCompact
+            icon="my-location"
+            label="I'm here now"
+            isLoading={fixStatus === 'pending'}
+            onPress={() => void readDevicePosition()}
+          />
+        </ButtonGroup>
+        {(fixStatus === 'denied' || fixStatus === 'unavailable') && (
+          <Banner tone="warning" message={fixFailureMessages[fixStatus]} />
+        )}
+        <Row gap="md" align="start">
+          <Stack isFlexible>
+            <FormNumberField control={control} name="lat" label="Latitude" isDecimal isSigned />
+          </Stack>
+          <Stack isFlexible>
+            <FormNumberField control={control} name="lng" label="Longitude" isDecimal isSigned />
+          </Stack>
+        </Row>
+      </Section>
+    </FormSheet>
+  );
+}

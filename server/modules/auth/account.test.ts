@@ -1,0 +1,71 @@
+import { expect, test } from 'vitest';
+
+import { signInClient, TEST_PASSWORD as password } from '@/tests/helpers/company';
+import { setUpTestCompany } from '@/tests/helpers/server';
+
+const newPassword = 'otter lantern gravel';
+
+const company = await setUpTestCompany();
+const { manager } = company;
+await manager.patch('/company', { name: 'Kiln and Clay' });
+
+async function getSessionStatuses(...clients) {
+  const replies = await Promise.all(clients.map((client) => client.sendRequest('GET', '/auth/me')));
+  return replies.map((reply) => reply.status);
+}
+
+test.each([
+  ['Password1', 'common_password'],
+  ['qwertyuiop', 'common_password'],
+  ['xyxyxyxyxyxy', 'common_password'],
+  ['Loadbay2030', 'predictable_password'],
+  ['p.lindqvist1', 'predictable_password'],
+  ['Lindqvist99!', 'predictable_password'],
+  ['KilnAndClay1', 'predictable_password'],
+])('the password %s is refused as %s', async (weakPassword, code) => {
+  const user = { username: 'p.lindqvist', name: 'Pia Lindqvist', role: 'driver', password: weakPassword };
+  await expect(manager.post('/users', user)).rejects.toMatchObject({
+    status: 422,
+    errors: [{ field: 'password', code }],
+  });
+});
+
+test('a password change needs the current password and ends the other sessions', async () => {
+  const client = await company.createUserClient('driver', 'changing');
+  const otherClient = await signInClient(company, 'changing');
+  await expect(client.post('/auth/password', { password: 'incorrect', newPassword })).rejects.toMatchObject({
+    errors: [{ field: 'password', code: 'incorrect_password' }],
+  });
+  await expect(client.post('/auth/password', { password, newPassword: 'iloveyou' })).rejects.toMatchObject({
+    errors: [{ field: 'newPassword', code: 'common_password' }],
+  });
+  await client.post('/auth/password', { password, newPassword });
+  await expect(signInClient(company, 'changing')).rejects.toMatchObject({ status: 401 });
+  const newClient = await signInClient(company, 'changing', newPassword);
+  expect(await getSessionStatuses(client, otherClient, newClient)).toEqual([200, 401, 200]);
+});
+
+test("a manager's own credentials cannot be reset without the current password", async () => {
+  const path = `/users/${manager.user.id}`;
+  await expect(manager.patch(path, { password: newPassword })).rejects.toMatchObject({
+    code: 'own_credentials',
+  });
+  await expect(manager.post(`${path}/reset-code`)).rejects.toMatchObject({ code: 'own_credentials' });
+});
+
+test("a user lists and ends only their own sessions, and a manager ends anyone's", async () => {
+  const { driver, office } = company;
+  const secondClient = await signInClient(company, 'driver');
+  const thirdClient = await signInClient(company, 'driver');
+  const { sessions } = await secondClient.get('/auth/security');
+  expect(sessions.map((session) => session.isCurrent)).toEqual([true, false, false]);
+
+  await office.post('/auth/sessions/end', { password, sessionId: sessions[0].id });
+  expect(await getSessionStatuses(secondClient)).toEqual([200]);
+  await driver.post('/auth/sessions/end', { password, sessionId: sessions[0].id });
+  expect(await getSessionStatuses(driver, secondClient, thirdClient)).toEqual([200, 401, 200]);
+  await driver.post('/auth/sessions/end', { password });
+  expect(await getSessionStatuses(driver, thirdClient)).toEqual([200, 401]);
+  await manager.post(`/users/${driver.user.id}/end-sessions`);
+  expect(await getSessionStatuses(driver, office)).toEqual([401, 200]);
+});

@@ -1,0 +1,35 @@
+import { once } from 'es-toolkit';
+
+import type { User } from '@/domain/users/schemas';
+import type { Database } from '@/server/db/pool';
+import { createInputError } from '@/server/http/problems';
+import { getCompany } from '@/server/modules/company/queries';
+
+/** A password must have this many characters besides a context word, which refuses `loadbay2030`. */
+const MIN_REMAINING_LENGTH = 5;
+
+const loadCommonPasswords = once(async () => {
+  const { dictionary } = await import('@zxcvbn-ts/language-common');
+  return new Set(dictionary['passwords-common']);
+});
+
+/** Refuses a common password, and one that is little more than the user's, company's or app's name. */
+export async function assertPasswordAllowed(
+  db: Database,
+  password: string,
+  { username, name }: Pick<User, 'username' | 'name'>,
+  field = 'password',
+): Promise<void> {
+  const text = password.normalize('NFKC').toLowerCase();
+  if ((await loadCommonPasswords()).has(text) || /^(.{1,4})\1+$/su.test(text))
+    throw createInputError([{ field, code: 'common_password', detail: 'is a commonly used password' }]);
+
+  const contextWords = ['loadbay', username, name, (await getCompany(db)).name ?? ''].flatMap((phrase) => {
+    const words = phrase.toLowerCase().split(/\s+/);
+    return [...words, words.join(''), words.join(' ')];
+  });
+  if (contextWords.some((word) => text.replaceAll(word, '').length < MIN_REMAINING_LENGTH)) {
+    const detail = 'is too similar to the username or to the name of the user, company or app';
+    throw createInputError([{ field, code: 'predictable_password', detail }]);
+  }
+}
