@@ -5,6 +5,7 @@ import { createTestFeed, STAND_IN_ENVIRONMENT } from '@/tests/helpers/imports';
 import { advanceOrder, createTestProduct } from '@/tests/helpers/records';
 
 import { test as baseTest, expect } from './fixtures';
+import { chooseExport } from './importSteps';
 
 const test = baseTest.extend({
   serverEnvironment: STAND_IN_ENVIRONMENT,
@@ -22,14 +23,6 @@ const test = baseTest.extend({
 
 function clickButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
-}
-
-async function chooseExport(page: Page, text: string) {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await clickButton(page, 'Upload an export');
-  await (
-    await chooserPromise
-  ).setFiles({ name: 'orders.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
 }
 
 test('acceptance check 2: of 3 marketplace orders with one already imported, 2 are imported as new', async ({
