@@ -80,4 +80,13 @@ export function createAppConfig(imageDirectory) {
   };
 }
 
-export default createAppConfig('./assets/images');
+export default function createProductionConfig() {
+  const config = createAppConfig('./assets/images');
+  const { apiBaseUrl } = config.extra;
+  if (!/^(https:\/)?\//.test(apiBaseUrl)) throw new Error(`API_URL ${apiBaseUrl} must start with https://`);
+  config.ios.infoPlist = {
+    ...config.ios.infoPlist,
+    NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
+  };
+  return config;
+}

@@ -1,13 +1,14 @@
 import { getDefaultConfig } from 'expo/metro-config.js';
 
-import appConfig from './app.config.js';
+import { createAppConfig } from './app.config.js';
 
 export function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.resolver.assetExts.push('wasm');
   config.watchFolders = [import.meta.dirname];
   // The web build inlines the app config into expo-constants, and Metro's cache key does not cover it.
-  config.cacheVersion = JSON.stringify([appConfig.version, appConfig.extra]);
+  const { version, extra } = createAppConfig('.');
+  config.cacheVersion = JSON.stringify([version, extra]);
   return config;
 }
 

@@ -10,6 +10,7 @@ import { createDatabase } from './db/pool';
 import { createChangePublisher } from './events/changePublisher';
 import { startSocketHub } from './events/socketHub';
 import { createApiRouter, type Router } from './http/apiRouter';
+import { createMetrics } from './http/metrics';
 import { createOpenApiRoute } from './http/openApi';
 import { startJobRunner } from './jobs/runner';
 import { jobHandlers, routes } from './modules';
@@ -24,7 +25,7 @@ export interface App {
 
 /** Migrates the database, starts the job runner and builds the API. */
 export async function createApp(dependencies: ServerDependencies): Promise<App> {
-  const { pool, logger, adapters } = dependencies;
+  const { config, pool, logger, adapters } = dependencies;
   await migrateDatabase(pool);
 
   const { publishChanges, flushChanges } = createChangePublisher(pool, logger);
@@ -32,6 +33,7 @@ export async function createApp(dependencies: ServerDependencies): Promise<App> 
     ...dependencies,
     db: createDatabase(pool),
     jobHandlers: new Map(jobHandlers.map((handler) => [handler.name, handler])),
+    metrics: config.METRICS_TOKEN ? createMetrics(pool, config.METRICS_TOKEN) : null,
     publishChanges,
   };
   const jobRunner = await startJobRunner(context);
@@ -42,6 +44,7 @@ export async function createApp(dependencies: ServerDependencies): Promise<App> 
     `/api${EVENT_SOCKET_PATH}`,
     upgradeWebSocket(() => ({ onOpen: (_, { raw }) => socketHub.acceptSocket(raw as WebSocket) })),
   );
+  if (context.metrics) router.route('/api/metrics', context.metrics.router);
   router.route('/api', createApiRouter(context, [...routes, createOpenApiRoute(routes)]));
 
   return {

@@ -16,6 +16,10 @@ export const serverConfigSchema = databaseConfigSchema.extend({
   PORT: portSchema.default(3000),
   SECRET_KEY: z.string().min(32),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  METRICS_TOKEN: z
+    .string()
+    .regex(/^[\w.~+/-]{32,}=*$/)
+    .optional(),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   OUTBOUND_ALLOWED_HOSTS: z
     .string()

@@ -7,6 +7,7 @@ import type { User } from '@/domain/users/schemas';
 import type { Adapters } from './adapters';
 import type { ServerConfig } from './config';
 import type { Database } from './db/pool';
+import type { Metrics } from './http/metrics';
 import type { JobHandler } from './jobs/job';
 
 /** What an entry point creates and hands to `createApp`. */
@@ -21,6 +22,8 @@ export interface ServerContext extends ServerDependencies {
   /** Runs each statement on any pooled connection. Writes use `runTransaction` instead. */
   db: Database;
   jobHandlers: ReadonlyMap<string, JobHandler>;
+  /** Null without `METRICS_TOKEN`. */
+  metrics: Metrics | null;
   publishChanges: (events: readonly ChangeEvent[]) => void;
 }
 

@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type Logger } from 'pino';
+import { pino, type DestinationStream, type Logger } from 'pino';
 
 /** Omits Drizzle's bound parameters and every custom property, which can hold secrets or customer data. */
 function serializeError(error: unknown): object {
@@ -9,6 +9,6 @@ function serializeError(error: unknown): object {
   return { type: error.name, code, message: error.message, stack: error.stack };
 }
 
-export function createLogger(level: string): Logger {
-  return pino({ level, serializers: { error: serializeError } });
+export function createLogger(level: string, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { error: serializeError } }, destination);
 }

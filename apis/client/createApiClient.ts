@@ -2,7 +2,12 @@ import axios, { AxiosError, isAxiosError, isCancel } from 'axios';
 import { mapValues } from 'es-toolkit';
 
 import { buildEndpointUrl, type Endpoint } from '@/domain/api/endpoint';
-import { IDEMPOTENCY_KEY_HEADER, SERVER_TIME_HEADER } from '@/domain/api/headers';
+import {
+  API_VERSION,
+  API_VERSION_HEADER,
+  IDEMPOTENCY_KEY_HEADER,
+  SERVER_TIME_HEADER,
+} from '@/domain/api/headers';
 import type { Problem } from '@/domain/api/problems';
 import { isSessionProblem, TransportError } from '@/lib/errors';
 
@@ -68,6 +73,7 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
         url: buildEndpointUrl(endpoint, request),
         data: createRequestBody(endpoint, request),
         headers: {
+          [API_VERSION_HEADER]: API_VERSION,
           ...options.headers,
           ...(token && { authorization: `Bearer ${token}` }),
           ...(idempotencyKey && { [IDEMPOTENCY_KEY_HEADER]: idempotencyKey }),

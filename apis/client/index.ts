@@ -1,5 +1,7 @@
+import { problemStatuses } from '@/domain/api/problems';
 import { apiBaseUrl } from '@/lib/apiBaseUrl';
 import { reportReachability } from '@/lib/connectivity';
+import { useCompatibilityStore } from '@/store/compatibility';
 import { serverClock } from '@/store/serverClock';
 import { endSession, useSessionStore } from '@/store/session';
 
@@ -11,7 +13,8 @@ export const apiClient = createApiClient({
   onUnauthorized: ({ code }) => endSession(code === 'deactivated' ? 'deactivated' : 'expired'),
   onReply: (reply) => {
     serverClock.recordSample(reply);
-    reportReachability(reply.status !== 503);
+    reportReachability(reply.status !== problemStatuses.service_unavailable);
+    useCompatibilityStore.setState({ isUpdateRequired: reply.status === problemStatuses.update_required });
   },
   onUnreachable: () => reportReachability(false),
 });

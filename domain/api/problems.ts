@@ -18,6 +18,7 @@ const generalProblemStatuses = {
   payload_too_large: 413,
   invalid_input: 422,
   idempotency_key_reused: 422,
+  update_required: 426,
   throttled: 429,
   internal_error: 500,
   service_unavailable: 503,

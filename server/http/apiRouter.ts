@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import type { HttpBindings } from '@hono/node-server';
-import { sortBy } from 'es-toolkit';
+import { round, sortBy } from 'es-toolkit';
 import { Hono, type Context } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 
-import type { Endpoint } from '@/domain/api/endpoint';
+import { API_VERSION_HEADER } from '@/domain/api/headers';
 import { ON_BEHALF_OF_HEADER } from '@/domain/sync/headers';
 import type { ServerContext } from '@/server/context';
 
@@ -13,10 +12,9 @@ import { authorizeRequest } from './authorization';
 import { convertToProblem } from './errorMapping';
 import { ProblemError } from './problems';
 import { readRequestInput } from './requestInput';
+import { assertApiVersion, assertBodySize, assertFileRequestRate } from './requestLimits';
 import { createProblemResponse, createSuccessResponse } from './responses';
 import type { Route } from './route';
-
-const MAX_JSON_BODY_BYTES = 1024 * 1024;
 
 export type Router = Hono<{ Bindings: HttpBindings }>;
 type HttpContext = Context<{ Bindings: HttpBindings }, string>;
@@ -28,20 +26,7 @@ function getClientAddress(http: HttpContext, trustedProxyCount: number): string 
   return forwardedAddress?.trim() ?? http.env.incoming.socket.remoteAddress ?? '';
 }
 
-async function assertBodySize(http: HttpContext, endpoint: Endpoint): Promise<void> {
-  const maxBytes = endpoint.upload?.maxBytes ?? MAX_JSON_BODY_BYTES;
-  function throwSizeError(): never {
-    const detail = `request body exceeds ${maxBytes} bytes`;
-    throw new ProblemError({ code: 'payload_too_large', detail, data: { maxBytes } });
-  }
-  if (Number(http.req.header('content-length')) > maxBytes) throwSizeError();
-  // `bodyLimit` wraps the body in a web stream, which is slow and prevents draining a refused body.
-  if (http.req.header('transfer-encoding')) {
-    await bodyLimit({ maxSize: maxBytes, onError: throwSizeError })(http, () => Promise.resolve());
-  }
-}
-
-/** The sequence that every request passes: session, permission, size, validation, handler, reply, log. */
+/** The sequence that every request passes: version, session, permission, limits, validation, handler, reply, log. */
 async function handleRequest(context: ServerContext, route: Route, http: HttpContext): Promise<Response> {
   const { endpoint } = route;
   const startedAt = performance.now();
@@ -49,8 +34,10 @@ async function handleRequest(context: ServerContext, route: Route, http: HttpCon
   let userId: string | undefined;
   let response: Response;
   try {
+    assertApiVersion(http.req.header(API_VERSION_HEADER));
     const session = await authorizeRequest(context.db, endpoint, http.req.header('authorization'));
     userId = session?.user.id;
+    if (userId) await assertFileRequestRate(context.pool, endpoint, userId);
     await assertBodySize(http, endpoint);
     const { input, idempotency } = await readRequestInput(endpoint, http.req);
     const clientAddress = getClientAddress(http, context.config.TRUSTED_PROXY_COUNT);
@@ -62,7 +49,7 @@ async function handleRequest(context: ServerContext, route: Route, http: HttpCon
       clientAddress,
       onBehalfOfUserId,
     });
-    response = createSuccessResponse(endpoint, reply, requestId);
+    response = createSuccessResponse(endpoint, reply, requestId, http.req.header('accept-encoding'));
   } catch (error) {
     const problem = convertToProblem(error);
     if (problem.status >= 500)
@@ -70,11 +57,10 @@ async function handleRequest(context: ServerContext, route: Route, http: HttpCon
     response = createProblemResponse(problem, requestId);
   }
   // The URL is not logged, because a search term is customer data.
-  const durationMs = Math.round(performance.now() - startedAt);
-  context.logger.info(
-    { requestId, endpoint: endpoint.name, status: response.status, userId, durationMs },
-    'request',
-  );
+  const durationMs = round(performance.now() - startedAt, 1);
+  const summary = { requestId, endpoint: endpoint.name, status: response.status, userId, durationMs };
+  context.logger.info(summary, 'request');
+  context.metrics?.recordRequest(summary);
   return response;
 }
 

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { serve } from '@hono/node-server';
@@ -11,6 +12,11 @@ import type { Router } from './apiRouter';
 /** A client sends only its session token. */
 const MAX_SOCKET_MESSAGE_BYTES = 1_024;
 
+/** Longer than the idle timeout of common proxies, so that the proxy closes a connection first. */
+const KEEP_ALIVE_TIMEOUT_MS = 125_000;
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+const SHUTDOWN_POLL_INTERVAL_MS = 20;
+
 interface Listener {
   port: number;
   /** Stops accepting connections, closes the WebSockets and waits for the requests in progress. */
@@ -19,7 +25,13 @@ interface Listener {
 
 export async function startListener(router: Router, hostname: string, port: number): Promise<Listener> {
   const socketServer = new WebSocketServer({ noServer: true, maxPayload: MAX_SOCKET_MESSAGE_BYTES });
-  const server = serve({ fetch: router.fetch, hostname, port, websocket: { server: socketServer } });
+  const server = serve({
+    fetch: router.fetch,
+    hostname,
+    port,
+    websocket: { server: socketServer },
+  }) as Server;
+  server.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
   await once(server, 'listening');
   return {
     port: (server.address() as AddressInfo).port,
@@ -31,7 +43,13 @@ export async function startListener(router: Router, hostname: string, port: numb
         // A phone without signal would never answer the closing handshake.
         socket.terminate();
       }
+      // `close` ends only the connections that are idle at that instant.
+      server.prependListener('request', (_, response) => response.setHeader('connection', 'close'));
+      const idleTimer = setInterval(() => server.closeIdleConnections(), SHUTDOWN_POLL_INTERVAL_MS);
+      const deadlineTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
       await closed;
+      clearInterval(idleTimer);
+      clearTimeout(deadlineTimer);
     },
   };
 }

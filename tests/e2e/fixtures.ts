@@ -29,6 +29,9 @@ interface TestFixtures {
 
 function collectFailures(context: BrowserContext, failures: string[]) {
   context.on('weberror', (webError) => failures.push(`uncaught exception: ${webError.error().stack}`));
+  context.on('console', (message) => {
+    if (message.text().includes('Content Security Policy')) failures.push(message.text());
+  });
   context.on('request', (request) => {
     const { protocol, hostname } = new URL(request.url());
     if (protocol.startsWith('http') && hostname !== '127.0.0.1')

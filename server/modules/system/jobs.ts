@@ -6,6 +6,16 @@ import { defineJob, handleJob } from '@/server/jobs/job';
 import { idempotencyKeys } from './tables';
 
 export const systemJobHandlers = [
+  // graphile-worker itself keeps the jobs of a killed instance locked for four hours.
+  handleJob(
+    defineJob('unlock_abandoned_jobs', z.unknown()),
+    async ({ db }) => {
+      await db.execute(sql`
+        select graphile_worker.force_unlock_workers(array(
+          select locked_by from graphile_worker.jobs where locked_at < now() - interval '5 minutes'))`);
+    },
+    { schedule: '* * * * *' },
+  ),
   handleJob(
     defineJob('prune_idempotency_keys', z.unknown()),
     async ({ db }) => {

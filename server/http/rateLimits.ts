@@ -1,0 +1,34 @@
+import type { Pool } from 'pg';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+
+import { ProblemError } from './problems';
+
+/** Counts in PostgreSQL, so that a limit holds across instances. */
+export function createRateLimiter(
+  pool: Pool,
+  keyPrefix: string,
+  points: number,
+  durationSeconds: number,
+): RateLimiterPostgres {
+  return new RateLimiterPostgres({
+    storeClient: pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    duration: durationSeconds,
+    keyPrefix,
+    points,
+  });
+}
+
+/** Converts the rejection of a limiter's `consume` to a `throttled` problem. */
+export function throwThrottledError(rejection: unknown): never {
+  if (!(rejection instanceof RateLimiterRes)) throw rejection;
+  const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);
+  throw new ProblemError({
+    code: 'throttled',
+    detail: `rate limit exceeded; retry after ${retryAfterSeconds} s`,
+    data: { retryAfterSeconds },
+  });
+}

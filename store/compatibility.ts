@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** `isUpdateRequired` follows the server's latest reply. */
+export const useCompatibilityStore = create(() => ({ isUpdateRequired: false }));
