@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { memo, useCallback, type ReactNode } from 'react';
 
-import { Avatar, EmptyState, ListRow, PagedList } from '@/components/core';
+import { Avatar, EmptyState, ListRow, PagedList, type MenuAction } from '@/components/core';
 import type { Customer } from '@/domain/customers/schemas';
 import { useCustomers } from '@/hooks/useCustomers';
 
@@ -10,6 +10,7 @@ interface CustomerListProps {
   selectedId?: string;
   onSelect: (customer: Customer) => void;
   onCreate: () => void;
+  importAction?: MenuAction;
 }
 
 interface CustomerRowProps extends Pick<CustomerListProps, 'onSelect'> {
@@ -42,7 +43,13 @@ function getCustomerKey(customer: Customer): string {
   return customer.id;
 }
 
-export function CustomerList({ search, selectedId, onSelect, onCreate }: CustomerListProps): ReactNode {
+export function CustomerList({
+  search,
+  selectedId,
+  onSelect,
+  onCreate,
+  importAction,
+}: CustomerListProps): ReactNode {
   const query = useCustomers(search);
   const renderCustomer = useCallback(
     (customer: Customer) => (
@@ -63,6 +70,7 @@ export function CustomerList({ search, selectedId, onSelect, onCreate }: Custome
       icon="people"
       title="No customers yet"
       message="Customers also arrive with imported orders."
+      secondaryAction={importAction}
       action={{ label: 'Add a customer', icon: 'person-add', onPress: onCreate }}
     />
   );

@@ -1,8 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 
-import { IconButton, SearchBar, SplitView } from '@/components/core';
+import { ActionMenu, IconButton, SearchBar, SplitView } from '@/components/core';
 import { ScreenLayout } from '@/components/shell';
+import { useExportAction, useImportAction } from '@/components/spreadsheets';
 import type { Customer } from '@/domain/customers/schemas';
 import { useResponsive } from '@/hooks/useResponsive';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
@@ -19,6 +20,8 @@ export function CustomersScreen(): ReactNode {
   const { isDesktop } = useResponsive();
   const { selectedId, selectItem } = useSplitSelection(getCustomerHref);
   const selectCustomer = useCallback((customer: Customer) => selectItem(customer.id), [selectItem]);
+  const importAction = useImportAction('customers');
+  const exportAction = useExportAction('exportCustomers', { query: { search } });
 
   function openNewCustomer(): void {
     router.push({ pathname: '/customer/new', params: search ? { search } : {} });
@@ -38,12 +41,19 @@ export function CustomersScreen(): ReactNode {
   return (
     <SplitView
       list={
-        <ScreenLayout title="Customers" backHref="/more" toolbar={toolbar} isScrollable={false}>
+        <ScreenLayout
+          title="Customers"
+          backHref="/more"
+          actions={<ActionMenu actions={[importAction, exportAction]} />}
+          toolbar={toolbar}
+          isScrollable={false}
+        >
           <CustomerList
             search={search}
             selectedId={selectedId}
             onSelect={selectCustomer}
             onCreate={openNewCustomer}
+            importAction={importAction}
           />
         </ScreenLayout>
       }

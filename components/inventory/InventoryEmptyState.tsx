@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/core';
+import { useImportAction } from '@/components/spreadsheets';
 import type { InventoryFilters } from '@/domain/inventory/schemas';
 import { usePermission } from '@/hooks/useSession';
 
@@ -17,6 +18,8 @@ export function InventoryEmptyState({
   onClearFilters,
 }: InventoryEmptyStateProps): ReactNode {
   const canManage = usePermission('products.manage');
+  const productImportAction = useImportAction('products');
+  const stockImportAction = useImportAction('stock');
   const action = { label: 'Clear filters', variant: 'secondary', onPress: onClearFilters } as const;
   if (search) {
     return (
@@ -46,6 +49,7 @@ export function InventoryEmptyState({
         icon="place"
         title="Nothing stocked here"
         message="Count, receive or transfer stock to this location."
+        secondaryAction={stockImportAction}
         action={action}
       />
     );
@@ -56,6 +60,7 @@ export function InventoryEmptyState({
       title="No products yet"
       message={canManage ? 'Add what you sell, then count it in.' : 'The office or a manager can add them.'}
       action={canManage ? { label: 'Add a product', onPress: () => router.push('/product/new') } : undefined}
+      secondaryAction={productImportAction}
     />
   );
 }

@@ -12,6 +12,7 @@ import {
 } from '@/components/core';
 import { LocationFilterChip } from '@/components/locations';
 import { ScreenLayout } from '@/components/shell';
+import { useExportAction, useImportAction } from '@/components/spreadsheets';
 import type { InventoryFilters, InventoryItem } from '@/domain/inventory/schemas';
 import { useStockDrafts } from '@/hooks/inventory/useStockDrafts';
 import { useResponsive } from '@/hooks/useResponsive';
@@ -63,6 +64,13 @@ export function InventoryScreen(): ReactNode {
     // A search also finds what the location has never stocked.
     isStocked: (locationId !== undefined && !search && !isLowStock) || undefined,
   };
+  const query = { ...filters, search };
+  const fileActions = [
+    useImportAction('products'),
+    useImportAction('stock'),
+    useExportAction('exportInventory', { query }),
+    useExportAction('exportStock', { query }, 'Export stock by location', 'One row per product and location'),
+  ];
 
   const getProductHref = useCallback(
     (id: string): Href => ({ pathname: '/product/[id]', params: { id, locationId } }),
@@ -91,6 +99,7 @@ export function InventoryScreen(): ReactNode {
                 icon: 'archive',
                 onPress: () => setFlagParam('isArchived', true),
               },
+              ...fileActions,
             ]}
           />
         </>

@@ -39,6 +39,7 @@ export const menuSections: { title: string; entries: MenuEntry[] }[] = [
       },
       { title: 'Customers', icon: 'people', href: '/customers', permission: 'customers.manage' },
       { title: 'Returns', icon: 'assignment-return', href: '/returns', permission: 'warehouse.operate' },
+      { title: 'Import a spreadsheet', icon: 'upload-file', href: '/import', permission: 'products.manage' },
       { title: 'Map SKUs', icon: 'link', href: '/sku-mapping', permission: 'orders.manage' },
     ],
   },

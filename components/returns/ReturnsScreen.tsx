@@ -3,6 +3,7 @@ import { useCallback, type ReactNode } from 'react';
 
 import {
   ActionBar,
+  ActionMenu,
   Button,
   EmptyState,
   PagedList,
@@ -11,6 +12,7 @@ import {
   SplitView,
 } from '@/components/core';
 import { ScreenLayout } from '@/components/shell';
+import { useExportAction } from '@/components/spreadsheets';
 import type { CustomerReturn } from '@/domain/returns/schemas';
 import { useOrderScanner } from '@/hooks/returns/useOrderScanner';
 import { useQueuedCheckIns, useReturns } from '@/hooks/useReturns';
@@ -48,6 +50,7 @@ export function ReturnsScreen(): ReactNode {
   const { search = '' } = params;
   const view = views.find(({ value }) => value === params.view) ?? views[0];
   const query = useReturns(view.status, search);
+  const exportAction = useExportAction('exportReturns', { query: { status: view.status, search } });
   const queuedCheckIns = useQueuedCheckIns();
   const { selectedId, selectItem } = useSplitSelection(getReturnHref);
   useOrderScanner({
@@ -91,6 +94,7 @@ export function ReturnsScreen(): ReactNode {
       title="Returns"
       backHref="/more"
       isScrollable={false}
+      actions={<ActionMenu actions={[exportAction]} />}
       toolbar={
         <>
           <SearchBar

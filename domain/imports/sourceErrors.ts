@@ -19,7 +19,12 @@ export type FileProblem =
   | { code: 'unreadable_file' }
   | { code: 'malformed_json' }
   | { code: 'malformed_quotes'; row: number }
-  | { code: 'missing_columns'; columns: string[]; headers: string[] }
+  | {
+      code: 'missing_columns';
+      columns: string[];
+      headers: string[];
+      columnHeaders?: Partial<Record<string, string>>;
+    }
   | { code: 'duplicate_column'; column: string }
   | { code: 'ambiguous_sheet'; sheetNames: string[] }
   | { code: 'unknown_order_format' }
@@ -47,7 +52,22 @@ export type ValueProblemCode =
   /** The source marks a line as partly shipped without stating the remaining quantity. */
   | 'partly_shipped_line'
   /** The shop did not return the order's refunds, so the remaining quantities are unknown. */
-  | 'refunds_unavailable';
+  | 'refunds_unavailable'
+  | 'duplicate_row'
+  | 'code_in_use'
+  | 'tracking_no_in_use'
+  | 'unknown_product'
+  | 'unknown_location'
+  | 'unknown_order'
+  | 'unknown_carrier'
+  /** Several stored records have the name or number. */
+  | 'ambiguous_reference'
+  | 'archived_product'
+  | 'negative_stock'
+  | 'too_many_lines'
+  | 'order_closed'
+  | 'below_received'
+  | 'not_awaiting_label';
 
 /** Why one row or one order is refused. */
 export interface ValueProblem {

@@ -57,6 +57,21 @@ const valueMessages: Messages<string> = {
   conflicting_values: () => 'its rows disagree.',
   partly_shipped_line: () => "an item is partly shipped, and the export doesn't say how many are left.",
   refunds_unavailable: () => "the shop didn't send its refunds. The next fetch tries again.",
+  duplicate_row: ({ value }) => `${value ? `“${value}”` : 'this'} is already in an earlier row.`,
+  code_in_use: ({ value }) => `“${value}” belongs to another product.`,
+  tracking_no_in_use: ({ value }) => `“${value}” belongs to another order.`,
+  unknown_product: ({ value }) =>
+    `no product has ${value ? `the SKU “${value}”` : 'this SKU'}. Add or import it first.`,
+  unknown_location: ({ value }) => `there is no location called “${value}”.`,
+  unknown_order: ({ value }) => `there is no order “${value}”.`,
+  unknown_carrier: ({ value }) => `there is no carrier called “${value}”. Add it, or leave this column out.`,
+  ambiguous_reference: ({ value }) => `“${value}” has more than one match.`,
+  archived_product: ({ value }) => `“${value}” is archived.`,
+  negative_stock: ({ value }) => `stock of ${value} can't be counted. Use 0 or more.`,
+  too_many_lines: () => 'the order has too many products. Split it.',
+  order_closed: ({ value }) => `“${value}” is closed. Reopen it to change it.`,
+  below_received: ({ value }) => `“${value}” has already received more than the file orders.`,
+  not_awaiting_label: ({ value }) => `“${value}” is not packed and waiting for a carrier's label.`,
 } satisfies Messages<ValueProblemCode>;
 
 const connectionMessages: Messages<string> = {

@@ -7,6 +7,7 @@ import { accountRoutes } from './auth/accountRoutes';
 import { authJobHandlers } from './auth/jobs';
 import { authRoutes } from './auth/routes';
 import { companyRoutes } from './company/routes';
+import { csvExportRoutes } from './csvExports/routes';
 import { customerRoutes } from './customers/routes';
 import { dashboardJobHandlers } from './dashboard/jobs';
 import { dashboardRoutes } from './dashboard/routes';
@@ -34,6 +35,7 @@ import { returnInvariants } from './returns/invariants';
 import { returnRoutes } from './returns/routes';
 import { scanRoutes } from './scans/routes';
 import { syncJobHandlers } from './sync/jobs';
+import { spreadsheetImportRoutes } from './spreadsheetImports/routes';
 import { syncRoutes } from './sync/routes';
 import { systemJobHandlers } from './system/jobs';
 import { systemRoutes } from './system/routes';
@@ -45,6 +47,7 @@ export const routes: Route[] = [
   ...auditRoutes,
   ...authRoutes,
   ...companyRoutes,
+  ...csvExportRoutes,
   ...customerRoutes,
   ...dashboardRoutes,
   ...deliveryRoutes,
@@ -59,6 +62,7 @@ export const routes: Route[] = [
   ...purchasingRoutes,
   ...returnRoutes,
   ...scanRoutes,
+  ...spreadsheetImportRoutes,
   ...syncRoutes,
   ...systemRoutes,
   ...todoRoutes,

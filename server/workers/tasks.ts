@@ -12,6 +12,7 @@ const taskLoaders = {
   planFleet: async () => (await import('@/server/solver/planFleet')).planFleet,
   ...printingTaskLoaders,
   readOrderFile: async () => (await import('@/server/integrations/orderFiles/task')).runOrderFileTask,
+  readSpreadsheet: async () => (await import('@/server/integrations/spreadsheets/task')).readSpreadsheet,
 };
 
 export type TaskName = keyof typeof taskLoaders;

@@ -14,9 +14,17 @@ export interface EmptyStateProps {
   message?: string;
   tone?: Tone;
   action?: ButtonProps;
+  secondaryAction?: ButtonProps;
 }
 
-export function EmptyState({ icon, title, message, tone, action }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  tone,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactNode {
   return (
     <View style={styles.container}>
       <IconBox icon={icon} tone={tone} size="hero" />
@@ -31,6 +39,7 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
         ) : null}
       </Stack>
       {action && <Button isCompact {...action} style={styles.action} />}
+      {secondaryAction && <Button isCompact variant="text" {...secondaryAction} />}
     </View>
   );
 }

@@ -8,7 +8,6 @@ import {
   QueryView,
   RadioGroup,
   Sheet,
-  Text,
   type Option,
 } from '@/components/core';
 import { LocationField } from '@/components/locations';
@@ -21,7 +20,7 @@ import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { useOrderSources } from '@/hooks/useImports';
 import type { UploadFile } from '@/lib/files/types';
 
-import { dateOrderOptions, decimalSeparatorOptions } from '../notationOptions';
+import { NotationQuestions } from '../NotationQuestions';
 import { useOrderUpload, type UploadTarget } from './useOrderUpload';
 
 const UNLISTED_SHOP: Option = {
@@ -67,30 +66,12 @@ export function UploadOrdersSheet({ file, initialSourceId, onClose }: UploadOrde
   }
 
   const questions = (
-    <>
-      {ambiguousDate ? (
-        <>
-          <Text variant="bodyLarge">The date {ambiguousDate} can be read in two ways.</Text>
-          <RadioGroup
-            label="Dates in this file"
-            options={dateOrderOptions}
-            value={notation.dateOrder}
-            onChange={(dateOrder) => setNotation({ ...notation, dateOrder })}
-          />
-        </>
-      ) : null}
-      {ambiguousNumber ? (
-        <>
-          <Text variant="bodyLarge">The number {ambiguousNumber} can be read in two ways.</Text>
-          <RadioGroup
-            label="Numbers in this file"
-            options={decimalSeparatorOptions}
-            value={notation.decimalSeparator}
-            onChange={(decimalSeparator) => setNotation({ ...notation, decimalSeparator })}
-          />
-        </>
-      ) : null}
-    </>
+    <NotationQuestions
+      ambiguousDate={ambiguousDate}
+      ambiguousNumber={ambiguousNumber}
+      notation={notation}
+      onChange={setNotation}
+    />
   );
 
   const targetFields = (

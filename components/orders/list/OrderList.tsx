@@ -4,6 +4,7 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { EmptyState, IconButton, PagedList, SearchBar } from '@/components/core';
 import { ImportOrdersActions } from '@/components/imports';
 import { ScreenLayout } from '@/components/shell';
+import { OrderFileMenu } from '@/components/spreadsheets';
 import type { OrderSummary } from '@/domain/orders/schemas';
 import { useQueuedDispatchIds } from '@/hooks/useDispatch';
 import { useOrders } from '@/hooks/useOrders';
@@ -83,7 +84,12 @@ export function OrderList({ selectedId, onOpenOrder }: OrderListProps): ReactNod
     <ScreenLayout
       title="Sales Orders"
       isScrollable={false}
-      actions={canManage ? <IconButton icon="add" label="New order" onPress={openNewOrder} /> : null}
+      actions={
+        <>
+          <OrderFileMenu query={{ ...filters, search }} />
+          {canManage && <IconButton icon="add" label="New order" onPress={openNewOrder} />}
+        </>
+      }
       toolbar={
         <>
           <SearchBar

@@ -197,6 +197,12 @@ CREATE TABLE "connections" (
 	"version" integer DEFAULT 1 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "import_progress" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"processed_count" integer NOT NULL,
+	"record_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sku_mappings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"connection_id" uuid NOT NULL,
@@ -696,6 +702,7 @@ CREATE INDEX "products_search_text_index" ON "products" USING gin ("search_text"
 CREATE INDEX "stock_levels_low_stock_index" ON "stock_levels" USING btree ("location_id","product_id") WHERE is_low_stock;--> statement-breakpoint
 CREATE INDEX "stock_movements_product_id_occurred_at_id_index" ON "stock_movements" USING btree ("product_id","occurred_at","id");--> statement-breakpoint
 CREATE INDEX "stock_movements_source_id_index" ON "stock_movements" USING btree ("source_id");--> statement-breakpoint
+CREATE INDEX "stock_movements_invoicing_index" ON "stock_movements" USING btree ("occurred_at","id") WHERE type in ('dispatch', 'restock');--> statement-breakpoint
 CREATE INDEX "stock_movements_sales_index" ON "stock_movements" USING btree ("location_id","occurred_at","product_id","on_hand_delta") WHERE type in ('dispatch', 'restock', 'counter_sale');--> statement-breakpoint
 CREATE INDEX "transfer_lines_outstanding_index" ON "transfer_lines" USING btree ("product_id") WHERE qty_received < qty_sent;--> statement-breakpoint
 CREATE INDEX "transfers_sent_at_id_index" ON "transfers" USING btree ("sent_at","id");--> statement-breakpoint

@@ -5,6 +5,7 @@ import { createInstantConverter } from './dates';
 import { FileError } from './errors';
 import { cleanCell, hasContent, type Cell } from './grid';
 import { findHeader, normalizeName, type ColumnNames, type Header } from './header';
+import { getNumberReadings } from './numbers';
 import type { TableFile } from './tableFile';
 import { TableRow, type RowContext, type WidthProblem } from './tableRow';
 
@@ -62,6 +63,11 @@ function getColumnNames<Key extends string>(
   );
 }
 
+function isSumRow(cells: Cell[]): boolean {
+  const [label = '', ...sums] = cells.map((cell) => String(cleanCell(cell))).filter(Boolean);
+  return TOTAL_LABEL_PATTERN.test(label) && sums.every((text) => getNumberReadings(text, 'money').length > 0);
+}
+
 /** Collects the data rows, omitting empty rows, repeated headers, totals and footers. */
 function collectRecords<Key extends string>(header: Header<Key>, layout: TableLayout<Key>): RowRecord[] {
   const indexes = [...header.columnIndexes.values()];
@@ -75,6 +81,7 @@ function collectRecords<Key extends string>(header: Header<Key>, layout: TableLa
   }
 
   const records: RowRecord[] = [];
+  let lastSourceCells: Cell[] = [];
   header.grid.visitRows((sourceCells, rowNumber) => {
     if (rowNumber <= header.rowNumber) return;
     const cells = indexes.map((index) => cleanCell(sourceCells[index]));
@@ -82,8 +89,9 @@ function collectRecords<Key extends string>(header: Header<Key>, layout: TableLa
     if (isEmpty || cells.every((cell, index) => cell === headerCells[index]) || isFooter(sourceCells)) return;
     const hasContentBeyondHeader = sourceCells.slice(header.names.length).some(hasContent);
     records.push({ rowNumber, cells, sourceCellCount: sourceCells.length, hasContentBeyondHeader });
+    lastSourceCells = sourceCells;
   }, layout.hasLiteralQuotes ?? false);
-  return records;
+  return records.length > 1 && isSumRow(lastSourceCells) ? records.slice(0, -1) : records;
 }
 
 function createWidthValidator(
@@ -123,7 +131,12 @@ export function readTable<Key extends string>(
 
   const missingKeys = layout.requiredColumns.filter((key) => !header.columnIndexes.has(key));
   if (missingKeys.length > 0) {
-    throw new FileError({ code: 'missing_columns', columns: missingKeys.map(getColumnName), headers });
+    throw new FileError({
+      code: 'missing_columns',
+      columns: missingKeys.map(getColumnName),
+      headers,
+      columnHeaders,
+    });
   }
 
   const records = collectRecords(header, layout);

@@ -15,6 +15,8 @@ import { isAmbiguous, type Readings } from './readings';
 const MIN_ROUNDED_INTEGER = 1e15;
 /** The usual form of a number, which has one reading and needs no conversion. */
 const PLAIN_DECIMAL_PATTERN = /^\d{1,9}(?:\.\d\d?)?$/;
+/** The apostrophe that an export puts before text that would be read as a formula. */
+const FORMULA_ESCAPE_PATTERN = /^'(?='*[=+\-@])/;
 const BOOLEAN_KEYWORDS = {
   true: true,
   yes: true,
@@ -74,7 +76,7 @@ export class TableRow<Key extends string> {
     if (this.widthProblem) {
       throw new CellError({ code: this.widthProblem, row: this.rowNumber, column: null, value: null });
     }
-    return String(this.getCell(key)) || null;
+    return String(this.getCell(key)).replace(FORMULA_ESCAPE_PATTERN, '') || null;
   }
 
   /** Reads a SKU, barcode, postcode or phone number as text, keeping leading zeros. */

@@ -127,3 +127,10 @@ export const skuMappings = pgTable(
   },
   (table) => [uniqueIndex().on(table.itemHash, table.connectionId), index().on(table.createdAt, table.id)],
 );
+
+/** A row exists while a spreadsheet import runs, so that any server instance can report the progress. */
+export const importProgress = pgTable('import_progress', {
+  id: uuid().primaryKey(),
+  processedCount: integer().notNull(),
+  recordCount: integer().notNull(),
+});

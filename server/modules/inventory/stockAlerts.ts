@@ -12,6 +12,21 @@ import { formatStockKey, type StockKey, type StockLevelChange } from './stockKey
 import { products } from './tables';
 
 type StockSubject = StockKey & { productName: string; locationName: string };
+export type LowStockAlert = StockSubject & { type: 'low_stock'; available: number };
+
+const deferredAlertsByTransaction = new WeakMap<Transaction, LowStockAlert[]>();
+
+/** For work that spans transactions: returns the alerts of `runWrites`, for the caller to raise together. */
+export async function collectLowStockAlerts(
+  tx: Transaction,
+  runWrites: () => Promise<void>,
+): Promise<LowStockAlert[]> {
+  const alerts: LowStockAlert[] = [];
+  deferredAlertsByTransaction.set(tx, alerts);
+  await runWrites();
+  deferredAlertsByTransaction.delete(tx);
+  return alerts;
+}
 
 /** Pairs each item whose product matches `productCondition` with the names that an alert shows. */
 async function attachSubjects<Item extends StockKey>(
@@ -42,14 +57,16 @@ export async function reportStockAlerts(
   const newLowLevels = changes.flatMap(({ before, after }) =>
     after.isLowStock && !before.isLowStock ? after : [],
   );
-  await raiseNotifications(
-    tx,
-    (await attachSubjects(tx, newLowLevels, isNull(products.archivedAt))).map(([level, subject]) => ({
+  const lowStockAlerts = (await attachSubjects(tx, newLowLevels, isNull(products.archivedAt))).map(
+    ([level, subject]): LowStockAlert => ({
       type: 'low_stock',
       ...subject,
       available: getAvailableQty(level),
-    })),
+    }),
   );
+  const deferredAlerts = deferredAlertsByTransaction.get(tx);
+  if (deferredAlerts) deferredAlerts.push(...lowStockAlerts);
+  else await raiseNotifications(tx, lowStockAlerts);
 
   const negativeLevels = changes.flatMap(({ before, after }) =>
     after.onHand < 0 && after.onHand !== before.onHand ? after : [],

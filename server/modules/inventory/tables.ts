@@ -133,6 +133,9 @@ export const stockMovements = pgTable(
   (table) => [
     index().on(table.productId, table.occurredAt, table.id),
     index().on(table.sourceId),
+    index('stock_movements_invoicing_index')
+      .on(table.occurredAt, table.id)
+      .where(sql`type in ('dispatch', 'restock')`),
     index('stock_movements_sales_index')
       .on(table.locationId, table.occurredAt, table.productId, table.onHandDelta)
       .where(sql`type in ('dispatch', 'restock', 'counter_sale')`),

@@ -1,0 +1,2 @@
+export { useExportAction, useImportAction } from './fileActions';
+export { OrderFileMenu } from './OrderFileMenu';

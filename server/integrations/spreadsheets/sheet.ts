@@ -1,0 +1,78 @@
+import type { z } from 'zod';
+
+import type { ValueProblem } from '@/domain/imports/sourceErrors';
+import { abbreviateValue, convertZodError } from '@/domain/imports/sourceOrder';
+import type { ColumnMatch } from '@/domain/spreadsheets/schemas';
+import {
+  CellError,
+  readTable,
+  type TableFile,
+  type TableLayout,
+  type TableOptions,
+  type TableRow,
+} from '@/server/integrations/tables';
+
+/** A file that is being converted to records. It accounts for every row that does not become one. */
+export class Sheet {
+  columnMatch: ColumnMatch = { headers: [], columnHeaders: {} };
+  skippedCount = 0;
+  readonly problems: ValueProblem[] = [];
+
+  constructor(
+    readonly file: TableFile,
+    private readonly options: TableOptions<string>,
+  ) {}
+
+  readRows<Key extends string>(layout: TableLayout<Key>): TableRow<Key>[] {
+    const { headers, columnHeaders, rows } = readTable(this.file, layout, this.options);
+    const sampleEntries = (Object.keys(columnHeaders) as Key[]).map((key): [string, string] => [
+      key,
+      abbreviateValue(rows.find((row) => row.hasValue(key))?.getRawIdentifier(key) ?? ''),
+    ]);
+    this.columnMatch = { headers, columnHeaders, sampleValues: Object.fromEntries(sampleEntries) };
+    return rows;
+  }
+
+  /** `readRecord` returns null to skip its source, and throws `CellError` to refuse it. */
+  collectRecords<Source, Item>(
+    sources: readonly Source[],
+    readRecord: (source: Source) => Item | null,
+  ): Item[] {
+    const records: Item[] = [];
+    for (const source of sources) {
+      try {
+        const record = readRecord(source);
+        if (record) records.push(record);
+        else this.skippedCount += 1;
+      } catch (error) {
+        if (!(error instanceof CellError)) throw error;
+        this.problems.push(error.problem);
+      }
+    }
+    return records;
+  }
+}
+
+/** Reads a cell through the schema of the field that stores it. */
+export function parseCell<Key extends string>(
+  row: TableRow<Key>,
+  key: NoInfer<Key>,
+  schema: z.ZodType<string | null | undefined>,
+  text = row.readText(key),
+): string | null {
+  if (!text) return null;
+  const result = schema.safeParse(text, { reportInput: true });
+  if (!result.success) throw row.createError(key, convertZodError(result.error).code);
+  return result.data ?? null;
+}
+
+/** Adds `identity` to `identities`, or refuses the row at column `key` if an earlier row added it. */
+export function registerIdentity<Key extends string>(
+  identities: Set<string>,
+  identity: string,
+  row: TableRow<Key>,
+  key: NoInfer<Key>,
+): void {
+  if (identities.has(identity)) throw row.createError(key, 'duplicate_row');
+  identities.add(identity);
+}

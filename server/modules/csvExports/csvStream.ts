@@ -1,0 +1,84 @@
+import { sql, type SQL } from 'drizzle-orm';
+import Papa from 'papaparse';
+
+import type { ListQuery, Page } from '@/domain/api/pagination';
+import { getBusinessDate } from '@/domain/company/businessDay';
+import type { Database } from '@/server/db/pool';
+import type { FileReply } from '@/server/http/route';
+import { getCompany } from '@/server/modules/company/queries';
+
+import { escapeCell, type CellType } from './cells';
+
+const BATCH_SIZE = 1_000;
+/** Excel reads a CSV file as UTF-8 only if it starts with this. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+export type PageQuery = Pick<ListQuery, 'cursor' | 'pageSize'>;
+
+/** `expression` is literal SQL over the tables that each source joins. */
+export type CsvColumn = [header: string, expression: string, type?: CellType];
+
+export interface CsvSource {
+  /** Usually the query behind a list screen, so that the file and the screen agree. */
+  listPage: (page: PageQuery) => Promise<Page<{ id: string }>>;
+  /** Joins the exported tables to `page.id`, optionally followed by a `where` clause. */
+  joins: SQL;
+  /** Sorts the rows of one listed record. */
+  rowOrder?: SQL;
+}
+
+export interface CsvExport {
+  name: string;
+  columns: CsvColumn[];
+  sources: CsvSource[];
+}
+
+function formatRows(rows: string[][]): string {
+  return `${Papa.unparse(rows, { quotes: (field: string) => /[;\t]/.test(field) })}\r\n`;
+}
+
+async function* generateChunks(
+  db: Database,
+  { columns, sources }: CsvExport,
+  timeZone: string,
+): AsyncGenerator<string, void> {
+  yield BYTE_ORDER_MARK + formatRows([columns.map(([header]) => header)]);
+  const expressions = columns.map(([, expression, type]) =>
+    type === 'instant'
+      ? sql`to_char(${sql.raw(expression)} at time zone ${timeZone}, 'YYYY-MM-DD HH24:MI')`
+      : sql.raw(`(${expression})::text`),
+  );
+  for (const { listPage, joins, rowOrder = sql`page.id` } of sources) {
+    let cursor: string | undefined;
+    do {
+      const { items, nextCursor } = await listPage({ cursor, pageSize: BATCH_SIZE });
+      const { rows } = await db.execute<{ cells: (string | null)[] }>(sql`
+        select json_build_array(${sql.join(expressions, sql`, `)}) as cells
+        from unnest(${sql.param(items.map((item) => item.id))}::uuid[]) with ordinality as page (id, ordinality)
+        ${joins} order by page.ordinality, ${rowOrder}`);
+      if (rows.length > 0) {
+        yield formatRows(
+          rows.map(({ cells }) => columns.map(([, , type], index) => escapeCell(cells[index], type))),
+        );
+      }
+      cursor = nextCursor ?? undefined;
+    } while (cursor);
+  }
+}
+
+/** Reads each batch only when the client has taken the previous one, and holds no connection in between. */
+export async function streamCsv(db: Database, csvExport: CsvExport): Promise<FileReply> {
+  const { timeZone } = await getCompany(db);
+  const chunks = generateChunks(db, csvExport, timeZone);
+  return {
+    fileName: `${csvExport.name}-${getBusinessDate(Date.now(), timeZone)}.csv`,
+    contentType: 'text/csv; charset=utf-8',
+    body: new ReadableStream({
+      async pull(controller) {
+        const chunk = await chunks.next();
+        if (chunk.done) controller.close();
+        else controller.enqueue(Buffer.from(chunk.value));
+      },
+    }),
+  };
+}

@@ -1,0 +1,78 @@
+import { v7 as createId } from 'uuid';
+
+import { normalizeProductCode } from '@/domain/barcodes/normalize';
+import type { CreateProduct, Product } from '@/domain/inventory/schemas';
+import { insertRows } from '@/server/db/statements';
+import type { Transaction } from '@/server/db/transaction';
+import type { ProductRecord } from '@/server/integrations/spreadsheets/products';
+import { insertProducts } from '@/server/modules/inventory/products';
+import { matchScannedProducts } from '@/server/modules/inventory/queries';
+import { applyInheritedReorderPoints } from '@/server/modules/inventory/stockSettings';
+import { productBarcodes, products } from '@/server/modules/inventory/tables';
+
+import type { BatchWriter, ImportRun } from './importRun';
+import { updateRows, type RowUpdate } from './updateRows';
+
+function hasBarcode({ barcodes }: Product, barcode: string): boolean {
+  return barcodes.some(
+    ({ code }) => code === barcode || normalizeProductCode(code) === normalizeProductCode(barcode),
+  );
+}
+
+/** Matches by SKU. A new barcode is added to those that the product has, so that printed labels still scan. */
+export async function planProducts(
+  tx: Transaction,
+  records: ProductRecord[],
+  { report }: ImportRun,
+): Promise<BatchWriter> {
+  const codes = records.flatMap(({ sku, barcode }) => (barcode ? [sku, barcode] : sku));
+  const matches = await matchScannedProducts(
+    tx.db,
+    codes.map((text) => ({ text })),
+  );
+  const productsByCode = new Map(codes.map((code, index) => [code, matches[index]?.product]));
+  const newProducts: (CreateProduct & { id: string })[] = [];
+  const newBarcodes: (typeof productBarcodes.$inferInsert)[] = [];
+  const updates: RowUpdate[] = [];
+
+  report.planRecords(records, (record) => {
+    const { row, sku, ...values } = record;
+    const { name, barcode } = values;
+    const stored = productsByCode.get(sku);
+    if (stored && stored.sku.toUpperCase() !== sku.toUpperCase())
+      throw report.createError(record, 'sku', 'code_in_use');
+    const barcodeOwner = barcode ? productsByCode.get(barcode) : undefined;
+    if (barcodeOwner && barcodeOwner.id !== stored?.id)
+      throw report.createError(record, 'barcode', 'code_in_use');
+
+    if (stored) {
+      const storedBarcode = barcode && hasBarcode(stored, barcode) ? barcode : null;
+      const changes = report.addRecord(row, stored.sku, { ...stored, barcode: storedBarcode }, values);
+      if (changes) updates.push({ ...changes, id: stored.id });
+      if (changes?.barcode) {
+        newBarcodes.push({
+          productId: stored.id,
+          code: changes.barcode,
+          barcode: normalizeProductCode(changes.barcode),
+        });
+      }
+      return;
+    }
+
+    if (!name) throw report.createError(record, 'name', 'missing_value');
+    if (!values.unitPrice && report.hasColumn('unitPrice'))
+      throw report.createError(record, 'unitPrice', 'missing_value');
+    const unitPrice = values.unitPrice ?? '0.00';
+    report.addRecord(row, sku, undefined, { ...values, unitPrice });
+    const defaults = { reorderPoint: values.reorderPoint ?? 0, description: values.description ?? '' };
+    newProducts.push({ ...values, ...defaults, id: createId(), sku, name, unitPrice });
+  });
+
+  return async () => {
+    await insertProducts(tx, newProducts);
+    await updateRows(tx, products, 'product', updates);
+    await insertRows(tx.db, productBarcodes, newBarcodes);
+    const reorderedIds = updates.filter((update) => 'reorderPoint' in update).map((update) => update.id);
+    if (reorderedIds.length > 0) await applyInheritedReorderPoints(tx, reorderedIds);
+  };
+}

@@ -1,0 +1,129 @@
+import { sql } from 'drizzle-orm';
+
+import { validateIsNotClosed, validateLineEdit } from '@/domain/purchasing/purchaseOrders';
+import type { CreatePurchaseOrder, OrderedLine, UpdatePurchaseOrder } from '@/domain/purchasing/requests';
+import type { PurchaseOrder } from '@/domain/purchasing/schemas';
+import { matchAny } from '@/server/db/conditions';
+import type { Transaction } from '@/server/db/transaction';
+import type { PurchaseOrderRecord } from '@/server/integrations/spreadsheets/purchaseOrders';
+import { detailColumns, totalsJoin } from '@/server/modules/purchasing/columns';
+import { insertPurchaseOrders, updatePurchaseOrder } from '@/server/modules/purchasing/purchaseOrders';
+import { purchaseOrders } from '@/server/modules/purchasing/tables';
+
+import {
+  getProductsBySku,
+  resolveLocation,
+  type BatchWriter,
+  type ImportRun,
+  type ProductsBySku,
+} from './importRun';
+import { getChangedEntries, type ImportReport } from './report';
+
+type Line = OrderedLine & { sku: string };
+
+async function lockCandidateOrders(
+  { db }: Transaction,
+  records: readonly PurchaseOrderRecord[],
+): Promise<PurchaseOrder[]> {
+  const { id, reference } = purchaseOrders;
+  const ids = records.flatMap((record) => record.id ?? []);
+  const references = records.map((record) => record.reference);
+  const condition = sql`${matchAny(id, ids)} or ${matchAny(reference, references)}`;
+  await db.select({ id }).from(purchaseOrders).where(condition).orderBy(id).for('no key update');
+  const { rows } = await db.execute<PurchaseOrder>(
+    sql`select ${detailColumns} from purchase_orders ${totalsJoin} where ${condition}`,
+  );
+  return rows;
+}
+
+/** The file's number is never compared with `number`, since another system can have issued the same one. */
+function filterMatchingOrders(
+  orders: readonly PurchaseOrder[],
+  record: PurchaseOrderRecord,
+): PurchaseOrder[] {
+  const exportedOrder = orders.find((order) => order.id === record.id);
+  if (exportedOrder) return [exportedOrder];
+  return orders.filter(
+    ({ reference, supplier }) =>
+      reference === record.reference && supplier.toUpperCase() === record.supplier.toUpperCase(),
+  );
+}
+
+/** Returns the stored lines with the file's lines applied. A line that the file omits stays. */
+function mergeLines(
+  report: ImportReport,
+  record: PurchaseOrderRecord,
+  storedLines: readonly Line[],
+  productsBySku: ProductsBySku,
+): Line[] {
+  const linesByProductId = new Map(storedLines.map((line) => [line.productId, line]));
+  for (const line of record.lines) {
+    const product = productsBySku.get(line.sku.toUpperCase());
+    if (!product) throw report.createError(line, 'sku', 'unknown_product');
+    const storedLine = linesByProductId.get(product.id);
+    if (product.archivedAt && !storedLine) throw report.createError(line, 'sku', 'archived_product');
+    const unitCost = line.unitCost ?? (storedLine ?? product).unitCost;
+    linesByProductId.set(product.id, {
+      productId: product.id,
+      sku: product.sku,
+      qtyOrdered: line.qtyOrdered,
+      unitCost,
+    });
+  }
+  return [...linesByProductId.values()].filter((line) => line.qtyOrdered > 0);
+}
+
+function formatLineFields(lines: readonly Line[]): Record<string, string> {
+  return Object.fromEntries(
+    lines.map(({ sku, qtyOrdered, unitCost }) => [
+      `SKU ${sku}`,
+      unitCost ? `${qtyOrdered} × ${unitCost}` : `${qtyOrdered}`,
+    ]),
+  );
+}
+
+export async function planPurchaseOrders(
+  tx: Transaction,
+  records: PurchaseOrderRecord[],
+  run: ImportRun,
+): Promise<BatchWriter> {
+  const { report } = run;
+  const candidateOrders = await lockCandidateOrders(tx, records);
+  const productsBySku = await getProductsBySku(
+    tx.db,
+    records.flatMap((record) => record.lines),
+  );
+  const newOrders: CreatePurchaseOrder[] = [];
+  const updatesById = new Map<string, UpdatePurchaseOrder>();
+
+  report.planRecords(records, (record) => {
+    const { row, reference, supplier, expectedDate, note } = record;
+    const [stored, otherOrder] = filterMatchingOrders(candidateOrders, record);
+    if (otherOrder) throw report.createError(record, 'reference', 'ambiguous_reference');
+    if (stored && run.matchedIds.has(stored.id))
+      throw report.createError(record, 'reference', 'duplicate_row');
+    const location = resolveLocation(run, { row, location: record.location ?? stored?.locationId ?? null });
+    const lines = mergeLines(report, record, stored?.lines ?? [], productsBySku);
+    const order = { supplier, expectedDate, note: note ?? stored?.note, locationId: location.id, lines };
+    const values = { supplier, expectedDate, note, location: location.name, ...formatLineFields(lines) };
+    if (!stored) {
+      report.addRecord(row, reference, undefined, values);
+      newOrders.push({ ...order, reference });
+      return;
+    }
+
+    run.matchedIds.add(stored.id);
+    const storedValues = { ...stored, location: stored.locationName, ...formatLineFields(stored.lines) };
+    if (getChangedEntries(storedValues, values).length > 0) {
+      if (validateIsNotClosed(stored)) throw report.createError(record, 'reference', 'order_closed');
+      if (validateLineEdit(stored, lines)) throw report.createError(record, 'reference', 'below_received');
+      updatesById.set(stored.id, { ...order, version: stored.version });
+    }
+    report.addRecord(row, stored.number, storedValues, values);
+  });
+
+  return async () => {
+    await insertPurchaseOrders(tx, newOrders);
+    for (const [id, update] of updatesById) await updatePurchaseOrder(tx, id, update);
+  };
+}

@@ -1,0 +1,25 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Page } from '@playwright/test';
+
+export function clickButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** `file` is a path, or the lines of a CSV file. */
+export async function chooseSpreadsheet(page: Page, file: string | string[], buttonName = 'Choose a file') {
+  const chooserPromise = page.waitForEvent('filechooser');
+  await clickButton(page, buttonName);
+  const chooser = await chooserPromise;
+  await chooser.setFiles(
+    Array.isArray(file)
+      ? { name: 'list.csv', mimeType: 'text/csv', buffer: Buffer.from(file.join('\n')) }
+      : file,
+  );
+}
+
+export async function downloadFile(page: Page, buttonName: string) {
+  const downloadPromise = page.waitForEvent('download');
+  await clickButton(page, buttonName);
+  return readFile(await (await downloadPromise).path());
+}
