@@ -1,8 +1,8 @@
 import { handleJob } from '@/server/jobs/job';
-import { createLabelJob } from '@/server/modules/orders/labels';
+import { createLabelsJob } from '@/server/modules/orders/labels';
 
-import { createOwnLabel } from './labelPrinting';
+import { createOwnLabels } from './labelPrinting';
 
 export const dispatchJobHandlers = [
-  handleJob(createLabelJob, (context, { orderId }) => createOwnLabel(context, orderId)),
+  handleJob(createLabelsJob, (context, { orderIds }) => createOwnLabels(context, orderIds)),
 ];

@@ -77,6 +77,36 @@ test('a label that does not render fails with its cause and a notification, and 
   expect(await waitForLabelStatus(order, 'ready')).toMatchObject({ status: 'labelled', labelError: null });
 });
 
+test('labels that are requested together render as one document', async () => {
+  const orders = await Promise.all(range(3).map(() => createTestOrder(company, { status: 'packed' })));
+  const runTask = vi.spyOn(company.context.adapters.workerPool, 'runTask').mockClear();
+  await warehouse.post('/orders/bulk-label', { orderIds: orders.map((order) => order.id) });
+  const labelledOrders = await Promise.all(orders.map((order) => waitForLabelStatus(order, 'ready')));
+
+  expect(runTask).toHaveBeenCalledOnce();
+  for (const { number, shipment } of labelledOrders) {
+    expect(runTask.mock.calls[0][1].orders).toContainEqual(
+      expect.objectContaining({ number, trackingNo: shipment.trackingNo }),
+    );
+  }
+});
+
+test('one label that does not render leaves the others of its request ready', async ({ onTestFinished }) => {
+  const orders = await Promise.all(range(3).map(() => createTestOrder(company, { status: 'packed' })));
+  const runTask = vi.spyOn(company.context.adapters.workerPool, 'runTask');
+  onTestFinished(() => runTask.mockRestore());
+  runTask.mockImplementation((_name, input) =>
+    input.orders.some(({ number }) => number === orders[1].number)
+      ? Promise.reject(new Error('unsupported glyph'))
+      : Promise.resolve(new Uint8Array()),
+  );
+  await warehouse.post('/orders/bulk-label', { orderIds: orders.map((order) => order.id) });
+
+  expect(await waitForLabelStatus(orders[0], 'ready')).toMatchObject({ status: 'labelled' });
+  expect(await waitForLabelStatus(orders[1], 'failed')).toMatchObject({ status: 'packed' });
+  expect(await waitForLabelStatus(orders[2], 'ready')).toMatchObject({ status: 'labelled' });
+});
+
 test("a box mark or a text without characters is not accepted as a carrier's tracking number", async () => {
   const order = await createTestOrder(company, { status: 'packed', fulfillmentMethod: 'carrier' });
   for (const trackingNo of [order.boxes[0].mark, '( )']) {

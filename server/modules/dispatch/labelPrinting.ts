@@ -6,12 +6,12 @@ import { runTransaction } from '@/server/db/transaction';
 import { ProblemError } from '@/server/http/problems';
 import type { FileReply } from '@/server/http/route';
 import {
-  allocateTrackingNo,
+  allocateTrackingNos,
   failLabel,
   isAwaitingOwnLabel,
-  storeLabel,
+  storeLabels,
 } from '@/server/modules/orders/labels';
-import { lockOrder } from '@/server/modules/orders/lockedOrders';
+import { lockOrders } from '@/server/modules/orders/lockedOrders';
 
 import { getPrintableOrders } from './labelQueries';
 
@@ -42,19 +42,34 @@ export async function renderLabels({ db, adapters }: ServerContext, query: Label
   };
 }
 
-/** Stores the company's own label once it has rendered, so that a `ready` label is known to be printable. */
-export async function createOwnLabel(context: ServerContext, orderId: string): Promise<void> {
-  const trackingNo = await allocateTrackingNo(context.db);
-  const orders = (await getPrintableOrders(context.db, [orderId])).map((order) => ({ ...order, trackingNo }));
+/**
+ * Stores the company's own labels once they have rendered, so that a `ready` label is known to be printable.
+ * They render as one document, since embedding its fonts costs far more than a page.
+ */
+export async function createOwnLabels(context: ServerContext, orderIds: readonly string[]): Promise<void> {
+  const trackingNos = await allocateTrackingNos(context.db, orderIds.length);
+  const orders = (await getPrintableOrders(context.db, orderIds)).map((order, index) => ({
+    ...order,
+    trackingNo: trackingNos[index],
+  }));
   const [error] = await attemptAsync<unknown, Error>(() =>
     context.adapters.workerPool.runTask('renderOrderLabels', { orders, parts: ['shipping_label'] }),
   );
-  if (error) context.logger.warn({ error, orderId }, 'label rendering failed');
+  if (error && orderIds.length > 1) {
+    // Only the order that caused the error may fail.
+    for (const orderId of orderIds) await createOwnLabels(context, [orderId]);
+    return;
+  }
+  if (error) context.logger.warn({ error, orderIds }, 'label rendering failed');
 
   await runTransaction(context, { actor: null }, async (tx) => {
-    const order = await lockOrder(tx, orderId);
-    if (!isAwaitingOwnLabel(order)) return;
-    if (error) await failLabel(tx, order, `The label could not be created: ${error.message}`);
-    else await storeLabel(tx, order, { trackingNo });
+    const labels = (await lockOrders(tx, orderIds)).flatMap((order) => {
+      const trackingNo = trackingNos[orderIds.indexOf(order.id)];
+      return trackingNo && isAwaitingOwnLabel(order) ? { order, trackingNo } : [];
+    });
+    if (!error) return storeLabels(tx, labels);
+    for (const { order } of labels) {
+      await failLabel(tx, order, `The label could not be created: ${error.message}`);
+    }
   });
 }

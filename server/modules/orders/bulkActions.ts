@@ -1,9 +1,8 @@
 import { difference, sortBy, uniq } from 'es-toolkit';
 
 import type { ConfirmOrder } from '@/domain/orders/requests';
-import { validateConfirm } from '@/domain/orders/rules';
+import { validateConfirm, validatePack } from '@/domain/orders/rules';
 import type { BulkResult } from '@/domain/orders/schemas';
-import { isTransitionAllowed } from '@/domain/orders/transitions';
 import { matchAny } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
 import type { Transaction } from '@/server/db/transaction';
@@ -12,7 +11,7 @@ import { formatStockKey, type StockKey } from '@/server/modules/inventory/stockK
 import { lockStockLevels } from '@/server/modules/inventory/stockLevels';
 import { stockLevels } from '@/server/modules/inventory/tables';
 
-import { requestLabel } from './labels';
+import { enqueueOwnLabels, markLabelPending } from './labels';
 import { getOrderSummaries } from './listQueries';
 import { getStockLines, lockOrders, type LockedOrder } from './lockedOrders';
 import { packOrder } from './packing';
@@ -76,13 +75,16 @@ export async function confirmOrders(
 
 export async function packOrders(tx: Transaction, orderIds: readonly string[]): Promise<BulkResult> {
   const orders = await lockOrders(tx, orderIds);
-  const packableOrders = orders.filter((order) => isTransitionAllowed(order.status, 'pack'));
+  const packableOrders = orders.filter((order) => !validatePack(order));
   await lockStockLevels(tx, packableOrders.flatMap(getStockLines));
   return applyToOrders(tx, orderIds, orders, (order) => packOrder(tx, order, { boxCount: 1 }));
 }
 
 export async function requestLabels(tx: Transaction, orderIds: readonly string[]): Promise<BulkResult> {
-  return applyToOrders(tx, orderIds, await lockOrders(tx, orderIds), (order) => requestLabel(tx, order, {}));
+  const orders = await lockOrders(tx, orderIds);
+  const result = await applyToOrders(tx, orderIds, orders, (order) => markLabelPending(tx, order));
+  await enqueueOwnLabels(tx, orders);
+  return result;
 }
 
 export async function markOrdersDelivered(tx: Transaction, orderIds: readonly string[]): Promise<BulkResult> {

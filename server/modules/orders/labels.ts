@@ -7,35 +7,39 @@ import type { RequestLabel } from '@/domain/orders/requests';
 import { validateTransition } from '@/domain/orders/transitions';
 import { matchAny } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
-import { getOnlyRow, insertRows } from '@/server/db/statements';
+import { insertRows } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { assertNoViolation, createInputError } from '@/server/http/problems';
 import { defineJob, enqueueJob } from '@/server/jobs/job';
 import { raiseNotifications } from '@/server/modules/notifications/service';
 
-import { recordOrderEvent, transitionOrder, type LockedOrder } from './lockedOrders';
+import { recordOrderEvent, transitionOrder, transitionOrders, type LockedOrder } from './lockedOrders';
 import { voidPackaging } from './packing';
 import { boxes, shipments } from './tables';
 
-export const createLabelJob = defineJob('create_label', z.object({ orderId: z.string() }));
+export const createLabelsJob = defineJob('create_labels', z.object({ orderIds: z.array(z.string()) }));
 
 const READY_LABEL = { labelStatus: 'ready', labelError: null } as const;
 
-/** Returns the next of the company's own tracking numbers. */
-export async function allocateTrackingNo(db: Database): Promise<string> {
+/** Returns the next `count` of the company's own tracking numbers. */
+export async function allocateTrackingNos(db: Database, count: number): Promise<string[]> {
   const { rows } = await db.execute<{ trackingNo: string }>(
-    sql`select ${shipments.trackingNo.default} as "trackingNo"`,
+    sql`select ${shipments.trackingNo.default} as "trackingNo" from generate_series(1, ${count}::int)`,
   );
-  return getOnlyRow(rows).trackingNo;
+  return rows.map((row) => row.trackingNo);
 }
 
-export async function storeLabel(
+export async function storeLabels(
   tx: Transaction,
-  order: LockedOrder,
-  { trackingNo, carrierId }: RequestLabel & { trackingNo: string },
+  labels: readonly (RequestLabel & { order: LockedOrder; trackingNo: string })[],
 ): Promise<void> {
-  await transitionOrder(tx, order, 'store_label', { changes: READY_LABEL });
-  await insertRows(tx.db, shipments, [{ orderId: order.id, carrierId, trackingNo }]);
+  const orders = labels.map((label) => label.order);
+  await transitionOrders(tx, orders, 'store_label', READY_LABEL);
+  await insertRows(
+    tx.db,
+    shipments,
+    labels.map(({ order, carrierId, trackingNo }) => ({ orderId: order.id, carrierId, trackingNo })),
+  );
 }
 
 /** Refuses the company's own codes, since a box mark is often next to the label that was meant. */
@@ -56,23 +60,32 @@ function notifyPendingLabel(
   return raiseNotifications(tx, [{ type: 'pending_label', orderId, orderNumber, locationId, labelStatus }]);
 }
 
-/** Attaches a bought label, or leaves the label pending for a person (carrier) or a job (other methods). */
+/** A carrier's label then waits for a person. Any other waits for `enqueueOwnLabels`. */
+export async function markLabelPending(tx: Transaction, order: LockedOrder): Promise<void> {
+  assertNoViolation(validateTransition(order, 'store_label'));
+  if (order.labelStatus === 'pending') return;
+  await recordOrderEvent(tx, order, 'request_label', {
+    changes: { labelStatus: 'pending', labelError: null },
+  });
+  if (order.fulfillmentMethod === 'carrier') await notifyPendingLabel(tx, order, 'pending');
+}
+
+export async function enqueueOwnLabels(tx: Transaction, orders: readonly LockedOrder[]): Promise<void> {
+  const orderIds = orders.filter(isAwaitingOwnLabel).map((order) => order.id);
+  if (orderIds.length > 0) await enqueueJob(tx, createLabelsJob, { orderIds });
+}
+
+/** Attaches a bought label if `request` has a `trackingNo`, and otherwise leaves the label pending. */
 export async function requestLabel(
   tx: Transaction,
   order: LockedOrder,
   request: RequestLabel,
 ): Promise<void> {
-  assertNoViolation(validateTransition(order, 'store_label'));
   if (request.trackingNo) {
-    return storeLabel(tx, order, { ...request, trackingNo: parseCarrierTrackingNo(request.trackingNo) });
+    return storeLabels(tx, [{ ...request, order, trackingNo: parseCarrierTrackingNo(request.trackingNo) }]);
   }
-  if (order.labelStatus === 'pending') return;
-
-  await recordOrderEvent(tx, order, 'request_label', {
-    changes: { labelStatus: 'pending', labelError: null },
-  });
-  if (order.fulfillmentMethod === 'carrier') await notifyPendingLabel(tx, order, 'pending');
-  else await enqueueJob(tx, createLabelJob, { orderId: order.id });
+  await markLabelPending(tx, order);
+  await enqueueOwnLabels(tx, [order]);
 }
 
 export async function failLabel(tx: Transaction, order: LockedOrder, labelError: string): Promise<void> {

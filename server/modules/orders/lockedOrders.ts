@@ -129,11 +129,12 @@ export async function transitionOrder(
   );
 }
 
-/** Applies a transition that changes only the status to any number of orders, in two statements. */
+/** Applies one transition and the same `changes` to any number of orders, in two statements. */
 export async function transitionOrders(
   tx: Transaction,
   lockedOrders: readonly LockedOrder[],
   type: OrderTransition,
+  changes: OrderChanges = {},
 ): Promise<void> {
   for (const order of lockedOrders) assertNoViolation(validateTransition(order, type));
   const status = orderTransitions[type].to;
@@ -145,7 +146,7 @@ export async function transitionOrders(
   );
   await tx.db
     .update(orders)
-    .set({ status, version: sql`${orders.version} + 1`, updatedAt: sql`now()` })
+    .set({ ...changes, status, version: sql`${orders.version} + 1`, updatedAt: sql`now()` })
     .where(
       matchAny(
         orders.id,
@@ -153,7 +154,7 @@ export async function transitionOrders(
       ),
     );
   for (const order of lockedOrders) {
-    Object.assign(order, { status, version: order.version + 1 });
+    Object.assign(order, changes, { status, version: order.version + 1 });
     tx.recordChange('order', order.id);
   }
 }
