@@ -4,8 +4,9 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import { matchSearchTerm } from './conditions';
 import type { Database } from './pool';
 
-/** How many rows are scanned in sort order, per requested row, before the search indexes are used. */
-const SCAN_FACTOR = 40;
+/** How many rows are scanned in sort order, per requested row, in the first and the last attempt. */
+const MIN_SCAN_FACTOR = 20;
+const MAX_SCAN_FACTOR = 200;
 
 interface PageSearch<Row> {
   table: PgTable;
@@ -38,14 +39,18 @@ export async function searchPage<Row>(
   page: { orderBy: SQL[]; limit: number },
   { table, filterCondition, indexCondition, rowCondition = indexCondition, selectRows }: PageSearch<Row>,
 ): Promise<Row[]> {
-  const firstRows = db
-    .select()
-    .from(table)
-    .where(filterCondition)
-    .orderBy(...page.orderBy)
-    .limit(page.limit * SCAN_FACTOR);
-  const rows = await selectRows(firstRows.as(getTableName(table)), rowCondition);
-  if (rows.length === page.limit) return rows;
+  for (const scanFactor of [MIN_SCAN_FACTOR, MAX_SCAN_FACTOR]) {
+    const firstRows = db
+      .select()
+      .from(table)
+      .where(filterCondition)
+      .orderBy(...page.orderBy)
+      .limit(page.limit * scanFactor);
+    const rows = await selectRows(firstRows.as(getTableName(table)), rowCondition);
+    if (rows.length === page.limit) return rows;
+    const projectedRowCount = (rows.length * MAX_SCAN_FACTOR) / scanFactor;
+    if (projectedRowCount < page.limit) break;
+  }
 
   // A subquery with a limit is planned without regard to the outer sort order.
   const matches = db

@@ -21,17 +21,14 @@ import type { OrderListQuery } from '@/domain/orders/requests';
 import { orderSummarySchema, type OrderSummary } from '@/domain/orders/schemas';
 import { matchAny, matchFilter, matchSearchTerm } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
+import { matchTypeAheadTerm, searchPage } from '@/server/db/search';
 import { selectPage, type PageClauses } from '@/server/http/pagination';
 import { matchTimeRange } from '@/server/modules/company/queries';
 import { customers } from '@/server/modules/customers/tables';
 
 import { orders, shipments } from './tables';
 
-/** How many of the newest orders a search scans, per requested row, in its first and second attempt. */
-const SCAN_FACTORS = [4, 200];
-const MIN_BROAD_MATCH_COUNT = 2;
-
-/** One or two letters have no trigram to look up, so they are compared with customer names only. */
+/** One or two letters are compared with customer names only, since every order number starts with the same. */
 const NAME_FRAGMENT_PATTERN = /^\p{L}{1,2}$/u;
 
 export type OrderFilters = Omit<OrderListQuery, 'search' | 'cursor' | 'pageSize'>;
@@ -70,7 +67,7 @@ function selectSummaries(
   db: Database,
   page: Pick<PageClauses, 'orderBy' | 'limit'>,
   condition: SQL | undefined,
-  source: typeof orders | Subquery<'orders'> = orders,
+  source: typeof orders | Subquery = orders,
 ): Promise<OrderSummary[]> {
   return db
     .select(orderSummaryColumns)
@@ -86,11 +83,6 @@ function matchSelectedIds(idQuery: SQLWrapper): SQL {
   return sql`${orders.id} = any(array${idQuery})`;
 }
 
-/**
- * A broad term, as type-ahead sends, fills a page from the newest orders, where the trigram indexes would
- * return most of the table. A selective term is fast only through those indexes. The planner cannot tell
- * the two apart, so the newest orders are scanned first, for as long as they contain matches.
- */
 async function searchOrders(
   db: Database,
   page: PageClauses,
@@ -110,22 +102,7 @@ async function searchOrders(
   const orderCondition = NAME_FRAGMENT_PATTERN.test(searchTerm)
     ? sql`false`
     : matchSearchTerm(orders.searchText, searchTerm);
-  const customerCondition = matchSearchTerm(customers.searchName, searchTerm);
-
-  for (const scanFactor of SCAN_FACTORS) {
-    // The subquery's limit bounds the work. With a bound on `createdAt`, the planner can scan the whole table.
-    const newestOrders = db
-      .select()
-      .from(orders)
-      .where(filterCondition)
-      .orderBy(...page.orderBy)
-      .limit(page.limit * scanFactor)
-      .as('orders');
-    const rows = await selectSummaries(db, page, or(orderCondition, customerCondition), newestOrders);
-    if (rows.length === page.limit) return rows;
-    if (rows.length < MIN_BROAD_MATCH_COUNT) break;
-  }
-
+  const customerCondition = matchTypeAheadTerm(customers.searchName, searchTerm);
   const matchingIds = unionAll(
     db.select({ id: orders.id }).from(orders).where(orderCondition),
     db
@@ -134,7 +111,13 @@ async function searchOrders(
       .innerJoin(customers, eq(customers.id, orders.customerId))
       .where(customerCondition),
   );
-  return selectSummaries(db, page, and(filterCondition, matchSelectedIds(matchingIds)));
+  return searchPage(db, page, {
+    table: orders,
+    filterCondition,
+    indexCondition: matchSelectedIds(matchingIds),
+    rowCondition: or(orderCondition, customerCondition),
+    selectRows: (source, condition) => selectSummaries(db, page, condition, source),
+  });
 }
 
 export function listOrders(db: Database, query: OrderListQuery): Promise<Page<OrderSummary>> {
