@@ -5,14 +5,9 @@ import { extractPdfPageTexts } from '@/tests/helpers/pdf';
 import { createTestOrder } from '@/tests/helpers/records';
 import { enterCode } from '@/tests/helpers/scanner';
 
-import {
-  createLocationOptions,
-  drawSignature,
-  fillSignature,
-  getButton,
-  saveCheckInNote,
-} from './deliverySteps';
+import { createLocationOptions, drawSignature, fillSignature, saveCheckInNote } from './deliverySteps';
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
+import { getButton } from './steps';
 
 function pollStop({ manager }, { id }) {
   return expect.poll(() => manager.get(`/stops/${id}`));

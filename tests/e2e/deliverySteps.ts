@@ -1,5 +1,9 @@
 import { offsetPosition } from '@/tests/helpers/deliveries';
 
+import { getButton } from './steps';
+
+export { getButton };
+
 /** Browser context options for a device that is `distanceM` from `stop`. */
 export function createLocationOptions(stop, distanceM = 20, accuracy = 10) {
   return { permissions: ['geolocation'], geolocation: { ...getGeolocation(stop, distanceM), accuracy } };
@@ -8,10 +12,6 @@ export function createLocationOptions(stop, distanceM = 20, accuracy = 10) {
 function getGeolocation(stop, distanceM: number) {
   const { lat, lng } = offsetPosition(stop, distanceM);
   return { latitude: lat, longitude: lng };
-}
-
-export function getButton(page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export async function drawSignature(page) {

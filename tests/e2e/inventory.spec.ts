@@ -5,8 +5,9 @@ import { extractPdfPageTexts } from '@/tests/helpers/pdf';
 import { createTestOrder, createTestProduct } from '@/tests/helpers/records';
 
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
-import { chooseMenuAction, getButton, getField, getGroup, MUG } from './inventorySteps';
+import { MUG } from './inventorySteps';
 import { getScreenHeading } from './sessionSteps';
+import { chooseMenuAction, getButton, getField, getSection } from './steps';
 
 test('products are filtered, searched and scanned, and their history links to its documents', async ({
   company,
@@ -41,12 +42,12 @@ test('products are filtered, searched and scanned, and their history links to it
   await getButton(page, 'Scan product').click();
   await camera.showBarcode(MUG.barcode, 'ean13');
   await expect(getScreenHeading(page, MUG.sku)).toBeVisible();
-  await expect(getGroup(page, 'Stock by location').getByRole('button')).toHaveText([
+  await expect(getSection(page, 'Stock by location').getByRole('button')).toHaveText([
     /Main warehouse.*Reorder point 5.*On hand37Reserved3Available34Incoming0/,
     /Clifton shop.*On hand0.*Incoming3/,
   ]);
 
-  await getGroup(page, 'Stock by location').getByRole('button', { name: 'Main warehouse' }).click();
+  await getSection(page, 'Stock by location').getByRole('button', { name: 'Main warehouse' }).click();
   await expect(getField(page, 'Reorder point here')).not.toBeEditable();
   await getField(page, 'Bin').fill('a-03');
   await getButton(page, 'Save').click();
@@ -54,9 +55,9 @@ test('products are filtered, searched and scanned, and their history links to it
 
   await getButton(page, `Unlink ${MUG.barcode}`).click();
   await getButton(page, 'Unlink').click();
-  await expect(getGroup(page, 'Barcodes')).toContainText('None yet');
+  await expect(getSection(page, 'Barcodes')).toContainText('None yet');
 
-  await getGroup(page, 'History')
+  await getSection(page, 'History')
     .getByRole('button', { name: /Transfer out.*37 on hand/ })
     .click();
   await expect(getScreenHeading(page, transfer.number)).toBeVisible();
@@ -95,7 +96,7 @@ test('the office creates, edits, photographs, labels, archives and restores a pr
   await expect(page.getByRole('alert')).toContainText('Someone else changed this');
   await expect(getField(page, 'Cost')).toHaveValue('3.70');
   await getButton(page, 'Save changes').click();
-  await expect(getGroup(page, 'Details')).toContainText(/3\.70.*Kiln & Clay/);
+  await expect(getSection(page, 'Details')).toContainText(/3\.70.*Kiln & Clay/);
 
   const fileChooserPromise = page.waitForEvent('filechooser');
   await chooseMenuAction(page, 'Add photo', 'Choose photo');

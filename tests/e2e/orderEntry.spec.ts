@@ -3,7 +3,8 @@ import { createTestCustomer, createTestProduct } from '@/tests/helpers/records';
 import { sendHardwareScan } from '@/tests/helpers/scanner';
 
 import { expect, test } from './fixtures';
-import { chooseMenuAction, getButton, getSection, waitForOrderStep } from './orderSteps';
+import { waitForOrderStep } from './orderSteps';
+import { chooseMenuAction, getButton, getSection } from './steps';
 
 test('a phone order is entered by search and scan, survives a restart and is confirmed', async ({
   company,
@@ -71,7 +72,7 @@ test('an order is edited beside a colleague, split and copied', async ({ company
   const order = await createSingleLineOrder(company, product, 2, { status: 'confirmed' });
   const page = await openApp(company.office, `/order/${order.id}`);
 
-  await chooseMenuAction(page, 'Edit order');
+  await chooseMenuAction(page, 'More actions', 'Edit order');
   await page.getByRole('textbox', { name: 'Quantity' }).fill('7');
   await expect(page.getByText('Only 4 available')).toBeVisible();
   await company.manager.patch(`/orders/${order.id}`, { version: order.version, note: 'Gift wrap' });
@@ -89,7 +90,7 @@ test('an order is edited beside a colleague, split and copied', async ({ company
   await getButton(page, 'Split order').click();
   await expect(getSection(page, 'Other parts of this order')).toContainText('Backordered');
 
-  await chooseMenuAction(page, 'Copy to a new order');
+  await chooseMenuAction(page, 'More actions', 'Copy to a new order');
   for (const name of ['Next: items', 'Next: delivery', 'Next: review']) await getButton(page, name).click();
   await expect(page.getByText('Hand grinder: 4 short.')).toBeVisible();
   await getButton(page, 'Create').click();

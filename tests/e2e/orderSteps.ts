@@ -1,17 +1,7 @@
 import { expect } from './fixtures';
+import { getSection } from './steps';
 
-export function getButton(scope, name: string | RegExp) {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-export function getSection(scope, name: string) {
-  return scope.getByRole('group', { name, exact: true });
-}
-
-export async function chooseMenuAction(page, name: string) {
-  await getButton(page, 'More actions').click();
-  await getButton(page.getByRole('dialog'), name).click();
-}
+export { getButton, getSection } from './steps';
 
 /** Waits for the progress tile of Order Detail, in its phone layout, to show `statusLabel`. */
 export async function waitForOrderStep(page, statusLabel: string) {

@@ -8,7 +8,8 @@ import {
 import { enterCode, sendHardwareScan } from '@/tests/helpers/scanner';
 
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
-import { chooseMenuAction, getButton, getSection, waitForOrderStep } from './orderSteps';
+import { waitForOrderStep } from './orderSteps';
+import { chooseMenuAction, getButton, getSection } from './steps';
 
 function getOrderCard(page, { number }, role = 'button') {
   return page.getByRole(role, { name: `${number},` });
@@ -82,11 +83,11 @@ test('an order is confirmed, packed, labelled, unpacked and cancelled', async ({
   await expect(getSection(page, 'Label and boxes')).toContainText(/LB\d{10}/);
   await expect(getButton(page, 'Print label')).toBeEnabled();
 
-  await chooseMenuAction(page, 'Unpack');
+  await chooseMenuAction(page, 'More actions', 'Unpack');
   await getButton(page.getByRole('dialog', { name: 'Unpack this order?' }), 'Unpack').click();
   await waitForOrderStep(page, 'Confirmed');
 
-  await chooseMenuAction(page, 'Cancel order');
+  await chooseMenuAction(page, 'More actions', 'Cancel order');
   const sheet = page.getByRole('dialog', { name: `Cancel ${order.number}?` });
   await getButton(sheet, 'Cancel order').click();
   await expect(sheet.getByRole('alert')).toHaveText('Required');
@@ -145,7 +146,7 @@ test('a carrier label is typed, replaced by a scan, and its order marked deliver
   await enterCode(page, 'pf 4471 0093');
   await expect(getSection(page, 'Label and boxes')).toContainText(/PF44710093.*Parcelforce/);
 
-  await chooseMenuAction(page, 'Replace label');
+  await chooseMenuAction(page, 'More actions', 'Replace label');
   await getButton(page.getByRole('dialog', { name: 'Replace the label?' }), 'Replace label').click();
   await getButton(page, 'Attach carrier label').click();
   await expect(page.getByTestId('scan-result')).toBeVisible();

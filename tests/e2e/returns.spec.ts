@@ -9,10 +9,7 @@ import { createReturnableOrder, createTestReturn } from '@/tests/helpers/returns
 import { sendHardwareScan } from '@/tests/helpers/scanner';
 
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
-
-function clickButton(page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { clickButton } from './steps';
 
 function getQtyField(page, productName: string) {
   return page.getByRole('textbox', { name: `Quantity of ${productName}` });

@@ -3,8 +3,9 @@ import { advanceOrder, createTestOrder, createTestProduct, getStockLevel } from 
 import { enterCode, sendHardwareScan } from '@/tests/helpers/scanner';
 
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
-import { chooseMenuAction, getButton, getField, getGroup, MUG } from './inventorySteps';
+import { MUG } from './inventorySteps';
 import { getScreenHeading, getSyncBadge } from './sessionSteps';
+import { chooseMenuAction, getButton, getField, getSection } from './steps';
 
 async function getOnHand(company, product, locationId?: string) {
   return (await getStockLevel(company, product.id, locationId))?.onHand;
@@ -42,14 +43,14 @@ test('offline scenario 10: a count on a device with a wrong clock adds packed un
   await enterCode(page, 'CASE-12');
   await expect(qtyField).toHaveValue('27');
   await getButton(page, 'Undo last scan').click();
-  await expect(getGroup(page, MUG.name)).toContainText(/2 short.*\+ 3 packed = 18.*Expected 20/);
+  await expect(getSection(page, MUG.name)).toContainText(/2 short.*\+ 3 packed = 18.*Expected 20/);
 
   await advanceOrder(company, order, 'dispatched');
   await page.goto('/inventory');
   await expect(page.getByRole('button', { name: /17 available/ })).toBeVisible();
   await getButton(page, 'Continue').click();
   await expect(qtyField).toHaveValue('15');
-  await expect(getGroup(page, MUG.name)).toContainText('2 shortExpected 17');
+  await expect(getSection(page, MUG.name)).toContainText('2 shortExpected 17');
   await page.context().setOffline(true);
   await getButton(page, 'Finish count').click();
   await getButton(page, 'Save count').click();
@@ -77,7 +78,7 @@ test('an adjustment refuses invalid quantities at the field, keeps its other lin
   for (const text of ['0', '-3', '2.5', '99999999']) {
     await qtyField.fill(text);
     await qtyField.blur();
-    await expect(getGroup(page, MUG.name).getByRole('alert')).toHaveText(
+    await expect(getSection(page, MUG.name).getByRole('alert')).toHaveText(
       'Enter a whole number from 1 to 1,000,000',
     );
     await expect(getButton(page, 'Remove stock')).toBeDisabled();
@@ -100,23 +101,23 @@ test('offline counter sales keep codes that the device cannot match, and an unkn
   const teapot = await createTestProduct(company, { name: 'Teapot', sku: 'POT-900', onHand: 10 });
   const page = await openApp(company.office, '/stock/sale');
   await enterCode(page, MUG.barcode);
-  await expect(getGroup(page, MUG.name)).toContainText('20 available');
+  await expect(getSection(page, MUG.name)).toContainText('20 available');
 
   await page.context().setOffline(true);
   await enterCode(page, teapot.sku);
-  await expect(getGroup(page, teapot.sku)).toContainText('Not matched yet');
+  await expect(getSection(page, teapot.sku)).toContainText('Not matched yet');
   await getButton(page, 'Complete sale').click();
   await expect(page.getByText('Sale queued')).toBeVisible();
 
   await enterCode(page, MUG.barcode);
-  await expect(getGroup(page, MUG.name)).toContainText('19 available');
+  await expect(getSection(page, MUG.name)).toContainText('19 available');
   await enterCode(page, 'NO-SUCH-CODE');
-  await expect(getGroup(page, 'NO-SUCH-CODE')).toBeVisible();
+  await expect(getSection(page, 'NO-SUCH-CODE')).toBeVisible();
   await getButton(page, 'Complete sale').click();
   await expect(getSyncBadge(page, '2 queued')).toBeVisible();
 
   await enterCode(page, teapot.sku);
-  await expect(getGroup(page, teapot.sku)).toBeVisible();
+  await expect(getSection(page, teapot.sku)).toBeVisible();
   await page.context().setOffline(false);
   await expect(getField(page, 'Quantity of Teapot')).toHaveValue('1');
   await getButton(page, 'Review').click();
@@ -136,10 +137,10 @@ test('a transfer is sent, received in part offline, and cancelled for the rest',
   await getButton(senderPage, 'Send stock').click();
   await enterCode(senderPage, MUG.barcode);
   await getField(senderPage, `Quantity of ${MUG.name}`).fill('5');
-  await expect(getGroup(senderPage, MUG.name)).toContainText('None available');
+  await expect(getSection(senderPage, MUG.name)).toContainText('None available');
   await senderPage.getByRole('combobox', { name: 'From' }).click();
   await senderPage.getByRole('radio', { name: store.name }).click();
-  await expect(getGroup(senderPage, MUG.name)).toContainText('20 available');
+  await expect(getSection(senderPage, MUG.name)).toContainText('20 available');
   await getButton(senderPage, 'Send to…').click();
   await getButton(senderPage, 'Send transfer').click();
   await expect(getScreenHeading(senderPage, 'TR-1001')).toBeVisible();

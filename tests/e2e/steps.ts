@@ -1,0 +1,22 @@
+/** In these steps, `scope` is a page or a locator. */
+export function getButton(scope, name: string | RegExp) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+export function clickButton(scope, name: string | RegExp) {
+  return getButton(scope, name).click();
+}
+
+export function getField(scope, name: string) {
+  return scope.getByRole('textbox', { name });
+}
+
+/** A section or a card, by its title. */
+export function getSection(scope, name: string) {
+  return scope.getByRole('group', { name, exact: true });
+}
+
+export async function chooseMenuAction(page, menuName: string, actionName: string) {
+  await clickButton(page, menuName);
+  await clickButton(page.getByRole('dialog', { name: menuName }), actionName);
+}
