@@ -61,7 +61,8 @@ export const orderEndpoints = defineEndpoints({
     ...orderAction,
     method: 'PATCH',
     path: '/orders/{id}',
-    summary: 'Edit an order; a confirmed order is reserved again, and a new address voids its label',
+    summary:
+      'Edit an order; a confirmed order is reserved again, and a new address or `amountDue` voids its label',
     permission: 'orders.manage',
     body: updateOrderSchema,
   },
@@ -71,12 +72,6 @@ export const orderEndpoints = defineEndpoints({
     summary: "Move quantities to a linked order, which is the last of the reply's `parts`",
     permission: 'orders.pack',
     body: splitOrderSchema,
-  },
-  copyOrder: {
-    ...orderAction,
-    path: '/orders/{id}/copy',
-    summary: "Create a new order with this order's customer, destination and lines",
-    permission: 'orders.manage',
   },
   confirmOrder: {
     ...orderAction,

@@ -71,7 +71,6 @@ const expectedRolesByOperation = {
   'POST /stops/{id}/signature': ['driver', 'manager'],
   'POST /stops/{id}/fail': ['driver', 'manager'],
   'PATCH /orders/{id}': ['office', 'manager'],
-  'POST /orders/{id}/copy': ['office', 'manager'],
   'POST /orders/{id}/split': ['warehouse', 'office', 'manager'],
   'POST /orders/{id}/unpack': ['warehouse', 'office', 'manager'],
   'POST /orders/bulk-confirm': ['office', 'manager'],

@@ -17,29 +17,6 @@ test('a second order with the same id is refused', async () => {
   });
 });
 
-test('a copy is a new order with the same customer, destination and prices', async () => {
-  const { id: productId } = await createTestProduct(company);
-  const line = { productId, qty: 3, unitPrice: '9.99' };
-  const original = await createTestOrder(company, {
-    status: 'dispatched',
-    lines: [line],
-    customerReference: 'PO-7',
-    amountDue: '29.97',
-  });
-
-  const copy = await office.post(`/orders/${original.id}/copy`);
-  expect(copy.number).not.toBe(original.number);
-  expect(copy).toMatchObject({
-    status: 'new',
-    customerId: original.customerId,
-    shipAddress: original.shipAddress,
-    customerReference: null,
-    amountDue: null,
-    boxes: [],
-    lines: [{ ...line, qtyReserved: 0 }],
-  });
-});
-
 test("line hints give availability and the customer's own last price, ignoring cancelled orders", async () => {
   const { id: customerId } = await createTestCustomer(company);
   const { id: productId } = await createTestProduct(company, { onHand: 10 });

@@ -1,14 +1,11 @@
-import { groupBy, pick } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import { v7 as createId } from 'uuid';
 
 import { sumLineValues } from '@/domain/common/money';
 import type { CreateOrder } from '@/domain/orders/requests';
-import { hasUnmappedLine } from '@/domain/orders/rules';
-import type { Order } from '@/domain/orders/schemas';
 import { matchAny } from '@/server/db/conditions';
 import { insertRows } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
-import { ProblemError } from '@/server/http/problems';
 import { getCompany } from '@/server/modules/company/queries';
 import { attachActiveProducts } from '@/server/modules/inventory/queries';
 import { raiseNotifications } from '@/server/modules/notifications/service';
@@ -72,12 +69,9 @@ export async function notifyNewOrders(tx: Transaction, orderIds: readonly string
 }
 
 /** Returns the id of the new order. */
-export async function createOrder(
-  tx: Transaction,
-  input: CreateOrder & { currency?: string },
-): Promise<string> {
+export async function createOrder(tx: Transaction, input: CreateOrder): Promise<string> {
   const id = input.id ?? createId();
-  const currency = input.currency ?? (await getCompany(tx.db)).currency;
+  const { currency } = await getCompany(tx.db);
   const lines = (await attachActiveProducts(tx.db, input.lines)).map(({ product, ...line }) => ({
     ...line,
     unitPrice: line.unitPrice ?? product.unitPrice,
@@ -85,21 +79,4 @@ export async function createOrder(
   await insertOrders(tx, [{ ...input, id, currency, lines }], { type: 'create' });
   await notifyNewOrders(tx, [id]);
   return id;
-}
-
-/** Returns the id of the copy. It omits what belongs to one sale: source, reference, due date and amount due. */
-export function copyOrder(tx: Transaction, original: Order): Promise<string> {
-  if (hasUnmappedLine(original.lines)) {
-    throw new ProblemError({
-      code: 'needs_review',
-      detail: `order ${original.number} has a line without productId`,
-    });
-  }
-  return createOrder(tx, {
-    ...pick(original, ['customerId', 'channel', 'currency', 'fulfillmentMethod', 'fulfillmentLocationId']),
-    ...pick(original, ['shipName', 'shipPhone', 'shipAddress', 'lat', 'lng', 'deliveryWindow', 'note']),
-    lines: original.lines.flatMap(({ productId, qty, unitPrice }) =>
-      productId ? { productId, qty, unitPrice } : [],
-    ),
-  });
 }

@@ -5,7 +5,7 @@ import { cancelOrder } from '@/server/workflows/cancelOrder';
 import { editOrder } from '@/server/workflows/editOrder';
 
 import { confirmOrders, markOrdersDelivered, packOrders, requestLabels } from './bulkActions';
-import { copyOrder, createOrder } from './creation';
+import { createOrder } from './creation';
 import { replaceLabel } from './editing';
 import { requestLabel } from './labels';
 import { listLineHints } from './lineHintQueries';
@@ -34,9 +34,6 @@ export const orderRoutes = [
     await splitOrder(tx, await lockOrder(tx, id), body);
     return getOrder(tx.db, id);
   }),
-  defineCommand(orderEndpoints.copyOrder, async (tx, { params: { id } }) =>
-    getOrder(tx.db, await copyOrder(tx, await getOrder(tx.db, id))),
-  ),
   defineCommand(orderEndpoints.confirmOrder, async (tx, { params: { id }, body }) => {
     await confirmOrder(tx, await lockOrder(tx, id), body);
     return getOrder(tx.db, id);
