@@ -28,7 +28,7 @@ function getOrderKey(order: OrderSummary): string {
 }
 
 function renderOrder(order: OrderSummary): ReactElement {
-  return <OrderCard order={order} onPress={openOrder} />;
+  return <OrderCard isCustomerHidden order={order} onPress={openOrder} />;
 }
 
 export function CustomerScreen({ id, isPane }: { id: string; isPane?: boolean }): ReactNode {

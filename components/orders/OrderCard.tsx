@@ -20,6 +20,8 @@ interface OrderCardProps {
   /** When defined, the card is a checkbox that `onPress` toggles. */
   isChecked?: boolean;
   isDispatchQueued?: boolean;
+  /** For a list of one customer's orders, where the order's number is the title. */
+  isCustomerHidden?: boolean;
 }
 
 export const OrderCard = memo(function OrderCard({
@@ -29,6 +31,7 @@ export const OrderCard = memo(function OrderCard({
   isSelected,
   isChecked,
   isDispatchQueued,
+  isCustomerHidden,
 }: OrderCardProps): ReactNode {
   const numbers = compact([order.number, order.sourceNumber]).join(' · ');
   const chips = [
@@ -38,12 +41,14 @@ export const OrderCard = memo(function OrderCard({
   if (order.dueDate && isOrderOpen(order)) {
     chips.push({ label: `Due ${formatWeekdayDate(order.dueDate)}`, tone: 'neutral', icon: 'event' });
   }
-  const accessibleName = [numbers, order.customerName, ...chips.map((chip) => chip.label)].join(', ');
-  const details = [
-    numbers,
+  const customerName = isCustomerHidden ? null : order.customerName;
+  const title = customerName ?? numbers;
+  const accessibleName = compact([numbers, customerName, ...chips.map((chip) => chip.label)]).join(', ');
+  const details = compact([
+    !isCustomerHidden && numbers,
     formatEnumLabel(order.channel),
     formatDate(order.createdAt).replaceAll(' ', NO_BREAK_SPACE),
-  ].join(' · ');
+  ]).join(' · ');
   const statusRow = (
     <Row gap="xs" canWrap>
       {chips.map((chip) => (
@@ -64,7 +69,7 @@ export const OrderCard = memo(function OrderCard({
       <CheckboxRow
         isCard
         aria-label={accessibleName}
-        title={order.customerName}
+        title={title}
         subtitle={details}
         isChecked={isChecked}
         onChange={() => onPress(order.id)}
@@ -86,7 +91,7 @@ export const OrderCard = memo(function OrderCard({
         <Row gap="md" align="baseline">
           <Stack isFlexible>
             <Text variant="titleMedium" numberOfLines={2}>
-              {order.customerName}
+              {title}
             </Text>
           </Stack>
           <Text variant="titleSmall" isTabular>

@@ -5,7 +5,7 @@ import { fulfillmentMethodSchema, type FulfillmentMethod, type OrderSummary } fr
 
 export const methodAppearances: Record<FulfillmentMethod, { label: string; icon: IconName }> = {
   own_delivery: { label: 'Own delivery', icon: 'local-shipping' },
-  carrier: { label: 'Carrier', icon: 'markunread-mailbox' },
+  carrier: { label: 'Carrier', icon: 'local-post-office' },
   pickup: { label: 'Pickup', icon: 'storefront' },
 };
 

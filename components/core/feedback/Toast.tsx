@@ -35,24 +35,24 @@ function ToastCard({
         role={tone === 'danger' ? 'alert' : 'status'}
         style={[styles.card, { borderColor: tones[tone].text }]}
       >
+        <IconBox icon={toneIcons[tone]} tone={tone} size="small" />
         <View style={styles.content}>
-          <IconBox icon={toneIcons[tone]} tone={tone} size="small" />
           <View style={styles.text}>
             <Text variant="titleSmall">{title}</Text>
             {message ? <Text color="subtle">{message}</Text> : null}
           </View>
+          {action && (
+            <Button
+              variant="secondary"
+              isCompact
+              label={action.label}
+              onPress={() => {
+                hide();
+                action.onPress();
+              }}
+            />
+          )}
         </View>
-        {action && (
-          <Button
-            variant="text"
-            isCompact
-            label={action.label}
-            onPress={() => {
-              hide();
-              action.onPress();
-            }}
-          />
-        )}
         <IconButton icon="close" label="Dismiss message" onPress={hide} />
       </View>
     </View>
@@ -81,6 +81,7 @@ const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
+    paddingLeft: 14,
     paddingRight: spacing.xs,
     borderRadius: radius.tile,
     borderWidth,
@@ -89,10 +90,12 @@ const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
   content: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingVertical: spacing.md,
-    paddingLeft: 14,
+    paddingLeft: spacing.md,
   },
-  text: { flex: 1 },
+  // The action wraps below a text that would be narrower than this basis.
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
 }));
