@@ -42,6 +42,13 @@ function describeOutcome(order: DispatchOrder, outcome: DispatchOutcome): Outcom
         message: outcome.reason,
         link: { label: 'Open Sync problems', href: '/sync-problems' },
       };
+    case 'on_hold':
+      return {
+        ...statuses.flag.needsReview,
+        title: 'Needs review',
+        message: 'This order has changed in the shop. Set its boxes aside until the office has reviewed it.',
+        link: orderLink,
+      };
     case 'not_ready':
       return order.status === 'cancelled'
         ? {

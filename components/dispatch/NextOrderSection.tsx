@@ -17,7 +17,9 @@ interface NextOrderSectionProps {
 export function NextOrderSection({ previousOrder, onSelect }: NextOrderSectionProps): ReactNode {
   const { data: workingSet = [] } = useDispatchWorkingSet();
   const queuedIds = useQueuedDispatchIds();
-  const readyOrders = workingSet.filter(({ id }) => id !== previousOrder.id && !queuedIds.has(id));
+  const readyOrders = workingSet.filter(
+    ({ id, needsReview }) => id !== previousOrder.id && !needsReview && !queuedIds.has(id),
+  );
   const handoverText = describeHandover(previousOrder).text;
   const nextOrder =
     readyOrders.find((order) => describeHandover(order).text === handoverText) ?? readyOrders[0];

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 
 import { Card, Icon, Row, Stack, StatusChip, Text } from '@/components/core';
-import { statuses } from '@/constants';
+import { statuses, type StatusAppearance } from '@/constants';
 import type { DispatchOrder } from '@/domain/dispatch/schemas';
 import { usePackagingScans } from '@/hooks/dispatch/usePackagingScans';
 import { formatWeekdayDate } from '@/lib/format';
@@ -25,11 +25,10 @@ export const ReadyOrderCard = memo(function ReadyOrderCard({
   const isStarted = scanned.boxMarks.length > 0 || scanned.trackingNo !== null;
   const boxCountText = formatBoxCount(order.boxMarks.length);
   const handover = describeHandover(order);
-  const progressChip = isStarted ? (
-    <StatusChip icon="qr-code-scanner" tone="warning" label={`${scanned.boxMarks.length}/${boxCountText}`} />
-  ) : (
-    <StatusChip icon="inventory-2" tone="info" label={boxCountText} />
-  );
+  const progressChip: StatusAppearance = isStarted
+    ? { icon: 'qr-code-scanner', tone: 'warning', label: `${scanned.boxMarks.length}/${boxCountText}` }
+    : { icon: 'inventory-2', tone: 'info', label: boxCountText };
+  const unsentChip = order.needsReview ? statuses.flag.needsReview : progressChip;
 
   return (
     <Card isCompact isSelected={isSelected} onPress={() => onSelect(order.id)}>
@@ -42,7 +41,7 @@ export const ReadyOrderCard = memo(function ReadyOrderCard({
             {formatOrderNumbers(order)}
           </Text>
         </Stack>
-        {isQueued ? <StatusChip {...statuses.flag.queued} /> : progressChip}
+        <StatusChip {...(isQueued ? statuses.flag.queued : unsentChip)} />
       </Row>
       <Row>
         <Icon name={handover.icon} size={16} color="muted" />

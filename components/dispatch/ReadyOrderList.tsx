@@ -46,14 +46,15 @@ export function ReadyOrderList({
   const queuedIds = useQueuedDispatchIds();
   const openTab = useOpenTab();
   const isOutdated = !useIsOnline() || query.isError;
-  const [queuedOrders, readyOrders] = useMemo(
+  const [unreadyOrders, readyOrders] = useMemo(
     () =>
-      partition(filterBySearch(query.data ?? [], search, getSearchFields), (order) =>
-        queuedIds.has(order.id),
+      partition(
+        filterBySearch(query.data ?? [], search, getSearchFields),
+        (order) => order.needsReview || queuedIds.has(order.id),
       ),
     [query.data, search, queuedIds],
   );
-  const items = useMemo(() => [...readyOrders, ...queuedOrders], [readyOrders, queuedOrders]);
+  const items = useMemo(() => [...readyOrders, ...unreadyOrders], [readyOrders, unreadyOrders]);
 
   const renderOrder = useCallback(
     (order: DispatchOrder) => (

@@ -17,7 +17,7 @@ interface PackedOrder extends Packaging {
   status: OrderStatus;
 }
 
-export type PackagingScan =
+type PackagingScan =
   | { part: 'box' | 'label'; outcome: 'mismatch' }
   | { part: 'box'; outcome: 'match' | 'duplicate'; boxNumber: number; scanned: Packaging }
   | { part: 'label'; outcome: 'match' | 'duplicate'; scanned: Packaging };

@@ -17,6 +17,7 @@ export const dispatchOrderSchema = orderSchema
     sourceNumber: true,
     customerName: true,
     status: true,
+    needsReview: true,
     fulfillmentMethod: true,
     fulfillmentLocationId: true,
     dueDate: true,
@@ -50,7 +51,7 @@ export const restockOrderSchema = z.object({ boxMarks: boxMarksSchema });
 
 export const recordLostParcelSchema = z.object({ reason: reasonSchema });
 
-export const labelPartSchema = z.enum(['shipping_label', 'box_marks']);
+const labelPartSchema = z.enum(['shipping_label', 'box_marks']);
 export type LabelPart = z.infer<typeof labelPartSchema>;
 
 export const labelsQuerySchema = z.object({

@@ -69,6 +69,16 @@ test('an order that waits for stock or for the label job can still be changed or
 });
 
 test.each([
+  { status: 'new' },
+  { status: 'confirmed' },
+  { status: 'confirmed', isBackordered: true },
+  { status: 'labelled', labelStatus: 'ready' },
+])('an order that needs review has no next step: %j', (fields) => {
+  const order = createOrderState({ ...fields, needsReview: true });
+  expect(getOrderActions(order, 'manager').nextAction).toBeNull();
+});
+
+test.each([
   ['driver', []],
   [
     'warehouse',

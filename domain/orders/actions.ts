@@ -4,7 +4,7 @@ import { hasPermission, type Permission, type Role } from '@/domain/auth/permiss
 import { canRestockOrder } from '@/domain/dispatch/scanCheck';
 
 import { isBeforePacking, isOrderOpen } from './editRules';
-import { hasUnmappedLine, validateConfirm, validateMarkDelivered } from './rules';
+import { hasUnmappedLine, validateConfirm, validateMarkDelivered, validatePack } from './rules';
 import type { Order, OrderLine } from './schemas';
 import { isTransitionAllowed } from './transitions';
 
@@ -26,7 +26,7 @@ const bulkActionRules = {
   confirm: { permission: 'orders.manage', isAvailable: (order) => !validateConfirm(order) },
   pack: {
     permission: 'orders.pack',
-    isAvailable: (order) => isTransitionAllowed(order.status, 'pack') && !order.isBackordered,
+    isAvailable: (order) => !validatePack(order) && !order.isBackordered,
   },
   request_label: {
     permission: 'orders.pack',
@@ -45,6 +45,10 @@ function hasOwnLabel(order: OrderState): boolean {
   return order.labelStatus === 'ready' && order.fulfillmentMethod !== 'carrier';
 }
 
+function isReadyToDispatch(order: OrderState): boolean {
+  return isTransitionAllowed(order.status, 'dispatch') && !order.needsReview;
+}
+
 const secondaryAction = { isNextStep: () => false };
 
 /** In the priority in which the actions are considered for the next step. */
@@ -61,17 +65,17 @@ const actionRules = {
   ...bulkActionRules,
   dispatch: {
     permission: 'warehouse.operate',
-    isAvailable: (order) => isTransitionAllowed(order.status, 'dispatch'),
+    isAvailable: isReadyToDispatch,
   },
   print_label: {
     permission: 'orders.pack',
     isAvailable: (order) => hasBoxes(order) && hasOwnLabel(order),
-    isNextStep: (order) => order.status === 'labelled',
+    isNextStep: isReadyToDispatch,
   },
   print_box_marks: {
     permission: 'orders.pack',
     isAvailable: (order) => hasBoxes(order) && !hasOwnLabel(order),
-    isNextStep: (order) => order.status === 'labelled',
+    isNextStep: isReadyToDispatch,
   },
   plan_route: {
     permission: 'routes.plan',
@@ -92,7 +96,8 @@ const actionRules = {
   split: {
     permission: 'orders.pack',
     isAvailable: (order) => isBeforePacking(order) && sumBy(order.lines, (line) => line.qty) > 1,
-    isNextStep: (order) => order.isBackordered && order.lines.some((line) => line.qtyReserved > 0),
+    isNextStep: (order) =>
+      order.isBackordered && !order.needsReview && order.lines.some((line) => line.qtyReserved > 0),
   },
   copy: { permission: 'orders.manage', isAvailable: () => true, isNextStep: (order) => !isOrderOpen(order) },
   replace_label: {

@@ -10,7 +10,7 @@ export function isBeforePacking({ status }: Pick<Order, 'status'>): boolean {
   return status === 'new' || status === 'confirmed';
 }
 
-function isBeforeDispatch({ status }: EditableOrder): boolean {
+export function isBeforeDispatch({ status }: Pick<Order, 'status'>): boolean {
   return isTransitionAllowed(status, 'cancel');
 }
 
@@ -65,6 +65,7 @@ export function isLabelInvalidated(
   if (order.labelStatus === 'none') return false;
   return (
     changedFields.includes('fulfillmentMethod') ||
-    (order.status === 'labelled' && changedFields.includes('shipAddress'))
+    (order.status === 'labelled' &&
+      changedFields.some((field) => field === 'shipAddress' || field === 'amountDue'))
   );
 }

@@ -22,7 +22,7 @@ import {
 } from './usePackagingScans';
 
 export type DispatchOutcome =
-  { state: 'queued' | 'dispatched' | 'not_ready' } | { state: 'rejected'; reason: string };
+  { state: 'queued' | 'dispatched' | 'not_ready' | 'on_hold' } | { state: 'rejected'; reason: string };
 
 interface DispatchFlow {
   /** Null while the order is being scanned. */
@@ -40,7 +40,7 @@ function useDispatchOutcome(order: DispatchOrder): DispatchOutcome | null {
   const rejectedItem = useRejectedDispatch(order);
   if (isQueued) return { state: 'queued' };
   if (rejectedItem) return { state: 'rejected', reason: getRejectionMessage(rejectedItem) };
-  if (order.status === 'labelled') return null;
+  if (order.status === 'labelled') return order.needsReview ? { state: 'on_hold' } : null;
   return { state: SHIPPED_STATUSES.includes(order.status) ? 'dispatched' : 'not_ready' };
 }
 

@@ -52,11 +52,16 @@ export function useScanResolver(): (scan: Scan) => Promise<ScanResolution> {
   const { data: workingSet = [] } = useDispatchWorkingSet();
   const queuedOrderIds = useQueuedDispatchIds();
 
-  function startDispatch(order: DispatchOrder, { text }: Scan): ScanResolution {
-    const result = queuedOrderIds.has(order.id)
-      ? createAlreadyDispatchedResult(order.number)
-      : recordPackagingScan('dispatch', order, text);
-    return { kind: 'dispatch', orderId: order.id, result };
+  function countScan(order: DispatchOrder, { text }: Scan): ScanResult {
+    if (queuedOrderIds.has(order.id)) return createAlreadyDispatchedResult(order.number);
+    if (order.needsReview) {
+      return { outcome: 'mismatch', message: `${order.number} needs review. Don't load it.` };
+    }
+    return recordPackagingScan('dispatch', order, text);
+  }
+
+  function startDispatch(order: DispatchOrder, scan: Scan): ScanResolution {
+    return { kind: 'dispatch', orderId: order.id, result: countScan(order, scan) };
   }
 
   return async (scan) => {

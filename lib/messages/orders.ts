@@ -14,5 +14,5 @@ export const orderMessages: ProblemMessages<OrderProblemCode> = {
     },
     'Not enough stock.',
   ),
-  needs_review: 'This order needs review first.',
+  needs_review: 'This order needs review by the office first.',
 };

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { ActionBar, Button, QuantityStepper, Row } from '@/components/core';
 import { spacing } from '@/constants';
-import { isOrderOpen } from '@/domain/orders/editRules';
+import { isBeforeDispatch, isOrderOpen } from '@/domain/orders/editRules';
 import { MAX_BOX_COUNT, packOrderSchema } from '@/domain/orders/requests';
 import type { Order } from '@/domain/orders/schemas';
 import { getValidationMessage } from '@/lib/validation/issueMessages';
@@ -11,7 +11,9 @@ import { getValidationMessage } from '@/lib/validation/issueMessages';
 import type { OrderControls } from './useOrderActions';
 
 /** Says what an order waits for when the user has no next step. */
-function getWaitingHint({ status, fulfillmentMethod, isBackordered, openRouteId }: Order): string | null {
+function getWaitingHint(order: Order): string | null {
+  const { status, fulfillmentMethod, isBackordered, openRouteId } = order;
+  if (order.needsReview && isBeforeDispatch(order)) return 'On hold until it has been reviewed.';
   switch (status) {
     case 'new':
       return 'Waiting for the office to confirm it.';

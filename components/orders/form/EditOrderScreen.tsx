@@ -26,6 +26,7 @@ function useSaveWarning({ control }: OrderForm, order: Order): string {
   });
   const changedFields = compact<OrderField | false>([
     shipAddress.trim() !== order.shipAddress && 'shipAddress',
+    Number(amountDue) !== Number(order.amountDue) && 'amountDue',
     method !== order.fulfillmentMethod && 'fulfillmentMethod',
   ]);
   const isLeavingRoute = method !== order.fulfillmentMethod || locationId !== order.fulfillmentLocationId;

@@ -2,9 +2,10 @@ import type { Violation } from '@/domain/api/problems';
 import type { PackagingEvent } from '@/domain/dispatch/problems';
 import { validateDispatch } from '@/domain/dispatch/scanCheck';
 import type { ConfirmDispatch } from '@/domain/dispatch/schemas';
+import { validateReviewed } from '@/domain/orders/rules';
 import { RESERVING_STATUSES } from '@/domain/orders/transitions';
 import type { Transaction } from '@/server/db/transaction';
-import { ProblemError } from '@/server/http/problems';
+import { assertNoViolation, ProblemError } from '@/server/http/problems';
 import { restorePackaging } from '@/server/modules/orders/labels';
 import { getStockLines, transitionOrder, type LockedOrder } from '@/server/modules/orders/lockedOrders';
 import { updateBoxes } from '@/server/modules/orders/packing';
@@ -15,7 +16,7 @@ import { getPackagingHistory, hasRestockSince } from './historyQueries';
 import { getDispatchOrder } from './queries';
 
 export interface DispatchOptions {
-  /** Accepts boxes and a label of this order that an unpack or an address change has voided. */
+  /** For boxes that have already left: accepts their voided marks and label, and an order that needs review. */
   isVoidedPackagingAccepted?: boolean;
 }
 
@@ -62,6 +63,7 @@ export async function dispatchOrder(
   options: DispatchOptions,
 ): Promise<void> {
   await ensureScannedPackaging(tx, order, command, options);
+  if (!options.isVoidedPackagingAccepted) assertNoViolation(validateReviewed(order));
   await transitionOrder(tx, order, 'dispatch');
   await updateBoxes(tx, order, { scannedAt: tx.occurredAt });
   await updateShipment(tx, order, {

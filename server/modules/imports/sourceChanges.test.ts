@@ -1,12 +1,15 @@
 import { expect, test } from 'vitest';
 
 import { buildShopifyExport } from '@/dev/standIns/marketplaceExport';
+import { runTransaction } from '@/server/db/transaction';
+import { confirmDispatch } from '@/server/workflows/confirmDispatch';
+import { createDispatchBody } from '@/tests/helpers/dispatch';
 import { createTestConnection, getOpenIncidents } from '@/tests/helpers/imports';
 import { advanceOrder, createTestProduct, getStockLevel } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
 
 const company = await setUpTestCompany();
-const { office } = company;
+const { office, warehouse } = company;
 
 /** Imports an order of 2 units and takes it to `status`. */
 async function importOrder(status: string, earlierState?: object) {
@@ -101,6 +104,30 @@ test('a source edit of a confirmed order waits for review, and applying it moves
     shipAddress: expect.stringContaining('1 New Street'),
   });
   expect((await getStockLevel(company, product.id)).reserved).toBe(6);
+});
+
+test('an order is neither packed nor dispatched until its source edit is reviewed', async () => {
+  const { order, path, uploadChange, settleReview } = await importOrder('confirmed');
+  const problem = { code: 'needs_review' };
+  await uploadChange({ street: '1 New Street' });
+  await expect(warehouse.post(`${path}/pack`)).rejects.toMatchObject(problem);
+  const { refusals } = await warehouse.post('/orders/bulk-pack', { orderIds: [order.id] });
+  expect(refusals).toMatchObject([{ problem }]);
+
+  const body = createDispatchBody(await advanceOrder(company, await settleReview('apply'), 'labelled'));
+  await uploadChange({ street: '2 Newer Street' });
+  await expect(warehouse.post('/dispatch/confirm', body)).rejects.toMatchObject(problem);
+  await settleReview('dismiss');
+  expect((await warehouse.post('/dispatch/confirm', body)).status).toBe('dispatched');
+});
+
+test('boxes that left before a source edit can be recorded as dispatched, and the review stays open', async () => {
+  const { order, path, uploadChange } = await importOrder('labelled');
+  await uploadChange({ street: '1 New Street' });
+  await runTransaction(company.context, { actor: company.manager.user }, (tx) =>
+    confirmDispatch(tx, createDispatchBody(order), { isVoidedPackagingAccepted: true }),
+  );
+  expect(await office.get(path)).toMatchObject({ status: 'dispatched', needsReview: true });
 });
 
 test('a dismissed edit of a packed order does not return with the next import', async () => {

@@ -247,3 +247,16 @@ describe('method', () => {
     expect(shipment.trackingNo).toMatch(/^LB/);
   });
 });
+
+test('a new amountDue voids the label, which shows the amount', async () => {
+  const { id, version } = await createTestOrder(company, {
+    status: 'labelled',
+    fulfillmentMethod: 'carrier',
+    amountDue: '25.00',
+  });
+  expect(await office.patch(`/orders/${id}`, { version, amountDue: null })).toMatchObject({
+    status: 'packed',
+    labelStatus: 'pending',
+    shipment: null,
+  });
+});

@@ -3,7 +3,7 @@ import { groupBy, range, sumBy } from 'es-toolkit';
 
 import { allocateStock } from '@/domain/orders/allocation';
 import type { PackOrder } from '@/domain/orders/requests';
-import { validateTransition } from '@/domain/orders/transitions';
+import { validatePack } from '@/domain/orders/rules';
 import { insertRows } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { assertNoViolation } from '@/server/http/problems';
@@ -32,7 +32,7 @@ async function getPackableQuantities(tx: Transaction, order: LockedOrder): Promi
 }
 
 export async function packOrder(tx: Transaction, order: LockedOrder, { boxCount }: PackOrder): Promise<void> {
-  assertNoViolation(validateTransition(order, 'pack'));
+  assertNoViolation(validatePack(order));
   const { shortages } = allocateStock(getStockLines(order), await getPackableQuantities(tx, order));
   await assertNoShortage(tx.db, order.fulfillmentLocationId, shortages);
   await insertRows(
