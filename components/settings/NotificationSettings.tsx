@@ -20,7 +20,7 @@ function NotificationSwitch({
   function handleChange(isEnabled: boolean): void {
     startTransition(async () => {
       setIsChecked(isEnabled);
-      await setPref.submit({ params: { type }, body: { enabled: isEnabled } });
+      await setPref.submit({ body: { type, enabled: isEnabled } });
     });
   }
 

@@ -51,11 +51,10 @@ export const notificationEndpoints = defineEndpoints({
   },
   setNotificationPref: {
     method: 'PUT',
-    path: '/notification-prefs/{type}',
+    path: '/notification-prefs',
     summary: 'Turn a notification type on or off for the user',
     permission: 'account.use',
-    params: notificationPrefSchema.pick({ type: true }),
-    body: notificationPrefSchema.pick({ enabled: true }),
+    body: notificationPrefSchema.omit({ userId: true }),
     response: notificationPrefSchema,
   },
   registerDevice: {

@@ -56,13 +56,13 @@ test("a toggle stops one user's notifications of one type", async () => {
   expect((await driver.get('/notification-prefs')).items).toMatchObject([
     { type: 'route_assigned', enabled: true },
   ]);
-  await office.put('/notification-prefs/low_stock', { enabled: false });
+  await office.put('/notification-prefs', { type: 'low_stock', enabled: false });
   const product = await createTestProduct(company, { onHand: 6, reorderPoint: 5 });
   const order = await createTestOrder(company, {
     status: 'confirmed',
     lines: [{ productId: product.id, qty: 1 }],
   });
-  await office.put('/notification-prefs/low_stock', { enabled: true });
+  await office.put('/notification-prefs', { type: 'low_stock', enabled: true });
   expect(await listRecipients('low_stock', product.id)).toEqual(['manager', 'warehouse']);
   expect(await listRecipients('new_order', order.id)).toEqual(['office']);
 });

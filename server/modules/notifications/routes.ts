@@ -28,9 +28,7 @@ export const notificationRoutes = [
   defineRoute(endpoints.listNotificationPrefs, async ({ db, actor }) => ({
     items: await listNotificationPrefs(db, actor),
   })),
-  defineCommand(endpoints.setNotificationPref, (tx, { params, body }) =>
-    setNotificationPref(tx, { ...params, ...body }),
-  ),
+  defineCommand(endpoints.setNotificationPref, (tx, { body }) => setNotificationPref(tx, body)),
   defineCommand(endpoints.registerDevice, (tx, { body }) => registerDevice(tx, body)),
   defineRoute(endpoints.listUndeliveredNotifications, async ({ db, actor }, { params }) => ({
     items: await listUndeliveredNotifications(db, await getDevice(db, actor.id, params.id)),
