@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
 
 import { decodePdfPageBarcodes, extractPdfPageTexts } from '@/tests/helpers/pdf';
-import { createTestCustomer, createTestOrder, waitUntil } from '@/tests/helpers/records';
+import { createTestCustomer, createTestOrder, createTestProduct, waitUntil } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
 
 const company = await setUpTestCompany();
@@ -107,9 +107,10 @@ test('one label that does not render leaves the others of its request ready', as
   expect(await waitForLabelStatus(orders[2], 'ready')).toMatchObject({ status: 'labelled' });
 });
 
-test("a box mark or a text without characters is not accepted as a carrier's tracking number", async () => {
+test("a box mark, a product's barcode or a text without characters is not accepted as a carrier's tracking number", async () => {
   const order = await createTestOrder(company, { status: 'packed', fulfillmentMethod: 'carrier' });
-  for (const trackingNo of [order.boxes[0].mark, '( )']) {
+  const { barcode } = await createTestProduct(company, { barcode: '5012345678900' });
+  for (const trackingNo of [order.boxes[0].mark, barcode, '( )']) {
     await expect(warehouse.post(`/orders/${order.id}/label`, { trackingNo })).rejects.toMatchObject({
       errors: [{ field: 'trackingNo', code: 'not_carrier_label' }],
     });

@@ -9,8 +9,9 @@ import { matchAny } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
 import { insertRows } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
-import { assertNoViolation, createInputError } from '@/server/http/problems';
+import { assertNoViolation, createInputError, type ProblemError } from '@/server/http/problems';
 import { defineJob, enqueueJob } from '@/server/jobs/job';
+import { matchScannedProducts } from '@/server/modules/inventory/queries';
 import { raiseNotifications } from '@/server/modules/notifications/service';
 
 import { recordOrderEvent, transitionOrder, transitionOrders, type LockedOrder } from './lockedOrders';
@@ -42,13 +43,24 @@ export async function storeLabels(
   );
 }
 
+function createTrackingNoError(text: string): ProblemError {
+  return createInputError([
+    { field: 'trackingNo', code: 'not_carrier_label', detail: `${text} is not a carrier's tracking number` },
+  ]);
+}
+
 /** Refuses the company's own codes, since a box mark is often next to the label that was meant. */
 function parseCarrierTrackingNo(text: string): string {
   const trackingNo = normalizeTrackingNo(text);
   if (trackingNo !== '' && !getOwnCodeType(trackingNo)) return trackingNo;
-  throw createInputError([
-    { field: 'trackingNo', code: 'not_carrier_label', detail: `${text} is not a carrier's tracking number` },
-  ]);
+  throw createTrackingNoError(text);
+}
+
+/** A product that ships in its own carton shows its barcode to the camera along with the carrier's label. */
+export async function assertNoProductCode(db: Database, { trackingNo }: RequestLabel): Promise<void> {
+  if (!trackingNo) return;
+  const [productMatch] = await matchScannedProducts(db, [{ text: trackingNo }]);
+  if (productMatch) throw createTrackingNoError(trackingNo);
 }
 
 function notifyPendingLabel(

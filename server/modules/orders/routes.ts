@@ -7,7 +7,7 @@ import { editOrder } from '@/server/workflows/editOrder';
 import { confirmOrders, markOrdersDelivered, packOrders, requestLabels } from './bulkActions';
 import { createOrder } from './creation';
 import { replaceLabel } from './editing';
-import { requestLabel } from './labels';
+import { assertNoProductCode, requestLabel } from './labels';
 import { listLineHints } from './lineHintQueries';
 import { listOrders } from './listQueries';
 import { lockOrder } from './lockedOrders';
@@ -47,6 +47,7 @@ export const orderRoutes = [
     return getOrder(tx.db, id);
   }),
   defineCommand(orderEndpoints.requestLabel, async (tx, { params: { id }, body }) => {
+    await assertNoProductCode(tx.db, body);
     await requestLabel(tx, await lockOrder(tx, id), body);
     return getOrder(tx.db, id);
   }),
