@@ -108,7 +108,7 @@ export const bulkOrdersSchema = z.object({ orderIds: z.array(idSchema).min(1).ma
 export const lineHintQuerySchema = z.object({
   customerId: idSchema,
   productIds: createListParamSchema(idSchema),
-  /** The order being edited, whose own prices are not earlier prices. */
+  /** The order being edited. Its prices, and those of its other parts, are not earlier prices. */
   excludedOrderId: idSchema.optional(),
 });
 export type LineHintQuery = z.infer<typeof lineHintQuerySchema>;

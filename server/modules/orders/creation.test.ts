@@ -39,6 +39,10 @@ test("line hints give availability and the customer's own last price, ignoring c
     lastSale: { unitPrice: '10.50', orderedAt: lastOrder.createdAt },
     availability: [{ locationId: location.id, available: 8 }],
   });
+  await office.post(`/orders/${lastOrder.id}/split`, {
+    version: lastOrder.version,
+    lines: [{ lineId: lastOrder.lines[0].id, qty: 1 }],
+  });
   expect(await getHint(`&excludedOrderId=${lastOrder.id}`)).toMatchObject({
     lastSale: { unitPrice: '11.00' },
   });

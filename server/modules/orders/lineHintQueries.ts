@@ -23,7 +23,8 @@ const selectLineHints = defineSqlStatement<LineHint>(
         select id, created_at from orders
         where customer_id = ${sql.placeholder('customerId')} and status <> 'cancelled'
           and currency = ${sql.placeholder('currency')}
-          and id is distinct from ${sql.placeholder('excludedOrderId')}
+          and coalesce(root_order_id, id) is distinct from (
+            select coalesce(root_order_id, id) from orders where id = ${sql.placeholder('excludedOrderId')})
         order by created_at desc, id desc limit ${PRICE_HISTORY_ORDER_COUNT}
       ) as recent_orders
       join order_lines on order_id = recent_orders.id
