@@ -8,7 +8,7 @@ import { ListRow, type ListRowProps } from '../display/ListRow';
 import { Text } from '../display/Text';
 import { SelectionMark } from './SelectionMark';
 
-export interface CheckboxProps {
+interface CheckboxProps {
   label: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;

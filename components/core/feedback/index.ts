@@ -1,6 +1,5 @@
 export * from './Banner';
 export * from './EmptyState';
-export * from './ErrorState';
 export * from './ProgressBar';
 export * from './ProgressSteps';
 export * from './Skeleton';

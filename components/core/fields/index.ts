@@ -1,6 +1,5 @@
-export * from './DateField';
+export { DateField } from './DateField';
 export * from './Field';
-export * from './NumberField';
 export * from './PickerField';
 export * from './QuantityStepper';
 export * from './SearchBar';

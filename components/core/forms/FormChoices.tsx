@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { Checkbox, type CheckboxProps } from '../choices/Checkbox';
 import { ChoiceChips } from '../choices/ChoiceChips';
 import type { SingleChoiceProps } from '../choices/Option';
 import { RadioGroup } from '../choices/RadioGroup';
@@ -57,13 +56,4 @@ export function FormSwitchRow<Values extends FieldValues, Output>({
 }: FormFieldProps<SwitchRowProps, Values, Output>): ReactNode {
   const { value, onChange } = useFormField<boolean, Values, Output>({ control, name });
   return <SwitchRow {...props} isChecked={value ?? false} onChange={onChange} />;
-}
-
-export function FormCheckbox<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: FormFieldProps<CheckboxProps, Values, Output>): ReactNode {
-  const { value, onChange } = useFormField<boolean, Values, Output>({ control, name });
-  return <Checkbox {...props} isChecked={value ?? false} onChange={onChange} />;
 }
