@@ -100,7 +100,7 @@ function OrderDispatch({
           ) : null}
           <PackagingChecklist task="dispatch" order={order} />
           <Section>
-            <ListRow icon={handover.icon} tone="transit" title="Leaves with" subtitle={handover.text} />
+            <ListRow icon={handover.icon} tone="transit" title="Handover" subtitle={handover.text} />
           </Section>
         </>
       )}

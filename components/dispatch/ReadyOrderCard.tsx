@@ -37,9 +37,7 @@ export const ReadyOrderCard = memo(function ReadyOrderCard({
           <Text variant="titleMedium" numberOfLines={2}>
             {order.customerName}
           </Text>
-          <Text color="subtle" isTabular>
-            {formatOrderNumbers(order)}
-          </Text>
+          <Text color="subtle">{formatOrderNumbers(order)}</Text>
         </Stack>
         <StatusChip {...(isQueued ? statuses.flag.queued : unsentChip)} />
       </Row>

@@ -1,5 +1,6 @@
 import { compact } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card, CheckboxRow, Row, Stack, StatusChip, Text } from '@/components/core';
 import { statuses } from '@/constants';
@@ -8,8 +9,6 @@ import type { OrderSummary } from '@/domain/orders/schemas';
 import { formatDate, formatEnumLabel, formatMoney, formatWeekdayDate } from '@/lib/format';
 
 import { getOrderFlags, methodAppearances, queuedDispatchFlag } from './orderAppearance';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 interface OrderCardProps {
   order: OrderSummary;
@@ -44,23 +43,15 @@ export const OrderCard = memo(function OrderCard({
   const customerName = isCustomerHidden ? null : order.customerName;
   const title = customerName ?? numbers;
   const accessibleName = compact([numbers, customerName, ...chips.map((chip) => chip.label)]).join(', ');
-  const details = compact([
-    !isCustomerHidden && numbers,
-    formatEnumLabel(order.channel),
-    formatDate(order.createdAt).replaceAll(' ', NO_BREAK_SPACE),
-  ]).join(' · ');
+  const details = compact([!isCustomerHidden && numbers, formatDate(order.createdAt)]).join(' · ');
   const statusRow = (
     <Row gap="xs" canWrap>
       {chips.map((chip) => (
         <StatusChip key={chip.label} {...chip} />
       ))}
-      {chips.length === 1 && (
-        <Stack isFlexible>
-          <Text variant="bodySmall" color="muted" align="right">
-            {methodAppearances[order.fulfillmentMethod].label}
-          </Text>
-        </Stack>
-      )}
+      <Text variant="bodySmall" color="muted" style={styles.channel}>
+        {`${formatEnumLabel(order.channel)} · ${methodAppearances[order.fulfillmentMethod].label}`}
+      </Text>
     </Row>
   );
 
@@ -103,4 +94,8 @@ export const OrderCard = memo(function OrderCard({
       {statusRow}
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  channel: { marginLeft: 'auto' },
 });

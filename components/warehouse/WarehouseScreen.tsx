@@ -79,7 +79,8 @@ export function WarehouseScreen(): ReactNode {
           {
             value: 'dispatch',
             label: 'Dispatch',
-            badgeCount: readyOrders.filter((order) => !queuedOrderIds.has(order.id)).length,
+            badgeCount: readyOrders.filter((order) => !order.needsReview && !queuedOrderIds.has(order.id))
+              .length,
           },
           { value: 'receiving', label: 'Receiving', badgeCount: purchaseOrders.length },
         ]}

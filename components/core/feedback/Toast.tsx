@@ -5,6 +5,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import { durationsMs, radius, sizes, spacing, type Tone } from '@/constants';
 import { createThemedStyles, useAppTheme } from '@/hooks/useAppTheme';
+import { useResponsive } from '@/hooks/useResponsive';
 import type { ToastAction } from '@/lib/toast';
 
 import { Button } from '../actions/Button';
@@ -25,27 +26,30 @@ function ToastCard({
   hide,
 }: ToastParams & { tone: Tone }): ReactNode {
   const { tones } = useAppTheme();
+  const { isPhone } = useResponsive();
   const styles = useStyles();
   if (!isVisible) return null;
 
   const action = props?.action;
+  const hasIcon = !(action && isPhone);
   return (
     <View style={styles.margin}>
       <View
         role={tone === 'danger' ? 'alert' : 'status'}
         style={[styles.card, { borderColor: tones[tone].text }]}
       >
-        <IconBox icon={toneIcons[tone]} tone={tone} size="small" />
-        <View style={styles.content}>
+        {hasIcon && <IconBox icon={toneIcons[tone]} tone={tone} size="small" />}
+        <View style={[styles.content, hasIcon && styles.afterIcon]}>
           <View style={styles.text}>
             <Text variant="titleSmall">{title}</Text>
             {message ? <Text color="subtle">{message}</Text> : null}
           </View>
           {action && (
             <Button
-              variant="secondary"
+              variant="text"
               isCompact
               label={action.label}
+              style={styles.action}
               onPress={() => {
                 hide();
                 action.onPress();
@@ -92,10 +96,10 @@ const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.md,
-    paddingLeft: spacing.md,
+    justifyContent: 'flex-end',
   },
+  afterIcon: { paddingLeft: spacing.md },
   // The action wraps below a text that would be narrower than this basis.
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: spacing.md },
+  action: { minWidth: sizes.touchTarget, paddingHorizontal: spacing.sm },
 }));
