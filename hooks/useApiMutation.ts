@@ -7,6 +7,7 @@ import type { ApiReply, ApiRequest, BoundEndpoint, UntypedRequest } from '@/apis
 import type { EntityType } from '@/domain/api/changeEvents';
 import type { Endpoint } from '@/domain/api/endpoint';
 import { createId } from '@/lib/createId';
+import { getErrorMessage } from '@/lib/messages';
 import { assertOnline } from '@/lib/query/assertOnline';
 import { showErrorToast } from '@/lib/showErrorToast';
 import { applyFieldErrors, type FormHandle } from '@/lib/validation/applyFieldErrors';
@@ -25,11 +26,11 @@ interface ApiMutationOptions<E extends Endpoint> {
 }
 
 interface SubmitOptions<Values extends FieldValues> {
-  /** Receives the problem's field errors, and is marked as saved after a success. */
+  /** Receives a failure, at its fields or else as its `root` error, and is marked as saved after a success. */
   form?: FormHandle<Values>;
   /** The draft that this write completes. Its id is the idempotency key, and a success clears it. */
   draft?: { key: string };
-  /** Replaces the error toast. */
+  /** Replaces the form's `root` error or, without a form, the error toast. */
   onError?: (error: unknown) => void;
 }
 
@@ -58,6 +59,11 @@ function isSameRequest(
   { file: otherFile, ...otherParts }: UntypedRequest,
 ): boolean {
   return file === otherFile && isEqual(parts, otherParts);
+}
+
+function showFailure<Values extends FieldValues>(error: unknown, form?: FormHandle<Values>): void {
+  if (form) form.setError('root', { message: getErrorMessage(error) });
+  else showErrorToast(error);
 }
 
 /** Returns null for a double tap. A retry keeps its key, since the failed attempt may have committed. */
@@ -101,7 +107,7 @@ export function useApiMutation<E extends Endpoint>(
 
   async function submit<Values extends FieldValues>(
     request: ApiRequest<E>,
-    { form, draft, onError = showErrorToast }: SubmitOptions<Values> = {},
+    { form, draft, onError = (failure) => showFailure(failure, form) }: SubmitOptions<Values> = {},
   ): Promise<ApiReply<E> | null> {
     const submission = startSubmission(request as UntypedRequest, lastSubmissionRef.current);
     if (!submission) return null;

@@ -2,7 +2,6 @@ import { isPhoneLike } from '@/domain/customers/phone';
 import { createCustomerSchema, type Customer } from '@/domain/customers/schemas';
 import { useCreateCustomer } from '@/hooks/useCustomers';
 import { useZodForm } from '@/hooks/useZodForm';
-import { getErrorMessage } from '@/lib/messages';
 
 import type { CustomerForm, CustomerFormValues } from './CustomerFields';
 
@@ -26,10 +25,7 @@ export function useNewCustomerForm(
   });
 
   const handleSubmit = form.handleSubmit(async (body) => {
-    const customer = await createCustomer.submit(
-      { body },
-      { form, onError: (error) => form.setError('root', { message: getErrorMessage(error) }) },
-    );
+    const customer = await createCustomer.submit({ body }, { form });
     if (customer) onCreated(customer);
   });
   return { form, handleSubmit };

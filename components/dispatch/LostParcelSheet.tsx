@@ -5,7 +5,6 @@ import { recordLostParcelSchema, type DispatchOrder } from '@/domain/dispatch/sc
 import type { Order } from '@/domain/orders/schemas';
 import { useRecordLostParcel } from '@/hooks/useDispatch';
 import { useZodForm } from '@/hooks/useZodForm';
-import { getErrorMessage } from '@/lib/messages';
 
 interface LostParcelSheetProps {
   order: DispatchOrder;
@@ -17,10 +16,7 @@ export function LostParcelSheet({ order, onRecorded, onClose }: LostParcelSheetP
   const recordLostParcel = useRecordLostParcel();
   const form = useZodForm(recordLostParcelSchema, { reason: '' });
   const handleSubmit = form.handleSubmit(async (body) => {
-    const changedOrder = await recordLostParcel.submit(
-      { params: { id: order.id }, body },
-      { form, onError: (error) => form.setError('root', { message: getErrorMessage(error) }) },
-    );
+    const changedOrder = await recordLostParcel.submit({ params: { id: order.id }, body }, { form });
     if (changedOrder) onRecorded(changedOrder);
   });
 

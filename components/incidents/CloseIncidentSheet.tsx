@@ -4,7 +4,6 @@ import { Banner, FormSheet, FormTextField } from '@/components/core';
 import { closeIncidentSchema, type Incident } from '@/domain/incidents/schemas';
 import { useCloseIncident } from '@/hooks/useIncidents';
 import { useZodForm } from '@/hooks/useZodForm';
-import { getErrorMessage } from '@/lib/messages';
 
 import { getIncidentHeading } from './incidentTexts';
 
@@ -20,10 +19,7 @@ export function CloseIncidentSheet({
   const { title, subtitle } = getIncidentHeading(incident.content);
 
   const handleSubmit = form.handleSubmit(async (body) => {
-    const reply = await closeIncident.submit(
-      { params: { id: incident.id }, body },
-      { form, onError: (error) => form.setError('root', { message: getErrorMessage(error) }) },
-    );
+    const reply = await closeIncident.submit({ params: { id: incident.id }, body }, { form });
     if (reply) onClose();
   });
 

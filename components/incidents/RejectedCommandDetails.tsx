@@ -1,12 +1,15 @@
+import { keyBy } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
 
 import { Text } from '@/components/core';
 import { SignatureImage } from '@/components/deliveries/proof/ProofSection';
 import { canApplyCommand, parseStoredRequest, type StoredRequest } from '@/domain/incidents/rejectedCommands';
 import type { RejectedCommand } from '@/domain/incidents/schemas';
+import type { ReceiveTransfer } from '@/domain/inventory/transferSchemas';
 import { matchReceiptLines } from '@/domain/purchasing/receipts';
 import type { CreateReceipt } from '@/domain/purchasing/requests';
 import { usePurchaseOrder } from '@/hooks/usePurchaseOrders';
+import { useTransfer } from '@/hooks/useTransfers';
 
 function describeConsequence(command: RejectedCommand, { endpointName }: StoredRequest): string {
   if (!canApplyCommand(command)) return "This can't be applied. Check where the goods are, then close it.";
@@ -15,6 +18,8 @@ function describeConsequence(command: RejectedCommand, { endpointName }: StoredR
   if (endpointName === 'confirmDispatch')
     return 'Apply dispatches the order with these boxes and this label, and voids any newer ones.';
   if (endpointName === 'createReceipt') return 'Apply adds these units to stock.';
+  if (endpointName === 'receiveTransfer')
+    return 'Check that nobody else received the same goods. Apply adds these units at the destination, and takes any that the sender still holds off its stock.';
   return `Apply records ${command.userName}'s whole visit, and takes the order off any other route.`;
 }
 
@@ -26,6 +31,15 @@ function ReceiptLines({ poId, lines }: CreateReceipt): ReactNode {
   ));
 }
 
+function TransferLines({ id, lines }: ReceiveTransfer & { id: string }): ReactNode {
+  const { data: transfer } = useTransfer(id);
+  if (!transfer) return null;
+  const sentLines = keyBy(transfer.lines, (line) => line.productId);
+  return lines.map(({ productId, qty }) => (
+    <Text key={productId}>{`${qty} × ${sentLines[productId]?.product.name}`}</Text>
+  ));
+}
+
 /** What a manager needs to decide on an open rejected command. */
 export function RejectedCommandDetails({ command }: { command: RejectedCommand }): ReactNode {
   const request = useMemo(() => parseStoredRequest(command), [command]);
@@ -33,6 +47,7 @@ export function RejectedCommandDetails({ command }: { command: RejectedCommand }
     <>
       {request.endpointName === 'signStop' && <SignatureImage {...request.body} />}
       {request.endpointName === 'createReceipt' && <ReceiptLines {...request.body} />}
+      {request.endpointName === 'receiveTransfer' && <TransferLines {...request.params} {...request.body} />}
       {request.endpointName === 'confirmDispatch' && (
         <Text isTabular>{[...request.body.boxMarks, request.body.trackingNo].join(' · ')}</Text>
       )}

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, kebabCase } from 'es-toolkit';
 
 import { hasPermission, type Permission, type Role } from '@/domain/auth/permissions';
 import { canRestockOrder } from '@/domain/dispatch/scanCheck';
@@ -15,8 +15,7 @@ export function getRecordPath(content: IncidentContent, role: Role): string | nu
   if ('productId' in content) return `/product/${content.productId}?locationId=${content.locationId}`;
   if ('connectionId' in content)
     return hasPermission(role, 'company.manage') ? `/connection/${content.connectionId}` : null;
-  if ('subject' in content)
-    return `/${content.subject.entityType === 'order' ? 'order' : 'purchase-order'}/${content.subject.id}`;
+  if ('subject' in content) return `/${kebabCase(content.subject.entityType)}/${content.subject.id}`;
   return 'stopId' in content && hasPermission(role, 'routes.plan')
     ? `/stop/${content.stopId}`
     : `/order/${content.orderId}`;

@@ -22,19 +22,22 @@ interface CommandText {
 
 const unknownCommandText: CommandText = { name: 'Work', describeWork: () => 'recorded this' };
 
+const receiptText: CommandText = {
+  name: 'Receipt',
+  describeWork: ({ lines = [] }) =>
+    `received ${formatCount(
+      sumBy(lines, (line) => line.qty),
+      'unit',
+    )}`,
+};
+
 const textsByEndpointName: Record<string, CommandText> = {
   confirmDispatch: {
     name: 'Dispatch',
     describeWork: ({ boxMarks = [] }) => `scanned out ${formatCount(boxMarks.length, 'box', 'boxes')}`,
   },
-  createReceipt: {
-    name: 'Receipt',
-    describeWork: ({ lines = [] }) =>
-      `received ${formatCount(
-        sumBy(lines, (line) => line.qty),
-        'unit',
-      )}`,
-  },
+  createReceipt: receiptText,
+  receiveTransfer: receiptText,
   checkInStop: { name: 'Check-in', describeWork: () => 'checked in at the stop' },
   signStop: {
     name: 'Signature',

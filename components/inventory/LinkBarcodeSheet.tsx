@@ -5,7 +5,6 @@ import { extractProductCode } from '@/domain/inventory/productCodes';
 import { linkBarcodeSchema, type Product } from '@/domain/inventory/schemas';
 import { useLinkBarcode } from '@/hooks/useProducts';
 import { useZodForm } from '@/hooks/useZodForm';
-import { getErrorMessage } from '@/lib/messages';
 
 import { FormBarcodeField } from './FormBarcodeField';
 import { ProductPicker } from './ProductPicker';
@@ -35,10 +34,7 @@ function LinkBarcodeForm({
   const form = useZodForm(linkBarcodeSchema, { code: extractProductCode(code), packQty: packQty ?? 1 });
 
   const handleSubmit = form.handleSubmit(async (body) => {
-    const linkedProduct = await linkBarcode.submit(
-      { params: { id: product.id }, body },
-      { form, onError: (error) => form.setError('root', { message: getErrorMessage(error) }) },
-    );
+    const linkedProduct = await linkBarcode.submit({ params: { id: product.id }, body }, { form });
     if (!linkedProduct) return;
     onClose();
     onLinked?.(linkedProduct, body.packQty);

@@ -5,6 +5,7 @@ import { checkInSchema, failStopSchema, signStopSchema } from '@/domain/deliveri
 import { packagingEventsDataSchema } from '@/domain/dispatch/problems';
 import { confirmDispatchSchema } from '@/domain/dispatch/schemas';
 import { SHIPPED_STATUSES } from '@/domain/orders/transitions';
+import { receiveTransferSchema } from '@/domain/inventory/transferSchemas';
 import { createReceiptSchema } from '@/domain/purchasing/requests';
 
 import type { RejectedCommand } from './schemas';
@@ -12,6 +13,11 @@ import type { RejectedCommand } from './schemas';
 const storedRequestSchema = z.discriminatedUnion('endpointName', [
   z.object({ endpointName: z.literal('confirmDispatch'), body: confirmDispatchSchema }),
   z.object({ endpointName: z.literal('createReceipt'), body: createReceiptSchema }),
+  z.object({
+    endpointName: z.literal('receiveTransfer'),
+    params: idParamsSchema,
+    body: receiveTransferSchema,
+  }),
   z.object({ endpointName: z.literal('checkInStop'), params: idParamsSchema, body: checkInSchema }),
   z.object({ endpointName: z.literal('signStop'), params: idParamsSchema, body: signStopSchema }),
   z.object({ endpointName: z.literal('failStop'), params: idParamsSchema, body: failStopSchema }),
@@ -28,7 +34,7 @@ export function parseStoredRequest({ endpointName, input }: RejectedCommand): St
 
 /** False when the rejection itself shows that the work is already recorded, or was called off. */
 export function canApplyCommand({ problem: { data }, subject }: RejectedCommand): boolean {
-  if (subject.entityType === 'purchase_order') return true;
+  if (subject.entityType !== 'order') return true;
   const events = packagingEventsDataSchema.safeParse(data).data?.packagingEvents ?? [];
   return (
     !FINAL_STATUSES.includes(data?.status) && !events.some(({ type }) => FINAL_EVENT_TYPES.includes(type))

@@ -27,8 +27,12 @@ const rejectedCommandSchema = z.object({
   input: z.record(z.string(), z.unknown()),
   occurredAt: z.string(),
   problem: problemSchema,
-  /** The order or purchase order that the command is about. */
-  subject: z.object({ entityType: z.enum(['order', 'purchase_order']), id: z.string(), number: z.string() }),
+  /** The record that the command is about. */
+  subject: z.object({
+    entityType: z.enum(['order', 'purchase_order', 'transfer']),
+    id: z.string(),
+    number: z.string(),
+  }),
 });
 export type RejectedCommand = z.infer<typeof rejectedCommandSchema>;
 

@@ -28,10 +28,11 @@ export function validateTransferIsOpen({ number, status }: TransferSummary): Vio
 }
 
 export function validateTransferReceipt(transfer: Transfer, { lines }: ReceiveTransfer): Violation | null {
-  if (!isTransferOpen(transfer)) return validateTransferIsOpen(transfer);
   const sentLines = new Map(transfer.lines.map((line) => [line.productId, line]));
+  let violation = validateTransferIsOpen(transfer);
   for (const [lineIndex, { productId, qty }] of lines.entries()) {
     const sentLine = sentLines.get(productId);
+    // An unknown product takes precedence, since a receipt that names one could never be applied later.
     if (!sentLine) {
       const detail = `product ${productId} is not on transfer ${transfer.number}`;
       const field = `lines.${lineIndex}.productId`;
@@ -39,14 +40,14 @@ export function validateTransferReceipt(transfer: Transfer, { lines }: ReceiveTr
     }
     const qtyOutstanding = getOutstandingQty(sentLine);
     if (qty > qtyOutstanding) {
-      return {
+      violation ??= {
         code: 'transfer_qty_exceeded',
         detail: `lines.${lineIndex}.qty ${qty} exceeds the outstanding quantity ${qtyOutstanding}`,
         data: { productName: sentLine.product.name, qtyOutstanding },
       };
     }
   }
-  return null;
+  return violation;
 }
 
 /** Returns the totals and status after `receipt`. */

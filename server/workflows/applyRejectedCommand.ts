@@ -14,6 +14,7 @@ import { hasVoidedPackagingSince } from '@/server/modules/dispatch/historyQuerie
 import { listOpenCommands, type OpenCommand } from '@/server/modules/incidents/commandQueries';
 import { getIncident } from '@/server/modules/incidents/queries';
 import { resolveRejectedCommand } from '@/server/modules/incidents/rejectedCommands';
+import { receiveApprovedLines } from '@/server/modules/inventory/transfers';
 import { getOrder } from '@/server/modules/orders/queries';
 import { postReceipt } from '@/server/modules/purchasing/receipts';
 import { listAppliedKeys } from '@/server/modules/sync/queries';
@@ -33,7 +34,7 @@ async function listStoredCommands(tx: Transaction, subjectId: string): Promise<S
     return {
       ...openCommand,
       request,
-      stopId: 'params' in request ? request.params.id : null,
+      stopId: 'params' in request && request.endpointName !== 'receiveTransfer' ? request.params.id : null,
       authorTx: { ...tx, actor: openCommand.author, occurredAt: openCommand.command.occurredAt },
     };
   });
@@ -101,6 +102,9 @@ async function applyStockCommand(tx: Transaction, storedCommand: StoredCommand):
     await completeCommand(tx, storedCommand, await getOrder(tx.db, request.body.orderId));
   } else if (request.endpointName === 'createReceipt') {
     await completeCommand(tx, storedCommand, await postReceipt(authorTx, request.body, { isApproved: true }));
+  } else if (request.endpointName === 'receiveTransfer') {
+    const transfer = await receiveApprovedLines(authorTx, request.params.id, request.body.lines);
+    await completeCommand(tx, storedCommand, transfer);
   }
 }
 

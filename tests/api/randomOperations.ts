@@ -156,11 +156,20 @@ export function createRandomOperations({ manager, driver, pool }, { productIds, 
           lines: lines.map((line) => ({ poLineId: line.id, qty: 3 })),
         }),
     ),
+    editPurchaseOrder: defineOperation('purchase-orders', `status = 'open'`, ({ id, version }, inputs) => {
+      const body = { version, lines: createLines(inputs, 'qtyOrdered', 4) };
+      return manager.sendRequest('PATCH', `/purchase-orders/${id}`, { body });
+    }),
     reverseReceipt: defineOperation('purchase-orders', `status = 'partial'`, ({ receipts }, inputs) =>
       postBody(`/receipts/${pickItem(receipts, inputs[0]).id}/reverse`, reasonBody),
     ),
 
     postCount: (inputs) => postBody('/stock/counts', createStockBody(inputs, 'qtyCounted', 8)),
+    postAdjustment: (inputs) =>
+      postBody('/stock/adjustments', { ...createStockBody(inputs), ...reasonBody, direction: 'add' }),
+    editReorderPoint: defineOperation('products', 'true', ({ id, version }, inputs) =>
+      manager.sendRequest('PATCH', `/products/${id}`, { body: { version, reorderPoint: inputs[0] % 20 } }),
+    ),
     postCounterSale: (inputs) => postBody('/stock/counter-sales', createStockBody(inputs)),
     sendTransfer: (inputs) =>
       postBody('/transfers', {
@@ -168,6 +177,7 @@ export function createRandomOperations({ manager, driver, pool }, { productIds, 
         toLocationId: pickItem(locationIds, inputs[2] + 1),
         lines: createLines(inputs),
       }),
+    cancelTransfer: defineAction('transfers', 'cancel', `status = 'in_transit'`),
     receiveTransfer: defineAction('transfers', 'receive', `status = 'in_transit'`, ({ lines }) => ({
       lines: [{ productId: lines[0].productId, qty: 1 }],
       closeShort: true,

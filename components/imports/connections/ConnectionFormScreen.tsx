@@ -9,7 +9,6 @@ import type { Connection } from '@/domain/imports/connections';
 import { useConnection, useCreateConnection, useUpdateConnection } from '@/hooks/useConnections';
 import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { useZodForm } from '@/hooks/useZodForm';
-import { getErrorMessage } from '@/lib/messages';
 import { goBack } from '@/lib/navigation';
 
 import { getConnectionHref } from './connectionAppearance';
@@ -62,10 +61,7 @@ export function ConnectionFormScreen({ connection }: { connection?: Connection }
 
   async function saveConnection(values: ConnectionFormValues): Promise<void> {
     const body = convertToRequest(values, connection);
-    const options = {
-      form,
-      onError: (error: unknown) => form.setError('root', { message: getErrorMessage(error) }),
-    };
+    const options = { form };
     const saved = await (connection
       ? updateConnection.submit(
           {

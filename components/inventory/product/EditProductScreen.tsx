@@ -5,7 +5,6 @@ import { ScreenLayout } from '@/components/shell';
 import { createProductSchema, type Product } from '@/domain/inventory/schemas';
 import { useProduct, useUpdateProduct } from '@/hooks/useProducts';
 import { useZodForm } from '@/hooks/useZodForm';
-import { getErrorMessage } from '@/lib/messages';
 import { goBack } from '@/lib/navigation';
 
 import { ProductFormScreen, type ProductFormValues } from './ProductFormScreen';
@@ -40,7 +39,7 @@ function EditProductForm({ product }: { product: Product }): ReactNode {
   const handleSubmit = form.handleSubmit(async (values) => {
     const savedProduct = await updateProduct.submit(
       { params: { id }, body: { ...values, version } },
-      { form, onError: (error) => form.setError('root', { message: getErrorMessage(error) }) },
+      { form },
     );
     if (savedProduct) goBack(`/product/${id}`);
   });

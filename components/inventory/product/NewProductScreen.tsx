@@ -5,7 +5,6 @@ import { extractProductCode } from '@/domain/inventory/productCodes';
 import { createProductSchema } from '@/domain/inventory/schemas';
 import { useCreateProduct } from '@/hooks/useProducts';
 import { useZodForm } from '@/hooks/useZodForm';
-import { getErrorMessage } from '@/lib/messages';
 
 import { ProductFormScreen } from './ProductFormScreen';
 
@@ -23,10 +22,7 @@ export function NewProductScreen({ barcode = '' }: { barcode?: string }): ReactN
   });
 
   const handleSubmit = form.handleSubmit(async (body) => {
-    const product = await createProduct.submit(
-      { body },
-      { form, onError: (error) => form.setError('root', { message: getErrorMessage(error) }) },
-    );
+    const product = await createProduct.submit({ body }, { form });
     if (product) router.replace(`/product/${product.id}`);
   });
 

@@ -9,7 +9,6 @@ import { useUpdateStockSettings } from '@/hooks/useProducts';
 import { usePermission } from '@/hooks/useSession';
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatRelativeTime } from '@/lib/format';
-import { getErrorMessage } from '@/lib/messages';
 
 interface StockSettingsSheetProps {
   product: Product;
@@ -34,7 +33,7 @@ export function StockSettingsSheet({ product, locationId, onClose }: StockSettin
         params: { id: product.id, locationId },
         body: { ...(canOperate && { binCode }), ...(canManage && { reorderPoint }) },
       },
-      { form, onError: (error) => form.setError('root', { message: getErrorMessage(error) }) },
+      { form },
     );
     if (savedProduct) onClose();
   });

@@ -11,7 +11,6 @@ import { useLocations } from '@/hooks/useLocations';
 import { useSendTransfer } from '@/hooks/useTransfers';
 import { useZodForm } from '@/hooks/useZodForm';
 import { getQtyLines } from '@/lib/inventory/scanList';
-import { getErrorMessage } from '@/lib/messages';
 
 const destinationSchema = z.object({
   toLocationId: sendTransferSchema.shape.toLocationId,
@@ -35,7 +34,7 @@ function DestinationSheet({
   const handleSubmit = form.handleSubmit(async (destination) => {
     const transfer = await sendTransfer.submit(
       { body: { ...destination, fromLocationId: locationId, lines: getQtyLines(draft.getValue()) } },
-      { form, draft, onError: (error) => form.setError('root', { message: getErrorMessage(error) }) },
+      { form, draft },
     );
     if (!transfer) return;
     onClose();

@@ -6,7 +6,6 @@ import { cancelOrderSchema, type CancelOrder } from '@/domain/orders/requests';
 import type { Order } from '@/domain/orders/schemas';
 import { useCancelOrder } from '@/hooks/useOrderMutations';
 import { useZodForm } from '@/hooks/useZodForm';
-import { getErrorMessage } from '@/lib/messages';
 
 const reasonOptions = ['Customer cancelled', 'Out of stock', 'Duplicate order', 'Not paid'].map((reason) => ({
   value: reason,
@@ -26,10 +25,7 @@ export function CancelOrderSheet({ order, onClose }: { order: Order; onClose: ()
   const reason = useWatch({ control, name: 'reason' });
 
   const handleSubmit = form.handleSubmit(async (body) => {
-    const reply = await cancelOrder.submit(
-      { params: { id: order.id }, body },
-      { form, onError: (error) => form.setError('root', { message: getErrorMessage(error) }) },
-    );
+    const reply = await cancelOrder.submit({ params: { id: order.id }, body }, { form });
     if (reply) onClose();
   });
 

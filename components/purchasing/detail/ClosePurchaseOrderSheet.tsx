@@ -6,7 +6,6 @@ import type { PurchaseOrder } from '@/domain/purchasing/schemas';
 import { useClosePurchaseOrder } from '@/hooks/usePurchaseOrders';
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatCount } from '@/lib/format';
-import { getErrorMessage } from '@/lib/messages';
 
 export function ClosePurchaseOrderSheet({
   order,
@@ -19,10 +18,7 @@ export function ClosePurchaseOrderSheet({
   const form = useZodForm(closePurchaseOrderSchema, { reason: '' });
 
   const handleSubmit = form.handleSubmit(async (body) => {
-    const closedOrder = await closeOrder.submit(
-      { params: { id: order.id }, body },
-      { form, onError: (error) => form.setError('root', { message: getErrorMessage(error) }) },
-    );
+    const closedOrder = await closeOrder.submit({ params: { id: order.id }, body }, { form });
     if (closedOrder) onClose();
   });
 

@@ -10,7 +10,7 @@ import type { PurchaseOrder, Receipt } from '@/domain/purchasing/schemas';
 import { useReverseReceipt } from '@/hooks/usePurchaseOrders';
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatCount } from '@/lib/format';
-import { getErrorMessage, getProblemMessage } from '@/lib/messages';
+import { getProblemMessage } from '@/lib/messages';
 
 const WHOLE_RECEIPT = 'whole_receipt';
 
@@ -51,7 +51,7 @@ export function ReverseReceiptSheet({ order, receipt, onClose }: ReverseReceiptS
       return form.setError(chosenLine ? 'qty' : 'poLineId', { message: getProblemMessage(violation) });
     const savedOrder = await reverseReceipt.submit(
       { params: { id: receipt.id }, body: { reason, lines } },
-      { form, onError: (error) => form.setError('root', { message: getErrorMessage(error) }) },
+      { form },
     );
     if (savedOrder) onClose();
   });

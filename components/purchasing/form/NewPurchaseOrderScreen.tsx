@@ -10,7 +10,6 @@ import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { useProduct } from '@/hooks/useProducts';
 import { useCreatePurchaseOrder, usePurchaseOrder } from '@/hooks/usePurchaseOrders';
 import { useZodForm } from '@/hooks/useZodForm';
-import { getErrorMessage } from '@/lib/messages';
 
 import { createFormLine, formSchema, getFormValues, type FormValues } from './formValues';
 import { PurchaseOrderForm } from './PurchaseOrderForm';
@@ -32,10 +31,7 @@ function NewPurchaseOrderForm({ initialValues }: { initialValues?: Partial<FormV
   });
 
   async function handleSubmit(body: CreatePurchaseOrder): Promise<void> {
-    const order = await createOrder.submit(
-      { body },
-      { form, onError: (error) => form.setError('root', { message: getErrorMessage(error) }) },
-    );
+    const order = await createOrder.submit({ body }, { form });
     if (order) router.replace(`/purchase-order/${order.id}`);
   }
 

@@ -14,7 +14,7 @@ export interface OpenCommand {
   author: User;
 }
 
-/** The commands of the open incidents about one order or purchase order, in the order of their occurrence. */
+/** The commands of the open incidents about one record, in the order of their occurrence. */
 export function listOpenCommands(db: Database, subjectId: string): Promise<OpenCommand[]> {
   return db
     .select({ incidentId: incidents.id, command: sql<RejectedCommand>`content`, author: userColumns })

@@ -80,8 +80,17 @@ const transferRoutes = [
     renderTransferNote(context, params.id),
   ),
   defineCommand(transferEndpoints.sendTransfer, (tx, { body }) => sendTransfer(tx, body)),
-  defineCommand(transferEndpoints.receiveTransfer, (tx, { params, body }) =>
-    receiveTransfer(tx, params.id, body),
+  defineCommand(
+    transferEndpoints.receiveTransfer,
+    (tx, { params, body }) => receiveTransfer(tx, params.id, body),
+    {
+      findRejectionSubject: async (db, { params, body }) => {
+        // A write-off alone records no goods.
+        if (body.lines.length === 0) return null;
+        const { id, number } = await getTransfer(db, params.id);
+        return { entityType: 'transfer', id, number };
+      },
+    },
   ),
   defineCommand(transferEndpoints.cancelTransfer, (tx, { params }) => cancelTransfer(tx, params.id)),
 ];

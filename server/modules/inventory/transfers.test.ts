@@ -93,6 +93,27 @@ test('when two devices each receive 6 of 10, the second is told what is outstand
   expect(await getQuantities(productId)).toEqual({ sender: 20, incoming: 4, receiver: 6 });
 });
 
+test.each([
+  ['cancel', {}, 4, 'cancelled', 26],
+  ['cancel', {}, 12, 'received', 18],
+  ['receive', { lines: [], closeShort: true }, 4, 'closed_short', 20],
+  ['receive', { lines: [], closeShort: true }, 10, 'received', 20],
+  [null, null, 12, 'received', 18],
+])(
+  'after %s %j, a rejected receipt of %d is an incident that a manager applies once',
+  async (action, actionBody, qty, status, senderOnHand) => {
+    const { transfer, productId, path } = await sendTestTransfer();
+    if (action) await manager.post(`${path}/${action}`, actionBody);
+    const request = [`${path}/receive`, { lines: [{ productId, qty }] }, { idempotencyKey: randomUUID() }];
+    await expect(warehouse.post(...request)).rejects.toMatchObject({ status: 409 });
+
+    const [incident] = (await manager.get(`/incidents?search=${transfer.number}`)).items;
+    await Promise.all(range(2).map(() => manager.post(`/incidents/${incident.id}/apply`)));
+    expect(await warehouse.post(...request)).toMatchObject({ status, qtyReceived: qty });
+    expect(await getQuantities(productId)).toEqual({ sender: senderOnHand, incoming: 0, receiver: qty });
+  },
+);
+
 test('a receipt that races a cancellation neither loses nor doubles units', async () => {
   for (const { productId, path } of await Promise.all(range(5).map(sendTestTransfer))) {
     const replies = await Promise.all([

@@ -25,14 +25,27 @@ import { transferLines, transfers } from './transferTables';
 
 type QtyLine = SendTransfer['lines'][number];
 
-const addToReceivedQuantities = defineSqlStatement(
+const updateReceivedQuantities = defineSqlStatement(
   'add_to_transfer_qty_received',
   sql`
-    update transfer_lines set qty_received = qty_received + input.qty
+    update transfer_lines
+    set qty_received = qty_received + input.qty, qty_sent = greatest(qty_sent, qty_received + input.qty)
     from unnest(${sql.placeholder('productIds')}::uuid[], ${sql.placeholder('quantities')}::int[])
       as input (product_id, qty)
     where transfer_id = ${sql.placeholder('transferId')} and transfer_lines.product_id = input.product_id`,
 );
+
+async function addReceivedLines(
+  { db }: Transaction,
+  transferId: string,
+  lines: readonly QtyLine[],
+): Promise<void> {
+  await updateReceivedQuantities(db, {
+    transferId,
+    productIds: lines.map((line) => line.productId),
+    quantities: lines.map((line) => line.qty),
+  });
+}
 
 function createMovements(
   transferId: string,
@@ -60,8 +73,13 @@ async function lockTransfer({ db }: Transaction, id: string): Promise<Transfer> 
   return getTransfer(db, id);
 }
 
-async function saveTransferStatus(tx: Transaction, id: string, status: TransferStatus): Promise<Transfer> {
-  const closure = isTransferOpen({ status }) ? {} : { closedAt: tx.occurredAt, closedBy: tx.actor?.id };
+async function saveTransferStatus(
+  tx: Transaction,
+  { id, closedAt }: Transfer,
+  status: TransferStatus,
+): Promise<Transfer> {
+  const closure =
+    closedAt || isTransferOpen({ status }) ? {} : { closedAt: tx.occurredAt, closedBy: tx.actor?.id };
   await tx.db
     .update(transfers)
     .set({ status, ...closure })
@@ -90,11 +108,7 @@ export async function receiveTransfer(
 ): Promise<Transfer> {
   const sentTransfer = await lockTransfer(tx, id);
   assertNoViolation(validateTransferReceipt(sentTransfer, receipt));
-  await addToReceivedQuantities(tx.db, {
-    transferId: id,
-    productIds: receipt.lines.map((line) => line.productId),
-    quantities: receipt.lines.map((line) => line.qty),
-  });
+  await addReceivedLines(tx, id, receipt.lines);
 
   // Missing units are booked in and written off together, so that the ledger shows the loss.
   const transfer = applyTransferReceipt(sentTransfer, receipt);
@@ -104,7 +118,33 @@ export async function receiveTransfer(
     ...createMovements(id, 'transfer_in', transfer.toLocationId, bookedLines),
     ...createMovements(id, 'write_off', transfer.toLocationId, missingLines),
   ]);
-  return saveTransferStatus(tx, id, transfer.status);
+  return saveTransferStatus(tx, sentTransfer, transfer.status);
+}
+
+/**
+ * Posts the `lines` of a rejected receipt that a manager applies. The sender loses the units that exceed
+ * `qtySent`, or that a cancellation gave back to it. Nothing is written off, and a closed transfer stays closed.
+ */
+export async function receiveApprovedLines(tx: Transaction, id: string, lines: QtyLine[]): Promise<Transfer> {
+  const transfer = await lockTransfer(tx, id);
+  const outstandingLines = getOutstandingLines(applyTransferReceipt(transfer, { lines }));
+  const excessLines = outstandingLines.map((line) => ({ ...line, qty: Math.max(0, -line.qty) }));
+  await addReceivedLines(tx, id, lines);
+  await postStockMovements(tx, [
+    ...createMovements(
+      id,
+      'transfer_out',
+      transfer.fromLocationId,
+      transfer.status === 'cancelled' ? lines : excessLines,
+    ),
+    ...createMovements(id, 'transfer_in', transfer.toLocationId, lines),
+  ]);
+  const shortStatus = isTransferOpen(transfer) ? 'partial' : transfer.status;
+  return saveTransferStatus(
+    tx,
+    transfer,
+    outstandingLines.some((line) => line.qty > 0) ? shortStatus : 'received',
+  );
 }
 
 export async function cancelTransfer(tx: Transaction, id: string): Promise<Transfer> {
@@ -114,5 +154,5 @@ export async function cancelTransfer(tx: Transaction, id: string): Promise<Trans
     tx,
     createMovements(id, 'transfer_in', transfer.fromLocationId, getOutstandingLines(transfer)),
   );
-  return saveTransferStatus(tx, id, 'cancelled');
+  return saveTransferStatus(tx, transfer, 'cancelled');
 }
