@@ -39,6 +39,7 @@ export async function startProductionServer(
     apiUrl: `${origin}/api`,
     pid: serverProcess.pid,
     errorLogLines,
+    exitPromise,
     stopServer: async (signal: NodeJS.Signals = 'SIGKILL') => {
       serverProcess.kill(signal);
       await exitPromise;

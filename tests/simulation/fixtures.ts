@@ -1,0 +1,81 @@
+import { range } from 'es-toolkit';
+
+import type { Random } from '@/server/solver/search/random';
+
+import { createTestCompany, TEST_PASSWORD, TEST_WAREHOUSE } from '../helpers/company';
+import { createTestRoute } from '../helpers/deliveries';
+import { createTestPurchaseOrder } from '../helpers/purchasing';
+import { createTestCustomer, createTestOrder, createTestProduct } from '../helpers/records';
+import { createTestReturn } from '../helpers/returns';
+import type { Cluster } from './cluster';
+
+const WAREHOUSE_USER_COUNT = 14;
+const DRIVER_COUNT = 6;
+/** Few, so that the devices contend for the same stock levels. */
+const PRODUCT_COUNT = 12;
+const STOPS_PER_ROUTE = 4;
+const RETURNS_PER_ORDER = 3;
+
+/** Creates the company's locations, products and one user per device. */
+export async function createWorld({ instances, pool }: Cluster) {
+  const company = await createTestCompany({ apiUrl: instances[0].apiUrl }, pool);
+
+  function createUsers(role: string, userCount: number) {
+    return Promise.all(
+      range(userCount).map((index) => {
+        const username = `${role}${index}`;
+        return company.manager.post('/users', { username, name: username, role, password: TEST_PASSWORD });
+      }),
+    );
+  }
+
+  return {
+    company,
+    store: await company.manager.post('/locations', { ...TEST_WAREHOUSE, name: 'Store', type: 'store' }),
+    customer: await createTestCustomer(company),
+    warehouseUsers: await createUsers('warehouse', WAREHOUSE_USER_COUNT),
+    drivers: await createUsers('driver', DRIVER_COUNT),
+    products: await Promise.all(
+      range(PRODUCT_COUNT).map(() => createTestProduct(company, { onHand: 100_000 })),
+    ),
+  };
+}
+export type World = Awaited<ReturnType<typeof createWorld>>;
+
+/** Creates the records that the commands of one round work on. */
+export async function createRoundRecords(
+  { company, store, customer, drivers, products }: World,
+  random: Random,
+) {
+  const drawProductId = () => random.drawItem(products).id;
+  function createOrder(qty: number, fields: object) {
+    return createTestOrder(company, {
+      customerId: customer.id,
+      lines: [{ productId: drawProductId(), qty }],
+      ...fields,
+    });
+  }
+
+  const orders = await Promise.all(range(STOPS_PER_ROUTE).map(() => createOrder(2, { status: 'labelled' })));
+  const returnedOrder = await createOrder(RETURNS_PER_ORDER, {
+    status: 'dispatched',
+    fulfillmentMethod: 'carrier',
+  });
+  await company.manager.post(`/orders/${returnedOrder.id}/deliver`);
+  return {
+    orders,
+    route: await createTestRoute(company, { orders, driverId: random.drawItem(drivers).id }),
+    returns: await Promise.all(
+      range(RETURNS_PER_ORDER).map(() => createTestReturn(company, returnedOrder, [1])),
+    ),
+    purchaseOrder: await createTestPurchaseOrder(company, {
+      lines: [{ productId: drawProductId(), qtyOrdered: 16 }],
+    }),
+    transfer: await company.manager.post('/transfers', {
+      fromLocationId: company.location.id,
+      toLocationId: store.id,
+      lines: [{ productId: drawProductId(), qty: 8 }],
+    }),
+  };
+}
+export type RoundRecords = Awaited<ReturnType<typeof createRoundRecords>>;
