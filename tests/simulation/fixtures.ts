@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range, uniq } from 'es-toolkit';
 
 import type { Random } from '@/server/solver/search/random';
 
@@ -62,9 +62,15 @@ export async function createRoundRecords(
     fulfillmentMethod: 'carrier',
   });
   await company.manager.post(`/orders/${returnedOrder.id}/deliver`);
+  const formerDriverId = random.drawItem(drivers).id;
+  const route = await createTestRoute(company, { orders, driverId: formerDriverId });
+  // A route can be on the phones of both its current and its former driver.
+  const driverId = random.drawBoolean(0.3) ? random.drawItem(drivers).id : formerDriverId;
+  if (driverId !== formerDriverId) await company.manager.patch(`/routes/${route.id}`, { driverId });
   return {
     orders,
-    route: await createTestRoute(company, { orders, driverId: random.drawItem(drivers).id }),
+    route,
+    driverIds: uniq<string>([driverId, formerDriverId]),
     returns: await Promise.all(
       range(RETURNS_PER_ORDER).map(() => createTestReturn(company, returnedOrder, [1])),
     ),

@@ -178,7 +178,7 @@ export function createRoundPlanner(
     ].slice(0, 2 + random.drawIndex(2));
   }
 
-  return function planRound({ orders, route, returns, purchaseOrder, transfer }: RoundRecords) {
+  return function planRound({ orders, route, driverIds, returns, purchaseOrder, transfer }: RoundRecords) {
     const officeWrites: OfficeWrite[] = [
       {
         method: 'POST',
@@ -189,12 +189,8 @@ export function createRoundPlanner(
       { method: 'POST', path: `/returns/${random.drawItem(returns).id}/cancel` },
       { method: 'POST', path: `/stops/${random.drawItem(route.stops).id}/remove` },
     ].filter(() => random.drawBoolean(0.25));
-    const driverIds = [route.driverId];
-    if (random.drawBoolean(0.25)) {
-      const driverId = random.drawItem(drivers.filter((driver) => driver.id !== route.driverId)).id;
-      driverIds.push(driverId);
-      officeWrites.push({ method: 'PATCH', path: `/routes/${route.id}`, body: { driverId } });
-    }
+    if (driverIds.length > 1)
+      officeWrites.push({ method: 'PATCH', path: `/routes/${route.id}`, body: { driverId: driverIds[1] } });
 
     const tasks = [
       ...orders.flatMap(planDispatches),
