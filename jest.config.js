@@ -1,0 +1,21 @@
+export default {
+  testTimeout: 180_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/tests/native/*.test.tsx'],
+    testEnvironment: '<rootDir>/tests/native/environment.js',
+    // Without a Babel preset, the platform presets fail on React Native's Flow syntax.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+      ],
+    },
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    modulePathIgnorePatterns: ['<rootDir>/dist/'],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/tests/native/nativeModules.ts'],
+  })),
+};
