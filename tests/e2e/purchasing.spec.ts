@@ -3,12 +3,9 @@ import { createTestProduct, getStockLevel } from '@/tests/helpers/records';
 
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
 import { getScreenHeading } from './sessionSteps';
+import { getButton } from './steps';
 
 const MUG = { name: 'Speckled mug', supplier: 'Kiln & Clay', unitCost: '3.70' };
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 test('the office creates a purchase order, and edits it while a colleague does', async ({
   company,

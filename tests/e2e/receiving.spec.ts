@@ -7,6 +7,7 @@ import { enterCode, sendHardwareScan } from '@/tests/helpers/scanner';
 
 import { expect, test as appTest } from './fixtures';
 import { getSyncBadge } from './sessionSteps';
+import { getButton } from './steps';
 
 const BEANS = 'House espresso beans';
 const UPC_CODE = '042563008123';
@@ -24,10 +25,6 @@ const test = appTest.extend({
 
 function getQuantity(page, name = BEANS) {
   return page.getByRole('textbox', { name: `Quantity of ${name}`, exact: true });
-}
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 test('acceptance check 8: a receipt of 5 units made offline is queued, then raises the stock by 5', async ({

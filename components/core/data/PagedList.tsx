@@ -3,14 +3,17 @@ import { uniqBy } from 'es-toolkit';
 import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 
 import type { Page } from '@/domain/api/pagination';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/lib/messages';
 
+import { LastUpdated } from '../display/LastUpdated';
 import { Banner } from '../feedback/Banner';
 import { Skeleton } from '../feedback/Skeleton';
 import { hasRefreshFailed, QueryFallback, type QueryState, RefreshErrorBanner } from './QueryFallback';
 import { VirtualList, type VirtualListProps } from './VirtualList';
 
 interface PagedQueryState<Item> extends QueryState<{ pages: Page<Item>[] }> {
+  dataUpdatedAt: number;
   hasNextPage: boolean;
   isFetching: boolean;
   isFetchNextPageError: boolean;
@@ -53,6 +56,7 @@ export function PagedList<Item>({
   listRef: externalListRef,
 }: PagedListProps<Item>): ReactNode {
   const { hasNextPage, isFetching, isFetchNextPageError, isPlaceholderData, fetchNextPage } = query;
+  const isOnline = useIsOnline();
   const internalListRef = useRef<FlashListRef<Item>>(null);
   const listRef = externalListRef ?? internalListRef;
   const isEndReachedRef = useRef(false);
@@ -80,6 +84,7 @@ export function PagedList<Item>({
   const refreshError = hasRefreshFailed(query) && !isFetchNextPageError && (
     <RefreshErrorBanner query={query} />
   );
+  const isAgeShown = !isOnline && query.dataUpdatedAt > 0;
   return (
     <VirtualList
       listRef={listRef}
@@ -87,10 +92,11 @@ export function PagedList<Item>({
       getItemKey={getItemKey}
       renderItem={renderItem}
       header={
-        (header || refreshError) && (
+        (header || refreshError || isAgeShown) && (
           <>
             {refreshError}
             {header}
+            {isAgeShown && <LastUpdated at={query.dataUpdatedAt} />}
           </>
         )
       }

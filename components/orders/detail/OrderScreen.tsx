@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ActionMenu, QueryView, StatusChip } from '@/components/core';
+import { ActionMenu, LastUpdated, QueryView, StatusChip } from '@/components/core';
 import { OrderDeliverySection } from '@/components/deliveries';
 import { OrderReviewSection } from '@/components/imports';
 import { OrderReturnsSection } from '@/components/returns/OrderReturnsSection';
@@ -10,6 +10,7 @@ import { ScreenLayout } from '@/components/shell';
 import { statuses } from '@/constants';
 import type { Order } from '@/domain/orders/schemas';
 import { PACKED_STATUSES, SHIPPED_STATUSES } from '@/domain/orders/transitions';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOrder } from '@/hooks/useOrders';
 
 import { getOrderFlags, methodAppearances, queuedDispatchFlag } from '../orderAppearance';
@@ -32,6 +33,7 @@ interface LoadedOrderProps {
 
 function LoadedOrderScreen({ order, query, isPane }: LoadedOrderProps): ReactNode {
   const controls = useOrderActions(order);
+  const isOnline = useIsOnline();
   const flags = controls.isDispatchQueued ? [queuedDispatchFlag] : getOrderFlags(order);
   const isPacked = PACKED_STATUSES.includes(order.status);
   const isShipped = SHIPPED_STATUSES.includes(order.status);
@@ -52,6 +54,7 @@ function LoadedOrderScreen({ order, query, isPane }: LoadedOrderProps): ReactNod
       <QueryView query={query}>
         {() => (
           <>
+            {!isOnline && <LastUpdated at={query.dataUpdatedAt} />}
             <OrderReviewSection order={order} />
             <LabelFailureBanner order={order} controls={controls} />
             <OrderProgress order={order} />
