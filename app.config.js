@@ -74,9 +74,13 @@ export function createAppConfig(imageDirectory) {
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-notifications', { icon: `${imageDirectory}/notification-icon.png`, color: BRAND_COLOR }],
       'expo-background-task',
+      ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
     ],
     // A phone build needs an absolute API_URL. The web build defaults to the server that serves it.
-    extra: { apiBaseUrl: process.env.API_URL || '/api' },
+    extra: {
+      apiBaseUrl: process.env.API_URL || '/api',
+      hasAndroidMapKey: Boolean(process.env.ANDROID_MAPS_API_KEY),
+    },
   };
 }
 

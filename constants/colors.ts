@@ -19,6 +19,14 @@ export const glowGradient = {
   locations: [0, 0.55, 1],
 } as const;
 
+/** Mid-tones, which stand out on the maps of both themes. */
+const routeColors = ['#2F7BFF', '#E0569B', '#0E9F8E', '#D9730D', '#9A6BFF', '#5E9E1F', '#0E9BCB', '#E5484D'];
+
+/** Distinguishes the routes of one list on a map. */
+export function getRouteColor(index: number): string {
+  return routeColors[index % routeColors.length] ?? fixedColors.cobalt;
+}
+
 export const darkColors = {
   background: '#0F131C',
   onBackground: '#DFE2EF',
@@ -54,6 +62,8 @@ export const darkColors = {
   scrim: '#05070C',
   backdrop: 'rgba(5, 7, 12, 0.82)',
   selection: '#262629',
+  mapBackground: '#111A2C',
+  mapSelection: '#F4C300',
   hover: 'rgba(255, 255, 255, 0.05)',
   ripple: 'rgba(255, 255, 255, 0.16)',
   elevation: {
@@ -102,6 +112,8 @@ export const lightColors: ThemeColors = {
   scrim: '#05070C',
   backdrop: 'rgba(5, 7, 12, 0.6)',
   selection: '#FFF5D6',
+  mapBackground: '#EDF1FA',
+  mapSelection: '#A67C00',
   hover: 'rgba(10, 14, 23, 0.05)',
   ripple: 'rgba(110, 120, 150, 0.3)',
   elevation: {

@@ -25,6 +25,8 @@ export const serverConfigSchema = databaseConfigSchema.extend({
     .string()
     .transform((hosts) => hosts.split(',').map((host) => host.trim()))
     .default([]),
+  /** Every signed-in app reads it, so a secret token (`sk.`) is refused. */
+  MAPBOX_TOKEN: z.string().startsWith('pk.').optional(),
   ROUTING_URL: serviceUrlSchema,
   GEOCODER_URL: serviceUrlSchema,
   WEATHER_URL: serviceUrlSchema,

@@ -16,9 +16,10 @@ export function RouteListPane({ planner, map }: PaneProps): ReactNode {
       <VirtualList
         items={routesQuery.data ?? []}
         getItemKey={(route) => route.id}
-        renderItem={(route) => (
+        renderItem={(route, index) => (
           <RouteRow
             route={route}
+            colorIndex={index}
             detail={route.date !== date && `From ${formatWeekdayDate(route.date)}`}
             onSelect={selectRoute}
           />
@@ -40,7 +41,7 @@ export function RouteListPane({ planner, map }: PaneProps): ReactNode {
             <EmptyState
               icon="route"
               title="No routes yet"
-              message="Start a route and add unplanned orders to it."
+              message="Start a route yourself, or let Plan the day share the orders between your drivers."
             />
           ) : (
             <QueryFallback query={routesQuery} />
@@ -48,7 +49,12 @@ export function RouteListPane({ planner, map }: PaneProps): ReactNode {
         }
       />
       <ActionBar>
-        <Button label="New route" icon="add" onPress={() => setIsCreating(true)} />
+        <Button
+          label="Plan the day"
+          variant="secondary"
+          onPress={() => router.push(`/plan-day?date=${date}`)}
+        />
+        <Button label="New route" onPress={() => setIsCreating(true)} />
       </ActionBar>
       {isCreating && (
         <NewRouteSheet date={date} onCreated={selectRoute} onClose={() => setIsCreating(false)} />

@@ -1,22 +1,23 @@
 import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar, ListRow, StatusChip, Text } from '@/components/core';
 import { formatRouteLength, joinDetails, useDistanceFormatter } from '@/components/deliveries/formatting';
-import { statuses } from '@/constants';
+import { getRouteColor, radius, statuses } from '@/constants';
 import type { RouteSummary } from '@/domain/deliveries/schemas';
 import { formatCount } from '@/lib/format';
 
 interface RouteRowProps {
   route: RouteSummary;
-  /** Replaces the driver's avatar. */
-  leading?: ReactNode;
+  /** Shows the route's colour on the map instead of the driver's avatar. */
+  colorIndex?: number;
   detail?: string | false;
   onSelect: (route: RouteSummary) => void;
 }
 
 export const RouteRow = memo(function RouteRow({
   route,
-  leading,
+  colorIndex,
   detail,
   onSelect,
 }: RouteRowProps): ReactNode {
@@ -28,7 +29,13 @@ export const RouteRow = memo(function RouteRow({
       isCard
       title={driverName}
       subtitle={joinDetails([formatCount(stopCount, 'stop'), route.startTime])}
-      leading={leading ?? <Avatar name={driverName} size={40} tone={route.driverName ? 'info' : 'neutral'} />}
+      leading={
+        colorIndex !== undefined ? (
+          <View style={[styles.swatch, { backgroundColor: getRouteColor(colorIndex) }]} />
+        ) : (
+          <Avatar name={driverName} size={40} tone={route.driverName ? 'info' : 'neutral'} />
+        )
+      }
       trailing={<StatusChip {...statuses.route[route.status]} />}
       onPress={() => onSelect(route)}
     >
@@ -39,4 +46,8 @@ export const RouteRow = memo(function RouteRow({
       )}
     </ListRow>
   );
+});
+
+const styles = StyleSheet.create({
+  swatch: { width: 6, height: 40, borderRadius: radius.pill },
 });

@@ -1,1 +1,2 @@
+export { PlanDayScreen } from './day/PlanDayScreen';
 export { PlannerScreen } from './PlannerScreen';

@@ -15,6 +15,7 @@ export const MAX_INACCURATE_FIX_COUNT = 3;
 interface Coordinates {
   lat?: number | null;
   lng?: number | null;
+  isPositionApproximate?: boolean;
 }
 
 export type CheckInResult = Pick<
@@ -24,6 +25,15 @@ export type CheckInResult = Pick<
 
 export function getPosition({ lat, lng }: Coordinates): Position | null {
   return typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
+}
+
+export function hasPosition<Item extends Coordinates>(item: Item): item is Item & Position {
+  return getPosition(item) !== null;
+}
+
+/** The position to navigate to and to check in against. */
+export function getExactPosition(stop: Coordinates): Position | null {
+  return stop.isPositionApproximate ? null : getPosition(stop);
 }
 
 export function isFixInaccurate({ accuracyM }: Pick<CheckIn, 'accuracyM'>): boolean {
@@ -40,7 +50,7 @@ function getCheckInFlag(checkIn: CheckIn, distanceM: number | null): CheckInFlag
 /** Returns the fields that `checkIn` records on `stop`. */
 export function evaluateCheckIn(stop: Coordinates, checkIn: CheckIn): CheckInResult {
   const fix = getPosition(checkIn);
-  const stopPosition = getPosition(stop);
+  const stopPosition = getExactPosition(stop);
   const distanceM = fix && stopPosition && Math.round(getHaversineDistanceM(fix, stopPosition));
   return {
     checkInLat: fix?.lat ?? null,
@@ -50,6 +60,11 @@ export function evaluateCheckIn(stop: Coordinates, checkIn: CheckIn): CheckInRes
     flag: getCheckInFlag(checkIn, distanceM),
     note: checkIn.note ?? null,
   };
+}
+
+/** Returns the check-in's fix if it can become the position of the stop's address. */
+export function getSavableFix(stop: Coordinates, checkIn: CheckIn): Position | null {
+  return getExactPosition(stop) || isFixInaccurate(checkIn) ? null : getPosition(checkIn);
 }
 
 export function validateCheckIn({ flag, distanceM, note }: CheckInResult): Violation | null {

@@ -12,7 +12,7 @@ export interface StopEta {
   isLate: boolean;
 }
 
-function getTimeOfDayS(instantMs: number, timeZone: string): number {
+export function getTimeOfDayS(instantMs: number, timeZone: string): number {
   const format = new Intl.DateTimeFormat('en-GB', {
     timeZone,
     hour: '2-digit',
@@ -31,14 +31,23 @@ function getLastDepartureMs({ startedAt, stops, serviceMinutes }: DeliveryRoute,
   return Math.max(...departuresMs, ...expectedDeparturesMs);
 }
 
-/** Returns the expected time of each pending stop, by stop id, from the route's progress so far. */
-export function getStopEtas(route: DeliveryRoute, nowMs: number, timeZone: string): Map<string, StopEta> {
+/** When the drive to the first pending stop starts, and the current time, in seconds after midnight. */
+export function getDepartureTiming(
+  route: DeliveryRoute,
+  nowMs: number,
+  timeZone: string,
+): { departureS: number; notBeforeS: number } {
   const isUpcoming = !route.startedAt && route.date > getBusinessDate(nowMs, timeZone);
   const notBeforeS = isUpcoming ? 0 : getTimeOfDayS(nowMs, timeZone);
   const departureS = route.startedAt
     ? notBeforeS + (getLastDepartureMs(route, nowMs) - nowMs) / 1_000
     : Math.max(parseTimeOfDay(route.startTime), notBeforeS);
+  return { departureS, notBeforeS };
+}
 
+/** Returns the expected time of each pending stop, by stop id, from the route's progress so far. */
+export function getStopEtas(route: DeliveryRoute, nowMs: number, timeZone: string): Map<string, StopEta> {
+  const { departureS, notBeforeS } = getDepartureTiming(route, nowMs, timeZone);
   const visits = route.stops
     .filter((stop) => stop.status === 'pending')
     .map(({ id, legDurationSeconds, order }) => ({

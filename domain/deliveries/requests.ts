@@ -20,20 +20,27 @@ import { svgPathSchema } from './signature';
 export const MAX_STOP_COUNT = 1_000;
 const MAX_ACCURACY_M = 40_000_000;
 
-const distinctIdsSchema = z
-  .array(idSchema)
-  .max(MAX_STOP_COUNT)
-  .refine((ids) => uniq(ids).length === ids.length, {
-    message: 'expected distinct ids',
-    params: { code: 'duplicate_value' },
-  });
+export function createDistinctIdsSchema(maxCount: number): z.ZodArray<typeof idSchema> {
+  return z
+    .array(idSchema)
+    .max(maxCount)
+    .refine((ids) => uniq(ids).length === ids.length, {
+      message: 'expected distinct ids',
+      params: { code: 'duplicate_value' },
+    });
+}
+
+const distinctIdsSchema = createDistinctIdsSchema(MAX_STOP_COUNT);
+
+export const timeOfDaySchema = z.iso.time({ precision: -1 });
+export const serviceMinutesSchema = z.int().min(0).max(240);
 
 const routeFieldsSchema = z.object({
   date: dateSchema,
   locationId: idSchema,
   driverId: idSchema.nullish(),
-  startTime: z.iso.time({ precision: -1 }).optional(),
-  serviceMinutes: z.int().min(0).max(240).optional(),
+  startTime: timeOfDaySchema.optional(),
+  serviceMinutes: serviceMinutesSchema.optional(),
 });
 
 export const createRouteSchema = routeFieldsSchema.extend({ orderIds: distinctIdsSchema.default([]) });
@@ -60,6 +67,8 @@ export const checkInSchema = commandSchema
     lat: latitudeSchema.nullish(),
     lng: longitudeSchema.nullish(),
     accuracyM: z.number().min(0).max(MAX_ACCURACY_M).nullish(),
+    /** Saves an accurate fix as the position of an address that has no exact one. */
+    isAtAddress: z.boolean().optional(),
     note: optionalNoteSchema,
   })
   .refine(({ lat, lng }) => (typeof lat === 'number') === (typeof lng === 'number'), {

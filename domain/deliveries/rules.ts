@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from 'es-toolkit';
+import { groupBy, sortBy, sumBy } from 'es-toolkit';
 
 import type { Violation } from '@/domain/api/problems';
 import { canRestockOrder } from '@/domain/dispatch/scanCheck';
@@ -19,6 +19,12 @@ export function isStopOpen({ status }: Pick<Stop, 'status'>): boolean {
 /** The stop that the driver is at, or else the first pending one. */
 export function findNextStop<Item extends Pick<Stop, 'status'>>(stops: readonly Item[]): Item | undefined {
   return stops.find((stop) => stop.status === 'arrived') ?? stops.find(isStopOpen);
+}
+
+export function sortVisitedStops<Item extends Pick<Stop, 'checkInAt' | 'closedAt' | 'seq'>>(
+  stops: readonly Item[],
+): Item[] {
+  return sortBy(stops, [(stop) => stop.checkInAt ?? stop.closedAt, 'seq']);
 }
 
 export function deriveRouteStatus(status: RouteStatus, stops: readonly Pick<Stop, 'status'>[]): RouteStatus {

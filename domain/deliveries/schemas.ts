@@ -46,6 +46,8 @@ export const stopSchema = z.object({
   status: stopStatusSchema,
   lat: z.number().nullable(),
   lng: z.number().nullable(),
+  /** The position is a geocoded street or locality: fit for planning, but not for a check-in. */
+  isPositionApproximate: z.boolean(),
   /** The planned drive to this stop. Null for a stop without coordinates. */
   legDistanceM: z.int().nullable(),
   legDurationSeconds: z.int().nullable(),

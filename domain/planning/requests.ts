@@ -1,7 +1,7 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { listQuerySchema } from '@/domain/api/pagination';
-import { idSchema } from '@/domain/common/schemas';
+import { idSchema, latitudeSchema, longitudeSchema } from '@/domain/common/schemas';
 
 export const MAX_PLANNING_ORDER_COUNT = 2_000;
 
@@ -9,3 +9,5 @@ export const unplannedOrderQuerySchema = listQuerySchema
   .pick({ search: true })
   .extend({ locationId: idSchema.optional() });
 export type UnplannedOrderQuery = z.infer<typeof unplannedOrderQuerySchema>;
+
+export const positionSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { deliveryWindowSchema } from '@/domain/orders/schemas';
 import { orderStatusSchema } from '@/domain/orders/transitions';
 
+import { positionSchema } from './requests';
+
 /** An own-delivery order that can join a route and has no open stop. */
 const unplannedOrderSchema = z.object({
   id: z.string(),
@@ -28,3 +30,10 @@ export const unplannedOrderListSchema = z.object({
   totalCount: z.int(),
 });
 export type UnplannedOrderList = z.infer<typeof unplannedOrderListSchema>;
+
+export const routeOutlineSchema = z.object({
+  id: z.string(),
+  polyline: z.string(),
+  stopPositions: z.array(positionSchema),
+});
+export type RouteOutline = z.infer<typeof routeOutlineSchema>;

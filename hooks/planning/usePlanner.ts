@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { xor } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { deliveryApi } from '@/apis/deliveries';
 import { dateSchema, idSchema } from '@/domain/common/schemas';
@@ -56,6 +56,12 @@ export function usePlanner(): Planner {
   const orderStop = orderStopsQuery.data?.items.find(isStopOpen);
   const routeId = idSchema.safeParse(params.routeId).data ?? orderStop?.routeId;
   const routeQuery = useRoute(routeId);
+  // The URL takes over the order's route, which must stay open when the order leaves it.
+  const orderRouteId = orderStopsQuery.isFetching ? undefined : orderStop?.routeId;
+  useEffect(() => {
+    if (orderRouteId) router.setParams({ routeId: orderRouteId, orderId: undefined });
+  }, [orderRouteId]);
+
   const routeDate = routeQuery.data?.date;
   const date =
     routeDate && routeDate >= today ? routeDate : (dateSchema.safeParse(params.date).data ?? today);

@@ -2,9 +2,10 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { deliveryApi } from '@/apis/deliveries';
 import { planningApi } from '@/apis/planning';
+import { MAX_PAGE_SIZE } from '@/domain/api/pagination';
 import type { DeliveryRoute, RouteSummary } from '@/domain/deliveries/schemas';
 import type { UnplannedOrderQuery } from '@/domain/planning/requests';
-import type { UnplannedOrderList } from '@/domain/planning/schemas';
+import type { RouteOutline, UnplannedOrderList } from '@/domain/planning/schemas';
 import type { User } from '@/domain/users/schemas';
 import { cacheRoute } from '@/store/commands/deliveries';
 import { apiCache } from '@/store/queryCache';
@@ -12,8 +13,8 @@ import { apiCache } from '@/store/queryCache';
 import { useApiMutation, type ApiMutation } from '../useApiMutation';
 import { useAllItemsQuery, useApiQuery } from '../useApiQuery';
 
-export function useUnplannedOrders(query: UnplannedOrderQuery | null): UseQueryResult<UnplannedOrderList> {
-  return useApiQuery(planningApi.listUnplannedOrders, query && { query }, { isPreviousDataKept: true });
+export function useUnplannedOrders(query: UnplannedOrderQuery): UseQueryResult<UnplannedOrderList> {
+  return useApiQuery(planningApi.listUnplannedOrders, { query }, { isPreviousDataKept: true });
 }
 
 export function useDrivers(): UseQueryResult<User[]> {
@@ -22,6 +23,11 @@ export function useDrivers(): UseQueryResult<User[]> {
 
 export function useDayRoutes(date: string, includeUnfinished = false): UseQueryResult<RouteSummary[]> {
   return useAllItemsQuery(deliveryApi.listRoutes, { query: { date, includeUnfinished } });
+}
+
+export function useRouteOutlines(routeIds: readonly string[]): RouteOutline[] {
+  const request = routeIds.length > 0 ? { query: { ids: routeIds.slice(0, MAX_PAGE_SIZE) } } : null;
+  return useApiQuery(planningApi.listRouteOutlines, request, { isPreviousDataKept: true }).data?.items ?? [];
 }
 
 function cacheEditedRoute(route: DeliveryRoute): void {
@@ -57,6 +63,14 @@ export function useMoveStops(): ApiMutation<typeof deliveryApi.moveStops> {
 
 export function useReorderStops(): ApiMutation<typeof deliveryApi.reorderStops> {
   return useApiMutation(deliveryApi.reorderStops, routeEditOptions);
+}
+
+export function useOptimizeRoute(): ApiMutation<typeof planningApi.optimizeRoute> {
+  return useApiMutation(planningApi.optimizeRoute, routeEditOptions);
+}
+
+export function useSetOrderPosition(): ApiMutation<typeof planningApi.setOrderPosition> {
+  return useApiMutation(planningApi.setOrderPosition, { entityTypes: ['route', 'order'] });
 }
 
 export function useDiscardRoute(): ApiMutation<typeof deliveryApi.discardRoute> {

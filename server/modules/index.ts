@@ -28,6 +28,7 @@ import { notificationRoutes } from './notifications/routes';
 import { orderInvariants } from './orders/invariants';
 import { orderJobHandlers } from './orders/jobs';
 import { orderRoutes } from './orders/routes';
+import { planningJobHandlers } from './planning/jobs';
 import { planningRoutes } from './planning/routes';
 import { purchasingInvariants } from './purchasing/invariants';
 import { purchasingRoutes } from './purchasing/routes';
@@ -77,6 +78,7 @@ export const jobHandlers: JobHandler[] = [
   ...notificationJobHandlers,
   ...orderJobHandlers,
   ...syncJobHandlers,
+  ...planningJobHandlers,
   ...systemJobHandlers,
 ];
 

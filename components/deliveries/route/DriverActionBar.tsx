@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { ActionBar, Button, ConfirmDialog } from '@/components/core';
-import { getPosition } from '@/domain/deliveries/checkIn';
+import { getExactPosition } from '@/domain/deliveries/checkIn';
 import { findNextStop } from '@/domain/deliveries/rules';
 import type { DeliveryRoute } from '@/domain/deliveries/schemas';
 import { useStartRoute } from '@/hooks/deliveries/useVisitCommands';
@@ -57,7 +57,7 @@ export function DriverActionBar({ route, onSelectStop }: DriverActionBarProps): 
           label="Navigate"
           icon="navigation"
           variant="secondary"
-          onPress={() => openNavigationApp(nextStop.order.address, getPosition(nextStop))}
+          onPress={() => openNavigationApp(nextStop.order.address, getExactPosition(nextStop))}
         />
       )}
       <Button label={`Open stop ${nextStop.seq}`} onPress={() => onSelectStop(nextStop.id)} />

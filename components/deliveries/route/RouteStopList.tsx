@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useCallback, type ReactNode } from 'react';
 
 import { Banner, Card, LastUpdated, Section, VirtualList } from '@/components/core';
+import { RouteMap } from '@/components/map';
 import type { DisplayedRoute, DisplayedStop } from '@/domain/deliveries/queuedCommands';
 import { findNextStop, getRouteProgress, isAwaitingRedelivery } from '@/domain/deliveries/rules';
 import { useStopEtas, type RecordQuery } from '@/hooks/deliveries/useDeliveries';
@@ -68,6 +69,9 @@ export function RouteStopList({
             <NextStopCard stop={nextStop} eta={etasByStopId.get(nextStop.id)} onSelect={onSelectStop} />
           )}
           {route.status === 'done' && <RouteDoneBanner route={route} />}
+          {route.polyline !== '' && (
+            <RouteMap isEmbedded route={route} selectedStopId={selectedStopId} onSelectStop={onSelectStop} />
+          )}
           <Card isCompact>
             <RouteProgressView route={route} progress={getRouteProgress(route.stops)} />
           </Card>

@@ -10,9 +10,14 @@ import { isStopOpen, validateDispatched } from '@/domain/deliveries/rules';
 import { formatCashDue, formatWindow, getFlagAppearance } from '../formatting';
 
 /** What the driver should know before reaching the door. */
-function getReminderChips({ order }: DisplayedStop, eta: StopEta | undefined): StatusAppearance[] {
+function getReminderChips(
+  { order }: DisplayedStop,
+  eta: StopEta | undefined,
+  isDraft: boolean,
+): StatusAppearance[] {
   const chips: StatusAppearance[] = [];
-  if (validateDispatched(order)) chips.push({ label: 'Not dispatched', tone: 'warning', icon: 'warning' });
+  if (!isDraft && validateDispatched(order))
+    chips.push({ label: 'Not dispatched', tone: 'warning', icon: 'warning' });
   if (order.deliveryWindow) {
     const label = `${eta?.isLate ? 'Late for' : 'Window'} ${formatWindow(order.deliveryWindow)}`;
     chips.push({ label, tone: eta?.isLate ? 'danger' : 'info', icon: 'schedule' });
@@ -26,11 +31,18 @@ export function getStopStatusChips({ status, flag, isQueued }: DisplayedStop): S
   return compact([statuses.stop[status], flag && getFlagAppearance(flag), isQueued && statuses.flag.queued]);
 }
 
+interface StopChipsProps {
+  stop: DisplayedStop;
+  eta: StopEta | undefined;
+  /** A draft's orders are not expected to be dispatched yet. */
+  isDraft?: boolean;
+}
+
 /** Omits "Pending", which the stop's ETA already implies. */
-export function StopChips({ stop, eta }: { stop: DisplayedStop; eta: StopEta | undefined }): ReactNode {
+export function StopChips({ stop, eta, isDraft = false }: StopChipsProps): ReactNode {
   const chips = [
     ...(stop.status === 'pending' ? [] : getStopStatusChips(stop)),
-    ...(isStopOpen(stop) ? getReminderChips(stop, eta) : []),
+    ...(isStopOpen(stop) ? getReminderChips(stop, eta, isDraft) : []),
   ];
   if (chips.length === 0) return null;
   return (

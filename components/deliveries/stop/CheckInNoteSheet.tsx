@@ -2,9 +2,10 @@ import { openSettings } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
-import { ActionBar, Banner, Button, ChoiceChips, Sheet, TextField } from '@/components/core';
+import { ActionBar, Banner, Button, Checkbox, ChoiceChips, Sheet, TextField } from '@/components/core';
 import {
   evaluateCheckIn,
+  getSavableFix,
   MAX_CHECK_IN_DISTANCE_M,
   validateCheckIn,
   type CheckInResult,
@@ -73,9 +74,10 @@ export function CheckInNoteSheet({
   const formatLength = useDistanceFormatter();
   const isManager = usePermission('routes.plan');
   const [note, setNote] = useState('');
+  const [isAtAddress, setIsAtAddress] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
-  const checkIn = { ...attempt.checkIn, note: note.trim() };
+  const checkIn = { ...attempt.checkIn, note: note.trim(), isAtAddress };
   const result = evaluateCheckIn(stop, checkIn);
   const violation = validateCheckIn(result);
   const suggestions = [
@@ -129,6 +131,13 @@ export function CheckInNoteSheet({
         onSubmitEditing={handleSubmit}
         errorMessage={isSubmitted && violation ? getProblemMessage(violation) : undefined}
       />
+      {getSavableFix(stop, checkIn) && (
+        <Checkbox
+          label="Save where I am as this address's pin"
+          isChecked={isAtAddress}
+          onChange={setIsAtAddress}
+        />
+      )}
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Banner, Button, ButtonGroup, Card, ListRow, Section, Stack, Text } from '@/components/core';
-import { getPosition } from '@/domain/deliveries/checkIn';
+import { getExactPosition } from '@/domain/deliveries/checkIn';
 import { getRefusedQty, isStopOpen } from '@/domain/deliveries/rules';
 import type { Stop } from '@/domain/deliveries/schemas';
 import { useStopEtas, type RouteStop } from '@/hooks/deliveries/useDeliveries';
@@ -44,7 +44,7 @@ export function StopAddressCard({ route, stop }: RouteStop): ReactNode {
                 icon="navigation"
                 variant="secondary"
                 isCompact
-                onPress={() => openNavigationApp(address, getPosition(stop))}
+                onPress={() => openNavigationApp(address, getExactPosition(stop))}
               />
             )}
             {phone ? (

@@ -1,11 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { difference, union } from 'es-toolkit';
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 
 import { Banner, EmptyState, QueryFallback, Section, VirtualList } from '@/components/core';
-import type { UnplannedOrderList as OrderList } from '@/domain/planning/schemas';
+import type { UnplannedOrder, UnplannedOrderList as OrderList } from '@/domain/planning/schemas';
 import { formatCount, formatNumber } from '@/lib/format';
 
+import { OrderPinSheet } from '../OrderPinSheet';
 import { UnplannedOrderRow } from './UnplannedOrderRow';
 
 interface UnplannedOrderListProps {
@@ -44,6 +45,7 @@ export function UnplannedOrderList({
   onClearFilters,
 }: UnplannedOrderListProps): ReactNode {
   const { items: orders = [], totalCount = 0 } = query.data ?? {};
+  const [pinOrder, setPinOrder] = useState<UnplannedOrder | null>(null);
   const selectedIdSet = useMemo(() => new Set(selectedIds), [selectedIds]);
   const listedIds = orders.map((order) => order.id);
   const selectionAction = listedIds.every((id) => selectedIdSet.has(id))
@@ -51,34 +53,38 @@ export function UnplannedOrderList({
     : { label: 'Select all', onPress: () => onSelect(union(selectedIds, listedIds)) };
 
   return (
-    <VirtualList
-      items={orders}
-      getItemKey={(order) => order.id}
-      renderItem={(order) => (
-        <UnplannedOrderRow
-          order={order}
-          date={date}
-          isChecked={selectedIdSet.has(order.id)}
-          onToggle={onToggle}
-        />
-      )}
-      onRefresh={query.refetch}
-      header={
-        <>
-          {header}
-          {orders.length > 0 && (
-            <Section title={formatCount(totalCount, 'unplanned order')} action={selectionAction}>
-              {null}
-            </Section>
-          )}
-          {totalCount > orders.length && (
-            <Banner
-              message={`Showing the ${formatNumber(orders.length)} most urgent. Search to find the others.`}
-            />
-          )}
-        </>
-      }
-      empty={query.data ? <NoOrders onClearFilters={onClearFilters} /> : <QueryFallback query={query} />}
-    />
+    <>
+      <VirtualList
+        items={orders}
+        getItemKey={(order) => order.id}
+        renderItem={(order) => (
+          <UnplannedOrderRow
+            order={order}
+            date={date}
+            isChecked={selectedIdSet.has(order.id)}
+            onToggle={onToggle}
+            onSetPin={setPinOrder}
+          />
+        )}
+        onRefresh={query.refetch}
+        header={
+          <>
+            {header}
+            {orders.length > 0 && (
+              <Section title={formatCount(totalCount, 'unplanned order')} action={selectionAction}>
+                {null}
+              </Section>
+            )}
+            {totalCount > orders.length && (
+              <Banner
+                message={`Showing the ${formatNumber(orders.length)} most urgent. Search to find the others.`}
+              />
+            )}
+          </>
+        }
+        empty={query.data ? <NoOrders onClearFilters={onClearFilters} /> : <QueryFallback query={query} />}
+      />
+      {pinOrder && <OrderPinSheet order={pinOrder} onClose={() => setPinOrder(null)} />}
+    </>
   );
 }

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 
-import { CheckboxRow, Row, StatusChip, Text } from '@/components/core';
+import { CheckboxRow, IconButton, Row, StatusChip, Text } from '@/components/core';
 import { formatWindow, joinDetails } from '@/components/deliveries/formatting';
 import type { StatusAppearance } from '@/constants';
 import type { UnplannedOrder } from '@/domain/planning/schemas';
@@ -15,6 +15,7 @@ interface UnplannedOrderRowProps {
   date: string;
   isChecked: boolean;
   onToggle: (orderId: string) => void;
+  onSetPin: (order: UnplannedOrder) => void;
 }
 
 function getOrderChips(order: UnplannedOrder, date: string): StatusAppearance[] {
@@ -36,13 +37,24 @@ export const UnplannedOrderRow = memo(function UnplannedOrderRow({
   date,
   isChecked,
   onToggle,
+  onSetPin,
 }: UnplannedOrderRowProps): ReactNode {
+  const isPinDoubtful = getPositionChip(order) !== null || order.failedStopCount > 0;
   return (
     <CheckboxRow
       isCard
       title={order.customerName}
       subtitle={order.address}
       isChecked={isChecked}
+      action={
+        isPinDoubtful && (
+          <IconButton
+            icon="edit-location-alt"
+            label={`Set pin for ${order.number}`}
+            onPress={() => onSetPin(order)}
+          />
+        )
+      }
       onChange={() => onToggle(order.id)}
     >
       <Row canWrap>

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
@@ -15,19 +15,25 @@ import { getPositionChip } from '../positionChips';
 interface PlannedStopRowProps {
   stop: Stop;
   eta?: StopEta;
-  /** IconButtons. Only the selected stop has them. */
+  isDraft?: boolean;
+  /** StopActions. Only the selected stop has them. */
   actions?: ReactNode;
   onPress: (stopId: string) => void;
+  /** Called once the row has been laid out with its `actions`. */
+  onExpand?: (row: View) => void;
 }
 
 /** A pending stop has a drag handle, so it must be inside a `Sortable.Grid`. */
 export const PlannedStopRow = memo(function PlannedStopRow({
   stop,
   eta,
+  isDraft,
   actions,
   onPress,
+  onExpand,
 }: PlannedStopRowProps): ReactNode {
   const styles = useStyles();
+  const rowRef = useRef<View>(null);
   const isPending = stop.status === 'pending';
   const isSelected = Boolean(actions);
   const positionChip = isPending && getPositionChip(stop);
@@ -38,7 +44,11 @@ export const PlannedStopRow = memo(function PlannedStopRow({
     </View>
   );
   return (
-    <View testID={`planned-stop-${stop.seq}`} style={[styles.card, isSelected && styles.selected]}>
+    <View
+      ref={rowRef}
+      testID={`planned-stop-${stop.seq}`}
+      style={[styles.card, isSelected && styles.selected]}
+    >
       <Row gap="none" align="start">
         {isPending ? <Sortable.Handle>{handle}</Sortable.Handle> : handle}
         <Touchable
@@ -62,7 +72,7 @@ export const PlannedStopRow = memo(function PlannedStopRow({
               )}
             </Stack>
           </Row>
-          <StopChips stop={stop} eta={eta} />
+          <StopChips stop={stop} eta={eta} isDraft={isDraft} />
           {positionChip && (
             <Row>
               <StatusChip {...positionChip} />
@@ -71,7 +81,12 @@ export const PlannedStopRow = memo(function PlannedStopRow({
         </Touchable>
       </Row>
       {isSelected && (
-        <Row gap="none" justify="between" style={styles.actions}>
+        <Row
+          gap="none"
+          justify="between"
+          style={styles.actions}
+          onLayout={() => rowRef.current && onExpand?.(rowRef.current)}
+        >
           {actions}
         </Row>
       )}

@@ -3,39 +3,38 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
-import { ActionBar, Button, EmptyState, Section } from '@/components/core';
+import { EmptyState, Section } from '@/components/core';
 import { joinDetails } from '@/components/deliveries/formatting';
 import { sizes, spacing } from '@/constants';
 import type { DeliveryRoute, Stop } from '@/domain/deliveries/schemas';
-import { useMoveStops, usePublishRoute } from '@/hooks/planning/usePlanning';
+import { useMoveStops } from '@/hooks/planning/usePlanning';
 import { useStopOrder } from '@/hooks/planning/useStopOrder';
 import { formatCount } from '@/lib/format';
 import { showToast } from '@/lib/toast';
 
+import { OrderPinSheet } from '../OrderPinSheet';
 import type { PaneProps } from '../PaneProps';
 import { RouteChoiceSheet } from '../RouteChoiceSheet';
+import { useColumnCount } from '../Workspace';
+import { RouteActionBar } from './RouteActionBar';
 import { RouteHeader } from './RouteHeader';
 import { StopList } from './StopList';
-
-function getPublishHint({ driverId, stops }: DeliveryRoute): string | null {
-  if (stops.length === 0) return 'Add an order before you publish.';
-  return driverId ? null : 'Choose a driver before you publish.';
-}
 
 export function RouteEditor({ route, planner, map }: PaneProps & { route: DeliveryRoute }): ReactNode {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const stopOrder = useStopOrder(route);
   const moveStops = useMoveStops();
-  const publishRoute = usePublishRoute();
   const [movingStops, setMovingStops] = useState<Stop[]>([]);
-  const isDraft = route.status === 'draft';
-  const publishHint = isDraft ? getPublishHint(route) : null;
+  const [pinStop, setPinStop] = useState<Stop | null>(null);
+  const hasOrdersColumn = useColumnCount() === 3;
   const boxCount = sumBy(route.stops, (stop) => stop.order.boxMarks.length);
-  const addAction = {
-    label: 'Add orders',
-    icon: 'add',
-    onPress: () => planner.selectView('orders'),
-  } as const;
+  const addAction = hasOrdersColumn
+    ? undefined
+    : ({
+        label: 'Add orders',
+        icon: 'add',
+        onPress: () => planner.selectView('orders'),
+      } as const);
 
   async function handleMove({ id }: { id: string }): Promise<void> {
     const stopIds = movingStops.map((stop) => stop.id);
@@ -45,11 +44,6 @@ export function RouteEditor({ route, planner, map }: PaneProps & { route: Delive
       title: `${formatCount(stopIds.length, 'stop')} moved to ${targetRoute.driverName ?? 'the other route'}`,
       action: { label: 'Open', onPress: () => planner.selectRoute(targetRoute) },
     });
-  }
-
-  async function handlePublish(): Promise<void> {
-    if (!(await publishRoute.submit({ params: { id: route.id } }))) return;
-    showToast({ title: 'Route published', message: `${route.driverName} can see it now.` });
   }
 
   return (
@@ -83,21 +77,24 @@ export function RouteEditor({ route, planner, map }: PaneProps & { route: Delive
               scrollRef={scrollRef}
               selectedStopId={planner.selectedStopId}
               onToggleStop={planner.toggleStop}
+              onSetPin={setPinStop}
               onMoveStop={(stop) => setMovingStops([stop])}
             />
           </Section>
         )}
       </Animated.ScrollView>
-      {isDraft && (
-        <ActionBar hint={publishHint}>
-          <Button
-            label="Publish"
-            icon="send"
-            isDisabled={publishHint !== null}
-            isLoading={publishRoute.isPending}
-            onPress={handlePublish}
-          />
-        </ActionBar>
+      <RouteActionBar route={route} stopOrder={stopOrder} />
+      {pinStop && (
+        <OrderPinSheet
+          order={{
+            ...pinStop,
+            id: pinStop.orderId,
+            address: pinStop.order.address,
+            locationId: route.locationId,
+          }}
+          otherStops={route.stops.filter((stop) => stop.id !== pinStop.id)}
+          onClose={() => setPinStop(null)}
+        />
       )}
       {movingStops.length > 0 && (
         <RouteChoiceSheet

@@ -1,10 +1,12 @@
+import { clamp } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import type { View } from 'react-native';
 import type Animated from 'react-native-reanimated';
-import type { AnimatedRef } from 'react-native-reanimated';
+import { useScrollOffset, type AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import { IconButton, Stack } from '@/components/core';
+import { Stack } from '@/components/core';
 import { getStopHref } from '@/components/deliveries/formatting';
 import { spacing } from '@/constants';
 import type { DeliveryRoute, Stop } from '@/domain/deliveries/schemas';
@@ -14,6 +16,7 @@ import type { StopOrder } from '@/hooks/planning/useStopOrder';
 import { showToast } from '@/lib/toast';
 
 import { PlannedStopRow } from './PlannedStopRow';
+import { StopAction } from './StopAction';
 
 interface StopListProps {
   route: DeliveryRoute;
@@ -22,6 +25,7 @@ interface StopListProps {
   selectedStopId: string | null;
   onToggleStop: (stopId: string) => void;
   onMoveStop: (stop: Stop) => void;
+  onSetPin: (stop: Stop) => void;
 }
 
 function openStop(stopId: string): void {
@@ -35,10 +39,22 @@ export function StopList({
   selectedStopId,
   onToggleStop,
   onMoveStop,
+  onSetPin,
 }: StopListProps): ReactNode {
   const { visitedStops, pendingStops, reorderStops } = stopOrder;
   const etasByStopId = useStopEtas(route);
   const removeStop = useRemoveStop();
+  const scrollOffset = useScrollOffset(scrollRef);
+
+  function scrollIntoView(row: View): void {
+    scrollRef.current?.getNativeScrollRef()?.measureInWindow((_x, viewportTop, _width, viewportHeight) => {
+      row.measureInWindow((_rowX, rowTop, _rowWidth, rowHeight) => {
+        const top = rowTop - viewportTop;
+        const overflow = top - clamp(top, 0, viewportHeight - rowHeight - spacing.sm);
+        if (overflow !== 0) scrollRef.current?.scrollTo({ y: scrollOffset.get() + overflow });
+      });
+    });
+  }
 
   function moveToIndex(stop: Stop, index: number): void {
     const stops = pendingStops.filter(({ id }) => id !== stop.id);
@@ -54,21 +70,35 @@ export function StopList({
   function renderActions(stop: Stop, index: number): ReactNode {
     return (
       <>
-        <IconButton
+        <StopAction
           icon="arrow-upward"
+          caption="Up"
           label="Move up"
           isDisabled={index === 0}
           onPress={() => moveToIndex(stop, index - 1)}
         />
-        <IconButton
+        <StopAction
           icon="arrow-downward"
+          caption="Down"
           label="Move down"
           isDisabled={index === pendingStops.length - 1}
           onPress={() => moveToIndex(stop, index + 1)}
         />
-        <IconButton icon="alt-route" label="Move to another route" onPress={() => onMoveStop(stop)} />
-        <IconButton
+        <StopAction
+          icon="alt-route"
+          caption="Move"
+          label="Move to another route"
+          onPress={() => onMoveStop(stop)}
+        />
+        <StopAction
+          icon="edit-location-alt"
+          caption="Pin"
+          label={stop.lat === null ? 'Set pin' : 'Correct pin'}
+          onPress={() => onSetPin(stop)}
+        />
+        <StopAction
           icon="remove-circle-outline"
+          caption="Remove"
           label="Remove from route"
           onPress={() => handleRemove(stop)}
         />
@@ -88,7 +118,9 @@ export function StopList({
             stop={stop}
             eta={etasByStopId.get(stop.id)}
             actions={stop.id === selectedStopId && renderActions(stop, index)}
+            isDraft={route.status === 'draft'}
             onPress={onToggleStop}
+            onExpand={scrollIntoView}
           />
         )}
         onDragEnd={({ data, fromIndex, toIndex }) => {

@@ -474,6 +474,20 @@ CREATE TABLE "shipments" (
 	"voided_at" timestamp(3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "day_plans" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"status" text DEFAULT 'running' NOT NULL,
+	"progress" real DEFAULT 0 NOT NULL,
+	"settings" jsonb NOT NULL,
+	"order_ids" uuid[] NOT NULL,
+	"route_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"unassigned" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"is_estimate" boolean DEFAULT true NOT NULL,
+	"heartbeat_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "address_positions" (
 	"address_key" text PRIMARY KEY NOT NULL,
 	"lat" double precision,
@@ -646,6 +660,7 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_fulfillment_location_id_locations_id
 ALTER TABLE "shipments" ADD CONSTRAINT "shipments_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shipments" ADD CONSTRAINT "shipments_carrier_id_carriers_id_fk" FOREIGN KEY ("carrier_id") REFERENCES "public"."carriers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shipments" ADD CONSTRAINT "shipments_dispatched_by_users_id_fk" FOREIGN KEY ("dispatched_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "day_plans" ADD CONSTRAINT "day_plans_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchase_order_lines" ADD CONSTRAINT "purchase_order_lines_po_id_purchase_orders_id_fk" FOREIGN KEY ("po_id") REFERENCES "public"."purchase_orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchase_order_lines" ADD CONSTRAINT "purchase_order_lines_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchase_orders" ADD CONSTRAINT "purchase_orders_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -730,6 +745,7 @@ CREATE INDEX "shipments_order_id_index" ON "shipments" USING btree ("order_id");
 CREATE INDEX "shipments_tracking_no_index" ON "shipments" USING btree ("tracking_no");--> statement-breakpoint
 CREATE UNIQUE INDEX "shipments_open_tracking_no_index" ON "shipments" USING btree ("tracking_no") WHERE voided_at is null and status <> 'delivered';--> statement-breakpoint
 CREATE INDEX "shipments_in_transit_index" ON "shipments" USING btree ("dispatched_at") WHERE voided_at is null and status = 'in_transit';--> statement-breakpoint
+CREATE INDEX "day_plans_created_by_created_at_index" ON "day_plans" USING btree ("created_by","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "purchase_order_lines_po_id_product_id_index" ON "purchase_order_lines" USING btree ("po_id","product_id");--> statement-breakpoint
 CREATE INDEX "purchase_order_lines_product_id_index" ON "purchase_order_lines" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "purchase_orders_created_at_id_index" ON "purchase_orders" USING btree ("created_at","id");--> statement-breakpoint

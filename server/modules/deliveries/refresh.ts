@@ -1,16 +1,20 @@
-import polyline from '@mapbox/polyline';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { compact, sumBy } from 'es-toolkit';
 
 import { getPosition } from '@/domain/deliveries/checkIn';
 import { deriveRouteStatus } from '@/domain/deliveries/rules';
 import { parseTimeOfDay, scheduleVisits } from '@/domain/deliveries/schedule';
+import { encodePath } from '@/domain/planning/paths';
 import { defineSqlStatement, defineStatement, getOnlyRow } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
+import { enqueueJob } from '@/server/jobs/job';
 import { locations } from '@/server/modules/locations/tables';
 import { orders } from '@/server/modules/orders/tables';
+import { getLegs } from '@/server/modules/positions/legs';
+import { enqueueGeocoding, fetchRoadLegsJob } from '@/server/modules/positions/service';
+import { isSavedPositionOfOrder, orderPositionColumns } from '@/server/modules/positions/queries';
+import { addressPositions } from '@/server/modules/positions/tables';
 
-import { getLegs } from './legs';
 import type { LockedRoute } from './locks';
 import { routes, stops } from './tables';
 
@@ -19,12 +23,12 @@ const prepareVisitLookup = defineStatement('select_route_visits', (db) =>
     .select({
       id: stops.id,
       status: stops.status,
-      lat: orders.lat,
-      lng: orders.lng,
+      ...orderPositionColumns,
       deliveryWindow: orders.deliveryWindow,
     })
     .from(stops)
     .innerJoin(orders, eq(orders.id, stops.orderId))
+    .leftJoin(addressPositions, isSavedPositionOfOrder)
     .where(and(eq(stops.routeId, sql.placeholder('routeId')), isNull(stops.removedAt)))
     .orderBy(stops.seq),
 );
@@ -67,7 +71,7 @@ export async function refreshRoute(tx: Transaction, route: LockedRoute): Promise
       .where(eq(locations.id, route.locationId)),
   );
   const positions = compact(routeStops.map(getPosition));
-  const legs = positions.length > 0 ? getLegs([depot, ...positions, depot]) : [];
+  const legs = positions.length > 0 ? await getLegs(tx.db, [depot, ...positions, depot]) : [];
 
   const legsByStopId = new Map(routeStops.filter(getPosition).map((stop, index) => [stop.id, legs[index]]));
   const visits = routeStops.map(({ id, deliveryWindow }, index) => ({
@@ -87,6 +91,11 @@ export async function refreshRoute(tx: Transaction, route: LockedRoute): Promise
     distanceKm: sumBy(legs, (leg) => leg.distanceM) / 1_000,
     etaMinutes: Math.ceil((endS + (legs.at(-1)?.durationS ?? 0) - departureS) / 60),
     isEstimate: legs.length === 0 || legs.some((leg) => leg.isEstimate),
-    polyline: polyline.encode(path.map(({ lat, lng }) => [lat, lng])),
+    polyline: encodePath(path),
   });
+
+  if (positions.length < routeStops.length) await enqueueGeocoding(tx);
+  if (legs.some((leg) => leg.isEstimate)) {
+    await enqueueJob(tx, fetchRoadLegsJob, { routeId: route.id }, { jobKey: `road_legs:${route.id}` });
+  }
 }

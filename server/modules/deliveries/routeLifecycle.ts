@@ -22,7 +22,7 @@ async function assertDriver({ db }: Transaction, driverId: string | null | undef
   throw createInputError([{ field: 'driverId', code: 'unknown_reference', detail }]);
 }
 
-async function listOpenOrderIds({ db }: Transaction, route: LockedRoute): Promise<string[]> {
+export async function listOpenOrderIds({ db }: Transaction, route: LockedRoute): Promise<string[]> {
   const rows = await db
     .select({ orderId: stops.orderId })
     .from(stops)

@@ -74,9 +74,13 @@ const selectAssignedRoutes = defineRouteLookup(
     or (${isActiveRouteRow} and (${routes.date} < ${today} or ${routes.startedAt} is not null)))`,
 );
 
-export async function getRoute(db: Database, id: string): Promise<DeliveryRoute> {
+export async function findRoute(db: Database, id: string): Promise<DeliveryRoute | undefined> {
   const [route] = await selectRoute(db, { id });
-  return requireRecord(route, 'route', id);
+  return route;
+}
+
+export async function getRoute(db: Database, id: string): Promise<DeliveryRoute> {
+  return requireRecord(await findRoute(db, id), 'route', id);
 }
 
 export async function listAssignedRoutes(db: Database, driverId: string): Promise<DeliveryRoute[]> {
@@ -91,7 +95,7 @@ export async function listAssignedRoutes(db: Database, driverId: string): Promis
 export async function listRoutes(
   db: Database,
   reader: User,
-  query: RouteListQuery,
+  query: RouteListQuery & { ids?: readonly string[] },
 ): Promise<Page<RouteSummary>> {
   const { date, includeUnfinished } = query;
   const unfinishedCondition =
@@ -115,6 +119,7 @@ export async function listRoutes(
           isNull(routes.discardedAt),
           matchReadableRoutes(reader),
           or(matchFilter(routes.date, date), unfinishedCondition),
+          matchFilter(routes.id, query.ids),
           matchFilter(routes.driverId, query.driverId),
           matchFilter(routes.locationId, query.locationId),
           matchFilter(routes.status, query.status),

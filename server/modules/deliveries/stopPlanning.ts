@@ -1,7 +1,12 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { keyBy, partition, sortBy, xor } from 'es-toolkit';
+import { keyBy, partition, xor } from 'es-toolkit';
 
-import { validateDispatched, validatePlannable, validateStatus } from '@/domain/deliveries/rules';
+import {
+  sortVisitedStops,
+  validateDispatched,
+  validatePlannable,
+  validateStatus,
+} from '@/domain/deliveries/rules';
 import { matchAny } from '@/server/db/conditions';
 import type { Transaction, UserTransaction } from '@/server/db/transaction';
 import {
@@ -99,9 +104,7 @@ export async function reorderStops(
   const isOnRoute = and(eq(stops.routeId, route.id), isNull(stops.removedAt));
   const routeStops = await tx.db.select().from(stops).where(isOnRoute);
   const [pendingStops, visitedStops] = partition(routeStops, (stop) => stop.status === 'pending');
-  const visitedIds = sortBy(visitedStops, [(stop) => stop.checkInAt ?? stop.closedAt, 'seq']).map(
-    ({ id }) => id,
-  );
+  const visitedIds = sortVisitedStops(visitedStops).map(({ id }) => id);
   const pendingIds = stopIds.filter((id) => !visitedIds.includes(id));
 
   const differingIds = xor(

@@ -9,6 +9,8 @@ import { defineStatement } from '@/server/db/statements';
 import { requireRecord } from '@/server/http/problems';
 import { customers } from '@/server/modules/customers/tables';
 import { orders } from '@/server/modules/orders/tables';
+import { isSavedPositionOfOrder, orderPositionColumns } from '@/server/modules/positions/queries';
+import { addressPositions } from '@/server/modules/positions/tables';
 import { users } from '@/server/modules/users/tables';
 
 import { routes, signatures, stopPhotos, stops } from './tables';
@@ -20,8 +22,7 @@ const drivers = alias(users, 'drivers');
 
 const stopColumns = {
   ...omit(getTableColumns(stops), ['creationSeq', 'closedBy', 'closingDriverId', 'removedAt']),
-  lat: orders.lat,
-  lng: orders.lng,
+  ...orderPositionColumns,
   closedByName: sql<string | null>`(select name from users where users.id = stops.closed_by)`,
   recipientName: signatures.recipientName,
   hasPhoto: sql<boolean>`(
@@ -57,6 +58,7 @@ const prepareRouteStopLookup = defineStatement('select_route_stops', (db) =>
     .from(stops)
     .innerJoin(orders, eq(orders.id, stops.orderId))
     .innerJoin(customers, eq(customers.id, orders.customerId))
+    .leftJoin(addressPositions, isSavedPositionOfOrder)
     .leftJoin(signatures, eq(signatures.stopId, stops.id))
     .where(and(sql`${stops.routeId} = any(${sql.placeholder('routeIds')})`, isNull(stops.removedAt)))
     .orderBy(stops.seq),
@@ -88,6 +90,7 @@ function defineStopDetailLookup(
       .innerJoin(orders, eq(orders.id, stops.orderId))
       .innerJoin(customers, eq(customers.id, orders.customerId))
       .leftJoin(drivers, eq(drivers.id, sql`coalesce(${stops.closingDriverId}, ${routes.driverId})`))
+      .leftJoin(addressPositions, isSavedPositionOfOrder)
       .leftJoin(signatures, eq(signatures.stopId, stops.id))
       .where(and(condition, isNull(stops.removedAt)))
       .orderBy(desc(stops.creationSeq)),

@@ -22,6 +22,7 @@ import {
   type FailReason,
   type RefusedLine,
 } from '@/domain/deliveries/schemas';
+import { DEFAULT_SERVICE_MINUTES, DEFAULT_START_TIME } from '@/domain/planning/defaults';
 import {
   binaryData,
   dateTime,
@@ -46,8 +47,8 @@ export const routes = pgTable(
     /** The drivers who had the route after it was published. Their devices can still hold commands for it. */
     formerDriverIds: uuid().array().notNull().default([]),
     status: routeStatus().notNull().default('draft'),
-    startTime: text().notNull().default('09:00'),
-    serviceMinutes: integer().notNull().default(5),
+    startTime: text().notNull().default(DEFAULT_START_TIME),
+    serviceMinutes: integer().notNull().default(DEFAULT_SERVICE_MINUTES),
     distanceKm: doublePrecision().notNull().default(0),
     etaMinutes: integer().notNull().default(0),
     isEstimate: boolean().notNull().default(true),

@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 
 import { hasPermission } from '@/domain/auth/permissions';
-import { evaluateCheckIn, validateCheckIn } from '@/domain/deliveries/checkIn';
+import { evaluateCheckIn, getSavableFix, validateCheckIn } from '@/domain/deliveries/checkIn';
 import { failReasonLabels } from '@/domain/deliveries/labels';
 import type { CheckIn, FailStop, SignStop } from '@/domain/deliveries/requests';
 import {
@@ -16,6 +16,8 @@ import { assertNoViolation } from '@/server/http/problems';
 import { openIncident } from '@/server/modules/incidents/service';
 import { lockOrder, type LockedOrder } from '@/server/modules/orders/lockedOrders';
 import { completeDelivery, updateShipment } from '@/server/modules/orders/shipments';
+import { getOrderPosition } from '@/server/modules/positions/queries';
+import { saveAddressPosition } from '@/server/modules/positions/service';
 import { createReturn } from '@/server/modules/returns/service';
 
 import type { LockedStop } from './locks';
@@ -62,10 +64,13 @@ export async function checkInStop(tx: UserTransaction, stop: LockedStop, checkIn
   assertNoViolation(validateStatus('stop', stop, ['pending']));
   await startRoute(tx, stop.route);
   const order = await lockOrder(tx, stop.orderId);
-  const result = evaluateCheckIn(order, checkIn);
+  const destination = await getOrderPosition(tx.db, order.id);
+  const result = evaluateCheckIn(destination, checkIn);
   assertNoViolation(validateCheckIn(result));
 
   await writeStop(tx, stop, { ...result, status: 'arrived', checkInAt: tx.occurredAt });
+  const fix = checkIn.isAtAddress && getSavableFix(destination, checkIn);
+  if (fix) await saveAddressPosition(tx, order.shipAddress, fix);
   const { flag, distanceM, note } = result;
   if (!flag) return;
   await openIncident(tx, stop.id, {

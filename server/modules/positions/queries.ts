@@ -1,5 +1,8 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
+import type { Stop } from '@/domain/deliveries/schemas';
+import type { Database } from '@/server/db/pool';
+import { getOnlyRow } from '@/server/db/statements';
 import { orders } from '@/server/modules/orders/tables';
 
 import { addressPositions } from './tables';
@@ -18,3 +21,16 @@ export const orderPositionColumns = {
   lng: sql<number | null>`coalesce(${orders.lng}, ${addressPositions.lng})`,
   isPositionApproximate: sql<boolean>`coalesce(${addressPositions.isApproximate}, false)`,
 };
+
+export async function getOrderPosition(
+  db: Database,
+  orderId: string,
+): Promise<Pick<Stop, keyof typeof orderPositionColumns>> {
+  return getOnlyRow(
+    await db
+      .select(orderPositionColumns)
+      .from(orders)
+      .leftJoin(addressPositions, isSavedPositionOfOrder)
+      .where(eq(orders.id, orderId)),
+  );
+}

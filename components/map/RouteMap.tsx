@@ -1,0 +1,103 @@
+import type { ReactNode } from 'react';
+
+import { getRouteColor } from '@/constants';
+import { hasPosition } from '@/domain/deliveries/checkIn';
+import type { DeliveryRoute, RouteSummary } from '@/domain/deliveries/schemas';
+import type { UnplannedOrder } from '@/domain/planning/schemas';
+import { useRouteOutlines } from '@/hooks/planning/usePlanning';
+import { useAppTheme } from '@/hooks/useAppTheme';
+
+import type { MapMarker } from './MapCanvasProps';
+import { MapPanel } from './MapPanel';
+import { createDepotMarker, createStopMarkers } from './markers';
+
+interface RouteMapProps {
+  /** Drawn with numbered stops in their status colours. */
+  route?: DeliveryRoute;
+  /** Each drawn in the colour of its index. */
+  overviewRoutes?: readonly RouteSummary[];
+  unplannedOrders?: readonly UnplannedOrder[];
+  /** Defaults to the location of the routes. */
+  depot?: DeliveryRoute['location'];
+  selectedStopId?: string | null;
+  selectedOrderIds?: readonly string[];
+  isEmbedded?: boolean;
+  onSelectStop?: (stopId: string) => void;
+  onSelectOrder?: (orderId: string) => void;
+  onSelectRoute?: (route: RouteSummary) => void;
+}
+
+export function RouteMap({
+  route,
+  overviewRoutes = [],
+  unplannedOrders = [],
+  depot = (route ?? overviewRoutes[0])?.location,
+  selectedStopId,
+  selectedOrderIds,
+  isEmbedded,
+  onSelectStop,
+  onSelectOrder,
+  onSelectRoute,
+}: RouteMapProps): ReactNode {
+  const theme = useAppTheme();
+  const loadedOutlines = useRouteOutlines(overviewRoutes.map(({ id }) => id));
+  const outlines = overviewRoutes.flatMap((summary, index) => {
+    const outline = loadedOutlines.find(({ id }) => id === summary.id);
+    return outline ? { ...outline, summary, color: getRouteColor(index) } : [];
+  });
+  const selectedIds = new Set(selectedOrderIds);
+
+  const depotMarkers = depot ? [createDepotMarker(depot, theme)] : [];
+  const routeMarkers = [
+    ...createStopMarkers(route?.stops ?? [], theme, selectedStopId).map((marker) => ({
+      ...marker,
+      onPress: () => onSelectStop?.(marker.id),
+    })),
+    ...outlines.flatMap(({ summary, stopPositions, color }) =>
+      stopPositions.map((position, index) => ({
+        id: `${summary.id}:${index}`,
+        position,
+        label: `Stop of ${summary.driverName ?? 'a route without a driver'}`,
+        color,
+        onPress: () => onSelectRoute?.(summary),
+      })),
+    ),
+  ];
+  const orderMarkers = unplannedOrders.filter(hasPosition).map(({ id, lat, lng, number, customerName }) => ({
+    id,
+    position: { lat, lng },
+    label: `Unplanned: ${customerName}, ${number}`,
+    color: selectedIds.has(id) ? theme.colors.mapSelection : theme.colors.outline,
+    onPress: () => onSelectOrder?.(id),
+  }));
+  const markers: (MapMarker & { onPress?: () => void })[] = [
+    ...depotMarkers,
+    ...orderMarkers,
+    ...routeMarkers,
+  ];
+  const lines = route
+    ? [{ id: route.id, polyline: route.polyline, color: theme.colors.primaryContainer }]
+    : outlines;
+
+  // An open route is framed alone. Otherwise the view follows each kind of marker as it loads.
+  const framedGroups =
+    route && routeMarkers.length > 0
+      ? [depotMarkers, routeMarkers]
+      : [depotMarkers, routeMarkers, orderMarkers];
+  return (
+    <MapPanel
+      label="Route map"
+      isEmbedded={isEmbedded}
+      markers={markers}
+      lines={lines.filter((line) => line.polyline)}
+      framedPositions={framedGroups.flat().map((marker) => marker.position)}
+      frameKey={[
+        route?.id,
+        route && routeMarkers.length,
+        depot?.name,
+        ...framedGroups.map((group) => group.length > 0),
+      ].join()}
+      onPressMarker={(markerId) => markers.find(({ id }) => id === markerId)?.onPress?.()}
+    />
+  );
+}

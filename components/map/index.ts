@@ -1,0 +1,3 @@
+export { isMapAvailable } from './availability';
+export { PinPicker } from './PinPicker';
+export { RouteMap } from './RouteMap';
