@@ -53,8 +53,9 @@ export function createApiCache(queryClient: QueryClient, persistence: QueryPersi
 
   function getEntries<Data>(endpoint: Endpoint): { queryKey: ApiQueryKey; data: Data }[] {
     const loadedKeys = queryClient
-      .getQueriesData({ queryKey: [endpoint.name] })
-      .map(([key]) => key as ApiQueryKey);
+      .getQueryCache()
+      .getAll()
+      .flatMap(({ queryKey }) => (queryKey[0] === endpoint.name ? [queryKey as ApiQueryKey] : []));
     return uniqBy([...loadedKeys, ...persistence.listQueryKeys(endpoint)], (queryKey) =>
       hashKey(queryKey),
     ).flatMap((queryKey) => {

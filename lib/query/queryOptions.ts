@@ -1,4 +1,5 @@
 import type { InfiniteData, QueryFunctionContext } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit';
 import type { z } from 'zod';
 
 import type { ApiReply, ApiRequest, BoundEndpoint, UntypedRequest } from '@/apis/client/types';
@@ -25,6 +26,7 @@ interface BaseOptions<Data> {
 
 export interface ReplyOptions<Data> extends BaseOptions<Data> {
   queryFn: (context: FetchContext) => Promise<Data>;
+  structuralSharing?: typeof shareUnchangedData;
 }
 
 interface ListOptions<Item> extends BaseOptions<InfiniteData<Page<Item>, Cursor>> {
@@ -47,6 +49,11 @@ interface QueryOptionsFactory {
     endpoint: BoundEndpoint<E>,
     request: ApiRequest<E> | null,
   ) => ReplyOptions<Page<ListItem<E>>>;
+}
+
+/** The default compares lists by index, so removing one row of a working set would copy every later row. */
+function shareUnchangedData(previousData: unknown, data: unknown): unknown {
+  return isEqual(previousData, data) ? previousData : data;
 }
 
 interface OutboxView {
@@ -148,6 +155,7 @@ export function createQueryOptionsFactory(
     getAllPagesOptions: (endpoint, request) => ({
       ...getBaseOptions(endpoint, 'allPages', request),
       queryFn: (context) => fetchAllPages(endpoint, request, context),
+      structuralSharing: shareUnchangedData,
     }),
   };
 }

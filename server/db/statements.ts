@@ -37,6 +37,8 @@ export function defineSqlStatement<Row extends QueryResultRow>(
   };
 }
 
+const insertsBySignature = new Map<string, ReturnType<typeof defineSqlStatement>>();
+
 /**
  * Inserts any number of rows as one JSON parameter, which avoids the 65,535-parameter limit and the cost
  * of building a `VALUES` list. A column that no row sets gets its default; one that only some rows set
@@ -46,19 +48,34 @@ export async function insertRows<Table extends PgTable>(
   db: Database,
   table: Table,
   rows: readonly InferInsertModel<Table>[],
-  conflictClause: SQL = sql``,
+  conflictClause?: SQL,
 ): Promise<void> {
   if (rows.length === 0) return;
   const records: readonly Record<string, unknown>[] = rows;
   const columns = Object.entries(getTableColumns<PgTable>(table)).filter(([key]) =>
     records.some((record) => record[key] !== undefined),
   );
-  const targetList = columns.map(([key]) => `"${toSnakeCase(key)}"`).join(', ');
-  const recordType = columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join(', ');
-  await db.execute(sql`
-    insert into ${sql.identifier(getTableName(table))} (${sql.raw(targetList)})
-    select * from json_to_recordset(${JSON.stringify(rows)}) as input (${sql.raw(recordType)})
-    ${conflictClause}`);
+  const rowsJson = JSON.stringify(rows);
+
+  function buildInsert(rowsParameter: unknown): SQL {
+    const targetList = columns.map(([key]) => `"${toSnakeCase(key)}"`).join(', ');
+    const recordType = columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join(', ');
+    return sql`
+      insert into ${sql.identifier(getTableName(table))} (${sql.raw(targetList)})
+      select * from json_to_recordset(${rowsParameter}) as input (${sql.raw(recordType)})
+      ${conflictClause}`;
+  }
+
+  if (conflictClause) {
+    await db.execute(buildInsert(rowsJson));
+    return;
+  }
+  const signature = [getTableName(table), ...columns.map(([key]) => key)].join();
+  const runInsert =
+    insertsBySignature.get(signature) ??
+    defineSqlStatement(`insert_rows_${insertsBySignature.size}`, buildInsert(sql.placeholder('rowsJson')));
+  insertsBySignature.set(signature, runInsert);
+  await runInsert(db, { rowsJson });
 }
 
 /** Returns the row of a statement that always yields one, such as `INSERT … RETURNING`. */

@@ -100,9 +100,9 @@ test('rejected items can be retried or discarded, and clear once applied elsewhe
   await expect.poll(stock.getOnHand).toBe(9);
 
   const card = page.getByRole('group', { name: 'Stock count 1' });
-  const retryResponse = page.waitForResponse('**/stock/counts');
+  const retryRequest = page.waitForRequest('**/stock/counts');
   await card.getByRole('button', { name: 'Retry' }).click();
-  expect((await retryResponse).request().headers()['idempotency-key']).toBe(items[0].id);
+  expect((await retryRequest).headers()['idempotency-key']).toBe(items[0].id);
 
   await card.getByRole('button', { name: 'Discard' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();

@@ -1,8 +1,7 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Incident, IncidentContent, IncidentType } from '@/domain/incidents/schemas';
-import { matchAny } from '@/server/db/conditions';
-import { getOnlyRow } from '@/server/db/statements';
+import { defineSqlStatement, getOnlyRow } from '@/server/db/statements';
 import type { Transaction, UserTransaction } from '@/server/db/transaction';
 
 import { getIncident, matchReadableIncidents } from './queries';
@@ -26,6 +25,14 @@ export async function openIncident(tx: Transaction, key: string, content: Incide
   tx.recordChange('incident', getOnlyRow(rows).id);
 }
 
+const closeOpenIncidents = defineSqlStatement<{ id: string }>(
+  'close_open_incidents',
+  sql`
+    update incidents set closed_at = now(), closed_by = ${sql.placeholder('closedBy')}
+    where type = ${sql.placeholder('type')} and key = any(${sql.placeholder('keys')}) and closed_at is null
+    returning id`,
+);
+
 /** Closes the open incidents whose cause the current transaction removes. */
 export async function resolveIncidents(
   tx: Transaction,
@@ -33,11 +40,7 @@ export async function resolveIncidents(
   keys: readonly string[],
 ): Promise<void> {
   if (keys.length === 0) return;
-  const closedIncidents = await tx.db
-    .update(incidents)
-    .set({ closedAt: sql`now()`, closedBy: tx.actor?.id })
-    .where(and(eq(incidents.type, type), matchAny(incidents.key, keys), isNull(incidents.closedAt)))
-    .returning({ id: incidents.id });
+  const closedIncidents = await closeOpenIncidents(tx.db, { type, keys, closedBy: tx.actor?.id });
   for (const { id } of closedIncidents) tx.recordChange('incident', id);
 }
 

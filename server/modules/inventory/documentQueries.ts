@@ -1,7 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { StockDocument } from '@/domain/inventory/documentSchemas';
 import type { Database } from '@/server/db/pool';
+import { defineStatement } from '@/server/db/statements';
 import { requireRecord } from '@/server/http/problems';
 import { locations } from '@/server/modules/locations/tables';
 import { users } from '@/server/modules/users/tables';
@@ -9,23 +10,31 @@ import { users } from '@/server/modules/users/tables';
 import { selectBalanceColumns } from './sqlFragments';
 import { products, stockDocumentLines, stockDocuments } from './tables';
 
-export async function getStockDocument(db: Database, id: string): Promise<StockDocument> {
+const prepareDocumentLookup = defineStatement('select_stock_document', (db) => {
   const { type, locationId, reason, occurredAt } = stockDocuments;
-  const [row] = await db
+  return db
     .select({ type, locationId, locationName: locations.name, reason, createdByName: users.name, occurredAt })
     .from(stockDocuments)
     .innerJoin(locations, eq(locations.id, locationId))
     .leftJoin(users, eq(users.id, stockDocuments.createdBy))
-    .where(eq(stockDocuments.id, id));
-  const document = requireRecord(row, 'stock document', id);
+    .where(eq(stockDocuments.id, sql.placeholder('id')));
+});
 
+const prepareLineLookup = defineStatement('select_stock_document_lines', (db) => {
   const { productId, qtyCounted, onHandDelta } = stockDocumentLines;
   const { sku, name } = products;
-  const lines = await db
-    .select({ productId, sku, name, qtyCounted, onHandDelta, ...selectBalanceColumns(document.locationId) })
+  const balanceColumns = selectBalanceColumns(sql.placeholder('locationId'));
+  return db
+    .select({ productId, sku, name, qtyCounted, onHandDelta, ...balanceColumns })
     .from(stockDocumentLines)
     .innerJoin(products, eq(products.id, productId))
-    .where(eq(stockDocumentLines.documentId, id))
+    .where(eq(stockDocumentLines.documentId, sql.placeholder('id')))
     .orderBy(stockDocumentLines.seq);
+});
+
+export async function getStockDocument(db: Database, id: string): Promise<StockDocument> {
+  const [row] = await prepareDocumentLookup(db).execute({ id });
+  const document = requireRecord(row, 'stock document', id);
+  const lines = await prepareLineLookup(db).execute({ id, locationId: document.locationId });
   return { id, ...document, lines };
 }

@@ -30,9 +30,9 @@ export async function postStockDocument(
   { type, locationId, reason, lines }: NewStockDocument,
 ): Promise<StockDocument> {
   const id = createId();
-  await tx.db
-    .insert(stockDocuments)
-    .values({ id, type, locationId, reason, occurredAt: tx.occurredAt, createdBy: tx.actor?.id });
+  await insertRows(tx.db, stockDocuments, [
+    { id, type, locationId, reason, occurredAt: tx.occurredAt, createdBy: tx.actor?.id },
+  ]);
   await postStockMovements(
     tx,
     lines.map((line) => ({ ...line, type, locationId, sourceType: 'stock_document', sourceId: id })),

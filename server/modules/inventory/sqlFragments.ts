@@ -1,4 +1,4 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Product } from '@/domain/inventory/schemas';
 
@@ -13,7 +13,9 @@ export const barcodesColumn = sql<Product['barcodes']>`(
   from product_barcodes where product_barcodes.product_id = products.id)`;
 
 /** The columns of a `StockBalance`. Requires `products` in the query. */
-export function selectBalanceColumns(locationId: string): Record<'onHand' | 'totalOnHand', SQL<number>> {
+export function selectBalanceColumns(
+  locationId: string | Placeholder,
+): Record<'onHand' | 'totalOnHand', SQL<number>> {
   const onHandSum = sql`
     select coalesce(sum(on_hand), 0)::float8 from stock_levels where stock_levels.product_id = products.id`;
   return {
