@@ -2,6 +2,7 @@ import { problemStatuses } from '@/domain/api/problems';
 import { apiBaseUrl } from '@/lib/apiBaseUrl';
 import { reportReachability } from '@/lib/connectivity';
 import { useCompatibilityStore } from '@/store/compatibility';
+import { useEnrollmentStore } from '@/store/enrollment';
 import { serverClock } from '@/store/serverClock';
 import { endSession, useSessionStore } from '@/store/session';
 
@@ -10,7 +11,11 @@ import { createApiClient } from './createApiClient';
 export const apiClient = createApiClient({
   baseUrl: apiBaseUrl,
   getToken: () => useSessionStore.getState().token,
-  onUnauthorized: ({ code }) => endSession(code === 'deactivated' ? 'deactivated' : 'expired'),
+  onUnauthorized: ({ code }) => {
+    if (code === 'enrollment_required')
+      useEnrollmentStore.setState({ restrictedToken: useSessionStore.getState().token });
+    else endSession(code === 'deactivated' ? 'deactivated' : 'expired');
+  },
   onReply: (reply) => {
     serverClock.recordSample(reply);
     reportReachability(reply.status !== problemStatuses.service_unavailable);

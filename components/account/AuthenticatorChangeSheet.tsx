@@ -4,7 +4,6 @@ import { FormSheet, FormTextField } from '@/components/core';
 import { fullProofSchema } from '@/domain/auth/accountSchemas';
 import { useRemoveOwnAuthenticator, useReplaceRecoveryCodes } from '@/hooks/useAccount';
 import { useZodForm } from '@/hooks/useZodForm';
-import { createSheetSubmitOptions } from '@/lib/validation/sheetSubmitOptions';
 
 import { codeProps, currentPasswordProps } from './fieldProps';
 import { RecoveryCodesSheet } from './RecoveryCodesSheet';
@@ -37,10 +36,9 @@ export function AuthenticatorChangeSheet({
   const { control } = form;
 
   const handleSubmit = form.handleSubmit(async (body) => {
-    const options = createSheetSubmitOptions(form);
     if (change === 'replaceCodes')
-      setRecoveryCodes((await replaceRecoveryCodes.submit({ body }, options))?.recoveryCodes);
-    else if (await removeAuthenticator.submit({ body }, options)) onClose();
+      setRecoveryCodes((await replaceRecoveryCodes.submit({ body }, { form }))?.recoveryCodes);
+    else if (await removeAuthenticator.submit({ body }, { form })) onClose();
   });
 
   if (recoveryCodes) return <RecoveryCodesSheet codes={recoveryCodes} onClose={onClose} />;

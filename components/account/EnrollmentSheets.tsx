@@ -8,7 +8,6 @@ import { useConfirmEnrollment, useStartEnrollment } from '@/hooks/useAccount';
 import { useResponsive } from '@/hooks/useResponsive';
 import { useZodForm } from '@/hooks/useZodForm';
 import { openLink } from '@/lib/links';
-import { createSheetSubmitOptions } from '@/lib/validation/sheetSubmitOptions';
 
 import { codeProps, currentPasswordProps } from './fieldProps';
 import { RecoveryCodesSheet } from './RecoveryCodesSheet';
@@ -41,7 +40,7 @@ function PasswordStep({ onComplete, onClose }: StepProps<Enrollment>): ReactNode
   const startEnrollment = useStartEnrollment();
   const form = useZodForm(passwordProofSchema, { password: '' });
   const handleSubmit = form.handleSubmit(async (body) => {
-    const enrollment = await startEnrollment.submit({ body }, createSheetSubmitOptions(form));
+    const enrollment = await startEnrollment.submit({ body }, { form });
     if (enrollment) onComplete(enrollment);
   });
   return (
@@ -72,7 +71,7 @@ function CodeStep({
   const confirmEnrollment = useConfirmEnrollment();
   const form = useZodForm(codeProofSchema, { code: '' });
   const handleSubmit = form.handleSubmit(async (body) => {
-    const reply = await confirmEnrollment.submit({ body }, createSheetSubmitOptions(form));
+    const reply = await confirmEnrollment.submit({ body }, { form });
     if (reply) onComplete(reply.recoveryCodes);
   });
   return (

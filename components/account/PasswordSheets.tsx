@@ -5,7 +5,6 @@ import { changePasswordSchema, endSessionsSchema } from '@/domain/auth/accountSc
 import { useChangePassword, useEndOwnSessions } from '@/hooks/useAccount';
 import { useZodForm } from '@/hooks/useZodForm';
 import { showToast } from '@/lib/toast';
-import { createSheetSubmitOptions } from '@/lib/validation/sheetSubmitOptions';
 
 import { currentPasswordProps, newPasswordProps } from './fieldProps';
 
@@ -15,7 +14,7 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }): React
   const { control } = form;
 
   const handleSubmit = form.handleSubmit(async (body) => {
-    if (!(await changePassword.submit({ body }, createSheetSubmitOptions(form)))) return;
+    if (!(await changePassword.submit({ body }, { form }))) return;
     showToast({ title: 'Password changed' });
     onClose();
   });
@@ -56,7 +55,7 @@ export function EndSessionsSheet({
   const form = useZodForm(endSessionsSchema, { password: '', sessionId });
 
   const handleSubmit = form.handleSubmit(async (body) => {
-    if (!(await endSessions.submit({ body }, createSheetSubmitOptions(form)))) return;
+    if (!(await endSessions.submit({ body }, { form }))) return;
     showToast({ title: sessionId ? 'Device signed out' : 'Other devices signed out' });
     onClose();
   });

@@ -6,6 +6,7 @@ import { ScreenLayout } from '@/components/shell';
 import { useCompany } from '@/hooks/useCompany';
 import { formatEnumLabel } from '@/lib/format';
 
+import { CodeRequirementRow } from './CodeRequirementRow';
 import { CompanySheet } from './CompanySheet';
 
 const links = [
@@ -41,6 +42,7 @@ export function AdministrationScreen(): ReactNode {
               <DetailRow label="Units" value={formatEnumLabel(company.unitSystem)} />
             </Section>
             <Section title="Security">
+              <CodeRequirementRow isCodeRequired={company.isCodeRequired} />
               <ListRow
                 title="Audit log"
                 subtitle="Sign-ins, and who changed what"

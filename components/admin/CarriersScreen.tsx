@@ -18,7 +18,6 @@ import { useCarriers, useCreateCarrier, useUpdateCarrier } from '@/hooks/useCarr
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatCount } from '@/lib/format';
 import { showToast } from '@/lib/toast';
-import { createSheetSubmitOptions } from '@/lib/validation/sheetSubmitOptions';
 
 function CarrierSheet({ carrier, onClose }: { carrier?: Carrier; onClose: () => void }): ReactNode {
   const createCarrier = useCreateCarrier();
@@ -27,10 +26,9 @@ function CarrierSheet({ carrier, onClose }: { carrier?: Carrier; onClose: () => 
   const { control } = form;
 
   const handleSubmit = form.handleSubmit(async (body) => {
-    const options = createSheetSubmitOptions(form);
     const savedCarrier = carrier
-      ? await updateCarrier.submit({ params: { id: carrier.id }, body }, options)
-      : await createCarrier.submit({ body }, options);
+      ? await updateCarrier.submit({ params: { id: carrier.id }, body }, { form })
+      : await createCarrier.submit({ body }, { form });
     if (!savedCarrier) return;
     showToast({ title: 'Carrier saved' });
     onClose();

@@ -7,7 +7,6 @@ import { useZodForm } from '@/hooks/useZodForm';
 import { formatEnumLabel } from '@/lib/format';
 import { getErrorMessage } from '@/lib/messages';
 import { showToast } from '@/lib/toast';
-import { createSheetSubmitOptions } from '@/lib/validation/sheetSubmitOptions';
 
 const formSchema = updateCompanySchema.pick({ name: true, timeZone: true, currency: true, unitSystem: true });
 
@@ -34,7 +33,7 @@ export function CompanySheet({ company, onClose }: { company: Company; onClose: 
   const { control } = form;
 
   const handleSubmit = form.handleSubmit(async (body) => {
-    if (!(await updateCompany.submit({ body }, createSheetSubmitOptions(form)))) return;
+    if (!(await updateCompany.submit({ body }, { form }))) return;
     showToast({ title: 'Company details saved' });
     onClose();
   });

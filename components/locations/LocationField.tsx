@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import {
+  PickerField,
   SelectField,
   type Option,
   type SelectFieldProps,
@@ -9,6 +10,9 @@ import {
   type FormFieldProps,
 } from '@/components/core';
 import { useLocations } from '@/hooks/useLocations';
+import { usePermission } from '@/hooks/useSession';
+
+import { LocationSheet } from './LocationSheet';
 
 interface LocationFieldProps extends Omit<SelectFieldProps<string>, 'label' | 'options'> {
   label?: string;
@@ -31,6 +35,25 @@ export function LocationField({
   ...props
 }: LocationFieldProps): ReactNode {
   const options = useLocationOptions().filter((option) => option.value !== excludedLocationId);
+  const isLoaded = useLocations().data !== undefined;
+  const canCreate = usePermission('company.manage');
+  const [isCreating, setIsCreating] = useState(false);
+  if (isCreating || (canCreate && isLoaded && options.length === 0)) {
+    const { value, onChange, ...fieldProps } = props;
+    return (
+      <>
+        <PickerField
+          {...fieldProps}
+          label={label}
+          valueText={null}
+          placeholder="Add a location"
+          icon="add"
+          onPress={() => setIsCreating(true)}
+        />
+        {isCreating && <LocationSheet onSaved={onChange} onClose={() => setIsCreating(false)} />}
+      </>
+    );
+  }
   return (
     <SelectField
       placeholder="Choose a location"

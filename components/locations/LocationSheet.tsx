@@ -20,21 +20,20 @@ import { useCreateLocation, useUpdateLocation } from '@/hooks/useLocations';
 import { useZodForm } from '@/hooks/useZodForm';
 import { createEnumOptions } from '@/lib/format';
 import { showToast } from '@/lib/toast';
-import { createSheetSubmitOptions } from '@/lib/validation/sheetSubmitOptions';
 
 const fixFailureMessages = {
   denied: "Loadbay isn't allowed to use this device's position. Enter it instead.",
   unavailable: "This device couldn't find its position. Try again, or enter it instead.",
 };
 
-/** Edits `location`, or creates one. Mount it only while it is open. */
-export function LocationSheet({
-  location,
-  onClose,
-}: {
+interface LocationSheetProps {
+  /** Omitted for a new location. */
   location?: Location;
+  onSaved?: (locationId: string) => void;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function LocationSheet({ location, onSaved, onClose }: LocationSheetProps): ReactNode {
   const locationService = useServices().location;
   const createLocation = useCreateLocation();
   const updateLocation = useUpdateLocation();
@@ -55,12 +54,12 @@ export function LocationSheet({
   }
 
   const handleSubmit = form.handleSubmit(async (body) => {
-    const options = createSheetSubmitOptions(form);
     const savedLocation = location
-      ? await updateLocation.submit({ params: { id: location.id }, body }, options)
-      : await createLocation.submit({ body }, options);
+      ? await updateLocation.submit({ params: { id: location.id }, body }, { form })
+      : await createLocation.submit({ body }, { form });
     if (!savedLocation) return;
     showToast({ title: 'Location saved' });
+    onSaved?.(savedLocation.id);
     onClose();
   });
 

@@ -32,7 +32,7 @@ async function mapOrderItems(company, page, order) {
 }
 
 /** Returns the PDF that "Print label" produces: the label, then one page per box. */
-async function packAndPrintLabel(page) {
+export async function packAndPrintLabel(page) {
   await page.getByRole('textbox', { name: 'Boxes' }).fill('2');
   await getButton(page, 'Mark packed').click();
   await getButton(page, 'Request label').click();
@@ -43,7 +43,7 @@ async function packAndPrintLabel(page) {
   return readFile(await (await downloadPromise).path());
 }
 
-async function dispatchOrder(page, camera, pdf, order) {
+export async function dispatchOrder(page, camera, pdf, order) {
   await page.goto('/warehouse');
   await page.getByRole('button', { name: order.number }).click();
   for (const boxNumber of [1, 2]) {
@@ -55,7 +55,7 @@ async function dispatchOrder(page, camera, pdf, order) {
   await expect(getSection(page, 'Dispatch result')).toContainText('Dispatched');
 }
 
-async function publishRoute(page, order, driverName: string) {
+export async function publishRoute(page, order, driverName: string) {
   await getButton(page, 'Plan route').click();
   await page.getByRole('tab', { name: 'Unplanned' }).click();
   await page.getByRole('checkbox', { name: order.number }).click();
@@ -68,7 +68,7 @@ async function publishRoute(page, order, driverName: string) {
 }
 
 /** An export has no coordinates, so the check-in needs a note. */
-async function deliverOnlyStop(page) {
+export async function deliverOnlyStop(page) {
   await page.getByTestId('stop-1').click();
   await getButton(page, 'Check in').click();
   await saveCheckInNote(page, 'At the front door');

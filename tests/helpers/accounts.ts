@@ -1,9 +1,9 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
+import assert from 'node:assert/strict';
 
 import { TOTP } from 'otpauth';
 
 import { TEST_PASSWORD } from './company';
+import { runNpmScript } from './npmScripts';
 
 /** A code is accepted once, so a second use within 30 s needs a `stepOffset` of 1. */
 export function generateCode(secret: string, stepOffset = 0) {
@@ -18,13 +18,8 @@ export async function enrollClient(client) {
 }
 
 /** Runs `user:create` or `user:recover`, and returns the password that it printed, if any. */
-export async function runUserCommand(databaseUrl: string, scriptName: string, commandArguments: string[]) {
-  const { stdout } = await promisify(execFile)(
-    'npm',
-    ['run', '--silent', scriptName, '--', ...commandArguments],
-    {
-      env: { ...process.env, DATABASE_URL: databaseUrl },
-    },
-  );
-  return /^Password: (.+)$/m.exec(stdout)?.[1];
+export async function runUserCommand(command: string, databaseUrl: string) {
+  const { exitCode, output } = await runNpmScript(command, databaseUrl);
+  assert.equal(exitCode, 0, output);
+  return /^Password: (.+)$/m.exec(output)?.[1];
 }

@@ -6,7 +6,6 @@ import { createUserSchema, type User } from '@/domain/users/schemas';
 import { useUpdateUser } from '@/hooks/useUsers';
 import { useZodForm } from '@/hooks/useZodForm';
 import { showToast } from '@/lib/toast';
-import { createSheetSubmitOptions } from '@/lib/validation/sheetSubmitOptions';
 
 const formSchema = createUserSchema.pick({ password: true });
 
@@ -15,7 +14,7 @@ export function ResetPasswordSheet({ user, onClose }: { user: User; onClose: () 
   const form = useZodForm(formSchema, { password: '' });
 
   const handleSubmit = form.handleSubmit(async (body) => {
-    if (!(await updateUser.submit({ params: { id: user.id }, body }, createSheetSubmitOptions(form)))) return;
+    if (!(await updateUser.submit({ params: { id: user.id }, body }, { form }))) return;
     showToast({ title: 'Password reset' });
     onClose();
   });

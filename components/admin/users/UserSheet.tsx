@@ -10,7 +10,6 @@ import { useCurrentUser } from '@/hooks/useSession';
 import { useCreateUser, useUpdateUser } from '@/hooks/useUsers';
 import { useZodForm } from '@/hooks/useZodForm';
 import { showToast } from '@/lib/toast';
-import { createSheetSubmitOptions } from '@/lib/validation/sheetSubmitOptions';
 
 interface UserSheetProps {
   /** Omitted for a new user. */
@@ -38,7 +37,7 @@ const roleOptions: Option<Role>[] = [
   {
     value: 'manager',
     label: 'Manager',
-    description: 'Everything, including this screen',
+    description: 'Everything, including routes and Administration',
     icon: 'admin-panel-settings',
   },
 ];
@@ -57,14 +56,13 @@ export function UserSheet({ user, onCreated, onClose }: UserSheetProps): ReactNo
   } = form;
 
   const handleSubmit = form.handleSubmit(async ({ password = '', ...profile }) => {
-    const options = createSheetSubmitOptions(form);
     // Sending only the edited fields keeps another manager's concurrent role change.
     const savedUser = user
       ? await updateUser.submit(
           { params: { id: user.id }, body: pickBy(profile, (_, field) => field in dirtyFields) },
-          options,
+          { form },
         )
-      : await createUser.submit({ body: { ...profile, password } }, options);
+      : await createUser.submit({ body: { ...profile, password } }, { form });
     if (!savedUser) return;
     showToast({
       title: user ? 'Changes saved' : `${savedUser.name} can now sign in as ${savedUser.username}`,

@@ -2,16 +2,15 @@ import { hash } from 'node:crypto';
 
 import ipaddr from 'ipaddr.js';
 import type { Pool } from 'pg';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
-import { ProblemError } from '@/server/http/problems';
+import { createRateLimiter, throwThrottledError } from '@/server/http/rateLimits';
 
-/** `points` failures in `duration` seconds. docs/security.md says which attempts count against each. */
+/** docs/security.md says which attempts count against each. */
 const failureLimits = {
-  source: { points: 10, duration: 15 * 60 },
-  network: { points: 300, duration: 15 * 60 },
-  accountPassword: { points: 100, duration: 60 * 60 },
-  accountCode: { points: 20, duration: 24 * 60 * 60 },
+  source: { maxFailures: 10, durationSeconds: 15 * 60 },
+  network: { maxFailures: 300, durationSeconds: 15 * 60 },
+  accountPassword: { maxFailures: 100, durationSeconds: 60 * 60 },
+  accountCode: { maxFailures: 20, durationSeconds: 24 * 60 * 60 },
 };
 
 export interface FailureCounter {
@@ -23,16 +22,6 @@ export interface FailureCounter {
 export function getNetworkKey(clientAddress: string): string {
   if (!ipaddr.isValid(clientAddress)) return clientAddress;
   return ipaddr.process(clientAddress).toByteArray().slice(0, 8).join('.');
-}
-
-function throwThrottledError(rejection: unknown): never {
-  if (!(rejection instanceof RateLimiterRes)) throw rejection;
-  const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);
-  throw new ProblemError({
-    code: 'throttled',
-    detail: `too many failed attempts; retry after ${retryAfterSeconds} s`,
-    data: { retryAfterSeconds },
-  });
 }
 
 /**
@@ -47,15 +36,8 @@ export async function throttleFailures(
 ): Promise<boolean> {
   const refunds: (() => Promise<unknown>)[] = [];
   for (const { limit, key } of counters) {
-    const limiter = new RateLimiterPostgres({
-      ...failureLimits[limit],
-      storeClient: pool,
-      storeType: 'pool',
-      tableName: 'rate_limits',
-      tableCreated: true,
-      clearExpiredByTimeout: false,
-      keyPrefix: limit,
-    });
+    const { maxFailures, durationSeconds } = failureLimits[limit];
+    const limiter = createRateLimiter(pool, limit, maxFailures, durationSeconds);
     const keyHash = hash('sha256', JSON.stringify(key), 'base64url');
     await limiter.consume(keyHash).catch(throwThrottledError);
     refunds.push(() => (limit === 'source' ? limiter.delete(keyHash) : limiter.reward(keyHash)));
