@@ -1,13 +1,15 @@
 import { useState, type ReactNode } from 'react';
 
-import { ActionMenu, type MenuAction } from '@/components/core';
+import { ActionMenu, type ButtonProps, type MenuAction } from '@/components/core';
 import type { CsvExportRequest } from '@/hooks/useCsvExport';
 import { usePermission } from '@/hooks/useSession';
 
 import { useExportAction, useImportAction } from './fileActions';
 import { InvoiceExportSheet } from './InvoiceExportSheet';
 
-export function OrderFileMenu({ query }: CsvExportRequest<'exportOrders'>): ReactNode {
+type OrderFileMenuProps = CsvExportRequest<'exportOrders'> & Pick<ButtonProps, 'variant'>;
+
+export function OrderFileMenu({ query, variant }: OrderFileMenuProps): ReactNode {
   const [isInvoiceSheetOpen, setIsInvoiceSheetOpen] = useState(false);
   const invoiceAction: MenuAction = {
     label: 'Export for invoicing',
@@ -32,7 +34,8 @@ export function OrderFileMenu({ query }: CsvExportRequest<'exportOrders'>): Reac
       <ActionMenu
         label="Import and export"
         title="Import and export"
-        icon="import-export"
+        icon="file-download"
+        variant={variant}
         actions={actions}
       />
       <InvoiceExportSheet isOpen={isInvoiceSheetOpen} onClose={() => setIsInvoiceSheetOpen(false)} />

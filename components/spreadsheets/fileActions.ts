@@ -1,11 +1,15 @@
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 
 import type { MenuAction } from '@/components/core';
 import type { ImportKind } from '@/domain/spreadsheets/layouts';
 import { useCsvExport, type CsvExportName, type CsvExportRequest } from '@/hooks/useCsvExport';
 import { usePermittedImportKinds } from '@/hooks/useSpreadsheetImport';
+import { showToast } from '@/lib/toast';
 
 import { kindAppearances } from './kindAppearances';
+
+const SLOW_EXPORT_MS = 2_000;
 
 /** Undefined when the user may not import `kind`. */
 export function useImportAction(kind: ImportKind): MenuAction | undefined {
@@ -24,6 +28,11 @@ export function useExportAction<Name extends CsvExportName>(
   description = 'A CSV file for Excel, with the current filters',
 ): MenuAction {
   const { save, isPending } = useCsvExport(name);
+  useEffect(() => {
+    if (!isPending) return undefined;
+    const timer = setTimeout(() => showToast({ type: 'info', title: 'Preparing the file…' }), SLOW_EXPORT_MS);
+    return () => clearTimeout(timer);
+  }, [isPending]);
   return {
     label,
     icon: 'file-download',

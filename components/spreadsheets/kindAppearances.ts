@@ -18,7 +18,7 @@ export const kindAppearances: Record<ImportKind, KindAppearance> = {
     icon: 'inventory-2',
     summary: 'Your own list, or a Shopify or WooCommerce export',
     explanation:
-      'One row per product, or a Shopify or WooCommerce export as it is. A SKU that you already have is updated.',
+      'One row per product, or a Shopify or WooCommerce export as it is. A SKU that you already have is updated; a new one needs a name.',
   },
   customers: {
     name: 'customers',

@@ -2,9 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-export function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { clickButton } from './steps';
 
 /** `file` is a path, or the lines of a CSV file. */
 export async function chooseSpreadsheet(page: Page, file: string | string[], buttonName = 'Choose a file') {

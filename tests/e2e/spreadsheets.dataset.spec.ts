@@ -1,5 +1,6 @@
 import { expect, test } from './fixtures';
-import { chooseSpreadsheet, clickButton } from './spreadsheetSteps';
+import { chooseSpreadsheet } from './spreadsheetSteps';
+import { clickButton } from './steps';
 
 test("Northwind's customers and products are imported through the screen", async ({ company, openApp }) => {
   const page = await openApp(company.office, '/import');

@@ -2,7 +2,8 @@ import { createTestOrder } from '@/tests/helpers/records';
 import { parseCsv } from '@/tests/helpers/spreadsheets';
 
 import { expect, test } from './fixtures';
-import { chooseSpreadsheet, clickButton, downloadFile } from './spreadsheetSteps';
+import { chooseSpreadsheet, downloadFile } from './spreadsheetSteps';
+import { clickButton } from './steps';
 
 test('a manager corrects a column and a notation, and imports products with their stock', async ({
   company,

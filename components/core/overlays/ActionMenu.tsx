@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import type { IconName } from '@/constants';
 
+import type { ButtonProps } from '../actions/Button';
 import { IconButton } from '../actions/IconButton';
 import { ListRow } from '../display/ListRow';
 import { Sheet } from './Sheet';
@@ -23,6 +24,7 @@ interface ActionMenuProps {
   label?: string;
   title?: string;
   icon?: IconName;
+  variant?: ButtonProps['variant'];
 }
 
 /** An icon button that opens a screen's secondary actions. It renders nothing when there are none. */
@@ -31,6 +33,7 @@ export function ActionMenu({
   label = 'More actions',
   title = label,
   icon = 'more-vert',
+  variant,
 }: ActionMenuProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const availableActions = compact(actions);
@@ -38,7 +41,7 @@ export function ActionMenu({
 
   return (
     <>
-      <IconButton icon={icon} label={label} onPress={() => setIsOpen(true)} />
+      <IconButton variant={variant} icon={icon} label={label} onPress={() => setIsOpen(true)} />
       <Sheet isOpen={isOpen} isFullBleed title={title} onClose={() => setIsOpen(false)}>
         {availableActions.map((action) => (
           <ListRow

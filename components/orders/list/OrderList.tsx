@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 
-import { EmptyState, IconButton, PagedList, SearchBar } from '@/components/core';
+import { EmptyState, IconButton, PagedList, Row, SearchBar, Stack } from '@/components/core';
 import { ImportOrdersActions } from '@/components/imports';
 import { ScreenLayout } from '@/components/shell';
 import { OrderFileMenu } from '@/components/spreadsheets';
@@ -55,6 +55,9 @@ export function OrderList({ selectedId, onOpenOrder }: OrderListProps): ReactNod
     [selectedId, checkedIds, queuedDispatchIds, toggleOrder, onOpenOrder],
   );
 
+  const fileMenu = (
+    <OrderFileMenu query={{ ...filters, search }} variant={canManage ? 'secondary' : undefined} />
+  );
   const emptyState =
     search || filterCount > 0 ? (
       <EmptyState
@@ -84,12 +87,7 @@ export function OrderList({ selectedId, onOpenOrder }: OrderListProps): ReactNod
     <ScreenLayout
       title="Sales Orders"
       isScrollable={false}
-      actions={
-        <>
-          <OrderFileMenu query={{ ...filters, search }} />
-          {canManage && <IconButton icon="add" label="New order" onPress={openNewOrder} />}
-        </>
-      }
+      actions={canManage ? <IconButton icon="add" label="New order" onPress={openNewOrder} /> : fileMenu}
       toolbar={
         <>
           <SearchBar
@@ -117,7 +115,14 @@ export function OrderList({ selectedId, onOpenOrder }: OrderListProps): ReactNod
               loadedCount={query.hasNextPage ? orders.length : undefined}
             />
           ) : (
-            <ImportOrdersActions />
+            canManage && (
+              <Row gap="sm" align="start">
+                <Stack isFlexible gap="sm">
+                  <ImportOrdersActions />
+                </Stack>
+                {fileMenu}
+              </Row>
+            )
           )}
         </>
       }

@@ -38,7 +38,7 @@ export function FileStep({ kind, flow }: { kind: ImportKind; flow: ImportFlow })
         icon="upload-file"
         tone="info"
         title={flow.file?.name ?? 'No file chosen'}
-        subtitle={`CSV, TSV or XLSX, up to ${MAX_IMPORT_FILE_BYTES / 2 ** 20} MB`}
+        subtitle={`CSV, TSV or XLSX, up to ${MAX_IMPORT_FILE_BYTES / 2 ** 20}\u00A0MB`}
         onPress={() => void flow.chooseFile()}
       />
       <Section

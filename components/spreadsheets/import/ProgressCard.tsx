@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { Card, ProgressBar, Text } from '@/components/core';
 import type { ImportKind } from '@/domain/spreadsheets/layouts';
@@ -12,7 +13,7 @@ export function ProgressCard({ kind, progress }: { kind: ImportKind; progress: R
   const title = isDryRun ? 'Checking the file' : 'Importing';
   const uploadStatus = uploadedFraction < 1 ? `${formatPercent(uploadedFraction)} sent` : 'Reading the rows…';
   return (
-    <Card title={title}>
+    <Card title={title} trailing={<ActivityIndicator aria-hidden />}>
       <ProgressBar label={title} value={processedCount} max={recordCount || 1} tone="info" />
       <Text color="muted" isTabular>
         {recordCount > 0

@@ -94,7 +94,9 @@ export function ChangeSection({ result: { changes, createdCount, updatedCount } 
             )
           }
         >
-          <Text color="muted">{formatFields(change)}</Text>
+          <Text color="muted" numberOfLines={change.outcome === 'created' ? 3 : undefined}>
+            {formatFields(change)}
+          </Text>
         </ListRow>
       ))}
     </Section>

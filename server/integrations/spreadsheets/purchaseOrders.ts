@@ -37,7 +37,7 @@ function getSupplierKey(row: OrderRow): string {
 
 /** Rows without a number form one order per supplier, date and location. */
 function getOrderKey(row: OrderRow): string {
-  const number = row.getRawIdentifier('id') || row.getRawIdentifier('reference');
+  const number = row.getRawIdentifier('reference') || row.getRawIdentifier('id');
   if (number) return `number ${number.toUpperCase()}`;
   const [, date] = attempt(() => row.readDate('expectedDate'));
   return [getSupplierKey(row), date, row.getRawIdentifier('location').toUpperCase()].join('\n');
@@ -96,7 +96,7 @@ function readPurchaseOrder(rows: readonly OrderRow[]): PurchaseOrderRecord | nul
   const notes = uniq(rows.flatMap((row) => row.readText('note') ?? []));
   return {
     row: firstRow.rowNumber,
-    id: parseCell(firstRow, 'id', idSchema),
+    id: readOrderField('id', (row) => parseCell(row, 'id', idSchema)),
     reference: reference ?? deriveReference(getOrderKey(firstRow), lines),
     supplier: supplier ?? firstRow.throwMissingValue('supplier'),
     expectedDate: expectedDate ?? firstRow.throwMissingValue('expectedDate'),

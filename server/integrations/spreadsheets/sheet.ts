@@ -1,7 +1,8 @@
-import type { z } from 'zod';
+import { memoize } from 'es-toolkit';
+import { z } from 'zod';
 
 import type { ValueProblem } from '@/domain/imports/sourceErrors';
-import { abbreviateValue, convertZodError } from '@/domain/imports/sourceOrder';
+import { abbreviateValue } from '@/domain/imports/sourceOrder';
 import type { ColumnMatch } from '@/domain/spreadsheets/schemas';
 import {
   CellError,
@@ -11,6 +12,10 @@ import {
   type TableOptions,
   type TableRow,
 } from '@/server/integrations/tables';
+
+type CellSchema = z.ZodType<string | null | undefined>;
+
+const getCompiledSchema = memoize((schema: CellSchema) => z.compile(schema));
 
 /** A file that is being converted to records. It accounts for every row that does not become one. */
 export class Sheet {
@@ -57,13 +62,13 @@ export class Sheet {
 export function parseCell<Key extends string>(
   row: TableRow<Key>,
   key: NoInfer<Key>,
-  schema: z.ZodType<string | null | undefined>,
+  schema: CellSchema,
   text = row.readText(key),
 ): string | null {
   if (!text) return null;
-  const result = schema.safeParse(text, { reportInput: true });
-  if (!result.success) throw row.createError(key, convertZodError(result.error).code);
-  return result.data ?? null;
+  const { data, error } = getCompiledSchema(schema).safeParse(text);
+  if (error) throw row.createError(key, error.issues[0]?.code === 'too_big' ? 'too_long' : 'invalid_value');
+  return data ?? null;
 }
 
 /** Adds `identity` to `identities`, or refuses the row at column `key` if an earlier row added it. */

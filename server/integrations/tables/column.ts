@@ -19,11 +19,19 @@ export interface Column {
 
 interface ColumnSource extends Pick<Column, 'cellIndex'> {
   getTexts: () => string[];
+  /** The separator of the table's amounts. A column of whole numbers can have no evidence of its own. */
+  getAmountSeparator: () => DecimalSeparator | undefined;
   chosenNotation: Notation;
   formatNotation: Notation;
 }
 
-export function createColumn({ cellIndex, getTexts, chosenNotation, formatNotation }: ColumnSource): Column {
+export function createColumn({
+  cellIndex,
+  getTexts,
+  getAmountSeparator,
+  chosenNotation,
+  formatNotation,
+}: ColumnSource): Column {
   const getDateReadings = createDateParser();
   return {
     cellIndex,
@@ -38,7 +46,7 @@ export function createColumn({ cellIndex, getTexts, chosenNotation, formatNotati
       selectConvention(
         getTexts().map((text) => getNumberReadings(text, kind)),
         chosenNotation.decimalSeparator,
-        formatNotation.decimalSeparator,
+        formatNotation.decimalSeparator ?? (kind === 'quantity' ? getAmountSeparator() : undefined),
       ),
     ),
     hasFloatIntegers: once(() => getTexts().every((text) => /^\d{3,}\.0$/.test(text))),

@@ -1,6 +1,12 @@
 import { FileError } from './errors';
 import { cleanCell, hasContent, type Cell, type Grid } from './grid';
+import { CURRENCY } from './numbers';
 import type { TableFile } from './tableFile';
+
+const UNIT_SUFFIX_PATTERN = new RegExp(
+  String.raw`(?:[(\[](?:${CURRENCY}|pcs|units|each)[)\]]|\p{Sc})$`,
+  'iu',
+);
 
 /** The accepted header names of each column, in order of preference. */
 export type ColumnNames<Key extends string> = Map<Key, readonly string[]>;
@@ -33,10 +39,14 @@ export function hasHeaderNames(file: TableFile, names: readonly string[]): boole
 
 function matchColumns<Key extends string>(cells: Cell[], columnNames: ColumnNames<Key>): Map<Key, number> {
   const actualNames = cells.map(normalizeName);
+  const bareNames = actualNames.map((name) => name.replace(UNIT_SUFFIX_PATTERN, ''));
   const columnIndexes = new Map<Key, number>();
   for (const [key, names] of columnNames) {
     const name = names.find((candidate) => actualNames.includes(candidate));
+    // Of `Price (GBP)` and `Price (EUR)`, neither is matched.
+    const bareName = names.find((candidate) => bareNames.filter((text) => text === candidate).length === 1);
     if (name) columnIndexes.set(key, actualNames.indexOf(name));
+    else if (bareName) columnIndexes.set(key, bareNames.indexOf(bareName));
   }
   return columnIndexes;
 }

@@ -1,10 +1,10 @@
 import type { DecimalSeparator } from '@/domain/imports/sourceErrors';
 
-import type { Readings } from './readings';
+import { selectConvention, type Readings } from './readings';
 
 const MAX_NUMBER_LENGTH = 40;
 
-const CURRENCY = [
+export const CURRENCY = [
   String.raw`(?:[a-z]{1,3} ?)?(?!¢)\p{Sc}`,
   ...Intl.supportedValuesOf('currency'),
   String.raw`kr\.?|fr\.?|rs\.?|zł|kč|lei|r`,
@@ -43,4 +43,14 @@ export function getNumberReadings(text: string, kind: NumberKind): Readings<Deci
     }
   }
   return readings;
+}
+
+/** Returns the decimal separator on which all `texts` with two fraction digits agree. */
+export function findAmountSeparator(texts: readonly string[]): DecimalSeparator | undefined {
+  const amountTexts = texts.filter((text) => /[.,]\d\d(?!\d)/.test(text));
+  return selectConvention(
+    amountTexts.map((text) => getNumberReadings(text, 'money')),
+    undefined,
+    undefined,
+  );
 }

@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit';
+
 import type { Notation } from '@/domain/imports/sourceErrors';
 
 import { createColumn, type Column } from './column';
@@ -5,11 +7,13 @@ import { createInstantConverter } from './dates';
 import { FileError } from './errors';
 import { cleanCell, hasContent, type Cell } from './grid';
 import { findHeader, normalizeName, type ColumnNames, type Header } from './header';
-import { getNumberReadings } from './numbers';
+import { findAmountSeparator, getNumberReadings } from './numbers';
 import type { TableFile } from './tableFile';
 import { TableRow, type RowContext, type WidthProblem } from './tableRow';
 
 const TOTAL_LABEL_PATTERN = /^\s*(?:(?:grand |sub)?totals?|sum):?\s*$/i;
+/** An empty cell, or a divider such as `-----`. */
+const FILLER_PATTERN = /^[-=_*`~ ]*$/;
 
 export interface TableLayout<Key extends string> {
   /** The accepted header names of each column, in order of preference. Messages use the first. */
@@ -85,7 +89,7 @@ function collectRecords<Key extends string>(header: Header<Key>, layout: TableLa
   header.grid.visitRows((sourceCells, rowNumber) => {
     if (rowNumber <= header.rowNumber) return;
     const cells = indexes.map((index) => cleanCell(sourceCells[index]));
-    const isEmpty = cells.every((cell) => cell === '');
+    const isEmpty = cells.every((cell) => FILLER_PATTERN.test(String(cell)));
     if (isEmpty || cells.every((cell, index) => cell === headerCells[index]) || isFooter(sourceCells)) return;
     const hasContentBeyondHeader = sourceCells.slice(header.names.length).some(hasContent);
     records.push({ rowNumber, cells, sourceCellCount: sourceCells.length, hasContentBeyondHeader });
@@ -143,6 +147,9 @@ export function readTable<Key extends string>(
   // Spreadsheets save with semicolons where the decimal separator is a comma, and may rewrite the numbers.
   const formatNotation =
     header.grid.delimiter === ';' ? { dateOrder: layout.notation?.dateOrder } : { ...layout.notation };
+  const getAmountSeparator = once(() =>
+    findAmountSeparator(records.flatMap(({ cells }) => cells.filter((cell) => typeof cell === 'string'))),
+  );
   const columns = new Map<Key, Column>(
     [...header.columnIndexes.keys()].map((key, cellIndex) => [
       key,
@@ -152,6 +159,7 @@ export function readTable<Key extends string>(
           records
             .map(({ cells }) => cells[cellIndex])
             .filter((cell): cell is string => typeof cell === 'string' && cell !== ''),
+        getAmountSeparator,
         chosenNotation: options,
         formatNotation,
       }),

@@ -63,7 +63,7 @@ export class TableRow<Key extends string> {
   }
 
   createError(key: Key, code: ValueProblemCode): CellError {
-    const value = abbreviateValue(this.getCell(key)) || null;
+    const value = abbreviateValue(this.getRawIdentifier(key)) || null;
     return new CellError({ code, row: this.rowNumber, column: this.context.getColumnName(key), value });
   }
 

@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 
 import { TEST_WAREHOUSE } from '@/tests/helpers/company';
+import { createTestConnection } from '@/tests/helpers/imports';
 import { createTestProduct, getStockLevel, waitUntil } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
 import { importFile, listErrors } from '@/tests/helpers/spreadsheets';
@@ -100,6 +101,20 @@ test('unknown headers and an ambiguous number are refused until the request reso
   await expect(importFile(company, 'products', lines, { columnHeaders: '{' })).rejects.toMatchObject({
     errors: [{ field: 'columnHeaders' }],
   });
+});
+
+test("a header's currency and a divider are ignored, and quantities follow the notation of amounts", async () => {
+  const lines = ['SKU;Name;Price (EUR);Reorder point', '---;---;---;---', 'PEG;Peg;0,15;1.200'];
+  expect(await importFile(company, 'products', lines)).toMatchObject({ createdCount: 1, errors: [] });
+  expect(await getProduct('PEG')).toMatchObject({ unitPrice: '0.15', reorderPoint: 1_200 });
+});
+
+test('an order that waits for a SKU is mapped when its product is imported', async () => {
+  const { uploadFile, getOrder } = await createTestConnection(company);
+  await uploadFile('Order number,Customer name,Address,SKU,Quantity\nW1,Ada,2 Mill Lane,LATE-1,2');
+  expect((await getOrder('W1')).needsReview).toBe(true);
+  await importFile(company, 'products', ['SKU,Name', 'LATE-1,Lamp']);
+  expect((await getOrder('W1')).needsReview).toBe(false);
 });
 
 test('a workbook is imported, and a file over 50 MB is refused', async () => {
