@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { Button, FormSheet, FormTextField, Stack, Text } from '@/components/core';
@@ -91,7 +92,7 @@ function CodeStep({
           isTabular
           weight="semiBold"
           align="center"
-          style={{ maxWidth: QR_CODE_WIDTH }}
+          style={styles.key}
         >
           {enrollment.secret.replace(/.{4}\B/g, '$& ')}
         </Text>
@@ -124,3 +125,5 @@ export function EnrollmentSheets({ onClose }: { onClose: () => void }): ReactNod
   if (enrollment) return <CodeStep enrollment={enrollment} onComplete={setRecoveryCodes} onClose={onClose} />;
   return <PasswordStep onComplete={setEnrollment} onClose={onClose} />;
 }
+
+const styles = StyleSheet.create({ key: { maxWidth: QR_CODE_WIDTH } });

@@ -11,8 +11,8 @@ import { showToast } from '@/lib/toast';
 const formSchema = updateCompanySchema.pick({ name: true, timeZone: true, currency: true, unitSystem: true });
 
 const unitOptions = [
-  { value: 'metric', label: 'Metric (km, kg)' },
-  { value: 'imperial', label: 'Imperial (mi, lb)' },
+  { value: 'metric', label: 'Metric (km)' },
+  { value: 'imperial', label: 'Imperial (miles)' },
 ];
 
 function formatUtcOffset(offsetMinutes: number): string {

@@ -13,6 +13,7 @@ import {
   Section,
   Stack,
 } from '@/components/core';
+import { PinPicker } from '@/components/map';
 import { useServices } from '@/context/ServicesProvider';
 import { createLocationSchema, type Location } from '@/domain/locations/schemas';
 import type { Position } from '@/domain/planning/travel';
@@ -20,6 +21,8 @@ import { useCreateLocation, useUpdateLocation } from '@/hooks/useLocations';
 import { useZodForm } from '@/hooks/useZodForm';
 import { createEnumOptions } from '@/lib/format';
 import { showToast } from '@/lib/toast';
+
+const positionSchema = createLocationSchema.pick({ lat: true, lng: true });
 
 const fixFailureMessages = {
   denied: "Loadbay isn't allowed to use this device's position. Enter it instead.",
@@ -38,10 +41,12 @@ export function LocationSheet({ location, onSaved, onClose }: LocationSheetProps
   const createLocation = useCreateLocation();
   const updateLocation = useUpdateLocation();
   const [fixStatus, setFixStatus] = useState<'pending' | 'available' | 'denied' | 'unavailable'>();
+  const [isPicking, setIsPicking] = useState(false);
   const form = useZodForm(createLocationSchema, location ?? { name: '', address: '', type: 'warehouse' });
   const { control } = form;
 
   function setPosition(position: Position): void {
+    setIsPicking(false);
     for (const field of ['lat', 'lng'] as const)
       form.setValue(field, round(position[field], 6), { shouldDirty: true, shouldValidate: true });
   }
@@ -90,11 +95,11 @@ export function LocationSheet({ location, onSaved, onClose }: LocationSheetProps
           <Button
             variant="secondary"
             isCompact
-            icon="my-location"
             label="I'm here now"
             isLoading={fixStatus === 'pending'}
             onPress={() => void readDevicePosition()}
           />
+          <Button variant="secondary" isCompact label="Pick on map" onPress={() => setIsPicking(true)} />
         </ButtonGroup>
         {(fixStatus === 'denied' || fixStatus === 'unavailable') && (
           <Banner tone="warning" message={fixFailureMessages[fixStatus]} />
@@ -108,6 +113,14 @@ export function LocationSheet({ location, onSaved, onClose }: LocationSheetProps
           </Stack>
         </Row>
       </Section>
+      {isPicking && (
+        <PinPicker
+          address={form.getValues('address')}
+          initialPosition={positionSchema.safeParse(form.getValues()).data ?? null}
+          onSave={setPosition}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
     </FormSheet>
   );
 }
