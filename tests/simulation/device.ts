@@ -131,8 +131,9 @@ export async function startDevice(
       await injectDeviceFaults();
       const { action, payload } = command;
       const newItem = { id: randomUUID(), action, payload, title: action, link: null };
+      const trueTimeMs = Date.now();
       const { id, createdAt } = await completeAction(() => app.outbox.enqueue(newItem));
-      acceptedCommands.push({ ...command, id, occurredAtMs: Date.parse(createdAt), trueTimeMs: Date.now() });
+      acceptedCommands.push({ ...command, id, occurredAtMs: Date.parse(createdAt), trueTimeMs });
       // Otherwise the next command, or an app kill, comes while this one is in flight.
       if (random.drawBoolean(0.7)) await passTime(random.drawIndex(MAX_ACTION_INTERVAL_MS));
       await completeAction(reviewProblems);

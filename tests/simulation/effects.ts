@@ -1,6 +1,12 @@
 import type { Pool } from 'pg';
 
-/** To-dos and photos are overwritten in place, so triggers record each write to them. */
+export interface Effect {
+  count: number;
+  /** The time that the ledger records. Null for an effect that moves no stock. */
+  recordedAtMs: number | null;
+}
+
+/** To-dos, stops and photos are overwritten in place, so triggers record each write to them. */
 export function installWriteLog(pool: Pool) {
   return pool.query(`
     create table write_log (table_name text, operation text, new_row jsonb);
@@ -10,26 +16,30 @@ export function installWriteLog(pool: Pool) {
         return null;
       end $$;
     create trigger log_write after insert or update or delete on todos for each row execute function log_write();
-    create trigger log_write after insert or update on stop_photos for each row execute function log_write()`);
+    create trigger log_write after insert or update on stop_photos for each row execute function log_write();
+    create trigger log_write after update on stops for each row
+      when (old.status = 'pending' and new.status = 'arrived' or old.status <> 'failed' and new.status = 'failed')
+      execute function log_write()`);
 }
 
-/** Counts the business records by `effectKey`. The server's idempotency keys are deliberately not read. */
-export async function countEffects(pool: Pool): Promise<Map<string, number>> {
+/** Groups the business records by `effectKey`. The server's idempotency keys are deliberately not read. */
+export async function readEffects(pool: Pool): Promise<Map<string, Effect>> {
   const { rows } = await pool.query(`
-    select key, count(*)::int from (
-      select concat(type, ':', case when source_type <> 'stock_document' then source_id end, ':', actor_id, ':', on_hand_delta)
-        from stock_movements
-      union all select concat('count:', created_by, ':', qty_counted)
+    select key, count(*)::int, (extract(epoch from min(occurred_at)) * 1000)::float8 as "recordedAtMs" from (
+      select concat(type, ':', case when source_type <> 'stock_document' then source_id end, ':', actor_id, ':',
+        on_hand_delta), occurred_at from stock_movements
+      union all select concat('count:', created_by, ':', qty_counted), occurred_at
         from stock_documents join stock_document_lines on document_id = id where type = 'count'
-      union all select concat('startRoute:', id) from routes where started_at is not null
-      union all select concat('checkInStop:', id, ':', note) from stops where check_in_at is not null
-      union all select concat('failStop:', id, ':', fail_note) from stops where status = 'failed'
-      union all select concat('signStop:', stop_id, ':', recipient_name) from signatures
-      union all select concat('uploadStopPhoto:', new_row->>'stop_id', ':', new_row->>'taken_by')
-        from write_log where table_name = 'stop_photos'
-      union all select concat(operation, ':', new_row->>'id') from write_log where table_name = 'todos'
-    ) as effects (key) group by key`);
-  return new Map(rows.map(({ key, count }) => [key, count]));
+      union all select concat('startRoute:', id), null from routes where started_at is not null
+      union all select concat('signStop:', stop_id, ':', recipient_name), null from signatures
+      union all select case coalesce(new_row->>'status', table_name)
+          when 'arrived' then concat('checkInStop:', new_row->>'id', ':', new_row->>'note')
+          when 'failed' then concat('failStop:', new_row->>'id', ':', new_row->>'fail_note')
+          when 'stop_photos' then concat('uploadStopPhoto:', new_row->>'stop_id', ':', new_row->>'taken_by')
+          when 'todos' then concat(operation, ':', new_row->>'id')
+        end, null from write_log
+    ) as effects (key, occurred_at) group by key`);
+  return new Map(rows.map(({ key, ...effect }) => [key, effect]));
 }
 
 /** Returns `onHand` by `productId:locationId`. */

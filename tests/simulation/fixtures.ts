@@ -1,11 +1,13 @@
-import { range, uniq } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
+
+import { range, retry, uniq } from 'es-toolkit';
 
 import type { Random } from '@/server/solver/search/random';
 
 import { createTestCompany, TEST_PASSWORD, TEST_WAREHOUSE } from '../helpers/company';
 import { createTestRoute } from '../helpers/deliveries';
 import { createTestPurchaseOrder } from '../helpers/purchasing';
-import { createTestCustomer, createTestOrder, createTestProduct } from '../helpers/records';
+import { createTestCustomer, createTestOrder, createTestProduct, waitUntil } from '../helpers/records';
 import { createTestReturn } from '../helpers/returns';
 import type { Cluster } from './cluster';
 
@@ -15,10 +17,22 @@ const DRIVER_COUNT = 6;
 const PRODUCT_COUNT = 12;
 const STOPS_PER_ROUTE = 4;
 const RETURNS_PER_ORDER = 3;
+const LABEL_TIMEOUT_MS = 600_000;
+
+/** On an overloaded machine, the server can close an idle connection just as a request reuses it. */
+function addRetries(client) {
+  return {
+    ...client,
+    get: (path: string) => retry(() => client.get(path), 3),
+    post: (path: string, body?: unknown, options = { idempotencyKey: randomUUID() }) =>
+      retry(() => client.post(path, body, options), 3),
+  };
+}
 
 /** Creates the company's locations, products and one user per device. */
 export async function createWorld({ instances, pool }: Cluster) {
   const company = await createTestCompany({ apiUrl: instances[0].apiUrl }, pool);
+  for (const role of ['manager', 'office', 'warehouse']) company[role] = addRetries(company[role]);
 
   function createUsers(role: string, userCount: number) {
     return Promise.all(
@@ -56,7 +70,15 @@ export async function createRoundRecords(
     });
   }
 
-  const orders = await Promise.all(range(STOPS_PER_ROUTE).map(() => createOrder(2, { status: 'labelled' })));
+  async function findLabelledOrder(id: string) {
+    const order = await company.manager.get(`/orders/${id}`);
+    return order.status === 'labelled' && order;
+  }
+
+  const orders = await Promise.all(range(STOPS_PER_ROUTE).map(() => createOrder(2, {})));
+  const orderIds = orders.map((order) => order.id);
+  for (const action of ['confirm', 'pack', 'label'])
+    await company.manager.post(`/orders/bulk-${action}`, { orderIds });
   const returnedOrder = await createOrder(RETURNS_PER_ORDER, {
     status: 'dispatched',
     fulfillmentMethod: 'carrier',
@@ -68,7 +90,7 @@ export async function createRoundRecords(
   const driverId = random.drawBoolean(0.3) ? random.drawItem(drivers).id : formerDriverId;
   if (driverId !== formerDriverId) await company.manager.patch(`/routes/${route.id}`, { driverId });
   return {
-    orders,
+    orders: await Promise.all(orderIds.map((id) => waitUntil(() => findLabelledOrder(id), LABEL_TIMEOUT_MS))),
     route,
     driverIds: uniq<string>([driverId, formerDriverId]),
     returns: await Promise.all(

@@ -1,19 +1,22 @@
-import { attemptAsync, countBy, sum } from 'es-toolkit';
+import { countBy, isEqual, sum } from 'es-toolkit';
+import type { Pool } from 'pg';
 
 import { verifyInvariants } from '@/server/db/invariants';
 import { createDatabase } from '@/server/db/pool';
 import { invariants } from '@/server/modules';
 import { Random } from '@/server/solver/search/random';
 
-import { createHttpClient } from '../helpers/httpClient';
 import type { SimulationBuild } from './build';
 import { createCluster } from './cluster';
 import { startDevice } from './device';
-import { countEffects, installWriteLog, readStockLevels } from './effects';
+import { installWriteLog, readEffects, readStockLevels } from './effects';
 import { createFaultInjector } from './faults';
 import { createRoundRecords, createWorld, type World } from './fixtures';
 import { checkEndState } from './model';
+import { createOffice } from './office';
 import { createRoundPlanner } from './workload';
+
+type Device = Awaited<ReturnType<typeof startDevice>>;
 
 async function planRounds(world: World, random: Random, commandCount: number) {
   const planRound = createRoundPlanner(world, random);
@@ -26,13 +29,21 @@ async function planRounds(world: World, random: Random, commandCount: number) {
   return rounds;
 }
 
+/** Reads again if a job applied a waiting signature between the reads. */
+async function readEndState(pool: Pool, devices: Device[]) {
+  const effects = await readEffects(pool);
+  const remainingItems = (await Promise.all(devices.map((device) => device.listRemainingItems()))).flat();
+  const endState = { effects, remainingItems, finalStock: await readStockLevels(pool) };
+  return isEqual(effects, await readEffects(pool)) ? endState : readEndState(pool, devices);
+}
+
 /** Runs `commandCount` commands on a new database. The seed fixes the workload and each device's random stream. */
 export async function runSeed(build: SimulationBuild, seed: number, commandCount: number) {
   const random = new Random(seed);
   const faults = createFaultInjector();
   const cluster = await createCluster(build.directory);
   const { pool } = cluster;
-  const devices: Awaited<ReturnType<typeof startDevice>>[] = [];
+  const devices: Device[] = [];
   try {
     await cluster.startInstances();
     await installWriteLog(pool);
@@ -45,30 +56,22 @@ export async function runSeed(build: SimulationBuild, seed: number, commandCount
       devices.push(await startDevice(build, user, { cluster, random: deviceRandom, drawFault }));
     }
 
+    const office = createOffice(cluster, world.company.manager.token, random);
     for (const { commands, officeWrites } of rounds) {
-      const manager = createHttpClient(random.drawItem(cluster.instances), world.company.manager.token);
       await Promise.all([
         ...devices.map(async (device) => {
           for (const command of commands)
             if (command.userId === device.user.id) await device.performCommand(command);
         }),
-        // A write that fails, or loses its race, only leaves one conflict out.
-        ...officeWrites.map(({ method, path, body }) =>
-          attemptAsync(() => manager.sendRequest(method, path, { body })),
-        ),
+        office.workRound(officeWrites),
       ]);
     }
     await Promise.all(devices.map((device) => device.drainOutbox()));
 
     const commands = devices.flatMap((device) => device.acceptedCommands);
-    const remainingItems = (await Promise.all(devices.map((device) => device.listRemainingItems()))).flat();
-    const { savedCommands, failures, ...counts } = checkEndState({
-      commands,
-      remainingItems,
-      initialStock,
-      finalStock: await readStockLevels(pool),
-      effectCounts: await countEffects(pool),
-    });
+    const endState = await readEndState(pool, devices);
+    const { remainingItems } = endState;
+    const { savedCommands, failures, ...counts } = checkEndState({ ...endState, commands, initialStock });
     for (const { description, records } of await verifyInvariants(createDatabase(pool), invariants))
       if (records.length > 0) failures.push(`invariant "${description}" fails for ${records.join(', ')}`);
     return {
@@ -76,6 +79,7 @@ export async function runSeed(build: SimulationBuild, seed: number, commandCount
       faultCount: sum(Object.values(faults.counts)),
       ...counts,
       problemCount: remainingItems.length,
+      appliedByManagerCount: office.getAppliedCount(),
       failures: [...cluster.failures, ...failures],
       faultCountsByType: faults.counts,
       savedCountsByAction: countBy(savedCommands, (command) => command.action),

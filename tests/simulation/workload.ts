@@ -9,6 +9,7 @@ import { offsetPosition, TEST_SIGNATURE } from '../helpers/deliveries';
 import { createDispatchBody } from '../helpers/dispatch';
 import { createReceiptBody } from '../helpers/purchasing';
 import type { RoundRecords, World } from './fixtures';
+import type { OfficeWrite } from './office';
 
 const STOCK_DOCUMENTS_PER_ROUND = 36;
 const TODOS_PER_ROUND = 12;
@@ -24,13 +25,6 @@ export interface PlannedCommand {
   /** Another device or the office may legitimately make the server refuse the command. */
   canConflict?: boolean;
   stockChange?: { productId: string; locationId: string } & ({ delta: number } | { qtyCounted: number });
-}
-
-/** An online write by a manager, which conflicts with the devices' commands. */
-interface OfficeWrite {
-  method: string;
-  path: string;
-  body?: object;
 }
 
 /** Returns a function that plans one round of about 100 commands, in the order in which their users act. */
