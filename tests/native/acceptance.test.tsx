@@ -1,15 +1,20 @@
 import { expect, test } from '@jest/globals';
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { scheduleNotificationAsync } from 'expo-notifications';
+import { router } from 'expo-router';
+
+import { queryClient } from '@/store/queryCache';
 
 import {
   api,
+  assertNoBareStrings,
   drawSignature,
   fillField,
   findButton,
   openApp,
   pressControl,
   pushService,
+  routeContext,
   scanWithCamera,
   setAirplaneMode,
   setUpPhone,
@@ -46,7 +51,7 @@ test.each([
 ])('acceptance check 1: valid credentials open Dashboard with the %s tabs', async (role, expectedTabs) => {
   await openApp(role);
 
-  await screen.findByRole('heading', { name: 'Dashboard' });
+  expect(screen.getByRole('heading', { name: 'Dashboard' })).toBeOnTheScreen();
   await screen.findByText(/^No to-dos/);
   const tabs = within(screen.getByLabelText('Main')).getAllByRole('tab');
   expect(tabs).toHaveLength(expectedTabs.length);
@@ -64,7 +69,7 @@ test('acceptance check 2: of 3 marketplace orders with one already imported, 2 a
 
 test('acceptance check 3: dispatch is confirmed only after every box and the label are scanned', async () => {
   const order = getOrder('Dev Patel');
-  await openApp('warehouse', '/more');
+  await openApp('warehouse');
   await openDispatch(order);
 
   for (const [index, { mark }] of order.boxes.entries()) {
@@ -199,4 +204,28 @@ test('acceptance check 11: add "Check dock 2", tick it, then delete it; the to-d
   await pressControl('Delete Check dock 2');
   await screen.findByText(/^No to-dos/);
   await waitFor(() => expect(data.todos).toHaveLength(0));
+});
+
+test('every route renders, with its data or with its error state', async () => {
+  const { id: orderId } = getOrder('Dev Patel');
+  const idsByDirectory = {
+    product: data.products[0].id,
+    'purchase-order': data.purchaseOrders[0].id,
+    receiving: data.purchaseOrders[0].id,
+    route: data.routes[0].id,
+    stop: getStop().id,
+  };
+  await openApp('manager');
+
+  for (const fileName of routeContext.keys().filter((key) => !/_layout|\+|sign-in/.test(key))) {
+    const path = fileName.replace(/^\.|\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/';
+    await act(async () =>
+      router.replace(path.replace('[id]', idsByDirectory[path.split('/')[1]] ?? orderId)),
+    );
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    assertNoBareStrings();
+    expect({ path, hasCrashed: screen.queryByText(/queued work are still on this device/) !== null }).toEqual(
+      { path, hasCrashed: false },
+    );
+  }
 });

@@ -9,6 +9,8 @@ const PASSWORD = 'pallet-ramp-4471';
 export default class MemoryApiEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
+    // The query cache's garbage collection timers would keep Jest from exiting.
+    this.global.setTimeout = (...parameters) => setTimeout(...parameters).unref();
     const { startMemoryApi } = requireTypeScript(
       './dev/standIns/memoryApi/index.ts',
       resolve('package.json'),

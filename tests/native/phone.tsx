@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, jest } from '@jest/globals';
 import NetInfo from '@react-native-community/netinfo';
 import { act, cleanup, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { ExpoRoot } from 'expo-router';
+import { ExpoRoot, router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -15,11 +15,11 @@ import { endSession } from '@/store/session';
 export const api: MemoryApi & { password: string } = globalThis.memoryApi;
 export const pushService = createFakePushService();
 
-const routeContext = getMockContext('app');
+export const routeContext = getMockContext('app');
 const display = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 /** A browser accepts a string outside <Text>, and a phone crashes on it. */
-function assertNoBareStrings() {
+export function assertNoBareStrings() {
   const children = screen.UNSAFE_root.findAllByType('View').flatMap((view) => view.children);
   expect(children.filter((child) => typeof child === 'string')).toEqual([]);
 }
@@ -65,17 +65,19 @@ export async function fillField(label: string | RegExp, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-/** Renders the real routes at `path` and signs in. `fix` is what the GPS reports. */
-export async function openApp(username: string, path = '/', fix?: LocationFix) {
+/** Renders the real routes, signs in and opens `path`. `fix` is what the GPS reports. */
+export async function openApp(username: string, path?: string, fix?: LocationFix) {
   const location = { getCurrentFix: async () => (fix ? { status: 'available', fix } : { status: 'denied' }) };
   render(
     <ServicesProvider services={{ location, pushServices: [pushService] }}>
-      <ExpoRoot context={routeContext} location={path} />
+      <ExpoRoot context={routeContext} location="/" />
     </ServicesProvider>,
   );
   await fillField('Username', username);
   await fillField('Password', api.password);
   await pressControl('Sign in');
+  await screen.findByRole('heading', { name: 'Dashboard' });
+  if (path) act(() => router.navigate(path));
 }
 
 export async function scanWithCamera(data: string) {
