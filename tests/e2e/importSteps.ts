@@ -1,4 +1,4 @@
-import { getButton } from './orderSteps';
+import { getButton } from './steps';
 
 export async function chooseExport(page, content: string | Uint8Array) {
   const chooserPromise = page.waitForEvent('filechooser');

@@ -1,11 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { startWooCommerceStandIn } from '@/dev/standIns/wooCommerce';
 import { createTestFeed, STAND_IN_ENVIRONMENT } from '@/tests/helpers/imports';
 import { advanceOrder, createTestProduct } from '@/tests/helpers/records';
 
 import { test as baseTest, expect } from './fixtures';
 import { chooseExport } from './importSteps';
+import { clickButton } from './steps';
 
 const test = baseTest.extend({
   serverEnvironment: STAND_IN_ENVIRONMENT,
@@ -20,10 +19,6 @@ const test = baseTest.extend({
     await shop.close();
   },
 });
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('acceptance check 2: of 3 marketplace orders with one already imported, 2 are imported as new', async ({
   company,

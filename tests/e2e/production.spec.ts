@@ -7,7 +7,7 @@ import { createReturnBody } from '@/tests/helpers/returns';
 import { enterCode } from '@/tests/helpers/scanner';
 
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
-import { getButton } from './orderSteps';
+import { getButton } from './steps';
 
 const SCRIPT_FRAGMENT = '<img src=x onerror=alert(1)>';
 const FRAGMENTS = `${SCRIPT_FRAGMENT}'); drop table orders;--\r\nX-Injected: 1 ^XZ^XA`;
