@@ -2,8 +2,6 @@ import { offsetPosition } from '@/tests/helpers/deliveries';
 
 import { getButton } from './steps';
 
-export { getButton };
-
 /** Browser context options for a device that is `distanceM` from `stop`. */
 export function createLocationOptions(stop, distanceM = 20, accuracy = 10) {
   return { permissions: ['geolocation'], geolocation: { ...getGeolocation(stop, distanceM), accuracy } };

@@ -7,10 +7,11 @@ import { startProductionServer } from '@/tests/helpers/productionServer';
 import { createReceiptBody, createTestPurchaseOrder } from '@/tests/helpers/purchasing';
 import { createTestOrder, createTestProduct, getStockLevel, waitUntil } from '@/tests/helpers/records';
 
-import { createLocationOptions, fillSignature, getButton } from './deliverySteps';
+import { createLocationOptions, fillSignature } from './deliverySteps';
 import { expect, test } from './fixtures';
 import { getSyncBadge } from './sessionSteps';
 import { restartWithQueuedCommands, waitForCachedReplies } from './storedOutbox';
+import { getButton } from './steps';
 
 function getStockFigures(page) {
   return page.getByRole('group', { name: 'Stock by location', exact: true });

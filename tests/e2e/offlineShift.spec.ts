@@ -13,10 +13,11 @@ import {
 } from '@/tests/helpers/records';
 import { sendHardwareScan } from '@/tests/helpers/scanner';
 
-import { createLocationOptions, fillSignature, getButton } from './deliverySteps';
+import { createLocationOptions, fillSignature } from './deliverySteps';
 import { expect, test } from './fixtures';
 import { getScreenHeading, getSyncBadge, signIn } from './sessionSteps';
 import { waitForCachedReplies } from './storedOutbox';
+import { getButton } from './steps';
 
 const WITH_SERVICE_WORKER = { serviceWorkers: 'allow' };
 

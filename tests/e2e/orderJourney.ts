@@ -7,7 +7,7 @@ import { createTestProduct } from '@/tests/helpers/records';
 import { createLocationOptions, fillSignature, saveCheckInNote } from './deliverySteps';
 import { expect } from './fixtures';
 import { chooseExport } from './importSteps';
-import { getButton, getSection } from './orderSteps';
+import { getButton, getSection } from './steps';
 
 const RECIPIENT_NAME = 'Priya Shah';
 

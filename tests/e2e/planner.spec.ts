@@ -1,8 +1,9 @@
 import { checkInAtStop, createTestRoute, getTestDate, TEST_PHOTO_PATH } from '@/tests/helpers/deliveries';
 import { createPlannableOrders, getStopNames } from '@/tests/helpers/planning';
 
-import { createLocationOptions, getButton, saveCheckInNote } from './deliverySteps';
+import { createLocationOptions, saveCheckInNote } from './deliverySteps';
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
+import { getButton } from './steps';
 
 function pollStopNames({ manager }, { id }) {
   return expect.poll(async () => getStopNames(await manager.get(`/routes/${id}`)));
