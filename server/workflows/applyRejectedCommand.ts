@@ -98,7 +98,7 @@ async function applyStockCommand(tx: Transaction, storedCommand: StoredCommand):
   const { authorTx, request } = storedCommand;
   if (!(await claimCommand(storedCommand))) return;
   if (request.endpointName === 'confirmDispatch') {
-    await confirmDispatch(authorTx, request.body, { isVoidedPackagingAccepted: true });
+    await confirmDispatch(authorTx, request.body, { isApproved: true });
     await completeCommand(tx, storedCommand, await getOrder(tx.db, request.body.orderId));
   } else if (request.endpointName === 'createReceipt') {
     await completeCommand(tx, storedCommand, await postReceipt(authorTx, request.body, { isApproved: true }));

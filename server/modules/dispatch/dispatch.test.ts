@@ -199,7 +199,7 @@ test('offline scenario 16: orders whose dispatch races the start of their route 
 describe('applying a rejected dispatch', () => {
   function applyDispatch(body) {
     return runTransaction(company.context, { actor: warehouse.user }, (tx) =>
-      confirmDispatch(tx, body, { isVoidedPackagingAccepted: true }),
+      confirmDispatch(tx, body, { isApproved: true }),
     );
   }
 

@@ -17,7 +17,7 @@ import { getDispatchOrder } from './queries';
 
 export interface DispatchOptions {
   /** For boxes that have already left: accepts their voided marks and label, and an order that needs review. */
-  isVoidedPackagingAccepted?: boolean;
+  isApproved?: boolean;
 }
 
 function addPackagingEvents(violation: Violation, packagingEvents: PackagingEvent[]): Violation {
@@ -37,7 +37,7 @@ async function ensureScannedPackaging(
   tx: Transaction,
   order: LockedOrder,
   command: ConfirmDispatch,
-  { isVoidedPackagingAccepted }: DispatchOptions,
+  { isApproved }: DispatchOptions,
 ): Promise<void> {
   const violation = validateDispatch(await getDispatchOrder(tx.db, order.id), command);
   if (!violation) return;
@@ -45,7 +45,7 @@ async function ensureScannedPackaging(
   const { boxMarks, shipment, events } = await getPackagingHistory(tx.db, command);
   const [firstEvent] = events;
   const canRestore =
-    isVoidedPackagingAccepted &&
+    isApproved &&
     shipment &&
     firstEvent &&
     boxMarks.length > 0 &&
@@ -63,7 +63,7 @@ export async function dispatchOrder(
   options: DispatchOptions,
 ): Promise<void> {
   await ensureScannedPackaging(tx, order, command, options);
-  if (!options.isVoidedPackagingAccepted) assertNoViolation(validateReviewed(order));
+  if (!options.isApproved) assertNoViolation(validateReviewed(order));
   await transitionOrder(tx, order, 'dispatch');
   await updateBoxes(tx, order, { scannedAt: tx.occurredAt });
   await updateShipment(tx, order, {

@@ -125,7 +125,7 @@ test('boxes that left before a source edit can be recorded as dispatched, and th
   const { order, path, uploadChange } = await importOrder('labelled');
   await uploadChange({ street: '1 New Street' });
   await runTransaction(company.context, { actor: company.manager.user }, (tx) =>
-    confirmDispatch(tx, createDispatchBody(order), { isVoidedPackagingAccepted: true }),
+    confirmDispatch(tx, createDispatchBody(order), { isApproved: true }),
   );
   expect(await office.get(path)).toMatchObject({ status: 'dispatched', needsReview: true });
 });
