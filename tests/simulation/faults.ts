@@ -12,7 +12,7 @@ export const faultProbabilities = {
   repeatedGatewayError: 0.001,
   terminatedConnections: 0.0015,
   killedServer: 0.0005,
-  killedApp: 0.003,
+  killedApp: 0.015,
   lostSignal: 0.005,
   expiredSession: 0.003,
   changedClock: 0.02,

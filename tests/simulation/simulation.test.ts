@@ -36,5 +36,5 @@ test('finds doubled commands when the server has no idempotency check', options,
 });
 
 test('finds lost commands when the outbox persists after sending', options, async () => {
-  expect((await runSimulation(400, 'persist-after-send')).lostCount).toBeGreaterThan(0);
+  expect((await runSimulation(600, 'persist-after-send')).lostCount).toBeGreaterThan(0);
 });
