@@ -1,9 +1,9 @@
 import { and, eq } from 'drizzle-orm';
 
 import type { Endpoint } from '@/domain/api/endpoint';
-import type { Permission } from '@/domain/auth/permissions';
 import { idSchema } from '@/domain/common/schemas';
 import { ON_BEHALF_OF_HEADER } from '@/domain/sync/headers';
+import { queueableEndpoints } from '@/domain/sync/queueableEndpoints';
 import type { User } from '@/domain/users/schemas';
 import type { Database } from '@/server/db/pool';
 import { userColumns } from '@/server/modules/users/queries';
@@ -12,14 +12,6 @@ import { users } from '@/server/modules/users/tables';
 import { assertPermission } from './authorization';
 import { ProblemError } from './problems';
 import { getSession, type RouteRequest } from './route';
-
-/** The permissions of the commands that a device can queue. */
-const QUEUEABLE_PERMISSIONS = new Set<string>([
-  'account.use',
-  'inventory.sell',
-  'routes.work',
-  'warehouse.operate',
-] satisfies Permission[]);
 
 /** Returns the session's user, or the deactivated user whose queued command a manager is sending. */
 export async function getCommandActor(
@@ -32,12 +24,15 @@ export async function getCommandActor(
   assertPermission(user, 'commands.apply');
 
   const authorId = idSchema.safeParse(request.onBehalfOfUserId).data;
-  if (authorId && request.idempotency && QUEUEABLE_PERMISSIONS.has(endpoint.permission)) {
+  if (authorId && request.idempotency && queueableEndpoints.includes(endpoint)) {
     const [author] = await db
       .select(userColumns)
       .from(users)
       .where(and(eq(users.id, authorId), eq(users.active, false)));
-    if (author) return author;
+    if (author) {
+      if (endpoint.permission !== 'public') assertPermission(author, endpoint.permission);
+      return author;
+    }
   }
   throw new ProblemError({
     code: 'permission_denied',

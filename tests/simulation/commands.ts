@@ -1,12 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { deliveryEndpoints } from '@/domain/deliveries/endpoints';
-import { dispatchEndpoints } from '@/domain/dispatch/endpoints';
-import { inventoryEndpoints } from '@/domain/inventory/endpoints';
-import { transferEndpoints } from '@/domain/inventory/transferEndpoints';
-import { purchasingEndpoints } from '@/domain/purchasing/endpoints';
-import { returnEndpoints } from '@/domain/returns/endpoints';
-import { todoEndpoints } from '@/domain/todos/endpoints';
+import { queueableEndpoints } from '@/domain/sync/queueableEndpoints';
 import type { UntypedOutboxCommand } from '@/lib/outbox/defineOutboxCommand';
 
 import { TEST_PHOTO_PATH } from '../helpers/deliveries';
@@ -18,20 +12,8 @@ const fileStore = {
 };
 
 /** The commands of `store/commands`, without their cache updates, which need React Native. */
-export const simulatedCommands: UntypedOutboxCommand[] = [
-  deliveryEndpoints.startRoute,
-  deliveryEndpoints.checkInStop,
-  deliveryEndpoints.signStop,
-  deliveryEndpoints.failStop,
-  deliveryEndpoints.uploadStopPhoto,
-  dispatchEndpoints.confirmDispatch,
-  inventoryEndpoints.createCount,
-  inventoryEndpoints.createAdjustment,
-  inventoryEndpoints.createCounterSale,
-  transferEndpoints.receiveTransfer,
-  purchasingEndpoints.createReceipt,
-  returnEndpoints.checkInReturn,
-  todoEndpoints.createTodo,
-  todoEndpoints.updateTodo,
-  todoEndpoints.deleteTodo,
-].map((endpoint) => ({ endpoint, entityTypes: [], fileStore }));
+export const simulatedCommands: UntypedOutboxCommand[] = queueableEndpoints.map((endpoint) => ({
+  endpoint,
+  entityTypes: [],
+  fileStore,
+}));

@@ -34,14 +34,17 @@ test("a manager who resends a deactivated user's committed command gets the stor
   ).toEqual(count);
 });
 
-test('only a manager acts for another user, who must be deactivated, and only in a queueable command', async () => {
+test('only a manager acts for another user, who must be deactivated, and only in a queueable command of that role', async () => {
   const { user } = await company.createUserClient('manager', 'former-manager');
-  await manager.patch(`/users/${user.id}`, { active: false });
+  const { user: driver } = await company.createUserClient('driver', 'former-driver');
+  for (const { id } of [user, driver]) await manager.patch(`/users/${id}`, { active: false });
   const replies = await Promise.allSettled([
     warehouse.post('/stock/counts', countBody, createOnBehalfOptions(user.id)),
     manager.post('/stock/counts', countBody, createOnBehalfOptions(warehouse.user.id)),
     manager.post('/stock/counts', countBody, createOnBehalfOptions('not-an-id')),
     manager.post('/locations', { ...TEST_WAREHOUSE, name: 'Annex' }, createOnBehalfOptions(user.id)),
+    manager.post(`/products/${product.id}/barcodes`, { code: 'CASE-12' }, createOnBehalfOptions(user.id)),
+    manager.post('/stock/counts', countBody, createOnBehalfOptions(driver.id)),
   ]);
-  expect(replies.map((reply) => reply.reason?.code)).toEqual(Array(4).fill('permission_denied'));
+  expect(replies.map((reply) => reply.reason?.code)).toEqual(Array(6).fill('permission_denied'));
 });

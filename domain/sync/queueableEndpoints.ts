@@ -1,0 +1,27 @@
+import type { Endpoint } from '@/domain/api/endpoint';
+import { deliveryEndpoints } from '@/domain/deliveries/endpoints';
+import { dispatchEndpoints } from '@/domain/dispatch/endpoints';
+import { inventoryEndpoints } from '@/domain/inventory/endpoints';
+import { transferEndpoints } from '@/domain/inventory/transferEndpoints';
+import { purchasingEndpoints } from '@/domain/purchasing/endpoints';
+import { returnEndpoints } from '@/domain/returns/endpoints';
+import { todoEndpoints } from '@/domain/todos/endpoints';
+
+/** The commands that a device sends through its outbox. */
+export const queueableEndpoints: readonly Endpoint[] = [
+  deliveryEndpoints.startRoute,
+  deliveryEndpoints.checkInStop,
+  deliveryEndpoints.signStop,
+  deliveryEndpoints.failStop,
+  deliveryEndpoints.uploadStopPhoto,
+  dispatchEndpoints.confirmDispatch,
+  inventoryEndpoints.createCount,
+  inventoryEndpoints.createAdjustment,
+  inventoryEndpoints.createCounterSale,
+  transferEndpoints.receiveTransfer,
+  purchasingEndpoints.createReceipt,
+  returnEndpoints.checkInReturn,
+  todoEndpoints.createTodo,
+  todoEndpoints.updateTodo,
+  todoEndpoints.deleteTodo,
+];
