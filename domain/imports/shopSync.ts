@@ -39,11 +39,11 @@ export const writeBackPreviewSchema = z.object({
 });
 export type WriteBackPreview = z.infer<typeof writeBackPreviewSchema>;
 
-/** The source items that a shop may still sell. A `new` order holds no reservation, so its units are deducted. */
+/** The source items that a shop may still sell. `unreservedQty` is ordered, but holds no reservation yet. */
 export function getSellableQty(
   availableQty: number,
-  newOrderQty: number,
+  unreservedQty: number,
   quantityMultiplier: number,
 ): number {
-  return Math.max(0, Math.floor((availableQty - newOrderQty) / quantityMultiplier));
+  return Math.max(0, Math.floor((availableQty - unreservedQty) / quantityMultiplier));
 }

@@ -60,7 +60,14 @@ export function serializeRefunds(
     }));
 }
 
-export function serializeOrder(order: StoredOrder, utcOffsetMs: number): Resource {
+/** An id is 0 when the line has no such product or variation. */
+function findItemIds(products: StoredProduct[], sku: string | null): Resource {
+  const product = products.find((parent) => [parent, ...parent.variations].some((item) => item.sku === sku));
+  const variation = product?.variations.find((item) => item.sku === sku);
+  return { product_id: product?.id ?? 0, variation_id: variation?.id ?? 0 };
+}
+
+export function serializeOrder(order: StoredOrder, products: StoredProduct[], utcOffsetMs: number): Resource {
   const lines = getLines(order);
   return {
     id: order.id,
@@ -82,6 +89,7 @@ export function serializeOrder(order: StoredOrder, utcOffsetMs: number): Resourc
       id: line.id,
       name: line.title,
       sku: line.sku,
+      ...findItemIds(products, line.sku),
       quantity: line.qty,
       total: sumLineValues([line]),
       price: Number(line.unitPrice),

@@ -36,13 +36,15 @@ export function createOrderRoutes(store: ShopStore, utcOffsetMs: number): Hono {
         .getOrders()
         .filter((order) => (status === 'any' ? order.status !== 'trash' : order.status === status))
         .filter((order) => order.modifiedAtMs > modifiedAfterMs);
-      return sendPage(context, orders, (order) => serializeOrder(order, utcOffsetMs));
+      return sendPage(context, orders, (order) => serializeOrder(order, store.getProducts(), utcOffsetMs));
     })
-    .get('/:id', (context) => context.json(serializeOrder(getOrder(context.req.param('id')), utcOffsetMs)))
+    .get('/:id', (context) =>
+      context.json(serializeOrder(getOrder(context.req.param('id')), store.getProducts(), utcOffsetMs)),
+    )
     .put('/:id', async (context) => {
       const { status } = await context.req.json<{ status: string }>();
       const order = store.updateOrder(getOrder(context.req.param('id')).id, { status });
-      return context.json(serializeOrder(order, utcOffsetMs));
+      return context.json(serializeOrder(order, store.getProducts(), utcOffsetMs));
     })
     .get('/:id/refunds', (context) =>
       sendPage(context, serializeRefunds(getOrder(context.req.param('id'))), (refund) => refund),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { OutboundClient } from '@/server/integrations/outbound/client';
 
-import { listOrders, type OrderBatch } from './orders';
+import { listOnHoldLines, listOrders, type OnHoldLine, type OrderBatch } from './orders';
 import { listProducts, type ProductBatch } from './products';
 import { createRestApi, type WooCommerceShop } from './restApi';
 import { orderStateSchema } from './schemas';
@@ -20,6 +20,7 @@ export interface WooCommerceClient {
   /** Resolves when the shop answers and the key can read orders. */
   testConnection: () => Promise<void>;
   listOrders: (cursor: string | null) => AsyncGenerator<OrderBatch>;
+  listOnHoldLines: () => Promise<OnHoldLine[]>;
   listProducts: () => AsyncGenerator<ProductBatch>;
   completeOrder: (sourceId: string) => Promise<string>;
   addTrackingNote: (sourceId: string, tracking: Tracking) => Promise<boolean>;
@@ -37,6 +38,7 @@ export function createWooCommerceClient(
       await api.sendRequest({ path: '/orders', query: { per_page: 1 } }, z.array(orderStateSchema));
     },
     listOrders: (cursor) => listOrders(api, cursor),
+    listOnHoldLines: () => listOnHoldLines(api),
     listProducts: () => listProducts(api),
     completeOrder: (sourceId) => completeOrder(api, sourceId),
     addTrackingNote: (sourceId, tracking) => addTrackingNote(api, sourceId, tracking),

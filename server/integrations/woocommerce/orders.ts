@@ -6,7 +6,7 @@ import { OutboundError } from '@/server/integrations/outbound/errors';
 import { convertOrder } from './convertOrder';
 import { listPages, listResources, type Resource } from './paging';
 import type { Query, RestApi } from './restApi';
-import { orderSchema, orderStateSchema, refundsSchema } from './schemas';
+import { orderItemsSchema, orderSchema, orderStateSchema, refundsSchema } from './schemas';
 
 /**
  * Covers slow transactions and clock drift in the shop, and one more hour: WordPress parses even a UTC
@@ -29,6 +29,13 @@ export interface OrderBatch {
   orders: SourceOrder[];
   /** Set on the last batch of a complete run. Store it only after every batch is imported. */
   nextCursor: string | null;
+}
+
+export interface OnHoldLine {
+  sourceId: string;
+  /** The id of the variation, or else of the product. */
+  itemId: number;
+  qty: number;
 }
 
 async function readOrder(api: RestApi, resource: Resource): Promise<SourceOrder> {
@@ -89,4 +96,18 @@ export async function* listOrders(api: RestApi, cursor: string | null): AsyncGen
   }
   if (isComplete && startedAtMs !== null)
     yield { orders: [], nextCursor: new Date(startedAtMs).toISOString() };
+}
+
+/** `on-hold` is the one unpaid status in which the shop has deducted an order's units from its stock. */
+export async function listOnHoldLines(api: RestApi): Promise<OnHoldLine[]> {
+  const resources = await listResources(api, '/orders', { status: 'on-hold' });
+  const { data: orders } = z.array(orderItemsSchema).safeParse(resources);
+  if (!orders) throw api.createReplyError();
+  return orders.flatMap(({ id, line_items }) =>
+    line_items.map((line) => ({
+      sourceId: String(id),
+      itemId: line.variation_id || line.product_id,
+      qty: line.quantity,
+    })),
+  );
 }

@@ -48,8 +48,8 @@ export async function* listPages(api: RestApi, path: string, filter: Query = {})
   throw api.createReplyError();
 }
 
-export async function listResources(api: RestApi, path: string): Promise<Resource[]> {
+export async function listResources(api: RestApi, path: string, filter?: Query): Promise<Resource[]> {
   const resources: Resource[] = [];
-  for await (const page of listPages(api, path)) resources.push(...page.resources);
+  for await (const page of listPages(api, path, filter)) resources.push(...page.resources);
   return resources;
 }

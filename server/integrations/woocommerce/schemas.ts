@@ -69,6 +69,11 @@ export const orderSchema = orderStateSchema.extend({
 });
 export type ShopOrder = z.infer<typeof orderSchema>;
 
+export const orderItemsSchema = z.object({
+  id: z.int(),
+  line_items: z.array(z.object({ product_id: z.int(), variation_id: z.int(), quantity: z.number() })),
+});
+
 export const refundsSchema = z.array(
   z.object({ line_items: z.array(z.object({ quantity: z.number(), meta_data: metaDataSchema })) }),
 );

@@ -1,5 +1,4 @@
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
-import { union } from 'es-toolkit';
 
 import type { OrderWriteBack } from '@/domain/imports/shopSync';
 import type { ImportProblem } from '@/domain/imports/summary';
@@ -13,12 +12,17 @@ import { setImportIncident } from './incidents';
 import { convertToImportProblem, createShopClient } from './sources';
 import { sourceOrders, type ConnectionRow } from './tables';
 
-const LEASE_MINUTES = 15;
+/** Longer than the two requests of one note can take, with every timeout and retry. */
+const LEASE_END = sql`now() + interval '15 minutes'`;
 const MAX_RETRY_DELAY_MINUTES = 60;
 const IS_DUE = sql`coalesce(write_back_due_at <= now(), true)`;
 
 /** Returns the orders that are open in the shop and have a dispatched part that it has not been told about. */
-export async function getOrderWriteBacks(db: Database, connectionId: string): Promise<OrderWriteBack[]> {
+export async function getOrderWriteBacks(
+  db: Database,
+  connectionId: string,
+  sourceId?: string,
+): Promise<OrderWriteBack[]> {
   const { rows } = await db.execute<OrderWriteBack>(sql`
     select source_id as "sourceId", source_orders.source_number as "sourceNumber", trackings, is_complete as "isComplete"
     from source_orders, lateral (
@@ -36,7 +40,7 @@ export async function getOrderWriteBacks(db: Database, connectionId: string): Pr
       where orders.id = source_orders.order_id or root_order_id = source_orders.order_id
     ) as parts
     where connection_id = ${connectionId} and order_id is not null and skip_reason is null
-      and (is_complete or trackings <> '[]')
+      and (is_complete or trackings <> '[]') ${sql`and source_id = ${sourceId}`.if(sourceId)}
     order by write_back_failure_count, order_id`);
   return rows;
 }
@@ -45,28 +49,32 @@ export async function getOrderWriteBacks(db: Database, connectionId: string): Pr
 async function writeBackOrder(
   context: ServerContext,
   connection: ConnectionRow,
-  { sourceId, trackings, isComplete }: OrderWriteBack,
+  sourceId: string,
 ): Promise<ImportProblem | null> {
   const { db } = context;
   const condition = matchSourceOrder(connection.id, sourceId);
   const [leased] = await db
     .update(sourceOrders)
-    .set({ writeBackDueAt: sql`now() + make_interval(mins => ${LEASE_MINUTES})` })
+    .set({ writeBackDueAt: LEASE_END })
     .where(and(condition, IS_DUE, isNull(sourceOrders.skipReason)))
     .returning();
   if (!leased) return null;
 
   try {
     const client = createShopClient(context, connection);
-    for (const tracking of trackings) await client.addTrackingNote(sourceId, tracking);
+    // Read under the lease: since the caller listed it, another job may have sent it, or a user restocked it.
+    const [writeBack] = await getOrderWriteBacks(db, connection.id, sourceId);
+    const { trackings = [], isComplete = false } = writeBack ?? {};
+    const { sentTrackingNos } = leased;
+    for (const tracking of trackings) {
+      await client.addTrackingNote(sourceId, tracking);
+      sentTrackingNos.push(tracking.trackingNo);
+      await db.update(sourceOrders).set({ sentTrackingNos, writeBackDueAt: LEASE_END }).where(condition);
+    }
     const isCompleted = isComplete && (await client.completeOrder(sourceId)) === 'completed';
     await db
       .update(sourceOrders)
       .set({
-        sentTrackingNos: union(
-          leased.sentTrackingNos,
-          trackings.map((tracking) => tracking.trackingNo),
-        ),
         // In any other status the order keeps its lease, and the next fetch records that status.
         ...(isComplete === isCompleted && { writeBackDueAt: null }),
         ...(isCompleted && { skipReason: 'shipped' }),
@@ -93,8 +101,8 @@ async function writeBackOrder(
 /** Sends tracking notes and completions. Each failed order is retried with its own exponential backoff. */
 export async function writeBackOrders(context: ServerContext, connection: ConnectionRow): Promise<void> {
   const writeBacks = await getOrderWriteBacks(context.db, connection.id);
-  for (const writeBack of writeBacks) {
-    const problem = await writeBackOrder(context, connection, writeBack);
+  for (const { sourceId } of writeBacks) {
+    const problem = await writeBackOrder(context, connection, sourceId);
     // An HTTP error can concern one order. Any other failure would recur for the rest.
     if (problem && problem.data?.code !== 'http_error') break;
   }

@@ -10,7 +10,7 @@ import type { NewOrderLine } from '@/server/modules/orders/creation';
 import { getItemHash, type SourceLine } from './sourceContent';
 import { skuMappings } from './tables';
 
-interface ProductMatch {
+export interface ProductMatch {
   productId: string;
   productPrice: string;
   quantityMultiplier: number;

@@ -16,7 +16,7 @@ import { fetchOrders, importFileOrders, matchFetchableConnections } from './impo
 import { writeBackStockJob } from './jobTypes';
 import { getOrderWriteBacks } from './orderWriteBack';
 import { readUploadedFile } from './sources';
-import { fetchShopItems, getStockChanges } from './stockWriteBack';
+import { fetchShopStock, getStockChanges } from './stockWriteBack';
 import { connections, type ConnectionRow } from './tables';
 
 /** Fetches the connections' orders, then queues the stock write-back of those that have it enabled. */
@@ -78,7 +78,7 @@ export async function previewWriteBack(
   const stockChanges = await getStockChanges(
     context.db,
     connection,
-    await fetchShopItems(context, connection),
+    await fetchShopStock(context, connection),
   );
   const orders = await getOrderWriteBacks(context.db, connection.id);
   return {

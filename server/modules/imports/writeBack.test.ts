@@ -102,3 +102,33 @@ test('the stock sent is available less the lines of new orders, in packs, and on
   await waitUntil(() => items[0].stockQty !== 99);
   expect(items.map((item) => item.stockQty)).toEqual([14, 3, 99, 99]);
 });
+
+test('the units of an order on hold stay off sale, and count once when it was imported earlier', async () => {
+  const { shop, path, product, shopOrder, fetchOrders } = await createShopWithOrder();
+  shop.addProduct({ name: 'Mug', variations: [{ option: 'Blue', sku: product.sku, stockQty: 99 }] });
+  const onHoldOrder = shop.addOrder({ status: 'on-hold', lines: [{ sku: product.sku, qty: 5 }] });
+  shop.addOrder({ status: 'pending', lines: [{ sku: product.sku, qty: 1 }] });
+  shop.updateOrder(shopOrder.id, { status: 'on-hold' });
+  const previewQty = async () => (await manager.post(`${path}/write-back-preview`)).stockChanges[0].qty;
+  expect(await previewQty()).toBe(13);
+
+  shop.updateOrder(onHoldOrder.id, { status: 'processing' });
+  await fetchOrders();
+  expect(await previewQty()).toBe(13);
+});
+
+test('a job sends nothing for an order that was restocked after the job listed it', async () => {
+  const { shopOrder, order, runWriteBack } = await createShopWithOrder();
+  const { boxes } = await advanceOrder(company, order, 'dispatched');
+  const lockClient = await pool.connect();
+  onTestFinished(() => lockClient.release(true));
+  await lockClient.query('begin; select from source_orders for update');
+  const writeBack = runWriteBack();
+  const blockedQuery = 'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))';
+  await waitUntil(async () => (await pool.query(blockedQuery, [lockClient.processID])).rowCount);
+
+  await manager.post(`/orders/${order.id}/restock`, { boxMarks: boxes.map((box) => box.mark) });
+  await lockClient.query('rollback');
+  await writeBack;
+  expect([shopOrder.status, shopOrder.notes]).toEqual(['processing', []]);
+});
