@@ -9,20 +9,20 @@ function pollStopNames({ manager }, { id }) {
   return expect.poll(async () => getStopNames(await manager.get(`/routes/${id}`)));
 }
 
-async function dragStop(page, fromSeq: number, toSeq: number) {
-  const handle = page.getByTestId(`planned-stop-${fromSeq}`).getByTestId('stop-handle');
-  await handle.hover();
-  const { x, y, width, height } = await page
-    .getByTestId(`planned-stop-${toSeq}`)
-    .getByTestId('stop-handle')
-    .boundingBox();
-  await page.mouse.down();
-  // The drag starts on an animation frame, so the pointer keeps moving until the other stop has made room.
+/** The list ignores a press until it has measured its rows, so the gesture is retried. */
+async function dragFirstStopDown(page) {
+  const secondStop = page.getByTestId('planned-stop-2');
   await expect(async () => {
-    await page.mouse.move(x + width / 2, y + height / 2, { steps: 15 });
-    await page.mouse.move(x + width / 2, y + height, { steps: 5 });
-    expect((await page.getByTestId(`planned-stop-${toSeq}`).boundingBox()).y).toBeLessThan(y - height / 2);
-  }).toPass();
+    await page.mouse.up();
+    await page.getByTestId('planned-stop-1').getByTestId('stop-handle').hover();
+    const { x, y, height } = await secondStop.boundingBox();
+    await page.mouse.down();
+    await expect(async () => {
+      await page.mouse.move(x + 30, y + height * 0.4, { steps: 10 });
+      await page.mouse.move(x + 30, y + height * 0.6, { steps: 5 });
+      expect((await secondStop.boundingBox()).y).toBeLessThan(y - height / 2);
+    }).toPass({ timeout: 10_000 });
+  }).toPass({ timeout: 35_000 });
   await page.mouse.up();
 }
 
@@ -68,7 +68,7 @@ test('a manager builds a route on a phone, reorders, optimises, undoes and publi
   const [route] = (await company.manager.get('/routes')).items;
   await expect(page.getByTestId('planned-stop-4')).toContainText('Dev');
 
-  await dragStop(page, 1, 2);
+  await dragFirstStopDown(page);
   await pollStopNames(company, route).toEqual(['Ben', 'Ada', 'Cleo', 'Dev']);
   await expandStop(page, 'Cleo');
   await getButton(page, 'Move up').click();

@@ -130,6 +130,8 @@ export function StopList({
         rowGap={spacing.sm}
         overDrag="vertical"
         dragActivationDelay={0}
+        // By default, a drag that moves 5 points before the next frame is cancelled.
+        dragActivationFailOffset={Infinity}
         activeItemScale={1.02}
         inactiveItemOpacity={0.7}
         enableActiveItemSnap={false}
