@@ -52,10 +52,11 @@ export function useQueuedCheckIns(): ReadonlyMap<string, CheckInReturn> {
 export function useCheckInReturn(): (
   customerReturn: CustomerReturn,
   checkIn: CheckInReturn,
+  draft?: { key: string },
 ) => Promise<boolean> {
   const enqueueCheckIn = useOutboxCommand(returnCommands.checkInReturn);
-  return async ({ id, number }, body) => {
-    const options = { title: `Check-in of return ${number}`, link: `/return/${id}` };
+  return async ({ id, number }, body, draft) => {
+    const options = { title: `Check-in of return ${number}`, link: `/return/${id}`, draft };
     return (await enqueueCheckIn({ params: { id }, body }, options)) !== null;
   };
 }

@@ -32,7 +32,7 @@ const CustomerRow = memo(function CustomerRow({
       isCard
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={compact([phone, email, street]).slice(0, 2).join('\n')}
+      subtitle={compact([phone, email, street]).slice(0, 2)}
       isSelected={isSelected}
       onPress={() => onSelect(customer)}
     />

@@ -49,14 +49,7 @@ export function CustomerScreen({ id, isPane }: { id: string; isPane?: boolean })
     <ScreenLayout
       {...layoutProps}
       isScrollable={false}
-      actions={
-        <IconButton
-          variant="secondary"
-          icon="edit"
-          label="Edit customer"
-          onPress={() => setIsEditing(true)}
-        />
-      }
+      actions={<IconButton icon="edit" label="Edit customer" onPress={() => setIsEditing(true)} />}
       footer={
         <ActionBar>
           <Button label="New order" icon="add" onPress={() => router.push(`/order/new?customerId=${id}`)} />

@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { LastUpdated, PagedList } from '@/components/core';
+import { PagedList } from '@/components/core';
 import { statuses } from '@/constants';
 import type { InventoryFilters, InventoryItem } from '@/domain/inventory/schemas';
 import { applyChangesToItem } from '@/domain/inventory/stockChanges';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLocations } from '@/hooks/useLocations';
 import { usePendingStockChanges } from '@/hooks/usePendingStockChanges';
 import { useInventoryList } from '@/hooks/useProducts';
@@ -36,7 +35,6 @@ export function InventoryList({
   const query = useInventoryList({ ...filters, search });
   const changesByProductId = usePendingStockChanges();
   const locations = useLocations().data ?? [];
-  const isStale = !useIsOnline() && query.dataUpdatedAt > 0;
 
   function getLowStockLabel({ lowStockLocationIds }: InventoryItem): string | null {
     if (lowStockLocationIds.length === 0 || filters.isArchived) return null;
@@ -62,19 +60,6 @@ export function InventoryList({
   }
 
   return (
-    <PagedList
-      query={query}
-      getItemKey={getItemKey}
-      renderItem={renderItem}
-      empty={empty}
-      header={
-        (header || isStale) && (
-          <>
-            {header}
-            {isStale && <LastUpdated at={query.dataUpdatedAt} />}
-          </>
-        )
-      }
-    />
+    <PagedList query={query} getItemKey={getItemKey} renderItem={renderItem} empty={empty} header={header} />
   );
 }

@@ -143,8 +143,8 @@ export function InventoryScreen(): ReactNode {
       detail={selectedId && <ProductScreen key={selectedId} id={selectedId} locationId={locationId} isPane />}
       placeholder={{
         icon: 'inventory-2',
-        title: 'No product selected',
-        message: 'Choose or scan a product to see its stock and history.',
+        title: 'Choose a product',
+        message: 'Or scan its barcode to see its stock and history.',
       }}
     />
   );

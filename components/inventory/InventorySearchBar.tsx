@@ -3,11 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { IconButton, SearchBar, Sheet } from '@/components/core';
 import { ScannerViewfinder, type ScanResult } from '@/components/scanner';
 import type { Scan } from '@/domain/barcodes/scan';
-import { useHardwareScanHandler } from '@/hooks/inventory/useHardwareScanHandler';
+import { useToastScanner } from '@/hooks/scanner/useToastScanner';
 import { showErrorToast } from '@/lib/showErrorToast';
 import { lookUpProduct } from '@/store/productLookup';
 
-import { createUnknownCodeResult } from './scanResults';
+import { createUnknownCodeResult } from '@/lib/scanner/scanResults';
 import { UnknownCodeSheet } from './UnknownCodeSheet';
 
 interface InventorySearchBarProps {
@@ -28,7 +28,7 @@ export function InventorySearchBar({
   async function handleScan(scan: Scan): Promise<ScanResult> {
     const match = await lookUpProduct(scan);
     if (!match) {
-      return createUnknownCodeResult(() => {
+      return createUnknownCodeResult(scan, () => {
         setIsCameraOpen(false);
         setUnknownCode(scan.text);
       });
@@ -38,7 +38,7 @@ export function InventorySearchBar({
     return { outcome: 'match', message: match.product.name };
   }
 
-  useHardwareScanHandler(handleScan);
+  useToastScanner(handleScan);
 
   return (
     <>

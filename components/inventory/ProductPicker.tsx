@@ -1,17 +1,15 @@
 import { useState, type ReactNode } from 'react';
 
 import { EmptyState, SearchBar, Sheet } from '@/components/core';
-import { CameraToggleButton, ScannerViewfinder, type ScanResult } from '@/components/scanner';
-import type { Scan } from '@/domain/barcodes/scan';
+import { CameraToggleButton, ScannerViewfinder } from '@/components/scanner';
 import type { InventoryItem } from '@/domain/inventory/schemas';
 import { summarizeProduct } from '@/domain/inventory/stockChanges';
-import { useHardwareScanner } from '@/hooks/scanner/useHardwareScanner';
+import { useToastScanner } from '@/hooks/scanner/useToastScanner';
 import { useResponsive } from '@/hooks/useResponsive';
 import { showErrorToast } from '@/lib/showErrorToast';
-import { lookUpProduct } from '@/store/productLookup';
 
+import { createActiveProductHandler } from './activeProductScans';
 import { InventoryList } from './InventoryList';
-import { UNKNOWN_CODE_RESULT } from './scanResults';
 
 interface ProductPickerProps {
   isOpen: boolean;
@@ -19,7 +17,8 @@ interface ProductPickerProps {
   subtitle?: string;
   /** Shows the stock of this location instead of the sum of all. */
   locationId?: string | null;
-  /** `qty` is the scanned barcode's pack quantity, or 1 for a product chosen from the list. */
+  defaultQty?: number;
+  /** `qty` is the scanned barcode's pack quantity, or `defaultQty` for a product chosen from the list. */
   onSelect: (item: InventoryItem, qty: number) => void;
   /** Also called after a choice, unless `isKeptOpen`. */
   onClose: () => void;
@@ -30,6 +29,7 @@ function OpenProductPicker({
   title = 'Choose a product',
   subtitle,
   locationId,
+  defaultQty = 1,
   isKeptOpen,
   onSelect,
   onClose,
@@ -38,26 +38,20 @@ function OpenProductPicker({
   const [search, setSearch] = useState('');
   const [isCameraOpen, setIsCameraOpen] = useState(false);
 
-  function selectItem(item: InventoryItem, qty = 1): void {
+  function selectItem(item: InventoryItem, qty = defaultQty): void {
     if (!isKeptOpen) onClose();
     onSelect(item, qty);
   }
 
-  async function handleScan(scan: Scan): Promise<ScanResult> {
-    const match = await lookUpProduct(scan);
-    if (!match) return UNKNOWN_CODE_RESULT;
-    const { product, qty } = match;
-    if (product.archivedAt) return { outcome: 'mismatch', message: `${product.name} is archived` };
-    selectItem(summarizeProduct(product, locationId), qty);
-    return { outcome: 'match', message: product.name };
-  }
+  const handleScan = createActiveProductHandler((product, qty) =>
+    selectItem(summarizeProduct(product, locationId), qty),
+  );
 
   /** A whole SKU or barcode chooses its product. Any other text remains as the search. */
   function submitCode(text: string): void {
-    setSearch(text);
     if (text !== '') handleScan({ text }).catch(showErrorToast);
   }
-  useHardwareScanner((scan) => submitCode(scan.text));
+  useToastScanner(handleScan);
 
   return (
     <Sheet

@@ -7,7 +7,7 @@ import type { Product } from '@/domain/inventory/schemas';
 import { usePermission } from '@/hooks/useSession';
 
 import { LinkBarcodeSheet } from './LinkBarcodeSheet';
-import { UNKNOWN_CODE_RESULT } from './scanResults';
+import { UNKNOWN_CODE_RESULT } from '@/lib/scanner/scanResults';
 
 interface UnknownCodeSheetProps {
   code: string;

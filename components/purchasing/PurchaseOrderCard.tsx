@@ -42,17 +42,19 @@ export const PurchaseOrderCard = memo(function PurchaseOrderCard({
       onPress={() => onSelect(order.id)}
       style={isOverdue && !isSelected && styles.overdue}
     >
-      <Row align="start" gap="md">
-        <Stack gap="xs" isFlexible>
-          <Text variant="titleMedium">{order.supplier}</Text>
-          <Text color="muted" isTabular>
-            {`${order.number} · ${isLocationShown ? order.locationName : formatCount(order.lineCount, 'product')}`}
-          </Text>
-        </Stack>
-        <Stack gap="xs" align="end">
-          <PurchaseOrderChips order={order} />
-        </Stack>
-      </Row>
+      <Stack gap="xs">
+        <Row align="start" gap="md">
+          <Stack isFlexible>
+            <Text variant="titleMedium">{order.supplier}</Text>
+          </Stack>
+          <Stack gap="xs" align="end">
+            <PurchaseOrderChips order={order} />
+          </Stack>
+        </Row>
+        <Text color="muted" isTabular>
+          {`${order.number} · ${isLocationShown ? order.locationName : formatCount(order.lineCount, 'product')}`}
+        </Text>
+      </Stack>
       <DeliveryProgress order={order} today={today} />
       {draftUnitCount > 0 && (
         <Row>

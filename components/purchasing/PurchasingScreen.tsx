@@ -8,7 +8,6 @@ import {
   ChipRow,
   EmptyState,
   FilterChip,
-  LastUpdated,
   PagedList,
   SearchBar,
   SplitView,
@@ -18,7 +17,6 @@ import { ScreenLayout } from '@/components/shell';
 import { AWAITED_STATUSES } from '@/domain/purchasing/purchaseOrders';
 import type { PurchaseOrderListQuery } from '@/domain/purchasing/requests';
 import { useBusinessClock } from '@/hooks/useBusinessClock';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePurchaseOrders } from '@/hooks/usePurchaseOrders';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
 import { formatEnumLabel } from '@/lib/format';
@@ -48,7 +46,6 @@ export function PurchasingScreen(): ReactNode {
   const query = usePurchaseOrders({ ...filtersByView[view], search, locationId });
   const { selectedId, selectItem } = useSplitSelection(getDetailHref);
   const { today } = useBusinessClock();
-  const isOnline = useIsOnline();
 
   function renderEmptyState(): ReactElement {
     if (!search && !locationId) {
@@ -94,7 +91,12 @@ export function PurchasingScreen(): ReactNode {
             label="Reorder"
             onPress={() => router.push({ pathname: '/reorder', params: locationId ? { locationId } : {} })}
           />
-          <Button label="New order" icon="add" onPress={() => router.push('/purchase-order/new')} />
+          <Button
+            label="New order"
+            icon="add"
+            variant={selectedId ? 'secondary' : 'primary'}
+            onPress={() => router.push('/purchase-order/new')}
+          />
         </ActionBar>
       }
     >
@@ -111,24 +113,18 @@ export function PurchasingScreen(): ReactNode {
           />
         )}
         header={
-          <>
-            <ChipRow>
-              {viewSchema.options.map((option) => (
-                <FilterChip
-                  key={option}
-                  role="radio"
-                  label={formatEnumLabel(option)}
-                  isSelected={option === view}
-                  onPress={() => router.setParams({ view: option })}
-                />
-              ))}
-              <LocationFilterChip
-                value={locationId}
-                onChange={(id) => router.setParams({ locationId: id })}
+          <ChipRow>
+            {viewSchema.options.map((option) => (
+              <FilterChip
+                key={option}
+                role="radio"
+                label={formatEnumLabel(option)}
+                isSelected={option === view}
+                onPress={() => router.setParams({ view: option })}
               />
-            </ChipRow>
-            {!isOnline && query.data && <LastUpdated at={query.dataUpdatedAt} />}
-          </>
+            ))}
+            <LocationFilterChip value={locationId} onChange={(id) => router.setParams({ locationId: id })} />
+          </ChipRow>
         }
         empty={renderEmptyState()}
       />

@@ -97,13 +97,13 @@ export function ReturnsScreen(): ReactNode {
       actions={<ActionMenu actions={[exportAction]} />}
       toolbar={
         <>
+          <SegmentedControl label="Status" options={views} value={view.value} onChange={setView} />
           <SearchBar
             label="Search returns"
             placeholder="Return, order or customer"
             value={search}
             onChange={setSearch}
           />
-          <SegmentedControl label="Status" options={views} value={view.value} onChange={setView} />
         </>
       }
       footer={

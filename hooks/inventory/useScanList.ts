@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 
+import type { ProductMatch } from '@/domain/barcodes/productMatcher';
 import type { Scan } from '@/domain/barcodes/scan';
+import { MAX_QTY } from '@/domain/common/schemas';
 import type { ProductReference } from '@/domain/inventory/schemas';
 import { useDraft, type Draft } from '@/hooks/useDraft';
 import {
@@ -8,12 +10,15 @@ import {
   createCodeSubject,
   createProductSubject,
   EMPTY_SCAN_LIST,
+  findLine,
   removeLine,
   scanListSchema,
   setLineQty,
   updateLine,
   type ScanList,
 } from '@/lib/inventory/scanList';
+import { createAddedResult, createInvalidQtyResult } from '@/lib/scanner/scanResults';
+import type { ScanResult } from '@/lib/scanner/types';
 import { serverClock } from '@/store/serverClock';
 
 export interface ScanListActions {
@@ -28,6 +33,8 @@ export interface ScanListDraft extends Draft<ScanList> {
   /** Keeps its identity between scans, so that unchanged rows do not render. */
   actions: ScanListActions;
   hasInput: boolean;
+  /** Adds a scan's units to its product's line, up to `maxQty`, and describes the result. */
+  addScan: (match: ProductMatch<ProductReference>, maxQty?: number) => ScanResult;
 }
 
 function getCorrectedTime(): string {
@@ -48,5 +55,20 @@ export function useScanList(draftKey: string, initialList = EMPTY_SCAN_LIST): Sc
     }),
     [update],
   );
-  return { ...draft, actions, hasInput: draft.value !== initialList && draft.value.lines.length > 0 };
+  function addScan({ product, qty }: ProductMatch<ProductReference>, maxQty?: number): ScanResult {
+    const line = findLine(draft.getValue(), product.id);
+    const lineQty = (line?.qty ?? 0) + qty;
+    if (line?.hasInvalidQty || lineQty > MAX_QTY) return createInvalidQtyResult(product.name);
+    if (lineQty > (maxQty ?? MAX_QTY))
+      return { outcome: 'mismatch', message: `Not counted: more ${product.name} than expected` };
+    actions.addProduct(product, qty);
+    return createAddedResult(product.name, qty, lineQty, maxQty);
+  }
+
+  return {
+    ...draft,
+    actions,
+    addScan,
+    hasInput: draft.value !== initialList && draft.value.lines.length > 0,
+  };
 }

@@ -8,10 +8,10 @@ import type { Scan } from '@/domain/barcodes/scan';
 import { MAX_QTY } from '@/domain/common/schemas';
 import type { Product } from '@/domain/inventory/schemas';
 import { getAllLines, getOutstandingQty } from '@/domain/purchasing/purchaseOrders';
-import { getExcessQty } from '@/domain/purchasing/receipts';
 import type { PurchaseOrderLine, ReceivingOrder } from '@/domain/purchasing/schemas';
-import { formatCount, formatNumber } from '@/lib/format';
+import { formatCount } from '@/lib/format';
 import { addScannedQty, getLastScannedLineId, undoAddition } from '@/lib/purchasing/receiptDraft';
+import { createAddedResult, createInvalidQtyResult, UNKNOWN_CODE_RESULT } from '@/lib/scanner/scanResults';
 import type { ScanHandler, ScanResult } from '@/lib/scanner/types';
 import { cacheLineBarcodes } from '@/store/commands/purchasing';
 import { lookUpProduct } from '@/store/productLookup';
@@ -48,17 +48,9 @@ export function useReceiptScanner(
     const previousQty = getReceiptDraft(order.id).qtyByLineId[line.id];
     const qty = (previousQty ?? 0) + addedQty;
     onLineChange(line.id);
-    if (previousQty === null || qty > MAX_QTY) {
-      return { outcome: 'mismatch', message: `Not counted. Check the quantity of ${line.name}.` };
-    }
+    if (previousQty === null || qty > MAX_QTY) return createInvalidQtyResult(line.name);
     updateReceiptDraft(order.id, (draft) => addScannedQty(draft, line.id, addedQty));
-    const progress = `${formatNumber(qty)} of ${formatNumber(getOutstandingQty(line))}`;
-    const warning = getExcessQty(line, qty) > 0 ? ', more than ordered' : '';
-    return {
-      outcome: 'match',
-      title: `+${formatNumber(addedQty)} · ${progress}${warning}`,
-      message: line.name,
-    };
+    return createAddedResult(line.name, addedQty, qty, getOutstandingQty(line));
   }
 
   /** For a code that the cached lines lack. */
@@ -83,8 +75,7 @@ export function useReceiptScanner(
     }
     if (match) return countProduct(match.product, match.qty);
     return {
-      outcome: 'mismatch',
-      message: 'No product has this code',
+      ...UNKNOWN_CODE_RESULT,
       action: { label: 'Link barcode', onPress: () => setScanToLink(scan) },
     };
   }

@@ -19,6 +19,8 @@ export interface CompletedReceipt {
 
 interface ReceiptSubmission {
   completeReceipt: (confirmOverReceipt?: true) => Promise<void>;
+  /** The draft is about to be cleared, so a scan added to it now would be lost. */
+  isSaving: boolean;
   /** Names the excess while the user is asked to confirm it. */
   overReceiptMessage: string | null;
   cancelOverReceipt: () => void;
@@ -29,6 +31,7 @@ interface ReceiptSubmission {
 export function useReceiptSubmission(order: ReceivingOrder, onCompleted: () => void): ReceiptSubmission {
   const enqueueReceipt = useOutboxCommand(purchasingCommands.createReceipt);
   const [overReceiptMessage, setOverReceiptMessage] = useState<string | null>(null);
+  const [isSaving, setIsSaving] = useState(false);
   const [completedReceipt, setCompletedReceipt] = useState<CompletedReceipt | null>(null);
 
   async function completeReceipt(confirmOverReceipt?: true): Promise<void> {
@@ -42,6 +45,7 @@ export function useReceiptSubmission(order: ReceivingOrder, onCompleted: () => v
     if (violation)
       return showToast({ type: 'error', title: 'Receipt not saved', message: getProblemMessage(violation) });
 
+    setIsSaving(true);
     const item = await enqueueReceipt(
       { body },
       {
@@ -50,6 +54,7 @@ export function useReceiptSubmission(order: ReceivingOrder, onCompleted: () => v
         draft: { key: getReceiptDraftKey(order.id) },
       },
     );
+    setIsSaving(false);
     if (!item) return;
     setCompletedReceipt({ outboxItemId: item.id, unitCount, locationId });
     onCompleted();
@@ -57,6 +62,7 @@ export function useReceiptSubmission(order: ReceivingOrder, onCompleted: () => v
 
   return {
     completeReceipt,
+    isSaving,
     overReceiptMessage,
     cancelOverReceipt: () => setOverReceiptMessage(null),
     completedReceipt,

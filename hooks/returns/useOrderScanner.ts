@@ -3,7 +3,7 @@ import type { Scan } from '@/domain/barcodes/scan';
 import type { ScanResult } from '@/lib/scanner/types';
 
 import { lookUpScan } from '../scans/useScanResolver';
-import { useToastScanner } from './useToastScanner';
+import { useToastScanner } from '../scanner/useToastScanner';
 
 interface OrderScannerOptions {
   onOrderFound: (orderId: string) => void;

@@ -1,11 +1,34 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type RefObject } from 'react';
+import { z } from 'zod';
 
 import { convertEntriesToLines, type ReturnEntry, type ReturnEntryValues } from '@/domain/returns/entries';
 import { validateReturnQty } from '@/domain/returns/rules';
-import type { ReturnLineInput } from '@/domain/returns/schemas';
+import { returnConditionSchema, type ReturnLineInput } from '@/domain/returns/schemas';
 import { formatNumber } from '@/lib/format';
 import { getProblemMessage } from '@/lib/messages';
+
+import type { Draft } from '../useDraft';
+
+/** JSON stores the NaN of an invalid quantity as null. */
+const storedQtySchema = z
+  .int()
+  .or(z.null().transform(() => NaN))
+  .optional();
+
+export const entryChangesSchema = z.record(
+  z.string(),
+  z.object({
+    qty: storedQtySchema,
+    damagedQty: storedQtySchema,
+    condition: returnConditionSchema.or(z.literal('mixed')).optional(),
+  }),
+);
+
+/** By product id. */
+type EntryChanges = z.infer<typeof entryChangesSchema>;
+
+export const NO_ENTRY_CHANGES: EntryChanges = {};
 
 export interface ValidatedEntry extends ReturnEntry {
   qtyError?: string;
@@ -34,14 +57,12 @@ function getDamagedQtyError({ qty, condition, damagedQty }: ReturnEntry): string
   return `Only ${formatNumber(qty)} came back`;
 }
 
-/** Holds the user's changes on top of `baseEntries`, whose limits follow the server. */
+/** Applies the user's changes on top of `baseEntries`, whose limits follow the server. */
 export function useReturnEntries(
   baseEntries: readonly ReturnEntry[],
+  { value: changesByProductId, update: updateChanges }: Pick<Draft<EntryChanges>, 'value' | 'update'>,
   listRef: EntryListRef,
 ): ReturnEntryEditor {
-  const [changesByProductId, setChangesByProductId] = useState<Record<string, Partial<ReturnEntryValues>>>(
-    {},
-  );
   const [isSubmitAttempted, setIsSubmitAttempted] = useState(false);
 
   const entries = useMemo(
@@ -54,11 +75,11 @@ export function useReturnEntries(
   );
   const updateEntry = useCallback<ReturnEntryEditor['updateEntry']>(
     (productId, changes) =>
-      setChangesByProductId((current) => ({
+      updateChanges((current) => ({
         ...current,
         [productId]: { ...current[productId], ...changes },
       })),
-    [],
+    [updateChanges],
   );
 
   const isEmpty = entries.every((entry) => entry.qty === 0);

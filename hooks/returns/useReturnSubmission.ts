@@ -1,41 +1,20 @@
-import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import type { z } from 'zod';
 
-import { createTextSchema, idSchema } from '@/domain/common/schemas';
+import { idSchema } from '@/domain/common/schemas';
 import type { CustomerReturn, ReturnLineInput } from '@/domain/returns/schemas';
 import { getErrorMessage } from '@/lib/messages';
 import { showToast } from '@/lib/toast';
+import { formatReason, reasonFormSchema } from '@/lib/validation/reasonForm';
 
 import { useDefaultLocation } from '../useDefaultLocation';
 import { useCheckInReturn, useCreateReturn } from '../useReturns';
 import { useZodForm } from '../useZodForm';
 
-const OTHER_REASON = 'Other';
-export const RETURN_REASONS = [
-  'Changed their mind',
-  'Faulty',
-  'Damaged in transit',
-  'Wrong item sent',
-  OTHER_REASON,
-];
+const formSchema = reasonFormSchema.safeExtend({ locationId: idSchema });
 
-/** Leaves room for the chosen reason within the limit of `reasonSchema`. */
-const MAX_DETAILS_LENGTH = 450;
-
-const reasonFormSchema = z
-  .object({
-    reason: z.enum(RETURN_REASONS),
-    details: createTextSchema(MAX_DETAILS_LENGTH),
-    locationId: idSchema,
-  })
-  .refine(({ reason, details }) => reason !== OTHER_REASON || details !== '', {
-    path: ['details'],
-    params: { code: 'required' },
-  });
-type ReasonFormValues = z.infer<typeof reasonFormSchema>;
-
+type ReasonFormValues = z.infer<typeof formSchema>;
 type SubmitAction = 'save' | 'check_in';
 
 export interface ReturnSubmission {
@@ -47,7 +26,8 @@ export interface ReturnSubmission {
 }
 
 export function useReturnSubmission(orderId: string, lines: ReturnLineInput[]): ReturnSubmission {
-  const form = useZodForm(reasonFormSchema, {
+  const form = useZodForm(formSchema, {
+    reason: '',
     details: '',
     locationId: useDefaultLocation().defaultLocationId ?? '',
   });
@@ -57,9 +37,8 @@ export function useReturnSubmission(orderId: string, lines: ReturnLineInput[]): 
   const [savedReturn, setSavedReturn] = useState<CustomerReturn | null>(null);
 
   async function saveReturn(action: SubmitAction, values: ReasonFormValues): Promise<void> {
-    const reason = compact([values.reason !== OTHER_REASON && values.reason, values.details]).join(': ');
     const customerReturn = await createReturn.submit(
-      { body: { orderId, reason, lines } },
+      { body: { orderId, reason: formatReason(values), lines } },
       { onError: (error) => form.setError('root', { message: getErrorMessage(error) }) },
     );
     if (!customerReturn) return;

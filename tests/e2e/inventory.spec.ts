@@ -1,11 +1,8 @@
-import { readFile } from 'node:fs/promises';
-
 import { createTestStore, TEST_IMAGE } from '@/tests/helpers/inventory';
-import { extractPdfPageTexts } from '@/tests/helpers/pdf';
 import { createTestOrder, createTestProduct } from '@/tests/helpers/records';
 
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
-import { MUG } from './inventorySteps';
+import { MUG, printPdf } from './inventorySteps';
 import { getScreenHeading } from './sessionSteps';
 import { chooseMenuAction, getButton, getField, getSection } from './steps';
 
@@ -105,11 +102,7 @@ test('the office creates, edits, photographs, labels, archives and restores a pr
 
   await chooseMenuAction(page, 'Product actions', 'Print barcodes');
   await getField(page, 'Labels').fill('3');
-  // Without a PDF viewer, printing downloads the file.
-  await page.evaluate(() => void Object.defineProperty(navigator, 'pdfViewerEnabled', { value: false }));
-  const downloadPromise = page.waitForEvent('download');
-  await getButton(page, 'Print').click();
-  const pageTexts = await extractPdfPageTexts(await readFile(await (await downloadPromise).path()));
+  const pageTexts = await printPdf(page, 'Print');
   expect(pageTexts).toEqual(Array(3).fill(expect.stringContaining(MUG.barcode)));
   await getButton(page, 'Close').click();
 

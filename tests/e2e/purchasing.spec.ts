@@ -1,5 +1,6 @@
 import { createReceiptBody, createTestPurchaseOrder } from '@/tests/helpers/purchasing';
 import { createTestProduct, getStockLevel } from '@/tests/helpers/records';
+import { sendHardwareScan } from '@/tests/helpers/scanner';
 
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
 import { getScreenHeading } from './sessionSteps';
@@ -11,7 +12,7 @@ test('the office creates a purchase order, and edits it while a colleague does',
   company,
   openApp,
 }) => {
-  await createTestProduct(company, MUG);
+  const { sku } = await createTestProduct(company, MUG);
   const page = await openApp(company.office, '/more');
   await page.getByRole('button', { name: 'Purchasing' }).click();
   await expect(page.getByText('No open purchase orders')).toBeVisible();
@@ -26,7 +27,8 @@ test('the office creates a purchase order, and edits it while a colleague does',
     await expect(line.getByRole('alert')).toHaveText('Enter a whole number from 1 to 1,000,000');
   }
   await expect(page.getByRole('textbox', { name: 'Supplier' })).toHaveValue(MUG.supplier);
-  await quantity.fill('24');
+  await quantity.fill('23');
+  await sendHardwareScan(page, sku);
   await expect(page.getByText(/1 product · .*88\.80/)).toBeVisible();
   await getButton(page, 'Create purchase order').click();
   await expect(getScreenHeading(page, 'PO-1001')).toBeVisible();

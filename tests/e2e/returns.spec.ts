@@ -175,3 +175,22 @@ test('on a desktop, a scanned label selects its open return, which can be cancel
   await clickButton(page, 'Start a return');
   await expect(page.getByText('of 2', { exact: true })).toBeVisible();
 });
+
+test('check-in corrections survive selecting another return and a restart', async ({ company, openApp }) => {
+  const order = await createReturnableOrder(company, [{ name: 'Mug', qty: 5 }]);
+  for (const qty of [3, 2]) await createTestReturn(company, order, [qty]);
+  const page = await openApp(company.warehouse, '/returns', { viewport: DESKTOP_VIEWPORT });
+  await clickButton(page, /^RT-1001/);
+  await page.getByRole('radio', { name: 'Some damaged' }).click();
+  await clickButton(page, /^RT-1002/);
+  await expect(getQtyField(page, 'Mug')).toHaveValue('2');
+  await getQtyField(page, 'Mug').fill('1');
+  await clickButton(page, 'Reset');
+  await expect(getQtyField(page, 'Mug')).toHaveValue('2');
+
+  await page.reload();
+  await clickButton(page, /^RT-1001/);
+  await expect(page.getByText('2 back into stock, 1 damaged')).toBeVisible();
+  await clickButton(page, 'Check in');
+  await expect.poll(() => getOnHand(company, order)).toBe(12);
+});

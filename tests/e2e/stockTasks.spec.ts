@@ -3,7 +3,7 @@ import { advanceOrder, createTestOrder, createTestProduct, getStockLevel } from 
 import { enterCode, sendHardwareScan } from '@/tests/helpers/scanner';
 
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
-import { MUG } from './inventorySteps';
+import { MUG, printPdf } from './inventorySteps';
 import { getScreenHeading, getSyncBadge } from './sessionSteps';
 import { chooseMenuAction, getButton, getField, getSection } from './steps';
 
@@ -134,7 +134,7 @@ test('a transfer is sent, received in part offline, and cancelled for the rest',
   const store = await createTestStore(company);
   const mug = await createTestProduct(company, { ...MUG, onHand: 20, locationId: store.id });
   const senderPage = await openApp(company.manager, '/transfers', { viewport: DESKTOP_VIEWPORT });
-  await getButton(senderPage, 'Send stock').click();
+  await getButton(senderPage, 'New transfer').click();
   await enterCode(senderPage, MUG.barcode);
   await getField(senderPage, `Quantity of ${MUG.name}`).fill('5');
   await expect(getSection(senderPage, MUG.name)).toContainText('None available');
@@ -169,4 +169,78 @@ test('a transfer is sent, received in part offline, and cancelled for the rest',
   await getButton(senderPage.getByRole('dialog', { name: 'Cancel TR-1001?' }), 'Cancel transfer').click();
   await expect(senderPage.getByText('3 sent back')).toBeVisible();
   expect(await getOnHand(company, mug, store.id)).toBe(18);
+});
+
+test('a short transfer is written off, and a manager applies the late receipt of a missing unit', async ({
+  company,
+  openApp,
+}) => {
+  const store = await createTestStore(company);
+  const mug = await createTestProduct(company, { ...MUG, onHand: 20, locationId: store.id });
+  const { id } = await company.manager.post('/transfers', {
+    fromLocationId: store.id,
+    toLocationId: company.location.id,
+    lines: [{ productId: mug.id, qty: 5 }],
+  });
+  const page = await openApp(company.warehouse, `/transfer/${id}/receive`);
+  await getButton(page, 'Receive all').click();
+  await sendHardwareScan(page, MUG.barcode);
+  await expect(page.getByTestId('scan-result')).toContainText('Not counted');
+  await getField(page, `Quantity of ${MUG.name}`).fill('3');
+  await getButton(page, 'Complete receipt').click();
+  await page.getByRole('radio', { name: 'Lost on the way' }).click();
+  await getButton(page, 'Save and write off').click();
+  await expect(page.getByText('2 lost')).toBeVisible();
+  await expect.poll(() => getOnHand(company, mug)).toBe(3);
+
+  const lateReceipt = { lines: [{ productId: mug.id, qty: 1 }] };
+  await expect(
+    company.warehouse.post(`/transfers/${id}/receive`, lateReceipt, { idempotencyKey: crypto.randomUUID() }),
+  ).rejects.toMatchObject({ status: 409 });
+  const managerPage = await openApp(company.manager, '/attention');
+  await expect(managerPage.getByText(`1 × ${MUG.name}`)).toBeVisible();
+  await getButton(managerPage, 'Apply').click();
+  await expect.poll(() => getOnHand(company, mug)).toBe(4);
+  expect(await getOnHand(company, mug, store.id)).toBe(15);
+});
+
+test('choosing a product adds nothing to a count, and a scan into a quantity field counts unless that quantity is invalid', async ({
+  company,
+  openApp,
+}) => {
+  await createTestProduct(company, MUG);
+  const page = await openApp(company.warehouse, '/stock/count');
+  const qtyField = getField(page, `Quantity of ${MUG.name}`);
+  const scanResult = page.getByTestId('scan-result');
+  await getButton(page, 'Add product').click();
+  await page.getByRole('dialog').getByRole('button', { name: MUG.name }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(qtyField).toHaveValue('0');
+
+  await qtyField.fill('7');
+  await sendHardwareScan(page, MUG.barcode);
+  await expect(scanResult).toContainText('+1 · 8 so far');
+  await getButton(page, 'Undo last scan').click();
+  await expect(scanResult).toContainText(`Scan undone: ${MUG.name}`);
+  await expect(qtyField).toHaveValue('7');
+
+  await qtyField.fill('2.5');
+  await sendHardwareScan(page, MUG.barcode);
+  await expect(scanResult).toContainText('Not counted');
+  await expect(qtyField).toHaveValue('2.5');
+
+  await sendHardwareScan(page, 'BX-1000001');
+  await expect(scanResult).toContainText('No product has this code');
+  await expect(getButton(page, 'Add this code')).toBeHidden();
+});
+
+test('the office prints labels for several products', async ({ company, openApp }) => {
+  await createTestProduct(company, MUG);
+  await createTestProduct(company, { name: 'Teapot', sku: 'POT-900' });
+  const page = await openApp(company.office, '/stock/labels');
+  for (const code of [MUG.barcode, 'POT-900']) await enterCode(page, code);
+  await getField(page, 'Quantity of Teapot').fill('2');
+  expect(await printPdf(page, 'Print 3 labels')).toEqual(
+    ['POT-900', 'POT-900', MUG.barcode].map((code) => expect.stringContaining(code)),
+  );
 });

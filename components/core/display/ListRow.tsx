@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -14,7 +15,8 @@ export interface ListRowProps extends Pick<
   'role' | 'aria-label' | 'aria-checked' | 'onLongPress' | 'testID'
 > {
   title: string;
-  subtitle?: string | null;
+  /** Each text of an array is truncated to one line. */
+  subtitle?: string | string[] | null;
   icon?: IconName;
   tone?: Tone;
   /** Replaces the icon box, for example with an Avatar. */
@@ -62,7 +64,11 @@ export function ListRow({
           <Text variant="titleMedium" weight="semiBold" style={isDisabled && styles.disabled}>
             {title}
           </Text>
-          {subtitle ? <Text color="muted">{subtitle}</Text> : null}
+          {compact([subtitle].flat()).map((text, index) => (
+            <Text key={index} color="muted" numberOfLines={Array.isArray(subtitle) ? 1 : undefined}>
+              {text}
+            </Text>
+          ))}
         </View>
         {value !== undefined && (
           <Text variant="titleSmall" color="subtle" align="right" isTabular style={styles.value}>

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { LastUpdated, QueryView } from '@/components/core';
-import { UNKNOWN_CODE_RESULT } from '@/components/inventory/scanResults';
+import { UNKNOWN_CODE_RESULT } from '@/lib/scanner/scanResults';
 import { ScreenLayout } from '@/components/shell';
-import { useHardwareScanHandler } from '@/hooks/inventory/useHardwareScanHandler';
+import { useToastScanner } from '@/hooks/scanner/useToastScanner';
 import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useIncomingStock, useProduct } from '@/hooks/useProducts';
@@ -34,7 +34,7 @@ export function ProductScreen({ id, locationId, isPane }: ProductScreenProps): R
   const isOnline = useIsOnline();
   const { data } = query;
 
-  useHardwareScanHandler(async (scan) => {
+  useToastScanner(async (scan) => {
     const match = await lookUpProduct(scan);
     if (!match) return UNKNOWN_CODE_RESULT;
     router.setParams({ id: match.product.id });

@@ -5,24 +5,23 @@ import { ScrollView, StyleSheet } from 'react-native';
 import {
   ActionBar,
   Button,
-  ConfirmDialog,
   Divider,
-  IconButton,
   Row,
   Stack,
   Text,
   VirtualList,
   type ButtonProps,
 } from '@/components/core';
-import { ScannerViewfinder, type ScanHandler } from '@/components/scanner';
+import { ScanDraftMenu, ScannerViewfinder, type ScanHandler } from '@/components/scanner';
 import { ScreenLayout } from '@/components/shell';
 import { sizes, spacing } from '@/constants';
 import type { Scan } from '@/domain/barcodes/scan';
 import type { ScanListDraft } from '@/hooks/inventory/useScanList';
 import { useResponsive } from '@/hooks/useResponsive';
-import { undoLastAddition, type ScanListLine } from '@/lib/inventory/scanList';
+import { undoLastAddition, type ScanList, type ScanListLine } from '@/lib/inventory/scanList';
+import { useSettingsStore } from '@/store/settings';
 
-import { getLineProblem } from './scanListTexts';
+import { getLineName, getLineProblem } from './scanListTexts';
 
 export interface ScanListScreenProps<Line extends ScanListLine> {
   title: string;
@@ -54,7 +53,10 @@ function getLineKey(line: ScanListLine): string {
 export function ScanListScreen<Line extends ScanListLine>(props: ScanListScreenProps<Line>): ReactNode {
   const { draft, submitButton } = props;
   const { isDesktop } = useResponsive();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const cameraSize = isDesktop ? 'full' : 'compact';
+  const isCameraHidden = useSettingsStore((settings) => settings.isReceivingCameraHidden);
+  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
+  const [lastUndo, setLastUndo] = useState<{ list: ScanList; message: string } | null>(null);
   const listRef = useRef<FlashListRef<Line>>(null);
   const hint = getLineProblem(draft.value) ?? props.disabledReason;
 
@@ -76,19 +78,21 @@ export function ScanListScreen<Line extends ScanListLine>(props: ScanListScreenP
     return props.onScan(scan);
   }
 
-  function discardDraft(): void {
-    draft.clear();
-    setIsConfirmingDiscard(false);
+  function undoLastScan(): void {
+    const list = draft.getValue();
+    const line = list.lines.find(({ key }) => key === list.additions.at(-1)?.key);
+    draft.update(undoLastAddition);
+    if (line) setLastUndo({ list: draft.getValue(), message: `Scan undone: ${getLineName(line)}` });
   }
 
   const inputs = (
     <>
       {props.fields}
       <ScannerViewfinder
-        hint={props.scanHint}
-        isPaused={props.isPaused || isConfirmingDiscard || submitButton.isLoading}
+        hint={lastUndo?.list === draft.value ? lastUndo.message : props.scanHint}
+        isPaused={props.isPaused || isConfirmingClear || submitButton.isLoading}
         onScan={handleScan}
-        size={isDesktop ? 'full' : 'compact'}
+        size={isCameraHidden ? 'hidden' : cameraSize}
         resetKey={resetCount}
       />
     </>
@@ -102,13 +106,12 @@ export function ScanListScreen<Line extends ScanListLine>(props: ScanListScreenP
       width={isDesktop ? 'wide' : 'content'}
       isScrollable={false}
       actions={
-        draft.hasInput && (
-          <IconButton
-            icon="delete-outline"
-            label="Discard list"
-            onPress={() => setIsConfirmingDiscard(true)}
-          />
-        )
+        <ScanDraftMenu
+          hasDraft={draft.hasInput}
+          isConfirmingClear={isConfirmingClear}
+          onConfirmingClearChange={setIsConfirmingClear}
+          onClear={draft.clear}
+        />
       }
       footer={
         <ActionBar hint={hint}>
@@ -117,7 +120,7 @@ export function ScanListScreen<Line extends ScanListLine>(props: ScanListScreenP
             label="Undo"
             aria-label="Undo last scan"
             isDisabled={additions.length === 0}
-            onPress={() => draft.update(undoLastAddition)}
+            onPress={undoLastScan}
           />
           <Button {...submitButton} isDisabled={Boolean(hint) || submitButton.isDisabled} />
         </ActionBar>
@@ -155,15 +158,6 @@ export function ScanListScreen<Line extends ScanListLine>(props: ScanListScreenP
           ) : null}
         </Stack>
       </Row>
-      <ConfirmDialog
-        isOpen={isConfirmingDiscard}
-        isDestructive
-        title="Discard this list?"
-        message="What you scanned will be cleared. Stock stays as it is."
-        confirmLabel="Discard"
-        onConfirm={discardDraft}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
     </ScreenLayout>
   );
 }

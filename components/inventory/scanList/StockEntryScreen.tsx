@@ -2,7 +2,7 @@ import { attemptAsync } from 'es-toolkit';
 import { useState, type ComponentType, type ReactNode } from 'react';
 
 import { ProductPicker } from '@/components/inventory/ProductPicker';
-import { createAddedResult, createUnknownCodeResult } from '@/components/inventory/scanResults';
+import { createUnknownCodeResult } from '@/lib/scanner/scanResults';
 import { UnknownCodeSheet } from '@/components/inventory/UnknownCodeSheet';
 import { LocationField } from '@/components/locations';
 import type { ScanResult } from '@/components/scanner';
@@ -72,9 +72,7 @@ export function StockEntryScreen({
       draft.actions.addCode(scan);
       return { outcome: 'match', message: 'Kept, to be matched once online' };
     }
-    if (!match) return createUnknownCodeResult(() => setUnknownScan(scan));
-    draft.actions.addProduct(match.product, match.qty);
-    return createAddedResult(match.product, match.qty);
+    return match ? draft.addScan(match) : createUnknownCodeResult(scan, () => setUnknownScan(scan));
   }
 
   function addLinkedScan(scan: Scan, product: Product, packQty: number): void {
@@ -116,6 +114,7 @@ export function StockEntryScreen({
       />
       <ProductPicker
         isOpen={isPickerOpen}
+        defaultQty={minQty}
         locationId={locationId}
         onSelect={(item, qty) => draft.actions.addProduct({ ...item, barcodes: [] }, qty)}
         onClose={() => setIsPickerOpen(false)}

@@ -1,19 +1,8 @@
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
 
 import { FormChoiceChips, FormSheet, FormTextField } from '@/components/core';
-import { createTextSchema } from '@/domain/common/schemas';
 import { useZodForm } from '@/hooks/useZodForm';
-
-const OTHER_REASON = 'Other';
-
-const reasonFormSchema = z
-  .object({ reason: z.string().min(1), note: createTextSchema(450) })
-  .refine(({ reason, note }) => reason !== OTHER_REASON || note !== '', {
-    path: ['note'],
-    params: { code: 'required' },
-  });
+import { createReasonOptions, formatReason, reasonFormSchema } from '@/lib/validation/reasonForm';
 
 interface ReasonSheetProps {
   title: string;
@@ -34,19 +23,22 @@ export function ReasonSheet({
   children,
   ...sheetProps
 }: ReasonSheetProps): ReactNode {
-  const form = useZodForm(reasonFormSchema, { reason: defaultReason, note: '' });
-  const handleSubmit = form.handleSubmit(({ reason, note }) =>
-    onSubmit(compact([reason !== OTHER_REASON && reason, note]).join(': ')),
-  );
-  const options = [...reasons, OTHER_REASON].map((reason) => ({ value: reason, label: reason }));
+  const form = useZodForm(reasonFormSchema, { reason: defaultReason, details: '' });
+  const handleSubmit = form.handleSubmit((values) => onSubmit(formatReason(values)));
+
   return (
     <FormSheet {...sheetProps} control={form.control} onSubmit={handleSubmit}>
       {children}
-      <FormChoiceChips control={form.control} name="reason" label="Reason" options={options} />
+      <FormChoiceChips
+        control={form.control}
+        name="reason"
+        label="Reason"
+        options={createReasonOptions(reasons)}
+      />
       <FormTextField
         control={form.control}
-        name="note"
-        label="Note"
+        name="details"
+        label="Details"
         placeholder="Shown in the stock history"
       />
     </FormSheet>

@@ -3,7 +3,6 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { EmptyState, QueryFallback } from '@/components/core';
 import { ProductLineRow, ScanListScreen } from '@/components/inventory/scanList';
-import { createAddedResult } from '@/components/inventory/scanResults';
 import type { ScanResult } from '@/components/scanner';
 import { ScreenLayout } from '@/components/shell';
 import { statuses } from '@/constants';
@@ -16,7 +15,6 @@ import { useReceiveTransfer, useTransfer } from '@/hooks/useTransfers';
 import { formatCount, formatNumber } from '@/lib/format';
 import {
   createProductSubject,
-  findLine,
   getQtyLines,
   isProductLine,
   type ProductLine,
@@ -60,14 +58,9 @@ function TransferReceipt({ transfer }: { transfer: Transfer }): ReactNode {
 
   function handleScan(scan: Scan): ScanResult {
     const match = matchProduct(scan);
-    if (!match) return { outcome: 'mismatch', message: 'Not on this transfer' };
-    const { product } = match;
-    const qty = (findLine(draft.getValue(), product.id)?.qty ?? 0) + match.qty;
-    const scanViolation = validateTransferReceipt(transfer, { lines: [{ productId: product.id, qty }] });
-    if (scanViolation)
-      return { outcome: 'mismatch', message: `Not counted: more ${product.name} than was sent` };
-    draft.actions.addProduct(product, match.qty);
-    return createAddedResult(product, match.qty);
+    const sentLine = match && sentLines[match.product.id];
+    if (!sentLine) return { outcome: 'mismatch', message: 'Not on this transfer' };
+    return draft.addScan(match, getOutstandingQty(sentLine));
   }
 
   async function completeReceipt(closeShort: boolean): Promise<void> {
@@ -105,7 +98,7 @@ function TransferReceipt({ transfer }: { transfer: Transfer }): ReactNode {
         isPaused={step !== 'scanning'}
         summary={`${formatNumber(qtyScanned)} of ${formatCount(getOutstandingQty(transfer), 'unit')}`}
         listAction={{
-          label: 'Everything arrived',
+          label: 'Receive all',
           icon: 'done-all',
           onPress: () => draft.update(() => createReceiptList(transfer, true)),
         }}

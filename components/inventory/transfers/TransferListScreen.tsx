@@ -2,9 +2,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
 import {
+  ActionBar,
+  Button,
   Card,
   EmptyState,
-  IconButton,
   PagedList,
   Row,
   SearchBar,
@@ -76,14 +77,13 @@ export function TransferListScreen(): ReactNode {
     <EmptyState
       icon="search-off"
       title="No matching transfers"
-      action={{ label: 'Clear filters', variant: 'secondary', onPress: () => setSearch('') }}
+      action={{ label: 'Clear search', variant: 'secondary', onPress: () => setSearch('') }}
     />
   ) : (
     <EmptyState
       icon="swap-horiz"
       title={view === 'open' ? 'No transfers under way' : 'No finished transfers'}
       message="A transfer moves stock from one store or warehouse to another."
-      action={canSend ? { label: 'Send stock', onPress: () => openStockTask('transfer') } : undefined}
     />
   );
 
@@ -94,9 +94,16 @@ export function TransferListScreen(): ReactNode {
           title="Transfers"
           backHref="/more"
           isScrollable={false}
-          actions={
+          footer={
             canSend && (
-              <IconButton icon="add" label="New transfer" onPress={() => openStockTask('transfer')} />
+              <ActionBar>
+                <Button
+                  label="New transfer"
+                  icon="add"
+                  variant={selectedId ? 'secondary' : 'primary'}
+                  onPress={() => openStockTask('transfer')}
+                />
+              </ActionBar>
             )
           }
           toolbar={
@@ -122,8 +129,8 @@ export function TransferListScreen(): ReactNode {
       detail={selectedId && <TransferScreen key={selectedId} id={selectedId} isPane />}
       placeholder={{
         icon: 'swap-horiz',
-        title: 'No transfer selected',
-        message: 'Choose one to see what it holds.',
+        title: 'Choose a transfer',
+        message: 'Its products and progress appear here.',
       }}
     />
   );

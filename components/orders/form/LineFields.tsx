@@ -2,18 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 
 import { Banner, Button, DetailRow } from '@/components/core';
-import { ProductPicker } from '@/components/inventory/ProductPicker';
-import { UNKNOWN_CODE_RESULT } from '@/components/inventory/scanResults';
+import { createActiveProductHandler, ProductPicker } from '@/components/inventory';
 import { FormLocationField } from '@/components/locations';
-import type { ScanResult } from '@/components/scanner';
-import type { Scan } from '@/domain/barcodes/scan';
 import type { Product } from '@/domain/inventory/schemas';
 import type { Order } from '@/domain/orders/schemas';
 import { useHardwareScanner } from '@/hooks/scanner/useHardwareScanner';
 import { useScanQueue } from '@/hooks/scanner/useScanQueue';
 import { useCompany } from '@/hooks/useCompany';
 import { formatMoney } from '@/lib/format';
-import { lookUpProduct } from '@/store/productLookup';
 
 import { LineEditor } from './LineEditor';
 import { sumValidLines, type OrderForm } from './orderFormValues';
@@ -52,15 +48,7 @@ export function LineFields({ form, currency, editedOrder }: LineFieldsProps): Re
     form.setValue(qtyName, (form.getValues(qtyName) || 0) + qty, { shouldDirty: true, shouldValidate: true });
   }
 
-  async function handleScan(scan: Scan): Promise<ScanResult> {
-    const match = await lookUpProduct(scan);
-    if (!match) return UNKNOWN_CODE_RESULT;
-    if (match.product.archivedAt)
-      return { outcome: 'mismatch', message: `${match.product.name} is archived` };
-    addProduct(match.product, match.qty);
-    return { outcome: 'match', message: match.product.name };
-  }
-  const { enqueueScan, lastScan } = useScanQueue(handleScan);
+  const { enqueueScan, lastScan } = useScanQueue(createActiveProductHandler(addProduct));
   useHardwareScanner(enqueueScan);
 
   const total = sumValidLines(lines);

@@ -4,12 +4,12 @@ import { useFieldArray, useFormState, useWatch, type UseFormReturn } from 'react
 import type { z } from 'zod';
 
 import { ActionBar, Button, FormDateField, FormTextField, Text, VirtualList } from '@/components/core';
-import { ProductPicker } from '@/components/inventory';
+import { createActiveProductHandler, ProductPicker } from '@/components/inventory';
 import { FormLocationField } from '@/components/locations';
 import { FormSupplierField } from '@/components/purchasing/FormSupplierField';
 import { getRecordKey } from '@/components/purchasing/PurchaseOrderCard';
 import { ScreenLayout, UnsavedChangesGuard } from '@/components/shell';
-import type { InventoryItem } from '@/domain/inventory/schemas';
+import type { InventoryItem, Product } from '@/domain/inventory/schemas';
 import { getMinimumQtyOrdered, sumLineCosts } from '@/domain/purchasing/purchaseOrders';
 import {
   createPurchaseOrderSchema,
@@ -17,6 +17,7 @@ import {
   type CreatePurchaseOrder,
 } from '@/domain/purchasing/requests';
 import type { PurchaseOrderLine } from '@/domain/purchasing/schemas';
+import { useToastScanner } from '@/hooks/scanner/useToastScanner';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { formatCount } from '@/lib/format';
 
@@ -89,7 +90,7 @@ export function PurchaseOrderForm({
   );
   const handleSubmit = form.handleSubmit((values) => onSubmit(createPurchaseOrderSchema.parse(values)));
 
-  function addProduct(item: InventoryItem, qty: number): void {
+  function addProduct(item: InventoryItem | Product, qty: number): void {
     const { supplier, lines } = form.getValues();
     const options = { shouldDirty: true, shouldValidate: true };
     if (!supplier && item.supplier) form.setValue('supplier', item.supplier, options);
@@ -97,6 +98,7 @@ export function PurchaseOrderForm({
     if (line) form.setValue(`lines.${lines.indexOf(line)}.qtyOrdered`, (line.qtyOrdered || 0) + qty, options);
     else append(createFormLine(item, qty), { shouldFocus: false });
   }
+  useToastScanner(createActiveProductHandler(addProduct));
 
   return (
     <ScreenLayout

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ActionBar, Banner, Button, IconButton, Row, Stack, Text } from '@/components/core';
+import { ActionBar, Banner, Button, ButtonGroup, Stack, Text } from '@/components/core';
 import { getAllLines } from '@/domain/purchasing/purchaseOrders';
 import type { ReceivingOrder } from '@/domain/purchasing/schemas';
 import { useReceiptDraft } from '@/hooks/purchasing/useReceiptDraft';
@@ -80,23 +80,16 @@ export function ReceiptActionBar({
     <ActionBar>
       <Stack gap="sm">
         <DraftTotal order={order} locationName={location?.name ?? order.locationName} />
-        <Row>
-          <IconButton
+        <ButtonGroup>
+          <Button
             variant="secondary"
-            icon="undo"
-            label={undoType === 'receive_all' ? 'Undo receive all' : 'Undo last scan'}
+            label="Undo"
+            aria-label={undoType === 'receive_all' ? 'Undo receive all' : 'Undo last scan'}
             isDisabled={!undoType}
             onPress={onUndo}
           />
-          <Stack isFlexible>
-            <Button
-              label="Complete receipt"
-              icon="move-to-inbox"
-              isDisabled={!hasUnits || hasInvalidQty}
-              onPress={onComplete}
-            />
-          </Stack>
-        </Row>
+          <Button label="Complete receipt" isDisabled={!hasUnits || hasInvalidQty} onPress={onComplete} />
+        </ButtonGroup>
       </Stack>
     </ActionBar>
   );

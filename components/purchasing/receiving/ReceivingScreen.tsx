@@ -1,22 +1,24 @@
 import { router } from 'expo-router';
-import { useRef, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 
 import { ConfirmDialog, EmptyState, QueryFallback, StatusChip } from '@/components/core';
 import { RejectedReceiptBanner } from '@/components/purchasing/RejectedReceiptBanner';
-import { ScannerViewfinder } from '@/components/scanner';
+import { ScanDraftMenu, ScannerViewfinder } from '@/components/scanner';
 import { ScreenLayout } from '@/components/shell';
 import { statuses } from '@/constants';
 import type { ReceivingOrder } from '@/domain/purchasing/schemas';
+import { getReceiptDraftKey, useReceiptDraft } from '@/hooks/purchasing/useReceiptDraft';
 import { useReceiptScanner } from '@/hooks/purchasing/useReceiptScanner';
 import { useReceiptSubmission } from '@/hooks/purchasing/useReceiptSubmission';
 import { useReceivingOrder } from '@/hooks/usePurchaseOrders';
 import { goBack } from '@/lib/navigation';
+import { EMPTY_RECEIPT_DRAFT } from '@/lib/purchasing/receiptDraft';
+import { deleteDraft } from '@/store/drafts';
 import { useSettingsStore } from '@/store/settings';
 
 import { LinkLineBarcodeSheet } from './LinkLineBarcodeSheet';
 import { ReceiptActionBar } from './ReceiptActionBar';
 import { ReceiptLines, type ReceiptLinesHandle } from './ReceiptLines';
-import { ReceivingMenu } from './ReceivingMenu';
 
 const BACK_HREF = '/warehouse?section=receiving';
 
@@ -27,17 +29,39 @@ function formatOrderName({ number, supplier }: ReceivingOrder): string {
 function OrderReceiving({ order, isPane }: { order: ReceivingOrder; isPane?: boolean }): ReactNode {
   const linesRef = useRef<ReceiptLinesHandle>(null);
   const isCameraHidden = useSettingsStore((settings) => settings.isReceivingCameraHidden);
+  const hasDraft = useReceiptDraft(order.id, (draft) => draft !== EMPTY_RECEIPT_DRAFT);
+  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const { scanToLink, ...scanner } = useReceiptScanner(order, (lineId) =>
     linesRef.current?.scrollToLine(lineId),
   );
   const { overReceiptMessage, ...submission } = useReceiptSubmission(order, scanner.showHint);
+
+  function clearDraft(): void {
+    deleteDraft(getReceiptDraftKey(order.id));
+    scanner.showHint();
+  }
 
   return (
     <ScreenLayout
       title="Receiving"
       subtitle={formatOrderName(order)}
       status={<StatusChip {...statuses.purchaseOrder[order.status]} />}
-      actions={<ReceivingMenu poId={order.id} onDraftCleared={scanner.showHint} />}
+      actions={
+        <ScanDraftMenu
+          actions={[
+            {
+              label: 'View purchase order',
+              icon: 'description',
+              description: 'See or reverse earlier receipts',
+              onPress: () => router.push(`/purchase-order/${order.id}`),
+            },
+          ]}
+          hasDraft={hasDraft}
+          isConfirmingClear={isConfirmingClear}
+          onConfirmingClearChange={setIsConfirmingClear}
+          onClear={clearDraft}
+        />
+      }
       backHref={BACK_HREF}
       isPane={isPane}
       isScrollable={false}
@@ -48,7 +72,9 @@ function OrderReceiving({ order, isPane }: { order: ReceivingOrder; isPane?: boo
             size={isCameraHidden ? 'hidden' : 'compact'}
             hint={scanner.hint.text}
             resetKey={scanner.hint.revision}
-            isPaused={scanToLink !== null || overReceiptMessage !== null}
+            isPaused={
+              scanToLink !== null || overReceiptMessage !== null || isConfirmingClear || submission.isSaving
+            }
             onScan={scanner.handleScan}
           />
         </>

@@ -2,12 +2,18 @@ import { useMemo, useRef, type ReactNode } from 'react';
 
 import { ActionBar, Button, Section, StatusChip } from '@/components/core';
 import { FormLocationField } from '@/components/locations';
-import { ScreenLayout, UnsavedChangesGuard } from '@/components/shell';
+import { ScreenLayout } from '@/components/shell';
 import { statuses } from '@/constants';
 import { createCheckInEntries } from '@/domain/returns/entries';
 import { checkInReturnSchema, type CustomerReturn } from '@/domain/returns/schemas';
-import { useReturnEntries, type EntryListRef } from '@/hooks/returns/useReturnEntries';
+import {
+  entryChangesSchema,
+  NO_ENTRY_CHANGES,
+  useReturnEntries,
+  type EntryListRef,
+} from '@/hooks/returns/useReturnEntries';
 import { useDefaultLocation } from '@/hooks/useDefaultLocation';
+import { useDraft } from '@/hooks/useDraft';
 import { useCheckInReturn } from '@/hooks/useReturns';
 import { useZodForm } from '@/hooks/useZodForm';
 
@@ -24,8 +30,10 @@ export function OpenReturn({
   isPane?: boolean;
 }): ReactNode {
   const listRef: EntryListRef = useRef(null);
+  const draft = useDraft(`check-in:${customerReturn.id}`, entryChangesSchema, NO_ENTRY_CHANGES);
   const editor = useReturnEntries(
     useMemo(() => createCheckInEntries(customerReturn), [customerReturn]),
+    draft,
     listRef,
   );
   const form = useZodForm(checkInReturnSchema, { locationId: useDefaultLocation().defaultLocationId ?? '' });
@@ -33,7 +41,11 @@ export function OpenReturn({
 
   const handleSubmit = form.handleSubmit(async ({ locationId }) => {
     if (!editor.validateEntries()) return;
-    await checkInReturn(customerReturn, { locationId, lines: editor.isEdited ? editor.lines : undefined });
+    await checkInReturn(
+      customerReturn,
+      { locationId, lines: editor.isEdited ? editor.lines : undefined },
+      draft,
+    );
   });
 
   return (
@@ -64,7 +76,12 @@ export function OpenReturn({
         header={
           <>
             <FormLocationField control={form.control} name="locationId" label="Check in at" />
-            <Section title="Check what came back">{null}</Section>
+            <Section
+              title="Check what came back"
+              action={editor.isEdited ? { label: 'Reset', onPress: draft.clear } : undefined}
+            >
+              {null}
+            </Section>
           </>
         }
         footer={
@@ -74,7 +91,6 @@ export function OpenReturn({
           </>
         }
       />
-      <UnsavedChangesGuard hasUnsavedChanges={editor.isEdited} />
     </ScreenLayout>
   );
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { ActionBar, Banner, Button, ConfirmDialog, ProgressSteps, Section } from '@/components/core';
-import { createAddedResult, UNKNOWN_CODE_RESULT } from '@/components/inventory/scanResults';
+import { createAddedResult, UNKNOWN_CODE_RESULT } from '@/lib/scanner/scanResults';
 import { CameraToggleButton, ScannerViewfinder, type ScanResult } from '@/components/scanner';
 import { ScreenLayout } from '@/components/shell';
 import type { Scan } from '@/domain/barcodes/scan';
@@ -10,7 +10,7 @@ import type { Order } from '@/domain/orders/schemas';
 import { validateReturnQty } from '@/domain/returns/rules';
 import type { CustomerReturn } from '@/domain/returns/schemas';
 import type { EntryListRef, ReturnEntryEditor } from '@/hooks/returns/useReturnEntries';
-import { useToastScanner } from '@/hooks/returns/useToastScanner';
+import { useToastScanner } from '@/hooks/scanner/useToastScanner';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getProblemMessage } from '@/lib/messages';
 import { lookUpProduct } from '@/store/productLookup';
@@ -46,7 +46,7 @@ export function ItemsStep({ order, returns, editor, listRef, onBack, onNext }: I
     if (violation) return { outcome: 'mismatch', message: getProblemMessage(violation) };
     updateEntry(entry.productId, { qty });
     void listRef.current?.scrollToIndex({ index });
-    return createAddedResult(match.product, match.qty);
+    return createAddedResult(entry.name, match.qty, qty, entry.maxQty);
   }
   useToastScanner(handleScan);
 
@@ -82,6 +82,7 @@ export function ItemsStep({ order, returns, editor, listRef, onBack, onNext }: I
       toolbar={
         isCameraOpen && (
           <ScannerViewfinder
+            size="compact"
             hint="Scan each item that came back"
             isPaused={isConfirmingBack}
             onScan={handleScan}

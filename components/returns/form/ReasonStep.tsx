@@ -7,8 +7,9 @@ import { ScreenLayout } from '@/components/shell';
 import type { Order } from '@/domain/orders/schemas';
 import { sumQty } from '@/domain/returns/rules';
 import type { ReturnLineInput } from '@/domain/returns/schemas';
-import { RETURN_REASONS, type ReturnSubmission } from '@/hooks/returns/useReturnSubmission';
+import type { ReturnSubmission } from '@/hooks/returns/useReturnSubmission';
 import { formatCount } from '@/lib/format';
+import { createReasonOptions } from '@/lib/validation/reasonForm';
 
 import { summarizeConditions } from '../returnAppearance';
 import { getStepLayoutProps, RETURN_STEPS } from './steps';
@@ -20,7 +21,12 @@ interface ReasonStepProps {
   onBack: () => void;
 }
 
-const reasonOptions = RETURN_REASONS.map((reason) => ({ value: reason, label: reason }));
+const reasonOptions = createReasonOptions([
+  'Changed their mind',
+  'Faulty',
+  'Damaged in transit',
+  'Wrong item sent',
+]);
 
 const submitButtons = [
   { action: 'save', label: 'Save', variant: 'secondary' },

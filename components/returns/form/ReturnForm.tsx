@@ -5,7 +5,7 @@ import { UnsavedChangesGuard } from '@/components/shell';
 import type { Order } from '@/domain/orders/schemas';
 import { createOrderEntries } from '@/domain/returns/entries';
 import type { CustomerReturn } from '@/domain/returns/schemas';
-import { useReturnEntries, type EntryListRef } from '@/hooks/returns/useReturnEntries';
+import { NO_ENTRY_CHANGES, useReturnEntries, type EntryListRef } from '@/hooks/returns/useReturnEntries';
 import { useReturnSubmission } from '@/hooks/returns/useReturnSubmission';
 
 import { getReturnHref } from '../returnAppearance';
@@ -22,8 +22,10 @@ interface ReturnFormProps {
 
 export function ReturnForm({ order, returns, onChangeOrder }: ReturnFormProps): ReactNode {
   const listRef: EntryListRef = useRef(null);
+  const [changes, setChanges] = useState(NO_ENTRY_CHANGES);
   const editor = useReturnEntries(
     useMemo(() => createOrderEntries(order.lines, returns), [order.lines, returns]),
+    { value: changes, update: setChanges },
     listRef,
   );
   const submission = useReturnSubmission(order.id, editor.lines);
