@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import {
   ActionBar,
+  ActionMenu,
   Button,
   ChipRow,
   EmptyState,
@@ -14,6 +15,7 @@ import {
 } from '@/components/core';
 import { LocationFilterChip } from '@/components/locations';
 import { ScreenLayout } from '@/components/shell';
+import { useExportAction, useImportAction } from '@/components/spreadsheets';
 import { AWAITED_STATUSES } from '@/domain/purchasing/purchaseOrders';
 import type { PurchaseOrderListQuery } from '@/domain/purchasing/requests';
 import { useBusinessClock } from '@/hooks/useBusinessClock';
@@ -43,7 +45,10 @@ export function PurchasingScreen(): ReactNode {
   const { search, locationId } = params;
   // A search covers every status unless the user has chosen one.
   const view = viewSchema.catch(search ? 'all' : 'open').parse(params.view);
-  const query = usePurchaseOrders({ ...filtersByView[view], search, locationId });
+  const filters = { ...filtersByView[view], search, locationId };
+  const query = usePurchaseOrders(filters);
+  const importAction = useImportAction('purchase-orders');
+  const exportAction = useExportAction('exportPurchaseOrders', { query: filters });
   const { selectedId, selectItem } = useSplitSelection(getDetailHref);
   const { today } = useBusinessClock();
 
@@ -54,6 +59,7 @@ export function PurchasingScreen(): ReactNode {
           icon="shopping-cart"
           title={view === 'all' ? 'No purchase orders yet' : `No ${view} purchase orders`}
           message="Reorder shows what is running low and orders it in one step."
+          secondaryAction={importAction}
         />
       );
     }
@@ -76,6 +82,7 @@ export function PurchasingScreen(): ReactNode {
       title="Purchasing"
       backHref="/more"
       isScrollable={false}
+      actions={<ActionMenu actions={[importAction, exportAction]} />}
       toolbar={
         <SearchBar
           label="Search purchase orders"
