@@ -10,7 +10,7 @@ export const SETTINGS_KEY = 'settings';
 const settingsSchema = z.object({
   theme: z.enum(['dark', 'light']).catch('dark'),
   isScanSoundEnabled: z.boolean().catch(true),
-  isReceivingCameraHidden: z.boolean().catch(false),
+  isCameraHidden: z.boolean().catch(false),
   /** Per user, because staff share phones. */
   defaultLocationIdByUserId: z.record(z.string(), z.string().nullable()).catch({}),
 });

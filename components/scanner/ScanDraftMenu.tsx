@@ -20,7 +20,7 @@ export function ScanDraftMenu({
   onConfirmingClearChange,
   onClear,
 }: ScanDraftMenuProps): ReactNode {
-  const isCameraHidden = useSettingsStore((settings) => settings.isReceivingCameraHidden);
+  const isCameraHidden = useSettingsStore((settings) => settings.isCameraHidden);
 
   function clearDraft(): void {
     onClear();
@@ -36,7 +36,7 @@ export function ScanDraftMenu({
             label: isCameraHidden ? 'Show camera' : 'Hide camera',
             icon: isCameraHidden ? 'videocam' : 'videocam-off',
             description: 'A handheld scanner works either way',
-            onPress: () => updateSettings({ isReceivingCameraHidden: !isCameraHidden }),
+            onPress: () => updateSettings({ isCameraHidden: !isCameraHidden }),
           },
           hasDraft && {
             label: 'Start again',

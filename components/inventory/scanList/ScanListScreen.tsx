@@ -54,7 +54,7 @@ export function ScanListScreen<Line extends ScanListLine>(props: ScanListScreenP
   const { draft, submitButton } = props;
   const { isDesktop } = useResponsive();
   const cameraSize = isDesktop ? 'full' : 'compact';
-  const isCameraHidden = useSettingsStore((settings) => settings.isReceivingCameraHidden);
+  const isCameraHidden = useSettingsStore((settings) => settings.isCameraHidden);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const [lastUndo, setLastUndo] = useState<{ list: ScanList; message: string } | null>(null);
   const listRef = useRef<FlashListRef<Line>>(null);

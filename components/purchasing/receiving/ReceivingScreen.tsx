@@ -28,7 +28,7 @@ function formatOrderName({ number, supplier }: ReceivingOrder): string {
 
 function OrderReceiving({ order, isPane }: { order: ReceivingOrder; isPane?: boolean }): ReactNode {
   const linesRef = useRef<ReceiptLinesHandle>(null);
-  const isCameraHidden = useSettingsStore((settings) => settings.isReceivingCameraHidden);
+  const isCameraHidden = useSettingsStore((settings) => settings.isCameraHidden);
   const hasDraft = useReceiptDraft(order.id, (draft) => draft !== EMPTY_RECEIPT_DRAFT);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const { scanToLink, ...scanner } = useReceiptScanner(order, (lineId) =>
