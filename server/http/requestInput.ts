@@ -42,8 +42,10 @@ async function readJsonBody(request: HonoRequest): Promise<RequestBody> {
 }
 
 async function readMultipartBody(request: HonoRequest): Promise<RequestBody> {
-  const [, form] = await attemptAsync(() => request.parseBody());
-  const { file, ...fields } = form ?? {};
+  // `request.parseBody` would retain two more copies of the file until the reply is sent.
+  const [, form] = await attemptAsync((): Promise<unknown> => request.raw.formData());
+  // The global `FormData` type is React Native's, which is not iterable.
+  const { file, ...fields } = Object.fromEntries((form ?? []) as Iterable<[string, unknown]>);
   if (!(file instanceof File)) {
     throw createInputError([
       { field: 'file', code: 'required', detail: 'expected a multipart/form-data file' },

@@ -13,8 +13,9 @@ const outboundClient = createOutboundClient({ allowedHosts: ['127.0.0.1'] });
 const workerPool = createWorkerPool({ workerUrl: sourceWorkerUrl });
 afterAll(() => workerPool.close());
 
-function fetchFeed(feed) {
-  return fetchOrderFeed({ outboundClient, workerPool }, feed, { timeZone: 'UTC' });
+async function fetchFeed(feed) {
+  const file = await fetchOrderFeed({ outboundClient, workerPool }, feed, { timeZone: 'UTC' });
+  return { ...file, orders: [...file.orders] };
 }
 
 async function startMarketplace(options) {

@@ -16,12 +16,16 @@ import {
 } from '@/server/integrations/tables';
 
 import {
+  getSourceId,
   groupOrderRows,
   normalizeOrderNumber,
   type OrderColumn,
   type OrderRow,
   type OrderRows,
 } from './orderRows';
+
+/** Rows of one number that differ in one of these are two orders, which must not ship as one. */
+const RECIPIENT_COLUMNS = ['address1', 'postcode', 'customerName', 'shipName'] as const;
 
 /** What distinguishes one tabular order export. `Extra` names its columns beyond the common ones. */
 export interface OrderFormat<Extra extends string> {
@@ -47,7 +51,6 @@ export function readCommonLine<Extra extends string>(row: OrderRow<Extra>): Sour
 }
 
 function readAddress<Extra extends string>(order: OrderRows<Extra>): string {
-  order.assertConsistentValues('address1');
   const streetLines = [order.readText('address1'), order.readText('address2'), order.readText('address3')];
   if (!streetLines.some(Boolean)) return '';
   return formatAddress({
@@ -62,11 +65,12 @@ function readAddress<Extra extends string>(order: OrderRows<Extra>): string {
 function readDraft<Extra extends string>(
   format: OrderFormat<Extra>,
   order: OrderRows<Extra>,
-  sourceId: string,
+  sourceNumber: string,
 ): SourceOrderDraft {
+  for (const key of RECIPIENT_COLUMNS) order.assertConsistentValues(key);
   const draft: SourceOrderDraft = {
-    sourceId,
-    sourceNumber: sourceId,
+    sourceId: getSourceId(sourceNumber),
+    sourceNumber,
     createdAt: order.findRow('createdAt').readInstant('createdAt'),
     customer: {
       name: order.readText('customerName'),
@@ -86,40 +90,41 @@ function readDraft<Extra extends string>(
 }
 
 function readOrder<Extra extends string>(format: OrderFormat<Extra>, order: OrderRows<Extra>): SourceOrder {
-  let sourceId: string | null = null;
+  let sourceNumber: string | null = null;
   try {
-    sourceId = normalizeOrderNumber(
+    sourceNumber = normalizeOrderNumber(
       order.readIdentifier('orderNumber') ?? order.firstRow.throwMissingValue('orderNumber'),
     );
     // The status is read first, so that a bad cell cannot hide a cancellation.
     const skipReason = format.getSkipReason(order);
-    if (skipReason) return { outcome: 'skip', sourceId, sourceNumber: sourceId, skipReason };
+    if (skipReason) return { outcome: 'skip', sourceId: getSourceId(sourceNumber), sourceNumber, skipReason };
 
     order.rows.find((row) => !row.hasValue('orderNumber'))?.throwMissingValue('orderNumber');
-    const sourceOrder = createSourceOrder(readDraft(format, order, sourceId));
+    const sourceOrder = createSourceOrder(readDraft(format, order, sourceNumber));
     if (sourceOrder.outcome === 'error') sourceOrder.problem.row = order.firstRow.rowNumber;
     return sourceOrder;
   } catch (error) {
     if (!(error instanceof CellError)) throw error;
-    return { outcome: 'error', sourceId, sourceNumber: sourceId, problem: error.problem };
+    const sourceId = sourceNumber && getSourceId(sourceNumber);
+    return { outcome: 'error', sourceId, sourceNumber, problem: error.problem };
   }
 }
 
-/** Reads every order of a file in the given format. Throws `FileError`. */
-export function readFormatOrders<Extra extends string>(
+/** Yields every order of a file in the given format. Throws `FileError`. */
+export function* readFormatOrders<Extra extends string>(
   format: OrderFormat<Extra>,
   file: TableFile,
   options: TableOptions,
-): SourceOrder[] {
+): Generator<SourceOrder> {
   const layout = { ...format.layout, hasCompleteRows: format.reportName !== undefined };
   const { rows } = readTable(file, layout, { ...options, columnHeaders: undefined });
-  const orders = groupOrderRows(rows).map((order) => readOrder(format, order));
-
-  const isMissingAllAddresses =
-    !rows.some((row) => row.hasValue('address1')) &&
-    orders.some((order) => order.outcome === 'error' && order.problem.code === 'missing_address');
-  if (format.reportName && isMissingAllAddresses) {
-    throw new FileError({ code: 'wrong_report', lacks: 'addresses', reportToDownload: format.reportName });
+  const hasAddresses = rows.some((row) => row.hasValue('address1'));
+  for (const orderRows of groupOrderRows(rows)) {
+    const order = readOrder(format, orderRows);
+    const isMissingAddress = order.outcome === 'error' && order.problem.code === 'missing_address';
+    if (isMissingAddress && !hasAddresses && format.reportName) {
+      throw new FileError({ code: 'wrong_report', lacks: 'addresses', reportToDownload: format.reportName });
+    }
+    yield order;
   }
-  return orders;
 }

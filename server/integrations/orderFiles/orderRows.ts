@@ -85,6 +85,11 @@ export function normalizeOrderNumber(text: string): string {
   return /^[1-9]\d{0,2}(?:[ ,.'’]\d{3})+$/.test(text) ? text.replace(/\D/g, '') : text;
 }
 
+/** A file that was saved again can lose an order number's letter case or leading zeros, so neither identifies it. */
+export function getSourceId(orderNumber: string): string {
+  return orderNumber.toUpperCase().replace(/^0+(?=[1-9]\d*$)/, '');
+}
+
 /** Groups rows by order number, in order of first appearance. The rows of an order need not be adjacent. */
 export function groupOrderRows<Extra extends string>(rows: OrderRow<Extra>[]): OrderRows<Extra>[] {
   const orders = new Map<string | number, OrderRows<Extra>>();
@@ -93,7 +98,7 @@ export function groupOrderRows<Extra extends string>(rows: OrderRow<Extra>[]): O
     // An unnumbered line probably belongs to the order above, which must fail instead of shipping incomplete.
     const isBareLine = (row.hasValue('sku') || row.hasValue('title')) && !row.hasValue('address1');
     const key =
-      normalizeOrderNumber(row.getRawIdentifier('orderNumber')) ||
+      getSourceId(normalizeOrderNumber(row.getRawIdentifier('orderNumber'))) ||
       (isBareLine && previousKey) ||
       row.rowNumber;
     const order = orders.get(key);

@@ -1,8 +1,15 @@
+import { inflateSync } from 'node:zlib';
+
+import type { SourceOrder } from '@/domain/imports/sourceOrder';
 import type { TableOptions } from '@/server/integrations/tables';
 import { FileError } from '@/server/integrations/tables/errors';
 import type { WorkerPool } from '@/server/workers/pool';
 
 import type { OrderFile } from './readOrderFile';
+
+function* decompressOrders(chunks: readonly Uint8Array[]): Generator<SourceOrder> {
+  for (const chunk of chunks) yield* JSON.parse(inflateSync(chunk).toString()) as SourceOrder[];
+}
 
 /** Reads an order file on a worker thread. Throws `FileError`. */
 export async function parseOrderFile(
@@ -12,5 +19,5 @@ export async function parseOrderFile(
 ): Promise<OrderFile> {
   const result = await workerPool.runTask('readOrderFile', { bytes, options });
   if ('problem' in result) throw new FileError(result.problem);
-  return result;
+  return { format: result.format, orders: decompressOrders(result.chunks) };
 }

@@ -7,7 +7,9 @@ import { expect, test } from 'vitest';
 
 import { readOrderFile } from './readOrderFile';
 
-const options = { timeZone: 'UTC' };
+async function readOrders(bytes) {
+  return [...(await readOrderFile(bytes, { timeZone: 'UTC' })).orders];
+}
 
 function loadSample(fileName) {
   return readFile(join(process.env.DATASET_DIR, 'orders', fileName));
@@ -24,7 +26,7 @@ function overwriteColumns(bytes, valuesByHeader) {
 }
 
 async function countShippableItems(bytes) {
-  const orders = (await readOrderFile(bytes, options)).orders.filter((order) => order.outcome === 'ship');
+  const orders = (await readOrders(bytes)).filter((order) => order.outcome === 'ship');
   const lines = orders.flatMap((order) => order.lines);
   return [orders.length, lines.length, sumBy(lines, (line) => line.qty)];
 }
@@ -35,7 +37,7 @@ test.each([
   ['ebay_orders_us.csv', { shipped: 24 }],
   ['amazon_order_report_synthetic.txt', { ship: 1 }],
 ])('%s yields %j', async (fileName, expectedCounts) => {
-  const { orders } = await readOrderFile(await loadSample(fileName), options);
+  const orders = await readOrders(await loadSample(fileName));
   expect(countBy(orders, (order) => order.skipReason ?? order.outcome)).toEqual(expectedCounts);
 });
 
@@ -43,7 +45,7 @@ test.each([
   ['amazon_all_orders.txt', 'Amazon Unshipped Orders'],
   ['ebay_multi_item_synthetic.csv', 'eBay Orders report'],
 ])('%s is refused because it has no addresses', async (fileName, reportName) => {
-  await expect(readOrderFile(await loadSample(fileName), options)).rejects.toMatchObject({
+  await expect(readOrders(await loadSample(fileName))).rejects.toMatchObject({
     problem: {
       code: 'wrong_report',
       lacks: 'addresses',

@@ -4,8 +4,9 @@ import { buildShopifyExport } from '@/dev/standIns/marketplaceExport';
 
 import { readOrderFile } from './readOrderFile';
 
-function readLines(...lines) {
-  return readOrderFile(Buffer.from(lines.join('\r\n')), { timeZone: 'America/New_York' });
+async function readLines(...lines) {
+  const file = await readOrderFile(Buffer.from(lines.join('\r\n')), { timeZone: 'America/New_York' });
+  return { ...file, orders: [...file.orders] };
 }
 
 function getOutcomes({ orders }) {
@@ -221,6 +222,29 @@ test('an order number is the same under any number format', async () => {
   const rows = ['1 007', '"1,007"', "'1007"].map((number) => `${number},Ada,2 Mill Lane,MUG,1`);
   const { orders } = await readLines('Order,Customer,Address,SKU,Qty', ...rows);
   expect(orders).toMatchObject([{ sourceId: '1007', lines: [{}, {}, {}] }]);
+});
+
+test('two different orders with one number both fail, in a table and in JSON', async () => {
+  const table = await readLines('Order,Customer,Pickup,SKU,Qty', '1,Ada,yes,MUG,1', '1,Ben,yes,JUG,1');
+  expect(table.orders).toMatchObject([{ problem: { code: 'conflicting_values', column: 'Customer' } }]);
+
+  const orders = [
+    [1, 'Ada'],
+    [1, 'Ben'],
+    [2, 'Cy'],
+    [2, 'Cy'],
+  ].map(([number, name]) => ({
+    number,
+    customer: { name },
+    isPickup: true,
+    lines: [{ sku: 'MUG', qty: 1 }],
+  }));
+  expect(getOutcomes(await readLines(JSON.stringify(orders)))).toEqual([
+    'conflicting_values',
+    'conflicting_values',
+    'ship',
+    'ship',
+  ]);
 });
 
 test('reads plain JSON', async () => {

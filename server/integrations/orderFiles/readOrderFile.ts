@@ -18,7 +18,8 @@ import { REPORT_NAMES } from './reportNames';
 
 export interface OrderFile {
   format: 'shopify' | 'amazon' | 'ebay' | 'etsy' | 'plain_table' | 'plain_json';
-  orders: SourceOrder[];
+  /** Can be iterated once. It is lazy, so that a large file's orders are never all in memory. */
+  orders: Iterable<SourceOrder>;
 }
 
 const JSON_START_PATTERN = /^\s*(?:\{|\[\s*[{\]])/;
@@ -58,7 +59,7 @@ function readOrderTable(file: TableFile, options: TableOptions): OrderFile {
   throw new FileError({ code: 'unknown_order_format' });
 }
 
-/** Recognises an order file by its content and reads every order in it. Throws `FileError`. */
+/** Recognises an order file by its content. Throws `FileError`, as does iterating its orders. */
 export async function readOrderFile(bytes: Uint8Array, options: TableOptions): Promise<OrderFile> {
   const file = await openTableFile(bytes);
   if (file.text !== null && JSON_START_PATTERN.test(file.text)) {

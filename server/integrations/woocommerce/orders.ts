@@ -26,7 +26,7 @@ const SKIP_REASONS_BY_STATUS = new Map<string, SourceSkipReason>([
 ]);
 
 export interface OrderBatch {
-  orders: SourceOrder[];
+  orders: Iterable<SourceOrder>;
   /** Set on the last batch of a complete run. Store it only after every batch is imported. */
   nextCursor: string | null;
 }

@@ -1,9 +1,9 @@
 import { and, desc, eq, ne, type SQL } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
 
 import type { SourceOrder } from '@/domain/imports/sourceOrder';
 import { summarizeRuns, type ImportRun, type ImportSummary } from '@/domain/imports/summary';
 import { runTransaction, type Transaction } from '@/server/db/transaction';
+import { chunkIterable } from '@/server/integrations/orderFiles/chunkIterable';
 import type { OrderBatch } from '@/server/integrations/woocommerce/orders';
 import { notifyNewOrders } from '@/server/modules/orders/creation';
 
@@ -84,16 +84,18 @@ async function runImport(
     return true;
   }
 
+  function* selectDistinctOrders(orders: Iterable<SourceOrder>): Generator<IdentifiedSourceOrder> {
+    for (const order of orders) {
+      if (isFirstOccurrence(order)) yield order;
+      else run.results.push(getUnchangedResult(connection, order));
+    }
+  }
+
   try {
     // A product that was created since the last run can complete the orders that wait for its SKU.
     await mapWaitingOrders(context, connection.id);
     for await (const { orders, nextCursor } of batches) {
-      const distinctOrders: IdentifiedSourceOrder[] = [];
-      for (const order of orders) {
-        if (isFirstOccurrence(order)) distinctOrders.push(order);
-        else run.results.push(getUnchangedResult(connection, order));
-      }
-      for (const batch of chunk(distinctOrders, BATCH_SIZE))
+      for (const batch of chunkIterable(selectDistinctOrders(orders), BATCH_SIZE))
         await importBatch(context, read, batch, run.results);
       cursor = nextCursor ?? undefined;
     }
@@ -129,7 +131,7 @@ export async function fetchOrders(
 export async function importFileOrders(
   context: ImportContext,
   connection: ConnectionRow,
-  orders: SourceOrder[],
+  orders: Iterable<SourceOrder>,
 ): Promise<ImportSummary> {
   const read = { connection, readAt: new Date().toISOString(), isUpload: true };
   return completeImport(context, [await runImport(context, read, [{ orders, nextCursor: null }])]);

@@ -10,7 +10,8 @@ export const importInvariants: Invariant[] = [
       from source_orders
       join connections on connections.id = source_orders.connection_id
       join orders on orders.id = order_id
-      where (orders.channel, external_ref) is distinct from (connections.channel, code || ':' || source_id)`,
+      where (orders.channel, external_ref) is distinct from (connections.channel,
+        code || ':' || case connections.type when 'woocommerce' then source_id else orders.source_number end)`,
   },
   {
     description: 'an order that has a line without a product is cancelled, or is new and has needsReview',

@@ -58,7 +58,8 @@ export async function createOrders(
     return {
       id,
       channel: connection.channel,
-      externalRef: `${connection.code}:${order.sourceId}`,
+      // A file's `sourceId` is its normalised order number.
+      externalRef: `${connection.code}:${connection.type === 'woocommerce' ? order.sourceId : order.sourceNumber}`,
       sourceNumber: order.sourceNumber,
       connectionId: connection.id,
       customerId,

@@ -170,3 +170,16 @@ test('the first upload of a format creates its file connection, and later ones r
     { name: 'Shopify', type: 'file' },
   ]);
 });
+
+test('an order whose number lost its leading zeros or letter case is not imported again', async () => {
+  const { uploadFile, getOrder } = await createTestConnection(company);
+  const buildFile = (...numbers) =>
+    ['Order,Customer,Address,SKU,Qty', ...numbers.map((number) => `${number},Ada,2 Mill Lane,MUG,1`)].join(
+      '\n',
+    );
+  await uploadFile(buildFile('00123', 'so-1'));
+  expect(await uploadFile(buildFile('123', 'SO-1'))).toMatchObject({
+    skippedCountsByReason: { duplicate: 2 },
+  });
+  expect(await getOrder('00123')).toMatchObject({ sourceNumber: '00123' });
+});

@@ -104,7 +104,7 @@ export async function testConnection(
   assertConnectionType({ type }, 'feed', 'woocommerce');
   const connection = connectionId ? await getConnectionRow(context.db, connectionId) : undefined;
   const access = resolveAccess(context.config.SECRET_KEY, type, changes, connection);
-  if (type === 'feed') return { orderCount: (await readFeed(context, access, notation)).orders.length };
+  if (type === 'feed') return { orderCount: [...(await readFeed(context, access, notation)).orders].length };
   await createClient(context, access).testConnection();
   return { orderCount: null };
 }

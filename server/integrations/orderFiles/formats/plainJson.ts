@@ -1,9 +1,12 @@
 import Big from 'big.js';
+import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
 
 import { createRequiredTextSchema, moneySchema, nonNegativeQtySchema } from '@/domain/common/schemas';
 import { convertZodError, createSourceOrder, type SourceOrder } from '@/domain/imports/sourceOrder';
 import { cleanCell, createDateParser, createInstantConverter, FileError } from '@/server/integrations/tables';
+
+import { getSourceId } from '../orderRows';
 
 const textSchema = z.union([z.string(), z.int()]).transform((value) => String(cleanCell(value)));
 const optionalTextSchema = textSchema.nullish().transform((text) => text || null);
@@ -69,18 +72,36 @@ function createCreationSchema(timeZone: string): CreationSchema {
 
 function readOrder(value: unknown, creationSchema: CreationSchema): SourceOrder {
   const parseOptions = { reportInput: true };
-  let sourceId: string | null = null;
+  let sourceNumber: string | null = null;
   try {
-    sourceId = identitySchema.parse(value, parseOptions).number;
+    sourceNumber = identitySchema.parse(value, parseOptions).number;
+    const sourceId = getSourceId(sourceNumber);
     const status = statusSchema.parse(value, parseOptions).status ?? 'open';
-    if (status !== 'open') return { outcome: 'skip', sourceId, sourceNumber: sourceId, skipReason: status };
+    if (status !== 'open') return { outcome: 'skip', sourceId, sourceNumber, skipReason: status };
     const details = detailsSchema.parse(value, parseOptions);
     const { createdAt } = creationSchema.parse(value, parseOptions);
-    return createSourceOrder({ ...details, sourceId, sourceNumber: sourceId, createdAt });
+    return createSourceOrder({ ...details, sourceId, sourceNumber, createdAt });
   } catch (error) {
     if (!(error instanceof z.ZodError)) throw error;
-    return { outcome: 'error', sourceId, sourceNumber: sourceId, problem: convertZodError(error) };
+    const sourceId = sourceNumber && getSourceId(sourceNumber);
+    return { outcome: 'error', sourceId, sourceNumber, problem: convertZodError(error) };
   }
+}
+
+/** Fails the orders that share a number and differ, since all but the first would pass as duplicates. */
+function refuseConflictingOrders(orders: SourceOrder[]): SourceOrder[] {
+  const lastOrdersById = new Map(orders.map((order) => [order.sourceId, order]));
+  const conflictingIds = new Set(
+    orders
+      .filter((order) => !isEqual(order, lastOrdersById.get(order.sourceId)))
+      .map((order) => order.sourceId),
+  );
+  return orders.map((order) => {
+    const { sourceId, sourceNumber } = order;
+    if (sourceId === null || !conflictingIds.has(sourceId)) return order;
+    const problem = { code: 'conflicting_values', row: null, column: 'number', value: sourceNumber } as const;
+    return { outcome: 'error', sourceId, sourceNumber, problem };
+  });
 }
 
 function parseJson(text: string): unknown {
@@ -96,5 +117,5 @@ export function readJsonOrders(text: string, timeZone: string): SourceOrder[] {
   const document = documentSchema.safeParse(parseJson(text));
   if (!document.success) throw new FileError({ code: 'unknown_order_format' });
   const creationSchema = createCreationSchema(timeZone);
-  return document.data.map((value) => readOrder(value, creationSchema));
+  return refuseConflictingOrders(document.data.map((value) => readOrder(value, creationSchema)));
 }
