@@ -207,6 +207,19 @@ describe('applying a rejected dispatch', () => {
     return advanceOrder(company, await manager.post(`/orders/${order.id}/unpack`), status);
   }
 
+  test('is refused once the lines were edited, because the boxes hold other quantities', async () => {
+    const order = await createLabelledOrder();
+    const { version, lines } = await manager.post(`/orders/${order.id}/unpack`);
+    const editedOrder = await manager.patch(`/orders/${order.id}`, {
+      version,
+      lines: [{ ...lines[0], qty: 5 }],
+    });
+    await expect(applyDispatch(createDispatchBody(order))).rejects.toMatchObject({
+      problem: { status: 409 },
+    });
+    expect(await manager.get(`/orders/${order.id}`)).toEqual(editedOrder);
+  });
+
   test.each(['confirmed', 'packed', 'labelled'])(
     'restores the scanned boxes and label of an order that is %s again',
     async (status) => {

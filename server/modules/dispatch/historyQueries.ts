@@ -6,6 +6,7 @@ import { normalizeCode } from '@/domain/barcodes/normalize';
 import { packagingEventTypeSchema, type PackagingEvent } from '@/domain/dispatch/problems';
 import type { ConfirmDispatch } from '@/domain/dispatch/schemas';
 import type { Database } from '@/server/db/pool';
+import { stockMovements } from '@/server/modules/inventory/tables';
 import { boxes, orderEvents, shipments } from '@/server/modules/orders/tables';
 import { users } from '@/server/modules/users/tables';
 
@@ -59,10 +60,15 @@ export async function hasVoidedPackagingSince(db: Database, orderId: string, tim
   return false;
 }
 
-export async function hasRestockSince(db: Database, orderId: string, time: string): Promise<boolean> {
-  const restockCount = await db.$count(
+/** After a restock, a split or an edit of lines or location, earlier boxes no longer hold the order's stock. */
+export async function hasStockChangeSince(db: Database, orderId: string, time: string): Promise<boolean> {
+  const splitCount = await db.$count(
     orderEvents,
-    and(eq(orderEvents.orderId, orderId), eq(orderEvents.type, 'restock'), gte(orderEvents.occurredAt, time)),
+    and(eq(orderEvents.orderId, orderId), eq(orderEvents.type, 'split'), gte(orderEvents.occurredAt, time)),
   );
-  return restockCount > 0;
+  const movementCount = await db.$count(
+    stockMovements,
+    and(eq(stockMovements.sourceId, orderId), gte(stockMovements.occurredAt, time)),
+  );
+  return splitCount + movementCount > 0;
 }

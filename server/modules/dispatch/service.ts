@@ -12,7 +12,7 @@ import { updateBoxes } from '@/server/modules/orders/packing';
 import { postLineMovements } from '@/server/modules/orders/reservations';
 import { updateShipment } from '@/server/modules/orders/shipments';
 
-import { getPackagingHistory, hasRestockSince } from './historyQueries';
+import { getPackagingHistory, hasStockChangeSince } from './historyQueries';
 import { getDispatchOrder } from './queries';
 
 export interface DispatchOptions {
@@ -50,8 +50,9 @@ async function ensureScannedPackaging(
     firstEvent &&
     boxMarks.length > 0 &&
     RESERVING_STATUSES.includes(order.status) &&
+    !order.isBackordered &&
     !validateDispatch({ ...order, status: 'labelled', boxMarks, trackingNo: shipment.trackingNo }, command) &&
-    !(await hasRestockSince(tx.db, order.id, firstEvent.occurredAt));
+    !(await hasStockChangeSince(tx.db, order.id, firstEvent.occurredAt));
   if (!canRestore) throw new ProblemError(addPackagingEvents(violation, events));
   await restorePackaging(tx, order, boxMarks, shipment.id);
 }
