@@ -6,7 +6,8 @@ import { getIssueMessage } from '@/lib/validation/issueMessages';
 
 /** A react-hook-form that validates with `schema` and words its issues for users. */
 export function useZodForm<Input extends FieldValues, Output>(
-  schema: z.ZodType<Output, Input>,
+  // `ZodType` alone gives TypeScript nothing to infer `Input` from, which would make every field `any`.
+  schema: z.ZodType<Output, Input> & { _input: Input },
   defaultValues: DefaultValues<NoInfer<Input>>,
 ): UseFormReturn<Input, unknown, Output> {
   return useForm<Input, unknown, Output>({
