@@ -1,4 +1,4 @@
-import { minBy, range, union } from 'es-toolkit';
+import { range, union } from 'es-toolkit';
 
 import { getDurationS, type DurationMatrix } from '../problem';
 import { findNearestNodes } from '../search/neighbours';
