@@ -22,6 +22,11 @@ import { LostParcelSheet } from './LostParcelSheet';
 import { formatBoxCount } from './orderTexts';
 import { PackagingChecklist } from './PackagingChecklist';
 
+function describeRestockedOrder({ status, isBackordered }: Order): string {
+  if (status === 'cancelled') return 'The order is now cancelled, as it is in the shop.';
+  return isBackordered ? 'The order is waiting for stock.' : 'The order can be packed again or cancelled.';
+}
+
 function getRestockHint(missingBoxCount: number, isOnline: boolean): string {
   if (missingBoxCount > 0) return `Still to scan: ${formatBoxCount(missingBoxCount)}`;
   return isOnline
@@ -42,13 +47,11 @@ function OrderRestock({ order }: { order: DispatchOrder }): ReactNode {
     backHref: orderHref,
   };
 
-  function finishRestock(title: string, { isBackordered }: Order): void {
+  function finishRestock(title: string, restockedOrder: Order): void {
     clearPackagingScans('restock', order);
     showToast({
       title,
-      message: isBackordered
-        ? 'The order is waiting for stock.'
-        : 'The order can be packed again or cancelled.',
+      message: describeRestockedOrder(restockedOrder),
     });
     router.dismissTo(orderHref);
   }

@@ -32,7 +32,7 @@ export function getResolutionLinks(content: IncidentContent): IncidentLink[] {
       return compact<IncidentLink | false>([
         content.failReason === 'wrong_address' && {
           label: 'Correct address',
-          path: `/order/${content.orderId}/edit`,
+          path: `/order/${content.orderId}/edit?section=delivery`,
           permission: 'orders.manage',
         },
         { label: 'Plan again', path: `/planner?orderId=${content.orderId}`, permission: 'routes.plan' },

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 
 import type { DistanceFormatter } from '@/components/deliveries/formatting';
-import { statuses, type IconName, type Tone } from '@/constants';
+import type { IconName, Tone } from '@/constants';
 import { checkInFlagLabels, failReasonLabels } from '@/domain/deliveries/labels';
 import { canRestockOrder } from '@/domain/dispatch/scanCheck';
 import type { IncidentContent } from '@/domain/incidents/schemas';
@@ -61,11 +61,12 @@ export function getIncidentHeading(content: IncidentContent): IncidentHeading {
   }
 }
 
-function getCancellationAdvice(status: OrderStatus): string {
-  if (canRestockOrder(status)) return 'Stop the delivery and restock the boxes when they are back.';
+function describeCancellation(status: OrderStatus): string {
+  if (canRestockOrder(status))
+    return 'The order had already left. Stop the delivery, then restock its boxes, which cancels it here too.';
   return SHIPPED_STATUSES.includes(status)
-    ? 'Ask the customer to return the goods.'
-    : 'It is now cancelled here too. Unpack its boxes and put the goods back.';
+    ? 'The order has been delivered. Ask the customer to return the goods.'
+    : 'The order was already packed, and is now cancelled here too. Unpack its boxes and put the goods back.';
 }
 
 /** Says what happened, as paragraphs. */
@@ -94,9 +95,7 @@ export function describeIncident(content: IncidentContent, formatLength: Distanc
         'Stock moved just before the last count, and was only reported afterwards. Count it again to be sure.',
       ];
     case 'source_cancelled':
-      return [
-        `The order was already ${statuses.order[content.orderStatus].label.toLowerCase()}. ${getCancellationAdvice(content.orderStatus)}`,
-      ];
+      return [describeCancellation(content.orderStatus)];
     case 'import_failed':
       return [getProblemMessage(content.problem)];
   }

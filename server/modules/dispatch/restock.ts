@@ -1,8 +1,8 @@
 import type { Transaction } from '@/server/db/transaction';
 import { postStockMovements } from '@/server/modules/inventory/ledger';
-import { getStockLines, updateOrder, type LockedOrder } from '@/server/modules/orders/lockedOrders';
+import { getStockLines, type LockedOrder } from '@/server/modules/orders/lockedOrders';
 import { voidPackaging } from '@/server/modules/orders/packing';
-import { postLineMovements, reserveStock } from '@/server/modules/orders/reservations';
+import { postLineMovements } from '@/server/modules/orders/reservations';
 
 /** Puts a dispatched order's units back on hand, reserved for that order. */
 export async function restockBoxes(tx: Transaction, order: LockedOrder): Promise<void> {
@@ -15,7 +15,7 @@ export async function restockBoxes(tx: Transaction, order: LockedOrder): Promise
   await postLineMovements(tx, order, 'restock', lineMovements);
 }
 
-/** Restocks and writes off a dispatched order's units, then reserves replacements or backorders them. */
+/** Restocks and writes off a dispatched order's units. */
 export async function writeOffBoxes(tx: Transaction, order: LockedOrder, reason: string): Promise<void> {
   await voidPackaging(tx, order, 'restock', `Lost parcel: ${reason}`);
   // One posting, so that the lost units never count as available to a backorder or a low-stock alert.
@@ -29,5 +29,4 @@ export async function writeOffBoxes(tx: Transaction, order: LockedOrder, reason:
       ];
     }),
   );
-  await updateOrder(tx, order, await reserveStock(tx, order, { allowBackorder: true }));
 }

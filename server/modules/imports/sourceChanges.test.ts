@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { buildShopifyExport } from '@/dev/standIns/marketplaceExport';
 import { runTransaction } from '@/server/db/transaction';
 import { confirmDispatch } from '@/server/workflows/confirmDispatch';
+import { createTestRoute, deliverStop } from '@/tests/helpers/deliveries';
 import { createDispatchBody } from '@/tests/helpers/dispatch';
 import { createTestConnection, getOpenIncidents } from '@/tests/helpers/imports';
 import { advanceOrder, createTestProduct, getStockLevel } from '@/tests/helpers/records';
@@ -45,6 +46,39 @@ test.each([
     expect(await getOpenIncidents(company, order.id)).toHaveLength(incidentCount);
   },
 );
+
+test.each([
+  ['restock', 0],
+  ['lost', 2],
+])(
+  '%s cancels a dispatched order that the source cancelled, and resolves its incident',
+  async (action, lostQty) => {
+    const { order, path, product, uploadChange } = await importOrder('dispatched');
+    const { onHand } = await getStockLevel(company, product.id);
+    await uploadChange({ status: 'cancelled' });
+    const body = action === 'lost' ? { reason: 'Stolen' } : { boxMarks: order.boxes.map((box) => box.mark) };
+
+    expect(await company.manager.post(`${path}/${action}`, body)).toMatchObject({ status: 'cancelled' });
+    expect(await getStockLevel(company, product.id)).toMatchObject({
+      onHand: onHand + 2 - lostQty,
+      reserved: 0,
+    });
+    expect(await getOpenIncidents(company, order.id)).toEqual([]);
+  },
+);
+
+test('the incident of a cancelled order that is then delivered stays open until every unit is on a return', async () => {
+  const { order, product, uploadChange } = await importOrder('dispatched');
+  await uploadChange({ status: 'cancelled' });
+  await deliverStop(company.driver, (await createTestRoute(company, { orders: [order] })).stops[0]);
+  const listIncidents = async () => (await office.get(`/incidents?search=${order.number}`)).items;
+  const lines = [{ productId: product.id, qty: 1, condition: 'resellable' }];
+
+  await warehouse.post('/returns', { orderId: order.id, reason: 'Cancelled', lines });
+  expect(await listIncidents()).toMatchObject([{ content: { orderStatus: 'delivered' } }]);
+  await warehouse.post('/returns', { orderId: order.id, reason: 'Cancelled', lines });
+  expect(await listIncidents()).toEqual([]);
+});
 
 test('a split order has its line edits reviewed, and is cancelled in every part', async () => {
   const { order, path, product, uploadChange, settleReview } = await importOrder('confirmed');

@@ -2,7 +2,7 @@ import { and, eq, getTableColumns, isNotNull, isNull, sql, type SQL } from 'driz
 import { omit } from 'es-toolkit';
 
 import type { Page } from '@/domain/api/pagination';
-import type { Incident, IncidentListQuery } from '@/domain/incidents/schemas';
+import type { Incident, IncidentContent, IncidentListQuery } from '@/domain/incidents/schemas';
 import { getReadableIncidentTypes } from '@/domain/incidents/visibility';
 import type { User } from '@/domain/users/schemas';
 import { matchAny, matchFilter, matchSearchTerm, normalizeText } from '@/server/db/conditions';
@@ -16,6 +16,12 @@ import { incidents } from './tables';
 const subjectNames = sql`concat_ws(' ', content->>'orderNumber', content->>'productName',
   content->>'connectionName', content->>'userName', content->'subject'->>'number')`;
 
+/** An order that is delivered after its shop cancelled it needs a return, and can no longer be restocked. */
+const currentContent = sql<IncidentContent>`case
+  when ${incidents.type} = 'source_cancelled' and exists (
+    select from orders where orders.id = (content->>'orderId')::uuid and orders.status = 'delivered')
+  then content || '{"orderStatus": "delivered"}' else content end`;
+
 export function matchReadableIncidents(reader: User): SQL {
   return matchAny(incidents.type, getReadableIncidentTypes(reader.role));
 }
@@ -26,7 +32,11 @@ function selectIncidents(
   { orderBy, limit }: Pick<PageClauses, 'orderBy' | 'limit'>,
 ): Promise<Incident[]> {
   return db
-    .select({ ...omit(getTableColumns(incidents), ['key', 'closedBy']), closedByName: users.name })
+    .select({
+      ...omit(getTableColumns(incidents), ['key', 'closedBy']),
+      content: currentContent,
+      closedByName: users.name,
+    })
     .from(incidents)
     .leftJoin(users, eq(users.id, incidents.closedBy))
     .where(condition)

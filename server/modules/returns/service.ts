@@ -2,6 +2,8 @@ import { eq } from 'drizzle-orm';
 import { v7 as createId } from 'uuid';
 
 import {
+  getReturnableQty,
+  getReturnBalance,
   isFullyReturned,
   mergeReturnLines,
   validateNewReturn,
@@ -12,6 +14,7 @@ import type { CheckInReturn, CreateReturn, CustomerReturn, ReturnLineInput } fro
 import { insertRows } from '@/server/db/statements';
 import type { UserTransaction } from '@/server/db/transaction';
 import { assertNoViolation, requireRecord } from '@/server/http/problems';
+import { resolveIncidents } from '@/server/modules/incidents/service';
 import { postStockMovements } from '@/server/modules/inventory/ledger';
 import {
   lockOrder,
@@ -64,7 +67,8 @@ export async function createReturn(
   order: LockedOrder,
   { reason, lines }: Omit<CreateReturn, 'orderId'>,
 ): Promise<CustomerReturn> {
-  assertNoViolation(validateNewReturn(order, await listOrderReturns(tx.db, order.id), lines));
+  const earlierReturns = await listOrderReturns(tx.db, order.id);
+  assertNoViolation(validateNewReturn(order, earlierReturns, lines));
   const id = createId();
   await tx.db.insert(returns).values({
     id,
@@ -80,6 +84,9 @@ export async function createReturn(
 
   const customerReturn = await getReturn(tx.db, id);
   await recordOrderEvent(tx, order, 'open_return', { note: `${customerReturn.number}: ${reason}` });
+  const balance = getReturnBalance(order.lines, [...earlierReturns, customerReturn]);
+  if (order.lines.every((line) => getReturnableQty(balance, line.productId) === 0))
+    await resolveIncidents(tx, 'source_cancelled', [order.id]);
   return customerReturn;
 }
 
