@@ -121,3 +121,46 @@ test('an edit of a detail that a colleague changed asks before replacing it', as
   await expect(getSection(page, 'Address')).toContainText('4 Park Row');
   await expect(page.getByText('Leave at reception')).toBeVisible();
 });
+
+test('a map pin is set during entry, and follows a changed address only when it is saved again', async ({
+  company,
+  openApp,
+}) => {
+  const original = await createSingleLineOrder(company, await createTestProduct(company), 1, {
+    lat: null,
+    lng: null,
+  });
+  const page = await openApp(company.office, `/order/new?copyOf=${original.id}`);
+  const pinField = page.getByRole('combobox', { name: 'Map pin' });
+  const position = { lat: 51.4612, lng: -2.6011 };
+
+  await getButton(page, 'Next: items').click();
+  await getButton(page, 'Next: delivery').click();
+  await pinField.click();
+  await page.getByRole('textbox', { name: 'Coordinates' }).fill('51.4612, -2.6011');
+  await getButton(page, 'Save pin').click();
+  await getButton(page, 'Next: review').click();
+  await getButton(page, 'Create and confirm').click();
+  await waitForOrderStep(page, 'Confirmed');
+  const path = `/orders/${page.url().split('/').pop()}`;
+  expect(await company.office.get(path)).toMatchObject(position);
+
+  async function editAddress(address: string) {
+    await chooseMenuAction(page, 'More actions', 'Edit order');
+    await expect(pinField).toContainText('51.46120, -2.60110');
+    await page.getByRole('textbox', { name: 'Address' }).fill(address);
+    await expect(page.getByText('its pin was removed')).toBeVisible();
+  }
+
+  await editAddress('Flat 2, 1 Mill Lane');
+  await pinField.click();
+  await getButton(page, 'Save pin').click();
+  await getButton(page, 'Save changes').click();
+  await expect
+    .poll(() => company.office.get(path))
+    .toMatchObject({ shipAddress: 'Flat 2, 1 Mill Lane', ...position });
+
+  await editAddress('9 Farm Track');
+  await getButton(page, 'Save changes').click();
+  await expect.poll(() => company.office.get(path)).toMatchObject({ shipAddress: '9 Farm Track', lat: null });
+});

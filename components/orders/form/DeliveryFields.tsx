@@ -13,6 +13,7 @@ import {
 import { FieldPair } from '../FieldPair';
 import { methodOptions } from '../orderAppearance';
 import { sumValidLines, type OrderForm } from './orderFormValues';
+import { PinField } from './PinField';
 
 interface DeliveryFieldsProps {
   form: OrderForm;
@@ -61,6 +62,7 @@ export function DeliveryFields({
           isDisabled={!canEditDestination}
         />
       )}
+      {canEditDestination && method === 'own_delivery' && <PinField form={form} />}
       {canEditDestination && (
         <>
           <FormTextField

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { sumLineValues } from '@/domain/common/money';
 import { MAX_LINE_COUNT, moneySchema, qtySchema } from '@/domain/common/schemas';
 import type { Customer } from '@/domain/customers/schemas';
+import { getPosition } from '@/domain/deliveries/checkIn';
 import { addressCheck, orderFieldsSchema } from '@/domain/orders/requests';
 import {
   channelSchema,
@@ -12,6 +13,7 @@ import {
   fulfillmentMethodSchema,
   type Order,
 } from '@/domain/orders/schemas';
+import { positionSchema } from '@/domain/planning/requests';
 
 const lineValuesSchema = z.object({
   /** Not `id`, which `useFieldArray` uses for its own keys. */
@@ -34,6 +36,8 @@ export const orderValuesSchema = z.object({
   shipName: z.string().nullish(),
   shipPhone: z.string().nullish(),
   shipAddress: z.string(),
+  /** Applies only while `shipAddress` equals its `address`, so that it never follows to another address. */
+  pin: positionSchema.extend({ address: z.string() }).nullish(),
   dueDate: z.string().nullish(),
   deliveryWindow: z.object({ start: z.string().nullable(), end: z.string().nullable() }),
   amountDue: z.string().nullish(),
@@ -50,6 +54,7 @@ export const orderFormSchema = orderFieldsSchema
   .omit({ lat: true, lng: true })
   .extend({
     customerName: z.string(),
+    pin: orderValuesSchema.shape.pin,
     deliveryWindow: orderValuesSchema.shape.deliveryWindow
       .transform(({ start, end }) => (start || end ? { start: start ?? '', end: end ?? '' } : null))
       .pipe(deliveryWindowSchema.nullable()),
@@ -77,6 +82,7 @@ export function createBlankValues(locationId: string | null, customer: Customer 
     fulfillmentLocationId: locationId ?? '',
     shipName: null,
     shipPhone: null,
+    pin: null,
     dueDate: null,
     deliveryWindow: { start: null, end: null },
     amountDue: null,
@@ -87,11 +93,20 @@ export function createBlankValues(locationId: string | null, customer: Customer 
 }
 
 export function getOrderValues(order: Order): OrderValues {
+  const position = getPosition(order);
   return orderValuesSchema.parse({
     ...order,
+    pin: position && { ...position, address: order.shipAddress.trim() },
     deliveryWindow: order.deliveryWindow ?? { start: null, end: null },
     lines: order.lines.map((line) => ({ ...line, lineId: line.id })),
   });
+}
+
+export function getPinCoordinates({
+  pin,
+  shipAddress,
+}: Pick<OrderValues, 'pin' | 'shipAddress'>): Pick<Order, 'lat' | 'lng'> {
+  return pin?.address === shipAddress.trim() ? pick(pin, ['lat', 'lng']) : { lat: null, lng: null };
 }
 
 /** Omits what belongs to one sale, unmapped lines, and prices that are not in the company's `currency`. */

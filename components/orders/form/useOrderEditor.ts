@@ -14,6 +14,7 @@ import { getOrderHref } from '../orderLinks';
 import {
   getChangedValues,
   getOrderValues,
+  getPinCoordinates,
   orderFormSchema,
   type OrderForm,
   type OrderValues,
@@ -55,7 +56,10 @@ export function useOrderEditor(order: Order): OrderEditor {
     else setErrorMessage(getErrorMessage(error));
   }
 
-  async function saveEdit({ lines, ...fields }: ValidOrderValues, allowBackorder: boolean): Promise<void> {
+  async function saveEdit(
+    { lines, pin, ...fields }: ValidOrderValues,
+    allowBackorder: boolean,
+  ): Promise<void> {
     setErrorMessage(null);
     setShortageMessage(null);
     const ownChanges = getChangedValues(form.getValues(), baseValues);
@@ -78,7 +82,8 @@ export function useOrderEditor(order: Order): OrderEditor {
       unitPrice,
     }));
     const changes = pickBy({ ...fields, lines: editedLines }, (_, name) => name in ownChanges);
-    const body = { ...changes, version: currentOrder.version, allowBackorder };
+    const coordinates = 'pin' in ownChanges && getPinCoordinates({ ...currentValues, ...ownChanges, pin });
+    const body = { ...changes, ...coordinates, version: currentOrder.version, allowBackorder };
     if (await updateOrder.submit({ params: { id: order.id }, body }, { onError: handleError }))
       setIsSaved(true);
   }

@@ -16,6 +16,7 @@ import { showToast } from '@/lib/toast';
 import { getOrderHref } from '../orderLinks';
 import { useStepRunner } from '../useStepRunner';
 import {
+  getPinCoordinates,
   orderFormSchema,
   orderValuesSchema,
   type OrderForm,
@@ -121,11 +122,12 @@ export function useOrderEntry(draftKey: string, initialValues: OrderValues): Ord
   }
 
   async function saveOrder(
-    { lines, ...fields }: ValidOrderValues,
+    { lines, pin, ...fields }: ValidOrderValues,
     confirmation?: ConfirmOrder,
   ): Promise<void> {
     const body = {
       ...fields,
+      ...getPinCoordinates({ ...fields, pin }),
       id: getDraft().orderId,
       lines: lines.flatMap(({ productId, qty, unitPrice }) =>
         productId ? { productId, qty, unitPrice } : [],

@@ -214,9 +214,9 @@ describe('address', () => {
     expect(await manager.get(`/routes/${route.id}`)).toMatchObject({ distanceKm: 0, stops: [{ lat: null }] });
   });
 
-  test('takes a position that is sent with it', async () => {
+  test('takes a position that is sent with it, also an unchanged one', async () => {
     const order = await createTestOrder(company);
-    const fields = { shipAddress: NEW_ADDRESS, lat: order.lat, lng: -2.6 };
+    const fields = { shipAddress: NEW_ADDRESS, lat: order.lat, lng: order.lng };
     expect(await editOrder(order, fields)).toMatchObject(fields);
   });
 

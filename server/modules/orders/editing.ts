@@ -64,12 +64,12 @@ function describeEdit(order: LockedOrder, changedFields: readonly OrderField[]):
   return hasPreviousAddress ? `${summary} Previous address: ${order.shipAddress}` : summary;
 }
 
-/** A new address discards the old position, unless the edit supplies a new one. */
+/** A new address discards the old position, unless the edit supplies one. */
 function getPositionChanges(
   edit: OrderEdit,
   changedFields: readonly OrderField[],
 ): Pick<OrderEdit, 'lat' | 'lng'> {
-  if (changedFields.includes('lat') || changedFields.includes('lng'))
+  if (edit.lat !== undefined || edit.lng !== undefined)
     return { lat: edit.lat ?? null, lng: edit.lng ?? null };
   return changedFields.includes('shipAddress') ? { lat: null, lng: null } : {};
 }
