@@ -19,8 +19,23 @@ function isAppleDevice(): boolean {
   return Platform.OS === 'web' ? /iPhone|iPad|Macintosh/.test(navigator.userAgent) : Platform.OS === 'ios';
 }
 
-/** Opens the device's own navigation app at `position`, or else at `address`. */
+/** A browser on Windows or Linux has no handler for a map link, and ignores one without an error. */
+export function hasNavigationApp(): boolean {
+  return Platform.OS !== 'web' || isAppleDevice() || navigator.userAgent.includes('Android');
+}
+
+async function copyAddress(address: string): Promise<void> {
+  try {
+    await navigator.clipboard.writeText(address);
+    showToast({ title: 'Address copied', message: 'Paste it into your map for directions.' });
+  } catch {
+    showToast({ type: 'error', title: "This browser didn't allow copying.", message: address });
+  }
+}
+
+/** Opens the device's own navigation app at `position`, or else at `address`. Without one, copies `address`. */
 export function openNavigationApp(address: string, position: Position | null): void {
+  if (!hasNavigationApp()) return void copyAddress(address);
   const destination = position ? `${position.lat},${position.lng}` : encodeURIComponent(address);
   openLink(isAppleDevice() ? `maps://?daddr=${destination}&dirflg=d` : `geo:0,0?q=${destination}`);
 }

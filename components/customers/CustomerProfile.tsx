@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Avatar, Card, ListRow, Row, Section, Stack, Text } from '@/components/core';
 import type { Customer } from '@/domain/customers/schemas';
 import { formatDate } from '@/lib/format';
-import { callPhoneNumber, openLink, openNavigationApp } from '@/lib/links';
+import { callPhoneNumber, hasNavigationApp, openLink, openNavigationApp } from '@/lib/links';
 
 /** The address is encoded, because `?` and `&` in it would add headers to the message. */
 function composeEmail(email: string): void {
@@ -32,7 +32,7 @@ const contactMethods = [
   {
     field: 'defaultAddress',
     icon: 'place',
-    actionLabel: 'Directions',
+    actionLabel: hasNavigationApp() ? 'Directions' : 'Copy',
     emptyLabel: 'Add an address',
     onPress: openDirections,
   },

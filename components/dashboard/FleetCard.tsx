@@ -17,13 +17,13 @@ const MAX_ROW_COUNT = 4;
 /** The progress of today's published routes, unfinished ones first. */
 export function FleetCard({ locationId }: { locationId: string | undefined }): ReactNode {
   const openTab = useOpenTab();
-  const { data, dataUpdatedAt, hasNextPage, isPlaceholderData } = useRouteList(
-    useBusinessClock().today,
-    true,
-  );
-  const routes = (data?.pages[0]?.items ?? []).filter(
-    (route) => route.status !== 'draft' && (!locationId || route.locationId === locationId),
-  );
+  const { data, dataUpdatedAt, hasNextPage, isPlaceholderData } = useRouteList({
+    date: useBusinessClock().today,
+    includeUnfinished: true,
+    status: ['active', 'done'],
+    locationId,
+  });
+  const routes = data?.pages[0]?.items ?? [];
   if (routes.length === 0 || isPlaceholderData) return null;
 
   return (

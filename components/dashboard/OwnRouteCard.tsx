@@ -6,6 +6,7 @@ import {
   Card,
   IconBox,
   LastUpdated,
+  QueryFallback,
   Row,
   SkeletonBlock,
   Stack,
@@ -14,9 +15,9 @@ import {
 } from '@/components/core';
 import { getRouteHref, getStopHref, joinDetails } from '@/components/deliveries/formatting';
 import { radius, statuses } from '@/constants';
-import { findNextStop, getRouteProgress, isStopOpen } from '@/domain/deliveries/rules';
+import { findCurrentRoute, findNextStop, getRouteProgress, isStopOpen } from '@/domain/deliveries/rules';
 import type { DeliveryRoute } from '@/domain/deliveries/schemas';
-import { useAssignedRoutes, useDeliveryWorkingSet, useStopEtas } from '@/hooks/deliveries/useDeliveries';
+import { useAssignedRoutes, useStopEtas } from '@/hooks/deliveries/useDeliveries';
 import { useBusinessClock } from '@/hooks/useBusinessClock';
 import { formatWeekdayDate } from '@/lib/format';
 
@@ -74,12 +75,19 @@ function RouteProgress({ route }: { route: DeliveryRoute }): ReactNode {
 /** The driver's current route. It includes queued work, so it is right offline too. */
 export function OwnRouteCard(): ReactNode {
   const { today } = useBusinessClock();
-  const { data: routes, error } = useAssignedRoutes();
-  const { dataUpdatedAt } = useDeliveryWorkingSet();
-  if (!routes) return error ? null : <SkeletonBlock height={280} borderRadius={radius.card} />;
+  const routesQuery = useAssignedRoutes();
+  if (!routesQuery.data) {
+    return (
+      <Card title="Today's route">
+        <QueryFallback
+          query={routesQuery}
+          skeleton={<SkeletonBlock height={220} borderRadius={radius.tile} />}
+        />
+      </Card>
+    );
+  }
 
-  const dueRoutes = routes.filter(({ date, startedAt }) => date <= today || startedAt);
-  const route = dueRoutes.find(({ status }) => status === 'active') ?? dueRoutes.at(-1) ?? routes[0];
+  const route = findCurrentRoute(routesQuery.data, today);
   return (
     <Card
       title={!route || route.date === today ? "Today's route" : `Route for ${formatWeekdayDate(route.date)}`}
@@ -96,7 +104,7 @@ export function OwnRouteCard(): ReactNode {
           </Stack>
         </Row>
       )}
-      <LastUpdated at={dataUpdatedAt} />
+      <LastUpdated at={routesQuery.dataUpdatedAt} />
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Banner, ChoiceChips, EmptyState, QueryView, SplitView } from '@/components/core';
 import { ScreenLayout } from '@/components/shell';
 import type { DisplayedRoute } from '@/domain/deliveries/queuedCommands';
+import { findCurrentRoute } from '@/domain/deliveries/rules';
 import { useBusinessClock } from '@/hooks/useBusinessClock';
 import { useAssignedRoutes } from '@/hooks/deliveries/useDeliveries';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
@@ -13,17 +14,6 @@ import { getStopHref, joinDetails } from './formatting';
 import { DriverActionBar } from './route/DriverActionBar';
 import { RouteStopList } from './route/RouteStopList';
 import { StopScreen } from './stop/StopScreen';
-
-/** Prefers the route that is under way, then the oldest one that is due, then today's last. */
-function findCurrentRoute(routes: readonly DisplayedRoute[], today: string): DisplayedRoute | undefined {
-  const activeRoutes = routes.filter((route) => route.status === 'active');
-  return (
-    activeRoutes.filter((route) => route.startedAt).pop() ??
-    activeRoutes.find((route) => route.date <= today) ??
-    routes.filter((route) => route.date <= today).pop() ??
-    routes[0]
-  );
-}
 
 function formatRouteDay({ date }: DisplayedRoute, today: string): string {
   return date === today ? 'Today' : formatWeekdayDate(date);

@@ -67,7 +67,7 @@ export function RouteListScreen(): ReactNode {
   const { today } = useBusinessClock();
   const date = dateSchema.safeParse(useLocalSearchParams().date).data ?? today;
   const isToday = date === today;
-  const routesQuery = useRouteList(date, isToday);
+  const routesQuery = useRouteList({ date, includeUnfinished: isToday });
   const { selectedId, selectItem } = useSplitSelection(getRouteHref);
 
   function selectDate(nextDate: string | null): void {

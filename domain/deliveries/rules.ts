@@ -5,7 +5,7 @@ import { canRestockOrder } from '@/domain/dispatch/scanCheck';
 import type { Order } from '@/domain/orders/schemas';
 import { SHIPPED_STATUSES, type OrderStatus } from '@/domain/orders/transitions';
 
-import type { RefusedLine, RouteProgress, RouteStatus, Stop, StopStatus } from './schemas';
+import type { DeliveryRoute, RefusedLine, RouteProgress, RouteStatus, Stop, StopStatus } from './schemas';
 
 export const OPEN_STOP_STATUSES: StopStatus[] = ['pending', 'arrived'];
 
@@ -19,6 +19,20 @@ export function isStopOpen({ status }: Pick<Stop, 'status'>): boolean {
 /** The stop that the driver is at, or else the first pending one. */
 export function findNextStop<Item extends Pick<Stop, 'status'>>(stops: readonly Item[]): Item | undefined {
   return stops.find((stop) => stop.status === 'arrived') ?? stops.find(isStopOpen);
+}
+
+/** Of a driver's routes in date order: the one under way, else the oldest that is due, else today's last. */
+export function findCurrentRoute<Item extends Pick<DeliveryRoute, 'status' | 'date' | 'startedAt'>>(
+  routes: readonly Item[],
+  today: string,
+): Item | undefined {
+  const activeRoutes = routes.filter((route) => route.status === 'active');
+  return (
+    activeRoutes.filter((route) => route.startedAt).pop() ??
+    activeRoutes.find((route) => route.date <= today) ??
+    routes.filter((route) => route.date <= today).pop() ??
+    routes[0]
+  );
 }
 
 export function sortVisitedStops<Item extends Pick<Stop, 'checkInAt' | 'closedAt' | 'seq'>>(

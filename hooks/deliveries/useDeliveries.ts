@@ -10,6 +10,7 @@ import {
   type DisplayedStop,
   type QueuedRouteCommand,
 } from '@/domain/deliveries/queuedCommands';
+import type { RouteListQuery } from '@/domain/deliveries/requests';
 import type { DeliveryRoute, RouteSummary, StopDetail } from '@/domain/deliveries/schemas';
 import { isAccessError } from '@/lib/errors';
 import { cacheRoute, deliveryCommands } from '@/store/commands/deliveries';
@@ -147,8 +148,8 @@ export function useStopEtas(route: DeliveryRoute): Map<string, StopEta> {
   return useMemo(() => getStopEtas(route, nowMs, timeZone), [route, nowMs, timeZone]);
 }
 
-export function useRouteList(date: string, includeUnfinished: boolean): ListQueryResult<RouteSummary> {
-  return useListQuery(deliveryApi.listRoutes, { query: { date, includeUnfinished } });
+export function useRouteList(query: Omit<RouteListQuery, 'pageSize'>): ListQueryResult<RouteSummary> {
+  return useListQuery(deliveryApi.listRoutes, { query });
 }
 
 export function useOrderStops(orderId: string): UseQueryResult<{ items: StopDetail[] }> {

@@ -79,7 +79,7 @@ test('a new customer is validated and checked for duplicates, and a stale edit k
   await expect(getField(page, 'Address')).toHaveValue('2 King Street, Bristol');
   await page.getByRole('button', { name: 'Save changes' }).click();
 
-  await expect(page.getByRole('button', { name: 'Directions 2 King Street, Bristol' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Copy 2 King Street, Bristol' })).toBeVisible();
   expect(await company.office.get(`/customers/${id}`)).toMatchObject({
     email: 'accounts@example.com',
     version: 3,

@@ -128,3 +128,27 @@ test("a driver's dashboard follows the route, and a manager settles what went wr
   await page.getByRole('tab', { name: 'Closed' }).click();
   await expect(rejection).toContainText(/Taken off the van.*Maya Okafor/);
 });
+
+test("a driver's route card recovers from an error, and shows the route that is under way", async ({
+  company,
+  openApp,
+}) => {
+  await createTestRoute(company, { startTime: '08:00' });
+  const { stops } = await createTestRoute(company, { startTime: '13:00', stopCount: 2, stage: 'started' });
+  const page = await openApp(company.driver, '/favicon.ico', {
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await page.route('**/routes/assigned', (route) => route.fulfill({ status: 500 }));
+  await page.goto('/');
+  const card = page.getByRole('group', { name: "Today's route" });
+  const retryButton = card.getByRole('button', { name: /Try again|Retry/ });
+  await expect(retryButton).toBeVisible({ timeout: 20_000 });
+
+  await page.unroute('**/routes/assigned');
+  await retryButton.click();
+  await expect(card).toContainText('of 2 delivered');
+  await card.getByRole('button', { name: 'Continue route' }).click();
+  await page.getByRole('button', { name: 'Copy address' }).click();
+  await expect(page.getByText('Address copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(stops[0].order.address);
+});

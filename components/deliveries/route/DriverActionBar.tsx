@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { ActionBar, Button, ConfirmDialog } from '@/components/core';
-import { getExactPosition } from '@/domain/deliveries/checkIn';
 import { findNextStop } from '@/domain/deliveries/rules';
 import type { DeliveryRoute } from '@/domain/deliveries/schemas';
 import { useStartRoute } from '@/hooks/deliveries/useVisitCommands';
 import { useBusinessClock } from '@/hooks/useBusinessClock';
 import { formatWeekdayDate } from '@/lib/format';
-import { openNavigationApp } from '@/lib/links';
+
+import { NavigateButton } from '../stop/NavigateButton';
 
 interface DriverActionBarProps {
   route: DeliveryRoute;
@@ -52,14 +52,7 @@ export function DriverActionBar({ route, onSelectStop }: DriverActionBarProps): 
   if (!route.startedAt) return <StartActionBar key={route.id} route={route} />;
   return (
     <ActionBar>
-      {nextStop.status === 'pending' && (
-        <Button
-          label="Navigate"
-          icon="navigation"
-          variant="secondary"
-          onPress={() => openNavigationApp(nextStop.order.address, getExactPosition(nextStop))}
-        />
-      )}
+      {nextStop.status === 'pending' && <NavigateButton stop={nextStop} />}
       <Button label={`Open stop ${nextStop.seq}`} onPress={() => onSelectStop(nextStop.id)} />
     </ActionBar>
   );

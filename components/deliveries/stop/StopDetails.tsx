@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Banner, Button, ButtonGroup, Card, ListRow, Section, Stack, Text } from '@/components/core';
-import { getExactPosition } from '@/domain/deliveries/checkIn';
 import { getRefusedQty, isStopOpen } from '@/domain/deliveries/rules';
 import type { Stop } from '@/domain/deliveries/schemas';
 import { useStopEtas, type RouteStop } from '@/hooks/deliveries/useDeliveries';
 import { usePermission } from '@/hooks/useSession';
 import { formatCount, formatNumber } from '@/lib/format';
-import { callPhoneNumber, openNavigationApp } from '@/lib/links';
+import { callPhoneNumber } from '@/lib/links';
 
 import { formatWindow, joinDetails } from '../formatting';
 import { CashDueRow } from './CashDueRow';
+import { NavigateButton } from './NavigateButton';
 
 export function StopAddressCard({ route, stop }: RouteStop): ReactNode {
   const eta = useStopEtas(route).get(stop.id);
@@ -38,15 +38,7 @@ export function StopAddressCard({ route, stop }: RouteStop): ReactNode {
         {note ? <Banner icon="sticky-note-2" message={note} /> : null}
         {(isPending || phone !== null) && (
           <ButtonGroup>
-            {isPending && (
-              <Button
-                label="Navigate"
-                icon="navigation"
-                variant="secondary"
-                isCompact
-                onPress={() => openNavigationApp(address, getExactPosition(stop))}
-              />
-            )}
+            {isPending && <NavigateButton stop={stop} isCompact />}
             {phone ? (
               <Button
                 label={phone}
