@@ -88,8 +88,8 @@ export function MapCanvas({
       ))}
       {[...dots.slice(0, MAX_DOT_COUNT), ...badges].map((marker) => (
         <Marker
-          // Android draws a marker from a bitmap of its view, which a new key replaces.
-          key={`${marker.id} ${marker.color} ${marker.text}`}
+          // Android draws a marker from a bitmap of its view and reads `zIndex` once; a new key renews both.
+          key={`${marker.id} ${marker.color} ${marker.text} ${marker.icon} ${marker.isSelected}`}
           coordinate={convertPosition(marker.position)}
           anchor={CENTER_ANCHOR}
           zIndex={Number(isBadge(marker)) + Number(marker.isSelected ?? false)}

@@ -8,6 +8,7 @@ import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { useLocation } from '@/hooks/useLocations';
 import { formatWeekdayDate } from '@/lib/format';
 
+import { EstimateSettingsButton } from './EstimateSettingsButton';
 import { UnplannedPane } from './orders/UnplannedPane';
 import { RoutePane } from './route/RoutePane';
 import { RouteListPane } from './RouteListPane';
@@ -50,6 +51,7 @@ export function PlannerScreen(): ReactNode {
       backHref="/deliveries"
       width="full"
       isScrollable={false}
+      actions={<EstimateSettingsButton />}
     >
       <Workspace
         renderMap={renderMap}

@@ -7,6 +7,7 @@ import { routeSchema } from '@/domain/deliveries/schemas';
 import { orderSchema } from '@/domain/orders/schemas';
 
 import { createDayPlanSchema, dayPlanSchema } from './dayPlan';
+import { estimateSettingsSchema } from './estimates';
 import { MAX_PLANNING_ORDER_COUNT, positionSchema, unplannedOrderQuerySchema } from './requests';
 import { routeOutlineSchema, unplannedOrderListSchema } from './schemas';
 
@@ -21,6 +22,21 @@ export const planningEndpoints = defineEndpoints({
     permission: 'account.use',
     response: z.object({ mapboxToken: z.string().nullable() }),
     entityTypes: ['company'],
+  },
+  getEstimateSettings: {
+    ...planningRead,
+    path: '/estimate-settings',
+    summary: 'Get the speed and detour factor that estimate a drive without a road engine',
+    response: estimateSettingsSchema,
+    entityTypes: ['company'],
+  },
+  setEstimateSettings: {
+    method: 'PUT',
+    path: '/estimate-settings',
+    summary: 'Set the speed and detour factor, and estimate the routes that have not started again',
+    permission: 'routes.plan',
+    body: estimateSettingsSchema,
+    response: estimateSettingsSchema,
   },
   listUnplannedOrders: {
     ...planningRead,

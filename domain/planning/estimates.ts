@@ -1,12 +1,14 @@
 import getHaversineDistanceM from 'haversine-distance';
+import { z } from 'zod';
 
 import { createTravelMatrix, setTravel, type Position, type Travel, type TravelMatrix } from './travel';
 
-export interface EstimateSettings {
+export const estimateSettingsSchema = z.object({
   /** Road distance divided by great-circle distance. */
-  detourFactor: number;
-  speedKmh: number;
-}
+  detourFactor: z.number().min(1).max(3),
+  speedKmh: z.number().min(3).max(200),
+});
+export type EstimateSettings = z.infer<typeof estimateSettingsSchema>;
 
 /** Estimates a drive without a road engine. Rounding up preserves the triangle inequality. */
 export function estimateTravel(

@@ -4,6 +4,7 @@ import { deliveryApi } from '@/apis/deliveries';
 import { planningApi } from '@/apis/planning';
 import { MAX_PAGE_SIZE } from '@/domain/api/pagination';
 import type { DeliveryRoute, RouteSummary } from '@/domain/deliveries/schemas';
+import type { EstimateSettings } from '@/domain/planning/estimates';
 import type { UnplannedOrderQuery } from '@/domain/planning/requests';
 import type { RouteOutline, UnplannedOrderList } from '@/domain/planning/schemas';
 import type { User } from '@/domain/users/schemas';
@@ -75,4 +76,15 @@ export function useSetOrderPosition(): ApiMutation<typeof planningApi.setOrderPo
 
 export function useDiscardRoute(): ApiMutation<typeof deliveryApi.discardRoute> {
   return useApiMutation(deliveryApi.discardRoute, { entityTypes: ['route', 'order'] });
+}
+
+export function useEstimateSettings(): UseQueryResult<EstimateSettings> {
+  return useApiQuery(planningApi.getEstimateSettings, {});
+}
+
+export function useSetEstimateSettings(): ApiMutation<typeof planningApi.setEstimateSettings> {
+  return useApiMutation(planningApi.setEstimateSettings, {
+    entityTypes: ['route'],
+    cacheReply: (settings) => apiCache.setReply(planningApi.getEstimateSettings, {}, settings),
+  });
 }

@@ -5,7 +5,7 @@ import { formatNumber } from './numbers';
 type UnitSystem = Company['unitSystem'];
 
 const METRES_PER_FOOT = 0.3048;
-const METRES_PER_MILE = 1_609.344;
+export const METRES_PER_MILE = 1_609.344;
 const MINUTES_PER_DAY = 1_440;
 
 export function formatDistance(distanceM: number, unitSystem: UnitSystem): string {

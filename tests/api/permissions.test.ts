@@ -81,6 +81,7 @@ const expectedRolesByOperation = {
   'POST /routes/{id}/optimize': ['manager'],
   'GET /unplanned-orders': ['manager'],
   'PUT /orders/{id}/position': ['manager'],
+  'PUT /estimate-settings': ['manager'],
   'POST /day-plans': ['manager'],
   'GET /map-settings': ROLES,
   'PATCH /routes/{id}': ['manager'],

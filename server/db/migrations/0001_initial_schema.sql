@@ -496,6 +496,13 @@ CREATE TABLE "address_positions" (
 	"saved_at" timestamp(3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "estimate_settings" (
+	"is_singleton" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"detour_factor" double precision NOT NULL,
+	"speed_kmh" double precision NOT NULL,
+	CONSTRAINT "estimate_settings_singleton" CHECK (is_singleton)
+);
+--> statement-breakpoint
 CREATE TABLE "road_legs" (
 	"leg_key" text PRIMARY KEY NOT NULL,
 	"distance_m" integer NOT NULL,

@@ -4,7 +4,6 @@ import { hasPosition } from '@/domain/deliveries/checkIn';
 import { getDepartureTiming } from '@/domain/deliveries/etas';
 import { sortVisitedStops, validateStatus } from '@/domain/deliveries/rules';
 import type { DeliveryRoute, Stop } from '@/domain/deliveries/schemas';
-import { ESTIMATE_SETTINGS } from '@/domain/planning/defaults';
 import { estimateMatrix } from '@/domain/planning/estimates';
 import type { RequestContext } from '@/server/context';
 import { runTransaction } from '@/server/db/transaction';
@@ -13,6 +12,7 @@ import { getCompany } from '@/server/modules/company/queries';
 import { lockRoute } from '@/server/modules/deliveries/locks';
 import { getRoute } from '@/server/modules/deliveries/routeQueries';
 import { reorderStops } from '@/server/modules/deliveries/stopPlanning';
+import { getEstimateSettings } from '@/server/modules/positions/queries';
 import { ROUTE_SEARCH_LIMIT } from '@/server/solver/searchLimits';
 
 import { createSolverStop, DEPOT_NODE } from './solverStops';
@@ -39,7 +39,7 @@ async function findBestOrder(context: RequestContext, route: DeliveryRoute): Pro
   const matrix = await getDurationMatrix(context, positions, { signal });
   if (matrix.durationsS.includes(Infinity)) {
     // The route's totals count a leg without a road as an estimate, so the search must too.
-    const estimatesS = estimateMatrix(positions, ESTIMATE_SETTINGS).durationsS;
+    const estimatesS = estimateMatrix(positions, await getEstimateSettings(context.db)).durationsS;
     matrix.durationsS = matrix.durationsS.map((durationS, cell) =>
       durationS < Infinity ? durationS : (estimatesS[cell] ?? durationS),
     );

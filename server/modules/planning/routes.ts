@@ -2,9 +2,11 @@ import { planningEndpoints as endpoints } from '@/domain/planning/endpoints';
 import { defineCommand } from '@/server/http/command';
 import { defineRoute } from '@/server/http/route';
 import { getOrder } from '@/server/modules/orders/queries';
+import { getEstimateSettings } from '@/server/modules/positions/queries';
 
 import { findLatestDayPlan, getDayPlan } from './dayPlanQueries';
 import { cancelDayPlan, createDayPlan, publishDayPlan } from './dayPlans';
+import { setEstimateSettings } from './estimateSettings';
 import { setOrderPosition } from './orderPositions';
 import { listUnplannedOrders } from './orderQueries';
 import { listRouteOutlines } from './outlineQueries';
@@ -14,6 +16,8 @@ export const planningRoutes = [
   defineRoute(endpoints.getMapSettings, ({ config }) =>
     Promise.resolve({ mapboxToken: config.MAPBOX_TOKEN ?? null }),
   ),
+  defineRoute(endpoints.getEstimateSettings, ({ db }) => getEstimateSettings(db)),
+  defineCommand(endpoints.setEstimateSettings, (tx, { body }) => setEstimateSettings(tx, body)),
   defineRoute(endpoints.listUnplannedOrders, ({ db }, { query }) => listUnplannedOrders(db, query)),
   defineRoute(endpoints.listRouteOutlines, async ({ db }, { query }) => ({
     items: await listRouteOutlines(db, query.ids),

@@ -2,7 +2,6 @@ import { compact } from 'es-toolkit';
 
 import { getPosition } from '@/domain/deliveries/checkIn';
 import type { DeliveryRoute } from '@/domain/deliveries/schemas';
-import { ESTIMATE_SETTINGS } from '@/domain/planning/defaults';
 import { estimateMatrix } from '@/domain/planning/estimates';
 import type { Position } from '@/domain/planning/travel';
 import type { ServerContext } from '@/server/context';
@@ -13,6 +12,7 @@ import { lockRoutesAndOrders } from '@/server/modules/deliveries/locks';
 import { refreshRoute } from '@/server/modules/deliveries/refresh';
 import { findRoute } from '@/server/modules/deliveries/routeQueries';
 import { getLegs, saveRoadLegs } from '@/server/modules/positions/legs';
+import { getEstimateSettings } from '@/server/modules/positions/queries';
 import type { DurationMatrix } from '@/server/solver/problem';
 
 /** Returns null when no engine is configured, or it fails or times out. */
@@ -38,7 +38,9 @@ export async function getDurationMatrix(
 ): Promise<DurationMatrix & { isEstimate: boolean }> {
   const roadMatrix = await callRoadEngine(context, (engine) => engine.fetchMatrix(positions, options));
   const isEstimate = !roadMatrix || roadMatrix.offMapNodes.includes(0);
-  const { nodeCount, durationsS } = isEstimate ? estimateMatrix(positions, ESTIMATE_SETTINGS) : roadMatrix;
+  const { nodeCount, durationsS } = isEstimate
+    ? estimateMatrix(positions, await getEstimateSettings(context.db))
+    : roadMatrix;
   return { nodeCount, durationsS, isEstimate };
 }
 

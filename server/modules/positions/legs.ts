@@ -1,15 +1,15 @@
 import { keyBy, sortBy, windowed } from 'es-toolkit';
 
 import { formatCoordinates } from '@/domain/planning/coordinates';
-import { ESTIMATE_SETTINGS } from '@/domain/planning/defaults';
-import { estimateTravel } from '@/domain/planning/estimates';
+import { estimateTravel, type EstimateSettings } from '@/domain/planning/estimates';
 import { decodePath, encodePath } from '@/domain/planning/paths';
 import type { Position, Travel } from '@/domain/planning/travel';
 import { matchAny } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
 import type { RoadLeg } from '@/server/integrations/valhalla/api';
 
-import { roadLegs } from './tables';
+import { getEstimateSettings } from './queries';
+import { estimateSettings, roadLegs } from './tables';
 
 interface Leg extends Travel {
   /** Includes both ends. */
@@ -31,9 +31,10 @@ export async function getLegs(db: Database, positions: readonly Position[]): Pro
     await db.select().from(roadLegs).where(matchAny(roadLegs.legKey, legKeys)),
     (row) => row.legKey,
   );
+  const settings = await getEstimateSettings(db);
   return legEnds.map(({ legKey, from, to }) => {
     const row = rowsByKey[legKey];
-    if (!row) return { ...estimateTravel(from, to, ESTIMATE_SETTINGS), path: [from, to], isEstimate: true };
+    if (!row) return { ...estimateTravel(from, to, settings), path: [from, to], isEstimate: true };
     return {
       distanceM: row.distanceM,
       durationS: row.durationS,
@@ -62,4 +63,11 @@ export async function saveRoadLegs(
     .values(sortBy(rows, ['legKey']))
     .onConflictDoNothing();
   return rowCount ?? 0;
+}
+
+export async function saveEstimateSettings(db: Database, settings: EstimateSettings): Promise<void> {
+  await db
+    .insert(estimateSettings)
+    .values(settings)
+    .onConflictDoUpdate({ target: estimateSettings.isSingleton, set: settings });
 }

@@ -1,11 +1,13 @@
 import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Stop } from '@/domain/deliveries/schemas';
+import { DEFAULT_ESTIMATE_SETTINGS } from '@/domain/planning/defaults';
+import type { EstimateSettings } from '@/domain/planning/estimates';
 import type { Database } from '@/server/db/pool';
 import { getOnlyRow } from '@/server/db/statements';
 import { orders } from '@/server/modules/orders/tables';
 
-import { addressPositions } from './tables';
+import { addressPositions, estimateSettings } from './tables';
 
 /** Identifies an address regardless of case, accents, whitespace, commas and full stops. */
 export function getAddressKey(address: SQLWrapper | string): SQL<string> {
@@ -33,4 +35,10 @@ export async function getOrderPosition(
       .leftJoin(addressPositions, isSavedPositionOfOrder)
       .where(eq(orders.id, orderId)),
   );
+}
+
+export async function getEstimateSettings(db: Database): Promise<EstimateSettings> {
+  const { detourFactor, speedKmh } = estimateSettings;
+  const [settings] = await db.select({ detourFactor, speedKmh }).from(estimateSettings);
+  return settings ?? DEFAULT_ESTIMATE_SETTINGS;
 }

@@ -1,4 +1,5 @@
-import { boolean, doublePrecision, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { boolean, check, doublePrecision, integer, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { defineNowColumn } from '@/server/db/columns';
 
@@ -23,3 +24,14 @@ export const roadLegs = pgTable('road_legs', {
   polyline: text().notNull(),
   savedAt: defineNowColumn(),
 });
+
+/** Holds at most one row. Without it, `DEFAULT_ESTIMATE_SETTINGS` applies. */
+export const estimateSettings = pgTable(
+  'estimate_settings',
+  {
+    isSingleton: boolean().primaryKey().default(true),
+    detourFactor: doublePrecision().notNull(),
+    speedKmh: doublePrecision().notNull(),
+  },
+  () => [check('estimate_settings_singleton', sql`is_singleton`)],
+);
