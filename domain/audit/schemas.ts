@@ -26,6 +26,7 @@ export const categoriesByAuditAction = {
   authenticator_removed: 'user',
   recovery_codes_replaced: 'user',
   sessions_ended: 'user',
+  queued_command_sent: 'user',
   location_created: 'location',
   location_updated: 'location',
   carrier_created: 'carrier',

@@ -6,12 +6,13 @@ import type { RejectedCommand } from '@/domain/incidents/schemas';
 import type { ServerConfig } from '@/server/config';
 import type { Database } from '@/server/db/pool';
 import { runTransaction, type UserTransaction } from '@/server/db/transaction';
+import { recordAuditEntry } from '@/server/modules/audit/service';
 import { resolveRejectedCommand, storeRejectedCommand } from '@/server/modules/incidents/rejectedCommands';
 
 import { getCommandActor } from './commandActor';
 import { runOnce } from './idempotency';
 import { ProblemError } from './problems';
-import type { Route, RouteInput, RouteReply } from './route';
+import { getSession, type Route, type RouteInput, type RouteReply } from './route';
 
 interface CommandOptions<E extends Endpoint> {
   /**
@@ -45,17 +46,24 @@ export function defineCommand<E extends Endpoint>(
       const actor = await getCommandActor(context.db, endpoint, request);
       const origin = { actor, occurredAt: commandInput.body?.occurredAt };
 
+      async function runAuditedCommand(tx: UserTransaction): Promise<RouteReply<E>> {
+        const sender = getSession(request).user;
+        if (sender.id !== actor.id) {
+          const changes = [{ field: 'work', before: null, after: endpoint.summary }];
+          await recordAuditEntry({ db: tx.db, actor: sender }, 'queued_command_sent', actor, { changes });
+        }
+        return runCommand(tx, input, context.config);
+      }
+
       if (!idempotency || !findRejectionSubject) {
-        return runTransaction(context, origin, (tx) =>
-          runOnce(tx, idempotency, () => runCommand(tx, input, context.config)),
-        );
+        return runTransaction(context, origin, (tx) => runOnce(tx, idempotency, () => runAuditedCommand(tx)));
       }
 
       const commandKey = { userId: actor.id, idempotencyKey: idempotency.key };
       try {
         return await runTransaction(context, origin, (tx) =>
           runOnce(tx, idempotency, async () => {
-            const reply = await runCommand(tx, input, context.config);
+            const reply = await runAuditedCommand(tx);
             await resolveRejectedCommand(tx, commandKey);
             return reply;
           }),

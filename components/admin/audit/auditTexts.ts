@@ -28,6 +28,7 @@ const actionLabels: Record<string, string> = {
   authenticator_removed: 'Sign-in code removed',
   recovery_codes_replaced: 'New recovery codes',
   sessions_ended: 'Devices signed out',
+  queued_command_sent: 'Queued work sent for a deactivated login',
   location_created: 'Location added',
   location_updated: 'Location changed',
   carrier_created: 'Carrier added',

@@ -34,6 +34,17 @@ test("a manager who resends a deactivated user's committed command gets the stor
   ).toEqual(count);
 });
 
+test("the audit log names the manager who sends a deactivated user's command", async () => {
+  const { user } = await company.createUserClient('warehouse', 'leaver');
+  await manager.patch(`/users/${user.id}`, { active: false });
+  await manager.post('/stock/counts', countBody, createOnBehalfOptions(user.id));
+  expect((await manager.get('/audit-log')).items[0]).toMatchObject({
+    action: 'queued_command_sent',
+    actorName: manager.user.name,
+    subjectName: user.name,
+  });
+});
+
 test('only a manager acts for another user, who must be deactivated, and only in a queueable command of that role', async () => {
   const { user } = await company.createUserClient('manager', 'former-manager');
   const { user: driver } = await company.createUserClient('driver', 'former-driver');
