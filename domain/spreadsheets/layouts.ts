@@ -60,7 +60,7 @@ export const importLayouts = {
       phone: splitNames('Phone', 'Phone number, Telephone, Telephone number, Tel, Mobile, Customer phone'),
       defaultAddress: splitNames(
         'Address',
-        'Default address, Delivery address, Address 1, Address line 1, Street, Street address, Default address address1',
+        'Default address, Address 1, Address line 1, Street, Street address, Default address address1',
       ),
       address2: splitNames('Address 2', 'Address line 2, Default address address2'),
       city: splitNames('City', 'Town, Town/City, Default address city'),

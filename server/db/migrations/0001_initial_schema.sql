@@ -758,7 +758,7 @@ CREATE INDEX "purchase_order_lines_product_id_index" ON "purchase_order_lines" U
 CREATE INDEX "purchase_orders_created_at_id_index" ON "purchase_orders" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "purchase_orders_status_created_at_id_index" ON "purchase_orders" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "purchase_orders_expected_date_id_index" ON "purchase_orders" USING btree ("expected_date","id");--> statement-breakpoint
-CREATE INDEX "purchase_orders_reference_index" ON "purchase_orders" USING btree ("reference");--> statement-breakpoint
+CREATE INDEX "purchase_orders_reference_index" ON "purchase_orders" USING btree (ltrim(upper(reference collate "und-x-icu"), '0'));--> statement-breakpoint
 CREATE INDEX "purchase_orders_search_text_index" ON "purchase_orders" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "receipts_po_id_index" ON "receipts" USING btree ("po_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "return_lines_return_id_product_id_condition_index" ON "return_lines" USING btree ("return_id","product_id","condition");--> statement-breakpoint

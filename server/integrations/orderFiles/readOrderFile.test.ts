@@ -224,6 +224,19 @@ test('an order number is the same under any number format', async () => {
   expect(orders).toMatchObject([{ sourceId: '1007', lines: [{}, {}, {}] }]);
 });
 
+test.each([
+  ['Name,Shipping address,Shipping city,Shipping postcode', 'Ada,9 Depot Road,York,YO1'],
+  ['Name,Delivery address,Town,Postcode', 'Ada,9 Depot Road,York,YO1'],
+  [
+    'Name,Address,City,County,Ship to street,Ship to city,Ship to zip',
+    'Ada,2 Mill Lane,Bath,Avon,9 Depot Road,York,YO1',
+  ],
+])('ships to the whole delivery address of a table with %s', async (headers, cells) => {
+  expect((await readLines(`Order,SKU,Qty,${headers}`, `1,MUG,1,${cells}`)).orders).toMatchObject([
+    { shipName: 'Ada', shipAddress: '9 Depot Road, York, YO1' },
+  ]);
+});
+
 test('two different orders with one number both fail, in a table and in JSON', async () => {
   const table = await readLines('Order,Customer,Pickup,SKU,Qty', '1,Ada,yes,MUG,1', '1,Ben,yes,JUG,1');
   expect(table.orders).toMatchObject([{ problem: { code: 'conflicting_values', column: 'Customer' } }]);

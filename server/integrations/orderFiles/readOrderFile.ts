@@ -11,7 +11,7 @@ import { amazonFormat } from './formats/amazon';
 import { ebayFormat } from './formats/ebay';
 import { etsyFormat } from './formats/etsy';
 import { readJsonOrders } from './formats/plainJson';
-import { plainTableFormat } from './formats/plainTable';
+import { createPlainTableFormat } from './formats/plainTable';
 import { shopifyFormat } from './formats/shopify';
 import { readFormatOrders } from './orderFormat';
 import { REPORT_NAMES } from './reportNames';
@@ -35,7 +35,7 @@ const UNUSABLE_REPORTS = [
 
 function readOrderTable(file: TableFile, options: TableOptions): OrderFile {
   function hasAnyHeader(...names: string[]): boolean {
-    return names.some((name) => hasHeaderNames(file, [name]));
+    return hasHeaderNames(file, [names]);
   }
 
   if (hasAnyHeader('Lineitem quantity', 'Lineitem name')) {
@@ -53,6 +53,7 @@ function readOrderTable(file: TableFile, options: TableOptions): OrderFile {
   if (hasAnyHeader('Listing ID', 'Listings Type') || hasHeaderNames(file, ['Sale Date', 'Date Paid'])) {
     return { format: 'etsy', orders: readFormatOrders(etsyFormat, file, options) };
   }
+  const plainTableFormat = createPlainTableFormat(file);
   if (hasAnyHeader(...(plainTableFormat.layout.columns.orderNumber ?? []))) {
     return { format: 'plain_table', orders: readFormatOrders(plainTableFormat, file, options) };
   }

@@ -1,11 +1,11 @@
-import { compact, countBy, deburr } from 'es-toolkit';
+import { compact, countBy, deburr, mapValues, pick } from 'es-toolkit';
 
 import { idSchema } from '@/domain/common/schemas';
 import { getSignificantDigits } from '@/domain/customers/phone';
 import { createCustomerSchema } from '@/domain/customers/schemas';
 import { formatAddress } from '@/domain/imports/sourceOrder';
 import { importLayouts, RECORD_ID_HEADER, type ColumnKey } from '@/domain/spreadsheets/layouts';
-import type { TableRow } from '@/server/integrations/tables';
+import { addDeliveryPrefixes, hasHeaderNames, type TableRow } from '@/server/integrations/tables';
 
 import { parseCell, registerIdentity, type Sheet } from './sheet';
 
@@ -22,6 +22,8 @@ export interface CustomerRecord {
   /** The match keys whose value another row has too, and which therefore identify nobody. */
   sharedKeys: string[];
 }
+
+const ADDRESS_KEYS = ['defaultAddress', 'address2', 'city', 'region', 'postcode', 'country'] as const;
 
 const matchKeyGetters: Record<string, (record: CustomerRecord) => string> = {
   email: ({ email }) => email?.toLowerCase() ?? '',
@@ -54,7 +56,14 @@ function readAddress(row: CustomerRow): string {
 export function readCustomers(sheet: Sheet): CustomerRecord[] {
   const { shape } = createCustomerSchema;
   const { columns, requiredColumns } = importLayouts.customers;
-  const rows = sheet.readRows({ columns: { ...columns, id: [RECORD_ID_HEADER] }, requiredColumns });
+  // The parts of two addresses must not be mixed.
+  const deliveryColumns = hasHeaderNames(sheet.file, [columns.name, columns.defaultAddress])
+    ? {}
+    : mapValues(pick(columns, ADDRESS_KEYS), (names) => [...addDeliveryPrefixes(names), ...names]);
+  const rows = sheet.readRows({
+    columns: { ...columns, ...deliveryColumns, id: [RECORD_ID_HEADER] },
+    requiredColumns,
+  });
   const identities = new Set<string>();
 
   const records = sheet.collectRecords(rows, (row): CustomerRecord => {

@@ -23,12 +23,18 @@ export interface PurchaseOrderRecord {
   row: number;
   id: string | null;
   reference: string;
+  /** Compares with `purchaseOrderReferenceKey`. */
+  referenceKey: string;
   supplier: string;
   expectedDate: string;
   /** Null when the file has no location column. */
   location: string | null;
   note: string | null;
   lines: LineRecord[];
+}
+
+function getReferenceKey(reference: string): string {
+  return reference.toUpperCase().replace(/^0+/, '');
 }
 
 function getSupplierKey(row: OrderRow): string {
@@ -38,14 +44,26 @@ function getSupplierKey(row: OrderRow): string {
 /** Rows without a number form one order per supplier, date and location. */
 function getOrderKey(row: OrderRow): string {
   const number = row.getRawIdentifier('reference') || row.getRawIdentifier('id');
-  if (number) return `number ${number.toUpperCase()}`;
+  if (number) return `number ${getReferenceKey(number)}`;
   const [, date] = attempt(() => row.readDate('expectedDate'));
   return [getSupplierKey(row), date, row.getRawIdentifier('location').toUpperCase()].join('\n');
 }
 
+/** Such a line probably belongs to the order above, which must be refused instead of imported incomplete. */
+function isBareLine(row: OrderRow): boolean {
+  return (
+    row.hasValue('sku') && !row.hasValue('reference') && !row.hasValue('id') && !row.hasValue('supplier')
+  );
+}
+
 /** Two suppliers can use the same number, provided that each row names its supplier. */
 function groupOrderRows(rows: readonly OrderRow[]): OrderRow[][] {
-  return Object.values(groupBy(rows, getOrderKey)).flatMap((orderRows) =>
+  let orderKey = '';
+  const rowsByOrderKey = groupBy(rows, (row) => {
+    if (!isBareLine(row)) orderKey = getOrderKey(row);
+    return orderKey;
+  });
+  return Object.values(rowsByOrderKey).flatMap((orderRows) =>
     orderRows.every((row) => row.hasValue('supplier') && !row.hasValue('id'))
       ? Object.values(groupBy(orderRows, getSupplierKey))
       : [orderRows],
@@ -88,8 +106,11 @@ function readPurchaseOrder(rows: readonly OrderRow[]): PurchaseOrderRecord | nul
     return value;
   }
 
+  rows.find(isBareLine)?.throwMissingValue(firstRow.hasValue('reference') ? 'reference' : 'supplier');
   const lines = readLines(rows);
-  const reference = parseCell(firstRow, 'reference', shape.reference, firstRow.readIdentifier('reference'));
+  const reference =
+    parseCell(firstRow, 'reference', shape.reference, firstRow.readIdentifier('reference')) ??
+    deriveReference(getOrderKey(firstRow), lines);
   const supplier = readOrderField('supplier', (row) => parseCell(row, 'supplier', shape.supplier));
   const expectedDate = readOrderField('expectedDate', (row) => row.readDate('expectedDate'));
   const location = readOrderField('location', (row) => row.readText('location'));
@@ -97,7 +118,8 @@ function readPurchaseOrder(rows: readonly OrderRow[]): PurchaseOrderRecord | nul
   return {
     row: firstRow.rowNumber,
     id: readOrderField('id', (row) => parseCell(row, 'id', idSchema)),
-    reference: reference ?? deriveReference(getOrderKey(firstRow), lines),
+    reference,
+    referenceKey: getReferenceKey(reference),
     supplier: supplier ?? firstRow.throwMissingValue('supplier'),
     expectedDate: expectedDate ?? firstRow.throwMissingValue('expectedDate'),
     location: firstRow.hasColumn('location') ? (location ?? firstRow.throwMissingValue('location')) : null,

@@ -3,6 +3,7 @@ import { cleanCell, hasContent, type Cell, type Grid } from './grid';
 import { CURRENCY } from './numbers';
 import type { TableFile } from './tableFile';
 
+const DELIVERY_PREFIXES = ['Delivery', 'Shipping', 'Ship to', 'Ship'];
 const UNIT_SUFFIX_PATTERN = new RegExp(
   String.raw`(?:[(\[](?:${CURRENCY}|pcs|units|each)[)\]]|\p{Sc})$`,
   'iu',
@@ -26,13 +27,18 @@ export function normalizeName(name: Cell): string {
     .replace(/[\s_.:*\p{Pd}]/gu, '');
 }
 
-/** Reports whether one of the file's leading rows contains all of `names`. */
-export function hasHeaderNames(file: TableFile, names: readonly string[]): boolean {
-  const expectedNames = names.map(normalizeName);
+/** Returns the headers that give `names` for a delivery address, such as `Shipping city` for `City`. */
+export function addDeliveryPrefixes(names: readonly string[]): string[] {
+  return DELIVERY_PREFIXES.flatMap((prefix) => names.map((name) => `${prefix} ${name.toLowerCase()}`));
+}
+
+/** Reports whether one of the file's leading rows contains all of `names`. A nested array lists alternatives. */
+export function hasHeaderNames(file: TableFile, names: readonly (string | readonly string[])[]): boolean {
+  const expectedNames = names.map((alternatives) => [alternatives].flat().map(normalizeName));
   return file.grids.some((grid) =>
     grid.leadingRows.some((cells) => {
       const actualNames = cells.map(normalizeName);
-      return expectedNames.every((name) => actualNames.includes(name));
+      return expectedNames.every((alternatives) => alternatives.some((name) => actualNames.includes(name)));
     }),
   );
 }

@@ -84,11 +84,19 @@ function collectRecords<Key extends string>(header: Header<Key>, layout: TableLa
     return TOTAL_LABEL_PATTERN.test(texts[0] ?? '') || texts.some((text) => layout.footerPattern?.test(text));
   }
 
+  // Most cells of an export repeat their column's previous value, so they share one string to save memory.
+  const previousCells: Cell[] = [];
+  function internCell(cell: Cell, cellIndex: number): Cell {
+    if (cell === '') return cell;
+    if (previousCells[cellIndex] !== cell) previousCells[cellIndex] = cell;
+    return previousCells[cellIndex];
+  }
+
   const records: RowRecord[] = [];
   let lastSourceCells: Cell[] = [];
   header.grid.visitRows((sourceCells, rowNumber) => {
     if (rowNumber <= header.rowNumber) return;
-    const cells = indexes.map((index) => cleanCell(sourceCells[index]));
+    const cells = indexes.map((index, cellIndex) => internCell(cleanCell(sourceCells[index]), cellIndex));
     const isEmpty = cells.every((cell) => FILLER_PATTERN.test(String(cell)));
     if (isEmpty || cells.every((cell, index) => cell === headerCells[index]) || isFooter(sourceCells)) return;
     const hasContentBeyondHeader = sourceCells.slice(header.names.length).some(hasContent);

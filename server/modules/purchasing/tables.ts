@@ -32,6 +32,9 @@ import { users } from '@/server/modules/users/tables';
 export const purchaseOrderStatus = pgEnum('purchase_order_status', purchaseOrderStatusSchema.enum);
 export const purchaseOrderNumbers = pgSequence('purchase_order_numbers', { startWith: 1001 });
 
+/** An import finds an order by this, since saving a file again can change letter case and leading zeros. */
+export const purchaseOrderReferenceKey = sql`ltrim(upper(reference collate "und-x-icu"), '0')`;
+
 export const purchaseOrders = pgTable(
   'purchase_orders',
   {
@@ -58,7 +61,7 @@ export const purchaseOrders = pgTable(
     index().on(table.createdAt, table.id),
     index().on(table.status, table.createdAt, table.id),
     index().on(table.expectedDate, table.id),
-    index().on(table.reference),
+    index('purchase_orders_reference_index').on(purchaseOrderReferenceKey),
     defineSearchIndex(table.searchText),
   ],
 );

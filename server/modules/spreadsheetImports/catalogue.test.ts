@@ -218,3 +218,9 @@ test('an import of several batches reports its progress and raises one notificat
   expect(await countRows('notifications')).toBe(notificationCount + 1);
   expect(await countRows('import_progress')).toBe(0);
 });
+
+test('without a name column, the description names a new product and renames no stored one', async () => {
+  await importFile(company, 'products', ['Code,Description,Price', 'LEDGER-1,Blue mug,4']);
+  await importFile(company, 'products', ['Code,Description', 'LEDGER-1,Holds 300 ml']);
+  expect(await getProduct('LEDGER-1')).toMatchObject({ name: 'Blue mug', description: 'Holds 300 ml' });
+});

@@ -19,6 +19,7 @@ test('name and address parts are joined, and a file with fewer columns removes n
   for (const lines of [
     ['Name,Email,Street', 'Ada Byrne,ada@example.com,2 Mill Lane'],
     ['Name,Phone,Town', 'Ada Byrne,07700900123,Boston'],
+    ['Name,Phone', 'Ada Byrne,7700900123'],
   ]) {
     expect((await importFile(company, 'customers', lines)).unchangedCount).toBe(1);
   }
@@ -61,4 +62,14 @@ test('an equal phone number or an equal name alone does not overwrite a customer
   const lines = ['Name,Phone,Address', 'Kim Reed,0117 496 0555,', 'Sam Reed,,7 Other Road'];
   expect((await importFile(company, 'customers', lines)).createdCount).toBe(2);
   expect(await company.office.get(`/customers/${customer.id}`)).toMatchObject(customer);
+});
+
+test('a shipping address is read whole, and never mixed with another address', async () => {
+  await importFile(company, 'customers', ['Name,Shipping address,Shipping city', 'Quill,9 Depot Road,York']);
+  await importFile(company, 'customers', [
+    'Name,Address,Shipping address,Shipping city',
+    'Zorn,2 Mill Lane,9 Depot Road,York',
+  ]);
+  expect(await searchCustomers('Quill')).toMatchObject([{ defaultAddress: '9 Depot Road, York' }]);
+  expect(await searchCustomers('Zorn')).toMatchObject([{ defaultAddress: '2 Mill Lane' }]);
 });

@@ -69,6 +69,11 @@ function isPartialAddress({ defaultAddress, hasStreet }: CustomerRecord, storedA
   );
 }
 
+/** Whether `phone` is the stored number after a spreadsheet removed its leading zero or plus sign. */
+function isStrippedPhone(phone: string | null, storedPhone: string | null): boolean {
+  return phone === storedPhone?.replace(/\D/g, '').replace(/^0+/, '');
+}
+
 export async function planCustomers(
   tx: Transaction,
   records: CustomerRecord[],
@@ -79,11 +84,12 @@ export async function planCustomers(
   const updates: RowUpdate[] = [];
 
   report.planRecords(records, (record) => {
-    const { row, name, email, phone } = record;
+    const { row, name, email } = record;
     const stored = customersByRow.get(row);
     const id = stored?.id ?? createId();
     if (matchedIds.has(id)) throw report.createError(record, 'name', 'duplicate_row');
     matchedIds.add(id);
+    const phone = stored && isStrippedPhone(record.phone, stored.phone) ? null : record.phone;
     const defaultAddress =
       stored && isPartialAddress(record, stored.defaultAddress) ? null : record.defaultAddress;
     const changes = report.addRecord(row, stored?.name ?? name, stored, {

@@ -50,17 +50,27 @@ test('rows become purchase orders once, with or without a number', async () => {
   });
 });
 
+test('a number that lost its leading zeros or letter case still finds its purchase order', async () => {
+  await importPurchaseOrders(['0042,Dock,2030-01-01,MUG,1,', 'é-1,Dock,2030-01-01,MUG,1,']);
+  expect(
+    await importPurchaseOrders(['42,Dock,2030-01-01,MUG,1,', 'É-1,DOCK,2030-01-01,MUG,1,']),
+  ).toMatchObject({ createdCount: 0, failedCount: 0 });
+});
+
 test('one invalid line refuses its whole purchase order', async () => {
   const result = await importPurchaseOrders([
     'B1,Mill,2030-01-01,MUG,1,',
     'B1,,,NONE,1,',
     'B2,Mill,2030-01-01,MUG,1,',
     'B2,,2030-01-02,JUG,1,',
+    'B3,Mill,2030-01-01,MUG,1,',
+    ',,,JUG,1,',
   ]);
   expect(result.createdCount).toBe(0);
   expect(listErrors(result)).toEqual([
     [3, 'SKU', 'unknown_product'],
     [5, 'Expected date', 'conflicting_values'],
+    [7, 'PO number', 'missing_value'],
   ]);
 });
 

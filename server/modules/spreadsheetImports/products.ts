@@ -1,7 +1,7 @@
 import { v7 as createId } from 'uuid';
 
 import { normalizeProductCode } from '@/domain/barcodes/normalize';
-import type { CreateProduct, Product } from '@/domain/inventory/schemas';
+import { createProductSchema, type CreateProduct, type Product } from '@/domain/inventory/schemas';
 import { insertRows } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import type { ProductRecord } from '@/server/integrations/spreadsheets/products';
@@ -37,7 +37,7 @@ export async function planProducts(
 
   report.planRecords(records, (record) => {
     const { row, sku, ...values } = record;
-    const { name, barcode } = values;
+    const { barcode } = values;
     const stored = productsByCode.get(sku);
     if (stored && stored.sku.toUpperCase() !== sku.toUpperCase())
       throw report.createError(record, 'sku', 'code_in_use');
@@ -59,11 +59,15 @@ export async function planProducts(
       return;
     }
 
+    // Accounting packages head a product's name "Description".
+    const name = report.hasColumn('name')
+      ? values.name
+      : createProductSchema.shape.name.safeParse(values.description).data;
     if (!name) throw report.createError(record, 'name', 'missing_value');
     if (!values.unitPrice && report.hasColumn('unitPrice'))
       throw report.createError(record, 'unitPrice', 'missing_value');
     const unitPrice = values.unitPrice ?? '0.00';
-    report.addRecord(row, sku, undefined, { ...values, unitPrice });
+    report.addRecord(row, sku, undefined, { ...values, name, unitPrice });
     const defaults = { reorderPoint: values.reorderPoint ?? 0, description: values.description ?? '' };
     newProducts.push({ ...values, ...defaults, id: createId(), sku, name, unitPrice });
   });

@@ -8,7 +8,7 @@ import type { Transaction } from '@/server/db/transaction';
 import type { PurchaseOrderRecord } from '@/server/integrations/spreadsheets/purchaseOrders';
 import { detailColumns, totalsJoin } from '@/server/modules/purchasing/columns';
 import { insertPurchaseOrders, updatePurchaseOrder } from '@/server/modules/purchasing/purchaseOrders';
-import { purchaseOrders } from '@/server/modules/purchasing/tables';
+import { purchaseOrderReferenceKey, purchaseOrders } from '@/server/modules/purchasing/tables';
 
 import {
   getProductsBySku,
@@ -20,32 +20,34 @@ import {
 import { getChangedEntries, type ImportReport } from './report';
 
 type Line = OrderedLine & { sku: string };
+type CandidateOrder = PurchaseOrder & { referenceKey: string | null };
 
 async function lockCandidateOrders(
   { db }: Transaction,
   records: readonly PurchaseOrderRecord[],
-): Promise<PurchaseOrder[]> {
-  const { id, reference } = purchaseOrders;
+): Promise<CandidateOrder[]> {
+  const { id } = purchaseOrders;
   const ids = records.flatMap((record) => record.id ?? []);
-  const references = records.map((record) => record.reference);
-  const condition = sql`${matchAny(id, ids)} or ${matchAny(reference, references)}`;
+  const referenceKeys = records.map((record) => record.referenceKey);
+  const condition = sql`${matchAny(id, ids)} or ${purchaseOrderReferenceKey} = any(${sql.param(referenceKeys)})`;
   await db.select({ id }).from(purchaseOrders).where(condition).orderBy(id).for('no key update');
-  const { rows } = await db.execute<PurchaseOrder>(
-    sql`select ${detailColumns} from purchase_orders ${totalsJoin} where ${condition}`,
+  const { rows } = await db.execute<CandidateOrder>(
+    sql`select ${detailColumns}, ${purchaseOrderReferenceKey} as "referenceKey"
+      from purchase_orders ${totalsJoin} where ${condition}`,
   );
   return rows;
 }
 
 /** The file's number is never compared with `number`, since another system can have issued the same one. */
 function filterMatchingOrders(
-  orders: readonly PurchaseOrder[],
+  orders: readonly CandidateOrder[],
   record: PurchaseOrderRecord,
 ): PurchaseOrder[] {
   const exportedOrder = orders.find((order) => order.id === record.id);
   if (exportedOrder) return [exportedOrder];
   return orders.filter(
-    ({ reference, supplier }) =>
-      reference === record.reference && supplier.toUpperCase() === record.supplier.toUpperCase(),
+    ({ referenceKey, supplier }) =>
+      referenceKey === record.referenceKey && supplier.toUpperCase() === record.supplier.toUpperCase(),
   );
 }
 
