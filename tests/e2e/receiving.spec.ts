@@ -57,7 +57,7 @@ test('acceptance check 8: a receipt of 5 units made offline is queued, then rais
 
   await page.context().setOffline(false);
   await expect(getSyncBadge(page, 'Synced')).toBeVisible();
-  await expect(card).toContainText(/Partial5 of 10 received/);
+  await expect(card).toContainText(/PartialPO-1001.*5 of 10 received/);
   expect(await getStockLevel(company, beans.id)).toMatchObject({ onHand: 17 });
 });
 
