@@ -1,7 +1,35 @@
+import { withAndroidManifest, withDangerousMod } from 'expo/config-plugins.js';
+
 const APPLICATION_ID = 'app.loadbay.staff';
 const LAUNCH_BACKGROUND_COLOR = '#0F131C';
 const BRAND_COLOR = '#0066FF';
-const CAMERA_PURPOSE = 'Loadbay uses the camera to scan barcodes and photograph deliveries.';
+const CAMERA_PURPOSE = 'Loadbay uses the camera to scan barcodes and photograph products and deliveries.';
+
+/** Before Android 10 (API 29), expo-image-picker does not open the camera without this permission. */
+function withLegacyCameraStorage(config) {
+  const name = 'android.permission.WRITE_EXTERNAL_STORAGE';
+  return withAndroidManifest(config, (modConfig) => {
+    const { manifest } = modConfig.modResults;
+    manifest['uses-permission'] = [
+      ...manifest['uses-permission'].filter(({ $ }) => $['android:name'] !== name),
+      {
+        $: { 'android:name': name, 'android:maxSdkVersion': '28', 'tools:replace': 'android:maxSdkVersion' },
+      },
+    ];
+    return modConfig;
+  });
+}
+
+/** A dangerous mod runs only in `expo prebuild`, so the web build keeps its relative default. */
+function withRequiredApiUrl(config, platform) {
+  return withDangerousMod(config, [
+    platform,
+    (modConfig) => {
+      if (config.extra.apiBaseUrl.startsWith('https://')) return modConfig;
+      throw new Error('a phone build requires an absolute API_URL, such as https://loadbay.example.com/api');
+    },
+  ]);
+}
 
 /** `imageDirectory` is relative to the Expo project root. */
 export function createAppConfig(imageDirectory) {
@@ -26,7 +54,6 @@ export function createAppConfig(imageDirectory) {
       blockedPermissions: [
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.READ_EXTERNAL_STORAGE',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
       ],
     },
     web: {
@@ -71,14 +98,14 @@ export function createAppConfig(imageDirectory) {
           microphonePermission: false,
         },
       ],
+      withLegacyCameraStorage,
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-notifications', { icon: `${imageDirectory}/notification-icon.png`, color: BRAND_COLOR }],
       'expo-background-task',
       ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_API_KEY }],
     ],
-    // A phone build needs an absolute API_URL. The web build defaults to the server that serves it.
     extra: {
-      apiBaseUrl: process.env.API_URL || '/api',
+      apiBaseUrl: process.env.API_URL?.replace(/\/$/, '') || '/api',
       hasAndroidMapKey: Boolean(process.env.ANDROID_MAPS_API_KEY),
     },
   };
@@ -87,7 +114,9 @@ export function createAppConfig(imageDirectory) {
 export default function createProductionConfig() {
   const config = createAppConfig('./assets/images');
   const { apiBaseUrl } = config.extra;
-  if (!/^(https:\/)?\//.test(apiBaseUrl)) throw new Error(`API_URL ${apiBaseUrl} must start with https://`);
+  if (!/^(https:\/\/.+)?\/api$/.test(apiBaseUrl))
+    throw new Error(`API_URL ${apiBaseUrl} must start with https:// and end with /api`);
+  config.plugins.push([withRequiredApiUrl, 'ios'], [withRequiredApiUrl, 'android']);
   config.ios.infoPlist = {
     ...config.ios.infoPlist,
     NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },

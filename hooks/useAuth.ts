@@ -30,7 +30,7 @@ export function useSignIn(): ApiMutation<typeof authApi.signIn> {
   return useApiMutation(authApi.signIn, { entityTypes: [], cacheReply: handleSignedIn });
 }
 
-/** Signs out at once, also offline. A token that the server did not get to revoke expires by itself. */
+/** Signs out at once, also offline. The device's next sign-in revokes a token that this request did not. */
 export function signOut(): void {
   authApi.signOut.send({}).catch(logError);
   endSession('signed_out');

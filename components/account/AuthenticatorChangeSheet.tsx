@@ -5,7 +5,7 @@ import { fullProofSchema } from '@/domain/auth/accountSchemas';
 import { useRemoveOwnAuthenticator, useReplaceRecoveryCodes } from '@/hooks/useAccount';
 import { useZodForm } from '@/hooks/useZodForm';
 
-import { codeProps, currentPasswordProps } from './fieldProps';
+import { codeOrRecoveryCodeProps, currentPasswordProps } from './fieldProps';
 import { RecoveryCodesSheet } from './RecoveryCodesSheet';
 
 const sheetTexts = {
@@ -59,8 +59,7 @@ export function AuthenticatorChangeSheet({
       <FormTextField
         control={control}
         name="code"
-        {...codeProps}
-        hint="From your authenticator app, or a recovery code."
+        {...codeOrRecoveryCodeProps}
         onSubmitEditing={() => void handleSubmit()}
       />
     </FormSheet>

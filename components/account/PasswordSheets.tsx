@@ -2,15 +2,16 @@ import type { ReactNode } from 'react';
 
 import { FormSheet, FormTextField } from '@/components/core';
 import { changePasswordSchema, endSessionsSchema } from '@/domain/auth/accountSchemas';
-import { useChangePassword, useEndOwnSessions } from '@/hooks/useAccount';
+import { useAccountSecurity, useChangePassword, useEndOwnSessions } from '@/hooks/useAccount';
 import { useZodForm } from '@/hooks/useZodForm';
 import { showToast } from '@/lib/toast';
 
-import { currentPasswordProps, newPasswordProps } from './fieldProps';
+import { codeOrRecoveryCodeProps, currentPasswordProps, newPasswordProps } from './fieldProps';
 
 export function ChangePasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
   const changePassword = useChangePassword();
-  const form = useZodForm(changePasswordSchema, { password: '', newPassword: '' });
+  const hasAuthenticator = useAccountSecurity().data?.hasAuthenticator;
+  const form = useZodForm(changePasswordSchema, { password: '', newPassword: '', code: '' });
   const { control } = form;
 
   const handleSubmit = form.handleSubmit(async (body) => {
@@ -38,8 +39,16 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }): React
         control={control}
         name="newPassword"
         {...newPasswordProps}
-        onSubmitEditing={() => void handleSubmit()}
+        onSubmitEditing={() => (hasAuthenticator ? form.setFocus('code') : void handleSubmit())}
       />
+      {hasAuthenticator && (
+        <FormTextField
+          control={control}
+          name="code"
+          {...codeOrRecoveryCodeProps}
+          onSubmitEditing={() => void handleSubmit()}
+        />
+      )}
     </FormSheet>
   );
 }

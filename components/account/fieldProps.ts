@@ -17,3 +17,8 @@ export const codeProps = {
   autoComplete: 'one-time-code',
   inputMode: 'numeric',
 } as const;
+
+export const codeOrRecoveryCodeProps = {
+  ...codeProps,
+  hint: 'From your authenticator app, or a recovery code.',
+} as const;

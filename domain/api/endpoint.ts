@@ -29,7 +29,7 @@ export interface EndpointDefinition {
   response: z.ZodType | FileResponse;
   /** For a read: the entity types whose change events make the reply stale. */
   entityTypes?: readonly EntityType[];
-  /** The request or reply contains a secret, so neither is stored with an idempotency key. */
+  /** The request contains a secret, so its stored idempotency hash is an HMAC under `SECRET_KEY`. */
   hasSecret?: boolean;
 }
 

@@ -28,7 +28,11 @@ export const passwordProofSchema = credentialsSchema.pick({ password: true });
 export const codeProofSchema = z.object({ code: codeSchema.min(1) });
 export const fullProofSchema = passwordProofSchema.extend(codeProofSchema.shape);
 
-export const changePasswordSchema = passwordProofSchema.extend({ newPassword: passwordSchema });
+/** `code` is required from a user who has an authenticator. */
+export const changePasswordSchema = passwordProofSchema.extend({
+  newPassword: passwordSchema,
+  code: codeSchema.default(''),
+});
 
 /** Without `sessionId`, every session but the current one ends. */
 export const endSessionsSchema = passwordProofSchema.extend({ sessionId: idSchema.optional() });

@@ -39,7 +39,7 @@ async function handleRequest(context: ServerContext, route: Route, http: HttpCon
     userId = session?.user.id;
     if (userId) await assertFileRequestRate(context.pool, endpoint, userId);
     await assertBodySize(http, endpoint);
-    const { input, idempotency } = await readRequestInput(endpoint, http.req);
+    const { input, idempotency } = await readRequestInput(endpoint, http.req, context.config.SECRET_KEY);
     const clientAddress = getClientAddress(http, context.config.TRUSTED_PROXY_COUNT);
     const onBehalfOfUserId = http.req.header(ON_BEHALF_OF_HEADER);
     const reply = await route.execute(context, {

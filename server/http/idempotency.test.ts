@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
@@ -42,14 +42,15 @@ test('a rejection does not use up the key', async () => {
   expect(await office.post(`/orders/${id}/pack`, {}, options)).toMatchObject({ status: 'packed' });
 });
 
-test('a request that holds a secret stores no hash or reply', async () => {
-  const idempotencyKey = randomUUID();
-  await manager.post(
-    '/users',
-    { username: 'new', name: 'New', role: 'driver', password: TEST_PASSWORD },
-    { idempotencyKey },
-  );
-  expect((await pool.query('select from idempotency_keys where key = $1', [idempotencyKey])).rowCount).toBe(
-    0,
+test('a request that holds a password is replayed, and its stored hash cannot confirm a guess', async () => {
+  const options = { idempotencyKey: randomUUID() };
+  const body = { username: 'new', name: 'New', role: 'driver', password: TEST_PASSWORD };
+  const user = await manager.post('/users', body, options);
+  expect(await manager.post('/users', body, options)).toEqual(user);
+  const { rows } = await pool.query('select request_hash from idempotency_keys where key = $1', [
+    options.idempotencyKey,
+  ]);
+  expect(rows[0].request_hash).not.toBe(
+    hash('sha256', `POST /api/users\n${JSON.stringify(body)}`, 'base64url'),
   );
 });

@@ -33,7 +33,7 @@ function describeEndpoint(endpoint: Endpoint): RouteConfig {
     request: {
       params: endpoint.params,
       query: endpoint.query,
-      headers: method === 'GET' || endpoint.hasSecret ? undefined : idempotencyHeaderSchema,
+      headers: method === 'GET' || endpoint.path.startsWith('/auth/') ? undefined : idempotencyHeaderSchema,
       body: describeRequestBody(endpoint),
     },
     responses: {

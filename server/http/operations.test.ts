@@ -45,15 +45,39 @@ test('generated files are rate-limited per user, and other requests are not', as
   expect((await manager.sendRequest('GET', labelPath)).status).toBe(200);
 });
 
-test('a job that a killed instance left locked is run again', async () => {
+async function findJob(key: string) {
+  return (await pool.query('select locked_by, attempts from graphile_worker.jobs where key = $1', [key]))
+    .rows[0];
+}
+
+test("a killed instance's job is run again, and a running instance's job stays locked", async () => {
+  const lockHolder = await pool.connect();
+  await lockHolder.query('begin; lock table known_devices');
   await pool.query(`
-    select graphile_worker.add_job('prune_sessions', job_key => 'abandoned');
-    update graphile_worker._private_jobs set locked_by = 'killed', locked_at = now() - interval '6 minutes'
-    where key = 'abandoned'`);
+    select graphile_worker.add_job('prune_sessions', job_key => 'running');
+    select graphile_worker.add_job('prune_idempotency_keys', job_key => 'abandoned');
+    update graphile_worker._private_jobs set locked_by = 'killed', locked_at = now() where key = 'abandoned'`);
+  const poolId = await waitUntil(async () => (await findJob('running')).locked_by);
+
   await company.context.jobHandlers.get('unlock_abandoned_jobs').run(company.context, {});
-  await expect
-    .poll(async () => (await pool.query(`select from graphile_worker.jobs where key = 'abandoned'`)).rowCount)
-    .toBe(0);
+  await waitUntil(async () => !(await findJob('abandoned')));
+  const runningJob = await findJob('running');
+  lockHolder.release(true);
+  expect(runningJob).toEqual({ locked_by: poolId, attempts: 1 });
+});
+
+test('jobs resume after the connection is lost, twice, while a result is being stored', async () => {
+  await pool.query(`
+    create sequence completion_count;
+    create function terminate_connection() returns trigger language plpgsql as $$ begin
+      if nextval('completion_count') <= 2 then perform pg_terminate_backend(pg_backend_pid()); end if;
+      return old;
+    end $$;
+    create trigger terminate_connection before delete on graphile_worker._private_jobs
+      for each row when (old.key = 'interrupted') execute function terminate_connection();
+    select graphile_worker.add_job('prune_sessions', job_key => 'interrupted')`);
+  await waitUntil(async () => !(await findJob('interrupted')));
+  expect((await pool.query('select last_value from completion_count')).rows).toEqual([{ last_value: '3' }]);
 });
 
 test('shutdown waits for a request in progress', async () => {

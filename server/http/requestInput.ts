@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHash, createHmac } from 'node:crypto';
 
 import { attempt, attemptAsync } from 'es-toolkit';
 import type { HonoRequest } from 'hono';
@@ -55,10 +55,15 @@ async function readMultipartBody(request: HonoRequest): Promise<RequestBody> {
   return { fields, text: JSON.stringify(fields), file: { name: file.name, bytes } };
 }
 
-function createIdempotencyClaim(request: HonoRequest, body: RequestBody): IdempotencyClaim | null {
+function createIdempotencyClaim(
+  request: HonoRequest,
+  body: RequestBody,
+  hmacKey: string | null,
+): IdempotencyClaim | null {
   const key = parseInput(idempotencyKeySchema, request.header(IDEMPOTENCY_KEY_HEADER), 'Idempotency-Key');
   if (key === undefined) return null;
-  const hash = createHash('sha256').update(`${request.method} ${request.path}\n${body.text}`);
+  const hash = hmacKey ? createHmac('sha256', hmacKey) : createHash('sha256');
+  hash.update(`${request.method} ${request.path}\n${body.text}`);
   return { key, requestHash: hash.update(body.file?.bytes ?? '').digest('base64url') };
 }
 
@@ -66,6 +71,7 @@ function createIdempotencyClaim(request: HonoRequest, body: RequestBody): Idempo
 export async function readRequestInput(
   endpoint: Endpoint,
   request: HonoRequest,
+  secretKey: string,
 ): Promise<Pick<RouteRequest, 'input' | 'idempotency'>> {
   const params = endpoint.params && parseInput(endpoint.params, request.param(), 'params');
   const query = endpoint.query && parseInput(endpoint.query, request.query(), 'query');
@@ -75,6 +81,6 @@ export async function readRequestInput(
   const body = endpoint.body && parseInput(endpoint.body, requestBody.fields, 'body');
   return {
     input: { params, query, body, file: requestBody.file },
-    idempotency: endpoint.hasSecret ? null : createIdempotencyClaim(request, requestBody),
+    idempotency: createIdempotencyClaim(request, requestBody, endpoint.hasSecret ? secretKey : null),
   };
 }

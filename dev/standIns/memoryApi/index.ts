@@ -60,7 +60,7 @@ export async function startMemoryApi(password: string): Promise<MemoryApi> {
   async function executeRoute(route: MemoryRoute, request: HonoRequest): Promise<unknown> {
     const { endpoint } = route;
     const user = authorizeRequest(endpoint, request);
-    const { input, idempotency } = await readRequestInput(endpoint, request);
+    const { input, idempotency } = await readRequestInput(endpoint, request, 'memory-api');
     const replyKey = `${user.id}:${idempotency?.key}`;
     const stored = storedReplies.get(replyKey);
     if (stored && stored.requestHash === idempotency?.requestHash) return stored.reply;

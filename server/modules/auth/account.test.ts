@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 
+import { enrollClient, generateCode } from '@/tests/helpers/accounts';
 import { signInClient, TEST_PASSWORD as password } from '@/tests/helpers/company';
+import { createHttpClient } from '@/tests/helpers/httpClient';
 import { setUpTestCompany } from '@/tests/helpers/server';
 
 const newPassword = 'otter lantern gravel';
@@ -28,6 +30,47 @@ test.each([
     status: 422,
     errors: [{ field: 'password', code }],
   });
+});
+
+test.each([
+  ['warehouse2', 'warehouse-password-123'],
+  ['office2', 'loadbay-test-password'],
+  ['driver-4f9c21', 'Pw-driver-4f9c21!'],
+])('the user %s may have the password %s', async (username, allowedPassword) => {
+  await manager.post('/users', {
+    username,
+    name: 'Warehouse Test',
+    role: 'warehouse',
+    password: allowedPassword,
+  });
+  expect((await signInClient(company, username, allowedPassword)).user.username).toBe(username);
+});
+
+test("an enrolled user's password change needs a code, which a refused password does not use up", async () => {
+  const client = await company.createUserClient('office', 'enrolled');
+  const code = generateCode((await enrollClient(client)).secret, 1);
+  await expect(client.post('/auth/password', { password, newPassword })).rejects.toMatchObject({
+    errors: [{ field: 'code' }],
+  });
+  await expect(
+    client.post('/auth/password', { password, newPassword: 'iloveyou', code }),
+  ).rejects.toMatchObject({
+    errors: [{ field: 'newPassword' }],
+  });
+  expect(await client.post('/auth/password', { password, newPassword, code })).toEqual({});
+});
+
+test('a sign-in ends the session that an offline sign-out left on the same device', async () => {
+  const clients = [];
+  for (const username of ['warehouse', 'office']) {
+    const { token } = await company.anonymous.post('/auth/login', {
+      username,
+      password,
+      deviceToken: 'd'.repeat(32),
+    });
+    clients.push(createHttpClient(company, token));
+  }
+  expect(await getSessionStatuses(...clients, company.warehouse)).toEqual([401, 200, 200]);
 });
 
 test('a password change needs the current password and ends the other sessions', async () => {

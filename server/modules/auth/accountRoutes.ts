@@ -10,6 +10,7 @@ import {
   replaceRecoveryCodes,
   startEnrollment,
 } from './authenticators';
+import { assertPasswordAllowed } from './passwordPolicy';
 import { getAccountSecurity } from './queries';
 import { reauthenticateUser } from './reauthentication';
 import { deleteUserSessions } from './sessions';
@@ -19,6 +20,8 @@ export const accountRoutes = [
     getAccountSecurity(context, context.actor.id),
   ),
   defineRoute(accountEndpoints.changePassword, async (context, { body }) => {
+    // Checked first, so that a refused `newPassword` does not use up the single-use code.
+    await assertPasswordAllowed(context.db, body.newPassword, context.actor, 'newPassword');
     await reauthenticateUser(context, body);
     await runTransaction(context, context, (tx) =>
       changeOwnPassword(tx, body.newPassword, context.sessionId),

@@ -5,8 +5,8 @@ import type { Database } from '@/server/db/pool';
 import { createInputError } from '@/server/http/problems';
 import { getCompany } from '@/server/modules/company/queries';
 
-/** A password must have this many characters besides a context word, which refuses `loadbay2030`. */
-const MIN_REMAINING_LENGTH = 5;
+/** What a guesser tries around a context word: up to four digits or symbols, as in `loadbay2030`. */
+const PREDICTABLE_AFFIX = /^\P{L}{0,4}$/u;
 
 const loadCommonPasswords = once(async () => {
   const { dictionary } = await import('@zxcvbn-ts/language-common');
@@ -28,7 +28,7 @@ export async function assertPasswordAllowed(
     const words = phrase.toLowerCase().split(/\s+/);
     return [...words, words.join(''), words.join(' ')];
   });
-  if (contextWords.some((word) => text.replaceAll(word, '').length < MIN_REMAINING_LENGTH)) {
+  if (contextWords.some((word) => PREDICTABLE_AFFIX.test(text.replaceAll(word, '')))) {
     const detail = 'is too similar to the username or to the name of the user, company or app';
     throw createInputError([{ field, code: 'predictable_password', detail }]);
   }

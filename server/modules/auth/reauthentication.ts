@@ -7,7 +7,7 @@ import { verifyPassword } from './passwords';
 import { getAccount } from './queries';
 import { throttleFailures } from './throttle';
 
-/** Checks the signed-in user's `password` and, for an endpoint that requires one, `code`. */
+/** Checks the signed-in user's `password` and, if the endpoint takes one, `code`, which an enrolled user must fill. */
 export async function reauthenticateUser(
   context: RequestContext,
   { password, code }: Pick<Credentials, 'password' | 'code'>,
@@ -23,7 +23,7 @@ export async function reauthenticateUser(
     throw createInputError([
       { field: 'password', code: 'incorrect_password', detail: 'is not the current password' },
     ]);
-  if (code === undefined) return;
+  if (code === undefined || (code === '' && !account.authenticator)) return;
   const isCodeCorrect = await throttleFailures(pool, [{ limit: 'accountCode', key: [sessionId] }], () =>
     consumeCode(context, account, code),
   );

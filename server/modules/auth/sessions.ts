@@ -49,6 +49,8 @@ export async function createSession(
 ): Promise<string> {
   const token = randomBytes(32).toString('base64url');
   const deviceHash = deviceToken && hashToken(deviceToken);
+  // A device holds one token, so an earlier session on it was signed out without reaching the server.
+  if (deviceHash) await tx.db.delete(sessions).where(eq(sessions.deviceHash, deviceHash));
   await tx.db.insert(sessions).values({ ...client, userId, deviceHash, tokenHash: hashToken(token) });
   if (deviceHash) {
     await tx.db

@@ -12,7 +12,8 @@ export const systemJobHandlers = [
     async ({ db }) => {
       await db.execute(sql`
         select graphile_worker.force_unlock_workers(array(
-          select locked_by from graphile_worker.jobs where locked_at < now() - interval '5 minutes'))`);
+          select locked_by from graphile_worker.jobs
+          where locked_at < now() - interval '5 minutes' or pg_try_advisory_xact_lock(hashtext(locked_by))))`);
     },
     { schedule: '* * * * *' },
   ),

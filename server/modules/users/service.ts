@@ -96,7 +96,6 @@ export async function changeOwnPassword(
   newPassword: string,
   sessionId: string,
 ): Promise<void> {
-  await assertPasswordAllowed(tx.db, newPassword, tx.actor, 'newPassword');
   const passwordHash = await hashPassword(newPassword);
   await tx.db.update(users).set({ passwordHash }).where(eq(users.id, tx.actor.id));
   await deleteUserSessions(tx, tx.actor.id, { exceptSessionId: sessionId });
