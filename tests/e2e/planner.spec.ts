@@ -203,6 +203,17 @@ test('Plan the day proposes drafts, explains what does not fit, and publishes th
   expect((await company.manager.get('/routes?status=active')).items).toHaveLength(2);
 });
 
+test("a higher average speed shortens a draft's estimate", async ({ company, openApp }) => {
+  const orders = await createPlannableOrders(company, [{ northM: 10_000 }]);
+  const route = await createTestRoute(company, { stage: 'draft', orders });
+  const page = await openApp(company.manager, `/planner?routeId=${route.id}`);
+
+  await getButton(page, 'Travel estimates').click();
+  await page.getByRole('textbox', { name: 'Average speed' }).fill('50');
+  await getButton(page, 'Save').click();
+  await expect(page.getByText('27 km · 38 min (estimated)')).toBeVisible();
+});
+
 test.describe('with a Mapbox token', () => {
   test.use({ serverEnvironment: { MAPBOX_TOKEN: 'pk.test' }, serviceWorkers: 'block' });
 

@@ -17,7 +17,7 @@ const reasons: Record<UnassignedOrder['reason'], { icon: IconName; text: string;
   window_impossible: { icon: 'schedule', text: 'No driver can get there within its delivery window.' },
   outside_shift: {
     icon: 'timer-off',
-    text: 'No driver could deliver it and be back before their shift ends.',
+    text: 'No driver is free for long enough to deliver it and come back.',
   },
   no_capacity_left: { icon: 'local-shipping', text: 'The vans are full.' },
   no_time_left: { icon: 'hourglass-bottom', text: 'The drivers have no time left for it.' },

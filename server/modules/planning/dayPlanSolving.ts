@@ -1,16 +1,13 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { clamp, keyBy, partition, sortBy } from 'es-toolkit';
+import { keyBy, partition, sortBy } from 'es-toolkit';
 
-import { getBusinessDate } from '@/domain/company/businessDay';
 import { hasPosition } from '@/domain/deliveries/checkIn';
-import { getTimeOfDayS } from '@/domain/deliveries/etas';
 import { validatePlannable } from '@/domain/deliveries/rules';
-import { parseTimeOfDay } from '@/domain/deliveries/schedule';
+import { formatTimeOfDay } from '@/domain/deliveries/schedule';
 import { getPlannedBoxCount, type UnassignedOrder } from '@/domain/planning/dayPlan';
 import type { ServerContext } from '@/server/context';
 import { getOnlyRow } from '@/server/db/statements';
 import { runTransaction, type Transaction } from '@/server/db/transaction';
-import { getCompany } from '@/server/modules/company/queries';
 import { lockOrdersWithRoutes } from '@/server/modules/deliveries/locks';
 import { insertRoute } from '@/server/modules/deliveries/routeLifecycle';
 import { planOrders } from '@/server/modules/deliveries/stopPlanning';
@@ -18,6 +15,7 @@ import { locations } from '@/server/modules/locations/tables';
 import { FLEET_SEARCH_LIMIT } from '@/server/solver/searchLimits';
 
 import { dayPlanStatus } from './dayPlanQueries';
+import { getFreeShifts, type TimeInterval } from './driverShifts';
 import { listUnplannedOrders } from './orderQueries';
 import { createSolverStop, DEPOT_NODE } from './solverStops';
 import { dayPlans } from './tables';
@@ -33,19 +31,13 @@ type DayPlanRow = typeof dayPlans.$inferSelect;
 interface Assignment {
   /** The stop order of each vehicle. */
   orderIdsByVehicle: string[][];
+  shifts: TimeInterval[];
   reasonsByOrderId: Map<string | undefined, UnassignedOrder['reason']>;
   isEstimate: boolean;
 }
 
 function matchRunningPlan(id: string): SQL | undefined {
   return and(eq(dayPlans.id, id), eq(dayPlanStatus, 'running'));
-}
-
-/** A van that is planned for today cannot leave in the past. */
-async function getEarliestDepartureS({ db }: ServerContext, date: string): Promise<number> {
-  const { timeZone } = await getCompany(db);
-  const nowMs = Date.now();
-  return date === getBusinessDate(nowMs, timeZone) ? getTimeOfDayS(nowMs, timeZone) : 0;
 }
 
 async function assignOrders(
@@ -62,18 +54,17 @@ async function assignOrders(
     onProgress: (fraction) => onProgress(fraction * ROAD_MATRIX_FRACTION),
   });
 
-  const earliestDepartureS = await getEarliestDepartureS(context, settings.date);
+  const shifts = await getFreeShifts(db, settings);
   const startFraction = matrix.isEstimate ? 0 : ROAD_MATRIX_FRACTION;
   const { routes, unassigned } = await adapters.workerPool.runTask(
     'planFleet',
     {
       matrix,
-      vehicles: settings.vehicles.map(({ startTime, endTime, capacityBoxes }) => ({
+      vehicles: shifts.map((shift, index) => ({
         startNode: DEPOT_NODE,
         endNode: DEPOT_NODE,
-        startS: clamp(earliestDepartureS, parseTimeOfDay(startTime), parseTimeOfDay(endTime)),
-        endS: parseTimeOfDay(endTime),
-        capacityBoxes: capacityBoxes ?? Infinity,
+        ...shift,
+        capacityBoxes: settings.vehicles[index]?.capacityBoxes ?? Infinity,
       })),
       stops: orders.map((order, index) => ({
         ...createSolverStop(FIRST_STOP_NODE + index, order.deliveryWindow, settings.serviceMinutes),
@@ -91,6 +82,7 @@ async function assignOrders(
     orderIdsByVehicle: routes.map(({ visits }) =>
       visits.flatMap(({ node }) => orders[node - FIRST_STOP_NODE]?.id ?? []),
     ),
+    shifts,
     reasonsByOrderId,
     isEstimate: matrix.isEstimate,
   };
@@ -100,7 +92,7 @@ async function assignOrders(
 async function saveAssignment(
   tx: Transaction,
   id: string,
-  { orderIdsByVehicle, reasonsByOrderId, isEstimate }: Assignment,
+  { orderIdsByVehicle, shifts, reasonsByOrderId, isEstimate }: Assignment,
 ): Promise<void> {
   const [plan] = await tx.db.select().from(dayPlans).where(matchRunningPlan(id)).for('update');
   if (!plan) return;
@@ -112,10 +104,14 @@ async function saveAssignment(
   const ordersById = keyBy(orders, (order) => order.id);
 
   const routeIds = [];
-  for (const [index, { driverId, startTime }] of vehicles.entries()) {
+  for (const [index, { startS }] of shifts.entries()) {
     const routeOrders = orderIdsByVehicle[index]?.flatMap((orderId) => ordersById[orderId] ?? []) ?? [];
     if (routeOrders.length === 0) continue;
-    const route = await insertRoute(tx, { ...routeFields, driverId, startTime });
+    const route = await insertRoute(tx, {
+      ...routeFields,
+      driverId: vehicles[index]?.driverId,
+      startTime: formatTimeOfDay(startS),
+    });
     await planOrders(tx, route, routeOrders);
     routeIds.push(route.id);
   }

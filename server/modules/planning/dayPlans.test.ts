@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 
-import { getTestDate } from '@/tests/helpers/deliveries';
+import { createTestRoute, getTestDate } from '@/tests/helpers/deliveries';
 import { createPlannableOrders, getStopNames, startDayPlan, waitForDayPlan } from '@/tests/helpers/planning';
 import { setUpTestCompany } from '@/tests/helpers/server';
 
@@ -10,9 +10,16 @@ const company = await setUpTestCompany();
 const { manager, driver, pool } = company;
 const secondDriver = await company.createUserClient('driver', 'second', 'Sam Reid');
 
+// A draft takes up its driver's time in every later plan.
+afterEach(async () => {
+  const { rows } = await pool.query(`select id from day_plans where status = 'proposed'`);
+  for (const { id } of rows) await manager.post(`/day-plans/${id}/cancel`);
+});
+
 async function proposePlan(entries, fields) {
   const orders = await createPlannableOrders(company, entries);
-  return { orders, plan: await waitForDayPlan(company, await startDayPlan(company, orders, fields)) };
+  const runningPlan = await startDayPlan(company, orders, { date: getTestDate(2), ...fields });
+  return { orders, plan: await waitForDayPlan(company, runningPlan) };
 }
 
 test('distributes orders within capacities and windows, and publishes the drafts together', async () => {
@@ -23,6 +30,7 @@ test('distributes orders within capacities and windows, and publishes the drafts
       { shipName: 'North, early', northM: 3_000, deliveryWindow: { start: '08:00', end: '08:30' } },
     ],
     {
+      date: getTestDate(1),
       serviceMinutes: 7,
       vehicles: [
         { capacityBoxes: 2 },
@@ -94,10 +102,30 @@ test('a plan for today starts no earlier than now', async () => {
   const { plan } = await proposePlan([{}, { deliveryWindow: { start: '09:00', end: '12:00' } }], { date });
 
   expect(plan).toMatchObject({
-    routes: [{ progress: { stopCount: 1 } }],
+    routes: [{ progress: { stopCount: 1 }, startTime: expect.stringMatching(/^14:0/) }],
     unassigned: [{ reason: 'window_impossible' }],
   });
 });
+
+test.each([
+  ['08:00', 3, '10:06', '08:30', 'window_impossible'],
+  ['14:00', 4, '08:00', '14:30', 'outside_shift'],
+])(
+  "a new route does not overlap the driver's route at %s",
+  async (startTime, dayOffset, expectedStartTime, busyTime, reason) => {
+    const date = getTestDate(dayOffset);
+    const orders = await createPlannableOrders(company, [{ northM: 1_000 }]);
+    await createTestRoute(company, { date, startTime, serviceMinutes: 120, orders });
+    const { plan } = await proposePlan([{}, { deliveryWindow: { start: startTime, end: busyTime } }], {
+      date,
+    });
+
+    expect(plan).toMatchObject({
+      routes: [{ startTime: expectedStartTime, progress: { stopCount: 1 } }],
+      unassigned: [{ reason }],
+    });
+  },
+);
 
 test('cancelling a proposal returns its orders to the unplanned list', async () => {
   const { orders, plan } = await proposePlan([{ shipName: 'Zoë Released' }]);
