@@ -1,7 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Badge, Button, Card, IconBox, LastUpdated, ListRow, Row, Stack, Text } from '@/components/core';
+import {
+  Badge,
+  Button,
+  Card,
+  IconBox,
+  LastUpdated,
+  ListRow,
+  Row,
+  SkeletonBlock,
+  Stack,
+  Text,
+} from '@/components/core';
 import { getIncidentHeading } from '@/components/incidents';
 import { useIncidents } from '@/hooks/useIncidents';
 import { formatNumber } from '@/lib/format';
@@ -15,7 +26,14 @@ function openIncidents(): void {
 }
 
 function NewestIncidents(): ReactNode {
-  const incidents = useIncidents(false).data?.pages[0]?.items ?? [];
+  const { data, isFetching } = useIncidents(false);
+  const incidents = data?.pages[0]?.items;
+  if (!incidents)
+    return isFetching ? (
+      <SkeletonBlock height={48} />
+    ) : (
+      <CardRow icon="flag" title="Open the list" onPress={openIncidents} />
+    );
   return incidents
     .slice(0, MAX_ROW_COUNT)
     .map(({ id, content }) => <CardRow key={id} {...getIncidentHeading(content)} onPress={openIncidents} />);

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 
 import { Button, Card, LastUpdated } from '@/components/core';
 import { getRouteHref, joinDetails } from '@/components/deliveries/formatting';
+import { RouteBar } from '@/components/deliveries/route/RouteBar';
 import { statuses } from '@/constants';
 import { useRouteList } from '@/hooks/deliveries/useDeliveries';
 import { useBusinessClock } from '@/hooks/useBusinessClock';
 import { useOpenTab } from '@/hooks/useOpenTab';
 
 import { CardRow } from './CardRow';
-import { RouteBar } from './RouteBar';
 
 const MAX_ROW_COUNT = 4;
 

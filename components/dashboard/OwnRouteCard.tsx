@@ -14,6 +14,7 @@ import {
   Text,
 } from '@/components/core';
 import { getRouteHref, getStopHref, joinDetails } from '@/components/deliveries/formatting';
+import { RouteBar } from '@/components/deliveries/route/RouteBar';
 import { radius, statuses } from '@/constants';
 import { findCurrentRoute, findNextStop, getRouteProgress, isStopOpen } from '@/domain/deliveries/rules';
 import type { DeliveryRoute } from '@/domain/deliveries/schemas';
@@ -23,7 +24,6 @@ import { formatWeekdayDate } from '@/lib/format';
 
 import { CardRow } from './CardRow';
 import { HeroFigure } from './HeroFigure';
-import { RouteBar } from './RouteBar';
 
 function RouteProgress({ route }: { route: DeliveryRoute }): ReactNode {
   const etas = useStopEtas(route);

@@ -2,7 +2,7 @@ import { sum } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, Icon, LastUpdated, Row, Text, Touchable } from '@/components/core';
+import { Card, Icon, LastUpdated, Row, SegmentBar, Text, Touchable } from '@/components/core';
 import { radius, spacing, statuses } from '@/constants';
 import { getTodayFilters } from '@/domain/dashboard/listFilters';
 import { orderStatusSchema } from '@/domain/orders/transitions';
@@ -14,7 +14,6 @@ import { formatNumber, formatWeekdayDate } from '@/lib/format';
 import { CardRow } from './CardRow';
 import type { DashboardCardProps } from './DashboardCardProps';
 import { HeroFigure } from './HeroFigure';
-import { SegmentBar } from './SegmentBar';
 import { useListOpener } from './useListOpener';
 
 export function TodayOrdersCard({ dashboard, updatedAt }: DashboardCardProps): ReactNode {

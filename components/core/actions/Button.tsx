@@ -33,6 +33,8 @@ export function Button({
   ...touchableProps
 }: ButtonProps): ReactNode {
   const { containerStyle, color } = useButtonAppearance(variant);
+  // Compact buttons share wrapping rows, where a change of width would move the others under the finger.
+  const isLabelCovered = isLoading && isCompact && !icon;
   return (
     <Touchable
       aria-label={label}
@@ -48,14 +50,14 @@ export function Button({
       ]}
     >
       {isLoading ? (
-        <ActivityIndicator aria-hidden color={color} />
+        <ActivityIndicator aria-hidden color={color} style={isLabelCovered && StyleSheet.absoluteFill} />
       ) : (
         icon && <Icon name={icon} size={20} style={{ color }} />
       )}
       <Text
         variant={isCompact ? 'labelLarge' : 'titleMedium'}
         align="center"
-        style={[styles.label, { color }]}
+        style={[styles.label, { color }, isLabelCovered && styles.coveredLabel]}
       >
         {label}
       </Text>
@@ -78,4 +80,5 @@ const styles = StyleSheet.create({
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg },
   disabled: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1 },
+  coveredLabel: { opacity: 0 },
 });

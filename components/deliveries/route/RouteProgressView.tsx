@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { ProgressBar, Row, Stack, StatusChip, Text } from '@/components/core';
+import { Row, Stack, StatusChip, Text } from '@/components/core';
 import { statuses } from '@/constants';
 import type { RouteProgress, RouteSummary } from '@/domain/deliveries/schemas';
 import { formatCount } from '@/lib/format';
 
 import { formatRouteLength, useDistanceFormatter } from '../formatting';
+import { RouteBar } from './RouteBar';
 
 interface RouteProgressViewProps {
   route: Omit<RouteSummary, 'progress'>;
@@ -22,9 +23,7 @@ export function RouteProgressView({ route, progress }: RouteProgressViewProps): 
       <Text variant="titleSmall" isTabular>
         {isDraft ? formatCount(stopCount, 'stop') : `${deliveredCount} of ${stopCount} delivered`}
       </Text>
-      {!isDraft && (
-        <ProgressBar label="Stops finished" value={deliveredCount + failedCount} max={stopCount} />
-      )}
+      {!isDraft && <RouteBar progress={progress} />}
       <Text variant="bodySmall" color="muted" isTabular>
         {formatRouteLength(route, formatLength)}
       </Text>

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { SegmentBar } from '@/components/core';
 import type { RouteProgress } from '@/domain/deliveries/schemas';
-
-import { SegmentBar } from './SegmentBar';
 
 export function RouteBar({ progress }: { progress: RouteProgress }): ReactNode {
   const { stopCount, deliveredCount, failedCount } = progress;
