@@ -16,7 +16,7 @@ import { useApiQuery, useListQuery, type ListQueryResult } from './useApiQuery';
 
 const DUPLICATE_CHECK_DELAY_MS = 300;
 
-export type CustomerQuery = Pick<UseQueryResult<Customer>, 'data' | 'error' | 'isPaused' | 'refetch'>;
+type CustomerQuery = Pick<UseQueryResult<Customer>, 'data' | 'error' | 'isPaused' | 'refetch'>;
 
 export function useCustomers(search: string): ListQueryResult<Customer> {
   return useListQuery(customerApi.listCustomers, { query: { search } });
@@ -51,4 +51,9 @@ export function useCreateCustomer(): ApiMutation<typeof customerApi.createCustom
 
 export function useUpdateCustomer(): ApiMutation<typeof customerApi.updateCustomer> {
   return useApiMutation(customerApi.updateCustomer, { entityTypes: ['customer'], cacheReply: cacheCustomer });
+}
+
+/** Bypasses the query cache, where a change event cancels a refetch, which then resolves to the old data. */
+export function fetchCustomer(id: string): Promise<Customer> {
+  return customerApi.getCustomer.send({ params: { id } });
 }

@@ -64,3 +64,8 @@ export function useLineHints(
   );
   return useMemo(() => new Map(data?.items.map((hint) => [hint.productId, hint])), [data]);
 }
+
+/** Bypasses the query cache, where a change event cancels a refetch, which then resolves to the old data. */
+export function fetchOrder(id: string): Promise<Order> {
+  return orderApi.getOrder.send({ params: { id } });
+}

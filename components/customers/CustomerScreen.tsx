@@ -74,13 +74,7 @@ export function CustomerScreen({ id, isPane }: { id: string; isPane?: boolean })
           />
         }
       />
-      {isEditing && (
-        <EditCustomerSheet
-          customer={customer}
-          refetchCustomer={customerQuery.refetch}
-          onClose={() => setIsEditing(false)}
-        />
-      )}
+      {isEditing && <EditCustomerSheet customer={customer} onClose={() => setIsEditing(false)} />}
     </ScreenLayout>
   );
 }

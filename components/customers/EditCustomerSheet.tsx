@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { FormSheet } from '@/components/core';
 import { createCustomerSchema, type Customer } from '@/domain/customers/schemas';
-import { useUpdateCustomer, type CustomerQuery } from '@/hooks/useCustomers';
+import { fetchCustomer, useUpdateCustomer } from '@/hooks/useCustomers';
 import { useZodForm } from '@/hooks/useZodForm';
 import { getProblem } from '@/lib/errors';
 import { getErrorMessage } from '@/lib/messages';
@@ -12,7 +12,6 @@ import { customerFieldLabels, CustomerFields, type CustomerFormValues } from './
 
 interface EditCustomerSheetProps {
   customer: Customer;
-  refetchCustomer: CustomerQuery['refetch'];
   onClose: () => void;
 }
 
@@ -20,7 +19,7 @@ function createFormValues({ name, email, phone, defaultAddress }: Customer): Cus
   return { name, email: email ?? '', phone: phone ?? '', defaultAddress };
 }
 
-export function EditCustomerSheet({ customer, refetchCustomer, onClose }: EditCustomerSheetProps): ReactNode {
+export function EditCustomerSheet({ customer, onClose }: EditCustomerSheetProps): ReactNode {
   // `customer` follows the server. The edit must carry the version that the user has seen.
   const [baseCustomer, setBaseCustomer] = useState(customer);
   const updateCustomer = useUpdateCustomer();
@@ -28,7 +27,7 @@ export function EditCustomerSheet({ customer, refetchCustomer, onClose }: EditCu
 
   /** Copies the other edit into the fields that this user left unchanged, and lists what it changed. */
   async function mergeConcurrentEdit(message: string): Promise<void> {
-    const { data: latestCustomer = baseCustomer } = await refetchCustomer();
+    const latestCustomer = await fetchCustomer(customer.id).catch(() => baseCustomer);
     const changedFields = createCustomerSchema
       .keyof()
       .options.filter((field) => latestCustomer[field] !== baseCustomer[field]);

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import type { Order } from '@/domain/orders/schemas';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useUpdateOrder } from '@/hooks/useOrderMutations';
-import { useOrder } from '@/hooks/useOrders';
+import { fetchOrder } from '@/hooks/useOrders';
 import { useZodForm } from '@/hooks/useZodForm';
 import { getProblem } from '@/lib/errors';
 import { getErrorMessage, getProblemMessage } from '@/lib/messages';
@@ -39,7 +39,6 @@ interface OrderEditor {
 export function useOrderEditor(order: Order): OrderEditor {
   const [baseValues, setBaseValues] = useState<OrderValues>(() => getOrderValues(order));
   const form: OrderForm = useZodForm(orderFormSchema, baseValues);
-  const { refetch } = useOrder(order.id);
   const isOnline = useIsOnline();
   const updateOrder = useUpdateOrder();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
@@ -63,8 +62,8 @@ export function useOrderEditor(order: Order): OrderEditor {
     setErrorMessage(null);
     setShortageMessage(null);
     const ownChanges = getChangedValues(form.getValues(), baseValues);
-    // A refetch would stay pending while offline, where the submission reports the missing connection.
-    const currentOrder = (isOnline && (await refetch()).data) || order;
+    // Without a connection, the submission reports the failure.
+    const currentOrder = isOnline ? await fetchOrder(order.id).catch(() => order) : order;
     const currentValues = getOrderValues(currentOrder);
     const hasConflict = Object.keys(getChangedValues(currentValues, baseValues)).some(
       (name) => name in ownChanges,
