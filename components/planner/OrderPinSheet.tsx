@@ -40,7 +40,7 @@ export function OrderPinSheet({ order, otherStops, onClose }: OrderPinSheetProps
       hint="Later orders to this address will use this pin."
       isSaving={setPosition.isPending}
       errorMessage={errorMessage}
-      onSave={handleSave}
+      onSave={(position) => void handleSave(position)}
       onClose={onClose}
     />
   );

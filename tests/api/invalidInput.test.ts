@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { set } from 'es-toolkit/compat';
-import { expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 
 import { createTestOrder } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
@@ -45,6 +45,9 @@ const idsByResource = {
   customers: order.customerId,
   locations: location.id,
 };
+
+// Together, the cases request more files than one user may in a minute.
+beforeEach(() => company.pool.query('delete from rate_limits'));
 
 function buildPath({ path, tags }) {
   return path.replace(/\{(\w+)\}/g, (_, name) => idsByField[name] ?? idsByResource[tags[0]] ?? randomUUID());

@@ -145,7 +145,7 @@ export function DayPlanForm({
         icon="auto-awesome"
         isDisabled={orderIds.length === 0 || vehicles.length === 0 || ordersQuery.isPlaceholderData}
         isLoading={createDayPlan.isPending}
-        onPress={handleSubmit}
+        onPress={() => void handleSubmit()}
       />
     </ActionBar>
   );

@@ -63,7 +63,7 @@ export function DayPlanResult({ id }: { id: string }): ReactNode {
               label="Cancel"
               variant="secondary"
               isLoading={cancelPlan.isPending}
-              onPress={handleCancel}
+              onPress={() => void handleCancel()}
             />
           </Card>
         </Stack>
@@ -87,7 +87,13 @@ export function DayPlanResult({ id }: { id: string }): ReactNode {
         />
       );
     default:
-      return <DayPlanReview plan={plan} isDiscarding={cancelPlan.isPending} onDiscard={handleCancel} />;
+      return (
+        <DayPlanReview
+          plan={plan}
+          isDiscarding={cancelPlan.isPending}
+          onDiscard={() => void handleCancel()}
+        />
+      );
   }
 }
 

@@ -121,7 +121,11 @@ export function DayPlanReview({ plan, isDiscarding, onDiscard }: DayPlanReviewPr
                 <Button label="Discard" variant="secondary" onPress={() => setIsConfirmingDiscard(true)} />
               )}
               {draftCount > 0 && (
-                <Button label="Publish all" isLoading={publishPlan.isPending} onPress={handlePublish} />
+                <Button
+                  label="Publish all"
+                  isLoading={publishPlan.isPending}
+                  onPress={() => void handlePublish()}
+                />
               )}
               {routes.length === 0 && (
                 <Button label="Change settings" onPress={() => router.setParams({ planId: undefined })} />

@@ -78,7 +78,11 @@ export function UnplannedPane({ planner, map }: PaneProps): ReactNode {
       )}
       {sheet === 'newRoute' && <NewRouteSheet {...newRouteProps} />}
       {sheet === 'routeChoice' && (
-        <RouteChoiceSheet {...newRouteProps} title="Add to which route?" onSelect={addToRoute} />
+        <RouteChoiceSheet
+          {...newRouteProps}
+          title="Add to which route?"
+          onSelect={(route) => void addToRoute(route)}
+        />
       )}
     </>
   );

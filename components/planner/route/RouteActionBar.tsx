@@ -96,7 +96,7 @@ export function RouteActionBar({
   return (
     <>
       {optimisation && hasSameStops(route, optimisation.after) && (
-        <OptimisationBanner {...optimisation} onUndo={() => handleUndo(optimisation)} />
+        <OptimisationBanner {...optimisation} onUndo={() => void handleUndo(optimisation)} />
       )}
       <ActionBar hint={publishHint}>
         {canOptimise && (
@@ -105,7 +105,7 @@ export function RouteActionBar({
             variant="secondary"
             isDisabled={stopOrder.isSaving}
             isLoading={optimizeRoute.isPending}
-            onPress={handleOptimise}
+            onPress={() => void handleOptimise()}
           />
         )}
         {isDraft && (
@@ -114,7 +114,7 @@ export function RouteActionBar({
             icon="send"
             isDisabled={publishHint !== null}
             isLoading={publishRoute.isPending}
-            onPress={handlePublish}
+            onPress={() => void handlePublish()}
           />
         )}
       </ActionBar>

@@ -102,8 +102,8 @@ export function RouteEditor({ route, planner, map }: PaneProps & { route: Delive
           date={planner.date}
           locationId={route.locationId}
           excludedRouteId={route.id}
-          onSelect={handleMove}
-          onCreated={handleMove}
+          onSelect={(target) => void handleMove(target)}
+          onCreated={(target) => void handleMove(target)}
           onClose={() => setMovingStops([])}
         />
       )}

@@ -65,7 +65,7 @@ export function RouteHeader({ route, onMovePendingStops, onClose }: RouteHeaderP
             options={driverOptions}
             value={route.driverId}
             isDisabled={route.status === 'done'}
-            onChange={assignDriver}
+            onChange={(driverId) => void assignDriver(driverId)}
           />
         </Stack>
         <ActionMenu
@@ -119,7 +119,7 @@ export function RouteHeader({ route, onMovePendingStops, onClose }: RouteHeaderP
         message="Its orders go back to Unplanned."
         confirmLabel="Discard"
         isLoading={discardRoute.isPending}
-        onConfirm={handleDiscard}
+        onConfirm={() => void handleDiscard()}
         onClose={() => setDialog(null)}
       />
     </Stack>

@@ -100,7 +100,7 @@ export function StopList({
           icon="remove-circle-outline"
           caption="Remove"
           label="Remove from route"
-          onPress={() => handleRemove(stop)}
+          onPress={() => void handleRemove(stop)}
         />
       </>
     );

@@ -740,6 +740,7 @@ CREATE INDEX "order_lines_reserved_index" ON "order_lines" USING btree ("product
 CREATE UNIQUE INDEX "orders_channel_external_ref_index" ON "orders" USING btree ("channel","external_ref");--> statement-breakpoint
 CREATE INDEX "orders_created_at_id_index" ON "orders" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_status_created_at_id_index" ON "orders" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_number_prefix_index" ON "orders" USING btree (number text_pattern_ops,"created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_channel_created_at_id_index" ON "orders" USING btree ("channel","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_customer_id_created_at_id_index" ON "orders" USING btree ("customer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_root_order_id_index" ON "orders" USING btree ("root_order_id") WHERE root_order_id is not null;--> statement-breakpoint

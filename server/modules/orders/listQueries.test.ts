@@ -35,6 +35,7 @@ test.each([
   [{ status: 'confirmed' }, (order) => order.status === 'confirmed'],
   [{ status: 'new,confirmed', channel: 'store' }, (order) => order === oldestOrder],
   [{ search: 'so-' }, () => true],
+  [{ search: 'so-100' }, (order) => order.number.startsWith('SO-100')],
   [{ search: 'CAFE', status: 'new' }, (order) => order !== oldestOrder && order.status === 'new'],
   [{ search: 'muller zoe' }, (order) => order === oldestOrder],
   [{ search: oldestOrder.number }, (order) => order === oldestOrder],

@@ -1,10 +1,12 @@
 import {
   and,
   asc,
+  desc,
   eq,
   getTableColumns,
   inArray,
   isNull,
+  like,
   or,
   sql,
   type SQL,
@@ -30,6 +32,9 @@ import { orders, shipments } from './tables';
 
 /** One or two letters are compared with customer names only, since every order number starts with the same. */
 const NAME_FRAGMENT_PATTERN = /^\p{L}{1,2}$/u;
+
+/** The start of an order number, too short to be a whole one. */
+const INCOMPLETE_NUMBER_PATTERN = /^SO-\d{1,3}$/i;
 
 export type OrderFilters = Omit<OrderListQuery, 'search' | 'cursor' | 'pageSize'>;
 
@@ -97,6 +102,19 @@ async function searchOrders(
       .where(sql`${normalizeCode(searchTerm)} in (${orders.number}, upper(${orders.sourceNumber}))`);
     const rows = await selectSummaries(db, page, and(filterCondition, matchSelectedIds(numberedIds)));
     if (rows.length > 0) return rows;
+  }
+
+  // Its matches are many and adjacent in time, so neither of `searchPage`'s methods finds them quickly.
+  if (INCOMPLETE_NUMBER_PATTERN.test(searchTerm)) {
+    const prefixedIds = db
+      .select({ id: orders.id })
+      .from(orders)
+      .where(and(filterCondition, like(orders.number, `${normalizeCode(searchTerm)}%`)))
+      // `nulls last` keeps the planner from walking the `created_at` index.
+      .orderBy(sql`${orders.createdAt} desc nulls last`, desc(orders.id))
+      .limit(page.limit);
+    const rows = await selectSummaries(db, page, matchSelectedIds(prefixedIds));
+    if (rows.length === page.limit) return rows;
   }
 
   const orderCondition = NAME_FRAGMENT_PATTERN.test(searchTerm)

@@ -100,6 +100,7 @@ export const orders = pgTable(
     uniqueIndex().on(table.channel, table.externalRef),
     index().on(table.createdAt, table.id),
     index().on(table.status, table.createdAt, table.id),
+    index('orders_number_prefix_index').on(sql`number text_pattern_ops`, table.createdAt, table.id),
     index().on(table.channel, table.createdAt, table.id),
     index().on(table.customerId, table.createdAt, table.id),
     index()
