@@ -39,3 +39,7 @@ export function parseBarcode(text: string, symbology?: string): ParsedBarcode {
   if (labelText === '' || DISTINCTIVE_TRACKING_PATTERN.test(labelText)) return { kind: 'invalid' };
   return { kind: 'text', value: cleanScanText(text) };
 }
+
+export function isMistypedTrackingNo(text: string): boolean {
+  return DISTINCTIVE_TRACKING_PATTERN.test(compactLabelText(text)) && parseBarcode(text).kind === 'invalid';
+}

@@ -143,6 +143,8 @@ test('a carrier label is typed, replaced by a scan, and its order marked deliver
   await expect(page.getByRole('textbox', { name: 'Enter code' })).toBeVisible();
   await enterCode(page, order.boxes[0].mark);
   await expect(page.getByTestId('scan-result')).toContainText("That isn't a carrier's tracking number");
+  await enterCode(page, '1Z999AA10123456785');
+  await expect(page.getByTestId('scan-result')).toContainText('That number looks mistyped');
   await enterCode(page, 'pf 4471 0093');
   await expect(getSection(page, 'Label and boxes')).toContainText(/PF44710093.*Parcelforce/);
 

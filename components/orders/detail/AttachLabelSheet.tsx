@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { z } from 'zod';
 
 import { ChoiceChips, Sheet } from '@/components/core';
@@ -24,6 +24,7 @@ function getAttachErrorMessage(error: unknown): string {
 
 export function AttachLabelSheet({ order, onClose }: { order: Order; onClose: () => void }): ReactNode {
   const requestLabel = useRequestLabel();
+  const refusedTextRef = useRef<string>(null);
   const carriersQuery = useCarriers();
   const lastChoice = useDraft('label-carrier', carrierChoiceSchema, '');
   const options = [
@@ -36,7 +37,7 @@ export function AttachLabelSheet({ order, onClose }: { order: Order; onClose: ()
   const defaultOption = options.length === 2 ? options[0] : options.at(-1);
   const choice = (options.find((option) => option.value === lastChoice.value) ?? defaultOption)?.value;
 
-  async function handleScan({ text }: Scan): Promise<ScanResult> {
+  async function attachLabel(text: string): Promise<ScanResult> {
     const body = {
       trackingNo: normalizeTrackingNo(text),
       carrierId: choice === OTHER_CARRIER ? null : choice,
@@ -50,6 +51,16 @@ export function AttachLabelSheet({ order, onClose }: { order: Order; onClose: ()
     showToast({ title: 'Label attached', message: body.trackingNo });
     onClose();
     return { outcome: 'match', message: 'Label attached' };
+  }
+
+  async function handleScan({ text }: Scan): Promise<ScanResult> {
+    const { isMistypedTrackingNo } = await import('@/domain/barcodes/parseBarcode');
+    if (!isMistypedTrackingNo(text) || text === refusedTextRef.current) return attachLabel(text);
+    refusedTextRef.current = text;
+    return {
+      outcome: 'mismatch',
+      message: 'That number looks mistyped. Check it, or enter it again to use it.',
+    };
   }
 
   return (
