@@ -1,0 +1,50 @@
+import { readFile } from 'node:fs/promises';
+
+import pg from 'pg';
+import { expect, test } from 'vitest';
+
+import { invariants } from '@/server/modules';
+import { createTestCompany } from '@/tests/helpers/company';
+import { createTestDatabase } from '@/tests/helpers/database';
+import { advanceOrder } from '@/tests/helpers/records';
+import { startApiInstance } from '@/tests/helpers/server';
+
+import { verifyInvariants } from './invariants';
+
+async function readAllRows(client: pg.Client) {
+  const rowsByTable = {};
+  const { rows: tables } = await client.query(`select tablename from pg_tables where schemaname = 'public'`);
+  for (const { tablename } of tables)
+    rowsByTable[tablename] = (await client.query(`table public.${tablename}`)).rows;
+  return rowsByTable;
+}
+
+test('a database of the first release migrates with every value intact, and its work can continue', async ({
+  onTestFinished,
+}) => {
+  const database = await createTestDatabase();
+  onTestFinished(database.dropDatabase);
+  const client = new pg.Client(database.url);
+  await client.connect();
+  onTestFinished(() => client.end());
+  await client.query(await readFile('tests/fixtures/release-0.1.0.sql', 'utf8'));
+  const storedRows = await readAllRows(client);
+
+  const instance = await startApiInstance(database.url);
+  onTestFinished(instance.stopInstance);
+  const migratedRows = await readAllRows(client);
+  for (const [tableName, rows] of Object.entries(storedRows)) {
+    expect(migratedRows[tableName], tableName).toEqual(
+      expect.arrayContaining(rows.map((row) => expect.objectContaining(row))),
+    );
+  }
+
+  const company = await createTestCompany(instance, instance.context.pool);
+  const orders = await Promise.all(storedRows.orders.map(({ id }) => company.office.get(`/orders/${id}`)));
+  const labelledOrder = orders.find((order) => order.status === 'labelled');
+  expect(await advanceOrder(company, labelledOrder, 'dispatched')).toMatchObject({
+    shipment: { status: 'in_transit' },
+  });
+  const results = await verifyInvariants(instance.context.db, invariants);
+  expect(results.flatMap((result) => result.records)).toEqual([]);
+});
