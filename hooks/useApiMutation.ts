@@ -105,7 +105,7 @@ export function useApiMutation<E extends Endpoint>(
     },
   });
 
-  async function submit<Values extends FieldValues>(
+  async function submitRequest<Values extends FieldValues>(
     request: ApiRequest<E>,
     { form, draft, onError = (failure) => showFailure(failure, form) }: SubmitOptions<Values> = {},
   ): Promise<ApiReply<E> | null> {
@@ -127,5 +127,5 @@ export function useApiMutation<E extends Endpoint>(
     }
   }
 
-  return { submit, isPending, error, uploadProgress };
+  return { submit: submitRequest, isPending, error, uploadProgress };
 }

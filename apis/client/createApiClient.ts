@@ -58,7 +58,7 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
     throw new TransportError(isTimeout ? 'timeout' : 'unreachable', { cause });
   }
 
-  async function send(
+  async function sendRequest(
     endpoint: Endpoint,
     request: UntypedRequest,
     options: RequestOptions = {},
@@ -108,9 +108,9 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
   function bindEndpoints(endpoints: Record<string, Endpoint>): Record<string, Endpoint> {
     return mapValues(endpoints, (endpoint) => ({
       ...endpoint,
-      send: (request: UntypedRequest, options?: RequestOptions) => send(endpoint, request, options),
+      send: (request: UntypedRequest, options?: RequestOptions) => sendRequest(endpoint, request, options),
     }));
   }
 
-  return { send, bindEndpoints };
+  return { send: sendRequest, bindEndpoints };
 }

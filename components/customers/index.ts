@@ -1,4 +1,3 @@
-export { CustomerPicker } from './CustomerPicker';
 export { CustomerScreen } from './CustomerScreen';
 export { CustomersScreen } from './CustomersScreen';
 export { NewCustomerScreen } from './NewCustomerScreen';

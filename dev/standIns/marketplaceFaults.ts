@@ -1,6 +1,6 @@
 import type { MiddlewareHandler } from 'hono';
 
-export interface ShopFault {
+interface ShopFault {
   /** `lost_reply` applies the request and then answers as a gateway that timed out. */
   kind: 'timeout' | 'throttle' | 'html' | 'server_error' | 'lost_reply';
   /** Selects requests by `<method> <path>?<query>`. Default: all. */

@@ -9,7 +9,7 @@ import { importProblemSchema, importSummarySchema } from './summary';
 
 export const DEFAULT_INTERVAL_MINUTES = 15;
 
-export const connectionTypeSchema = z.enum(['file', 'feed', 'woocommerce']);
+const connectionTypeSchema = z.enum(['file', 'feed', 'woocommerce']);
 export type ConnectionType = z.infer<typeof connectionTypeSchema>;
 
 export const connectionSchema = z.object({

@@ -53,7 +53,7 @@ const connectionItemSchema = sourceItemSchema.extend({
   connectionName: z.string(),
 });
 
-export const unmappedItemSchema = connectionItemSchema.extend({
+const unmappedItemSchema = connectionItemSchema.extend({
   id: z.string(),
   orderCount: z.int(),
   /** An active product that has the item's SKU as a code, or its title as a name. */

@@ -37,7 +37,7 @@ const rejectedCommandSchema = z.object({
 export type RejectedCommand = z.infer<typeof rejectedCommandSchema>;
 
 /** What happened, with the ids of the records that the resolving action needs. */
-export const incidentContentSchema = z.discriminatedUnion('type', [
+const incidentContentSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('flagged_checkin'),
     ...stopSubject,

@@ -50,7 +50,6 @@ const boxSchema = z.object({
   mark: z.string(),
   scannedAt: z.string().nullable(),
 });
-export type Box = z.infer<typeof boxSchema>;
 
 const shipmentSchema = z.object({
   id: z.string(),
@@ -63,7 +62,6 @@ const shipmentSchema = z.object({
   dispatchedBy: z.string().nullable(),
   dispatchedAt: z.string().nullable(),
 });
-export type Shipment = z.infer<typeof shipmentSchema>;
 
 const orderEventSchema = z.object({
   id: z.string(),

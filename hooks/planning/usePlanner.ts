@@ -14,7 +14,7 @@ import { useApiQuery } from '../useApiQuery';
 import { useBusinessClock } from '../useBusinessClock';
 import { useDayRoutes, useUnplannedOrders } from './usePlanning';
 
-export type PlannerView = 'routes' | 'orders';
+type PlannerView = 'routes' | 'orders';
 
 export interface Planner {
   date: string;

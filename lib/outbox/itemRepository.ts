@@ -5,7 +5,7 @@ import { type OutboxItem, outboxItemSchema } from './outboxItem';
 
 export const OUTBOX_KEY_PREFIX = 'outbox:';
 
-export interface OutboxSnapshot {
+interface OutboxSnapshot {
   /** Every user's items on this device, in sending order. */
   items: readonly OutboxItem[];
   /** Stored items that this release cannot parse. They stay in storage for a release that can. */

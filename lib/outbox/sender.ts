@@ -77,7 +77,7 @@ export function createSender(senderId: string, repository: ItemRepository, optio
     cancelTimer = clock.startTimer(
       () => {
         isThrottled = false;
-        void flush();
+        void flushQueue();
       },
       Math.max(getBackoffDelayMs(backoffCount), retryAfterMs ?? 0),
     );
@@ -142,7 +142,7 @@ export function createSender(senderId: string, repository: ItemRepository, optio
     } catch (error) {
       const outcome = classifySendError(error);
       if (outcome === 'unauthorized') {
-        stop();
+        stopSending();
         return false;
       }
       if (outcome !== 'accepted') return recordFailure(item, error, outcome === 'retryable');
@@ -181,7 +181,7 @@ export function createSender(senderId: string, repository: ItemRepository, optio
     activeFlush = null;
   }
 
-  function flush(): Promise<void> {
+  function flushQueue(): Promise<void> {
     isFlushRequested = true;
     activeFlush ??= runRequestedFlushes();
     return activeFlush;
@@ -191,10 +191,10 @@ export function createSender(senderId: string, repository: ItemRepository, optio
     backoffCount = 0;
   }
 
-  function stop(): void {
+  function stopSending(): void {
     isStopped = true;
     cancelTimer?.();
   }
 
-  return { flush, completeItems, resetBackoff, stop };
+  return { flush: flushQueue, completeItems, resetBackoff, stop: stopSending };
 }

@@ -12,7 +12,7 @@ const additionSchema = z.object({
   type: z.enum(['scan', 'receive_all']),
   qtyByLineId: z.record(z.string(), z.int()),
 });
-export type ReceiptAddition = z.infer<typeof additionSchema>;
+type ReceiptAddition = z.infer<typeof additionSchema>;
 
 /** Holds ids and numbers only, because every scan writes the whole draft to storage. */
 export const receiptDraftSchema = z.object({

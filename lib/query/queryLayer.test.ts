@@ -25,11 +25,11 @@ afterEach(() => onlineManager.setOnline(true));
 
 function createEndpoint(name, response, getReply) {
   const handleRequest = vi.fn(getReply);
-  async function send(request, { signal }) {
+  async function sendRequest(request, { signal }) {
     signal.throwIfAborted();
     return handleRequest(request);
   }
-  return { name, response, entityTypes: ['product'], send, handleRequest };
+  return { name, response, entityTypes: ['product'], send: sendRequest, handleRequest };
 }
 
 function createStockEndpoint(getReply = () => ({ onHand: 10 })) {

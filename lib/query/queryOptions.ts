@@ -24,7 +24,7 @@ interface BaseOptions<Data> {
   initialDataUpdatedAt: () => number | undefined;
 }
 
-export interface ReplyOptions<Data> extends BaseOptions<Data> {
+interface ReplyOptions<Data> extends BaseOptions<Data> {
   queryFn: (context: FetchContext) => Promise<Data>;
   structuralSharing?: typeof shareUnchangedData;
 }

@@ -65,7 +65,7 @@ export function createCacheStorage(storage: KeyValueStorage, maxBytes = MAX_CACH
     totalByteCount = 0;
   }
 
-  function open(userId: string): Promise<void> {
+  function openCache(userId: string): Promise<void> {
     const prefix = `${KEY_PREFIX}${userId}:`;
     deleteAllEntries();
     userPrefix = prefix;
@@ -81,18 +81,18 @@ export function createCacheStorage(storage: KeyValueStorage, maxBytes = MAX_CACH
     });
   }
 
-  function close(): void {
+  function closeCache(): void {
     userPrefix = null;
     deleteAllEntries();
   }
 
-  function read(name: string): CacheEntry | undefined {
+  function readEntry(name: string): CacheEntry | undefined {
     const entry = entries.get(name);
     if (entry && entries.delete(name)) entries.set(name, entry);
     return entry;
   }
 
-  function remove(name: string): void {
+  function removeEntry(name: string): void {
     if (!entries.has(name)) return;
     const key = `${userPrefix}${name}`;
     deleteEntry(name);
@@ -118,25 +118,25 @@ export function createCacheStorage(storage: KeyValueStorage, maxBytes = MAX_CACH
     }
   }
 
-  function write(name: string, text: string, updatedAtMs: number): void {
+  function writeEntry(name: string, text: string, updatedAtMs: number): void {
     const prefix = userPrefix;
     if (prefix === null) return;
     if (addEntry(name, text, updatedAtMs).byteCount > Math.min(MAX_ENTRY_BYTES, maxBytes))
-      return remove(name);
-    while (totalByteCount > maxBytes) remove(findEvictableName() ?? name);
+      return removeEntry(name);
+    while (totalByteCount > maxBytes) removeEntry(findEvictableName() ?? name);
     void runInOrder(() => storeEntry(prefix, name, `${updatedAtMs}:${text}`));
   }
 
   async function evictEntry(): Promise<boolean> {
     const name = findEvictableName();
     // Storage can hold entries that are not loaded: a closed cache's, or another browser tab's.
-    if (name === undefined) void clear();
-    else remove(name);
+    if (name === undefined) void clearCache();
+    else removeEntry(name);
     await lastOperation;
     return name !== undefined;
   }
 
-  function clear(): Promise<void> {
+  function clearCache(): Promise<void> {
     deleteAllEntries();
     return runInOrder(async () => {
       const keys = await listKeys(storage, KEY_PREFIX);
@@ -145,12 +145,12 @@ export function createCacheStorage(storage: KeyValueStorage, maxBytes = MAX_CACH
   }
 
   return {
-    open,
-    close,
-    read,
-    write,
-    remove,
-    clear,
+    open: openCache,
+    close: closeCache,
+    read: readEntry,
+    write: writeEntry,
+    remove: removeEntry,
+    clear: clearCache,
     evictEntry,
     setUsageCheck(check) {
       isInUse = check;

@@ -11,6 +11,10 @@ import { expoCliPath, expoOfflineEnvironment } from '@/scripts/expoCli';
 const EXPORT_TIMEOUT_MS = 20 * 60_000;
 const NON_PRODUCTION_SOURCE = /^\/?(dev|tests|bench)\//;
 
+// The Hermes compiler ships no Linux binary for other architectures.
+const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
+const exportFlags = ['--source-maps', ...(hasHermesCompiler ? [] : ['--no-bytecode'])];
+
 const outputDirectory = await mkdtemp('dist/bundle-test-');
 afterAll(() => rm(outputDirectory, { recursive: true }));
 
@@ -42,7 +46,7 @@ test.each(['web', 'ios', 'android'])(
     const platformDirectory = join(outputDirectory, platform);
     await promisify(execFile)(
       process.execPath,
-      [expoCliPath, 'export', '--platform', platform, '--source-maps', '--output-dir', platformDirectory],
+      [expoCliPath, 'export', '--platform', platform, '--output-dir', platformDirectory, ...exportFlags],
       { env: { ...process.env, ...expoOfflineEnvironment, CI: '1', NODE_ENV: 'production' } },
     );
     const sourceMaps = await readSourceMaps(platformDirectory);

@@ -11,6 +11,5 @@ export * from './Logo';
 export * from './Section';
 export * from './StatTile';
 export * from './StatusChip';
-export * from './Table';
 export * from './Text';
 export * from './Timeline';

@@ -1,4 +1,4 @@
-export interface ShopAddressInput {
+interface ShopAddressInput {
   first_name?: string;
   last_name?: string;
   company?: string;
@@ -12,7 +12,7 @@ export interface ShopAddressInput {
 }
 
 /** Omitted fields describe a paid order that ships to its billing address in Bristol. */
-export interface ShopOrderInput {
+interface ShopOrderInput {
   /** A null `sku` represents a deleted product. */
   lines: { sku: string | null; title?: string; qty?: number; unitPrice?: string; refundedQty?: number }[];
   id?: number;
@@ -42,7 +42,7 @@ export interface ShopItemInput {
   isVirtual?: boolean;
 }
 
-export interface ShopProductInput extends ShopItemInput {
+interface ShopProductInput extends ShopItemInput {
   name: string;
   variations?: (ShopItemInput & { option: string })[];
 }

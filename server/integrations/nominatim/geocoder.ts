@@ -5,7 +5,7 @@ import type { Position } from '@/domain/planning/travel';
 import { createServiceClient, type ServiceOptions } from '@/server/integrations/selfHosted/client';
 
 /** Only `address` is exact enough to check a driver's position against; the others are centroids. */
-export type GeocodePrecision = 'address' | 'street' | 'locality';
+type GeocodePrecision = 'address' | 'street' | 'locality';
 
 export interface GeocodedAddress extends Position {
   precision: GeocodePrecision;

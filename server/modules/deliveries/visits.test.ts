@@ -75,11 +75,11 @@ describe('a signature', () => {
   test('needs a check-in, and then delivers stop, order and shipment once, however often it is sent', async () => {
     const stop = await createStop();
     const idempotencyKey = randomUUID();
-    const sign = () => driver.post(`/stops/${stop.id}/signature`, TEST_SIGNATURE, { idempotencyKey });
-    await expect(sign()).rejects.toMatchObject({ status: 409, code: 'invalid_transition' });
+    const signStop = () => driver.post(`/stops/${stop.id}/signature`, TEST_SIGNATURE, { idempotencyKey });
+    await expect(signStop()).rejects.toMatchObject({ status: 409, code: 'invalid_transition' });
 
     await checkInAtStop(driver, stop);
-    const [reply, repeatedReply] = await Promise.all([sign(), sign()]);
+    const [reply, repeatedReply] = await Promise.all([signStop(), signStop()]);
     expect(reply).toMatchObject({
       status: 'delivered',
       signature: TEST_SIGNATURE,
@@ -105,15 +105,15 @@ describe('a signature', () => {
     const stop = await createStop();
     const [{ productId }] = stop.order.lines;
     await checkInAtStop(driver, stop);
-    const sign = (refusedLines) =>
+    const signStop = (refusedLines) =>
       driver.post(`/stops/${stop.id}/signature`, { ...TEST_SIGNATURE, refusedLines });
 
-    await expect(sign([{ productId, qty: 3 }])).rejects.toMatchObject({ code: 'refused_qty_exceeded' });
-    await expect(sign([{ productId: randomUUID(), qty: 1 }])).rejects.toMatchObject({
+    await expect(signStop([{ productId, qty: 3 }])).rejects.toMatchObject({ code: 'refused_qty_exceeded' });
+    await expect(signStop([{ productId: randomUUID(), qty: 1 }])).rejects.toMatchObject({
       code: 'refused_qty_exceeded',
     });
-    await expect(sign([{ productId, qty: 2 }])).rejects.toMatchObject({ code: 'all_items_refused' });
-    expect(await sign([{ productId, qty: 1 }])).toMatchObject({
+    await expect(signStop([{ productId, qty: 2 }])).rejects.toMatchObject({ code: 'all_items_refused' });
+    expect(await signStop([{ productId, qty: 1 }])).toMatchObject({
       status: 'delivered',
       refusedLines: [{ productId, qty: 1 }],
     });
