@@ -85,7 +85,7 @@ export async function matchScannedProducts(
   if (scans.length === 0) return [];
   const barcodes = uniq(scans.flatMap(getProductCodeCandidates).map((candidate) => candidate.code));
   const candidates = await selectProductsByCodes(db, { barcodes, skus: barcodes.flatMap(getSkuCandidates) });
-  return scans.map(createProductMatcher(candidates));
+  return scans.map(candidates.length > 0 ? createProductMatcher(candidates) : () => null);
 }
 
 export async function lookUpProduct(db: Database, scan: Scan): Promise<Product & { packQty: number }> {
