@@ -1,10 +1,10 @@
 import { eq, sql } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { groupBy, isUndefined, omitBy } from 'es-toolkit';
 
 import type { OrderEventType } from '@/domain/orders/schemas';
 import { orderTransitions, validateTransition, type OrderTransition } from '@/domain/orders/transitions';
 import { matchAny } from '@/server/db/conditions';
-import { defineStatement, getOnlyRow, insertRows } from '@/server/db/statements';
+import { defineStatement, insertRows } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { assertNoViolation, requireRecord } from '@/server/http/problems';
 import type { StockKey } from '@/server/modules/inventory/stockKeys';
@@ -70,12 +70,13 @@ async function writeOrder(
   order: LockedOrder,
   changes: OrderChanges & Partial<Pick<OrderRow, 'status'>>,
 ): Promise<void> {
-  const rows = await tx.db
-    .update(orders)
-    .set({ ...changes, version: order.version + 1, updatedAt: sql`now()` })
-    .where(eq(orders.id, order.id))
-    .returning();
-  Object.assign(order, getOnlyRow(rows));
+  const values = {
+    ...omitBy(changes, isUndefined),
+    version: order.version + 1,
+    updatedAt: new Date().toISOString(),
+  };
+  await tx.db.update(orders).set(values).where(eq(orders.id, order.id));
+  Object.assign(order, values);
   tx.recordChange('order', order.id);
 }
 

@@ -17,7 +17,7 @@ import type {
   UpdatePurchaseOrder,
 } from '@/domain/purchasing/requests';
 import type { PurchaseOrder, PurchaseOrderLine, PurchaseOrderSummary } from '@/domain/purchasing/schemas';
-import { getOnlyRow, insertRows } from '@/server/db/statements';
+import { defineSqlStatement, getOnlyRow, insertRows } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { assertNoViolation } from '@/server/http/problems';
 import { attachActiveProducts } from '@/server/modules/inventory/queries';
@@ -25,13 +25,14 @@ import { attachActiveProducts } from '@/server/modules/inventory/queries';
 import { getPurchaseOrder, getPurchaseOrderSummaries } from './queries';
 import { purchaseOrderLines, purchaseOrders } from './tables';
 
+const lockPurchaseOrderRow = defineSqlStatement(
+  'lock_purchase_order',
+  sql`select from purchase_orders where id = ${sql.placeholder('id')} for no key update`,
+);
+
 /** Call before any stock level is locked. */
 export async function lockPurchaseOrder({ db }: Transaction, id: string): Promise<PurchaseOrder> {
-  await db
-    .select({ id: purchaseOrders.id })
-    .from(purchaseOrders)
-    .where(eq(purchaseOrders.id, id))
-    .for('no key update');
+  await lockPurchaseOrderRow(db, { id });
   return getPurchaseOrder(db, id);
 }
 
