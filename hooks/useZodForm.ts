@@ -6,8 +6,8 @@ import { getIssueMessage } from '@/lib/validation/issueMessages';
 
 /** A react-hook-form that validates with `schema` and words its issues for users. */
 export function useZodForm<Input extends FieldValues, Output>(
-  // `ZodType` alone gives TypeScript nothing to infer `Input` from, which would make every field `any`.
-  schema: z.ZodType<Output, Input> & { _input: Input },
+  // An object schema extends `ZodType<any, any>`, so inferring from that would untype every field.
+  schema: NoInfer<z.ZodType<Output, Input>> & { _input: Input; _output: Output },
   defaultValues: DefaultValues<NoInfer<Input>>,
 ): UseFormReturn<Input, unknown, Output> {
   return useForm<Input, unknown, Output>({
