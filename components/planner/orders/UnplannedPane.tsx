@@ -73,7 +73,12 @@ export function UnplannedPane({ planner, map }: PaneProps): ReactNode {
       />
       {orderIds.length > 0 && (
         <ActionBar>
-          <Button label={addLabel} icon="add" isLoading={addStops.isPending} onPress={handleAdd} />
+          <Button
+            label={addLabel}
+            icon="add"
+            isLoading={addStops.isPending || planner.routesQuery.isLoading}
+            onPress={handleAdd}
+          />
         </ActionBar>
       )}
       {sheet === 'newRoute' && <NewRouteSheet {...newRouteProps} />}
