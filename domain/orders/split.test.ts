@@ -6,16 +6,14 @@ import { expect, test } from 'vitest';
 import { divideOrder } from './split';
 
 const moneyArbitrary = fc.nat(1_000_000).map((cents) => (cents / 100).toFixed(2));
-const lineArbitrary = fc
-  .integer({ min: 1, max: 50 })
-  .chain((qty) =>
-    fc.record({
-      qty: fc.constant(qty),
-      qtyReserved: fc.nat(qty),
-      movedQty: fc.nat(qty),
-      unitPrice: moneyArbitrary,
-    }),
-  );
+const lineArbitrary = fc.integer({ min: 1, max: 50 }).chain((qty) =>
+  fc.record({
+    qty: fc.constant(qty),
+    qtyReserved: fc.nat(qty),
+    movedQty: fc.nat(qty),
+    unitPrice: moneyArbitrary,
+  }),
+);
 
 test('a split conserves units, reservations and amountDue, and reserves for the original first', () => {
   fc.assert(
