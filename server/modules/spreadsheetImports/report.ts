@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit';
+
 import {
   describeSourceProblem,
   type ValueProblem,
@@ -31,7 +33,8 @@ export function getChangedEntries<Values extends FieldValues>(
 /** Accumulates the outcome of every record of one import. */
 export class ImportReport {
   private readonly counts = { created: 0, updated: 0, unchanged: 0 };
-  private readonly changes: RecordChange[] = [];
+  /** The first rows of each outcome, in file order although batches can finish in any order. */
+  private readonly changes: Record<RecordChange['outcome'], RecordChange[]> = { created: [], updated: [] };
   private readonly problems: ValueProblem[] = [];
 
   constructor(
@@ -87,13 +90,15 @@ export class ImportReport {
     }
     const outcome = stored ? 'updated' : 'created';
     this.counts[outcome] += 1;
-    if (this.counts[outcome] <= MAX_LISTED_CHANGE_COUNT) {
+    const listedChanges = this.changes[outcome];
+    if (row < (listedChanges[MAX_LISTED_CHANGE_COUNT - 1]?.row ?? Infinity)) {
       const fields = changedEntries.map(([key, value]) => ({
         name: getColumnLabel(this.kind, key),
         before: abbreviateValue(stored?.[key] ?? '') || null,
         after: abbreviateValue(value ?? ''),
       }));
-      this.changes.push({ row, label, outcome, fields });
+      listedChanges.push({ row, label, outcome, fields });
+      this.changes[outcome] = sortBy(listedChanges, ['row']).slice(0, MAX_LISTED_CHANGE_COUNT);
     }
     return Object.fromEntries(changedEntries) as Changes<Values>;
   }
@@ -110,7 +115,7 @@ export class ImportReport {
         ...problem,
         detail: describeSourceProblem(problem),
       })),
-      changes: this.changes,
+      changes: sortBy(Object.values(this.changes).flat(), ['row']),
       ...columnMatch,
     };
   }

@@ -83,8 +83,7 @@ export async function importSpreadsheet<Kind extends ImportKind>(
   const lowStockAlerts: LowStockAlert[] = [];
   const progress = { processedCount: 0, recordCount: spreadsheet.recordCount };
 
-  // A preview lists its changes in the order of the file.
-  const concurrency = kind === 'products' && !dryRun ? PRODUCT_BATCH_CONCURRENCY : 1;
+  const concurrency = kind === 'products' ? PRODUCT_BATCH_CONCURRENCY : 1;
 
   function importBatch(batch: string): Promise<void> {
     return runTransaction(context, context, async (tx) => {
