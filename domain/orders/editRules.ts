@@ -57,6 +57,8 @@ export function validateOrderEdit(
     : null;
 }
 
+const LABEL_FIELDS: readonly OrderField[] = ['shipName', 'shipPhone', 'shipAddress', 'amountDue'];
+
 /** Whether the edit invalidates the label that the order has or waits for. */
 export function isLabelInvalidated(
   order: Pick<Order, 'status' | 'labelStatus'>,
@@ -65,7 +67,6 @@ export function isLabelInvalidated(
   if (order.labelStatus === 'none') return false;
   return (
     changedFields.includes('fulfillmentMethod') ||
-    (order.status === 'labelled' &&
-      changedFields.some((field) => field === 'shipAddress' || field === 'amountDue'))
+    (order.status === 'labelled' && changedFields.some((field) => LABEL_FIELDS.includes(field)))
   );
 }

@@ -62,7 +62,7 @@ export const orderEndpoints = defineEndpoints({
     method: 'PATCH',
     path: '/orders/{id}',
     summary:
-      'Edit an order; a confirmed order is reserved again, and a new address or `amountDue` voids its label',
+      'Edit an order; a confirmed order is reserved again, and a new recipient, phone, address or `amountDue` voids its label',
     permission: 'orders.manage',
     body: updateOrderSchema,
   },
@@ -83,7 +83,7 @@ export const orderEndpoints = defineEndpoints({
   packOrder: {
     ...orderAction,
     path: '/orders/{id}/pack',
-    summary: 'Mark an order packed and create its boxes',
+    summary: 'Mark an order packed and create its boxes; the items of `boxes`, if sent, must equal the order',
     permission: 'orders.pack',
     body: packOrderSchema,
   },

@@ -1,4 +1,5 @@
 export const orderProblemStatuses = {
+  contents_mismatch: 409,
   insufficient_stock: 409,
   needs_review: 409,
 } as const;

@@ -135,7 +135,23 @@ export type OrderListQuery = z.infer<typeof orderListQuerySchema>;
 export const confirmOrderSchema = z.object({ allowBackorder: z.boolean().default(false) });
 export type ConfirmOrder = z.infer<typeof confirmOrderSchema>;
 
-export const packOrderSchema = z.object({ boxCount: z.int().min(1).max(MAX_BOX_COUNT).default(1) });
+const filledBoxSchema = z.object({
+  items: z
+    .array(z.object({ productId: idSchema, qty: qtySchema }))
+    .min(1)
+    .max(MAX_LINE_COUNT),
+});
+
+/** `boxes` holds the contents, which must add up to the order. `boxCount` defaults to its length, or to 1. */
+export const packOrderSchema = z
+  .object({
+    boxCount: z.int().min(1).max(MAX_BOX_COUNT).optional(),
+    boxes: z.array(filledBoxSchema).min(1).max(MAX_BOX_COUNT).optional(),
+  })
+  .refine(({ boxCount, boxes }) => !boxCount || !boxes || boxCount === boxes.length, {
+    path: ['boxCount'],
+    error: 'must equal the length of boxes',
+  });
 export type PackOrder = z.infer<typeof packOrderSchema>;
 
 export const requestLabelSchema = z.object({

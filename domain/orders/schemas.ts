@@ -44,11 +44,16 @@ const orderLineSchema = z.object({
 });
 export type OrderLine = z.infer<typeof orderLineSchema>;
 
+const boxItemSchema = z.object({ productId: z.string(), qty: z.int() });
+export type BoxItem = z.infer<typeof boxItemSchema>;
+
 const boxSchema = z.object({
   id: z.string(),
   orderId: z.string(),
   mark: z.string(),
   scannedAt: z.string().nullable(),
+  /** Empty for an order that was packed without scans; see `getBoxContents`. */
+  items: z.array(boxItemSchema).default([]),
 });
 
 const shipmentSchema = z.object({

@@ -4,6 +4,7 @@ import type { OrderProblemCode } from '@/domain/orders/problems';
 import { createDataMessage, type ProblemMessages } from './problemMessages';
 
 export const orderMessages: ProblemMessages<OrderProblemCode> = {
+  contents_mismatch: "What's in the boxes doesn't match the order. It may have just been changed.",
   insufficient_stock: createDataMessage(
     shortageDataSchema,
     ({ shortages }) => {

@@ -260,3 +260,12 @@ test('a new amountDue voids the label, which shows the amount', async () => {
     shipment: null,
   });
 });
+
+test.each([
+  [{ shipName: 'Nia Okafor' }, 'pending'],
+  [{ shipPhone: '+44 117 496 0999' }, 'pending'],
+  [{ note: 'Ring twice' }, 'ready'],
+])('the edit %j of a labelled order leaves its label %s', async (fields, labelStatus) => {
+  const order = await createTestOrder(company, { status: 'labelled', fulfillmentMethod: 'carrier' });
+  expect(await editOrder(order, fields)).toMatchObject({ labelStatus, boxes: order.boxes });
+});

@@ -44,6 +44,21 @@ export const orderInvariants: Invariant[] = [
         or is_backordered <> (status = 'confirmed' and bool_or(qty_reserved < qty))`,
   },
   {
+    description: "an order's boxes either have no items, or all have items that add up to its lines",
+    violationQuery: sql`
+      with contents as (
+        select order_id, product_id, qty from boxes left join box_items on box_id = boxes.id
+        where voided_at is null and order_id in (
+          select order_id from boxes join box_items on box_id = boxes.id where voided_at is null))
+      select distinct order_id as record
+      from (
+        select * from contents
+        union all
+        select order_id, product_id, -qty from order_lines where order_id in (select order_id from contents)
+      ) as quantities
+      group by order_id, product_id having sum(qty) is distinct from 0`,
+  },
+  {
     description: "an order's events form a path through the transition table that ends at its status",
     violationQuery: sql`
       select distinct number as record

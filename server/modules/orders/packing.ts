@@ -1,7 +1,9 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { groupBy, range, sumBy } from 'es-toolkit';
+import { v7 as createId } from 'uuid';
 
 import { allocateStock } from '@/domain/orders/allocation';
+import { mergeItems, validateBoxContents } from '@/domain/orders/boxContents';
 import type { PackOrder } from '@/domain/orders/requests';
 import { validatePack } from '@/domain/orders/rules';
 import { insertRows } from '@/server/db/statements';
@@ -13,7 +15,7 @@ import { getPackedQuantities } from './demandQueries';
 import { getStockLines, transitionOrder, type LockedOrder } from './lockedOrders';
 import { updateShipment } from './shipments';
 import { assertNoShortage } from './shortages';
-import { boxes } from './tables';
+import { boxes, boxItems } from './tables';
 
 /** A unit can be packed if it is reserved for this order, on hand, and not in another order's box. */
 async function getPackableQuantities(tx: Transaction, order: LockedOrder): Promise<Map<string, number>> {
@@ -31,15 +33,27 @@ async function getPackableQuantities(tx: Transaction, order: LockedOrder): Promi
   );
 }
 
-export async function packOrder(tx: Transaction, order: LockedOrder, { boxCount }: PackOrder): Promise<void> {
-  assertNoViolation(validatePack(order));
-  const { shortages } = allocateStock(getStockLines(order), await getPackableQuantities(tx, order));
-  await assertNoShortage(tx.db, order.fulfillmentLocationId, shortages);
+async function insertBoxes(tx: Transaction, order: LockedOrder, request: PackOrder): Promise<void> {
+  const contents = request.boxes ?? range(request.boxCount ?? 1).map(() => ({ items: [] }));
+  const newBoxes = contents.map(({ items }) => ({ id: createId(), items: mergeItems(items) }));
   await insertRows(
     tx.db,
     boxes,
-    range(1, boxCount + 1).map((seq) => ({ orderId: order.id, seq })),
+    newBoxes.map(({ id }, index) => ({ id, orderId: order.id, seq: index + 1 })),
   );
+  await insertRows(
+    tx.db,
+    boxItems,
+    newBoxes.flatMap(({ id, items }) => items.map((item) => ({ ...item, boxId: id }))),
+  );
+}
+
+export async function packOrder(tx: Transaction, order: LockedOrder, request: PackOrder): Promise<void> {
+  assertNoViolation(validatePack(order));
+  if (request.boxes) assertNoViolation(validateBoxContents(getStockLines(order), request.boxes));
+  const { shortages } = allocateStock(getStockLines(order), await getPackableQuantities(tx, order));
+  await assertNoShortage(tx.db, order.fulfillmentLocationId, shortages);
+  await insertBoxes(tx, order, request);
   await transitionOrder(tx, order, 'pack');
 }
 

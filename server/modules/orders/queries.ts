@@ -40,7 +40,12 @@ const prepareOrderLookup = defineStatement('select_order', (db) =>
         with: { product: { columns: { sku: true, name: true } } },
         orderBy: orderLines.seq,
       },
-      boxes: { columns: { seq: false, voidedAt: false }, where: isNull(boxes.voidedAt), orderBy: boxes.seq },
+      boxes: {
+        columns: { seq: false, voidedAt: false },
+        with: { items: { columns: { boxId: false } } },
+        where: isNull(boxes.voidedAt),
+        orderBy: boxes.seq,
+      },
       shipments: {
         columns: { carrierId: false, voidedAt: false },
         with: { carrier: { columns: { name: true } } },

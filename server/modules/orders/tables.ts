@@ -179,6 +179,20 @@ export const boxes = pgTable(
   (table) => [index().on(table.orderId)],
 );
 
+/** A box that was packed without scans has no rows. Those of a voided box stay, since it can be restored. */
+export const boxItems = pgTable(
+  'box_items',
+  {
+    boxId: defineReferenceColumn(() => boxes.id),
+    productId: defineReferenceColumn(() => products.id),
+    qty: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.boxId, table.productId] }),
+    check('box_items_qty_check', sql`qty > 0`),
+  ],
+);
+
 export const shipments = pgTable(
   'shipments',
   {
@@ -226,8 +240,13 @@ export const orderEventRelations = relations(orderEvents, ({ one }) => ({
   actor: one(users, { fields: [orderEvents.actorId], references: [users.id] }),
 }));
 
-export const boxRelations = relations(boxes, ({ one }) => ({
+export const boxRelations = relations(boxes, ({ one, many }) => ({
   order: one(orders, { fields: [boxes.orderId], references: [orders.id] }),
+  items: many(boxItems),
+}));
+
+export const boxItemRelations = relations(boxItems, ({ one }) => ({
+  box: one(boxes, { fields: [boxItems.boxId], references: [boxes.id] }),
 }));
 
 export const shipmentRelations = relations(shipments, ({ one }) => ({
