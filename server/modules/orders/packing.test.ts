@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 
 import { getBoxContents } from '@/domain/orders/boxContents';
 import { runTransaction } from '@/server/db/transaction';
-import { confirmDispatch } from '@/server/modules/dispatch/service';
+import { confirmDispatch } from '@/server/workflows/confirmDispatch';
 import { createDispatchBody } from '@/tests/helpers/dispatch';
 import { advanceOrder, createTestOrder, createTestProduct } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
