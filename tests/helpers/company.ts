@@ -20,6 +20,31 @@ export async function signInClient(target: ApiTarget, username: string, password
   return { ...createHttpClient(target, token), token, user };
 }
 
+function createUser(manager, homeLocationId: string, role: string, username: string, name: string) {
+  return manager.post('/users', { username, name, role, password: TEST_PASSWORD, homeLocationId });
+}
+
+/** Signs in the users of a database that `createTestCompany` has set up. */
+export async function signInTestCompany(target: ApiTarget, pool: Pool, signedInManager?) {
+  const [manager, warehouse, driver, office] = await Promise.all([
+    signedInManager ?? signInClient(target, 'manager'),
+    signInClient(target, 'warehouse'),
+    signInClient(target, 'driver'),
+    signInClient(target, 'office'),
+  ]);
+  const { items: locations } = await manager.get('/locations');
+  const location = locations.find(({ id }) => id === warehouse.user.homeLocationId);
+
+  async function createUserClient(role: string, username: string, name = username) {
+    await createUser(manager, location.id, role, username, name);
+    return signInClient(target, username);
+  }
+
+  manager.user.homeLocationId = location.id;
+  const anonymous = createHttpClient(target);
+  return { ...target, pool, location, manager, warehouse, driver, office, anonymous, createUserClient };
+}
+
 /** Sets up one warehouse and one signed-in user per role, whose username is the role. */
 export async function createTestCompany(target: ApiTarget, pool: Pool) {
   await pool.query(
@@ -28,26 +53,12 @@ export async function createTestCompany(target: ApiTarget, pool: Pool) {
   );
   const manager = await signInClient(target, 'manager');
   const location = await manager.post('/locations', TEST_WAREHOUSE);
-
-  async function createUserClient(role: string, username: string, name = username) {
-    await manager.post('/users', {
-      username,
-      name,
-      role,
-      password: TEST_PASSWORD,
-      homeLocationId: location.id,
-    });
-    return signInClient(target, username);
-  }
-
-  const [warehouse, driver, office] = await Promise.all([
-    createUserClient('warehouse', 'warehouse', 'Will Hartley'),
-    createUserClient('driver', 'driver', 'Dana Petrova'),
-    createUserClient('office', 'office', 'Omar Farouk'),
+  await Promise.all([
+    createUser(manager, location.id, 'warehouse', 'warehouse', 'Will Hartley'),
+    createUser(manager, location.id, 'driver', 'driver', 'Dana Petrova'),
+    createUser(manager, location.id, 'office', 'office', 'Omar Farouk'),
   ]);
-  manager.user.homeLocationId = location.id;
-  const anonymous = createHttpClient(target);
-  return { ...target, pool, location, manager, warehouse, driver, office, anonymous, createUserClient };
+  return signInTestCompany(target, pool, manager);
 }
 
 export type TestCompany = Awaited<ReturnType<typeof createTestCompany>>;
