@@ -14,7 +14,6 @@ import type {
 import { applyStockChange, sumReservedDeltas } from '@/domain/inventory/stockChanges';
 import { cacheProduct } from '@/store/productLookup';
 
-import { useApiFile, type ApiFile } from './useApiFile';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useApiQuery, useListQuery, type ListQueryResult } from './useApiQuery';
 import { usePendingStockChanges } from './usePendingStockChanges';
@@ -68,10 +67,6 @@ export function usePackedStock(locationId: string, staleTimeMs?: number): Record
 
 export function useStockDocument(id: string): UseQueryResult<StockDocument> {
   return useApiQuery(inventoryApi.getStockDocument, { params: { id } });
-}
-
-export function useProductLabels(): ApiFile<typeof inventoryApi.renderProductLabels> {
-  return useApiFile(inventoryApi.renderProductLabels);
 }
 
 const productMutationOptions = { entityTypes: ['product'], cacheReply: cacheProduct } as const;

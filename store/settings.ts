@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 
+import { labelFormatSchema } from '@/domain/printing/schemas';
 import { deviceStorage } from '@/lib/storage/deviceStorage';
 import { parseJson } from '@/lib/storage/keyValueStorage';
 import { showErrorToast } from '@/lib/showErrorToast';
@@ -9,6 +10,7 @@ export const SETTINGS_KEY = 'settings';
 
 const settingsSchema = z.object({
   theme: z.enum(['dark', 'light']).catch('dark'),
+  labelFormat: labelFormatSchema.catch('pdf'),
   isScanSoundEnabled: z.boolean().catch(true),
   isCameraHidden: z.boolean().catch(false),
   /** Per user, because staff share phones. */

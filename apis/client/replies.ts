@@ -39,7 +39,11 @@ function readFileReply(
 ): DownloadedFile {
   if (typeof response.data === 'string') throw new TransportError('invalid_reply');
   const fileName = /filename="?([^";]+)/.exec(getHeader(response, 'content-disposition') ?? '')?.[1];
-  return { name: fileName ?? endpointName, contentType, bytes: new Uint8Array(response.data) };
+  return {
+    name: fileName ?? endpointName,
+    contentType: getHeader(response, 'content-type')?.split(';')[0] ?? contentType,
+    bytes: new Uint8Array(response.data),
+  };
 }
 
 /** Returns the validated body of a successful reply. */

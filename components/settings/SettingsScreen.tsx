@@ -7,6 +7,7 @@ import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { useCurrentUser, usePermission } from '@/hooks/useSession';
 import { updateSettings, useSettingsStore } from '@/store/settings';
 
+import { LabelPrinterSettings } from './LabelPrinterSettings';
 import { NotificationSettings } from './NotificationSettings';
 
 export function SettingsScreen(): ReactNode {
@@ -46,6 +47,7 @@ export function SettingsScreen(): ReactNode {
           onChange={(isEnabled) => updateSettings({ isScanSoundEnabled: isEnabled })}
         />
       </Section>
+      {canReadInventory && <LabelPrinterSettings />}
     </ScreenLayout>
   );
 }

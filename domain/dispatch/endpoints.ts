@@ -60,7 +60,7 @@ export const dispatchEndpoints = defineEndpoints({
   getOrderLabels: {
     method: 'GET',
     path: '/labels',
-    summary: 'Render the shipping labels and box marks of orders as 4 × 6 in pages',
+    summary: 'Render the shipping labels and box marks of orders at 4 × 6 in, as PDF or ZPL',
     permission: 'orders.pack',
     query: labelsQuerySchema,
     response: { contentType: 'application/pdf' },

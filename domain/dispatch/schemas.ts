@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createListParamSchema, listQuerySchema } from '@/domain/api/pagination';
 import { commandSchema, createRequiredTextSchema, idSchema, reasonSchema } from '@/domain/common/schemas';
 import { orderSchema } from '@/domain/orders/schemas';
+import { labelFormatSchema } from '@/domain/printing/schemas';
 
 const MAX_SCAN_COUNT = 500;
 
@@ -57,5 +58,6 @@ export type LabelPart = z.infer<typeof labelPartSchema>;
 export const labelsQuerySchema = z.object({
   orderIds: createListParamSchema(idSchema),
   parts: createListParamSchema<LabelPart>(labelPartSchema).default(labelPartSchema.options),
+  format: labelFormatSchema.default('pdf'),
 });
 export type LabelsQuery = z.infer<typeof labelsQuerySchema>;

@@ -13,6 +13,7 @@ import {
   qtySchema,
   versionSchema,
 } from '@/domain/common/schemas';
+import { labelFormatSchema } from '@/domain/printing/schemas';
 
 import { extractProductCode } from './productCodes';
 import { movementSourceTypeSchema, movementTypeSchema } from './stock';
@@ -193,5 +194,6 @@ export const productLabelsSchema = z.object({
     .refine((lines) => lines.reduce((labelCount, line) => labelCount + line.qty, 0) <= MAX_LABEL_COUNT, {
       error: `the sum of qty exceeds ${MAX_LABEL_COUNT}`,
     }),
+  format: labelFormatSchema.default('pdf'),
 });
 export type ProductLabels = z.infer<typeof productLabelsSchema>;

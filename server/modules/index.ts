@@ -30,6 +30,7 @@ import { orderJobHandlers } from './orders/jobs';
 import { orderRoutes } from './orders/routes';
 import { planningJobHandlers } from './planning/jobs';
 import { planningRoutes } from './planning/routes';
+import { printingRoutes } from './printing/routes';
 import { purchasingInvariants } from './purchasing/invariants';
 import { purchasingRoutes } from './purchasing/routes';
 import { returnInvariants } from './returns/invariants';
@@ -60,6 +61,7 @@ export const routes: Route[] = [
   ...notificationRoutes,
   ...orderRoutes,
   ...planningRoutes,
+  ...printingRoutes,
   ...purchasingRoutes,
   ...returnRoutes,
   ...scanRoutes,

@@ -79,20 +79,25 @@ describe('order labels', () => {
     }
   });
 
-  test.each(['Łucja Dvořák-Nguyễn', 'Александра Ёлкина', 'Ελένη Παπαδοπούλου'])(
-    'print the name %s',
-    async (name) => {
-      const [label] = await renderPageTexts(
-        createTestOrder({ recipient: { name: name.normalize('NFD'), address: 'Leeds' } }),
-      );
-      expect(label).toContain(name);
-      expect(label).not.toContain('cannot be printed');
-    },
-  );
+  test.each([
+    'Łucja Dvořák-Nguyễn',
+    'Александра Ёлкина',
+    'Ελένη Παπαδοπούλου',
+    '张伟',
+    '陳美玲',
+    '髙橋さくら',
+    '김민준',
+  ])('print the name %s', async (name) => {
+    const [label] = await renderPageTexts(
+      createTestOrder({ recipient: { name: name.normalize('NFD'), address: 'Leeds' } }),
+    );
+    expect(label).toContain(name);
+    expect(label).not.toContain('cannot be printed');
+  });
 
   test('mark characters that the font lacks, with a notice on that page', async () => {
     const [label] = await renderPageTexts(
-      createTestOrder({ recipient: { name: '山田 Taro', address: 'Leeds' } }),
+      createTestOrder({ recipient: { name: 'สม Taro', address: 'Leeds' } }),
     );
     expect(label).toContain('□□ Taro');
     expect(label).toContain('□ = cannot be printed');

@@ -1,12 +1,23 @@
 import dayjs from 'dayjs';
-import { compact, memoize } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 
+import type { LabelPart } from '@/domain/dispatch/schemas';
 import type { DeliveryWindow } from '@/domain/orders/schemas';
+import type { LabelFormat } from '@/domain/printing/schemas';
 
+import { formatMoney } from './formatting';
 import { drawQrCode } from './kit/barcodes';
-import { addLabelPage, drawLabelCell, drawLabelField, LABEL_BARCODE_TOP, LABEL_FRAME } from './kit/labelPage';
-import { type PdfDocument, type Rectangle, renderPdf } from './kit/pdfDocument';
+import type { Canvas, Rectangle } from './kit/canvas';
+import {
+  drawBarcodeCell,
+  drawLabelCell,
+  drawLabelField,
+  LABEL_BARCODE_TOP,
+  LABEL_FRAME,
+  LABEL_PAGE_SIZE,
+} from './kit/labelPage';
 import { drawFittedText } from './kit/text';
+import { type Label, renderLabelFile } from './labelFile';
 
 export interface PrintableOrder {
   number: string;
@@ -29,7 +40,8 @@ export interface PrintableOrder {
 export interface OrderLabelsInput {
   orders: PrintableOrder[];
   /** The pages of each order, in this sequence. */
-  parts: ('shipping_label' | 'box_marks')[];
+  parts: LabelPart[];
+  format?: LabelFormat;
 }
 
 const MAX_ADDRESS_LINE_COUNT = 6;
@@ -40,10 +52,6 @@ const FIELDS_TOP = LABEL_BARCODE_TOP - QR_CELL_SIZE;
 const LEFT_COLUMN = { x: LABEL_FRAME.x, width: LABEL_FRAME.width - QR_CELL_SIZE };
 const RIGHT_COLUMN = { x: LEFT_COLUMN.x + LEFT_COLUMN.width, width: QR_CELL_SIZE };
 
-const getCurrencyFormat = memoize(
-  (currency: string) => new Intl.NumberFormat('en-GB', { style: 'currency', currency }),
-);
-
 /** Gives each part of a one-line address its own line, unless that makes too many lines. */
 function formatAddress(address: string): string {
   const parts = compact(address.trim().split(address.trim().includes('\n') ? /\s*\n\s*/ : /,\s+/));
@@ -51,42 +59,41 @@ function formatAddress(address: string): string {
 }
 
 function drawNameAndAddress(
-  document: PdfDocument,
+  canvas: Canvas,
   party: PrintableOrder['recipient'],
   area: Rectangle,
   nameSize: number,
 ): void {
   const nameArea = { ...area, height: area.height * 0.36 };
-  const nameHeight = drawFittedText(document, party.name, nameArea, { size: nameSize, isBold: true }) + 1;
+  const nameHeight = drawFittedText(canvas, party.name, nameArea, { size: nameSize, isBold: true }) + 1;
   const phoneHeight = party.phone ? 15 : 0;
   const addressArea = { ...area, y: area.y + nameHeight, height: area.height - nameHeight - phoneHeight };
-  drawFittedText(document, party.address, addressArea, { size: nameSize * 0.82 });
+  drawFittedText(canvas, party.address, addressArea, { size: nameSize * 0.82 });
   if (!party.phone) return;
   const phoneArea = { ...area, y: area.y + area.height - phoneHeight + 1, height: phoneHeight - 1 };
-  drawFittedText(document, `Tel. ${party.phone}`, phoneArea, { size: 10, isBold: true });
+  drawFittedText(canvas, `Tel. ${party.phone}`, phoneArea, { size: 10, isBold: true });
 }
 
-function drawRecipient(document: PdfDocument, { recipient, isPickup }: PrintableOrder, top: number): void {
+function drawRecipient(canvas: Canvas, { recipient, isPickup }: PrintableOrder, top: number): void {
   const cell = { ...LABEL_FRAME, y: top, height: FIELDS_TOP - top };
-  const contentArea = drawLabelCell(document, cell, isPickup ? 'For collection by' : 'Deliver to');
-  drawNameAndAddress(document, { ...recipient, address: formatAddress(recipient.address) }, contentArea, 18);
+  const contentArea = drawLabelCell(canvas, cell, isPickup ? 'For collection by' : 'Deliver to');
+  drawNameAndAddress(canvas, { ...recipient, address: formatAddress(recipient.address) }, contentArea, 18);
 }
 
-function drawQrCell(document: PdfDocument, code: string): void {
+function drawQrCell(canvas: Canvas, code: string): void {
   const cell = { ...RIGHT_COLUMN, y: FIELDS_TOP, height: QR_CELL_SIZE };
-  drawLabelCell(document, cell, '');
-  drawQrCode(document, code, cell);
+  drawLabelCell(canvas, cell, '');
+  drawQrCode(canvas, code, cell);
 }
 
-function drawShippingLabel(document: PdfDocument, order: PrintableOrder): void {
-  const { trackingNo, sender, cashDue, dueDate, deliveryWindow } = order;
-  if (!trackingNo) return;
-  addLabelPage(document, { caption: 'Tracking number', code: trackingNo });
+function drawShippingLabel(canvas: Canvas, order: PrintableOrder, trackingNo: string): void {
+  const { sender, cashDue, dueDate, deliveryWindow } = order;
+  drawBarcodeCell(canvas, { caption: 'Tracking number', code: trackingNo });
 
   const headerRow = { y: LABEL_FRAME.y, height: HEADER_HEIGHT };
-  const senderArea = drawLabelCell(document, { ...LEFT_COLUMN, ...headerRow }, 'From');
+  const senderArea = drawLabelCell(canvas, { ...LEFT_COLUMN, ...headerRow }, 'From');
   drawNameAndAddress(
-    document,
+    canvas,
     { name: sender.name, address: sender.address.replace(/\s*\n\s*/g, ', ') },
     senderArea,
     9.5,
@@ -97,7 +104,7 @@ function drawShippingLabel(document: PdfDocument, order: PrintableOrder): void {
     deliveryWindow && `${deliveryWindow.start}–${deliveryWindow.end}`,
   ]);
   drawLabelField(
-    document,
+    canvas,
     { ...RIGHT_COLUMN, ...headerRow },
     {
       caption: 'Service',
@@ -106,7 +113,7 @@ function drawShippingLabel(document: PdfDocument, order: PrintableOrder): void {
       isInverted: true,
     },
   );
-  drawRecipient(document, order, headerRow.y + headerRow.height);
+  drawRecipient(canvas, order, headerRow.y + headerRow.height);
 
   const orderCell = { x: LEFT_COLUMN.x, y: FIELDS_TOP, width: 132, height: FIELD_ROW_HEIGHT };
   const boxCountCell = {
@@ -114,68 +121,76 @@ function drawShippingLabel(document: PdfDocument, order: PrintableOrder): void {
     x: orderCell.x + orderCell.width,
     width: LEFT_COLUMN.width - orderCell.width,
   };
-  drawLabelField(document, orderCell, { caption: 'Order', value: order.number, size: 18 });
-  drawLabelField(document, boxCountCell, {
+  drawLabelField(canvas, orderCell, { caption: 'Order', value: order.number, size: 18 });
+  drawLabelField(canvas, boxCountCell, {
     caption: 'Boxes',
     value: String(order.boxMarks.length),
     size: 18,
   });
   drawLabelField(
-    document,
+    canvas,
     { ...LEFT_COLUMN, y: FIELDS_TOP + FIELD_ROW_HEIGHT, height: FIELD_ROW_HEIGHT },
     cashDue && Number(cashDue.amount) > 0
       ? {
           caption: 'Cash to collect',
-          value: getCurrencyFormat(cashDue.currency).format(Number(cashDue.amount)),
+          value: formatMoney(cashDue.amount, cashDue.currency),
           size: 18,
           isInverted: true,
         }
       : { caption: 'Reference', value: order.reference ?? '–', size: 12 },
   );
-  drawQrCell(document, trackingNo);
+  drawQrCell(canvas, trackingNo);
 }
 
-function drawBoxMarks(document: PdfDocument, order: PrintableOrder): void {
-  order.boxMarks.forEach((mark, boxIndex) => {
-    addLabelPage(document, { caption: 'Box mark', code: mark });
-    const orderCell = { ...LABEL_FRAME, height: HEADER_HEIGHT };
-    drawLabelField(document, orderCell, { caption: 'Order', value: order.number, size: 36 });
+function drawBoxMark(canvas: Canvas, order: PrintableOrder, mark: string, boxIndex: number): void {
+  drawBarcodeCell(canvas, { caption: 'Box mark', code: mark });
+  const orderCell = { ...LABEL_FRAME, height: HEADER_HEIGHT };
+  drawLabelField(canvas, orderCell, { caption: 'Order', value: order.number, size: 36 });
 
-    const positionCell = { ...LABEL_FRAME, y: orderCell.y + orderCell.height, height: 48 };
-    const positionArea = {
-      ...drawLabelCell(document, positionCell, '', true),
-      y: positionCell.y + 6,
-      height: 38,
-    };
-    drawFittedText(document, `Box ${boxIndex + 1} of ${order.boxMarks.length}`, positionArea, {
-      size: 30,
-      isBold: true,
-      color: 'white',
-    });
-    drawRecipient(
-      document,
-      { ...order, recipient: { ...order.recipient, phone: null } },
-      positionCell.y + positionCell.height,
-    );
-
-    const senderCell = { ...LEFT_COLUMN, y: FIELDS_TOP, height: FIELD_ROW_HEIGHT };
-    drawLabelField(document, senderCell, { caption: 'From', value: order.sender.name, size: 10.5 });
-    drawLabelField(
-      document,
-      { ...senderCell, y: FIELDS_TOP + FIELD_ROW_HEIGHT },
-      { caption: 'Reference', value: order.reference ?? '–', size: 12 },
-    );
-    drawQrCell(document, mark);
+  const positionCell = { ...LABEL_FRAME, y: orderCell.y + orderCell.height, height: 48 };
+  const positionArea = {
+    ...drawLabelCell(canvas, positionCell, '', true),
+    y: positionCell.y + 6,
+    height: 38,
+  };
+  drawFittedText(canvas, `Box ${boxIndex + 1} of ${order.boxMarks.length}`, positionArea, {
+    size: 30,
+    isBold: true,
+    color: 'white',
   });
+  drawRecipient(
+    canvas,
+    { ...order, recipient: { ...order.recipient, phone: null } },
+    positionCell.y + positionCell.height,
+  );
+
+  const senderCell = { ...LEFT_COLUMN, y: FIELDS_TOP, height: FIELD_ROW_HEIGHT };
+  drawLabelField(canvas, senderCell, { caption: 'From', value: order.sender.name, size: 10.5 });
+  drawLabelField(
+    canvas,
+    { ...senderCell, y: FIELDS_TOP + FIELD_ROW_HEIGHT },
+    { caption: 'Reference', value: order.reference ?? '–', size: 12 },
+  );
+  drawQrCell(canvas, mark);
 }
 
-/** Renders 4 × 6 in pages. Rejects when `orders` and `parts` produce no page. */
-export function renderOrderLabels({ orders, parts }: OrderLabelsInput): Promise<Uint8Array<ArrayBuffer>> {
-  const drawersByPart = { shipping_label: drawShippingLabel, box_marks: drawBoxMarks };
-  const subject = orders.length === 1 ? orders[0]?.number : `${orders.length} orders`;
-  return renderPdf(`Labels for ${subject}`, (document) => {
-    for (const order of orders) {
-      for (const part of parts) drawersByPart[part](document, order);
-    }
+function createLabels(order: PrintableOrder, part: LabelPart): Label[] {
+  const { boxMarks, trackingNo } = order;
+  if (part === 'box_marks')
+    return boxMarks.map((mark, index) => ({ drawOn: (canvas) => drawBoxMark(canvas, order, mark, index) }));
+  return trackingNo ? [{ drawOn: (canvas) => drawShippingLabel(canvas, order, trackingNo) }] : [];
+}
+
+/** Renders 4 × 6 in labels. `orders` and `parts` must produce at least one. */
+export function renderOrderLabels({
+  orders,
+  parts,
+  format,
+}: OrderLabelsInput): Promise<Uint8Array<ArrayBuffer>> {
+  return renderLabelFile({
+    title: `Labels for ${orders.length === 1 ? orders[0]?.number : `${orders.length} orders`}`,
+    pageSize: LABEL_PAGE_SIZE,
+    labels: orders.flatMap((order) => parts.flatMap((part) => createLabels(order, part))),
+    format,
   });
 }

@@ -4,17 +4,17 @@ import type { ReactNode } from 'react';
 import { ActionBar, Button, FormQuantityStepper, FormRadioGroup, Sheet } from '@/components/core';
 import { formatPackQty } from '@/components/inventory/stockTexts';
 import { MAX_LABEL_COUNT, productLabelLineSchema, type Product } from '@/domain/inventory/schemas';
-import { useProductLabels } from '@/hooks/useProducts';
+import { usePrintProductLabels } from '@/hooks/usePrintLabels';
 import { useZodForm } from '@/hooks/useZodForm';
 
 export function PrintLabelsSheet({ product, onClose }: { product: Product; onClose: () => void }): ReactNode {
-  const labels = useProductLabels();
+  const { printProductLabels, isPrinting } = usePrintProductLabels();
   const form = useZodForm(productLabelLineSchema, {
     productId: product.id,
     code: product.barcode ?? product.sku,
     qty: 1,
   });
-  const handlePrint = form.handleSubmit((line) => labels.print({ body: { lines: [line] } }));
+  const handlePrint = form.handleSubmit((line) => printProductLabels([line]));
   const options = [
     ...product.barcodes.map(({ code, packQty }) => ({
       value: code,
@@ -32,12 +32,7 @@ export function PrintLabelsSheet({ product, onClose }: { product: Product; onClo
       onClose={onClose}
       footer={
         <ActionBar>
-          <Button
-            icon="print"
-            label="Print"
-            isLoading={labels.isPending}
-            onPress={() => void handlePrint()}
-          />
+          <Button icon="print" label="Print" isLoading={isPrinting} onPress={() => void handlePrint()} />
         </ActionBar>
       }
     >

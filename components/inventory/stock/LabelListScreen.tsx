@@ -4,14 +4,14 @@ import type { ReactNode } from 'react';
 import { StockEntryScreen } from '@/components/inventory/scanList';
 import { MAX_LABEL_COUNT } from '@/domain/inventory/schemas';
 import { useStockEntry } from '@/hooks/inventory/useStockEntry';
-import { useProductLabels } from '@/hooks/useProducts';
+import { usePrintProductLabels } from '@/hooks/usePrintLabels';
 import { formatCount } from '@/lib/format';
 import { getQtyLines } from '@/lib/inventory/scanList';
 
 /** The list stays after printing, in case the printer jams. */
 export function LabelListScreen(): ReactNode {
   const entry = useStockEntry('labels');
-  const labels = useProductLabels();
+  const { printProductLabels, isPrinting } = usePrintProductLabels();
   const lines = getQtyLines(entry.draft.value);
   const labelCount = sumBy(lines, (line) => line.qty);
   return (
@@ -28,8 +28,8 @@ export function LabelListScreen(): ReactNode {
       }
       submitButton={{
         label: labelCount > 0 ? `Print ${formatCount(labelCount, 'label')}` : 'Print labels',
-        isLoading: labels.isPending,
-        onPress: () => labels.print({ body: { lines } }),
+        isLoading: isPrinting,
+        onPress: () => printProductLabels(lines),
       }}
     />
   );

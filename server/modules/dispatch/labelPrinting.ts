@@ -12,6 +12,7 @@ import {
   storeLabels,
 } from '@/server/modules/orders/labels';
 import { lockOrders } from '@/server/modules/orders/lockedOrders';
+import { describeLabelFile } from '@/server/printing/formatting';
 
 import { getPrintableOrders } from './labelQueries';
 
@@ -36,9 +37,13 @@ export async function renderLabels({ db, adapters }: ServerContext, query: Label
       detail: `orderIds produce ${pageCount} pages; the maximum is ${MAX_PAGE_COUNT}`,
     });
   }
+  const { format } = query;
   return {
-    fileName: `labels-${orders.length === 1 ? orders[0]?.number : `${orders.length}-orders`}.pdf`,
-    body: await adapters.workerPool.runTask('renderOrderLabels', { orders, parts }),
+    ...describeLabelFile(
+      `labels-${orders.length === 1 ? orders[0]?.number : `${orders.length}-orders`}`,
+      format,
+    ),
+    body: await adapters.workerPool.runTask('renderOrderLabels', { orders, parts, format }),
   };
 }
 

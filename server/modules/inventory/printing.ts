@@ -5,6 +5,7 @@ import { createInputError, createUnknownReferenceError } from '@/server/http/pro
 import type { FileReply } from '@/server/http/route';
 import { getCompany } from '@/server/modules/company/queries';
 import type { BusinessDocument } from '@/server/printing/documents/types';
+import { describeLabelFile } from '@/server/printing/formatting';
 import type { ItemLabel } from '@/server/printing/itemLabels';
 
 import { getProductsById } from './queries';
@@ -33,7 +34,7 @@ function createItemLabel(
 
 export async function renderProductLabels(
   { db, adapters }: ServerContext,
-  { lines }: ProductLabels,
+  { lines, format }: ProductLabels,
 ): Promise<FileReply> {
   const productsById = await getProductsById(
     db,
@@ -43,8 +44,8 @@ export async function renderProductLabels(
     createItemLabel(productsById[line.productId], line, lineIndex),
   );
   return {
-    fileName: 'product-barcodes.pdf',
-    body: await adapters.workerPool.runTask('renderItemLabels', { labels }),
+    ...describeLabelFile('product-barcodes', format),
+    body: await adapters.workerPool.runTask('renderItemLabels', { labels, format }),
   };
 }
 

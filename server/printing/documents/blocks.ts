@@ -20,8 +20,8 @@ function drawFacts(flow: PageFlow, { heading, facts, columnCount = 3 }: FactsBlo
     const row = rowFacts.map(({ label, value }, columnIndex) => {
       const column = { x: CONTENT_COLUMN.x + columnIndex * columnPitch, width: columnPitch - FACT_GAP };
       return [
-        ...createTextFragments(flow.document, label.toUpperCase(), column, CAPTION_STYLE),
-        ...createTextFragments(flow.document, value ?? '', column, BODY_STYLE),
+        ...createTextFragments(flow.canvas, label.toUpperCase(), column, CAPTION_STYLE),
+        ...createTextFragments(flow.canvas, value ?? '', column, BODY_STYLE),
       ];
     });
     if (rowIndex > 0) flow.y += FACT_GAP;
@@ -31,13 +31,13 @@ function drawFacts(flow: PageFlow, { heading, facts, columnCount = 3 }: FactsBlo
 }
 
 function drawParagraph(flow: PageFlow, { heading, text }: ParagraphBlock): void {
-  const row = [createTextFragments(flow.document, text, CONTENT_COLUMN, BODY_STYLE)];
+  const row = [createTextFragments(flow.canvas, text, CONTENT_COLUMN, BODY_STYLE)];
   startBlock(flow, heading, getUnbrokenHeight(row));
   drawRow(flow, row);
 }
 
 function drawSignature(flow: PageFlow, { heading, caption, drawing }: SignatureBlock): void {
-  const { document } = flow;
+  const { document } = flow.canvas;
   const { width, height } = SIGNATURE_SIZE;
   startBlock(flow, heading, height + SIGNATURE_CAPTION_HEIGHT);
   document.lineWidth(0.75).roundedRect(CONTENT_COLUMN.x, flow.y, width, height, 6).stroke(RULE_COLOR);
@@ -59,12 +59,12 @@ function drawSignature(flow: PageFlow, { heading, caption, drawing }: SignatureB
       .restore();
   }
   const captionArea = { ...CONTENT_COLUMN, y: flow.y + height + 4, height: SIGNATURE_CAPTION_HEIGHT - 4 };
-  flow.y = captionArea.y + drawFittedText(document, caption, captionArea, BODY_STYLE);
+  flow.y = captionArea.y + drawFittedText(flow.canvas, caption, captionArea, BODY_STYLE);
 }
 
 function drawImage(flow: PageFlow, { heading, bytes }: ImageBlock): void {
   startBlock(flow, heading, IMAGE_HEIGHT);
-  flow.document.image(Buffer.from(bytes), CONTENT_COLUMN.x, flow.y, {
+  flow.canvas.document.image(Buffer.from(bytes), CONTENT_COLUMN.x, flow.y, {
     fit: [CONTENT_COLUMN.width, IMAGE_HEIGHT],
   });
   flow.y += IMAGE_HEIGHT;

@@ -1,4 +1,4 @@
-import { addPage, type PdfDocument } from '../kit/pdfDocument';
+import type { PdfCanvas } from '../kit/pdfCanvas';
 import { drawFittedText, type TextStyle } from '../kit/text';
 
 const A4_SIZE = { width: 595.28, height: 841.89 };
@@ -14,19 +14,19 @@ export const CAPTION_STYLE: TextStyle = { size: 7, isBold: true, color: MUTED_CO
 
 /** The position at which the next block of an A4 document is drawn. */
 export interface PageFlow {
-  document: PdfDocument;
+  canvas: PdfCanvas;
   y: number;
 }
 
-export function createPageFlow(document: PdfDocument): PageFlow {
-  addPage(document, A4_SIZE);
-  return { document, y: MARGIN };
+export function createPageFlow(canvas: PdfCanvas): PageFlow {
+  canvas.addPage(A4_SIZE);
+  return { canvas, y: MARGIN };
 }
 
 /** Starts a new page unless `height` fits the current one. Returns whether it started one. */
 export function ensureSpace(flow: PageFlow, height: number): boolean {
   if (flow.y + height <= CONTENT_BOTTOM) return false;
-  flow.y = createPageFlow(flow.document).y;
+  flow.y = createPageFlow(flow.canvas).y;
   return true;
 }
 
@@ -35,7 +35,7 @@ export function startBlock(flow: PageFlow, heading: string | undefined, contentH
   ensureSpace(flow, contentHeight + (heading ? HEADING_HEIGHT : 0));
   if (!heading) return;
   drawFittedText(
-    flow.document,
+    flow.canvas,
     heading,
     { ...CONTENT_COLUMN, y: flow.y, height: HEADING_HEIGHT - 2 },
     { size: 11.5, isBold: true },
@@ -44,7 +44,7 @@ export function startBlock(flow: PageFlow, heading: string | undefined, contentH
 }
 
 export function drawRule(
-  document: PdfDocument,
+  { document }: PdfCanvas,
   y: number,
   { lineWidth = 0.5, color = RULE_COLOR } = {},
 ): void {

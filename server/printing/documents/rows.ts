@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
-import type { PdfDocument } from '../kit/pdfDocument';
+import type { Canvas } from '../kit/canvas';
 import { drawTextLine, getLineHeight, type TextStyle, wrapText } from '../kit/text';
 import { CONTENT_BOTTOM, ensureSpace, type PageFlow } from './pageFlow';
 
@@ -17,14 +17,14 @@ const LINE_GAP = 1;
 const MAX_UNBROKEN_ROW_HEIGHT = 200;
 
 export function createTextFragments(
-  document: PdfDocument,
+  canvas: Canvas,
   text: string,
   column: { x: number; width: number },
   style: TextStyle,
 ): Fragment[] {
-  return wrapText(document, text, column.width, style).map((line) => ({
+  return wrapText(canvas, text, column.width, style).map((line) => ({
     height: getLineHeight(style) + LINE_GAP,
-    drawAt: (y) => drawTextLine(document, line, { ...column, y }, style),
+    drawAt: (y) => drawTextLine(canvas, line, { ...column, y }, style),
   }));
 }
 

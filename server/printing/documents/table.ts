@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 import { drawBarcode } from '../kit/barcodes';
-import type { PdfDocument } from '../kit/pdfDocument';
+import type { Canvas } from '../kit/canvas';
 import {
   BODY_STYLE,
   CAPTION_STYLE,
@@ -31,44 +31,44 @@ function positionColumns(columns: readonly TableColumn[]): PositionedColumn[] {
   }));
 }
 
-function createCellFragments(document: PdfDocument, cell: TableCell, column: PositionedColumn): Fragment[] {
+function createCellFragments(canvas: Canvas, cell: TableCell, column: PositionedColumn): Fragment[] {
   const { align } = column;
-  if (typeof cell === 'string') return createTextFragments(document, cell, column, { ...BODY_STYLE, align });
+  if (typeof cell === 'string') return createTextFragments(canvas, cell, column, { ...BODY_STYLE, align });
   if ('isChecked' in cell)
-    return createTextFragments(document, cell.isChecked ? '☑' : '☐', column, { size: 14, align });
+    return createTextFragments(canvas, cell.isChecked ? '☑' : '☐', column, { size: 14, align });
   if ('barcode' in cell) {
     return [
       {
         height: BARCODE_HEIGHT + 2,
-        drawAt: (y) => drawBarcode(document, cell.barcode, { ...column, y, height: BARCODE_HEIGHT }),
+        drawAt: (y) => drawBarcode(canvas, cell.barcode, { ...column, y, height: BARCODE_HEIGHT }),
       },
-      ...createTextFragments(document, cell.barcode, column, { size: 8, align: 'center' }),
+      ...createTextFragments(canvas, cell.barcode, column, { size: 8, align: 'center' }),
     ];
   }
   return [
-    ...createTextFragments(document, cell.text, column, { ...BODY_STYLE, isBold: cell.isBold, align }),
-    ...createTextFragments(document, cell.detail ?? '', column, { size: 8, color: MUTED_COLOR, align }),
+    ...createTextFragments(canvas, cell.text, column, { ...BODY_STYLE, isBold: cell.isBold, align }),
+    ...createTextFragments(canvas, cell.detail ?? '', column, { size: 8, color: MUTED_COLOR, align }),
   ];
 }
 
 /** Draws a table whose header row repeats on every page. */
 export function drawTable(flow: PageFlow, table: TableBlock): void {
-  const { document } = flow;
+  const { canvas } = flow;
   const columns = positionColumns(table.columns);
   const headerRow = columns.map((column) =>
-    createTextFragments(document, column.header.toUpperCase(), column, {
+    createTextFragments(canvas, column.header.toUpperCase(), column, {
       ...CAPTION_STYLE,
       align: column.align,
     }),
   );
   const totalRows = table.totalRow ? [table.totalRow.map((text) => ({ text, isBold: true }))] : [];
   const bodyRows: Row[] = [...table.rows, ...totalRows].map((cells) =>
-    columns.map((column, columnIndex) => createCellFragments(document, cells[columnIndex] ?? '', column)),
+    columns.map((column, columnIndex) => createCellFragments(canvas, cells[columnIndex] ?? '', column)),
   );
 
   function drawHeaderRow(): void {
     drawRow(flow, headerRow);
-    drawRule(document, flow.y + CELL_PADDING / 2, STRONG_RULE);
+    drawRule(canvas, flow.y + CELL_PADDING / 2, STRONG_RULE);
     flow.y += 1.5 * CELL_PADDING;
   }
 
@@ -83,7 +83,7 @@ export function drawTable(flow: PageFlow, table: TableBlock): void {
     drawRow(flow, row, drawHeaderRow);
     const isAboveTotal = table.totalRow !== undefined && rowIndex === table.rows.length - 1;
     if (rowIndex < table.rows.length)
-      drawRule(document, flow.y + CELL_PADDING - 1, isAboveTotal ? STRONG_RULE : {});
+      drawRule(canvas, flow.y + CELL_PADDING - 1, isAboveTotal ? STRONG_RULE : {});
     flow.y += 2 * CELL_PADDING;
   });
 }

@@ -1,23 +1,26 @@
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
+import type { Font } from 'fontkit';
 
-import { intersection, mapValues } from 'es-toolkit';
-import { create as createFont } from 'fontkit';
+import { findCjkFont } from './cjkFonts';
+import { loadFont } from './fontFiles';
 
-const FONT_NAMES = { regular: 'DejaVuSans', bold: 'DejaVuSans-Bold' };
-
-export const fontFiles = mapValues(FONT_NAMES, (fontName) =>
-  readFileSync(createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${fontName}.ttf`)),
-);
-
-function getCodePoints(weight: keyof typeof FONT_NAMES): number[] {
-  const font = createFont(fontFiles[weight]);
-  return 'characterSet' in font ? font.characterSet : [];
+/** Text of one font and one direction. */
+export interface TextRun {
+  text: string;
+  font: Font;
 }
 
-const printableCodePoints = new Set(intersection(getCodePoints('regular'), getCodePoints('bold')));
-
 export const MISSING_GLYPH_MARKER = '□';
+
+// Every document of a thread shares these objects, so that their layout tables are parsed once.
+const regularFont = loadFont('dejavu-fonts-ttf/ttf/DejaVuSans.ttf');
+const boldFont = loadFont('dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf');
+
+/** The distance from the top of a line to its baseline, relative to the font size. */
+export const ASCENT_RATIO = regularFont.ascent / regularFont.unitsPerEm;
+
+function hasPrimaryGlyph(codePoint: number): boolean {
+  return regularFont.hasGlyphForCodePoint(codePoint) && boldFont.hasGlyphForCodePoint(codePoint);
+}
 
 /** Removes invisible characters, and replaces each one that the fonts lack with `MISSING_GLYPH_MARKER`. */
 export function convertToPrintableText(text: string): string {
@@ -26,7 +29,23 @@ export function convertToPrintableText(text: string): string {
     .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
     .replace(/[\s\p{Cc}]+/gu, (whitespace) => (/[\r\n]/.test(whitespace) ? '\n' : ' '))
     .trim()
-    .replace(/[^\n -~]/gu, (character) =>
-      printableCodePoints.has(character.codePointAt(0) ?? 0) ? character : MISSING_GLYPH_MARKER,
-    );
+    .replace(/[^\n -~]/gu, (character) => {
+      const codePoint = character.codePointAt(0) ?? 0;
+      return hasPrimaryGlyph(codePoint) || findCjkFont(codePoint) ? character : MISSING_GLYPH_MARKER;
+    });
+}
+
+/** Splits printable `text` wherever the font changes. */
+export function splitIntoFontRuns(text: string, isBold = false): TextRun[] {
+  const primaryFont = isBold ? boldFont : regularFont;
+  if (/^[ -~]+$/.test(text)) return [{ text, font: primaryFont }];
+  const runs: TextRun[] = [];
+  for (const character of text) {
+    const codePoint = character.codePointAt(0) ?? 0;
+    const font = hasPrimaryGlyph(codePoint) ? primaryFont : (findCjkFont(codePoint, text) ?? primaryFont);
+    const lastRun = runs.at(-1);
+    if (lastRun?.font === font) lastRun.text += character;
+    else runs.push({ text: character, font });
+  }
+  return runs;
 }

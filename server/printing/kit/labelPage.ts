@@ -1,15 +1,16 @@
 import { drawBarcode } from './barcodes';
-import { addPage, type PdfDocument, POINTS_PER_INCH, type Rectangle } from './pdfDocument';
+import { type Canvas, POINTS_PER_INCH, type Rectangle } from './canvas';
 import { drawFittedText } from './text';
 
-const PAGE_SIZE = { width: 4 * POINTS_PER_INCH, height: 6 * POINTS_PER_INCH };
 const CELL_PADDING = 6;
 const CAPTION_HEIGHT = 10;
+
+export const LABEL_PAGE_SIZE = { width: 4 * POINTS_PER_INCH, height: 6 * POINTS_PER_INCH };
 
 /** The printable area of a 4 × 6 in label. */
 export const LABEL_FRAME: Rectangle = { x: 9, y: 9, width: 270, height: 408 };
 
-/** The cells of a label end at this y; `addLabelPage` draws the barcode below it. */
+/** The cells of a label end at this y; `drawBarcodeCell` draws the barcode below it. */
 export const LABEL_BARCODE_TOP = 307;
 
 interface LabelField {
@@ -22,22 +23,19 @@ interface LabelField {
 
 /** Draws a bordered cell with a caption, and returns the area that is left for its content. */
 export function drawLabelCell(
-  document: PdfDocument,
+  canvas: Canvas,
   cell: Rectangle,
   caption: string,
   isInverted = false,
 ): Rectangle {
-  document.lineWidth(1.4).rect(cell.x, cell.y, cell.width, cell.height);
-  if (isInverted) document.fillAndStroke('black', 'black');
-  else document.stroke('black');
-
+  canvas.drawBox(cell, { lineWidth: 1.4, isFilled: isInverted });
   const captionArea = {
     x: cell.x + CELL_PADDING,
     y: cell.y + 4,
     width: cell.width - 2 * CELL_PADDING,
     height: CAPTION_HEIGHT,
   };
-  drawFittedText(document, caption.toUpperCase(), captionArea, {
+  drawFittedText(canvas, caption.toUpperCase(), captionArea, {
     size: 6.5,
     isBold: true,
     color: isInverted ? 'white' : 'black',
@@ -46,29 +44,25 @@ export function drawLabelCell(
 }
 
 export function drawLabelField(
-  document: PdfDocument,
+  canvas: Canvas,
   cell: Rectangle,
   { caption, value, size, isInverted }: LabelField,
 ): void {
-  const contentArea = drawLabelCell(document, cell, caption, isInverted);
-  drawFittedText(document, value, contentArea, { size, isBold: true, color: isInverted ? 'white' : 'black' });
+  const contentArea = drawLabelCell(canvas, cell, caption, isInverted);
+  drawFittedText(canvas, value, contentArea, { size, isBold: true, color: isInverted ? 'white' : 'black' });
 }
 
-/** Starts a 4 × 6 in page whose bottom cell shows `code` as Code 128 and as text. */
-export function addLabelPage(
-  document: PdfDocument,
-  { caption, code }: { caption: string; code: string },
-): void {
-  addPage(document, PAGE_SIZE);
+/** Draws the label's bottom cell, which shows `code` as Code 128 and as text. */
+export function drawBarcodeCell(canvas: Canvas, { caption, code }: { caption: string; code: string }): void {
   const cell = {
     ...LABEL_FRAME,
     y: LABEL_BARCODE_TOP,
     height: LABEL_FRAME.y + LABEL_FRAME.height - LABEL_BARCODE_TOP,
   };
-  const contentArea = drawLabelCell(document, cell, caption);
-  drawBarcode(document, code, { ...contentArea, y: contentArea.y + 2, height: 70 });
+  const contentArea = drawLabelCell(canvas, cell, caption);
+  drawBarcode(canvas, code, { ...contentArea, y: contentArea.y + 2, height: 70 });
   drawFittedText(
-    document,
+    canvas,
     code,
     { ...contentArea, y: contentArea.y + 75, height: 19 },
     { size: 15, isBold: true, align: 'center' },

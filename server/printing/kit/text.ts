@@ -1,6 +1,8 @@
+import { sumBy } from 'es-toolkit';
+
 import { splitIntoVisualRuns } from './bidirectionalText';
-import { convertToPrintableText, MISSING_GLYPH_MARKER } from './fonts';
-import type { PdfDocument, Rectangle } from './pdfDocument';
+import type { Canvas, Rectangle, Size } from './canvas';
+import { ASCENT_RATIO, convertToPrintableText, MISSING_GLYPH_MARKER, splitIntoFontRuns } from './fonts';
 
 export interface TextStyle {
   size: number;
@@ -15,49 +17,54 @@ const FONT_SIZE_STEP_RATIO = 0.92;
 const ALIGNMENT_OFFSETS = { left: 0, center: 0.5, right: 1 };
 const MISSING_GLYPH_NOTICE = `${MISSING_GLYPH_MARKER} = cannot be printed, see Loadbay`;
 
-const pagesWithNotice = new WeakSet<PDFKit.PDFPage>();
+const pagesWithNotice = new WeakSet<Size>();
 
-function selectFont(document: PdfDocument, style: TextStyle): void {
-  document.font(style.isBold ? 'bold' : 'regular').fontSize(style.size);
+function measureText(canvas: Canvas, text: string, style: TextStyle): number {
+  return sumBy(splitIntoFontRuns(text, style.isBold), (run) => canvas.measureRun(run, style.size));
 }
 
 export function getLineHeight(style: TextStyle): number {
   return style.size * LINE_HEIGHT_RATIO;
 }
 
-function wrapParagraph(document: PdfDocument, paragraph: string, width: number): string[] {
-  // A word that is wider than a line may break after any character.
+function wrapParagraph(canvas: Canvas, paragraph: string, width: number, style: TextStyle): string[] {
+  if (paragraph === '') return [];
+  const fitsLine = (text: string): boolean => measureText(canvas, text.trimEnd(), style) <= width;
+  if (fitsLine(paragraph)) return [paragraph];
+  // A word that is wider than a line may break after a hyphen or, failing that, between any characters.
   const segments = paragraph
     .split(/(?<= )/)
-    .flatMap((word) => (document.widthOfString(word.trimEnd()) > width ? [...word] : [word]));
+    .flatMap((word) => (fitsLine(word) ? word : word.split(/(?<=-)/)))
+    .flatMap((part) => (fitsLine(part) ? part : part.split(/(?=[^\p{M} ])/u)));
   const lines: string[] = [];
   let line = '';
+  let lineWidth = 0;
   for (const segment of segments) {
-    if (line !== '' && document.widthOfString((line + segment).trimEnd()) > width) {
+    if (line !== '' && lineWidth + measureText(canvas, segment.trimEnd(), style) > width) {
       lines.push(line.trimEnd());
-      line = '';
+      [line, lineWidth] = ['', 0];
     }
     line += segment;
+    lineWidth += measureText(canvas, segment, style);
   }
-  return line === '' ? lines : [...lines, line.trimEnd()];
+  return [...lines, line];
 }
 
 /** Returns the printable lines of `text`, none wider than `width`. */
-export function wrapText(document: PdfDocument, text: string, width: number, style: TextStyle): string[] {
-  selectFont(document, style);
+export function wrapText(canvas: Canvas, text: string, width: number, style: TextStyle): string[] {
   return convertToPrintableText(text)
     .split('\n')
-    .flatMap((paragraph) => wrapParagraph(document, paragraph, width));
+    .flatMap((paragraph) => wrapParagraph(canvas, paragraph, width, style));
 }
 
-function drawMissingGlyphNotice(document: PdfDocument): void {
-  const { page } = document;
+function drawMissingGlyphNotice(canvas: Canvas): void {
+  const page = canvas.getPage();
   if (pagesWithNotice.has(page)) return;
   pagesWithNotice.add(page);
   // Office printers cannot print as near to the edge as label printers.
   const bottomOffset = Math.max(9, page.height * 0.028);
   drawTextLine(
-    document,
+    canvas,
     MISSING_GLYPH_NOTICE,
     { x: 0, y: page.height - bottomOffset, width: page.width },
     { size: 6, align: 'center' },
@@ -66,32 +73,35 @@ function drawMissingGlyphNotice(document: PdfDocument): void {
 
 /** Draws one line that `wrapText` returned. */
 export function drawTextLine(
-  document: PdfDocument,
+  canvas: Canvas,
   line: string,
   area: Omit<Rectangle, 'height'>,
   style: TextStyle,
 ): void {
-  selectFont(document, style);
-  document.fillColor(style.color ?? 'black');
-  let x = area.x + (area.width - document.widthOfString(line)) * ALIGNMENT_OFFSETS[style.align ?? 'left'];
-  for (const run of splitIntoVisualRuns(line)) {
-    document.text(run, x, area.y, { lineBreak: false });
-    x += document.widthOfString(run);
+  const runs = splitIntoVisualRuns(line)
+    .flatMap((text) => splitIntoFontRuns(text, style.isBold))
+    .map((run) => ({ run, width: canvas.measureRun(run, style.size) }));
+  const y = area.y + style.size * ASCENT_RATIO;
+  let x =
+    area.x + (area.width - sumBy(runs, ({ width }) => width)) * ALIGNMENT_OFFSETS[style.align ?? 'left'];
+  for (const { run, width } of runs) {
+    canvas.drawRun(run, style.size, { x, y }, style.color ?? 'black');
+    x += width;
   }
-  if (line.includes(MISSING_GLYPH_MARKER)) drawMissingGlyphNotice(document);
+  if (line.includes(MISSING_GLYPH_MARKER)) drawMissingGlyphNotice(canvas);
 }
 
 function fitText(
-  document: PdfDocument,
+  canvas: Canvas,
   text: string,
   area: Rectangle,
   style: TextStyle,
 ): { lines: string[]; style: TextStyle } {
-  const lines = wrapText(document, text, area.width, style);
+  const lines = wrapText(canvas, text, area.width, style);
   const maxLineCount = Math.floor(area.height / getLineHeight(style));
   if (lines.length <= maxLineCount) return { lines, style };
   if (style.size > MIN_FONT_SIZE) {
-    return fitText(document, text, area, {
+    return fitText(canvas, text, area, {
       ...style,
       size: Math.max(MIN_FONT_SIZE, style.size * FONT_SIZE_STEP_RATIO),
     });
@@ -104,16 +114,11 @@ function fitText(
  * Draws `text` at the largest size up to `style.size` at which it fits `area`, and returns the height used.
  * Text that does not fit at the minimum size ends in an ellipsis.
  */
-export function drawFittedText(
-  document: PdfDocument,
-  text: string,
-  area: Rectangle,
-  style: TextStyle,
-): number {
-  const fitted = fitText(document, text, area, style);
+export function drawFittedText(canvas: Canvas, text: string, area: Rectangle, style: TextStyle): number {
+  const fitted = fitText(canvas, text, area, style);
   const lineHeight = getLineHeight(fitted.style);
   fitted.lines.forEach((line, lineIndex) => {
-    drawTextLine(document, line, { ...area, y: area.y + lineIndex * lineHeight }, fitted.style);
+    drawTextLine(canvas, line, { ...area, y: area.y + lineIndex * lineHeight }, fitted.style);
   });
   return fitted.lines.length * lineHeight;
 }

@@ -1,0 +1,50 @@
+import dayjs from 'dayjs';
+import { memoize } from 'es-toolkit';
+
+import type { Company } from '@/domain/company/schemas';
+import { type LabelFormat, ZPL_CONTENT_TYPE } from '@/domain/printing/schemas';
+
+const getCurrencyFormat = memoize(
+  (currency: string) => new Intl.NumberFormat('en-GB', { style: 'currency', currency }),
+);
+
+const getInstantFormat = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-GB', { timeZone, dateStyle: 'medium', timeStyle: 'short' }),
+);
+
+const getTimeFormat = memoize(
+  (timeZone: string) => new Intl.DateTimeFormat('en-GB', { timeZone, timeStyle: 'short' }),
+);
+
+/** `amount` is a decimal string. */
+export function formatMoney(amount: string, currency: string): string {
+  return getCurrencyFormat(currency).format(Number(amount));
+}
+
+/** `date` is `YYYY-MM-DD`. */
+export function formatDate(date: string): string {
+  return dayjs(date).format('ddd D MMM YYYY');
+}
+
+export function formatInstant(instant: string | null, { timeZone }: Company): string | null {
+  return instant && getInstantFormat(timeZone).format(new Date(instant));
+}
+
+export function formatTime(instant: string | number, { timeZone }: Company): string {
+  return getTimeFormat(timeZone).format(new Date(instant));
+}
+
+/** The footer of a document whose record can change, which tells two printouts apart. */
+export function formatPrintTime(company: Company): string {
+  return `Printed ${formatInstant(new Date().toISOString(), company)}`;
+}
+
+export function describeLabelFile(
+  baseName: string,
+  format: LabelFormat,
+): { fileName: string; contentType: string } {
+  return format === 'pdf'
+    ? { fileName: `${baseName}.pdf`, contentType: 'application/pdf' }
+    : { fileName: `${baseName}.zpl`, contentType: ZPL_CONTENT_TYPE };
+}
