@@ -9,8 +9,9 @@ const serviceLayers = [
   ['workflows'],
   ['modules/planning'],
   ['modules/deliveries'],
-  ['modules/dispatch', 'modules/picking', 'modules/returns'],
+  ['modules/dispatch', 'modules/returns'],
   ['modules/orders', 'modules/purchasing'],
+  ['modules/picking'],
   ['modules/inventory'],
   ['modules/incidents', 'modules/notifications'],
 ].map((layer) => layer.map((directory) => `server/${directory}`));

@@ -22,6 +22,8 @@ interface EnqueueOptions {
   link?: string;
   /** The draft that this command completes. It is cleared once the command is stored. */
   draft?: { key: string };
+  /** An identical request straight after this one is more work, such as the next scan, and not a double tap. */
+  isRepeatable?: boolean;
 }
 
 /** Resolves to the stored item, or to null after a failure, which it reports, and for a double tap. */
@@ -43,7 +45,7 @@ export function useOutboxCommand<E extends Endpoint>({ endpoint }: OutboxCommand
     throw new Error(`command ${endpoint.name} is missing from store/commands/index.ts`);
   }
 
-  return async (request, { title, link = null, draft }) => {
+  return async (request, { title, link = null, draft, isRepeatable = false }) => {
     const payload = request as OutboxPayload;
     const validationMessage = endpoint.body && getValidationMessage(endpoint.body, payload.body);
     if (validationMessage) {
@@ -55,7 +57,7 @@ export function useOutboxCommand<E extends Endpoint>({ endpoint }: OutboxCommand
     const timeMs = performance.now();
     if (lastCall && timeMs - lastCall.timeMs < DOUBLE_TAP_WINDOW_MS && isEqual(lastCall.payload, payload))
       return null;
-    lastCallRef.current = { payload, timeMs };
+    lastCallRef.current = isRepeatable ? null : { payload, timeMs };
 
     try {
       const id = (draft && useDraftStore.getState()[draft.key]?.id) ?? createId();

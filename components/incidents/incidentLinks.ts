@@ -47,6 +47,15 @@ export function getResolutionLinks(content: IncidentContent): IncidentLink[] {
           permission: 'warehouse.operate',
         },
       ];
+    case 'short_pick':
+      return [
+        ...content.lines.map(({ productId, productName }): IncidentLink => ({
+          label: content.lines.length > 1 ? `Count ${productName}` : 'Count stock',
+          path: `/stock/count?productId=${productId}&locationId=${content.locationId}`,
+          permission: 'warehouse.operate',
+        })),
+        { label: 'Edit order', path: `/order/${content.orderId}/edit`, permission: 'orders.manage' },
+      ];
     case 'source_cancelled':
       return compact<IncidentLink | false>([
         canRestockOrder(content.orderStatus) && createRestockLink(content.orderId),

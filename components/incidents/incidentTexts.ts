@@ -49,6 +49,8 @@ export function getIncidentHeading(content: IncidentContent): IncidentHeading {
       return { title: 'Stock below zero', subtitle, icon: 'trending-down', tone: 'danger' };
     case 'recount_required':
       return { title: 'Recount needed', subtitle, icon: 'fact-check', tone: 'warning' };
+    case 'short_pick':
+      return { title: 'Short pick', subtitle, icon: 'production-quantity-limits', tone: 'warning' };
     case 'source_cancelled':
       return { title: 'Cancelled in the shop', subtitle, icon: 'remove-shopping-cart', tone: 'warning' };
     case 'import_failed':
@@ -92,7 +94,17 @@ export function describeIncident(content: IncidentContent, formatLength: Distanc
       ];
     case 'recount_required':
       return [
-        'Stock moved just before the last count, and was only reported afterwards. Count it again to be sure.',
+        content.cause === 'short_pick'
+          ? 'A picker found fewer than the stock figure says. Count the product to correct it.'
+          : 'Stock moved just before the last count, and was only reported afterwards. Count it again to be sure.',
+      ];
+    case 'short_pick':
+      return [
+        ...content.lines.map(({ productName, binCode, qty, qtyPicked }) => {
+          const binText = binCode ? ` in bin ${binCode}` : '';
+          return `${productName}: found ${formatNumber(qtyPicked)} of ${formatNumber(qty)}${binText}.`;
+        }),
+        `The order waits in its tote on ${content.pickListNumber}.`,
       ];
     case 'source_cancelled':
       return [describeCancellation(content.orderStatus)];

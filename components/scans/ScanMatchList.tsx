@@ -10,6 +10,7 @@ import { formatEnumLabel } from '@/lib/format';
 
 const iconsByEntityType: Record<ScanMatch['entityType'], IconName> = {
   order: 'receipt-long',
+  pick_list: 'checklist',
   product: 'inventory',
   purchase_order: 'move-to-inbox',
   transfer: 'swap-horiz',

@@ -9,6 +9,7 @@ export const entityTypeSchema = z.enum([
   'location',
   'notification',
   'order',
+  'pick_list',
   'product',
   'purchase_order',
   'return',

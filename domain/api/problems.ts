@@ -6,6 +6,7 @@ import { dispatchProblemStatuses } from '@/domain/dispatch/problems';
 import { importProblemStatuses } from '@/domain/imports/problems';
 import { inventoryProblemStatuses } from '@/domain/inventory/problems';
 import { orderProblemStatuses } from '@/domain/orders/problems';
+import { pickingProblemStatuses } from '@/domain/picking/problems';
 import { planningProblemStatuses } from '@/domain/planning/problems';
 import { purchasingProblemStatuses } from '@/domain/purchasing/problems';
 import { returnProblemStatuses } from '@/domain/returns/problems';
@@ -34,6 +35,7 @@ export const problemStatuses = {
   ...importProblemStatuses,
   ...inventoryProblemStatuses,
   ...orderProblemStatuses,
+  ...pickingProblemStatuses,
   ...planningProblemStatuses,
   ...purchasingProblemStatuses,
   ...returnProblemStatuses,

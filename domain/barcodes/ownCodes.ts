@@ -1,9 +1,10 @@
 import { normalizeCode } from './normalize';
 
-export type OwnCodeType = 'order' | 'box' | 'label' | 'purchase_order' | 'transfer' | 'return';
+export type OwnCodeType = 'order' | 'pick_list' | 'box' | 'label' | 'purchase_order' | 'transfer' | 'return';
 
 const OWN_CODE_PATTERNS: readonly (readonly [OwnCodeType, RegExp])[] = [
   ['order', /^SO-\d{4,}$/],
+  ['pick_list', /^PL-\d{4,}$/],
   ['box', /^BX-\d{7,}$/],
   ['label', /^LB\d{10}$/],
   ['purchase_order', /^PO-\d{4,}$/],

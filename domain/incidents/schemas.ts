@@ -48,7 +48,29 @@ const incidentContentSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('failed_delivery'), ...stopSubject, failReason: failReasonSchema }),
   rejectedCommandSchema,
   z.object({ type: z.literal('negative_stock'), ...stockSubject, onHand: z.int() }),
-  z.object({ type: z.literal('recount_required'), ...stockSubject }),
+  z.object({
+    type: z.literal('recount_required'),
+    ...stockSubject,
+    cause: z.literal('short_pick').optional(),
+  }),
+  z.object({
+    type: z.literal('short_pick'),
+    ...orderSubject,
+    pickListId: z.string(),
+    pickListNumber: z.string(),
+    locationId: z.string(),
+    /** False when none of the order's units can be picked. */
+    canSplit: z.boolean(),
+    lines: z.array(
+      z.object({
+        productId: z.string(),
+        productName: z.string(),
+        binCode: z.string().nullable(),
+        qty: z.int(),
+        qtyPicked: z.int(),
+      }),
+    ),
+  }),
   z.object({ type: z.literal('source_cancelled'), ...orderSubject, orderStatus: orderStatusSchema }),
   z.object({
     type: z.literal('import_failed'),

@@ -9,6 +9,7 @@ const permissionsByIncidentType: Record<IncidentType, Permission> = {
   rejected_command: 'commands.apply',
   negative_stock: 'warehouse.operate',
   recount_required: 'warehouse.operate',
+  short_pick: 'orders.manage',
   source_cancelled: 'orders.manage',
   import_failed: 'orders.manage',
 };

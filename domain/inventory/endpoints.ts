@@ -169,11 +169,12 @@ export const inventoryEndpoints = defineEndpoints({
   getPackedStock: {
     method: 'GET',
     path: '/stock/packed',
-    summary: 'Get the units per product that are packed for orders at a location, and still on hand',
+    summary:
+      'Get the units per product that are picked or packed for orders at a location, and still on hand',
     permission: 'warehouse.operate',
     query: z.object({ locationId: idSchema }),
     response: z.object({ qtyByProductId: z.record(z.string(), z.int()) }),
-    entityTypes: ['order'],
+    entityTypes: ['order', 'pick_list'],
   },
   createCount: {
     method: 'POST',

@@ -16,7 +16,7 @@ export function createScanQuery({ text, symbology }: Scan): ScanQuery {
 }
 
 export const scanMatchSchema = z.object({
-  entityType: z.enum(['order', 'product', 'purchase_order', 'transfer', 'return', 'stop']),
+  entityType: z.enum(['order', 'pick_list', 'product', 'purchase_order', 'transfer', 'return', 'stop']),
   id: z.string(),
   /** The record's number or SKU. */
   code: z.string(),

@@ -3,6 +3,7 @@ import { deliveryEndpoints } from '@/domain/deliveries/endpoints';
 import { dispatchEndpoints } from '@/domain/dispatch/endpoints';
 import { inventoryEndpoints } from '@/domain/inventory/endpoints';
 import { transferEndpoints } from '@/domain/inventory/transferEndpoints';
+import { pickingEndpoints } from '@/domain/picking/endpoints';
 import { purchasingEndpoints } from '@/domain/purchasing/endpoints';
 import { returnEndpoints } from '@/domain/returns/endpoints';
 import { todoEndpoints } from '@/domain/todos/endpoints';
@@ -19,6 +20,7 @@ export const queueableEndpoints: readonly Endpoint[] = [
   inventoryEndpoints.createAdjustment,
   inventoryEndpoints.createCounterSale,
   transferEndpoints.receiveTransfer,
+  pickingEndpoints.recordPicks,
   purchasingEndpoints.createReceipt,
   returnEndpoints.checkInReturn,
   todoEndpoints.createTodo,

@@ -12,6 +12,7 @@ import { findOrderByPackaging, getPackaging, type Packaging } from '@/domain/dis
 import type { ScanMatch } from '@/domain/scans/schemas';
 import { apiCache } from '@/store/queryCache';
 
+import { findCachedPickLists } from '../picking/usePickLists';
 import { findCachedReturns } from '../useReturns';
 
 function findScannedOrder<Order extends Packaging & { number: string }>(
@@ -64,6 +65,7 @@ export function findCachedRecords(scan: Scan): ScanMatch[] {
     findCachedOrders(scan),
     findCachedProducts(scan),
     findCachedPurchaseOrders(code),
+    findCachedPickLists(code),
     findCachedReturns(code),
   ].flat();
 }

@@ -1,3 +1,4 @@
+import { kebabCase } from 'es-toolkit';
 import type { Href } from 'expo-router';
 
 import { scanApi } from '@/apis/scans';
@@ -20,7 +21,7 @@ interface ScanOpenerOptions {
 export function useMatchHref(): (match: ScanMatch) => Href {
   const canReceive = usePermission('warehouse.operate');
   return ({ entityType, id, status }) => {
-    if (entityType !== 'purchase_order') return `/${entityType}/${id}`;
+    if (entityType !== 'purchase_order') return `/${kebabCase(entityType)}/${id}`;
     const isAwaited = AWAITED_STATUSES.some((awaitedStatus) => awaitedStatus === status);
     return canReceive && isAwaited ? `/receiving/${id}` : `/purchase-order/${id}`;
   };

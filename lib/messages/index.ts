@@ -8,6 +8,7 @@ import { generalMessages } from './general';
 import { importMessages } from './imports';
 import { inventoryMessages } from './inventory';
 import { orderMessages } from './orders';
+import { pickingMessages } from './picking';
 import { planningMessages } from './planning';
 import type { ProblemMessages } from './problemMessages';
 import { purchasingMessages } from './purchasing';
@@ -23,6 +24,7 @@ const messagesByCode: ProblemMessages<string> = {
   ...importMessages,
   ...inventoryMessages,
   ...orderMessages,
+  ...pickingMessages,
   ...planningMessages,
   ...purchasingMessages,
   ...returnMessages,

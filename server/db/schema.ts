@@ -11,6 +11,7 @@ export * from '@/server/modules/inventory/transferTables';
 export * from '@/server/modules/locations/tables';
 export * from '@/server/modules/notifications/tables';
 export * from '@/server/modules/orders/tables';
+export * from '@/server/modules/picking/tables';
 export * from '@/server/modules/planning/tables';
 export * from '@/server/modules/positions/tables';
 export * from '@/server/modules/purchasing/tables';

@@ -26,6 +26,7 @@ const readPermissions: Record<EntityType, Permission | null> = {
   location: 'account.use',
   notification: null,
   order: 'orders.read',
+  pick_list: 'orders.read',
   product: 'inventory.read',
   purchase_order: 'purchasing.read',
   return: 'orders.read',

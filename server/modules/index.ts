@@ -28,6 +28,8 @@ import { notificationRoutes } from './notifications/routes';
 import { orderInvariants } from './orders/invariants';
 import { orderJobHandlers } from './orders/jobs';
 import { orderRoutes } from './orders/routes';
+import { pickingInvariants } from './picking/invariants';
+import { pickingRoutes } from './picking/routes';
 import { planningJobHandlers } from './planning/jobs';
 import { planningRoutes } from './planning/routes';
 import { printingRoutes } from './printing/routes';
@@ -60,6 +62,7 @@ export const routes: Route[] = [
   ...locationRoutes,
   ...notificationRoutes,
   ...orderRoutes,
+  ...pickingRoutes,
   ...planningRoutes,
   ...printingRoutes,
   ...purchasingRoutes,
@@ -87,6 +90,7 @@ export const jobHandlers: JobHandler[] = [
 export const invariants: Invariant[] = [
   ...inventoryInvariants,
   ...orderInvariants,
+  ...pickingInvariants,
   ...dispatchInvariants,
   ...purchasingInvariants,
   ...returnInvariants,

@@ -3,6 +3,7 @@ import type { UntypedOutboxCommand } from '@/lib/outbox/defineOutboxCommand';
 import { deliveryCommands } from './deliveries';
 import { dispatchCommands } from './dispatch';
 import { inventoryCommands } from './inventory';
+import { pickingCommands } from './picking';
 import { purchasingCommands } from './purchasing';
 import { returnCommands } from './returns';
 import { todoCommands } from './todos';
@@ -12,6 +13,7 @@ export const outboxCommands = Object.values<UntypedOutboxCommand>({
   ...deliveryCommands,
   ...dispatchCommands,
   ...inventoryCommands,
+  ...pickingCommands,
   ...purchasingCommands,
   ...returnCommands,
   ...todoCommands,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { HardwareScannerInput } from '@/components/scanner';
+import { usePickingWorkingSet } from '@/hooks/picking/usePickLists';
 import { usePushNotifications } from '@/hooks/push/usePushNotifications';
 import { useScannerPreload } from '@/hooks/scanner/useScannerPreload';
 import { useProfileRefresh } from '@/hooks/useAuth';
@@ -25,6 +26,7 @@ export function SessionEffects(): ReactNode {
   useCompany();
   useLocations();
   useScannerPreload();
+  usePickingWorkingSet();
   useDispatchWorkingSet();
   useReceivingWorkingSet();
   useDeliveryWorkingSet();

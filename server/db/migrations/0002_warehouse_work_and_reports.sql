@@ -1,3 +1,6 @@
+CREATE TYPE "public"."pick_list_status" AS ENUM('picking', 'picked', 'completed', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."pick_release_reason" AS ENUM('packed', 'cancelled', 'removed');--> statement-breakpoint
+CREATE SEQUENCE "public"."pick_list_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1001 CACHE 1;--> statement-breakpoint
 CREATE TABLE "box_items" (
 	"box_id" uuid NOT NULL,
 	"product_id" uuid NOT NULL,
@@ -6,5 +9,64 @@ CREATE TABLE "box_items" (
 	CONSTRAINT "box_items_qty_check" CHECK (qty > 0)
 );
 --> statement-breakpoint
+CREATE TABLE "pick_events" (
+	"seq" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "pick_events_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"pick_list_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"qty_delta" integer NOT NULL,
+	"actor_id" uuid NOT NULL,
+	"occurred_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "pick_items" (
+	"pick_list_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"qty" integer NOT NULL,
+	"qty_picked" integer DEFAULT 0 NOT NULL,
+	"qty_packed" integer DEFAULT 0 NOT NULL,
+	"short_at" timestamp(3) with time zone,
+	"last_picked_at" timestamp(3) with time zone,
+	CONSTRAINT "pick_items_pick_list_id_order_id_product_id_pk" PRIMARY KEY("pick_list_id","order_id","product_id"),
+	CONSTRAINT "pick_items_qty_check" CHECK (qty_packed between 0 and least(qty, qty_picked))
+);
+--> statement-breakpoint
+CREATE TABLE "pick_list_orders" (
+	"pick_list_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"tote_number" integer NOT NULL,
+	"release_reason" "pick_release_reason",
+	"released_at" timestamp(3) with time zone,
+	CONSTRAINT "pick_list_orders_pick_list_id_order_id_pk" PRIMARY KEY("pick_list_id","order_id"),
+	CONSTRAINT "pick_list_orders_release_check" CHECK ((release_reason is null) = (released_at is null))
+);
+--> statement-breakpoint
+CREATE TABLE "pick_lists" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" text DEFAULT 'PL-' || nextval('pick_list_numbers') NOT NULL,
+	"status" "pick_list_status" DEFAULT 'picking' NOT NULL,
+	"is_open" boolean DEFAULT true NOT NULL,
+	"location_id" uuid NOT NULL,
+	"assignee_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "pick_lists_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
 ALTER TABLE "box_items" ADD CONSTRAINT "box_items_box_id_boxes_id_fk" FOREIGN KEY ("box_id") REFERENCES "public"."boxes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "box_items" ADD CONSTRAINT "box_items_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;
+ALTER TABLE "box_items" ADD CONSTRAINT "box_items_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pick_events" ADD CONSTRAINT "pick_events_pick_list_id_pick_lists_id_fk" FOREIGN KEY ("pick_list_id") REFERENCES "public"."pick_lists"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pick_events" ADD CONSTRAINT "pick_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pick_items" ADD CONSTRAINT "pick_items_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pick_items" ADD CONSTRAINT "pick_items_order_fk" FOREIGN KEY ("pick_list_id","order_id") REFERENCES "public"."pick_list_orders"("pick_list_id","order_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pick_list_orders" ADD CONSTRAINT "pick_list_orders_pick_list_id_pick_lists_id_fk" FOREIGN KEY ("pick_list_id") REFERENCES "public"."pick_lists"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pick_list_orders" ADD CONSTRAINT "pick_list_orders_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pick_lists" ADD CONSTRAINT "pick_lists_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pick_lists" ADD CONSTRAINT "pick_lists_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "pick_events_product_id_occurred_at_index" ON "pick_events" USING btree ("product_id","occurred_at");--> statement-breakpoint
+CREATE INDEX "pick_items_in_tote_index" ON "pick_items" USING btree ("product_id") WHERE qty_picked > qty_packed;--> statement-breakpoint
+CREATE UNIQUE INDEX "pick_list_orders_active_index" ON "pick_list_orders" USING btree ("order_id") WHERE released_at is null;--> statement-breakpoint
+CREATE INDEX "pick_list_orders_released_at_index" ON "pick_list_orders" USING btree ("released_at");--> statement-breakpoint
+CREATE INDEX "pick_lists_created_at_id_index" ON "pick_lists" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "pick_lists_is_open_created_at_id_index" ON "pick_lists" USING btree ("is_open","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_pickable_index" ON "orders" USING btree ("fulfillment_location_id",coalesce(due_date, (created_at at time zone 'UTC')::date),"created_at","id") WHERE status = 'confirmed' and not needs_review and not is_backordered;

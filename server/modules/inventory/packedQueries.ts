@@ -13,9 +13,14 @@ const packedStatuses = sql`('packed', 'labelled')`;
 const sumPackedStock = defineSqlStatement<ProductQty>(
   'sum_packed_stock',
   sql`
-    select product_id as "productId", sum(qty_reserved)::float8 as qty
-    from orders join order_lines on order_id = orders.id
-    where status in ${packedStatuses} and fulfillment_location_id = ${sql.placeholder('locationId')}
+    select product_id as "productId", sum(qty)::float8 as qty
+    from (
+      select product_id, qty_reserved as qty from orders join order_lines on order_id = orders.id
+      where status in ${packedStatuses} and fulfillment_location_id = ${sql.placeholder('locationId')}
+      union all
+      select product_id, qty_picked - qty_packed from pick_items join pick_lists on pick_lists.id = pick_list_id
+      where qty_picked > qty_packed and location_id = ${sql.placeholder('locationId')}
+    ) as quantities
     group by product_id`,
 );
 
@@ -42,7 +47,29 @@ const sumPastPackedStock = defineSqlStatement<ProductQty>(
     group by input.product_id`,
 );
 
-/** Returns the units per product that are on hand but off the shelf. Products without any are absent. */
+// The totes' content at a past time is their current one, minus the picks since, plus what was packed since.
+const sumPastPickedStock = defineSqlStatement<ProductQty>(
+  'sum_past_picked_stock',
+  sql`
+    select input.product_id as "productId", greatest(0, sum(picked.qty))::float8 as qty
+    from unnest(${sql.placeholder('productIds')}::uuid[], ${sql.placeholder('occurredAts')}::timestamptz[])
+      as input (product_id, occurred_at)
+    cross join lateral (
+      select pick_list_id, qty_picked - qty_packed as qty from pick_items
+      where product_id = input.product_id and qty_picked > qty_packed
+      union all
+      select pick_list_id, -qty_delta from pick_events
+      where product_id = input.product_id and occurred_at > input.occurred_at
+      union all
+      select pick_list_id, qty_packed from pick_list_orders join pick_items using (pick_list_id, order_id)
+      where product_id = input.product_id and released_at > input.occurred_at
+    ) as picked
+    join pick_lists on pick_lists.id = picked.pick_list_id
+    where location_id = ${sql.placeholder('locationId')}
+    group by input.product_id`,
+);
+
+/** Returns the units per product that are on hand but in a box or a pick tote. Products without any are absent. */
 export async function getPackedStock(db: Database, locationId: string): Promise<Record<string, number>> {
   const rows = await sumPackedStock(db, { locationId });
   return Object.fromEntries(rows.map((row) => [row.productId, row.qty]));
@@ -55,10 +82,13 @@ export async function getPastPackedStock(
   lines: readonly { productId: string; occurredAt: string }[],
 ): Promise<Record<string, number>> {
   if (lines.length === 0) return {};
-  const rows = await sumPastPackedStock(db, {
+  const input = {
     locationId,
     productIds: lines.map((line) => line.productId),
     occurredAts: lines.map((line) => line.occurredAt),
-  });
-  return Object.fromEntries(rows.map((row) => [row.productId, row.qty]));
+  };
+  const rows = [...(await sumPastPackedStock(db, input)), ...(await sumPastPickedStock(db, input))];
+  const quantities: Record<string, number> = {};
+  for (const { productId, qty } of rows) quantities[productId] = (quantities[productId] ?? 0) + qty;
+  return quantities;
 }

@@ -8,6 +8,7 @@ import { defineStatement, insertRows } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { assertNoViolation, requireRecord } from '@/server/http/problems';
 import type { StockKey } from '@/server/modules/inventory/stockKeys';
+import { trackOrderChange } from '@/server/modules/picking/orderChanges';
 
 import { orderEvents, orderLines, orders } from './tables';
 
@@ -76,6 +77,7 @@ async function writeOrder(
     updatedAt: new Date().toISOString(),
   };
   await tx.db.update(orders).set(values).where(eq(orders.id, order.id));
+  trackOrderChange(tx, order);
   Object.assign(order, values);
   tx.recordChange('order', order.id);
 }
@@ -155,6 +157,7 @@ export async function transitionOrders(
       ),
     );
   for (const order of lockedOrders) {
+    trackOrderChange(tx, order);
     Object.assign(order, changes, { status, version: order.version + 1 });
     tx.recordChange('order', order.id);
   }

@@ -53,6 +53,9 @@ export const orderNumbers = pgSequence('order_numbers', { startWith: 1001 });
 export const boxMarks = pgSequence('box_marks', { startWith: 1_000_001 });
 export const trackingNumbers = pgSequence('tracking_numbers', { startWith: 1_000_000_001 });
 
+/** An order without `dueDate` is due on the day of its creation. */
+export const effectiveDueDate = sql`coalesce(due_date, (created_at at time zone 'UTC')::date)`;
+
 export const orders = pgTable(
   'orders',
   {
@@ -115,6 +118,9 @@ export const orders = pgTable(
     index('orders_needing_review_index')
       .on(table.createdAt, table.id)
       .where(sql`needs_review`),
+    index('orders_pickable_index')
+      .on(table.fulfillmentLocationId, effectiveDueDate, table.createdAt, table.id)
+      .where(sql`status = 'confirmed' and not needs_review and not is_backordered`),
     index('orders_backordered_index')
       .on(table.fulfillmentLocationId)
       .where(sql`is_backordered`),

@@ -11,6 +11,7 @@ import { routes, stops } from '@/server/modules/deliveries/tables';
 import { matchScannedProducts } from '@/server/modules/inventory/queries';
 import { transfers } from '@/server/modules/inventory/transferTables';
 import { locations } from '@/server/modules/locations/tables';
+import { findScannedPickLists } from '@/server/modules/picking/queries';
 import { purchaseOrders } from '@/server/modules/purchasing/tables';
 import { findScannedReturns } from '@/server/modules/returns/queries';
 
@@ -73,6 +74,7 @@ const recordFinders: [Permission, RecordFinder][] = [
   ['inventory.read', findProducts],
   ['inventory.read', findTransfers],
   ['purchasing.read', findPurchaseOrders],
+  ['warehouse.operate', findScannedPickLists],
   ['warehouse.operate', findScannedReturns],
 ];
 

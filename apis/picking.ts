@@ -1,0 +1,5 @@
+import { pickingEndpoints } from '@/domain/picking/endpoints';
+
+import { apiClient } from './client';
+
+export const pickingApi = apiClient.bindEndpoints(pickingEndpoints);

@@ -1,0 +1,118 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { pickingApi } from '@/apis/picking';
+import type { PickableOrders, Picker, PickList } from '@/domain/picking/schemas';
+import type { ScanMatch } from '@/domain/scans/schemas';
+import { applyQueuedPicks, cachePickList } from '@/store/commands/picking';
+import { useOutboxStore } from '@/store/outboxState';
+import { apiCache } from '@/store/queryCache';
+
+import { useApiMutation, type ApiMutation } from '../useApiMutation';
+import { useAllItemsQuery, useApiQuery } from '../useApiQuery';
+import { useDefaultLocation } from '../useDefaultLocation';
+import { usePermission } from '../useSession';
+
+type QueryState<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused' | 'refetch'>;
+
+function useOpenPickListQuery(
+  locationId: string | undefined,
+  staleTimeMs?: number,
+): UseQueryResult<PickList[]> {
+  const canPick = usePermission('warehouse.operate');
+  const request = canPick ? { query: { locationId, isOpen: true } } : null;
+  return useAllItemsQuery(pickingApi.listPickLists, request, { staleTimeMs });
+}
+
+/** The open lists of the user's location. They are kept current all session, for use offline. */
+export function usePickingWorkingSet(): UseQueryResult<PickList[]> {
+  return useOpenPickListQuery(useDefaultLocation().defaultLocationId ?? undefined, 60_000);
+}
+
+/** The open lists of `locationId`, or of every location, with the queued picks applied. */
+export function useOpenPickLists(locationId: string | undefined): QueryState<PickList[]> {
+  const { data, error, isPaused, refetch } = useOpenPickListQuery(locationId);
+  const queuedItems = useOutboxStore((state) => state.queuedItems);
+  const lists = useMemo(
+    () => data?.map((list) => applyQueuedPicks(list, queuedItems)).filter((list) => list.isOpen),
+    [data, queuedItems],
+  );
+  return { data: lists, error, isPaused, refetch };
+}
+
+function findCachedPickList(id: string): PickList | undefined {
+  return (
+    apiCache.getReply(pickingApi.getPickList, { params: { id } }) ??
+    apiCache.getListItems(pickingApi.listPickLists).find((list) => list.id === id)
+  );
+}
+
+/** The value of `usePickList` at this instant, for a scan handler, which can run twice between renders. */
+export function getCurrentPickList(id: string): PickList | undefined {
+  const list = findCachedPickList(id);
+  return list && applyQueuedPicks(list, useOutboxStore.getState().queuedItems);
+}
+
+/** A list with its queued picks applied. It also opens offline for the first time. Null disables the query. */
+export function usePickList(id: string | null): QueryState<PickList> {
+  const { data, error, isPaused, refetch } = useApiQuery(
+    pickingApi.getPickList,
+    id ? { params: { id } } : null,
+  );
+  const cachedList = data ?? (id ? findCachedPickList(id) : undefined);
+  const queuedItems = useOutboxStore((state) => state.queuedItems);
+  const list = useMemo(
+    () => cachedList && applyQueuedPicks(cachedList, queuedItems),
+    [cachedList, queuedItems],
+  );
+  return { data: list, error, isPaused, refetch };
+}
+
+/** The list that an order is on, null if it is on none, or undefined while unknown. */
+export function useOrderPickList(orderId: string): PickList | null | undefined {
+  const { data } = useAllItemsQuery(pickingApi.listPickLists, { query: { orderId } });
+  return data && (data[0] ?? null);
+}
+
+export function findCachedPickLists(code: string): ScanMatch[] {
+  const list = [
+    ...apiCache.getReplies(pickingApi.getPickList),
+    ...apiCache.getListItems(pickingApi.listPickLists),
+  ].find((item) => item.number === code);
+  return list
+    ? [{ entityType: 'pick_list', id: list.id, code, name: list.assigneeName, status: list.status }]
+    : [];
+}
+
+export function usePickableOrders(locationId: string): UseQueryResult<PickableOrders> {
+  return useApiQuery(pickingApi.listPickableOrders, { query: { locationId } });
+}
+
+export function usePickers(): UseQueryResult<{ items: Picker[] }> {
+  return useApiQuery(pickingApi.listPickers, {});
+}
+
+const mutationOptions = {
+  entityTypes: ['pick_list', 'order', 'incident'],
+  cacheReply: cachePickList,
+} as const;
+
+export function useCreatePickList(): ApiMutation<typeof pickingApi.createPickList> {
+  return useApiMutation(pickingApi.createPickList, mutationOptions);
+}
+
+export function useAssignPickList(): ApiMutation<typeof pickingApi.assignPickList> {
+  return useApiMutation(pickingApi.assignPickList, mutationOptions);
+}
+
+export function useCancelPickList(): ApiMutation<typeof pickingApi.cancelPickList> {
+  return useApiMutation(pickingApi.cancelPickList, mutationOptions);
+}
+
+export function useRemovePickListOrder(): ApiMutation<typeof pickingApi.removePickListOrder> {
+  return useApiMutation(pickingApi.removePickListOrder, mutationOptions);
+}
+
+export function useSplitShortOrder(): ApiMutation<typeof pickingApi.splitShortOrder> {
+  return useApiMutation(pickingApi.splitShortOrder, mutationOptions);
+}

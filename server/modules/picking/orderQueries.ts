@@ -1,0 +1,38 @@
+import { sql } from 'drizzle-orm';
+
+import { MAX_PICK_ORDER_COUNT, type PickableOrder, type PickableOrders } from '@/domain/picking/schemas';
+import type { Database } from '@/server/db/pool';
+import { defineSqlStatement } from '@/server/db/statements';
+import { formatInstant } from '@/server/modules/inventory/sqlFragments';
+import { effectiveDueDate } from '@/server/modules/orders/tables';
+
+const selectPickableOrders = defineSqlStatement<PickableOrder>(
+  'select_pickable_orders',
+  sql`
+    select candidates.id as "orderId", number as "orderNumber", due_date::text as "dueDate",
+      (select name from customers where id = customer_id) as "customerName",
+      ${formatInstant(sql`created_at`)} as "createdAt", totals.*
+    from (
+      select id, number, due_date, customer_id, created_at from orders
+      where status = 'confirmed' and not needs_review and not is_backordered
+        and fulfillment_location_id = ${sql.placeholder('locationId')}
+        and not exists (select from pick_list_orders where order_id = orders.id and released_at is null)
+      order by ${effectiveDueDate}, created_at, id
+      limit ${sql.raw(String(MAX_PICK_ORDER_COUNT + 1))}
+    ) as candidates
+    cross join lateral (
+      select sum(qty)::float8 as qty, bool_or(on_hand < qty or product_id::text in (
+        select content ->> 'productId' from incidents
+        where type = 'recount_required' and closed_at is null and content ->> 'cause' = 'short_pick'
+          and content ->> 'locationId' = ${sql.placeholder('locationId')}::text
+      )) as "isStockMissing"
+      from order_lines join stock_levels using (product_id)
+      where order_id = candidates.id and location_id = ${sql.placeholder('locationId')}
+    ) as totals
+    order by ${effectiveDueDate}, created_at, candidates.id`,
+);
+
+export async function listPickableOrders(db: Database, locationId: string): Promise<PickableOrders> {
+  const rows = await selectPickableOrders(db, { locationId });
+  return { items: rows.slice(0, MAX_PICK_ORDER_COUNT), hasMore: rows.length > MAX_PICK_ORDER_COUNT };
+}

@@ -1,0 +1,47 @@
+import type { TestCompany } from './company';
+import { createTestOrder, createTestProduct } from './records';
+
+export async function createBinnedProduct(company: TestCompany, binCode: string, fields = {}) {
+  const product = await createTestProduct(company, fields);
+  await company.manager.put(`/products/${product.id}/locations/${company.location.id}`, { binCode });
+  return product;
+}
+
+/** `lines` are `[product, qty]` pairs. */
+export function createConfirmedOrder(company: TestCompany, lines, fields = {}) {
+  return createTestOrder(company, {
+    status: 'confirmed',
+    lines: lines.map(([product, qty]) => ({ productId: product.id, qty })),
+    ...fields,
+  });
+}
+
+export function createTestPickList({ warehouse, location }: TestCompany, orders, fields = {}) {
+  const orderIds = orders.map((order) => order.id);
+  return warehouse.post('/pick-lists', { locationId: location.id, orderIds, ...fields });
+}
+
+export function recordPick(
+  client,
+  list,
+  order,
+  product,
+  qtyDelta: number,
+  { isShort, occurredAt, ...options } = {},
+) {
+  const entries = [{ orderId: order.id, productId: product.id, qtyDelta, isShort }];
+  return client.post(`/pick-lists/${list.id}/picks`, { entries, occurredAt }, options);
+}
+
+export function pickRemainingUnits({ warehouse }: TestCompany, list) {
+  const entries = list.lines
+    .flatMap((line) => line.items)
+    .map(({ orderId, productId, qtyToPick }) => ({ orderId, productId, qtyDelta: qtyToPick }));
+  return warehouse.post(`/pick-lists/${list.id}/picks`, { entries });
+}
+
+export function getPickItem(list, order, product) {
+  return list.lines
+    .flatMap((line) => line.items)
+    .find((item) => item.orderId === order.id && item.productId === product.id);
+}
