@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { locationSchema } from '@/domain/locations/schemas';
-import { deliveryWindowSchema } from '@/domain/orders/schemas';
+import { deliveryWindowSchema, filledBoxesSchema } from '@/domain/orders/schemas';
 import { orderStatusSchema } from '@/domain/orders/transitions';
 
 export const routeStatusSchema = z.enum(['draft', 'active', 'done']);
@@ -23,6 +23,8 @@ export type RefusedLine = z.infer<typeof refusedLineSchema>;
 const stopOrderSchema = z.object({
   number: z.string(),
   status: orderStatusSchema,
+  /** The shop cancelled the order after its dispatch. */
+  isCancelledAtSource: z.boolean().default(false),
   customerName: z.string(),
   phone: z.string().nullable(),
   address: z.string(),
@@ -33,6 +35,7 @@ const stopOrderSchema = z.object({
   /** One line per product. */
   lines: z.array(z.object({ productId: z.string(), sku: z.string(), name: z.string(), qty: z.int() })),
   boxMarks: z.array(z.string()),
+  boxes: filledBoxesSchema,
   trackingNo: z.string().nullable(),
 });
 export type StopOrder = z.infer<typeof stopOrderSchema>;

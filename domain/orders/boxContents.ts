@@ -2,13 +2,9 @@ import { z } from 'zod';
 
 import type { Violation } from '@/domain/api/problems';
 
-import type { BoxItem, OrderLine } from './schemas';
+import type { BoxItem, FilledBox, OrderLine } from './schemas';
 
-type ContentSource = Pick<OrderLine, 'productId' | 'sku' | 'name' | 'qty'>;
-
-interface FilledBox {
-  items: readonly BoxItem[];
-}
+type ContentSource = Pick<OrderLine, 'productId' | 'name' | 'qty'> & { sku?: string | null };
 
 /** A quantity of one product, with the names to show for it. */
 export type ContentLine = BoxItem & { sku: string; name: string };

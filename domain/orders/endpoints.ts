@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { defineEndpoints } from '@/domain/api/endpoint';
 import { createPageSchema } from '@/domain/api/pagination';
 import { commandSchema, idParamsSchema } from '@/domain/common/schemas';
+import { productReferenceSchema } from '@/domain/inventory/schemas';
 
 import {
   bulkOrdersSchema,
@@ -39,6 +40,15 @@ export const orderEndpoints = defineEndpoints({
     params: idParamsSchema,
     response: orderSchema,
     entityTypes: ['order', 'customer'],
+  },
+  listOrderProducts: {
+    method: 'GET',
+    path: '/orders/{id}/products',
+    summary: "List an order's products with their barcodes and images, for packing",
+    permission: 'orders.pack',
+    params: idParamsSchema,
+    response: z.object({ items: z.array(productReferenceSchema) }),
+    entityTypes: ['product'],
   },
   createOrder: {
     method: 'POST',

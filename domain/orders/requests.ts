@@ -135,7 +135,7 @@ export type OrderListQuery = z.infer<typeof orderListQuerySchema>;
 export const confirmOrderSchema = z.object({ allowBackorder: z.boolean().default(false) });
 export type ConfirmOrder = z.infer<typeof confirmOrderSchema>;
 
-const filledBoxSchema = z.object({
+const newBoxSchema = z.object({
   items: z
     .array(z.object({ productId: idSchema, qty: qtySchema }))
     .min(1)
@@ -146,7 +146,7 @@ const filledBoxSchema = z.object({
 export const packOrderSchema = z
   .object({
     boxCount: z.int().min(1).max(MAX_BOX_COUNT).optional(),
-    boxes: z.array(filledBoxSchema).min(1).max(MAX_BOX_COUNT).optional(),
+    boxes: z.array(newBoxSchema).min(1).max(MAX_BOX_COUNT).optional(),
   })
   .refine(({ boxCount, boxes }) => !boxCount || !boxes || boxCount === boxes.length, {
     path: ['boxCount'],

@@ -56,6 +56,12 @@ const boxSchema = z.object({
   items: z.array(boxItemSchema).default([]),
 });
 
+const filledBoxSchema = boxSchema.pick({ items: true });
+export type FilledBox = z.infer<typeof filledBoxSchema>;
+
+/** The contents of the boxes that a record's `boxMarks` lists, in the same order. */
+export const filledBoxesSchema = z.array(filledBoxSchema).default([]);
+
 const shipmentSchema = z.object({
   id: z.string(),
   orderId: z.string(),

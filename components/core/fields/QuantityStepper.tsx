@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 import { type ReactNode, type Ref, useState } from 'react';
-import { Platform, TextInput, useWindowDimensions, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { fontFamilies, radius, sizes } from '@/constants';
 import { MAX_QTY } from '@/domain/common/schemas';
@@ -13,12 +13,11 @@ import { Row } from '../layout/Stack';
 import { useControlStyles } from './controlStyles';
 import { Field, type FieldProps } from './Field';
 import { useNumberText } from './useNumberText';
+import { useScanCapture } from './useScanCapture';
 
 const MIN_INPUT_WIDTH = 52;
 const DIGIT_WIDTH = 13;
-
-/** Lets `KeystrokeCapture` recognise a hardware scan that arrives while the quantity has the focus. */
-const scanCaptureProps = Platform.select({ web: { dataSet: { quantityInput: true } } });
+const MAX_VISIBLE_DIGIT_COUNT = 9;
 
 export interface QuantityStepperProps extends FieldProps {
   value: number;
@@ -51,6 +50,7 @@ export function QuantityStepper({
   const { fontScale } = useWindowDimensions();
   const [text, setText] = useNumberText(value, 0);
   const [isFocused, setIsFocused] = useState(false);
+  const scanCaptureProps = useScanCapture(text, handleChangeText);
   const { label, isDisabled } = fieldProps;
 
   function parseQty(qtyText: string): number | undefined {
@@ -76,6 +76,7 @@ export function QuantityStepper({
 
   const shownError =
     parseQty(text) === undefined ? `Enter a whole number from ${min} to ${formatNumber(max)}` : errorMessage;
+  const visibleDigitCount = Math.min(text.length, MAX_VISIBLE_DIGIT_COUNT);
   const isOverTotal = total !== undefined && value > total;
   return (
     <Field {...fieldProps} isLabelHidden={isLabelHidden} errorMessage={shownError}>
@@ -104,7 +105,6 @@ export function QuantityStepper({
             inputMode="numeric"
             autoComplete="off"
             selectTextOnFocus
-            maxLength={9}
             readOnly={isDisabled}
             value={text}
             onChangeText={handleChangeText}
@@ -112,7 +112,7 @@ export function QuantityStepper({
             onBlur={handleBlur}
             style={[
               styles.input,
-              { width: Math.max(MIN_INPUT_WIDTH, text.length * DIGIT_WIDTH) * fontScale },
+              { width: Math.max(MIN_INPUT_WIDTH, visibleDigitCount * DIGIT_WIDTH) * fontScale },
             ]}
           />
           <IconButton

@@ -9,16 +9,20 @@ import {
   Icon,
   ListRow,
   ProgressBar,
+  Row,
   Section,
   Stack,
+  StatusChip,
   Text,
 } from '@/components/core';
+import { summarizeContents } from '@/components/packing/BoxContents';
 import { ScannerViewfinder, type ScanResult } from '@/components/scanner';
 import { ScreenLayout } from '@/components/shell';
 import { normalizeCode } from '@/domain/barcodes/normalize';
 import type { Scan } from '@/domain/barcodes/scan';
 import { isStopOpen } from '@/domain/deliveries/rules';
 import type { DeliveryRoute, Stop } from '@/domain/deliveries/schemas';
+import { getBoxContents } from '@/domain/orders/boxContents';
 import { useRoute } from '@/hooks/deliveries/useDeliveries';
 import { useBusinessClock } from '@/hooks/useBusinessClock';
 import { useDraft } from '@/hooks/useDraft';
@@ -27,6 +31,7 @@ import { formatCount } from '@/lib/format';
 import { goBack } from '@/lib/navigation';
 
 import { RecordFallback } from '../RecordFallback';
+import { sourceCancellationChip } from './StopChips';
 import { StopNumber } from './StopNumber';
 
 const MAX_NAMED_BOX_COUNT = 6;
@@ -41,6 +46,39 @@ function summarizeMissingBoxes(stops: readonly LoadedStop[]): string {
   );
   const otherCount = lines.splice(MAX_NAMED_BOX_COUNT).length;
   return [...lines, ...(otherCount > 0 ? [`and ${otherCount} more`] : [])].join('\n');
+}
+
+function LoadedStopRow({ stop }: { stop: LoadedStop }): ReactNode {
+  const { order, missingMarks } = stop;
+  const boxContents = getBoxContents(order);
+  return (
+    <ListRow
+      leading={<StopNumber stop={stop} />}
+      title={order.customerName}
+      subtitle={order.boxMarks.length === 0 ? 'Not packed yet' : null}
+    >
+      {order.isCancelledAtSource && <StatusChip {...sourceCancellationChip} />}
+      {order.boxMarks.map((mark, index) => {
+        const isLoaded = !missingMarks.includes(mark);
+        const summary = summarizeContents(boxContents[index]);
+        return (
+          <Row key={mark} align="start">
+            <Icon
+              name={isLoaded ? 'check-circle' : 'radio-button-unchecked'}
+              size={20}
+              color={isLoaded ? 'success' : 'muted'}
+            />
+            <Stack gap="none" isFlexible>
+              <Text weight="medium" isTabular>
+                {isLoaded ? `${mark} · loaded` : mark}
+              </Text>
+              {summary ? <Text color="muted">{summary}</Text> : null}
+            </Stack>
+          </Row>
+        );
+      })}
+    </ListRow>
+  );
 }
 
 function LoadCheck({ route }: { route: DeliveryRoute }): ReactNode {
@@ -113,25 +151,14 @@ function LoadCheck({ route }: { route: DeliveryRoute }): ReactNode {
       {!isComplete && (
         <Section title="Missing" caption="The last stop is listed first, so that it goes in at the back.">
           {missingStops.map((stop) => (
-            <ListRow
-              key={stop.id}
-              leading={<StopNumber stop={stop} />}
-              title={stop.order.customerName}
-              subtitle={stop.missingMarks.join(', ') || 'Not packed yet'}
-            />
+            <LoadedStopRow key={stop.id} stop={stop} />
           ))}
         </Section>
       )}
       {loadedStops.length > 0 && (
         <Section title="Loaded">
           {loadedStops.map((stop) => (
-            <ListRow
-              key={stop.id}
-              leading={<StopNumber stop={stop} />}
-              title={stop.order.customerName}
-              subtitle={stop.order.boxMarks.join(', ')}
-              trailing={<Icon name="check-circle" color="success" />}
-            />
+            <LoadedStopRow key={stop.id} stop={stop} />
           ))}
         </Section>
       )}

@@ -9,6 +9,12 @@ import { isStopOpen, validateDispatched } from '@/domain/deliveries/rules';
 
 import { formatCashDue, formatWindow, getFlagAppearance } from '../formatting';
 
+export const sourceCancellationChip: StatusAppearance = {
+  label: 'Cancelled in the shop',
+  tone: 'danger',
+  icon: 'remove-shopping-cart',
+};
+
 /** What the driver should know before reaching the door. */
 function getReminderChips(
   { order }: DisplayedStop,
@@ -16,6 +22,7 @@ function getReminderChips(
   isDraft: boolean,
 ): StatusAppearance[] {
   const chips: StatusAppearance[] = [];
+  if (order.isCancelledAtSource) chips.push(sourceCancellationChip);
   if (!isDraft && validateDispatched(order))
     chips.push({ label: 'Not dispatched', tone: 'warning', icon: 'warning' });
   if (order.deliveryWindow) {

@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Banner, Button, ButtonGroup, Card, ListRow, Section, Stack, Text } from '@/components/core';
+import { BoxContents } from '@/components/packing/BoxContents';
 import { getRefusedQty, isStopOpen } from '@/domain/deliveries/rules';
 import type { Stop } from '@/domain/deliveries/schemas';
+import { getBoxContents } from '@/domain/orders/boxContents';
 import { useStopEtas, type RouteStop } from '@/hooks/deliveries/useDeliveries';
 import { usePermission } from '@/hooks/useSession';
 import { formatCount, formatNumber } from '@/lib/format';
@@ -60,26 +62,39 @@ export function StopAddressCard({ route, stop }: RouteStop): ReactNode {
 export function StopItems({ stop: { orderId, order, refusedLines } }: { stop: Stop }): ReactNode {
   const canReadOrders = usePermission('orders.read');
   const orderAction = { label: 'Open order', onPress: () => router.navigate(`/order/${orderId}`) };
+  const boxContents = getBoxContents(order);
+  const isListedByBox = boxContents.filter((items) => items.length > 0).length > 1;
   return (
-    <Section title="Items" action={canReadOrders ? orderAction : undefined}>
-      {order.boxMarks.length > 0 && (
-        <ListRow
-          icon="inventory-2"
-          title={formatCount(order.boxMarks.length, 'box', 'boxes')}
-          subtitle={order.boxMarks.join(', ')}
-        />
-      )}
-      {order.lines.map(({ productId, name, sku, qty }) => {
-        const qtyRefused = getRefusedQty(refusedLines, productId);
-        return (
+    <>
+      <Section title="Items" action={canReadOrders ? orderAction : undefined}>
+        {order.boxMarks.length > 0 && !isListedByBox && (
           <ListRow
-            key={productId}
-            title={name}
-            subtitle={joinDetails([sku, qtyRefused > 0 && `${formatNumber(qtyRefused)} refused`])}
-            value={`× ${formatNumber(qty)}`}
+            icon="inventory-2"
+            title={formatCount(order.boxMarks.length, 'box', 'boxes')}
+            subtitle={order.boxMarks.join(', ')}
           />
-        );
-      })}
-    </Section>
+        )}
+        {order.lines.map(({ productId, name, sku, qty }) => {
+          const qtyRefused = getRefusedQty(refusedLines, productId);
+          return (
+            <ListRow
+              key={productId}
+              title={name}
+              subtitle={joinDetails([sku, qtyRefused > 0 && `${formatNumber(qtyRefused)} refused`])}
+              value={`× ${formatNumber(qty)}`}
+            />
+          );
+        })}
+      </Section>
+      {isListedByBox && (
+        <Section title={formatCount(order.boxMarks.length, 'box', 'boxes')}>
+          {order.boxMarks.map((mark, index) => (
+            <ListRow key={mark} icon="inventory-2" title={`Box ${index + 1}`} subtitle={mark}>
+              <BoxContents items={boxContents[index]} />
+            </ListRow>
+          ))}
+        </Section>
+      )}
+    </>
   );
 }

@@ -29,6 +29,14 @@ export function StopNotices({ route, stop }: RouteStop): ReactNode {
           action={{ label: 'Review', onPress: () => router.navigate('/sync-problems') }}
         />
       )}
+      {isOpen && stop.order.isCancelledAtSource && (
+        <Banner
+          tone="danger"
+          icon="remove-shopping-cart"
+          title="Cancelled in the shop"
+          message="Check with the office before you hand it over. To bring the boxes back, tap Failed."
+        />
+      )}
       {isOpen && validateDispatched(stop.order) && (
         <Banner
           tone="warning"

@@ -2,7 +2,9 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { Banner, DetailRow, ListRow, Section, StatusChip } from '@/components/core';
+import { BoxContents } from '@/components/packing/BoxContents';
 import { statuses } from '@/constants';
+import { getBoxContents } from '@/domain/orders/boxContents';
 import type { Order } from '@/domain/orders/schemas';
 import { formatDateTime } from '@/lib/format';
 
@@ -29,6 +31,7 @@ export function LabelSection({ order, controls }: LabelSectionProps): ReactNode 
   const { status, labelStatus, fulfillmentMethod, shipment, boxes } = order;
   if (status === 'cancelled') return null;
   const { printAction } = controls;
+  const boxContents = getBoxContents(order);
   const isCarrierLabelMissing = status === 'packed' && fulfillmentMethod === 'carrier';
   return (
     <Section
@@ -60,7 +63,9 @@ export function LabelSection({ order, controls }: LabelSectionProps): ReactNode 
             `Box ${index + 1} of ${boxes.length}`,
             scannedAt && `scanned ${formatDateTime(scannedAt)}`,
           ]).join(', ')}
-        />
+        >
+          <BoxContents items={boxContents[index]} />
+        </ListRow>
       ))}
     </Section>
   );

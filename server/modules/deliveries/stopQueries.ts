@@ -8,6 +8,8 @@ import type { Database } from '@/server/db/pool';
 import { defineStatement } from '@/server/db/statements';
 import { requireRecord } from '@/server/http/problems';
 import { customers } from '@/server/modules/customers/tables';
+import { isCancelledAtSourceColumn } from '@/server/modules/imports/sourceQueries';
+import { filledBoxesColumn } from '@/server/modules/orders/packingQueries';
 import { orders } from '@/server/modules/orders/tables';
 import { isSavedPositionOfOrder, orderPositionColumns } from '@/server/modules/positions/queries';
 import { addressPositions } from '@/server/modules/positions/tables';
@@ -34,6 +36,7 @@ const stopColumns = {
   order: {
     number: orders.number,
     status: orders.status,
+    isCancelledAtSource: isCancelledAtSourceColumn,
     customerName: sql<string>`coalesce(${orders.shipName}, ${customers.name})`,
     phone: sql<string | null>`coalesce(${orders.shipPhone}, ${customers.phone})`,
     address: orders.shipAddress,
@@ -47,6 +50,7 @@ const stopColumns = {
       where order_lines.order_id = orders.id group by products.id order by min(order_lines.seq)))`,
     boxMarks: sql<string[]>`array(
       select mark from boxes where boxes.order_id = orders.id and voided_at is null order by boxes.seq)`,
+    boxes: filledBoxesColumn,
     trackingNo: sql<string | null>`(
       select tracking_no from shipments where shipments.order_id = orders.id and voided_at is null limit 1)`,
   },

@@ -212,3 +212,14 @@ test('an order that an earlier file listed as shipped is imported for review', a
   expect(order.needsReview).toBe(true);
   expect((await office.get(`${path}/review`)).change.reason).toBe('closed_earlier');
 });
+
+test("the driver's stop shows a cancellation after dispatch until the source reopens the order", async () => {
+  const { order, uploadChange } = await importOrder('dispatched');
+  const { id } = await createTestRoute(company, { orders: [order] });
+  const getStopOrder = async () => (await company.driver.get(`/routes/${id}`)).stops[0].order;
+  expect(await getStopOrder()).toMatchObject({ isCancelledAtSource: false });
+  await uploadChange({ status: 'cancelled' });
+  expect(await getStopOrder()).toMatchObject({ isCancelledAtSource: true });
+  await uploadChange({});
+  expect(await getStopOrder()).toMatchObject({ isCancelledAtSource: false });
+});

@@ -147,5 +147,9 @@ export async function applySourceChange(
     .update(sourceOrders)
     .set({ ...state, earlierStateHashes, ...effect.columns })
     .where(condition);
+  // A stop shows whether its order is cancelled at the source.
+  for (const { openStop } of subject.parts) {
+    if (openStop) tx.recordChange('route', openStop.route.id);
+  }
   return effect.result ?? unchangedResult;
 }

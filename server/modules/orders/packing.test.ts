@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import { getBoxContents } from '@/domain/orders/boxContents';
 import { runTransaction } from '@/server/db/transaction';
 import { confirmDispatch } from '@/server/workflows/confirmDispatch';
+import { createTestRoute } from '@/tests/helpers/deliveries';
 import { createDispatchBody } from '@/tests/helpers/dispatch';
 import { advanceOrder, createTestOrder, createTestProduct } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
@@ -12,20 +13,20 @@ import { setUpTestCompany } from '@/tests/helpers/server';
 const company = await setUpTestCompany();
 const { manager, warehouse } = company;
 const products = {
-  MUG: await createTestProduct(company, { sku: 'MUG', onHand: 1000 }),
+  MUG: await createTestProduct(company, { sku: 'MUG', barcode: '5012345678900', onHand: 1000 }),
   JUG: await createTestProduct(company, { sku: 'JUG', onHand: 1000 }),
   UNKNOWN: { id: randomUUID() },
 };
 const TWO_BOXES = [{ MUG: 2, JUG: 1 }, { MUG: 3 }];
 
 /** Five MUG on two lines, and one JUG. */
-function createConfirmedOrder() {
+function createConfirmedOrder(fulfillmentMethod = 'carrier') {
   const lines = [
     { productId: products.MUG.id, qty: 4 },
     { productId: products.JUG.id, qty: 1 },
     { productId: products.MUG.id, qty: 1, unitPrice: '0' },
   ];
-  return createTestOrder(company, { status: 'confirmed', fulfillmentMethod: 'carrier', lines });
+  return createTestOrder(company, { status: 'confirmed', fulfillmentMethod, lines });
 }
 
 function packOrder(order, contents, fields = {}) {
@@ -118,4 +119,22 @@ test('voided boxes that had already left are restored with their contents', asyn
     confirmDispatch(tx, createDispatchBody(order), { isApproved: true }),
   );
   expect(getQuantitiesBySku(await manager.get(`/orders/${order.id}`))).toEqual(TWO_BOXES);
+});
+
+test("a driver's stop has the contents of each box", async () => {
+  const packedOrder = await packOrder(await createConfirmedOrder('own_delivery'), TWO_BOXES);
+  const { id } = await createTestRoute(company, {
+    orders: [await advanceOrder(company, packedOrder, 'dispatched')],
+  });
+  const { stops } = await company.driver.get(`/routes/${id}`);
+  expect(getQuantitiesBySku(stops[0].order)).toEqual(TWO_BOXES);
+});
+
+test("an order's products are listed once each, with their barcodes", async () => {
+  const { items } = await warehouse.get(`/orders/${(await createConfirmedOrder()).id}/products`);
+  expect(items.map(({ sku, barcodes }) => [sku, barcodes]).toSorted()).toEqual([
+    ['JUG', []],
+    ['MUG', [{ code: '5012345678900', packQty: 1 }]],
+  ]);
+  await expect(warehouse.get(`/orders/${randomUUID()}/products`)).rejects.toMatchObject({ status: 404 });
 });

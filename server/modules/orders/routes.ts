@@ -12,6 +12,7 @@ import { listLineHints } from './lineHintQueries';
 import { listOrders } from './listQueries';
 import { lockOrder } from './lockedOrders';
 import { packOrder, voidPackaging } from './packing';
+import { listOrderProducts } from './packingQueries';
 import { getOrder } from './queries';
 import { confirmOrder } from './reservations';
 import { markOrderDelivered } from './shipments';
@@ -20,6 +21,9 @@ import { splitOrder } from './splitting';
 export const orderRoutes = [
   defineRoute(orderEndpoints.listOrders, ({ db }, { query }) => listOrders(db, query)),
   defineRoute(orderEndpoints.getOrder, ({ db }, { params }) => getOrder(db, params.id)),
+  defineRoute(orderEndpoints.listOrderProducts, async ({ db }, { params }) => ({
+    items: await listOrderProducts(db, params.id),
+  })),
   defineCommand(orderEndpoints.createOrder, async (tx, { body }) =>
     getOrder(tx.db, await createOrder(tx, body)),
   ),
