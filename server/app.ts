@@ -10,6 +10,7 @@ import { createDatabase } from './db/pool';
 import { createChangePublisher } from './events/changePublisher';
 import { startSocketHub } from './events/socketHub';
 import { createApiRouter, type Router } from './http/apiRouter';
+import { createInstanceLimits } from './http/instanceLimits';
 import { createMetrics } from './http/metrics';
 import { createOpenApiRoute } from './http/openApi';
 import { startJobRunner } from './jobs/runner';
@@ -33,6 +34,7 @@ export async function createApp(dependencies: ServerDependencies): Promise<App> 
     ...dependencies,
     db: createDatabase(pool),
     jobHandlers: new Map(jobHandlers.map((handler) => [handler.name, handler])),
+    limits: createInstanceLimits(config),
     metrics: config.METRICS_TOKEN ? createMetrics(pool, config.METRICS_TOKEN) : null,
     publishChanges,
   };

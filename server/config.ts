@@ -21,6 +21,8 @@ export const serverConfigSchema = databaseConfigSchema.extend({
     .regex(/^[\w.~+/-]{32,}=*$/)
     .optional(),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  ANONYMOUS_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(1_200),
+  EXPENSIVE_REQUESTS_PER_USER: z.coerce.number().int().min(1).default(4),
   OUTBOUND_ALLOWED_HOSTS: z
     .string()
     .transform((hosts) => hosts.split(',').map((host) => host.trim()))

@@ -7,6 +7,7 @@ import type { User } from '@/domain/users/schemas';
 import type { Adapters } from './adapters';
 import type { ServerConfig } from './config';
 import type { Database } from './db/pool';
+import type { InstanceLimits } from './http/instanceLimits';
 import type { Metrics } from './http/metrics';
 import type { JobHandler } from './jobs/job';
 
@@ -22,6 +23,7 @@ export interface ServerContext extends ServerDependencies {
   /** Runs each statement on any pooled connection. Writes use `runTransaction` instead. */
   db: Database;
   jobHandlers: ReadonlyMap<string, JobHandler>;
+  limits: InstanceLimits;
   /** Null without `METRICS_TOKEN`. */
   metrics: Metrics | null;
   publishChanges: (events: readonly ChangeEvent[]) => void;

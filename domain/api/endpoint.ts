@@ -31,6 +31,8 @@ export interface EndpointDefinition {
   entityTypes?: readonly EntityType[];
   /** The request contains a secret, so its stored idempotency hash is an HMAC under `SECRET_KEY`. */
   hasSecret?: boolean;
+  /** Only a few such requests of one user run at a time. Implied for an upload or a generated file. */
+  isExpensive?: boolean;
 }
 
 export type Endpoint = EndpointDefinition & { name: string };

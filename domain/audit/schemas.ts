@@ -14,7 +14,9 @@ export type AuditCategory = z.infer<typeof auditCategorySchema>;
 
 export const categoriesByAuditAction = {
   signed_in: 'sign_in',
+  reauthenticated: 'sign_in',
   password_refused: 'sign_in',
+  expired_password_refused: 'sign_in',
   code_refused: 'sign_in',
   deactivated_user_refused: 'sign_in',
   recovery_code_used: 'sign_in',
@@ -32,6 +34,7 @@ export const categoriesByAuditAction = {
   carrier_created: 'carrier',
   carrier_updated: 'carrier',
   company_updated: 'company',
+  all_sessions_ended: 'company',
   connection_created: 'connection',
   connection_updated: 'connection',
   connection_access_replaced: 'connection',

@@ -10,8 +10,10 @@ import {
   enrollmentSchema,
   fullProofSchema,
   passwordProofSchema,
+  reauthenticationSchema,
   recoveryCodesSchema,
 } from './accountSchemas';
+import { sessionSchema } from './schemas';
 
 const accountWrite = { method: 'POST', permission: 'account.use', hasSecret: true } as const;
 
@@ -27,9 +29,16 @@ export const accountEndpoints = defineEndpoints({
   changePassword: {
     ...accountWrite,
     path: '/auth/password',
-    summary: "Change the user's password and end their other sessions",
+    summary: "Change the user's password, end their other sessions and issue a new token",
     body: changePasswordSchema,
-    response: z.object({}),
+    response: sessionSchema,
+  },
+  reauthenticateSession: {
+    ...accountWrite,
+    path: '/auth/reauthenticate',
+    summary: 'Issue a new token that counts as a recent sign-in; sign out with the previous one',
+    body: reauthenticationSchema,
+    response: sessionSchema,
   },
   endOwnSessions: {
     ...accountWrite,

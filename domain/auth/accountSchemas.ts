@@ -16,6 +16,8 @@ const sessionSummarySchema = z.object({
 export type SessionSummary = z.infer<typeof sessionSummarySchema>;
 
 export const accountSecuritySchema = z.object({
+  /** Set while the password is temporary. */
+  passwordExpiresAt: z.string().nullable(),
   hasAuthenticator: z.boolean(),
   isCodeRequired: z.boolean(),
   recoveryCodeCount: z.int(),
@@ -29,10 +31,8 @@ export const codeProofSchema = z.object({ code: codeSchema.min(1) });
 export const fullProofSchema = passwordProofSchema.extend(codeProofSchema.shape);
 
 /** `code` is required from a user who has an authenticator. */
-export const changePasswordSchema = passwordProofSchema.extend({
-  newPassword: passwordSchema,
-  code: codeSchema.default(''),
-});
+export const reauthenticationSchema = passwordProofSchema.extend({ code: codeSchema.default('') });
+export const changePasswordSchema = reauthenticationSchema.extend({ newPassword: passwordSchema });
 
 /** Without `sessionId`, every session but the current one ends. */
 export const endSessionsSchema = passwordProofSchema.extend({ sessionId: idSchema.optional() });

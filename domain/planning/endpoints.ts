@@ -58,6 +58,7 @@ export const planningEndpoints = defineEndpoints({
     path: '/routes/{id}/optimize',
     summary: "Reorder a route's pending stops to meet delivery windows with the least driving",
     response: routeSchema,
+    isExpensive: true,
   },
   setOrderPosition: {
     ...planningAction,

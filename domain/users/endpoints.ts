@@ -1,6 +1,8 @@
+import { z } from 'zod';
+
 import { defineEndpoints } from '@/domain/api/endpoint';
 import { createPageSchema } from '@/domain/api/pagination';
-import { accountSecuritySchema } from '@/domain/auth/accountSchemas';
+import { accountSecuritySchema, passwordProofSchema } from '@/domain/auth/accountSchemas';
 import { idParamsSchema } from '@/domain/common/schemas';
 
 import { createUserSchema, updateUserSchema, userListQuerySchema, userSchema } from './schemas';
@@ -59,6 +61,15 @@ export const userEndpoints = defineEndpoints({
     permission: 'company.manage',
     params: idParamsSchema,
     response: userSchema,
+  },
+  endAllSessions: {
+    method: 'POST',
+    path: '/users/end-sessions',
+    summary: "End every user's sessions, except the caller's own",
+    permission: 'company.manage',
+    body: passwordProofSchema,
+    response: z.object({}),
+    hasSecret: true,
   },
   resetUserAuthenticator: {
     method: 'POST',

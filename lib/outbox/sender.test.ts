@@ -58,6 +58,15 @@ it('sends nothing until Retry-After has elapsed', async () => {
   expect(getStatuses()).toEqual([]);
 });
 
+it('keeps an item queued for as long as the server throttles it', async () => {
+  const sendCommand = vi.fn().mockRejectedValue(createApiError(429, 'throttled', 5_000));
+  const { clock, enqueueItems, getStatuses } = await startTestOutbox({ sendCommand });
+  await enqueueItems('a');
+  for (let retryCount = 0; retryCount < 20; retryCount++) await clock.runTimers();
+  expect(sendCommand).toHaveBeenCalledTimes(21);
+  expect(getStatuses()).toEqual(['a:queued']);
+});
+
 it('rejects an item after ten failures on a healthy server, and sends the next', async () => {
   const { outbox, clock, enqueueItems, getStatuses } = await startTestOutbox({
     async sendCommand(item) {

@@ -110,15 +110,18 @@ export function createSender(senderId: string, repository: ItemRepository, optio
     batchStartMs = clock.getTimeMs();
   }
 
+  /** Neither throttling nor an outage counts against the item. */
+  async function isItemFailure(error: unknown): Promise<boolean> {
+    if (getProblem(error)?.code === 'throttled') return false;
+    return checkHealth().then(
+      () => true,
+      () => false,
+    );
+  }
+
   /** Returns whether the item has left the queue. */
   async function recordFailure(item: OutboxItem, error: unknown, isRetryable: boolean): Promise<boolean> {
-    const isServerHealthy =
-      !isRetryable ||
-      (await checkHealth().then(
-        () => true,
-        () => false,
-      ));
-    const failureCount = item.failureCount + (isServerHealthy ? 1 : 0);
+    const failureCount = item.failureCount + (!isRetryable || (await isItemFailure(error)) ? 1 : 0);
     const isRejected = !isRetryable || failureCount >= MAX_FAILURE_COUNT;
     const failedItem: OutboxItem = {
       ...item,

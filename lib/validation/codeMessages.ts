@@ -17,5 +17,6 @@ export const messagesByIssueCode: Record<string, string> = {
   qty_exceeds_ordered: 'That is more than was ordered',
   required: 'Required',
   signature_required: 'Ask the recipient to sign',
+  unchanged_password: 'Choose a different password from your current one',
   unknown_reference: 'This no longer exists. Choose another',
 };

@@ -16,10 +16,15 @@ await runDatabaseProgram(async (pool) => {
       name: { type: 'string' },
       role: { type: 'string' },
       'password-stdin': { type: 'boolean' },
+      temporary: { type: 'boolean' },
     },
   });
   const password = await readOrGeneratePassword(values['password-stdin']);
-  const input = parseInput(createUserSchema, { ...values, password }, 'arguments');
+  const input = parseInput(
+    createUserSchema,
+    { ...values, password, isPasswordTemporary: values.temporary },
+    'arguments',
+  );
 
   await migrateDatabase(pool);
   const user = await insertUser(createDatabase(pool), input);

@@ -14,7 +14,10 @@ test('user:recover lets the only manager back in without their password and code
   await expect(company.manager.get('/auth/me')).rejects.toMatchObject({ status: 401 });
   await expect(signInClient(company, 'manager')).rejects.toMatchObject({ code: 'invalid_credentials' });
   const manager = await signInClient(company, 'manager', password);
-  expect((await manager.get('/audit-log?category=user&pageSize=2')).items).toMatchObject([
+  await expect(manager.get('/users')).rejects.toMatchObject({ code: 'password_change_required' });
+  await manager.post('/auth/password', { password, newPassword: 'otter lantern gravel' });
+  expect((await manager.get('/audit-log?category=user&pageSize=3')).items).toMatchObject([
+    { action: 'password_changed' },
     { action: 'authenticator_removed', actorName: null },
     { action: 'password_reset', actorName: null },
   ]);

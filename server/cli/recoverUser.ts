@@ -43,7 +43,8 @@ await runDatabaseProgram(async (pool) => {
       recordChange: (entityType, id) => changes.push({ entityType, id }),
     };
     const { user } = requireRecord(await findAccount(db, eq(users.username, username)), 'user', username);
-    if (password !== undefined) await updateUser(tx, user.id, { password });
+    if (password !== undefined)
+      await updateUser(tx, user.id, { password, isPasswordTemporary: !values['password-stdin'] });
     if (values['reset-code']) await removeAuthenticator(tx, user);
   });
   const publisher = createChangePublisher(pool, createLogger('warn'));

@@ -12,7 +12,12 @@ import { authorizeRequest } from './authorization';
 import { convertToProblem } from './errorMapping';
 import { ProblemError } from './problems';
 import { readRequestInput } from './requestInput';
-import { assertApiVersion, assertBodySize, assertFileRequestRate } from './requestLimits';
+import {
+  assertApiVersion,
+  assertBodySize,
+  isExpensiveEndpoint,
+  limitExpensiveRequest,
+} from './requestLimits';
 import { createProblemResponse, createSuccessResponse } from './responses';
 import type { Route } from './route';
 
@@ -32,12 +37,14 @@ async function handleRequest(context: ServerContext, route: Route, http: HttpCon
   const startedAt = performance.now();
   const requestId = randomUUID();
   let userId: string | undefined;
+  let releaseSlot: (() => void) | undefined;
   let response: Response;
   try {
     assertApiVersion(http.req.header(API_VERSION_HEADER));
     const session = await authorizeRequest(context.db, endpoint, http.req.header('authorization'));
     userId = session?.user.id;
-    if (userId) await assertFileRequestRate(context.pool, endpoint, userId);
+    if (userId && isExpensiveEndpoint(endpoint))
+      releaseSlot = await limitExpensiveRequest(context, endpoint, userId, http.env.outgoing);
     await assertBodySize(http, endpoint);
     const { input, idempotency } = await readRequestInput(endpoint, http.req, context.config.SECRET_KEY);
     const clientAddress = getClientAddress(http, context.config.TRUSTED_PROXY_COUNT);
@@ -55,6 +62,8 @@ async function handleRequest(context: ServerContext, route: Route, http: HttpCon
     if (problem.status >= 500)
       context.logger.error({ requestId, endpoint: endpoint.name, error }, 'request failed');
     response = createProblemResponse(problem, requestId);
+  } finally {
+    releaseSlot?.();
   }
   // The URL is not logged, because a search term is customer data.
   const durationMs = round(performance.now() - startedAt, 1);

@@ -8,10 +8,11 @@ import { authenticateToken, type ActiveSession } from '@/server/modules/auth/ses
 
 import { ProblemError } from './problems';
 
-/** All that a user without an authenticator may call while the company requires one. */
-const ENROLLMENT_ENDPOINTS = new Set<Endpoint>([
+/** All that a user may call while their password is temporary or a required authenticator is missing. */
+const ACCOUNT_SETUP_ENDPOINTS = new Set<Endpoint>([
   authEndpoints.signOut,
   accountEndpoints.getAccountSecurity,
+  accountEndpoints.changePassword,
   accountEndpoints.startEnrollment,
   accountEndpoints.confirmEnrollment,
 ]);
@@ -35,7 +36,7 @@ export async function authorizeRequest(
   if (!token)
     throw new ProblemError({ code: 'unauthenticated', detail: 'Authorization has no bearer token' });
   const session = await authenticateToken(db, token, {
-    isEnrollmentExempt: ENROLLMENT_ENDPOINTS.has(endpoint),
+    isAccountSetup: ACCOUNT_SETUP_ENDPOINTS.has(endpoint),
   });
   assertPermission(session.user, endpoint.permission);
   return session;

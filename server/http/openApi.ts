@@ -61,5 +61,8 @@ export function createOpenApiRoute(routes: readonly Route[]): Route {
       servers: [{ url: '/api' }],
     });
   });
-  return definePublicRoute(systemEndpoints.getOpenApiDocument, () => Promise.resolve({ ...getDocument() }));
+  return definePublicRoute(systemEndpoints.getOpenApiDocument, async ({ limits }, _, clientAddress) => {
+    await limits.assertAnonymousRate(clientAddress);
+    return { ...getDocument() };
+  });
 }

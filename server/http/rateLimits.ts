@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
@@ -22,13 +23,22 @@ export function createRateLimiter(
   });
 }
 
-/** Converts the rejection of a limiter's `consume` to a `throttled` problem. */
-export function throwThrottledError(rejection: unknown): never {
-  if (!(rejection instanceof RateLimiterRes)) throw rejection;
-  const retryAfterSeconds = Math.ceil(rejection.msBeforeNext / 1000);
-  throw new ProblemError({
+/** One IPv6 subscriber controls a whole /64, so its addresses count as one. */
+export function getNetworkKey(clientAddress: string): string {
+  if (!ipaddr.isValid(clientAddress)) return clientAddress;
+  return ipaddr.process(clientAddress).toByteArray().slice(0, 8).join('.');
+}
+
+export function createThrottledError(retryAfterSeconds: number): ProblemError {
+  return new ProblemError({
     code: 'throttled',
     detail: `rate limit exceeded; retry after ${retryAfterSeconds} s`,
     data: { retryAfterSeconds },
   });
+}
+
+/** Converts the rejection of a limiter's `consume` to a `throttled` problem. */
+export function throwThrottledError(rejection: unknown): never {
+  if (!(rejection instanceof RateLimiterRes)) throw rejection;
+  throw createThrottledError(Math.ceil(rejection.msBeforeNext / 1000));
 }

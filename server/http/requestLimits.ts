@@ -1,9 +1,12 @@
+import type { ServerResponse } from 'node:http';
+import { finished } from 'node:stream';
+
 import type { Context, Env } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
-import type { Pool } from 'pg';
 
 import type { Endpoint } from '@/domain/api/endpoint';
 import { API_VERSION, API_VERSION_HEADER } from '@/domain/api/headers';
+import type { ServerContext } from '@/server/context';
 
 import { ProblemError } from './problems';
 import { createRateLimiter, throwThrottledError } from './rateLimits';
@@ -34,15 +37,32 @@ export async function assertBodySize<E extends Env>(
   }
 }
 
-/** Limits each user's uploads and generated files, which cost far more than any other request. */
-export async function assertFileRequestRate(
-  pool: Pool,
-  { upload, response }: Endpoint,
+function isFileEndpoint({ upload, response }: Endpoint): boolean {
+  return upload !== undefined || ('contentType' in response && !response.contentType.startsWith('image/'));
+}
+
+/** Uploads, generated files and endpoints with `isExpensive` cost far more than any other request. */
+export function isExpensiveEndpoint(endpoint: Endpoint): boolean {
+  return endpoint.isExpensive ?? isFileEndpoint(endpoint);
+}
+
+/**
+ * Applies the user's rate limit on files, then waits for one of their concurrency slots. Call the returned
+ * function when the handler has ended: it releases the slot once `response` is sent or aborted.
+ */
+export async function limitExpensiveRequest(
+  { pool, limits }: ServerContext,
+  endpoint: Endpoint,
   userId: string,
-): Promise<void> {
-  const isGeneratedFile = 'contentType' in response && !response.contentType.startsWith('image/');
-  if (!upload && !isGeneratedFile) return;
-  await createRateLimiter(pool, 'file_request', MAX_FILE_REQUESTS_PER_MINUTE, 60)
-    .consume(userId)
-    .catch(throwThrottledError);
+  response: ServerResponse,
+): Promise<() => void> {
+  if (isFileEndpoint(endpoint)) {
+    await createRateLimiter(pool, 'file_request', MAX_FILE_REQUESTS_PER_MINUTE, 60)
+      .consume(userId)
+      .catch(throwThrottledError);
+  }
+  const releaseSlot = await limits.acquireRequestSlot(userId);
+  if (!response.destroyed) return () => finished(response, releaseSlot);
+  releaseSlot();
+  throw new ProblemError({ code: 'throttled', detail: 'client disconnected while waiting for a slot' });
 }

@@ -1,4 +1,4 @@
-import { generateCode } from '@/tests/helpers/accounts';
+import { generateCode, generateUnusedCode } from '@/tests/helpers/accounts';
 import { signInClient, TEST_PASSWORD } from '@/tests/helpers/company';
 
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
@@ -46,14 +46,14 @@ test('a required enrollment keeps the outbox, and sign-in then takes a code or a
   await expect(getSyncBadge(page, 'Synced')).toBeVisible();
   expect((await company.warehouse.get('/todos')).items).toMatchObject([{ text: 'Check dock 2' }]);
 
-  for (const createCode of [() => generateCode(secret, 1), () => recoveryCode]) {
+  for (const createCode of [() => generateUnusedCode(company, secret), () => recoveryCode]) {
     await pressSignOut(page);
     await signIn(page, 'warehouse');
     await submitField(page, 'Code', usedCode);
     await expect(page.getByText('That code is wrong or has been used')).toBeVisible();
     await expect(getField(page, 'Username')).toHaveValue('warehouse');
     await expect(getField(page, 'Password')).toHaveValue(TEST_PASSWORD);
-    await submitField(page, 'Code', createCode());
+    await submitField(page, 'Code', await createCode());
     await expect(getScreenHeading(page, 'Dashboard')).toBeVisible();
   }
 });

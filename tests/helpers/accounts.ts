@@ -5,9 +5,19 @@ import { TOTP } from 'otpauth';
 import { TEST_PASSWORD } from './company';
 import { runNpmScript } from './npmScripts';
 
-/** A code is accepted once, so a second use within 30 s needs a `stepOffset` of 1. */
-export function generateCode(secret: string, stepOffset = 0) {
-  return new TOTP({ secret }).generate({ timestamp: Date.now() + stepOffset * 30_000 });
+export function generateCode(secret: string, timestamp = Date.now()) {
+  return new TOTP({ secret }).generate({ timestamp });
+}
+
+/** A code is accepted once, so this clears the used time steps instead of waiting for the next. */
+export async function generateUnusedCode({ pool }, secret: string, timestamp?: number) {
+  await pool.query('update authenticators set last_used_step = 0');
+  return generateCode(secret, timestamp);
+}
+
+/** Moves the start of every session back by `interval`. */
+export async function backdateSessions({ pool }, interval: string) {
+  await pool.query('update sessions set created_at = now() - $1::interval', [interval]);
 }
 
 export async function enrollClient(client) {

@@ -16,7 +16,9 @@ export const categoryAppearances: Record<AuditCategory, { label: string; icon: I
 
 const actionLabels: Record<string, string> = {
   signed_in: 'Signed in',
+  reauthenticated: 'Password confirmed',
   password_refused: 'Wrong password',
+  expired_password_refused: 'Expired temporary password',
   code_refused: 'Wrong sign-in code',
   deactivated_user_refused: 'Sign-in while deactivated',
   recovery_code_used: 'Recovery code used',
@@ -34,6 +36,7 @@ const actionLabels: Record<string, string> = {
   carrier_created: 'Carrier added',
   carrier_updated: 'Carrier changed',
   company_updated: 'Company settings changed',
+  all_sessions_ended: 'Everyone signed out',
   connection_created: 'Connection added',
   connection_updated: 'Connection changed',
   connection_access_replaced: 'Connection address or keys saved',

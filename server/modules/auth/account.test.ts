@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { enrollClient, generateCode } from '@/tests/helpers/accounts';
+import { enrollClient, generateUnusedCode } from '@/tests/helpers/accounts';
 import { signInClient, TEST_PASSWORD as password } from '@/tests/helpers/company';
 import { createHttpClient } from '@/tests/helpers/httpClient';
 import { setUpTestCompany } from '@/tests/helpers/server';
@@ -48,7 +48,7 @@ test.each([
 
 test("an enrolled user's password change needs a code, which a refused password does not use up", async () => {
   const client = await company.createUserClient('office', 'enrolled');
-  const code = generateCode((await enrollClient(client)).secret, 1);
+  const code = await generateUnusedCode(company, (await enrollClient(client)).secret);
   await expect(client.post('/auth/password', { password, newPassword })).rejects.toMatchObject({
     errors: [{ field: 'code' }],
   });
@@ -57,7 +57,9 @@ test("an enrolled user's password change needs a code, which a refused password 
   ).rejects.toMatchObject({
     errors: [{ field: 'newPassword' }],
   });
-  expect(await client.post('/auth/password', { password, newPassword, code })).toEqual({});
+  expect(await client.post('/auth/password', { password, newPassword, code })).toMatchObject({
+    user: client.user,
+  });
 });
 
 test('a sign-in ends the session that an offline sign-out left on the same device', async () => {

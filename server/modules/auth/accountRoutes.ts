@@ -10,10 +10,10 @@ import {
   replaceRecoveryCodes,
   startEnrollment,
 } from './authenticators';
-import { assertPasswordAllowed } from './passwordPolicy';
+import { assertPasswordAllowed, assertPasswordChanged } from './passwordPolicy';
 import { getAccountSecurity } from './queries';
 import { reauthenticateUser } from './reauthentication';
-import { deleteUserSessions } from './sessions';
+import { createSuccessorSession, deleteUserSessions } from './sessions';
 
 export const accountRoutes = [
   defineRoute(accountEndpoints.getAccountSecurity, (context) =>
@@ -22,11 +22,19 @@ export const accountRoutes = [
   defineRoute(accountEndpoints.changePassword, async (context, { body }) => {
     // Checked first, so that a refused `newPassword` does not use up the single-use code.
     await assertPasswordAllowed(context.db, body.newPassword, context.actor, 'newPassword');
+    assertPasswordChanged(body.password, body.newPassword);
     await reauthenticateUser(context, body);
-    await runTransaction(context, context, (tx) =>
-      changeOwnPassword(tx, body.newPassword, context.sessionId),
-    );
-    return {};
+    return runTransaction(context, context, async (tx) => {
+      await changeOwnPassword(tx, body.newPassword, context.sessionId);
+      return { token: await createSuccessorSession(tx, context.sessionId), user: tx.actor };
+    });
+  }),
+  defineRoute(accountEndpoints.reauthenticateSession, async (context, { body }) => {
+    await reauthenticateUser(context, body);
+    return runTransaction(context, context, async (tx) => {
+      await recordAuditEntry(tx, 'reauthenticated', tx.actor);
+      return { token: await createSuccessorSession(tx, context.sessionId), user: tx.actor };
+    });
   }),
   defineRoute(accountEndpoints.endOwnSessions, async (context, { body }) => {
     await reauthenticateUser(context, body);

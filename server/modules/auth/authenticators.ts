@@ -20,6 +20,8 @@ import type { Account } from './queries';
 import { deleteUserSessions } from './sessions';
 import { authenticators } from './tables';
 
+/** The time allowed for typing and sending a TOTP code after the authenticator app has replaced it. */
+const CODE_ENTRY_DELAY_MS = 10_000;
 const RECOVERY_CODE_COUNT = 8;
 /** Recovery codes are digits, so that one numeric field takes both kinds of code. */
 const RECOVERY_CODE_LENGTH = 12;
@@ -34,14 +36,17 @@ function removeSeparators(code: string): string {
   return code.replace(/\D/g, '');
 }
 
-/** Returns the time step that `code` belongs to, allowing one step of clock drift, or null. */
+/** Returns the time step of `code`, or null if it is incorrect or outside its lifetime. */
 function findTimeStep(secretKey: string, encryptedSecret: string, code: string): number | null {
   const secret = decryptText(secretKey, 'authenticator secret', encryptedSecret);
   if (secret === null) return null;
   const totp = new TOTP({ secret });
-  const timestamp = Date.now();
-  const stepOffset = totp.validate({ token: removeSeparators(code), timestamp, window: 1 });
-  return stepOffset === null ? null : totp.counter({ timestamp }) + stepOffset;
+  const token = removeSeparators(code);
+  const nowMs = Date.now();
+  for (const timestamp of [nowMs, nowMs - CODE_ENTRY_DELAY_MS]) {
+    if (totp.validate({ token, timestamp, window: 0 }) !== null) return totp.counter({ timestamp });
+  }
+  return null;
 }
 
 /** Returns whether `code` is an unused TOTP or recovery code. Of concurrent calls, at most one succeeds. */

@@ -33,3 +33,8 @@ export async function assertPasswordAllowed(
     throw createInputError([{ field, code: 'predictable_password', detail }]);
   }
 }
+
+export function assertPasswordChanged(password: string, newPassword: string): void {
+  if (password.normalize('NFKC') !== newPassword.normalize('NFKC')) return;
+  throw createInputError([{ field: 'newPassword', code: 'unchanged_password', detail: 'equals password' }]);
+}

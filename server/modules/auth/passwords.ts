@@ -14,3 +14,7 @@ export async function verifyPassword(password: string, passwordHash: string | un
   await hashPassword(password);
   return false;
 }
+
+export function isPasswordExpired({ passwordExpiresAt }: { passwordExpiresAt: string | null }): boolean {
+  return passwordExpiresAt !== null && Date.parse(passwordExpiresAt) <= Date.now();
+}

@@ -17,13 +17,19 @@ const MAX_LISTED_SESSION_COUNT = 50;
 export interface Account {
   user: User;
   passwordHash: string;
+  passwordExpiresAt: string | null;
   /** Null until an enrollment is confirmed. */
   authenticator: typeof authenticators.$inferSelect | null;
 }
 
 export async function findAccount(db: Database, condition: SQL): Promise<Account | undefined> {
   const [account] = await db
-    .select({ user: userColumns, passwordHash: users.passwordHash, authenticator: authenticators })
+    .select({
+      user: userColumns,
+      passwordHash: users.passwordHash,
+      passwordExpiresAt: users.passwordExpiresAt,
+      authenticator: authenticators,
+    })
     .from(users)
     .leftJoin(authenticators, and(eq(authenticators.userId, users.id), eq(authenticators.isConfirmed, true)))
     .where(condition);
@@ -38,10 +44,11 @@ export async function getAccountSecurity(
   { db, sessionId }: RequestContext,
   userId: string,
 ): Promise<AccountSecurity> {
-  const { user, authenticator } = await getAccount(db, userId);
+  const { user, authenticator, passwordExpiresAt } = await getAccount(db, userId);
   const { id, deviceName, clientAddress, createdAt, lastUsedAt } = sessions;
   const isCurrent = sql<boolean>`${id} = ${sessionId}`;
   return {
+    passwordExpiresAt,
     hasAuthenticator: authenticator !== null,
     isCodeRequired: (await getCompany(db)).isCodeRequired,
     recoveryCodeCount: authenticator?.recoveryCodeHashes.length ?? 0,

@@ -3,33 +3,34 @@ import { and, eq } from 'drizzle-orm';
 import type { AuditAction } from '@/domain/audit/schemas';
 import type { Credentials, Session } from '@/domain/auth/schemas';
 import type { ServerContext } from '@/server/context';
-import type { Database } from '@/server/db/pool';
 import { runTransaction } from '@/server/db/transaction';
 import { ProblemError } from '@/server/http/problems';
+import { getNetworkKey } from '@/server/http/rateLimits';
 import { recordAuditEntry } from '@/server/modules/audit/service';
 import { users } from '@/server/modules/users/tables';
 
 import { consumeCode, incorrectCodeError } from './authenticators';
-import { verifyPassword } from './passwords';
+import { isPasswordExpired, verifyPassword } from './passwords';
 import { findAccount, type Account } from './queries';
 import { createSession, hashToken } from './sessions';
 import { knownDevices } from './tables';
-import { getNetworkKey, throttleFailures, type FailureCounter } from './throttle';
+import { throttleFailures, type FailureCounter } from './throttle';
+
+function listDeviceUsers({ db }: ServerContext, deviceToken: string): Promise<{ id: string }[]> {
+  return db
+    .select({ id: users.id })
+    .from(knownDevices)
+    .innerJoin(users, eq(users.id, knownDevices.userId))
+    .where(and(eq(knownDevices.deviceHash, hashToken(deviceToken)), eq(users.active, true)));
+}
 
 /** A device with an earlier sign-in has counters of its own, which no other client can exhaust. */
-async function getFailureCounters(
-  db: Database,
+function getFailureCounters(
+  deviceUsers: { id: string }[],
   account: Account | undefined,
   { username, deviceToken }: Credentials,
   clientAddress: string,
-): Promise<Record<'password' | 'code', FailureCounter[]>> {
-  const deviceUsers = deviceToken
-    ? await db
-        .select({ id: users.id })
-        .from(knownDevices)
-        .innerJoin(users, eq(users.id, knownDevices.userId))
-        .where(and(eq(knownDevices.deviceHash, hashToken(deviceToken)), eq(users.active, true)))
-    : [];
+): Record<'password' | 'code', FailureCounter[]> {
   const networkKey = getNetworkKey(clientAddress);
   // The hash is part of the key, so that a new password starts with no failures.
   const accountKey = [username, account?.passwordHash ?? ''];
@@ -52,8 +53,10 @@ export async function signIn(
 ): Promise<Session> {
   const { db, pool } = context;
   const { username, password, code, deviceToken, deviceName } = credentials;
+  const deviceUsers = deviceToken ? await listDeviceUsers(context, deviceToken) : [];
+  if (deviceUsers.length === 0) await context.limits.assertAnonymousRate(clientAddress);
   const account = await findAccount(db, eq(users.username, username));
-  const counters = await getFailureCounters(db, account, credentials, clientAddress);
+  const counters = getFailureCounters(deviceUsers, account, credentials, clientAddress);
 
   /** An unknown username is not recorded, because it can be a password typed into the wrong field. */
   async function recordRefusal(action: AuditAction): Promise<void> {
@@ -75,6 +78,11 @@ export async function signIn(
   if (!user.active) {
     await recordRefusal('deactivated_user_refused');
     throw new ProblemError({ code: 'account_disabled', detail: `user ${user.id} is deactivated` });
+  }
+  if (isPasswordExpired(account)) {
+    await recordRefusal('expired_password_refused');
+    const detail = `the temporary password of user ${user.id} has expired`;
+    throw new ProblemError({ code: 'password_expired', detail });
   }
   if (authenticator) {
     if (!code) throw new ProblemError({ code: 'code_required', detail: 'code is required for this user' });

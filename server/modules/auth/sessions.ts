@@ -6,12 +6,13 @@ import type { User } from '@/domain/users/schemas';
 import { matchFilter } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
 import { defineStatement } from '@/server/db/statements';
-import type { Transaction } from '@/server/db/transaction';
+import type { Transaction, UserTransaction } from '@/server/db/transaction';
 import { ProblemError } from '@/server/http/problems';
 import type { AuditedTransaction } from '@/server/modules/audit/service';
 import { userColumns } from '@/server/modules/users/queries';
 import { users } from '@/server/modules/users/tables';
 
+import { isPasswordExpired } from './passwords';
 import { knownDevices, sessions } from './tables';
 
 export interface ActiveSession {
@@ -30,6 +31,7 @@ const prepareSessionLookup = defineStatement('select_session', (db) =>
       isRenewalDue: sql<boolean>`${sessions.lastUsedAt} < now() - interval '10 minutes'`,
       isEnrollmentRequired: sql<boolean>`exists (select from company_settings where is_code_required)
         and not exists (select from authenticators where user_id = ${users.id} and is_confirmed)`,
+      passwordExpiresAt: users.passwordExpiresAt,
       user: userColumns,
     })
     .from(sessions)
@@ -41,13 +43,21 @@ export function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
 }
 
+function generateToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+function createUnknownTokenError(): ProblemError {
+  return new ProblemError({ code: 'unauthenticated', detail: 'session token is unknown or expired' });
+}
+
 /** Returns the new session's token. Only its hash is stored. */
 export async function createSession(
   tx: Transaction,
   userId: string,
   { deviceToken, ...client }: { clientAddress: string; deviceToken?: string; deviceName?: string },
 ): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+  const token = generateToken();
   const deviceHash = deviceToken && hashToken(deviceToken);
   // A device holds one token, so an earlier session on it was signed out without reaching the server.
   if (deviceHash) await tx.db.delete(sessions).where(eq(sessions.deviceHash, deviceHash));
@@ -65,18 +75,40 @@ export async function createSession(
   return token;
 }
 
+/**
+ * Returns the token of a new session on the device of `sessionId`. The client signs the previous session out
+ * once it has stored the token, so that its requests in progress do not fail.
+ */
+export async function createSuccessorSession(tx: UserTransaction, sessionId: string): Promise<string> {
+  const { userId, clientAddress, deviceName, deviceHash } = sessions;
+  // A concurrent password reset either has deleted `sessionId`, or waits and deletes the successor too.
+  await tx.db.select({ id: users.id }).from(users).where(eq(users.id, tx.actor.id)).for('share');
+  const [session] = await tx.db
+    .select({ userId, clientAddress, deviceName, deviceHash })
+    .from(sessions)
+    .where(eq(sessions.id, sessionId));
+  if (!session) throw createUnknownTokenError();
+  const token = generateToken();
+  await tx.db.insert(sessions).values({ ...session, tokenHash: hashToken(token) });
+  tx.recordChange('user', session.userId);
+  return token;
+}
+
 /** Reads the user on every call, so that a role change or a deactivation applies at once. */
 export async function authenticateToken(
   db: Database,
   token: string,
-  { isEnrollmentExempt = false } = {},
+  { isAccountSetup = false } = {},
 ): Promise<ActiveSession> {
   const [session] = await prepareSessionLookup(db).execute({ tokenHash: hashToken(token) });
-  if (!session)
-    throw new ProblemError({ code: 'unauthenticated', detail: 'session token is unknown or expired' });
+  if (!session || isPasswordExpired(session)) throw createUnknownTokenError();
   const { id, user, isRenewalDue } = session;
   if (!user.active) throw new ProblemError({ code: 'deactivated', detail: `user ${user.id} is deactivated` });
-  if (session.isEnrollmentRequired && !isEnrollmentExempt) {
+  if (session.passwordExpiresAt !== null && !isAccountSetup) {
+    const detail = `user ${user.id} has a temporary password; replace it at /auth/password`;
+    throw new ProblemError({ code: 'password_change_required', detail });
+  }
+  if (session.isEnrollmentRequired && !isAccountSetup) {
     const detail = `the company requires an authenticator and user ${user.id} has none`;
     throw new ProblemError({ code: 'enrollment_required', detail });
   }
@@ -116,6 +148,15 @@ export async function deleteUserSessions(
     .where(and(isOwnSession, eq(sessions.deviceHash, knownDevices.deviceHash)));
   await tx.db.delete(knownDevices).where(and(eq(knownDevices.userId, userId), notExists(deviceSessions)));
   tx.recordChange('user', userId);
+}
+
+/** Devices stay known, so that the sign-ins that follow keep their own failure limits. */
+export async function deleteAllSessions(tx: Transaction, exceptSessionId: string): Promise<void> {
+  const rows = await tx.db
+    .delete(sessions)
+    .where(ne(sessions.id, exceptSessionId))
+    .returning({ userId: sessions.userId });
+  for (const userId of new Set(rows.map((row) => row.userId))) tx.recordChange('user', userId);
 }
 
 export async function deleteExpiredSessions(db: Database): Promise<void> {

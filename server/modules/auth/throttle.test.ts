@@ -3,10 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { beforeEach, expect, test } from 'vitest';
 
+import { getNetworkKey } from '@/server/http/rateLimits';
 import { TEST_PASSWORD } from '@/tests/helpers/company';
 import { setUpTestCompany } from '@/tests/helpers/server';
-
-import { getNetworkKey } from './throttle';
 
 const company = await setUpTestCompany({ TRUSTED_PROXY_COUNT: '1' });
 const { anonymous, manager, pool } = company;

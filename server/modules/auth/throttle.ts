@@ -1,6 +1,5 @@
 import { hash } from 'node:crypto';
 
-import ipaddr from 'ipaddr.js';
 import type { Pool } from 'pg';
 
 import { createRateLimiter, throwThrottledError } from '@/server/http/rateLimits';
@@ -16,12 +15,6 @@ const failureLimits = {
 export interface FailureCounter {
   limit: keyof typeof failureLimits;
   key: string[];
-}
-
-/** One IPv6 subscriber controls a whole /64, so its addresses count as one. */
-export function getNetworkKey(clientAddress: string): string {
-  if (!ipaddr.isValid(clientAddress)) return clientAddress;
-  return ipaddr.process(clientAddress).toByteArray().slice(0, 8).join('.');
 }
 
 /**

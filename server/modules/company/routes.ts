@@ -1,6 +1,8 @@
 import { companyEndpoints } from '@/domain/company/endpoints';
+import type { UpdateCompany } from '@/domain/company/schemas';
 import { defineCommand } from '@/server/http/command';
 import { defineRoute } from '@/server/http/route';
+import { requireRecentSignIn } from '@/server/modules/auth/reauthentication';
 
 import { getCompany, listCarriers } from './queries';
 import { createCarrier, updateCarrier, updateCompany } from './service';
@@ -8,7 +10,10 @@ import { getCompanyOptions, getSetupProgress } from './setupQueries';
 
 export const companyRoutes = [
   defineRoute(companyEndpoints.getCompany, ({ db }) => getCompany(db)),
-  defineCommand(companyEndpoints.updateCompany, (tx, { body }) => updateCompany(tx, body)),
+  requireRecentSignIn(
+    defineCommand(companyEndpoints.updateCompany, (tx, { body }) => updateCompany(tx, body)),
+    ({ body }: { body: Partial<UpdateCompany> }) => body.isCodeRequired === false,
+  ),
   defineRoute(companyEndpoints.getCompanyOptions, ({ db }) => getCompanyOptions(db)),
   defineRoute(companyEndpoints.getSetupProgress, ({ db }) => getSetupProgress(db)),
   defineRoute(companyEndpoints.listCarriers, ({ db }, { query }) => listCarriers(db, query)),

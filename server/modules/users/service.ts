@@ -1,6 +1,6 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 
-import type { CreateUser, UpdateUser, User } from '@/domain/users/schemas';
+import { TEMPORARY_PASSWORD_DAYS, type CreateUser, type UpdateUser, type User } from '@/domain/users/schemas';
 import type { Database } from '@/server/db/pool';
 import { getOnlyRow } from '@/server/db/statements';
 import type { Transaction, UserTransaction } from '@/server/db/transaction';
@@ -13,22 +13,35 @@ import {
 import { removeAuthenticator } from '@/server/modules/auth/authenticators';
 import { assertPasswordAllowed } from '@/server/modules/auth/passwordPolicy';
 import { hashPassword } from '@/server/modules/auth/passwords';
-import { deleteUserSessions } from '@/server/modules/auth/sessions';
+import { deleteAllSessions, deleteUserSessions } from '@/server/modules/auth/sessions';
+import { getCompany } from '@/server/modules/company/queries';
 
 import { getUser, userColumns } from './queries';
 import { users } from './tables';
 
+interface PasswordColumns {
+  passwordHash: string;
+  passwordExpiresAt: SQL | null;
+}
+
+async function createPasswordColumns(password: string, isTemporary = false): Promise<PasswordColumns> {
+  return {
+    passwordHash: await hashPassword(password),
+    passwordExpiresAt: isTemporary ? sql`now() + make_interval(days => ${TEMPORARY_PASSWORD_DAYS})` : null,
+  };
+}
+
 export async function insertUser(
   db: Database,
-  { password, ...profile }: CreateUser,
+  { password, isPasswordTemporary, ...profile }: CreateUser,
   actor: User | null = null,
 ): Promise<User> {
   await assertPasswordAllowed(db, password, profile);
-  const passwordHash = await hashPassword(password);
+  const passwordColumns = await createPasswordColumns(password, isPasswordTemporary);
   const user = getOnlyRow(
     await db
       .insert(users)
-      .values({ ...profile, passwordHash })
+      .values({ ...profile, ...passwordColumns })
       .returning(userColumns),
   );
   await recordFieldChanges({ db, actor }, 'user_created', {
@@ -56,22 +69,22 @@ function assertOtherUser({ actor }: AuditedTransaction, id: string): void {
 export async function updateUser(
   tx: AuditedTransaction,
   id: string,
-  { password, ...profile }: UpdateUser,
+  { password, isPasswordTemporary, ...profile }: UpdateUser,
 ): Promise<User> {
   // Without the lock, two managers could each deactivate the other.
   await tx.db.execute(sql`select pg_advisory_xact_lock(hashtext('loadbay_users'))`);
   const before = await getUser(tx.db, id);
-  let passwordHash: string | undefined;
+  let passwordColumns: PasswordColumns | undefined;
   if (password !== undefined) {
     assertOtherUser(tx, id);
     await assertPasswordAllowed(tx.db, password, { ...before, ...profile });
-    passwordHash = await hashPassword(password);
+    passwordColumns = await createPasswordColumns(password, isPasswordTemporary);
     await recordAuditEntry(tx, 'password_reset', before);
   }
   const user = getOnlyRow(
     await tx.db
       .update(users)
-      .set({ ...profile, passwordHash, id })
+      .set({ ...profile, ...passwordColumns, id })
       .where(eq(users.id, id))
       .returning(userColumns),
   );
@@ -81,7 +94,7 @@ export async function updateUser(
     throw new ProblemError({ code: 'last_manager', detail: `user ${id} is the last active manager` });
   }
   // A deactivated user's sessions stay, to be answered with `deactivated`; reactivation must not revive them.
-  if (passwordHash || (user.active && !before.active)) await deleteUserSessions(tx, id);
+  if (passwordColumns || (user.active && !before.active)) await deleteUserSessions(tx, id);
   await recordFieldChanges(tx, 'user_updated', {
     before,
     after: user,
@@ -96,8 +109,8 @@ export async function changeOwnPassword(
   newPassword: string,
   sessionId: string,
 ): Promise<void> {
-  const passwordHash = await hashPassword(newPassword);
-  await tx.db.update(users).set({ passwordHash }).where(eq(users.id, tx.actor.id));
+  const passwordColumns = await createPasswordColumns(newPassword);
+  await tx.db.update(users).set(passwordColumns).where(eq(users.id, tx.actor.id));
   await deleteUserSessions(tx, tx.actor.id, { exceptSessionId: sessionId });
   await recordAuditEntry(tx, 'password_changed', tx.actor);
 }
@@ -107,6 +120,11 @@ export async function endUserSessions(tx: Transaction, id: string, exceptSession
   await deleteUserSessions(tx, id, { exceptSessionId });
   await recordAuditEntry(tx, 'sessions_ended', user);
   return user;
+}
+
+export async function endAllSessions(tx: Transaction, exceptSessionId: string): Promise<void> {
+  await deleteAllSessions(tx, exceptSessionId);
+  await recordAuditEntry(tx, 'all_sessions_ended', { name: (await getCompany(tx.db)).name });
 }
 
 export async function resetUserAuthenticator(tx: Transaction, id: string): Promise<User> {

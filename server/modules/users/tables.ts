@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { boolean, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { roleSchema } from '@/domain/auth/permissions';
-import { defineIdColumn, defineNowColumn } from '@/server/db/columns';
+import { dateTime, defineIdColumn, defineNowColumn } from '@/server/db/columns';
 import { locations } from '@/server/modules/locations/tables';
 
 export const userRole = pgEnum('user_role', roleSchema.enum);
@@ -17,6 +17,8 @@ export const users = pgTable('users', {
   /** Stored in lower case. */
   username: text().notNull().unique(),
   passwordHash: text().notNull(),
+  /** Set while the password is temporary. */
+  passwordExpiresAt: dateTime(),
   name: text().notNull(),
   role: userRole().notNull(),
   homeLocationId: uuid().references(() => locations.id),
