@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination as createDestination, pino, type DestinationStream, type Logger } from 'pino';
 
 /** Omits Drizzle's bound parameters and every custom property, which can hold secrets or customer data. */
 function serializeError(error: unknown): object {
@@ -11,4 +11,9 @@ function serializeError(error: unknown): object {
 
 export function createLogger(level: string, destination?: DestinationStream): Logger {
   return pino({ level, serializers: { error: serializeError } }, destination);
+}
+
+/** Writes to standard output at least every 100 ms and at exit, instead of once per request. */
+export function createBufferedOutput(): DestinationStream {
+  return createDestination({ sync: false, minLength: 8_192, periodicFlush: 100 });
 }

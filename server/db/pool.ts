@@ -15,6 +15,7 @@ export function createPool(config: DatabaseConfig, logger: Logger): pg.Pool {
     application_name: 'loadbay',
     connectionTimeoutMillis: 15_000,
     idleTimeoutMillis: 300_000,
+    pipeline: true,
     // JIT compilation takes longer than the short queries that it would speed up.
     options: '-c jit=off -c lock_timeout=30s -c timezone=UTC',
   });

@@ -7,6 +7,14 @@ import type { Database } from './pool';
 
 const dialect = new PgDialect({ casing: 'snake_case' });
 
+/** Renders a `fragment` without parameters once, instead of in each query that contains it. */
+export function renderSql<Value>(fragment: SQL): SQL<Value> {
+  const query = dialect.sqlToQuery(fragment);
+  if (query.params.length > 0)
+    throw new Error(`fragment has ${query.params.length} parameters: ${query.sql}`);
+  return sql<Value>`${sql.raw(query.sql)}`;
+}
+
 /**
  * Defines a frequently used query that is built and planned once. It is cached per `Database`, because
  * a statement prepared on the pool would run outside the caller's transaction.
@@ -35,6 +43,15 @@ export function defineSqlStatement<Row extends QueryResultRow>(
       .execute(placeholderValues);
     return result.rows;
   };
+}
+
+/**
+ * An array parameter of a prepared statement. The subquery hides its length, so that PostgreSQL keeps one
+ * plan instead of planning each call.
+ */
+export function createArrayPlaceholder(name: string, elementType: 'uuid' | 'text' | 'timestamptz'): SQL {
+  const arrayType = sql.raw(`${elementType}[]`);
+  return sql`(select ${sql.placeholder(name)}::${arrayType})::${arrayType}`;
 }
 
 const insertsBySignature = new Map<string, ReturnType<typeof defineSqlStatement>>();

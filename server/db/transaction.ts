@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { PoolClient } from 'pg';
 
 import type { ChangeEvent, EntityType } from '@/domain/api/changeEvents';
@@ -15,6 +16,11 @@ export interface Transaction<Actor extends User | null = User | null> {
   actor: Actor;
   /** When the user acted, which for a queued command is earlier than now. */
   occurredAt: string;
+  /**
+   * Sends one statement without waiting for its result, which saves a round trip. Later statements see its
+   * effect, and its error fails the transaction. `runStatement` must send it before its first `await`.
+   */
+  pipelineStatement: (runStatement: () => Promise<unknown>) => void;
   /** Publishes a change event after the commit. */
   recordChange: (entityType: EntityType, id: string) => void;
   /** Runs `callback` inside the transaction, after its other writes. */
@@ -27,16 +33,43 @@ export type UserTransaction = Transaction<User>;
 
 const databasesByClient = new WeakMap<PoolClient, Database>();
 
-async function commitOrRollBack<Result>(
-  { pool }: ServerContext,
-  runStatements: (db: Database) => Promise<Result>,
+type StatementRunner<Result> = (connection: Pick<Transaction, 'db' | 'pipelineStatement'>) => Promise<Result>;
+
+async function runPipelined<Result>(
+  client: PoolClient,
+  runStatements: StatementRunner<Result>,
 ): Promise<Result> {
-  const client = await pool.connect();
   const db = databasesByClient.get(client) ?? createDatabase(client);
   databasesByClient.set(client, db);
+  const pendingResults: Promise<unknown>[] = [];
+
+  function pipelineStatement(runStatement: () => Promise<unknown>): void {
+    // The statements of one tick share a single write to the socket.
+    const { stream } = client.connection;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    // `then` starts a Drizzle query builder, which would run again for each further `await`.
+    const pendingResult = runStatement().then(noop);
+    pendingResult.catch(noop);
+    pendingResults.push(pendingResult);
+  }
+
+  try {
+    return await runStatements({ db, pipelineStatement });
+  } finally {
+    // The first failure is the cause: every statement after it reports only an aborted transaction.
+    for (const pendingResult of pendingResults) await pendingResult;
+  }
+}
+
+async function commitOrRollBack<Result>(
+  { pool }: ServerContext,
+  runStatements: StatementRunner<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
   try {
     await client.query('begin');
-    const result = await runStatements(db);
+    const result = await runPipelined(client, runStatements);
     const { command } = await client.query('commit');
     if (command !== 'COMMIT') throw new Error('transaction was rolled back after a caught database error');
     client.release();
@@ -63,9 +96,10 @@ export async function runTransaction<Actor extends User | null, Result>(
   const changes: ChangeEvent[] = [];
   const commitCallbacks: CommitCallback[] = [];
   const finalWrites: (() => Promise<void>)[] = [];
-  const result = await commitOrRollBack(context, async (db) => {
+  const result = await commitOrRollBack(context, async ({ db, pipelineStatement }) => {
     const writeResult = await runWrites({
       db,
+      pipelineStatement,
       actor: origin.actor,
       occurredAt: clampToNow(origin.occurredAt),
       recordChange: (entityType, id) => changes.push({ entityType, id }),

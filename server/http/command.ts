@@ -64,7 +64,7 @@ export function defineCommand<E extends Endpoint>(
         return await runTransaction(context, origin, (tx) =>
           runOnce(tx, idempotency, async () => {
             const reply = await runAuditedCommand(tx);
-            await resolveRejectedCommand(tx, commandKey);
+            tx.pipelineStatement(() => resolveRejectedCommand(tx, commandKey));
             return reply;
           }),
         );

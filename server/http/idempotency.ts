@@ -58,7 +58,7 @@ export async function runOnce(
 
   if (await claimIdempotencyKey(tx, claim)) {
     const reply = await runCommand();
-    await storeIdempotentReply(tx, key, reply);
+    tx.pipelineStatement(() => storeIdempotentReply(tx, key, reply));
     return reply;
   }
 

@@ -9,7 +9,7 @@ import { getCompany } from '@/server/modules/company/queries';
 import { userColumns } from '@/server/modules/users/queries';
 import { users } from '@/server/modules/users/tables';
 
-import { isSessionExpired } from './sessions';
+import { isSessionExpired } from './sessionLookup';
 import { authenticators, sessions } from './tables';
 
 const MAX_LISTED_SESSION_COUNT = 50;

@@ -1,43 +1,23 @@
 import { hash, randomBytes } from 'node:crypto';
 
-import { and, eq, lt, ne, not, notExists, sql } from 'drizzle-orm';
+import { and, eq, lt, ne, notExists, sql } from 'drizzle-orm';
 
 import type { User } from '@/domain/users/schemas';
 import { matchFilter } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
-import { defineStatement } from '@/server/db/statements';
 import type { Transaction, UserTransaction } from '@/server/db/transaction';
 import { ProblemError } from '@/server/http/problems';
 import type { AuditedTransaction } from '@/server/modules/audit/service';
-import { userColumns } from '@/server/modules/users/queries';
 import { users } from '@/server/modules/users/tables';
 
 import { isPasswordExpired } from './passwords';
+import { findSession, isSessionExpired } from './sessionLookup';
 import { knownDevices, sessions } from './tables';
 
 export interface ActiveSession {
   id: string;
   user: User;
 }
-
-export const isSessionExpired = sql`(
-  ${sessions.lastUsedAt} < now() - interval '7 days' or ${sessions.createdAt} < now() - interval '30 days'
-)`;
-
-const prepareSessionLookup = defineStatement('select_session', (db) =>
-  db
-    .select({
-      id: sessions.id,
-      isRenewalDue: sql<boolean>`${sessions.lastUsedAt} < now() - interval '10 minutes'`,
-      isEnrollmentRequired: sql<boolean>`exists (select from company_settings where is_code_required)
-        and not exists (select from authenticators where user_id = ${users.id} and is_confirmed)`,
-      passwordExpiresAt: users.passwordExpiresAt,
-      user: userColumns,
-    })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), not(isSessionExpired))),
-);
 
 export function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
@@ -100,7 +80,7 @@ export async function authenticateToken(
   token: string,
   { isAccountSetup = false } = {},
 ): Promise<ActiveSession> {
-  const [session] = await prepareSessionLookup(db).execute({ tokenHash: hashToken(token) });
+  const session = await findSession(db, hashToken(token));
   if (!session || isPasswordExpired(session)) throw createUnknownTokenError();
   const { id, user, isRenewalDue } = session;
   if (!user.active) throw new ProblemError({ code: 'deactivated', detail: `user ${user.id} is deactivated` });

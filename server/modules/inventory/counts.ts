@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { groupBy, sumBy } from 'es-toolkit';
 
 import type { CreateCount, StockDocument } from '@/domain/inventory/documentSchemas';
-import { defineSqlStatement } from '@/server/db/statements';
+import { createArrayPlaceholder, defineSqlStatement } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { resolveIncidents } from '@/server/modules/incidents/service';
 
@@ -27,7 +27,7 @@ const sumLaterMovements = defineSqlStatement<{ productId: string; onHandDelta: n
       where product_id = input.product_id and location_id = ${sql.placeholder('locationId')}
         and occurred_at > input.occurred_at
     ) as "onHandDelta"
-    from unnest(${sql.placeholder('productIds')}::uuid[], ${sql.placeholder('occurredAts')}::timestamptz[])
+    from unnest(${createArrayPlaceholder('productIds', 'uuid')}, ${createArrayPlaceholder('occurredAts', 'timestamptz')})
       as input (product_id, occurred_at)`,
 );
 
@@ -54,21 +54,24 @@ async function getCountedLines(tx: Transaction, count: CreateCount): Promise<Cou
 export async function postCount(tx: Transaction, count: CreateCount): Promise<StockDocument> {
   const { locationId, reason } = count;
   const lines = await getCountedLines(tx, count);
-  await lockStockLevels(tx, lines);
+  // The sums are sent behind the lock, so they include what its previous holder committed.
+  const [, laterMovementSums] = await Promise.all([
+    lockStockLevels(tx, lines),
+    sumLaterMovements(tx.db, {
+      locationId,
+      productIds: lines.map((line) => line.productId),
+      occurredAts: lines.map((line) => line.occurredAt),
+    }),
+  ]);
   const shelfLines = lines.filter((line) => line.isShelfCount);
   const packedQuantities = await getPastPackedStock(tx.db, locationId, shelfLines);
-  const laterMovementSums = await sumLaterMovements(tx.db, {
-    locationId,
-    productIds: lines.map((line) => line.productId),
-    occurredAts: lines.map((line) => line.occurredAt),
-  });
   const laterDeltas = new Map(laterMovementSums.map((sum) => [sum.productId, sum.onHandDelta]));
 
   // A count that arrives late is not the recount that a newer count's incident requests.
   const latestLines = lines.filter(
     (line) => line.occurredAt > (getLockedStockLevel(tx, line).lastCountedAt ?? ''),
   );
-  await resolveIncidents(tx, 'recount_required', latestLines.map(formatStockKey));
+  tx.pipelineStatement(() => resolveIncidents(tx, 'recount_required', latestLines.map(formatStockKey)));
 
   return postStockDocument(tx, {
     type: 'count',

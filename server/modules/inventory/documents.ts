@@ -30,18 +30,14 @@ export async function postStockDocument(
   { type, locationId, reason, lines }: NewStockDocument,
 ): Promise<StockDocument> {
   const id = createId();
-  await insertRows(tx.db, stockDocuments, [
-    { id, type, locationId, reason, occurredAt: tx.occurredAt, createdBy: tx.actor?.id },
-  ]);
+  const document = { id, type, locationId, reason, occurredAt: tx.occurredAt, createdBy: tx.actor?.id };
+  tx.pipelineStatement(() => insertRows(tx.db, stockDocuments, [document]));
   await postStockMovements(
     tx,
     lines.map((line) => ({ ...line, type, locationId, sourceType: 'stock_document', sourceId: id })),
   );
-  await insertRows(
-    tx.db,
-    stockDocumentLines,
-    lines.map((line, seq) => ({ ...line, documentId: id, seq })),
-  );
+  const lineRows = lines.map((line, seq) => ({ ...line, documentId: id, seq }));
+  tx.pipelineStatement(() => insertRows(tx.db, stockDocumentLines, lineRows));
   return getStockDocument(tx.db, id);
 }
 

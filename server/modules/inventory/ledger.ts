@@ -4,12 +4,12 @@ import { v7 as createId } from 'uuid';
 import { z } from 'zod';
 
 import { getAvailableQty, type MovementSourceType, type MovementType } from '@/domain/inventory/stock';
+import { formatInstant } from '@/server/db/json';
 import { defineSqlStatement, insertRows } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { defineJob, enqueueJob } from '@/server/jobs/job';
 import { getBackorderedQuantities } from '@/server/modules/orders/demandQueries';
 
-import { formatInstant } from './sqlFragments';
 import { requestRecounts } from './stockAlerts';
 import { formatStockKey, type StockKey, type StockLevel, type StockLevelChange } from './stockKeys';
 import { getLockedStockLevel, lockStockLevels, saveStockLevels } from './stockLevels';
@@ -135,16 +135,14 @@ export async function postStockMovements(
 
   await lockStockLevels(tx, requestedMovements);
   const movements = [...requestedMovements, ...(await createCountCorrections(tx, requestedMovements))];
-  await insertRows(
-    tx.db,
-    stockMovements,
-    movements.map((movement) => ({ ...movement, id: createId(), actorId: tx.actor?.id })),
-  );
+  const movementRows = movements.map((movement) => ({ ...movement, id: createId(), actorId: tx.actor?.id }));
+  tx.pipelineStatement(() => insertRows(tx.db, stockMovements, movementRows));
 
   const levels = new Map<string, StockLevel>();
   for (const movement of movements) {
     const key = formatStockKey(movement);
     levels.set(key, applyMovement(levels.get(key) ?? getLockedStockLevel(tx, movement), movement));
   }
-  await enqueueBackorderFills(tx, await saveStockLevels(tx, [...levels.values()]));
+  const changes = await saveStockLevels(tx, [...levels.values()]);
+  tx.runBeforeCommit(() => enqueueBackorderFills(tx, changes));
 }

@@ -3,10 +3,10 @@ import { and, eq, not, sql } from 'drizzle-orm';
 import type { Page } from '@/domain/api/pagination';
 import type { Movement, MovementListQuery } from '@/domain/inventory/schemas';
 import { matchFilter } from '@/server/db/conditions';
+import { formatInstant } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import { selectPage } from '@/server/http/pagination';
 
-import { formatInstant } from './sqlFragments';
 import { stockMovements } from './tables';
 
 /**

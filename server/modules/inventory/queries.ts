@@ -6,11 +6,12 @@ import { createProductMatcher, type ProductMatch } from '@/domain/barcodes/produ
 import type { Scan } from '@/domain/barcodes/scan';
 import type { Product } from '@/domain/inventory/schemas';
 import { matchAny } from '@/server/db/conditions';
+import { formatInstant } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
-import { defineSqlStatement } from '@/server/db/statements';
+import { createArrayPlaceholder, defineSqlStatement } from '@/server/db/statements';
 import { createUnknownReferenceError, ProblemError, requireRecord } from '@/server/http/problems';
 
-import { barcodesColumn, formatInstant } from './sqlFragments';
+import { barcodesColumn } from './sqlFragments';
 import { products } from './tables';
 
 const SHORT_GTIN_LENGTHS = [8, 12, 13];
@@ -46,14 +47,13 @@ function defineProductQuery(name: string, condition: SQL): ProductQuery {
 const selectProductById = defineProductQuery('select_product', sql`id = ${sql.placeholder('id')}`);
 const selectProductsByIds = defineProductQuery('select_products', sql`id = any(${sql.placeholder('ids')})`);
 
-// The subqueries hide the arrays' lengths, so that PostgreSQL keeps one plan instead of planning each call.
 const selectProductsByCodes = defineProductQuery(
   'select_products_by_codes',
   sql`id = any(array(
-    select id from products where upper(sku) = any((select ${sql.placeholder('skus')}::text[])::text[])
+    select id from products where upper(sku) = any(${createArrayPlaceholder('skus', 'text')})
     union all
     select product_id from product_barcodes
-    where barcode = any((select ${sql.placeholder('barcodes')}::text[])::text[])))`,
+    where barcode = any(${createArrayPlaceholder('barcodes', 'text')})))`,
 );
 
 export async function getProduct(db: Database, id: string): Promise<Product> {

@@ -1,11 +1,8 @@
-import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Product } from '@/domain/inventory/schemas';
 
-/** Formats a `timestamptz` as `Date.toISOString` does. */
-export function formatInstant(instant: SQLWrapper): SQL {
-  return sql`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
+export { formatInstant } from '@/server/db/json';
 
 /** Requires `products` in the query. */
 export const barcodesColumn = sql<Product['barcodes']>`(
@@ -14,7 +11,7 @@ export const barcodesColumn = sql<Product['barcodes']>`(
 
 /** The columns of a `StockBalance`. Requires `products` in the query. */
 export function selectBalanceColumns(
-  locationId: string | Placeholder,
+  locationId: string | SQLWrapper,
 ): Record<'onHand' | 'totalOnHand', SQL<number>> {
   const onHandSum = sql`
     select coalesce(sum(on_hand), 0)::float8 from stock_levels where stock_levels.product_id = products.id`;

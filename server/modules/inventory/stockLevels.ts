@@ -2,12 +2,16 @@ import { sql } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
 
 import { isLowStock } from '@/domain/inventory/stock';
-import { defineSqlStatement } from '@/server/db/statements';
+import { formatInstant } from '@/server/db/json';
+import { createArrayPlaceholder, defineSqlStatement } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 
-import { formatInstant } from './sqlFragments';
 import { reportStockAlerts } from './stockAlerts';
 import { formatStockKey, type StockKey, type StockLevel, type StockLevelChange } from './stockKeys';
+
+const inputKeys = sql`
+  unnest(${createArrayPlaceholder('productIds', 'uuid')}, ${createArrayPlaceholder('locationIds', 'uuid')})
+    as input (product_id, location_id)`;
 
 // A missing row is inserted. `DO UPDATE … WHERE false` locks an existing row without rewriting it.
 const lockLevelRows = defineSqlStatement(
@@ -15,8 +19,7 @@ const lockLevelRows = defineSqlStatement(
   sql`
     insert into stock_levels (product_id, location_id, reorder_point)
     select product_id, location_id, coalesce((select reorder_point from products where id = product_id), 0)
-    from unnest(${sql.placeholder('productIds')}::uuid[], ${sql.placeholder('locationIds')}::uuid[])
-      as input (product_id, location_id)
+    from ${inputKeys}
     order by product_id, location_id
     on conflict (product_id, location_id) do update set on_hand = stock_levels.on_hand where false`,
 );
@@ -31,23 +34,23 @@ const selectLevelRows = defineSqlStatement<StockLevel>(
       has_own_reorder_point as "hasOwnReorderPoint",
       is_low_stock as "isLowStock", bin_code as "binCode",
       ${formatInstant(sql`last_counted_at`)} as "lastCountedAt"
-    from unnest(${sql.placeholder('productIds')}::uuid[], ${sql.placeholder('locationIds')}::uuid[])
-      as input (product_id, location_id)
+    from ${inputKeys}
     join stock_levels using (product_id, location_id)`,
 );
 
+// Every row exists. Unlike a join, an upsert needs no planning and always uses the primary key.
 const updateLevelRows = defineSqlStatement(
   'update_stock_levels',
   sql`
-    update stock_levels
-    set on_hand = input."onHand", reserved = input.reserved, reorder_point = input."reorderPoint",
-      has_own_reorder_point = input."hasOwnReorderPoint", is_low_stock = input."isLowStock",
-      bin_code = input."binCode", last_counted_at = input."lastCountedAt", updated_at = now()
-    from json_to_recordset(${sql.placeholder('levels')}) as input (
+    insert into stock_levels (product_id, location_id, on_hand, reserved, reorder_point,
+      has_own_reorder_point, is_low_stock, bin_code, last_counted_at)
+    select * from json_to_recordset(${sql.placeholder('levels')}) as input (
       "productId" uuid, "locationId" uuid, "onHand" int, reserved int, "reorderPoint" int,
       "hasOwnReorderPoint" boolean, "isLowStock" boolean, "binCode" text, "lastCountedAt" timestamptz)
-    where product_id = any(${sql.placeholder('productIds')}::uuid[])
-      and product_id = input."productId" and location_id = input."locationId"`,
+    on conflict (product_id, location_id) do update
+    set on_hand = excluded.on_hand, reserved = excluded.reserved, reorder_point = excluded.reorder_point,
+      has_own_reorder_point = excluded.has_own_reorder_point, is_low_stock = excluded.is_low_stock,
+      bin_code = excluded.bin_code, last_counted_at = excluded.last_counted_at, updated_at = now()`,
 );
 
 /** The rows that each transaction has locked, with its own writes applied. */
@@ -71,7 +74,7 @@ export async function lockStockLevels(tx: Transaction, keys: readonly StockKey[]
     productIds: newKeys.map((key) => key.productId),
     locationIds: newKeys.map((key) => key.locationId),
   };
-  await lockLevelRows(tx.db, placeholderValues);
+  tx.pipelineStatement(() => lockLevelRows(tx.db, placeholderValues));
   for (const level of await selectLevelRows(tx.db, placeholderValues)) {
     lockedLevels.set(formatStockKey(level), level);
   }
@@ -95,10 +98,9 @@ export async function saveStockLevels(
     before: getLockedStockLevel(tx, level),
     after: { ...level, isLowStock: isLowStock(level) },
   }));
-  await updateLevelRows(tx.db, {
-    levels: JSON.stringify(changes.map((change) => change.after)),
-    productIds: levels.map((level) => level.productId),
-  });
+  tx.pipelineStatement(() =>
+    updateLevelRows(tx.db, { levels: JSON.stringify(changes.map((change) => change.after)) }),
+  );
   for (const { after } of changes) {
     getLockedLevels(tx).set(formatStockKey(after), after);
     tx.recordChange('product', after.productId);

@@ -22,6 +22,7 @@ import { getOwnCodeType } from '@/domain/barcodes/ownCodes';
 import type { OrderListQuery } from '@/domain/orders/requests';
 import { orderSummarySchema, type OrderSummary } from '@/domain/orders/schemas';
 import { matchAny, matchFilter, matchSearchTerm } from '@/server/db/conditions';
+import { selectJsonObject } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import { matchTypeAheadTerm, searchPage } from '@/server/db/search';
 import { selectPage, type PageClauses } from '@/server/http/pagination';
@@ -39,10 +40,10 @@ const INCOMPLETE_NUMBER_PATTERN = /^SO-\d{1,3}$/i;
 export type OrderFilters = Omit<OrderListQuery, 'search' | 'cursor' | 'pageSize'>;
 
 /** Requires a join with `customers`. */
-const orderSummaryColumns = {
+const summaryObject = selectJsonObject({
   ...pick(getTableColumns(orders), orderSummarySchema.keyof().exclude(['customerName']).options),
   customerName: customers.name,
-};
+});
 
 /** The conditions of the order list. A count that opens the list uses them too, so that both agree. */
 export function matchOrderFilters(db: Database, filters: OrderFilters): SQL | undefined {
@@ -68,19 +69,20 @@ export function matchOrderFilters(db: Database, filters: OrderFilters): SQL | un
   );
 }
 
-function selectSummaries(
+async function selectSummaries(
   db: Database,
   page: Pick<PageClauses, 'orderBy' | 'limit'>,
   condition: SQL | undefined,
   source: typeof orders | Subquery = orders,
 ): Promise<OrderSummary[]> {
-  return db
-    .select(orderSummaryColumns)
+  const rows = await db
+    .select({ summary: summaryObject })
     .from(source)
     .innerJoin(customers, eq(customers.id, orders.customerId))
     .where(condition)
     .orderBy(...page.orderBy)
     .limit(page.limit);
+  return rows.map((row) => row.summary);
 }
 
 /** The array makes the planner run `idQuery` first, instead of filtering the whole list in its sort order. */

@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 
-import { barcodesColumn, formatInstant } from '@/server/modules/inventory/sqlFragments';
+import { formatInstant } from '@/server/db/json';
+import { barcodesColumn } from '@/server/modules/inventory/sqlFragments';
 
 const isCurrentLine = sql`(qty_ordered > 0 or qty_received > 0)`;
 

@@ -1,0 +1,36 @@
+import { Column, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+
+import { renderSql } from './statements';
+
+type JsonFields = Record<string, Column | SQL>;
+
+/** Formats a `timestamptz` as `Date.toISOString` does. */
+export function formatInstant(instant: SQLWrapper): SQL {
+  return sql`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+function formatJsonValue(field: Column | SQL): SQLWrapper {
+  const sqlType = field instanceof Column ? field.getSQLType() : '';
+  if (sqlType.startsWith('timestamp')) return formatInstant(field);
+  return sqlType.startsWith('numeric') ? sql`${field}::text` : field;
+}
+
+/**
+ * Selects `fields` as one JSON value, which is decoded several times faster than as many columns.
+ * Call it once per query definition. The fields can contain no parameter.
+ */
+export function selectJsonObject<Fields extends JsonFields>(fields: Fields): SQL<SelectResultFields<Fields>> {
+  const columns = Object.entries(fields).map(
+    ([key, field]) => sql`${formatJsonValue(field)} as ${sql.identifier(key)}`,
+  );
+  return renderSql(sql`(select to_json(fields) from (select ${sql.join(columns, sql`, `)}) as fields)`);
+}
+
+/** Selects the rows of `source`, the part of a query that follows `from`, as one JSON array. */
+export function selectJsonArray<Fields extends JsonFields>(
+  fields: Fields,
+  source: SQL,
+): SQL<SelectResultFields<Fields>[]> {
+  return sql`to_json(array(select ${selectJsonObject(fields)} from ${renderSql(source)}))`;
+}
