@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Banner, ChoiceChips, EmptyState, QueryView, SplitView } from '@/components/core';
+import { PrintManifestButton } from '@/components/printing';
 import { ScreenLayout } from '@/components/shell';
 import type { DisplayedRoute } from '@/domain/deliveries/queuedCommands';
 import { findCurrentRoute } from '@/domain/deliveries/rules';
@@ -97,6 +98,7 @@ export function DriverRoutesScreen(): ReactNode {
         <ScreenLayout
           title="Deliveries"
           subtitle={joinDetails([formatRouteDay(route, today), formatCount(route.stops.length, 'stop')])}
+          actions={<PrintManifestButton routeId={route.id} />}
           isScrollable={false}
           footer={<DriverActionBar route={route} onSelectStop={selectItem} />}
         >

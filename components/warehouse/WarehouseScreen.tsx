@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { SearchBar, SegmentedControl, SplitView } from '@/components/core';
 import { DispatchScreen, ReadyOrderList } from '@/components/dispatch';
+import { PrintHandoverButton } from '@/components/printing';
 import { ReceivingList, ReceivingScreen } from '@/components/purchasing';
 import { ScreenLayout } from '@/components/shell';
 import { findOrderByPackaging } from '@/domain/dispatch/scanCheck';
@@ -108,6 +109,7 @@ export function WarehouseScreen(): ReactNode {
         <ScreenLayout
           title="Warehouse"
           subtitle={locationId ? location?.name : 'All locations'}
+          actions={section === 'dispatch' && <PrintHandoverButton locationId={locationId} />}
           toolbar={toolbar}
           isScrollable={false}
         >

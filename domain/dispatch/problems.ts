@@ -4,9 +4,13 @@ export const dispatchProblemStatuses = {
   box_mismatch: 409,
   label_mismatch: 409,
   nothing_to_print: 409,
+  no_packing_slip: 409,
+  no_carrier_shipments: 409,
   too_many_pages: 422,
 } as const;
 export type DispatchProblemCode = keyof typeof dispatchProblemStatuses;
+
+export const noPackingSlipDataSchema = z.object({ orderNumber: z.string() });
 
 export const packagingEventTypeSchema = z.enum(['dispatch', 'restock', 'unpack', 'void_label', 'cancel']);
 

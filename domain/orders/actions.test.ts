@@ -64,7 +64,7 @@ test('an order that waits for stock or for the label job can still be changed or
     getOrderActions(createOrderState({ status: 'packed', labelStatus: 'pending' }), 'warehouse'),
   ).toEqual({
     nextAction: null,
-    actions: ['print_box_marks', 'unpack'],
+    actions: ['print_box_marks', 'print_packing_slip', 'unpack'],
   });
 });
 
@@ -88,6 +88,7 @@ test.each([
       'pack',
       'print_box_marks',
       'print_label',
+      'print_packing_slip',
       'replace_label',
       'request_label',
       'restock',

@@ -2,6 +2,7 @@ import { sumBy } from 'es-toolkit';
 
 import { hasPermission, type Permission, type Role } from '@/domain/auth/permissions';
 import { canRestockOrder } from '@/domain/dispatch/scanCheck';
+import { hasPackingSlip } from '@/domain/printing/rules';
 
 import { isBeforePacking, isOrderOpen } from './editRules';
 import { hasUnmappedLine, validateConfirm, validateMarkDelivered, validatePack } from './rules';
@@ -77,6 +78,7 @@ const actionRules = {
     isAvailable: (order) => hasBoxes(order) && !hasOwnLabel(order),
     isNextStep: isReadyToDispatch,
   },
+  print_packing_slip: { ...secondaryAction, permission: 'orders.pack', isAvailable: hasPackingSlip },
   plan_route: {
     permission: 'routes.plan',
     isAvailable: (order) =>

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { createRequiredTextSchema, idSchema } from '@/domain/common/schemas';
+import { createListParamSchema } from '@/domain/api/pagination';
+import { createRequiredTextSchema, dateSchema, idSchema } from '@/domain/common/schemas';
 import { MAX_BIN_CODE_LENGTH } from '@/domain/inventory/binCodes';
 
 export const MAX_BIN_LABEL_COUNT = 1_000;
@@ -19,3 +20,14 @@ export const binLabelsSchema = z.object({
   format: labelFormatSchema.default('pdf'),
 });
 export type BinLabels = z.infer<typeof binLabelsSchema>;
+
+export const packingSlipsQuerySchema = z.object({ orderIds: createListParamSchema(idSchema) });
+
+export const handoverQuerySchema = z.object({
+  locationId: idSchema,
+  /** The business day on which the orders were dispatched. */
+  date: dateSchema,
+  /** Without it, the file has a list for each carrier. */
+  carrierId: idSchema.nullish(),
+});
+export type HandoverQuery = z.infer<typeof handoverQuerySchema>;

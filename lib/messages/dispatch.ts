@@ -1,11 +1,12 @@
 import {
+  noPackingSlipDataSchema,
   packagingEventsDataSchema,
   type DispatchProblemCode,
   type PackagingEvent,
 } from '@/domain/dispatch/problems';
 import { formatDateTime } from '@/lib/format/dates';
 
-import type { ProblemMessages } from './problemMessages';
+import { createDataMessage, type ProblemMessages } from './problemMessages';
 
 const packagingEventTexts: Record<PackagingEvent['type'], string> = {
   dispatch: 'Already dispatched',
@@ -31,5 +32,12 @@ export const dispatchMessages: ProblemMessages<DispatchProblemCode> = {
   label_mismatch: (data) => formatPackagingEvents(data) ?? "The scanned label doesn't match this order.",
   nothing_to_print:
     "There is nothing to print. Box marks need a packed order, and a carrier's label is printed at the carrier.",
-  too_many_pages: 'That is too many labels for one print. Select fewer orders.',
+  no_packing_slip: createDataMessage(
+    noPackingSlipDataSchema,
+    ({ orderNumber }) =>
+      `${orderNumber} has no packing slip, because it is new, cancelled or waiting for stock.`,
+    'An order that is new, cancelled or waiting for stock has no packing slip.',
+  ),
+  no_carrier_shipments: 'There are no parcels for this carrier, location and day. Dispatch the orders first.',
+  too_many_pages: 'That is too many pages for one print. Select fewer orders.',
 };

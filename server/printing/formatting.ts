@@ -13,10 +13,6 @@ const getInstantFormat = memoize(
     new Intl.DateTimeFormat('en-GB', { timeZone, dateStyle: 'medium', timeStyle: 'short' }),
 );
 
-const getTimeFormat = memoize(
-  (timeZone: string) => new Intl.DateTimeFormat('en-GB', { timeZone, timeStyle: 'short' }),
-);
-
 /** `amount` is a decimal string. */
 export function formatMoney(amount: string, currency: string): string {
   return getCurrencyFormat(currency).format(Number(amount));
@@ -31,8 +27,8 @@ export function formatInstant(instant: string | null, { timeZone }: Company): st
   return instant && getInstantFormat(timeZone).format(new Date(instant));
 }
 
-export function formatTime(instant: string | number, { timeZone }: Company): string {
-  return getTimeFormat(timeZone).format(new Date(instant));
+export function formatInlineAddress(address: string): string {
+  return address.trim().replace(/,?\s*\n\s*/g, ', ');
 }
 
 /** The footer of a document whose record can change, which tells two printouts apart. */

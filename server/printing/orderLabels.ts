@@ -5,7 +5,7 @@ import type { LabelPart } from '@/domain/dispatch/schemas';
 import type { DeliveryWindow } from '@/domain/orders/schemas';
 import type { LabelFormat } from '@/domain/printing/schemas';
 
-import { formatMoney } from './formatting';
+import { formatInlineAddress, formatMoney } from './formatting';
 import { drawQrCode } from './kit/barcodes';
 import type { Canvas, Rectangle } from './kit/canvas';
 import {
@@ -94,7 +94,7 @@ function drawShippingLabel(canvas: Canvas, order: PrintableOrder, trackingNo: st
   const senderArea = drawLabelCell(canvas, { ...LEFT_COLUMN, ...headerRow }, 'From');
   drawNameAndAddress(
     canvas,
-    { name: sender.name, address: sender.address.replace(/\s*\n\s*/g, ', ') },
+    { name: sender.name, address: formatInlineAddress(sender.address) },
     senderArea,
     9.5,
   );

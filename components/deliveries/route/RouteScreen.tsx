@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ActionBar, Banner, Button, IconButton, StatusChip } from '@/components/core';
+import { PrintManifestButton } from '@/components/printing';
 import { ScreenLayout } from '@/components/shell';
 import { statuses } from '@/constants';
 import { useRoute } from '@/hooks/deliveries/useDeliveries';
@@ -42,7 +43,10 @@ export function RouteScreen({ id, isPane }: { id: string; isPane?: boolean }): R
       subtitle={joinDetails([formatWeekdayDate(route.date), route.location.name])}
       status={<StatusChip {...statuses.route[route.status]} />}
       actions={
-        canPlan && isDriving ? <IconButton icon="edit" label="Edit route" onPress={openPlanner} /> : undefined
+        <>
+          <PrintManifestButton routeId={id} />
+          {canPlan && isDriving && <IconButton icon="edit" label="Edit route" onPress={openPlanner} />}
+        </>
       }
       backHref="/deliveries"
       isPane={isPane}

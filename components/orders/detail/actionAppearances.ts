@@ -13,6 +13,11 @@ export const actionAppearances: Record<OrderAction, Omit<MenuAction, 'onPress'>>
   },
   print_label: { label: 'Print label', icon: 'print', description: 'With the box marks' },
   print_box_marks: { label: 'Print box marks', icon: 'print' },
+  print_packing_slip: {
+    label: 'Print packing slip',
+    icon: 'print',
+    description: 'What each box holds, without prices',
+  },
   dispatch: { label: 'Dispatch', icon: 'outbox' },
   deliver: { label: 'Mark delivered', icon: 'check-circle' },
   plan_route: { label: 'Plan route', icon: 'route' },

@@ -6,6 +6,7 @@ import { getOrderActions, type OrderAction, type OrderActions } from '@/domain/o
 import type { Order } from '@/domain/orders/schemas';
 import { useQueuedDispatchIds } from '@/hooks/useDispatch';
 import { useConfirmOrder, usePackOrder, useRequestLabel } from '@/hooks/useOrderMutations';
+import { usePrintDocument } from '@/hooks/usePrintDocument';
 import { usePrintLabels } from '@/hooks/usePrintLabels';
 import { useCurrentUser } from '@/hooks/useSession';
 import { getErrorMessage } from '@/lib/messages';
@@ -45,6 +46,7 @@ export function useOrderActions(order: Order): OrderControls {
   const packOrder = usePackOrder();
   const requestLabel = useRequestLabel();
   const { printLabels, isPrinting } = usePrintLabels();
+  const packingSlips = usePrintDocument('renderPackingSlips');
   const { runStep, isRunning } = useStepRunner();
   const [boxCount, setBoxCount] = useState(1);
   const [dialog, setDialog] = useState<OrderDialog | null>(null);
@@ -64,6 +66,7 @@ export function useOrderActions(order: Order): OrderControls {
     request_label: () => runStep(() => requestLabel.submit({ params, body: {} }, options)),
     print_label: () => printLabels([id]),
     print_box_marks: () => printLabels([id], ['box_marks']),
+    print_packing_slip: () => packingSlips.print({ query: { orderIds: [id] } }),
     attach_label: () => setDialog({ type: 'attach_label' }),
     replace_label: () => setDialog({ type: 'replace_label' }),
     deliver: () => setDialog({ type: 'deliver' }),
@@ -95,7 +98,7 @@ export function useOrderActions(order: Order): OrderControls {
     otherActions: boundActions.filter(({ name }) => name !== nextAction),
     printAction: boundActions.find(({ name }) => name === 'print_label' || name === 'print_box_marks'),
     findAction: (name) => boundActions.find((action) => action.name === name),
-    isBusy: isRunning || isPrinting,
+    isBusy: isRunning || isPrinting || packingSlips.isPending,
     isDispatchQueued,
     errorMessage,
     boxCount,

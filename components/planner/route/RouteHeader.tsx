@@ -20,6 +20,7 @@ import {
 import { statuses } from '@/constants';
 import type { DeliveryRoute } from '@/domain/deliveries/schemas';
 import { useDiscardRoute, useUpdateRoute } from '@/hooks/planning/usePlanning';
+import { usePrintDocument } from '@/hooks/usePrintDocument';
 import { formatTime } from '@/lib/format';
 import { showToast } from '@/lib/toast';
 
@@ -35,6 +36,7 @@ interface RouteHeaderProps {
 export function RouteHeader({ route, onMovePendingStops, onClose }: RouteHeaderProps): ReactNode {
   const updateRoute = useUpdateRoute();
   const discardRoute = useDiscardRoute();
+  const manifest = usePrintDocument('renderRouteManifest');
   const driverOptions = useDriverOptions(route.date);
   const formatLength = useDistanceFormatter();
   const [dialog, setDialog] = useState<'edit' | 'discard' | null>(null);
@@ -85,6 +87,11 @@ export function RouteHeader({ route, onMovePendingStops, onClose }: RouteHeaderP
               label: 'View progress',
               icon: 'route',
               onPress: () => router.push(getRouteHref(route.id)),
+            },
+            route.stops.length > 0 && {
+              label: 'Print manifest',
+              icon: 'print',
+              onPress: () => manifest.print({ params }),
             },
             route.status === 'draft' && {
               label: 'Discard draft',

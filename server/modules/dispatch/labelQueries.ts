@@ -13,6 +13,8 @@ import type { PrintableOrder } from '@/server/printing/orderLabels';
 
 import { boxMarksColumn, validShipmentCondition } from './queries';
 
+export const recipientNameColumn = sql<string>`coalesce(${orders.shipName}, ${customers.name})`;
+
 /** Returns the orders in the sequence of `orderIds`. A carrier's tracking number is omitted: the carrier prints that label. */
 export async function getPrintableOrders(
   db: Database,
@@ -23,7 +25,7 @@ export async function getPrintableOrders(
     .select({
       order: orders,
       recipient: {
-        name: sql<string>`coalesce(${orders.shipName}, ${customers.name})`,
+        name: recipientNameColumn,
         phone: sql<string | null>`coalesce(${orders.shipPhone}, ${customers.phone})`,
       },
       location: { name: locations.name, address: locations.address },

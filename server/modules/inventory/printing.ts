@@ -4,6 +4,7 @@ import type { ServerContext } from '@/server/context';
 import { createInputError, createUnknownReferenceError } from '@/server/http/problems';
 import type { FileReply } from '@/server/http/route';
 import { getCompany } from '@/server/modules/company/queries';
+import { renderDocumentFile } from '@/server/modules/printing/documentFile';
 import type { BusinessDocument } from '@/server/printing/documents/types';
 import { describeLabelFile } from '@/server/printing/formatting';
 import type { ItemLabel } from '@/server/printing/itemLabels';
@@ -49,7 +50,8 @@ export async function renderProductLabels(
   };
 }
 
-export async function renderTransferNote({ db, adapters }: ServerContext, id: string): Promise<FileReply> {
+export async function renderTransferNote(context: ServerContext, id: string): Promise<FileReply> {
+  const { db } = context;
   const [transfer, company] = await Promise.all([getTransfer(db, id), getCompany(db)]);
   const document: BusinessDocument = {
     title: 'Transfer note',
@@ -84,6 +86,5 @@ export async function renderTransferNote({ db, adapters }: ServerContext, id: st
       ...(transfer.note ? [{ type: 'paragraph', heading: 'Note', text: transfer.note } as const] : []),
     ],
   };
-  const body = await adapters.workerPool.runTask('renderBusinessDocuments', { documents: [document] });
-  return { fileName: `${transfer.number}.pdf`, body };
+  return renderDocumentFile(context, transfer.number, [document]);
 }

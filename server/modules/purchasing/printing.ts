@@ -5,6 +5,7 @@ import type { ServerContext } from '@/server/context';
 import type { FileReply } from '@/server/http/route';
 import { getCompany } from '@/server/modules/company/queries';
 import { getLocation } from '@/server/modules/locations/queries';
+import { renderDocumentFile } from '@/server/modules/printing/documentFile';
 import type { BusinessDocument, TableBlock } from '@/server/printing/documents/types';
 
 import { getPurchaseOrder } from './queries';
@@ -30,7 +31,8 @@ function createLineTable(order: PurchaseOrder, currency: string): TableBlock {
   };
 }
 
-export async function renderPurchaseOrder({ db, adapters }: ServerContext, id: string): Promise<FileReply> {
+export async function renderPurchaseOrder(context: ServerContext, id: string): Promise<FileReply> {
+  const { db } = context;
   const [order, company] = await Promise.all([getPurchaseOrder(db, id), getCompany(db)]);
   const location = await getLocation(db, order.locationId);
   const document: BusinessDocument = {
@@ -56,6 +58,5 @@ export async function renderPurchaseOrder({ db, adapters }: ServerContext, id: s
     ],
     footerNote: `Please quote ${order.number} on your delivery note and invoice.`,
   };
-  const body = await adapters.workerPool.runTask('renderBusinessDocuments', { documents: [document] });
-  return { fileName: `${order.number}.pdf`, body };
+  return renderDocumentFile(context, order.number, [document]);
 }

@@ -1,14 +1,35 @@
 import { chunk } from 'es-toolkit';
 
 import { drawFittedText } from '../kit/text';
-import { BODY_STYLE, CAPTION_STYLE, CONTENT_COLUMN, type PageFlow, RULE_COLOR, startBlock } from './pageFlow';
+import {
+  BODY_STYLE,
+  CAPTION_STYLE,
+  CONTENT_COLUMN,
+  drawRule,
+  ensureSpace,
+  HEADING_HEIGHT,
+  HEADING_STYLE,
+  type PageFlow,
+  RULE_COLOR,
+  startBlock,
+} from './pageFlow';
 import { createTextFragments, drawRow, getUnbrokenHeight } from './rows';
 import { drawTable } from './table';
-import type { DocumentBlock, FactsBlock, ImageBlock, ParagraphBlock, SignatureBlock } from './types';
+import type {
+  DocumentBlock,
+  FactsBlock,
+  ImageBlock,
+  ParagraphBlock,
+  SignatureBlock,
+  SignOffBlock,
+} from './types';
 
 const FACT_GAP = 10;
 const SIGNATURE_SIZE = { width: 260, height: 120 };
 const SIGNATURE_CAPTION_HEIGHT = 28;
+const SIGN_OFF_GAP = 36;
+const SIGN_OFF_LINE_PITCH = 38;
+const SIGN_OFF_CAPTION_HEIGHT = 10;
 const IMAGE_HEIGHT = 240;
 
 function drawFacts(flow: PageFlow, { heading, facts, columnCount = 3 }: FactsBlock): void {
@@ -62,6 +83,29 @@ function drawSignature(flow: PageFlow, { heading, caption, drawing }: SignatureB
   flow.y = captionArea.y + drawFittedText(flow.canvas, caption, captionArea, BODY_STYLE);
 }
 
+function drawSignOff(flow: PageFlow, { parties }: SignOffBlock): void {
+  const { canvas } = flow;
+  const columnPitch = (CONTENT_COLUMN.width + SIGN_OFF_GAP) / parties.length;
+  const lineCount = Math.max(...parties.map(({ captions }) => captions.length));
+  const height = HEADING_HEIGHT + lineCount * SIGN_OFF_LINE_PITCH;
+  ensureSpace(flow, height);
+  parties.forEach(({ heading, captions }, columnIndex) => {
+    const column = { x: CONTENT_COLUMN.x + columnIndex * columnPitch, width: columnPitch - SIGN_OFF_GAP };
+    drawFittedText(canvas, heading, { ...column, y: flow.y, height: HEADING_HEIGHT }, HEADING_STYLE);
+    captions.forEach((caption, lineIndex) => {
+      const y = flow.y + HEADING_HEIGHT + (lineIndex + 1) * SIGN_OFF_LINE_PITCH - SIGN_OFF_CAPTION_HEIGHT;
+      drawRule(canvas, y - 3, { color: 'black', column });
+      drawFittedText(
+        canvas,
+        caption.toUpperCase(),
+        { ...column, y, height: SIGN_OFF_CAPTION_HEIGHT },
+        CAPTION_STYLE,
+      );
+    });
+  });
+  flow.y += height;
+}
+
 function drawImage(flow: PageFlow, { heading, bytes }: ImageBlock): void {
   startBlock(flow, heading, IMAGE_HEIGHT);
   flow.canvas.document.image(Buffer.from(bytes), CONTENT_COLUMN.x, flow.y, {
@@ -80,6 +124,8 @@ export function drawBlock(flow: PageFlow, block: DocumentBlock): void {
       return drawParagraph(flow, block);
     case 'signature':
       return drawSignature(flow, block);
+    case 'signOff':
+      return drawSignOff(flow, block);
     case 'image':
       return drawImage(flow, block);
   }

@@ -3,12 +3,13 @@ import { drawFittedText, type TextStyle } from '../kit/text';
 
 const A4_SIZE = { width: 595.28, height: 841.89 };
 const MARGIN = 42;
-const HEADING_HEIGHT = 20;
 
+export const HEADING_HEIGHT = 20;
 export const CONTENT_COLUMN = { x: MARGIN, width: A4_SIZE.width - 2 * MARGIN };
 export const CONTENT_BOTTOM = A4_SIZE.height - 58;
 export const MUTED_COLOR = '#4A4F5C';
 export const RULE_COLOR = '#B8BCC8';
+export const HEADING_STYLE: TextStyle = { size: 11.5, isBold: true };
 export const BODY_STYLE: TextStyle = { size: 9.5 };
 export const CAPTION_STYLE: TextStyle = { size: 7, isBold: true, color: MUTED_COLOR };
 
@@ -38,7 +39,7 @@ export function startBlock(flow: PageFlow, heading: string | undefined, contentH
     flow.canvas,
     heading,
     { ...CONTENT_COLUMN, y: flow.y, height: HEADING_HEIGHT - 2 },
-    { size: 11.5, isBold: true },
+    HEADING_STYLE,
   );
   flow.y += HEADING_HEIGHT;
 }
@@ -46,11 +47,11 @@ export function startBlock(flow: PageFlow, heading: string | undefined, contentH
 export function drawRule(
   { document }: PdfCanvas,
   y: number,
-  { lineWidth = 0.5, color = RULE_COLOR } = {},
+  { lineWidth = 0.5, color = RULE_COLOR, column = CONTENT_COLUMN } = {},
 ): void {
   document
     .lineWidth(lineWidth)
-    .moveTo(CONTENT_COLUMN.x, y)
-    .lineTo(CONTENT_COLUMN.x + CONTENT_COLUMN.width, y)
+    .moveTo(column.x, y)
+    .lineTo(column.x + column.width, y)
     .stroke(color);
 }

@@ -19,6 +19,7 @@ type PositionedColumn = TableColumn & { x: number; width: number };
 
 const CELL_PADDING = 5;
 const BARCODE_HEIGHT = 30;
+const LARGE_STYLE = { size: 13, isBold: true };
 const STRONG_RULE = { lineWidth: 1, color: 'black' };
 
 function positionColumns(columns: readonly TableColumn[]): PositionedColumn[] {
@@ -34,6 +35,7 @@ function positionColumns(columns: readonly TableColumn[]): PositionedColumn[] {
 function createCellFragments(canvas: Canvas, cell: TableCell, column: PositionedColumn): Fragment[] {
   const { align } = column;
   if (typeof cell === 'string') return createTextFragments(canvas, cell, column, { ...BODY_STYLE, align });
+  if (Array.isArray(cell)) return cell.flatMap((part) => createCellFragments(canvas, part, column));
   if ('isChecked' in cell)
     return createTextFragments(canvas, cell.isChecked ? '☑' : '☐', column, { size: 14, align });
   if ('barcode' in cell) {
@@ -45,8 +47,9 @@ function createCellFragments(canvas: Canvas, cell: TableCell, column: Positioned
       ...createTextFragments(canvas, cell.barcode, column, { size: 8, align: 'center' }),
     ];
   }
+  const style = cell.isLarge ? LARGE_STYLE : { ...BODY_STYLE, isBold: cell.isBold };
   return [
-    ...createTextFragments(canvas, cell.text, column, { ...BODY_STYLE, isBold: cell.isBold, align }),
+    ...createTextFragments(canvas, cell.text, column, { ...style, align }),
     ...createTextFragments(canvas, cell.detail ?? '', column, { size: 8, color: MUTED_COLOR, align }),
   ];
 }

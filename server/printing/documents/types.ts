@@ -1,16 +1,18 @@
 export type TableCell =
   | string
-  /** `detail` is a smaller second line. */
-  | { text: string; detail?: string | null; isBold?: boolean }
+  /** `detail` is a smaller second line. Large text is also bold. */
+  | { text: string; detail?: string | null; isBold?: boolean; isLarge?: boolean }
   | { barcode: string }
   /** A tick box. */
-  | { isChecked: boolean };
+  | { isChecked: boolean }
+  /** Stacked from top to bottom. */
+  | TableCell[];
 
 export interface TableColumn {
   header: string;
   /** The column's share of the page width, relative to the other columns. */
   weight: number;
-  align?: 'left' | 'right';
+  align?: 'left' | 'center' | 'right';
 }
 
 export interface TableBlock {
@@ -44,6 +46,12 @@ export interface SignatureBlock {
   drawing?: { svgPath: string; width: number; height: number };
 }
 
+/** Blank lines to fill in by hand, in one column per party. */
+export interface SignOffBlock {
+  type: 'signOff';
+  parties: { heading: string; captions: string[] }[];
+}
+
 export interface ImageBlock {
   type: 'image';
   heading?: string;
@@ -51,7 +59,8 @@ export interface ImageBlock {
   bytes: Uint8Array;
 }
 
-export type DocumentBlock = TableBlock | FactsBlock | ParagraphBlock | SignatureBlock | ImageBlock;
+export type DocumentBlock =
+  TableBlock | FactsBlock | ParagraphBlock | SignatureBlock | SignOffBlock | ImageBlock;
 
 export interface BusinessDocument {
   /** The kind of document, such as "Purchase order". */

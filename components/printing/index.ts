@@ -1,0 +1,2 @@
+export { PrintHandoverButton } from './PrintHandoverButton';
+export { PrintManifestButton } from './PrintManifestButton';
