@@ -9,7 +9,7 @@ import { useSessionStore } from '@/store/session';
 import { useIsOnline } from './useIsOnline';
 
 function invalidateQueries(message: SocketMessage): void {
-  if (message.type === 'changes') invalidateEntities(message.events);
+  if (message.type === 'changes') invalidateEntities(message.events, message.refetchGapMs);
   if (message.type === 'ready') invalidateEntities(message.entityTypes.map((entityType) => ({ entityType })));
 }
 

@@ -23,7 +23,12 @@ export const socketMessageSchema = z.discriminatedUnion('type', [
   /** `entityTypes` may have changed within `disconnectedMs`. Every later change is forwarded. */
   z.object({ type: z.literal('ready'), entityTypes: z.array(entityTypeSchema) }),
   z.object({ type: z.literal('heartbeat') }),
-  z.object({ type: z.literal('changes'), events: z.array(changeEventSchema) }),
+  /** `refetchGapMs` is the mean time that a client should leave between two refetches of one list. */
+  z.object({
+    type: z.literal('changes'),
+    events: z.array(changeEventSchema),
+    refetchGapMs: z.number().optional(),
+  }),
   z.object({ type: z.literal('notifications'), notifications: z.array(notificationSchema) }),
 ]);
 export type SocketMessage = z.infer<typeof socketMessageSchema>;

@@ -22,6 +22,9 @@ const MAX_EVENT_DELAY_MS = 5_000;
 /** A session expires without a change event, so it is also checked at this interval. */
 const SESSION_CHECK_INTERVAL_MS = 5 * 60_000;
 
+/** Bounds the refetches that events cause on an instance, which would grow with the square of its users. */
+const REFETCH_GAP_PER_SOCKET_MS = 60;
+
 interface Subscriber {
   token: string;
   user: User;
@@ -78,8 +81,10 @@ export async function startSocketHub(context: ServerContext): Promise<SocketHub>
     const changedSubscribers = [...subscribers].filter(([, { user }]) => changedUserIds.has(user.id));
     await Promise.all(changedSubscribers.map(([socket, { token }]) => checkSession(socket, token)));
     const buildMessages = await loadMessageBuilder(db, events);
+    const refetchGapMs = subscribers.size * REFETCH_GAP_PER_SOCKET_MS;
     for (const [socket, { user }] of subscribers) {
-      for (const message of buildMessages(user)) sendMessage(socket, message);
+      for (const message of buildMessages(user))
+        sendMessage(socket, message.type === 'changes' ? { ...message, refetchGapMs } : message);
     }
   }
 
