@@ -54,7 +54,7 @@ export function useOrderReview(orderId: string): UseQueryResult<OrderReview> {
 
 export function useSettleOrderReview(): ApiMutation<typeof importApi.settleOrderReview> {
   return useApiMutation(importApi.settleOrderReview, {
-    entityTypes: ['order', 'product', 'route'],
+    entityTypes: ['order', 'labelled_order', 'product', 'route'],
     cacheReply: (order, { params }) => {
       apiCache.setReply(orderApi.getOrder, { params }, order);
       apiCache.setReply(importApi.getOrderReview, { params }, { change: null, version: order.version });

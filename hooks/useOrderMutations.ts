@@ -18,8 +18,9 @@ function cacheOrder(order: Order): void {
   cacheSummaries([orderSummarySchema.parse(order)]);
 }
 
-const entityTypes = ['order', 'product', 'route'] as const;
+const entityTypes = ['order', 'pick_list', 'product', 'route'] as const;
 const orderOptions = { entityTypes, cacheReply: cacheOrder };
+const labelledOrderOptions = { ...orderOptions, entityTypes: [...entityTypes, 'labelled_order'] } as const;
 const bulkOptions = {
   entityTypes,
   cacheReply: (result: BulkResult) => cacheSummaries(result.orders),
@@ -31,7 +32,7 @@ export function useCreateOrder(): ApiMutation<typeof orderApi.createOrder> {
 }
 
 export function useUpdateOrder(): ApiMutation<typeof orderApi.updateOrder> {
-  return useApiMutation(orderApi.updateOrder, orderOptions);
+  return useApiMutation(orderApi.updateOrder, labelledOrderOptions);
 }
 
 export function useSplitOrder(): ApiMutation<typeof orderApi.splitOrder> {
@@ -47,19 +48,19 @@ export function usePackOrder(): ApiMutation<typeof orderApi.packOrder> {
 }
 
 export function useUnpackOrder(): ApiMutation<typeof orderApi.unpackOrder> {
-  return useApiMutation(orderApi.unpackOrder, orderOptions);
+  return useApiMutation(orderApi.unpackOrder, labelledOrderOptions);
 }
 
 export function useRequestLabel(): ApiMutation<typeof orderApi.requestLabel> {
-  return useApiMutation(orderApi.requestLabel, orderOptions);
+  return useApiMutation(orderApi.requestLabel, labelledOrderOptions);
 }
 
 export function useReplaceLabel(): ApiMutation<typeof orderApi.replaceLabel> {
-  return useApiMutation(orderApi.replaceLabel, orderOptions);
+  return useApiMutation(orderApi.replaceLabel, labelledOrderOptions);
 }
 
 export function useCancelOrder(): ApiMutation<typeof orderApi.cancelOrder> {
-  return useApiMutation(orderApi.cancelOrder, orderOptions);
+  return useApiMutation(orderApi.cancelOrder, labelledOrderOptions);
 }
 
 export function useMarkOrderDelivered(): ApiMutation<typeof orderApi.markOrderDelivered> {

@@ -1,8 +1,10 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 
 import { ListRow, ProgressBar, Row, Section, Stack, Text } from '@/components/core';
+import { summarizeContents } from '@/components/packing/BoxContents';
 import type { IconName } from '@/constants';
 import type { DispatchOrder } from '@/domain/dispatch/schemas';
+import { getBoxContents } from '@/domain/orders/boxContents';
 import { usePackagingScans, type ScanTask } from '@/hooks/dispatch/usePackagingScans';
 
 import { formatBoxCount } from './orderTexts';
@@ -10,6 +12,7 @@ import { formatBoxCount } from './orderTexts';
 interface ChecklistRowProps {
   title: string;
   code: string;
+  contents?: string;
   icon: IconName;
   isScanned: boolean;
 }
@@ -17,6 +20,7 @@ interface ChecklistRowProps {
 const ChecklistRow = memo(function ChecklistRow({
   title,
   code,
+  contents,
   icon,
   isScanned,
 }: ChecklistRowProps): ReactNode {
@@ -33,7 +37,13 @@ const ChecklistRow = memo(function ChecklistRow({
           {isScanned ? 'Scanned' : 'To scan'}
         </Text>
       }
-    />
+    >
+      {contents ? (
+        <Text variant="bodySmall" color="muted">
+          {contents}
+        </Text>
+      ) : null}
+    </ListRow>
   );
 });
 
@@ -41,9 +51,11 @@ export function PackagingChecklist({ task, order }: { task: ScanTask; order: Dis
   const scanned = usePackagingScans(task, order);
   const { boxMarks } = order;
   const trackingNo = task === 'dispatch' ? order.trackingNo : null;
+  const summaries = useMemo(() => getBoxContents(order).map(summarizeContents), [order]);
   const rows: ChecklistRowProps[] = boxMarks.map((code, boxIndex) => ({
     title: `Box ${boxIndex + 1}`,
     code,
+    contents: summaries[boxIndex],
     icon: 'inventory-2',
     isScanned: scanned.boxMarks.includes(code),
   }));

@@ -6,6 +6,8 @@ export const entityTypeSchema = z.enum([
   'connection',
   'customer',
   'incident',
+  // Accompanies an `order` event when that order is, or was until then, labelled.
+  'labelled_order',
   'location',
   'notification',
   'order',

@@ -20,7 +20,7 @@ export const dispatchEndpoints = defineEndpoints({
     permission: 'warehouse.operate',
     query: readyOrderListQuerySchema,
     response: createPageSchema(dispatchOrderSchema),
-    entityTypes: ['order'],
+    entityTypes: ['labelled_order'],
   },
   getDispatchOrder: {
     method: 'GET',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createListParamSchema, listQuerySchema } from '@/domain/api/pagination';
 import { commandSchema, createRequiredTextSchema, idSchema, reasonSchema } from '@/domain/common/schemas';
-import { orderSchema } from '@/domain/orders/schemas';
+import { filledBoxesSchema, orderSchema } from '@/domain/orders/schemas';
 import { labelFormatSchema } from '@/domain/printing/schemas';
 
 const MAX_SCAN_COUNT = 500;
@@ -26,9 +26,14 @@ export const dispatchOrderSchema = orderSchema
     createdAt: true,
   })
   .extend({
-    lines: z.array(orderSchema.shape.lines.element.pick({ productId: true, qty: true, qtyReserved: true })),
+    lines: z.array(
+      orderSchema.shape.lines.element
+        .pick({ productId: true, qty: true, qtyReserved: true })
+        .extend({ name: z.string().default('') }),
+    ),
     /** In box order, without voided boxes. */
     boxMarks: z.array(z.string()),
+    boxes: filledBoxesSchema,
     trackingNo: z.string().nullable(),
     carrierName: z.string().nullable(),
     /** The driver of the route on which the order has an open stop. */

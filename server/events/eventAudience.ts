@@ -23,6 +23,7 @@ const readPermissions: Record<EntityType, Permission | null> = {
   // An order shows its customer and its returns.
   customer: 'orders.read',
   incident: null,
+  labelled_order: 'warehouse.operate',
   location: 'account.use',
   notification: null,
   order: 'orders.read',

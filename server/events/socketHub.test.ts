@@ -138,3 +138,23 @@ test('a lost database connection closes the sockets, and a reconnected one gets 
   const order = await createTestOrder(company);
   await waitUntil(() => getChangedIds(nextConnection, 'order').includes(order.id));
 });
+
+test('labelled_order is published only for a change that the ready-to-dispatch list shows', async () => {
+  const connection = await connectClient(warehouse);
+  async function takeLabelledIds() {
+    await waitForPublishedEvents(connection);
+    return getChangedIds({ eventBatches: connection.eventBatches.splice(0) }, 'labelled_order');
+  }
+  const { id } = await createTestOrder(company, { status: 'packed', fulfillmentMethod: 'carrier' });
+  expect(await takeLabelledIds()).toEqual([]);
+
+  const { version } = await warehouse.post(`/orders/${id}/label`, { trackingNo: 'PF44710093' });
+  expect(await takeLabelledIds()).toEqual([id]);
+  const order = await office.patch(`/orders/${id}`, { version, note: 'Fragile' });
+  expect(await takeLabelledIds()).toEqual([id]);
+  await warehouse.post('/dispatch/confirm', createDispatchBody(order));
+  expect(await takeLabelledIds()).toEqual([id]);
+
+  await office.post(`/orders/${id}/deliver`);
+  expect(await takeLabelledIds()).toEqual([]);
+});

@@ -51,7 +51,7 @@ export function cacheShippingChange(order: Order): void {
 export const dispatchCommands = {
   confirmDispatch: defineOutboxCommand({
     endpoint: dispatchApi.confirmDispatch,
-    entityTypes: ['order', 'product', 'route'],
+    entityTypes: ['order', 'labelled_order', 'product', 'route'],
     cacheReply(order) {
       const readyOrder = createReadyOrderFinder()(order.id);
       const dispatchedAt = order.shipment?.dispatchedAt;

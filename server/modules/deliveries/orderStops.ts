@@ -6,7 +6,7 @@ import { matchAny } from '@/server/db/conditions';
 import type { Transaction } from '@/server/db/transaction';
 import { createInputError } from '@/server/http/problems';
 import { resolveIncidents } from '@/server/modules/incidents/service';
-import { transitionOrder } from '@/server/modules/orders/lockedOrders';
+import { recordOrderChange, transitionOrder } from '@/server/modules/orders/lockedOrders';
 import { startDelivery } from '@/server/modules/orders/shipments';
 
 import type { LockedRoute, RoutedOrder } from './locks';
@@ -52,7 +52,7 @@ export async function detachStops(tx: Transaction, orders: readonly RoutedOrder[
     );
   for (const order of orders) {
     order.openStop = null;
-    tx.recordChange('order', order.id);
+    recordOrderChange(tx, order);
   }
   for (const route of new Set(openStops.map((stop) => stop.route))) await refreshRoute(tx, route);
 }
@@ -79,7 +79,7 @@ export async function appendStops(
 
   for (const order of orders) {
     order.openStop = stopsByOrderId.get(order.id) ?? null;
-    tx.recordChange('order', order.id);
+    recordOrderChange(tx, order);
   }
   await deriveDeliveryStatuses(tx, orders);
   await resolveIncidents(tx, 'failed_delivery', [...stopsByOrderId.keys()]);

@@ -10,6 +10,7 @@ import { selectPage } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
 import { customers } from '@/server/modules/customers/tables';
 import { isOpenStopRow } from '@/server/modules/deliveries/stopQueries';
+import { filledBoxesColumn } from '@/server/modules/orders/packingQueries';
 import { orders, shipments } from '@/server/modules/orders/tables';
 
 export const validShipmentCondition = and(eq(shipments.orderId, orders.id), isNull(shipments.voidedAt));
@@ -26,6 +27,7 @@ const dispatchOrderColumns = {
         'customerName',
         'lines',
         'boxMarks',
+        'boxes',
         'trackingNo',
         'carrierName',
         'driverName',
@@ -35,9 +37,12 @@ const dispatchOrderColumns = {
   ),
   customerName: customers.name,
   lines: sql<DispatchOrder['lines']>`(
-    select coalesce(json_agg(json_build_object('productId', product_id, 'qty', qty, 'qtyReserved', qty_reserved)), '[]')
+    select coalesce(json_agg(json_build_object(
+      'productId', product_id, 'name', coalesce((select name from products where id = product_id), ''),
+      'qty', qty, 'qtyReserved', qty_reserved) order by seq), '[]')
     from order_lines where order_id = orders.id)`,
   boxMarks: boxMarksColumn,
+  boxes: filledBoxesColumn,
   trackingNo: shipments.trackingNo,
   carrierName: sql<string | null>`(select name from carriers where id = shipments.carrier_id)`,
   dispatchedByName: sql<string | null>`(select name from users where id = shipments.dispatched_by)`,

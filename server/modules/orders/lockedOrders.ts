@@ -66,6 +66,12 @@ export function getStockLines({ lines, fulfillmentLocationId }: LockedOrder): St
   );
 }
 
+/** Call it before `order` takes `nextStatus`. */
+export function recordOrderChange(tx: Transaction, order: LockedOrder, nextStatus = order.status): void {
+  tx.recordChange('order', order.id);
+  if (order.status === 'labelled' || nextStatus === 'labelled') tx.recordChange('labelled_order', order.id);
+}
+
 async function writeOrder(
   tx: Transaction,
   order: LockedOrder,
@@ -78,8 +84,8 @@ async function writeOrder(
   };
   await tx.db.update(orders).set(values).where(eq(orders.id, order.id));
   trackOrderChange(tx, order);
+  recordOrderChange(tx, order, changes.status);
   Object.assign(order, values);
-  tx.recordChange('order', order.id);
 }
 
 async function writeOrderWithEvent(
@@ -158,7 +164,7 @@ export async function transitionOrders(
     );
   for (const order of lockedOrders) {
     trackOrderChange(tx, order);
+    recordOrderChange(tx, order, status);
     Object.assign(order, changes, { status, version: order.version + 1 });
-    tx.recordChange('order', order.id);
   }
 }

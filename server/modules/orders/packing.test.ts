@@ -138,3 +138,19 @@ test("an order's products are listed once each, with their barcodes", async () =
   ]);
   await expect(warehouse.get(`/orders/${randomUUID()}/products`)).rejects.toMatchObject({ status: 404 });
 });
+
+test('a ready order names the contents of each box', async () => {
+  const { id } = await advanceOrder(
+    company,
+    await packOrder(await createConfirmedOrder(), TWO_BOXES),
+    'labelled',
+  );
+  const { MUG, JUG } = products;
+  expect(getBoxContents(await warehouse.get(`/dispatch/orders/${id}`))).toMatchObject([
+    [
+      { name: MUG.name, qty: 2 },
+      { name: JUG.name, qty: 1 },
+    ],
+    [{ name: MUG.name, qty: 3 }],
+  ]);
+});
