@@ -7,14 +7,16 @@ import { formatImportedCount } from '@/components/imports/summaryText';
 import { spacing } from '@/constants';
 import { hasPermission } from '@/domain/auth/permissions';
 import { canApplyCommand } from '@/domain/incidents/rejectedCommands';
-import type { Incident } from '@/domain/incidents/schemas';
+import type { Incident, IncidentContent } from '@/domain/incidents/schemas';
 import { SHIPPED_STATUSES } from '@/domain/orders/transitions';
+import { useRecordPicks, useSplitShortOrder } from '@/hooks/picking/usePickLists';
 import { useImportOrders } from '@/hooks/useImports';
 import { useCloseIncident } from '@/hooks/useIncidents';
 import { useResponsive } from '@/hooks/useResponsive';
-import { useCurrentUser } from '@/hooks/useSession';
+import { useCurrentUser, usePermission } from '@/hooks/useSession';
 import { useApplyRejectedCommand } from '@/hooks/useSyncProblems';
 import { getProblemMessage } from '@/lib/messages';
+import { createPickEntry } from '@/lib/picking/pickScans';
 import { showToast } from '@/lib/toast';
 
 import { getResolutionLinks } from './incidentLinks';
@@ -64,6 +66,36 @@ function ApplyButton({ id }: { id: string }): ReactNode {
   );
 }
 
+function ShortPickButtons({
+  content,
+}: {
+  content: Extract<IncidentContent, { type: 'short_pick' }>;
+}): ReactNode {
+  const { pickListId: id, pickListNumber: number, orderId, orderNumber } = content;
+  const canPick = usePermission('warehouse.operate');
+  const recordPicks = useRecordPicks({ id, number });
+  const { submit, isPending } = useSplitShortOrder();
+
+  async function splitOrder(): Promise<void> {
+    if (await submit({ params: { id, orderId } }))
+      showToast({ title: `${orderNumber} split`, message: 'The missing units are on a new order.' });
+  }
+
+  async function pickAgain(): Promise<void> {
+    const entries = content.lines.map(({ productId }) => createPickEntry({ orderId, productId }, 0, false));
+    if (await recordPicks(entries)) showToast({ title: `${orderNumber} is to be picked again on ${number}` });
+  }
+
+  return (
+    <>
+      {content.canSplit && (
+        <ActionButton label="Ship what was found" isLoading={isPending} onPress={() => void splitOrder()} />
+      )}
+      {canPick && <ActionButton label="Pick again" onPress={() => void pickAgain()} />}
+    </>
+  );
+}
+
 export function IncidentActions({
   incident: { id, content },
   onClose,
@@ -83,6 +115,7 @@ export function IncidentActions({
         <QuickCloseButton id={id} label="Unpacked" note="Unpacked and put back" />
       )}
       {content.type === 'import_failed' && !isWriteBackFailure(content) && <FetchOrdersButton />}
+      {content.type === 'short_pick' && <ShortPickButtons content={content} />}
       {links.map(({ label, path }) => (
         <ActionButton key={label} label={label} onPress={() => router.push(path)} />
       ))}

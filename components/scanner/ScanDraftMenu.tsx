@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { ActionMenu, ConfirmDialog, type MenuAction } from '@/components/core';
-import { updateSettings, useSettingsStore } from '@/store/settings';
+
+import { useCameraMenuAction } from './useCameraMenuAction';
 
 interface ScanDraftMenuProps {
   actions?: readonly MenuAction[];
@@ -20,7 +21,7 @@ export function ScanDraftMenu({
   onConfirmingClearChange,
   onClear,
 }: ScanDraftMenuProps): ReactNode {
-  const isCameraHidden = useSettingsStore((settings) => settings.isCameraHidden);
+  const cameraAction = useCameraMenuAction();
 
   function clearDraft(): void {
     onClear();
@@ -32,12 +33,7 @@ export function ScanDraftMenu({
       <ActionMenu
         actions={[
           ...actions,
-          {
-            label: isCameraHidden ? 'Show camera' : 'Hide camera',
-            icon: isCameraHidden ? 'videocam' : 'videocam-off',
-            description: 'A handheld scanner works either way',
-            onPress: () => updateSettings({ isCameraHidden: !isCameraHidden }),
-          },
+          cameraAction,
           hasDraft && {
             label: 'Start again',
             icon: 'restart-alt',

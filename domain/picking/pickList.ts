@@ -45,11 +45,10 @@ function getListStatus(orders: readonly PickListOrder[]): PickListStatus {
 /** Computes every status and derived quantity of `list` from its stored fields. */
 export function derivePickList(list: StoredPickList): PickList {
   const itemsByOrderId = groupBy(getPickItems(list), (item) => item.orderId);
-  const activeOrderIds = new Set<string>();
+  const activeOrderIds = getActiveOrderIds(list);
   const packedOrderIds = new Set<string>();
   const orders = list.orders.map((order) => {
     const items = itemsByOrderId[order.orderId] ?? [];
-    if (!order.releaseReason) activeOrderIds.add(order.orderId);
     if (isPackedFromTote(order, items)) packedOrderIds.add(order.orderId);
     return { ...order, status: getOrderStatus(order, items) };
   });
@@ -77,6 +76,21 @@ export function derivePickList(list: StoredPickList): PickList {
     status: list.status === 'cancelled' ? list.status : getListStatus(orders),
     isOpen: activeOrderIds.size > 0 || getPickItems({ lines }).some((item) => item.qtyToPutBack > 0),
   };
+}
+
+export function getActiveOrderIds({ orders }: Pick<StoredPickList, 'orders'>): Set<string> {
+  return new Set(orders.filter((order) => !order.releaseReason).map((order) => order.orderId));
+}
+
+/** Returns the items with missing units, of the orders that are still on `list`. */
+export function getShortItems(list: PickList): PickItem[] {
+  const activeOrderIds = getActiveOrderIds(list);
+  return getPickItems(list).filter((item) => item.shortAt && activeOrderIds.has(item.orderId));
+}
+
+/** False when all the order's units are missing, since a split would leave it empty. */
+export function canSplitShortOrder(list: PickList, orderId: string): boolean {
+  return getPickItems(list).some((item) => item.orderId === orderId && item.qty > getMissingQty(item));
 }
 
 /** Returns the orders that are ready to pack, in tote order. */

@@ -4,13 +4,14 @@ import { useMemo } from 'react';
 import { pickingApi } from '@/apis/picking';
 import type { PickableOrders, Picker, PickList } from '@/domain/picking/schemas';
 import type { ScanMatch } from '@/domain/scans/schemas';
-import { applyQueuedPicks, cachePickList } from '@/store/commands/picking';
+import { applyQueuedPicks, cachePickList, pickingCommands } from '@/store/commands/picking';
 import { useOutboxStore } from '@/store/outboxState';
 import { apiCache } from '@/store/queryCache';
 
 import { useApiMutation, type ApiMutation } from '../useApiMutation';
 import { useAllItemsQuery, useApiQuery } from '../useApiQuery';
 import { useDefaultLocation } from '../useDefaultLocation';
+import { useOutboxCommand, usePendingCommands } from '../useOutbox';
 import { usePermission } from '../useSession';
 
 type QueryState<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused' | 'refetch'>;
@@ -40,32 +41,38 @@ export function useOpenPickLists(locationId: string | undefined): QueryState<Pic
   return { data: lists, error, isPaused, refetch };
 }
 
-function findCachedPickList(id: string): PickList | undefined {
-  return (
-    apiCache.getReply(pickingApi.getPickList, { params: { id } }) ??
-    apiCache.getListItems(pickingApi.listPickLists).find((list) => list.id === id)
-  );
-}
-
-/** The value of `usePickList` at this instant, for a scan handler, which can run twice between renders. */
-export function getCurrentPickList(id: string): PickList | undefined {
-  const list = findCachedPickList(id);
-  return list && applyQueuedPicks(list, useOutboxStore.getState().queuedItems);
-}
-
 /** A list with its queued picks applied. It also opens offline for the first time. Null disables the query. */
 export function usePickList(id: string | null): QueryState<PickList> {
-  const { data, error, isPaused, refetch } = useApiQuery(
+  const { data, dataUpdatedAt, error, isPaused, refetch } = useApiQuery(
     pickingApi.getPickList,
     id ? { params: { id } } : null,
   );
-  const cachedList = data ?? (id ? findCachedPickList(id) : undefined);
+  const workingSet = usePickingWorkingSet();
+  const newerLists = workingSet.dataUpdatedAt > dataUpdatedAt ? workingSet.data : undefined;
+  const cachedList =
+    newerLists?.find((list) => list.id === id) ??
+    data ??
+    apiCache.getListItems(pickingApi.listPickLists).find((list) => list.id === id);
   const queuedItems = useOutboxStore((state) => state.queuedItems);
   const list = useMemo(
     () => cachedList && applyQueuedPicks(cachedList, queuedItems),
     [cachedList, queuedItems],
   );
   return { data: list, error, isPaused, refetch };
+}
+
+export function useHasQueuedPicks(id: string): boolean {
+  return usePendingCommands(pickingCommands.recordPicks).some(({ request }) => request.params.id === id);
+}
+
+/** The returned function resolves to false when nothing was stored; the user has then been told why. */
+export function useRecordPicks({
+  id,
+  number,
+}: Pick<PickList, 'id' | 'number'>): (entries: PickEntry[]) => Promise<boolean> {
+  const enqueuePicks = useOutboxCommand(pickingCommands.recordPicks);
+  const options = { title: `Pick on ${number}`, link: `/pick-list/${id}`, isRepeatable: true };
+  return async (entries) => (await enqueuePicks({ params: { id }, body: { entries } }, options)) !== null;
 }
 
 /** The list that an order is on, null if it is on none, or undefined while unknown. */
@@ -84,8 +91,8 @@ export function findCachedPickLists(code: string): ScanMatch[] {
     : [];
 }
 
-export function usePickableOrders(locationId: string): UseQueryResult<PickableOrders> {
-  return useApiQuery(pickingApi.listPickableOrders, { query: { locationId } });
+export function usePickableOrders(locationId: string | null): UseQueryResult<PickableOrders> {
+  return useApiQuery(pickingApi.listPickableOrders, locationId ? { query: { locationId } } : null);
 }
 
 export function usePickers(): UseQueryResult<{ items: Picker[] }> {

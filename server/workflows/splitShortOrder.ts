@@ -1,4 +1,4 @@
-import { getMissingQty, getPickItems } from '@/domain/picking/pickList';
+import { getShortItems } from '@/domain/picking/pickList';
 import type { PickList } from '@/domain/picking/schemas';
 import type { Transaction } from '@/server/db/transaction';
 import { ProblemError } from '@/server/http/problems';
@@ -15,13 +15,12 @@ export async function splitShortOrder(
 ): Promise<PickList> {
   const order = await lockOrder(tx, orderId);
   const list = await getPickList(tx.db, pickListId);
-  const isOnList = list.orders.some((entry) => entry.orderId === orderId && !entry.releaseReason);
   const keptQuantities = new Map<string | null, number>(
-    getPickItems(list)
-      .filter((item) => item.orderId === orderId && getMissingQty(item) > 0)
+    getShortItems(list)
+      .filter((item) => item.orderId === orderId)
       .map((item) => [item.productId, item.qtyPicked]),
   );
-  if (!isOnList || keptQuantities.size === 0) {
+  if (keptQuantities.size === 0) {
     const detail = `order ${order.number} has no missing units on pick list ${list.number}`;
     throw new ProblemError({ code: 'pick_not_short', detail });
   }

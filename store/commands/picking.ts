@@ -8,9 +8,12 @@ import { apiCache } from '../queryCache';
 
 export function cachePickList(list: PickList): void {
   apiCache.setReply(pickingApi.getPickList, { params: { id: list.id } }, list);
-  apiCache.updateListItems(pickingApi.listPickLists, (items) =>
-    items.map((item) => (item.id === list.id ? list : item)),
-  );
+  apiCache.updateListItems(pickingApi.listPickLists, (items, { query }) => {
+    if (items.some((item) => item.id === list.id))
+      return items.map((item) => (item.id === list.id ? list : item));
+    const isMatch = query.isOpen && list.isOpen && (query.locationId ?? list.locationId) === list.locationId;
+    return isMatch ? [list, ...items] : items;
+  });
 }
 
 /** Returns `list` as it will be once the server has the picks among `queuedItems`. */

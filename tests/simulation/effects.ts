@@ -30,6 +30,7 @@ export async function readEffects(pool: Pool): Promise<Map<string, Effect>> {
         on_hand_delta), occurred_at from stock_movements
       union all select concat('count:', created_by, ':', qty_counted), occurred_at
         from stock_documents join stock_document_lines on document_id = id where type = 'count'
+      union all select concat('pick:', order_id, ':', actor_id, ':', qty_delta), occurred_at from pick_events
       union all select concat('startRoute:', id), null from routes where started_at is not null
       union all select concat('signStop:', stop_id, ':', recipient_name), null from signatures
       union all select case coalesce(new_row->>'status', table_name)
@@ -46,4 +47,12 @@ export async function readEffects(pool: Pool): Promise<Map<string, Effect>> {
 export async function readStockLevels(pool: Pool): Promise<Map<string, number>> {
   const { rows } = await pool.query('select product_id, location_id, on_hand from stock_levels');
   return new Map(rows.map((row) => [`${row.product_id}:${row.location_id}`, row.on_hand]));
+}
+
+/** Returns the units in each order's tote, by order id. */
+export async function readPickedQuantities(pool: Pool): Promise<Map<string, number>> {
+  const { rows } = await pool.query(
+    'select order_id, sum(qty_picked)::int as qty from pick_items group by order_id',
+  );
+  return new Map(rows.map((row) => [row.order_id, row.qty]));
 }

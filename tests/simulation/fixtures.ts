@@ -6,6 +6,7 @@ import type { Random } from '@/server/solver/search/random';
 
 import { createTestCompany, TEST_PASSWORD, TEST_WAREHOUSE } from '../helpers/company';
 import { createTestRoute } from '../helpers/deliveries';
+import { createTestPickList } from '../helpers/picking';
 import { createTestPurchaseOrder } from '../helpers/purchasing';
 import { createTestCustomer, createTestOrder, createTestProduct, waitUntil } from '../helpers/records';
 import { createTestReturn } from '../helpers/returns';
@@ -17,6 +18,7 @@ const DRIVER_COUNT = 6;
 const PRODUCT_COUNT = 12;
 const STOPS_PER_ROUTE = 4;
 const RETURNS_PER_ORDER = 3;
+const ORDERS_PER_PICK_LIST = 2;
 const LABEL_TIMEOUT_MS = 600_000;
 
 /** On an overloaded machine, the server can close an idle connection just as a request reuses it. */
@@ -95,6 +97,10 @@ export async function createRoundRecords(
     driverIds: uniq<string>([driverId, formerDriverId]),
     returns: await Promise.all(
       range(RETURNS_PER_ORDER).map(() => createTestReturn(company, returnedOrder, [1])),
+    ),
+    pickList: await createTestPickList(
+      company,
+      await Promise.all(range(ORDERS_PER_PICK_LIST).map(() => createOrder(8, { status: 'confirmed' }))),
     ),
     purchaseOrder: await createTestPurchaseOrder(company, {
       lines: [{ productId: drawProductId(), qtyOrdered: 16 }],

@@ -22,6 +22,7 @@ interface EndState {
   effects: Map<string, Effect>;
   initialStock: Map<string, number>;
   finalStock: Map<string, number>;
+  pickedQuantities: Map<string, number>;
 }
 
 /** The last count plus the later movements. Commands in that count's millisecond may fall on either side. */
@@ -61,6 +62,19 @@ function checkStock({ initialStock, finalStock, effects }: EndState, savedComman
     return expectedValues.includes(onHand)
       ? []
       : `stock level ${levelKey}: onHand ${onHand}, expected ${expectedValues.join(' or ')}`;
+  });
+}
+
+function checkTotes({ pickedQuantities }: EndState, savedCommands: AcceptedCommand[]) {
+  const changesByOrderId = groupBy(
+    savedCommands.flatMap((command) => command.toteChange ?? []),
+    (change) => change.orderId,
+  );
+  return [...pickedQuantities].flatMap(([orderId, qtyPicked]) => {
+    const expectedQty = sumBy(changesByOrderId[orderId] ?? [], (change) => change.qtyDelta);
+    return qtyPicked === expectedQty
+      ? []
+      : `order ${orderId}: qtyPicked ${qtyPicked}, expected ${expectedQty}`;
   });
 }
 
@@ -113,6 +127,6 @@ export function checkEndState(state: EndState) {
     lostCount,
     duplicateCount,
     savedCommands,
-    failures: [...failures, ...checkStock(state, savedCommands)],
+    failures: [...failures, ...checkStock(state, savedCommands), ...checkTotes(state, savedCommands)],
   };
 }

@@ -9,7 +9,7 @@ import { Random } from '@/server/solver/search/random';
 import type { SimulationBuild } from './build';
 import { createCluster } from './cluster';
 import { startDevice } from './device';
-import { installWriteLog, readEffects, readStockLevels } from './effects';
+import { installWriteLog, readEffects, readPickedQuantities, readStockLevels } from './effects';
 import { createFaultInjector } from './faults';
 import { createRoundRecords, createWorld, type World } from './fixtures';
 import { checkEndState } from './model';
@@ -33,7 +33,12 @@ async function planRounds(world: World, random: Random, commandCount: number) {
 async function readEndState(pool: Pool, devices: Device[]) {
   const effects = await readEffects(pool);
   const remainingItems = (await Promise.all(devices.map((device) => device.listRemainingItems()))).flat();
-  const endState = { effects, remainingItems, finalStock: await readStockLevels(pool) };
+  const endState = {
+    effects,
+    remainingItems,
+    finalStock: await readStockLevels(pool),
+    pickedQuantities: await readPickedQuantities(pool),
+  };
   return isEqual(effects, await readEffects(pool)) ? endState : readEndState(pool, devices);
 }
 

@@ -24,6 +24,7 @@ export interface PlannedCommand {
   isEffectShared?: boolean;
   /** Another device or the office may legitimately make the server refuse the command. */
   canConflict?: boolean;
+  toteChange?: { orderId: string; qtyDelta: number };
   stockChange?: { productId: string; locationId: string } & ({ delta: number } | { qtyCounted: number });
 }
 
@@ -100,6 +101,26 @@ export function createRoundPlanner(
     });
   }
 
+  /** Two pickers fill one tote beyond its order. */
+  function planPicks({ id, lines }): PlannedCommand[] {
+    const userIds = [drawWarehouseUserId(), drawWarehouseUserId()];
+    return lines
+      .flatMap((line) => line.items)
+      .flatMap(({ orderId, productId }) =>
+        range(1, 5).map((qtyDelta) => {
+          const userId = random.drawItem(userIds);
+          const isShort = random.drawBoolean(0.2);
+          return {
+            userId,
+            action: 'recordPicks',
+            payload: { params: { id }, body: { entries: [{ orderId, productId, qtyDelta, isShort }] } },
+            effectKey: `pick:${orderId}:${userId}:${qtyDelta}`,
+            toteChange: { orderId, qtyDelta },
+          };
+        }),
+      );
+  }
+
   function planStockDocument(): PlannedCommand {
     // The quantity is unique, so that it identifies the document.
     const qty = ++documentCount;
@@ -172,13 +193,29 @@ export function createRoundPlanner(
     ].slice(0, 2 + random.drawIndex(2));
   }
 
-  return function planRound({ orders, route, driverIds, returns, purchaseOrder, transfer }: RoundRecords) {
+  return function planRound({
+    orders,
+    route,
+    driverIds,
+    returns,
+    pickList,
+    purchaseOrder,
+    transfer,
+  }: RoundRecords) {
     const officeWrites: OfficeWrite[] = [
       {
         method: 'POST',
         path: `/orders/${random.drawItem(orders).id}/cancel`,
         body: { reason: 'Customer request' },
       },
+      {
+        method: 'POST',
+        path: `/pick-lists/${pickList.id}/assign`,
+        body: { assigneeId: drawWarehouseUserId() },
+      },
+      { method: 'POST', path: `/pick-lists/${pickList.id}/cancel` },
+      { method: 'POST', path: `/orders/${pickList.orders[0].orderId}/cancel`, body: { reason: 'Duplicate' } },
+      { method: 'POST', path: `/orders/${pickList.orders[1].orderId}/pack`, body: { boxCount: 1 } },
       { method: 'POST', path: `/purchase-orders/${purchaseOrder.id}/close` },
       { method: 'POST', path: `/returns/${random.drawItem(returns).id}/cancel` },
       { method: 'POST', path: `/stops/${random.drawItem(route.stops).id}/remove` },
@@ -189,6 +226,7 @@ export function createRoundPlanner(
     const tasks = [
       ...orders.flatMap(planDispatches),
       ...returns.flatMap(planReturnCheckIns),
+      ...planPicks(pickList),
       ...planReceipts(purchaseOrder),
       ...planTransferReceipts(transfer),
       ...driverIds.map((driverId) => planRoute(route, driverId)),

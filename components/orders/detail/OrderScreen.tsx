@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { ActionMenu, LastUpdated, QueryView, StatusChip } from '@/components/core';
 import { OrderDeliverySection } from '@/components/deliveries';
 import { OrderReviewSection } from '@/components/imports';
+import { OrderPickingSection } from '@/components/picking/OrderPickingSection';
 import { OrderReturnsSection } from '@/components/returns/OrderReturnsSection';
 import { ScreenLayout } from '@/components/shell';
 import { statuses } from '@/constants';
@@ -60,6 +61,7 @@ function LoadedOrderScreen({ order, query, isPane }: LoadedOrderProps): ReactNod
             <OrderProgress order={order} />
             {isPacked && labelSection}
             {isShipped && <OrderDeliverySection order={order} />}
+            {order.status === 'confirmed' && <OrderPickingSection order={order} />}
             <LinesSection order={order} />
             <PartsSection parts={order.parts} isPane={isPane} />
             <CustomerSection order={order} />

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { importEndpoints } from '@/domain/imports/endpoints';
 import { summarizeRuns, type OrderResult } from '@/domain/imports/summary';
 import { orderEndpoints } from '@/domain/orders/endpoints';
+import { pickingEndpoints } from '@/domain/picking/endpoints';
 import { returnEndpoints } from '@/domain/returns/endpoints';
 import { validateNewReturn } from '@/domain/returns/rules';
 import { customerReturnSchema, type CustomerReturn } from '@/domain/returns/schemas';
@@ -35,6 +36,7 @@ export const orderRoutes = [
     );
     return summarizeRuns([{ results, error: null }]);
   }),
+  defineMemoryRoute(pickingEndpoints.listPickLists, () => createPage([])),
   defineMemoryRoute(returnEndpoints.listReturns, ({ data }) => createPage(data.returns)),
   defineMemoryRoute(returnEndpoints.listOrderReturns, ({ data }, { params }) => ({
     items: listOrderReturns(data, params.id),

@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { groupBy, isEqual, keyBy, uniqBy } from 'es-toolkit';
 
 import { formatPickKey } from '@/domain/picking/changes';
-import { getMissingQty, getPickItems } from '@/domain/picking/pickList';
+import { canSplitShortOrder, getPickItems, getShortItems } from '@/domain/picking/pickList';
 import type { PickItem, PickList } from '@/domain/picking/schemas';
 import { matchAny } from '@/server/db/conditions';
 import type { Transaction } from '@/server/db/transaction';
@@ -12,26 +12,17 @@ import { stockLevels } from '@/server/modules/inventory/tables';
 
 type ShortItem = PickItem & { productName: string; binCode: string | null; canSplit: boolean };
 
-/** Returns the short items of the orders that are still on `list`. */
-function getShortItems({ orders, lines }: PickList): ShortItem[] {
-  const activeOrderIds = new Set(
-    orders.filter((order) => !order.releaseReason).map((order) => order.orderId),
+function groupShortItems(list: PickList): Partial<Record<string, ShortItem[]>> {
+  const itemsByProductId = groupBy(getShortItems(list), (item) => item.productId);
+  const items = list.lines.flatMap(({ product, binCode }) =>
+    (itemsByProductId[product.id] ?? []).map((item) => ({
+      ...item,
+      productName: product.name,
+      binCode,
+      canSplit: canSplitShortOrder(list, item.orderId),
+    })),
   );
-  const splittableOrderIds = new Set(
-    getPickItems({ lines })
-      .filter((item) => item.qty > getMissingQty(item))
-      .map((item) => item.orderId),
-  );
-  return lines.flatMap(({ items, product, binCode }) =>
-    items
-      .filter((item) => item.shortAt && activeOrderIds.has(item.orderId))
-      .map((item) => ({
-        ...item,
-        productName: product.name,
-        binCode,
-        canSplit: splittableOrderIds.has(item.orderId),
-      })),
-  );
+  return groupBy(items, (item) => item.orderId);
 }
 
 /** The ledger still holds the units of `items`, unless their products were counted after the short pick. */
@@ -63,8 +54,8 @@ export async function updateShortPickIncidents(
   before: PickList,
   after: PickList,
 ): Promise<void> {
-  const previousItems = groupBy(getShortItems(before), (item) => item.orderId);
-  const currentItems = groupBy(getShortItems(after), (item) => item.orderId);
+  const previousItems = groupShortItems(before);
+  const currentItems = groupShortItems(after);
   const itemsByKey = keyBy(getPickItems(after), formatPickKey);
   const resolvedOrderIds: string[] = [];
   const abandonedItems: ShortItem[] = [];

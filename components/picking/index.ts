@@ -1,0 +1,2 @@
+export { PickListScreen } from './list/PickListScreen';
+export { PickingQueue } from './queue/PickingQueue';

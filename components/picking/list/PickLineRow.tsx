@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+
+import { Icon, ListRow, Row, StatusChip } from '@/components/core';
+import { ProductImage } from '@/components/inventory/ProductImage';
+import type { PickLine } from '@/domain/picking/schemas';
+import { formatNumber } from '@/lib/format';
+import { getQtyToPick } from '@/lib/picking/pickScans';
+
+import { formatBin, toteStatuses } from '../pickingAppearance';
+
+interface PickLineRowProps {
+  line: PickLine;
+  isCurrent: boolean;
+  onPress?: () => void;
+}
+
+export function PickLineRow({ line, isCurrent, onPress }: PickLineRowProps): ReactNode {
+  const { product, qty, qtyPicked } = line;
+  const missingQty = qty - qtyPicked - getQtyToPick(line);
+  return (
+    <ListRow
+      isCard
+      isSelected={isCurrent}
+      leading={<ProductImage imageUrl={product.imageUrl} />}
+      title={formatBin(line.binCode)}
+      subtitle={product.name}
+      value={`${formatNumber(qtyPicked)} of ${formatNumber(qty)}`}
+      trailing={qtyPicked === qty ? <Icon name="check-circle" color="success" /> : null}
+      onPress={onPress}
+    >
+      {missingQty > 0 && (
+        <Row>
+          <StatusChip {...toteStatuses.short} label={`${formatNumber(missingQty)} short`} />
+        </Row>
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,137 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+
+import { QueryFallback, SegmentedControl, VirtualList } from '@/components/core';
+import { ScannerViewfinder } from '@/components/scanner';
+import { ScreenLayout } from '@/components/shell';
+import { getActiveOrderIds } from '@/domain/picking/pickList';
+import type { PickLine, PickList, PickListOrder } from '@/domain/picking/schemas';
+import { usePickFlow } from '@/hooks/picking/usePickFlow';
+import { usePickList } from '@/hooks/picking/usePickLists';
+import { formatCount } from '@/lib/format';
+import { getQtyToPick } from '@/lib/picking/pickScans';
+import { useSettingsStore } from '@/store/settings';
+
+import { PICKING_HREF } from '../pickingAppearance';
+import { PickProgress } from '../PickProgress';
+import { CurrentPickCard } from './CurrentPickCard';
+import { PickActionBar } from './PickActionBar';
+import { PickLineRow } from './PickLineRow';
+import { PickListMenu } from './PickListMenu';
+import { PickOutcomeCard } from './PickOutcomeCard';
+import { PutBackSection } from './PutBackSection';
+import { ToteQuantitySheet } from './ToteQuantitySheet';
+import { ToteRow } from './ToteRow';
+
+type ListEntry = PickLine | PickListOrder;
+
+function getEntryKey(entry: ListEntry): string {
+  return 'orderId' in entry ? entry.orderId : entry.productId;
+}
+
+function LoadedPickListScreen({ list, isPane }: { list: PickList; isPane?: boolean }): ReactNode {
+  const flow = usePickFlow(list);
+  const isCameraHidden = useSettingsStore((settings) => settings.isCameraHidden);
+  const [chosenView, setChosenView] = useState<'lines' | 'totes' | null>(null);
+  const [editedLine, setEditedLine] = useState<PickLine | null>(null);
+  const listRef = useRef<FlashListRef<ListEntry>>(null);
+  const [currentLine, nextLine] = flow.remainingLines;
+  const activeOrderIds = getActiveOrderIds(list);
+  const view = chosenView ?? (currentLine ? 'lines' : 'totes');
+
+  function scrollToTop(): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function editLine(line: PickLine): void {
+    setEditedLine({ ...line, items: line.items.filter((item) => activeOrderIds.has(item.orderId)) });
+  }
+
+  function openLine(line: PickLine): void {
+    if (getQtyToPick(line) === 0) return editLine(line);
+    flow.selectLine(line.productId);
+    scrollToTop();
+  }
+
+  function renderEntry(entry: ListEntry): ReactElement {
+    if ('orderId' in entry) return <ToteRow list={list} order={entry} flow={flow} />;
+    const isEditable = flow.isAssignee && entry.items.some((item) => activeOrderIds.has(item.orderId));
+    return (
+      <PickLineRow
+        line={entry}
+        isCurrent={entry === currentLine}
+        onPress={isEditable ? () => openLine(entry) : undefined}
+      />
+    );
+  }
+
+  const header = (
+    <>
+      {currentLine ? (
+        <CurrentPickCard
+          line={currentLine}
+          onSkip={nextLine && (() => flow.selectLine(nextLine.productId))}
+        />
+      ) : (
+        <PickOutcomeCard list={list} />
+      )}
+      {!currentLine && <PutBackSection list={list} flow={flow} />}
+      {activeOrderIds.size > 0 && (
+        <ScannerViewfinder
+          size={isCameraHidden ? 'hidden' : 'compact'}
+          hint={
+            flow.notice.message ?? (currentLine ? 'Scan each item as you pick it' : 'Nothing left to scan')
+          }
+          resetKey={flow.notice.sequenceNo}
+          isPaused={editedLine !== null}
+          onScan={(scan) => {
+            scrollToTop();
+            return flow.handleScan(scan);
+          }}
+        />
+      )}
+      {currentLine && <PutBackSection list={list} flow={flow} />}
+      <SegmentedControl
+        label="Show"
+        options={[
+          { value: 'lines', label: 'Items' },
+          { value: 'totes', label: 'Totes' },
+        ]}
+        value={view}
+        onChange={setChosenView}
+      />
+    </>
+  );
+
+  return (
+    <ScreenLayout
+      title={list.number}
+      subtitle={`${formatCount(list.orders.length, 'order')} · ${list.assigneeName}`}
+      backHref={PICKING_HREF}
+      isPane={isPane}
+      isScrollable={false}
+      actions={<PickListMenu list={list} />}
+      toolbar={<PickProgress list={list} />}
+      footer={<PickActionBar list={list} flow={flow} onEnterQuantities={editLine} />}
+    >
+      <VirtualList<ListEntry>
+        listRef={listRef}
+        items={view === 'lines' ? list.lines.filter((line) => line.qty > 0) : list.orders}
+        getItemKey={getEntryKey}
+        renderItem={renderEntry}
+        header={header}
+      />
+      {editedLine && <ToteQuantitySheet line={editedLine} flow={flow} onClose={() => setEditedLine(null)} />}
+    </ScreenLayout>
+  );
+}
+
+export function PickListScreen({ id, isPane }: { id: string; isPane?: boolean }): ReactNode {
+  const query = usePickList(id);
+  if (query.data) return <LoadedPickListScreen key={id} list={query.data} isPane={isPane} />;
+  return (
+    <ScreenLayout title="Pick list" backHref={PICKING_HREF} isPane={isPane}>
+      <QueryFallback query={query} />
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,145 @@
+import { sortBy, xor } from 'es-toolkit';
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { ActionBar, Button, EmptyState, QueryFallback, Section, Text, VirtualList } from '@/components/core';
+import type { PickList } from '@/domain/picking/schemas';
+import { useOpenPickLists, usePickableOrders } from '@/hooks/picking/usePickLists';
+import { useStartPicking } from '@/hooks/picking/useStartPicking';
+import { useBusinessClock } from '@/hooks/useBusinessClock';
+import { useDefaultLocation } from '@/hooks/useDefaultLocation';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useLocation, useLocations } from '@/hooks/useLocations';
+import { useOpenTab } from '@/hooks/useOpenTab';
+import { useCurrentUser } from '@/hooks/useSession';
+import { filterBySearch } from '@/lib/filterBySearch';
+import { formatCount } from '@/lib/format';
+
+import { PickableOrderRow } from './PickableOrderRow';
+import { PickListCard } from './PickListCard';
+
+const BATCH_ORDER_COUNT = 10;
+
+interface PickingQueueProps {
+  search: string;
+  /** Undefined shows the lists of every location, and the waiting orders of the user's own. */
+  locationId: string | undefined;
+  selectedId: string | undefined;
+  onSelect: (id: string) => void;
+  onClearSearch: () => void;
+}
+
+function getOrderSearchFields(order: { orderNumber: string; customerName: string }): string[] {
+  return [order.orderNumber, order.customerName];
+}
+
+function getListSearchFields(list: PickList): string[] {
+  return [list.number, list.assigneeName, ...list.orders.flatMap(getOrderSearchFields)];
+}
+
+/** The open pick lists, above the confirmed orders from which a new one is made. */
+export function PickingQueue({
+  search,
+  locationId,
+  selectedId,
+  onSelect,
+  onClearSearch,
+}: PickingQueueProps): ReactNode {
+  const user = useCurrentUser();
+  const isOnline = useIsOnline();
+  const openTab = useOpenTab();
+  const { today } = useBusinessClock();
+  const { defaultLocationId } = useDefaultLocation();
+  const firstLocationId = useLocations().data?.[0]?.id;
+  const orderLocationId = locationId ?? defaultLocationId ?? firstLocationId ?? null;
+  const orderLocation = useLocation(orderLocationId);
+  const listQuery = useOpenPickLists(locationId);
+  const orderQuery = usePickableOrders(orderLocationId);
+  const [checkedIds, setCheckedIds] = useState<string[]>([]);
+  const { startPicking, isStarting } = useStartPicking((id) => {
+    setCheckedIds([]);
+    onSelect(id);
+  });
+
+  const lists = sortBy(filterBySearch(listQuery.data ?? [], search, getListSearchFields), [
+    (list) => Number(list.assigneeId !== user.id),
+  ]);
+  const waitingOrders = orderQuery.data?.items ?? [];
+  const orders = filterBySearch(waitingOrders, search, getOrderSearchFields);
+  const checkedOrders = waitingOrders.filter((order) => checkedIds.includes(order.orderId));
+  const hasSelection = checkedOrders.length > 0;
+  const nextOrders = orders.filter((order) => !order.isStockMissing).slice(0, BATCH_ORDER_COUNT);
+  const batchOrderIds = (hasSelection ? checkedOrders : nextOrders).map((order) => order.orderId);
+
+  function renderEmptyState(): ReactElement | undefined {
+    if (!orderQuery.data && orderLocationId)
+      return lists.length > 0 && !isOnline ? undefined : <QueryFallback query={orderQuery} />;
+    if (lists.length > 0) return undefined;
+    return search ? (
+      <EmptyState
+        icon="search-off"
+        title="No matching orders"
+        message="Only open pick lists and the next orders to pick are listed here."
+        action={{ label: 'Clear search', variant: 'secondary', onPress: onClearSearch }}
+      />
+    ) : (
+      <EmptyState
+        icon="checklist"
+        title="Nothing to pick"
+        message="Orders appear here once they are confirmed and in stock."
+        action={{ label: 'See orders', variant: 'secondary', onPress: () => openTab('/orders') }}
+      />
+    );
+  }
+
+  const header = (
+    <>
+      {lists.length > 0 && (
+        <Section title="Open pick lists" variant="plain">
+          {lists.map((list) => (
+            <PickListCard key={list.id} list={list} isSelected={list.id === selectedId} onSelect={onSelect} />
+          ))}
+        </Section>
+      )}
+      {orders.length > 0 && (
+        <Text role="heading" aria-level={2} variant="labelSmall" color="muted" isTabular>
+          {`${orders.length}${orderQuery.data?.hasMore && !search ? '+' : ''} to pick · ${locationId ? 'oldest due first' : (orderLocation?.name ?? '')}`}
+        </Text>
+      )}
+    </>
+  );
+  return (
+    <>
+      <VirtualList
+        items={orders}
+        getItemKey={(order) => order.orderId}
+        renderItem={(order) => (
+          <PickableOrderRow
+            order={order}
+            today={today}
+            isChecked={checkedIds.includes(order.orderId)}
+            onToggle={(orderId) => setCheckedIds((ids) => xor(ids, [orderId]))}
+          />
+        )}
+        header={header}
+        empty={renderEmptyState()}
+        onRefresh={() => Promise.all([listQuery.refetch(), orderQuery.refetch()])}
+      />
+      {orderLocationId !== null && batchOrderIds.length > 0 && (
+        <ActionBar hint={isOnline ? null : 'Starting a list needs a connection.'}>
+          {hasSelection && <Button variant="secondary" label="Clear" onPress={() => setCheckedIds([])} />}
+          <Button
+            icon="checklist"
+            label={
+              hasSelection
+                ? `Pick ${formatCount(batchOrderIds.length, 'order')}`
+                : `Pick next ${batchOrderIds.length > 1 ? batchOrderIds.length : 'order'}`
+            }
+            isDisabled={!isOnline}
+            isLoading={isStarting}
+            onPress={() => void startPicking(orderLocationId, batchOrderIds)}
+          />
+        </ActionBar>
+      )}
+    </>
+  );
+}

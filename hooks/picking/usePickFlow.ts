@@ -1,0 +1,110 @@
+import { keyBy } from 'es-toolkit';
+import { useState } from 'react';
+
+import { parseBinBarcode } from '@/domain/barcodes/binBarcodes';
+import { normalizeCode } from '@/domain/barcodes/normalize';
+import { createProductMatcher } from '@/domain/barcodes/productMatcher';
+import type { Scan } from '@/domain/barcodes/scan';
+import { formatPickKey } from '@/domain/picking/changes';
+import { getPickItems } from '@/domain/picking/pickList';
+import type { PickEntry, PickLine, PickList } from '@/domain/picking/schemas';
+import { createPickEntry, getRemainingLines, resolvePickScan } from '@/lib/picking/pickScans';
+import type { ScanResult } from '@/lib/scanner/types';
+
+import { useCurrentUser } from '../useSession';
+import { useRecordPicks } from './usePickLists';
+
+interface UndoStep {
+  entries: PickEntry[];
+  description: string;
+}
+
+export interface PickFlow {
+  isAssignee: boolean;
+  /** The first is the current one. */
+  remainingLines: PickLine[];
+  /** Reports the last action other than a scan. `sequenceNo` changes with each. */
+  notice: { message: string | null; sequenceNo: number };
+  handleScan: (scan: Scan) => Promise<ScanResult>;
+  /** Resolves to false when nothing was stored. */
+  recordEntries: (entries: PickEntry[], description: string) => Promise<boolean>;
+  selectLine: (productId: string) => void;
+  /** Null when there is nothing to undo. */
+  undoLastStep: (() => Promise<void>) | null;
+}
+
+export function usePickFlow(list: PickList): PickFlow {
+  const isAssignee = useCurrentUser().id === list.assigneeId;
+  const recordPicks = useRecordPicks(list);
+  const [currentProductId, setCurrentProductId] = useState<string | null>(null);
+  const [undoSteps, setUndoSteps] = useState<UndoStep[]>([]);
+  const [notice, setNotice] = useState<PickFlow['notice']>({ message: null, sequenceNo: 0 });
+  const remainingLines = getRemainingLines(list, currentProductId);
+
+  function showNotice(message: string | null): void {
+    setNotice(({ sequenceNo }) => ({ message, sequenceNo: sequenceNo + 1 }));
+  }
+
+  async function recordUndoableStep(entries: PickEntry[], description: string): Promise<boolean> {
+    const itemsByKey = keyBy(getPickItems(list), formatPickKey);
+    const inverseEntries = entries.map((entry) =>
+      createPickEntry(entry, 0 - entry.qtyDelta, Boolean(itemsByKey[formatPickKey(entry)]?.shortAt)),
+    );
+    if (!(await recordPicks(entries))) return false;
+    setUndoSteps((steps) => [...steps, { entries: inverseEntries, description }]);
+    return true;
+  }
+
+  function selectBin(binCode: string): ScanResult {
+    const line = remainingLines.find((candidate) => candidate.binCode === binCode);
+    if (!line) return { outcome: 'duplicate', message: `Nothing to pick from bin ${binCode}.` };
+    setCurrentProductId(line.productId);
+    return { outcome: 'duplicate', message: `That is the label of bin ${binCode}. Scan the product.` };
+  }
+
+  async function handleScan(scan: Scan): Promise<ScanResult> {
+    if (normalizeCode(scan.text) === list.number)
+      return { outcome: 'duplicate', message: `${list.number} is already open.` };
+    if (!isAssignee)
+      return { outcome: 'mismatch', message: `Not counted. ${list.assigneeName} has this list.` };
+    const binCode = parseBinBarcode(scan.text);
+    if (binCode) return selectBin(binCode);
+
+    const match = createProductMatcher(list.lines.map((line) => line.product))(scan);
+    const { result, entries } = resolvePickScan(list, match);
+    if (!match || entries.length === 0) return result;
+    if (!(await recordUndoableStep(entries, match.product.name)))
+      return { outcome: 'mismatch', message: 'Not counted. Scan it again.' };
+    setCurrentProductId(match.product.id);
+    return result;
+  }
+
+  async function undoStep(step: UndoStep): Promise<void> {
+    if (!(await recordPicks(step.entries))) return;
+    setUndoSteps((steps) => steps.filter((otherStep) => otherStep !== step));
+    setCurrentProductId(step.entries[0]?.productId ?? null);
+    showNotice(`Undone: ${step.description}`);
+  }
+
+  const lastStep = undoSteps.at(-1);
+  const isLastStepPacked = list.orders.some(
+    ({ orderId, status }) =>
+      status === 'packed' && lastStep?.entries.some((entry) => entry.orderId === orderId),
+  );
+  return {
+    isAssignee,
+    remainingLines,
+    notice,
+    handleScan,
+    async recordEntries(entries, description) {
+      const isStored = await recordUndoableStep(entries, description);
+      if (isStored) showNotice(description);
+      return isStored;
+    },
+    selectLine(productId) {
+      setCurrentProductId(productId);
+      showNotice(null);
+    },
+    undoLastStep: lastStep && !isLastStepPacked ? () => undoStep(lastStep) : null,
+  };
+}

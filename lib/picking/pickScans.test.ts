@@ -1,0 +1,64 @@
+import { expect, test } from 'vitest';
+
+import { applyPickEntries, releaseOrders } from '@/domain/picking/changes';
+import { derivePickList } from '@/domain/picking/pickList';
+
+import { getRemainingLines, resolvePickScan } from './pickScans';
+
+const OCCURRED_AT = '2027-01-08T10:00:00.000Z';
+
+/** Each value holds the quantities of totes 1 and 2. */
+function createList(quantitiesByProductId: Record<string, number[]>) {
+  const orders = [1, 2].map((toteNumber) => ({ orderId: `order${toteNumber}`, toteNumber }));
+  const lines = Object.entries(quantitiesByProductId).map(([productId, quantities]) => ({
+    productId,
+    product: { id: productId, name: productId },
+    items: quantities.map((qty, index) => ({
+      ...orders[index],
+      productId,
+      qty,
+      qtyPicked: 0,
+      shortAt: null,
+    })),
+  }));
+  return derivePickList({ orders, lines });
+}
+
+function scanProduct(list, id: string, qty = 1) {
+  return resolvePickScan(list, { product: { id }, qty });
+}
+
+test.each([
+  [1, 'Put 1 in tote 1'],
+  [6, 'Put 6 in tote 2'],
+  [8, 'Put 2 in tote 1, 6 in tote 2'],
+])('a pack of %i gives "%s"', (packQty, title) => {
+  expect(scanProduct(createList({ mug: [2, 7] }), 'mug', packQty).result).toMatchObject({
+    outcome: 'match',
+    title,
+  });
+});
+
+test('a wrong item and a pack that exceeds the line are refused', () => {
+  const list = createList({ mug: [2, 7] });
+  const expectedRefusal = { result: { outcome: 'mismatch' }, entries: [] };
+  expect(resolvePickScan(list, null)).toMatchObject(expectedRefusal);
+  expect(scanProduct(list, 'mug', 10)).toMatchObject(expectedRefusal);
+});
+
+test('a unit that was reported missing is accepted, unless its order has left the list', () => {
+  const entry = { orderId: 'order1', productId: 'mug', qtyDelta: 0, isShort: true };
+  const list = applyPickEntries(createList({ mug: [1] }), [entry], OCCURRED_AT);
+  expect(list.orders[0].status).toBe('short');
+  expect(applyPickEntries(list, scanProduct(list, 'mug').entries, OCCURRED_AT).orders[0].status).toBe(
+    'picked',
+  );
+
+  const releasedList = releaseOrders(list, new Map([['order1', 'cancelled']]), OCCURRED_AT);
+  expect(scanProduct(releasedList, 'mug').entries).toEqual([]);
+});
+
+test('the walk continues after a finished line, and returns to skipped lines last', () => {
+  const list = createList({ mug: [1], jug: [0], pot: [1] });
+  expect(getRemainingLines(list, 'jug').map((line) => line.productId)).toEqual(['pot', 'mug']);
+});
