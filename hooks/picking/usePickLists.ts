@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { pickingApi } from '@/apis/picking';
-import type { PickableOrders, Picker, PickList } from '@/domain/picking/schemas';
+import type { PickableOrders, PickEntry, Picker, PickList } from '@/domain/picking/schemas';
 import type { ScanMatch } from '@/domain/scans/schemas';
 import { applyQueuedPicks, cachePickList, pickingCommands } from '@/store/commands/picking';
 import { useOutboxStore } from '@/store/outboxState';
