@@ -3,11 +3,13 @@ import { useState, type ReactNode } from 'react';
 
 import { SearchBar, SegmentedControl, SplitView } from '@/components/core';
 import { DispatchScreen, ReadyOrderList } from '@/components/dispatch';
+import { PickingQueue, PickListScreen } from '@/components/picking';
 import { PrintHandoverButton } from '@/components/printing';
 import { ReceivingList, ReceivingScreen } from '@/components/purchasing';
 import { ScreenLayout } from '@/components/shell';
 import { findOrderByPackaging } from '@/domain/dispatch/scanCheck';
 import { recordPackagingScan } from '@/hooks/dispatch/usePackagingScans';
+import { useOpenPickLists } from '@/hooks/picking/usePickLists';
 import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { useQueuedDispatchIds, useReadyOrders } from '@/hooks/useDispatch';
 import { useLocation } from '@/hooks/useLocations';
@@ -17,6 +19,17 @@ import { useSplitSelection } from '@/hooks/useSplitSelection';
 import { ALL_LOCATIONS, LocationFilterButton } from './LocationFilterButton';
 
 const sections = {
+  picking: {
+    searchLabel: 'Search orders to pick',
+    List: PickingQueue,
+    getDetailHref: (id: string) => `/pick-list/${id}`,
+    renderDetail: (id: string) => <PickListScreen id={id} isPane />,
+    placeholder: {
+      icon: 'checklist',
+      title: 'Start a pick list',
+      message: 'Or choose an open one, or scan its printout.',
+    },
+  },
   dispatch: {
     searchLabel: 'Search ready orders',
     List: ReadyOrderList,
@@ -50,7 +63,8 @@ function setSearch(search: string): void {
 export function WarehouseScreen(): ReactNode {
   const params = useLocalSearchParams<{ section?: string; search?: string; locationId?: string }>();
   const { search = '' } = params;
-  const section = params.section === 'receiving' ? 'receiving' : 'dispatch';
+  const section =
+    params.section === 'picking' || params.section === 'receiving' ? params.section : 'dispatch';
   const { searchLabel, List, getDetailHref, renderDetail, placeholder } = sections[section];
   const { selectedId, selectItem } = useSplitSelection(getDetailHref);
   const { defaultLocationId } = useDefaultLocation();
@@ -59,6 +73,7 @@ export function WarehouseScreen(): ReactNode {
   const location = useLocation(locationId ?? null);
   const { data: readyOrders = [] } = useReadyOrders(locationId);
   const { data: purchaseOrders = [] } = useReceivingOrders(locationId);
+  const { data: pickLists = [] } = useOpenPickLists(locationId);
   const queuedOrderIds = useQueuedDispatchIds();
   const [searchResetCount, setSearchResetCount] = useState(0);
 
@@ -77,6 +92,7 @@ export function WarehouseScreen(): ReactNode {
       <SegmentedControl
         label="Warehouse work"
         options={[
+          { value: 'picking', label: 'Picking', badgeCount: pickLists.length },
           {
             value: 'dispatch',
             label: 'Dispatch',

@@ -5,11 +5,13 @@ import { useCameraMenuAction } from '@/components/scanner/useCameraMenuAction';
 import { validateAssign, validateCancel } from '@/domain/picking/rules';
 import type { PickList } from '@/domain/picking/schemas';
 import { useCancelPickList } from '@/hooks/picking/usePickLists';
+import { usePrintDocument } from '@/hooks/usePrintDocument';
 
 import { HandOverSheet } from './HandOverSheet';
 
 export function PickListMenu({ list }: { list: PickList }): ReactNode {
   const cameraAction = useCameraMenuAction();
+  const printout = usePrintDocument('renderPickList');
   const cancelPickList = useCancelPickList();
   const [dialog, setDialog] = useState<'hand_over' | 'cancel' | null>(null);
   const params = { id: list.id };
@@ -23,6 +25,7 @@ export function PickListMenu({ list }: { list: PickList }): ReactNode {
       <ActionMenu
         label="Pick list actions"
         actions={[
+          { label: 'Print pick list', icon: 'print', onPress: () => printout.print({ params }) },
           cameraAction,
           !validateAssign(list) && {
             label: 'Hand over',
