@@ -27,6 +27,12 @@ export function getRouteColor(index: number): string {
   return routeColors[index % routeColors.length] ?? fixedColors.cobalt;
 }
 
+/** Bar fills. The light theme's text colours are too dark to tell apart as areas. */
+export const chartColors = {
+  dark: { blue: '#2F7BFF', gold: '#F4C300', green: '#00E297', red: '#FF7A70', grey: '#A0A4B5' },
+  light: { blue: '#003FA4', gold: '#A87C00', green: '#008255', red: '#C4161C', grey: '#6B7083' },
+};
+
 export const darkColors = {
   background: '#0F131C',
   onBackground: '#DFE2EF',

@@ -1,4 +1,4 @@
-export { fixedColors, getRouteColor, glowGradient, type Tone } from './colors';
+export { chartColors, fixedColors, getRouteColor, glowGradient, type Tone } from './colors';
 export * from './fonts';
 export type * from './icons';
 export * from './statuses';

@@ -46,6 +46,7 @@ export const menuSections: { title: string; entries: MenuEntry[] }[] = [
   {
     title: 'Company',
     entries: [
+      { title: 'Reports', icon: 'bar-chart', href: '/reports', permission: 'reports.read' },
       { title: 'Administration', icon: 'admin-panel-settings', href: '/admin', permission: 'company.manage' },
       { title: 'Connections', icon: 'cable', href: '/connections', permission: 'company.manage' },
     ],

@@ -8,6 +8,7 @@ import type { SeedContext } from './seedContext';
 interface SeedPurchaseOrder {
   supplier: string;
   dueInDays: number;
+  lateDayCount?: number;
   note?: string;
   reference?: string;
   lines: [sku: string, qtyOrdered: number, qtyReceived?: number][];
@@ -16,14 +17,14 @@ interface SeedPurchaseOrder {
 async function receiveSeedLines(
   seed: SeedContext,
   order: PurchaseOrder,
-  { lines }: SeedPurchaseOrder,
+  { lines, lateDayCount = 0 }: SeedPurchaseOrder,
 ): Promise<void> {
   const receiptLines = order.lines.flatMap(({ id }, lineIndex) => {
     const qty = lines[lineIndex]?.[2];
     return qty ? { poLineId: id, qty } : [];
   });
   if (receiptLines.length === 0) return;
-  const occurredAt = dayjs(order.expectedDate).hour(10).toISOString();
+  const occurredAt = dayjs(order.expectedDate).add(lateDayCount, 'day').hour(10).toISOString();
   await seed.callAs('warehouse', purchasingEndpoints.createReceipt, {
     body: { poId: order.id, locationId: order.locationId, lines: receiptLines, occurredAt },
   });
@@ -42,8 +43,19 @@ async function createSeedPurchaseOrder(seed: SeedContext, definition: SeedPurcha
   await receiveSeedLines(seed, order, definition);
 }
 
-/** A received order, and an overdue one that arrived short. */
+/** Punctual and late orders, and an overdue one that arrived short. */
 export async function seedPurchasingHistory(seed: SeedContext): Promise<void> {
+  await createSeedPurchaseOrder(seed, {
+    supplier: 'Mendip Roasters',
+    dueInDays: -22,
+    lines: [['COF-HSE-1K', 60, 60]],
+  });
+  await createSeedPurchaseOrder(seed, {
+    supplier: 'Mendip Roasters',
+    dueInDays: -15,
+    lateDayCount: 2,
+    lines: [['COF-ETH-250', 24, 24]],
+  });
   await createSeedPurchaseOrder(seed, {
     supplier: 'Brunel Catering Equipment',
     dueInDays: -9,

@@ -29,6 +29,8 @@ const rolesByPermission = {
   'incidents.manage': ['office', 'manager'],
   /** Apply another user's rejected command. */
   'commands.apply': ['manager'],
+  /** Read and export the reports, which include costs and each driver's results. */
+  'reports.read': ['manager'],
   /** Manage users, locations, carriers, connections and company settings. */
   'company.manage': ['manager'],
 } satisfies Record<string, Role[]>;

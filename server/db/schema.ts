@@ -15,6 +15,7 @@ export * from '@/server/modules/picking/tables';
 export * from '@/server/modules/planning/tables';
 export * from '@/server/modules/positions/tables';
 export * from '@/server/modules/purchasing/tables';
+export * from '@/server/modules/reports/tables';
 export * from '@/server/modules/returns/tables';
 export * from '@/server/modules/system/tables';
 export * from '@/server/modules/todos/tables';

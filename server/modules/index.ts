@@ -35,6 +35,8 @@ import { planningRoutes } from './planning/routes';
 import { printingRoutes } from './printing/routes';
 import { purchasingInvariants } from './purchasing/invariants';
 import { purchasingRoutes } from './purchasing/routes';
+import { reportJobHandlers } from './reports/jobs';
+import { reportRoutes } from './reports/routes';
 import { returnInvariants } from './returns/invariants';
 import { returnRoutes } from './returns/routes';
 import { scanRoutes } from './scans/routes';
@@ -66,6 +68,7 @@ export const routes: Route[] = [
   ...planningRoutes,
   ...printingRoutes,
   ...purchasingRoutes,
+  ...reportRoutes,
   ...returnRoutes,
   ...scanRoutes,
   ...spreadsheetImportRoutes,
@@ -84,6 +87,7 @@ export const jobHandlers: JobHandler[] = [
   ...orderJobHandlers,
   ...syncJobHandlers,
   ...planningJobHandlers,
+  ...reportJobHandlers,
   ...systemJobHandlers,
 ];
 

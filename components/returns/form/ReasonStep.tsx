@@ -6,6 +6,7 @@ import { FormLocationField } from '@/components/locations';
 import { ScreenLayout } from '@/components/shell';
 import type { Order } from '@/domain/orders/schemas';
 import { sumQty } from '@/domain/returns/rules';
+import { SELECTABLE_RETURN_REASONS } from '@/domain/returns/reasons';
 import type { ReturnLineInput } from '@/domain/returns/schemas';
 import type { ReturnSubmission } from '@/hooks/returns/useReturnSubmission';
 import { formatCount } from '@/lib/format';
@@ -21,12 +22,7 @@ interface ReasonStepProps {
   onBack: () => void;
 }
 
-const reasonOptions = createReasonOptions([
-  'Changed their mind',
-  'Faulty',
-  'Damaged in transit',
-  'Wrong item sent',
-]);
+const reasonOptions = createReasonOptions(SELECTABLE_RETURN_REASONS);
 
 const submitButtons = [
   { action: 'save', label: 'Save', variant: 'secondary' },

@@ -53,6 +53,63 @@ CREATE TABLE "pick_lists" (
 	CONSTRAINT "pick_lists_number_unique" UNIQUE("number")
 );
 --> statement-breakpoint
+CREATE TABLE "report_changes" (
+	"summary" text NOT NULL,
+	"record_id" uuid,
+	"occurred_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "report_delivery_days" (
+	"date" date NOT NULL,
+	"location_id" uuid NOT NULL,
+	"driver_id" uuid,
+	"fail_reason" text,
+	"attempt_count" integer NOT NULL,
+	"first_attempt_count" integer NOT NULL,
+	"promised_count" integer NOT NULL,
+	"on_time_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "report_dispatch_days" (
+	"date" date NOT NULL,
+	"location_id" uuid NOT NULL,
+	"lead_minutes" integer[] NOT NULL,
+	"total_minutes" bigint NOT NULL,
+	"slowest_order_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "report_order_days" (
+	"date" date NOT NULL,
+	"location_id" uuid NOT NULL,
+	"channel" "order_channel" NOT NULL,
+	"currency" text NOT NULL,
+	"order_count" integer NOT NULL,
+	"cancelled_count" integer NOT NULL,
+	"value" numeric(20, 2) NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "report_purchase_fills" (
+	"po_id" uuid PRIMARY KEY NOT NULL,
+	"qty_ordered" bigint NOT NULL,
+	"qty_filled" bigint NOT NULL,
+	"qty_on_time" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "report_state" (
+	"is_singleton" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"time_zone" text NOT NULL,
+	CONSTRAINT "report_state_singleton" CHECK (is_singleton)
+);
+--> statement-breakpoint
+CREATE TABLE "report_stock_histories" (
+	"location_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"dates" date[] NOT NULL,
+	"on_hand_totals" bigint[] NOT NULL,
+	"sold_totals" bigint[] NOT NULL,
+	CONSTRAINT "report_stock_histories_location_id_product_id_pk" PRIMARY KEY("location_id","product_id")
+);
+--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "password_expires_at" timestamp(3) with time zone;--> statement-breakpoint
 ALTER TABLE "box_items" ADD CONSTRAINT "box_items_box_id_boxes_id_fk" FOREIGN KEY ("box_id") REFERENCES "public"."boxes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "box_items" ADD CONSTRAINT "box_items_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -70,4 +127,9 @@ CREATE UNIQUE INDEX "pick_list_orders_active_index" ON "pick_list_orders" USING 
 CREATE INDEX "pick_list_orders_released_at_index" ON "pick_list_orders" USING btree ("released_at");--> statement-breakpoint
 CREATE INDEX "pick_lists_created_at_id_index" ON "pick_lists" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "pick_lists_is_open_created_at_id_index" ON "pick_lists" USING btree ("is_open","created_at","id");--> statement-breakpoint
-CREATE INDEX "orders_pickable_index" ON "orders" USING btree ("fulfillment_location_id",coalesce(due_date, (created_at at time zone 'UTC')::date),"created_at","id") WHERE status = 'confirmed' and not needs_review and not is_backordered;
+CREATE INDEX "report_delivery_days_date_index" ON "report_delivery_days" USING btree ("date");--> statement-breakpoint
+CREATE INDEX "report_dispatch_days_date_index" ON "report_dispatch_days" USING btree ("date");--> statement-breakpoint
+CREATE INDEX "report_order_days_date_index" ON "report_order_days" USING btree ("date");--> statement-breakpoint
+CREATE INDEX "stops_closed_at_index" ON "stops" USING btree ("closed_at") WHERE closed_at is not null;--> statement-breakpoint
+CREATE INDEX "orders_pickable_index" ON "orders" USING btree ("fulfillment_location_id",coalesce(due_date, (created_at at time zone 'UTC')::date),"created_at","id") WHERE status = 'confirmed' and not needs_review and not is_backordered;--> statement-breakpoint
+CREATE INDEX "shipments_dispatched_index" ON "shipments" USING btree ("dispatched_at") WHERE dispatched_at is not null;

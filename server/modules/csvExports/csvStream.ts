@@ -1,4 +1,7 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
 import { sql, type SQL } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
 import Papa from 'papaparse';
 
 import type { ListQuery, Page } from '@/domain/api/pagination';
@@ -17,6 +20,12 @@ export type PageQuery = Pick<ListQuery, 'cursor' | 'pageSize'>;
 
 /** `expression` is literal SQL over the tables that each source joins. */
 export type CsvColumn = [header: string, expression: string, type?: CellType];
+
+export type RowColumn<Row> = [
+  header: string,
+  getValue: (row: Row) => string | number | null,
+  type?: CellType,
+];
 
 export interface CsvSource {
   /** Usually the query behind a list screen, so that the file and the screen agree. */
@@ -66,19 +75,45 @@ async function* generateChunks(
   }
 }
 
-/** Reads each batch only when the client has taken the previous one, and holds no connection in between. */
-export async function streamCsv(db: Database, csvExport: CsvExport): Promise<FileReply> {
-  const { timeZone } = await getCompany(db);
-  const chunks = generateChunks(db, csvExport, timeZone);
+function createCsvReply(fileStem: string, chunks: AsyncIterator<string, void>): FileReply {
   return {
-    fileName: `${csvExport.name}-${getBusinessDate(Date.now(), timeZone)}.csv`,
+    fileName: `${fileStem}.csv`,
     contentType: 'text/csv; charset=utf-8',
     body: new ReadableStream({
       async pull(controller) {
-        const chunk = await chunks.next();
-        if (chunk.done) controller.close();
-        else controller.enqueue(Buffer.from(chunk.value));
+        const { done, value } = await chunks.next();
+        if (done) controller.close();
+        else controller.enqueue(Buffer.from(value));
       },
     }),
   };
+}
+
+/** Reads each batch only when the client has taken the previous one, and holds no connection in between. */
+export async function streamCsv(db: Database, csvExport: CsvExport): Promise<FileReply> {
+  const { timeZone } = await getCompany(db);
+  const fileStem = `${csvExport.name}-${getBusinessDate(Date.now(), timeZone)}`;
+  return createCsvReply(fileStem, generateChunks(db, csvExport, timeZone));
+}
+
+function formatCell<Row>(row: Row, [, getValue, type]: RowColumn<Row>): string {
+  const value = getValue(row);
+  return typeof value === 'number' ? String(value) : escapeCell(value, type);
+}
+
+async function* generateRowChunks<Row>(rows: Row[], columns: RowColumn<Row>[]): AsyncGenerator<string, void> {
+  yield BYTE_ORDER_MARK + formatRows([columns.map(([header]) => header)]);
+  for (const batch of chunk(rows, BATCH_SIZE)) {
+    yield formatRows(batch.map((row) => columns.map((column) => formatCell(row, column))));
+    await yieldToEventLoop();
+  }
+}
+
+/** Streams rows that are already in memory. */
+export function streamCsvRows<Row>(
+  fileStem: string,
+  rows: Row[],
+  columns: RowColumn<NoInfer<Row>>[],
+): FileReply {
+  return createCsvReply(fileStem, generateRowChunks(rows, columns));
 }

@@ -101,6 +101,9 @@ export const stops = pgTable(
   (table) => [
     index().on(table.routeId),
     index().on(table.orderId),
+    index()
+      .on(table.closedAt)
+      .where(sql`closed_at is not null`),
     uniqueIndex('stops_open_order_index')
       .on(table.orderId)
       .where(sql`removed_at is null and status in ('pending', 'arrived')`),

@@ -11,6 +11,7 @@ import {
   validateRefusedLines,
   validateStatus,
 } from '@/domain/deliveries/rules';
+import { REFUSED_RETURN_REASON } from '@/domain/returns/reasons';
 import type { UserTransaction } from '@/server/db/transaction';
 import { assertNoViolation } from '@/server/http/problems';
 import { openIncident } from '@/server/modules/incidents/service';
@@ -98,7 +99,7 @@ export async function signStop(
   await completeDelivery(tx, order);
   if (refusedLines.length === 0) return;
   await createReturn(tx, order, {
-    reason: 'Refused at the door',
+    reason: REFUSED_RETURN_REASON,
     lines: refusedLines.map((line) => ({ ...line, condition: 'resellable' })),
   });
 }

@@ -222,6 +222,9 @@ export const shipments = pgTable(
     uniqueIndex('shipments_open_tracking_no_index')
       .on(table.trackingNo)
       .where(sql`voided_at is null and status <> 'delivered'`),
+    index('shipments_dispatched_index')
+      .on(table.dispatchedAt)
+      .where(sql`dispatched_at is not null`),
     index('shipments_in_transit_index')
       .on(table.dispatchedAt)
       .where(sql`voided_at is null and status = 'in_transit'`),

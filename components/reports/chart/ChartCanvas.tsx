@@ -1,0 +1,1 @@
+export { StackedBars as ChartCanvas } from './StackedBars';

@@ -1,0 +1,5 @@
+import type { ReportQuery } from '@/domain/reports/requests';
+
+export interface ReportViewProps {
+  filters: ReportQuery;
+}

@@ -1,0 +1,89 @@
+import { sql, type SQL } from 'drizzle-orm';
+
+import { addDays, sampleDates } from '@/domain/reports/periods';
+import { MAX_REPORT_ROW_COUNT, type StockValueReport } from '@/domain/reports/schemas';
+import type { Database } from '@/server/db/pool';
+import { getOnlyRow } from '@/server/db/statements';
+
+import { selectJsonRow, selectJsonRows } from './jsonSql';
+import { matchLocation, type ReportScope } from './scope';
+import { getOnHand, matchHistories } from './stockHistorySql';
+
+const MAX_TREND_DATE_COUNT = 8;
+
+type ProductValue = StockValueReport['products'][number];
+
+/** Units in transit belong to their destination. */
+function selectInTransit(scope: ReportScope): SQL {
+  const { lastDate } = scope;
+  return sql`
+    select product_id, sum(qty)::bigint as qty
+    from transfers, lateral (
+      select product_id, -sum(on_hand_delta) as qty from stock_movements
+      where source_id = transfers.id and type in ('transfer_out', 'transfer_in') and occurred_at::date <= ${lastDate}
+      group by product_id
+    ) as lines
+    where sent_at::date <= ${lastDate} and (closed_at is null or closed_at::date > ${lastDate})
+      and ${matchLocation(scope, sql`to_location_id`)} and qty > 0
+    group by product_id`;
+}
+
+/** `balances` holds the quantity on hand on each of `dates`. */
+function selectStock(scope: ReportScope, dates: readonly string[]): SQL {
+  // The slices decompress each array once instead of once per date. `offset 0` stops their inlining.
+  return sql`
+    select product_id, sku, name, unit_cost, ${getOnHand(scope.lastDate)} as on_hand,
+      coalesce(in_transit.qty, 0) as in_transit,
+      array[${sql.join(dates.map(getOnHand), sql`, `)}]::bigint[] as balances
+    from (
+      select product_id, dates[:], on_hand_totals[:] from report_stock_histories
+      where ${matchHistories(scope)} offset 0
+    ) as histories
+    full join (${selectInTransit(scope)}) as in_transit using (product_id)
+    join products on id = product_id`;
+}
+
+const hasStock = sql`(on_hand <> 0 or in_transit <> 0)`;
+
+function selectProductValues(limit: number | null): SQL {
+  return sql`
+    select product_id as "productId", sku, name, on_hand::float8 as "onHand", in_transit::float8 as "inTransit",
+      unit_cost::text as "unitCost", (on_hand * unit_cost)::text as value,
+      (in_transit * unit_cost)::text as "inTransitValue"
+    from (
+      select * from stock where ${hasStock} order by on_hand * unit_cost desc nulls last, sku limit ${limit}
+    ) as listed`;
+}
+
+function sumValues(qty: SQL): SQL {
+  return sql`round(coalesce(sum(${qty} * unit_cost), 0), 2)::text`;
+}
+
+export async function listProductValues(db: Database, scope: ReportScope): Promise<ProductValue[]> {
+  const { rows } = await db.execute<ProductValue>(
+    sql`with stock as (${selectStock(scope, [])}) ${selectProductValues(null)}`,
+  );
+  return rows;
+}
+
+export async function getStockValueReport(db: Database, scope: ReportScope): Promise<StockValueReport> {
+  const trendDates = sampleDates({ from: scope.from, to: scope.lastDate }, MAX_TREND_DATE_COUNT);
+  const trend = trendDates.map(
+    (date, dateIndex) =>
+      sql`json_build_object('date', ${date}::text, 'value', ${sumValues(sql`balances[${dateIndex + 2}]`)})`,
+  );
+  const totals = sql`
+    select ${sumValues(sql`on_hand`)} as value, ${sumValues(sql`balances[1]`)} as "openingValue",
+      ${sumValues(sql`nullif(in_transit, 0)`)} as "inTransitValue",
+      coalesce(sum(on_hand), 0) as "onHand", coalesce(sum(in_transit), 0) as "inTransit",
+      count(*) filter (where ${hasStock}) as "productCount",
+      count(*) filter (where ${hasStock} and unit_cost is null) as "uncostedProductCount",
+      count(*) filter (where on_hand < 0) as "negativeProductCount"
+    from stock`;
+  const { rows } = await db.execute<StockValueReport>(sql`
+    with stock as (${selectStock(scope, [addDays(scope.from, -1), ...trendDates])})
+    select ${scope.lastDate}::text as date, ${selectJsonRow(totals)} as totals,
+      (select json_build_array(${sql.join(trend, sql`, `)}) from stock group by ()) as trend,
+      ${selectJsonRows(selectProductValues(MAX_REPORT_ROW_COUNT))} as products`);
+  return getOnlyRow(rows);
+}
