@@ -68,6 +68,20 @@ export const statuses = {
     closed_short: defineStatus('Closed short', 'warning', 'flag'),
     cancelled: defineStatus('Cancelled', 'danger', 'cancel'),
   },
+  stocktake: {
+    open: defineStatus('Counting', 'transit', 'checklist'),
+    posted: defineStatus('Posted', 'success', 'check-circle'),
+    cancelled: defineStatus('Cancelled', 'danger', 'cancel'),
+  },
+  stocktakeLine: {
+    uncounted: defineStatus('Not counted', 'neutral', 'schedule'),
+    recount: defineStatus('Recount', 'warning', 'replay'),
+    matched: defineStatus('Matches', 'success', 'check'),
+    variance: defineStatus('Difference', 'warning', 'exposure'),
+    skipped: defineStatus('Left as is', 'neutral', 'block'),
+    superseded: defineStatus('Counted since', 'info', 'fact-check'),
+    zeroed: defineStatus('Set to zero', 'danger', 'exposure-zero'),
+  },
   flag: {
     lowStock: defineStatus('Low stock', 'warning', 'trending-down'),
     needsReview: defineStatus('Needs review', 'warning', 'flag'),

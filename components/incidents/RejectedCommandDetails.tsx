@@ -3,12 +3,16 @@ import { useMemo, type ReactNode } from 'react';
 
 import { Text } from '@/components/core';
 import { SignatureImage } from '@/components/deliveries/proof/ProofSection';
+import { ProductQtyText, RejectedCountLines } from '@/components/stocktakes/RejectedCountLines';
 import { canApplyCommand, parseStoredRequest, type StoredRequest } from '@/domain/incidents/rejectedCommands';
 import type { RejectedCommand } from '@/domain/incidents/schemas';
 import type { ReceiveTransfer } from '@/domain/inventory/transferSchemas';
 import { matchReceiptLines } from '@/domain/purchasing/receipts';
 import type { CreateReceipt } from '@/domain/purchasing/requests';
+import { applyReturnCheckIn } from '@/domain/returns/rules';
+import type { CheckInReturn } from '@/domain/returns/schemas';
 import { usePurchaseOrder } from '@/hooks/usePurchaseOrders';
+import { useReturn } from '@/hooks/useReturns';
 import { useTransfer } from '@/hooks/useTransfers';
 
 function describeConsequence(command: RejectedCommand, { endpointName }: StoredRequest): string {
@@ -20,6 +24,10 @@ function describeConsequence(command: RejectedCommand, { endpointName }: StoredR
   if (endpointName === 'createReceipt') return 'Apply adds these units to stock.';
   if (endpointName === 'receiveTransfer')
     return 'Check that nobody else received the same goods. Apply adds these units at the destination, and takes any that the sender still holds off its stock.';
+  if (endpointName === 'checkInReturn')
+    return 'Apply restores the return, checks it in and adds its resellable units to stock.';
+  if (command.subject.entityType === 'stocktake')
+    return "Check that nobody else counted the same units. Apply adds this to the stocktake's other counts, and corrects the stock.";
   return `Apply records ${command.userName}'s whole visit, and takes the order off any other route.`;
 }
 
@@ -40,6 +48,14 @@ function TransferLines({ id, lines }: ReceiveTransfer & { id: string }): ReactNo
   ));
 }
 
+function ReturnLines({ id, ...checkIn }: CheckInReturn & { id: string }): ReactNode {
+  const { data: customerReturn } = useReturn(id);
+  if (!customerReturn) return null;
+  return applyReturnCheckIn(customerReturn, checkIn).lines.map(({ productId, condition, qty, name }) => (
+    <Text key={productId + condition}>{`${qty} × ${name}, ${condition}`}</Text>
+  ));
+}
+
 /** What a manager needs to decide on an open rejected command. */
 export function RejectedCommandDetails({ command }: { command: RejectedCommand }): ReactNode {
   const request = useMemo(() => parseStoredRequest(command), [command]);
@@ -48,6 +64,11 @@ export function RejectedCommandDetails({ command }: { command: RejectedCommand }
       {request.endpointName === 'signStop' && <SignatureImage {...request.body} />}
       {request.endpointName === 'createReceipt' && <ReceiptLines {...request.body} />}
       {request.endpointName === 'receiveTransfer' && <TransferLines {...request.params} {...request.body} />}
+      {request.endpointName === 'checkInReturn' && <ReturnLines {...request.params} {...request.body} />}
+      {request.endpointName === 'addStocktakeCounts' && <RejectedCountLines {...request.body} />}
+      {request.endpointName === 'correctStocktakeCount' && (
+        <ProductQtyText productId={request.params.productId} qty={request.body.qty ?? 0} />
+      )}
       {request.endpointName === 'confirmDispatch' && (
         <Text isTabular>{[...request.body.boxMarks, request.body.trackingNo].join(' · ')}</Text>
       )}

@@ -38,6 +38,9 @@ const textsByEndpointName: Record<string, CommandText> = {
   },
   createReceipt: receiptText,
   receiveTransfer: receiptText,
+  checkInReturn: { name: 'Return check-in', describeWork: () => 'checked the goods in' },
+  addStocktakeCounts: { name: 'Count', describeWork: () => 'counted these' },
+  correctStocktakeCount: { name: 'Correction', describeWork: () => 'corrected their count' },
   checkInStop: { name: 'Check-in', describeWork: () => 'checked in at the stop' },
   signStop: {
     name: 'Signature',

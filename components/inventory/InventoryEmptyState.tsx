@@ -43,6 +43,8 @@ export function InventoryEmptyState({
       />
     );
   }
+  if (filters.binCode)
+    return <EmptyState icon="shelves" title={`Nothing is kept in bin ${filters.binCode}`} action={action} />;
   if (filters.locationId) {
     return (
       <EmptyState

@@ -29,7 +29,7 @@ export const InventoryRow = memo(function InventoryRow({
       isSelected={isSelected}
       leading={<ProductImage imageUrl={item.imageUrl} />}
       title={item.name}
-      subtitle={item.sku}
+      subtitle={item.binCodes.length > 0 ? `${item.sku} · Bin\u00a0${item.binCodes.join(', ')}` : item.sku}
       trailing={
         <Stack gap="none" align="end">
           <Text

@@ -15,6 +15,7 @@ import { ScreenLayout } from '@/components/shell';
 import { useExportAction, useImportAction } from '@/components/spreadsheets';
 import type { InventoryFilters, InventoryItem } from '@/domain/inventory/schemas';
 import { useStockDrafts } from '@/hooks/inventory/useStockDrafts';
+import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { useResponsive } from '@/hooks/useResponsive';
 import { useCurrentUser, usePermission } from '@/hooks/useSession';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
@@ -26,7 +27,9 @@ import { ProductScreen } from './product';
 import { StockDraftBanners } from './StockDraftBanners';
 import { createStockTaskActions } from './stockTasks';
 
-type InventoryParams = Partial<Record<'search' | 'isLowStock' | 'isArchived' | 'locationId', string>>;
+type InventoryParams = Partial<
+  Record<'search' | 'isLowStock' | 'isArchived' | 'locationId' | 'binCode', string>
+>;
 
 const newProductAction: MenuAction = {
   label: 'New product',
@@ -44,6 +47,7 @@ function clearFilters(): void {
     isLowStock: undefined,
     isArchived: undefined,
     locationId: undefined,
+    binCode: undefined,
   });
 }
 
@@ -51,14 +55,17 @@ export function InventoryScreen(): ReactNode {
   const { role } = useCurrentUser();
   const canManage = usePermission('products.manage');
   const { isPhone } = useResponsive();
+  const { defaultLocationId } = useDefaultLocation();
   // A label list changes no stock and is kept after printing, so it is never unfinished work.
   const drafts = useStockDrafts().filter((draft) => draft.task !== 'labels');
   const { search = '', ...params } = useLocalSearchParams<InventoryParams>();
   const locationId = params.locationId || undefined;
+  const binCode = params.binCode || undefined;
   const isLowStock = params.isLowStock === 'true';
   const isArchived = params.isArchived === 'true';
   const filters: InventoryFilters = {
     locationId,
+    binCode,
     isLowStock: isLowStock || undefined,
     isArchived: isArchived || undefined,
     // A search also finds what the location has never stocked.
@@ -79,6 +86,11 @@ export function InventoryScreen(): ReactNode {
   const { selectedId, selectItem } = useSplitSelection(getProductHref);
   const handleSelect = useCallback((item: InventoryItem) => selectItem(item.id), [selectItem]);
 
+  function showBin(scannedBinCode: string): void {
+    clearFilters();
+    router.setParams({ binCode: scannedBinCode, locationId: locationId ?? defaultLocationId ?? undefined });
+  }
+
   const list = (
     <ScreenLayout
       title="Inventory"
@@ -93,6 +105,12 @@ export function InventoryScreen(): ReactNode {
               ...createStockTaskActions(role, ['count', 'adjustment', 'counter_sale', 'labels'], {
                 locationId,
               }),
+              { label: 'Stocktakes', icon: 'checklist', onPress: () => router.push('/stocktakes') },
+              {
+                label: 'Bins',
+                icon: 'shelves',
+                onPress: () => router.push({ pathname: '/bins', params: { locationId } }),
+              },
               { label: 'Transfers', icon: 'swap-horiz', onPress: () => router.push('/transfers') },
               !isArchived && {
                 label: 'Archived products',
@@ -110,8 +128,15 @@ export function InventoryScreen(): ReactNode {
             search={search}
             onSearchChange={(text) => router.setParams({ search: text || undefined })}
             onOpenProduct={selectItem}
+            onOpenBin={showBin}
           />
           <ChipRow>
+            {binCode && (
+              <ActiveFilterChip
+                label={`Bin ${binCode}`}
+                onRemove={() => router.setParams({ binCode: undefined })}
+              />
+            )}
             <FilterChip
               label="Low stock"
               icon="trending-down"

@@ -15,12 +15,14 @@ interface InventorySearchBarProps {
   onSearchChange: (search: string) => void;
   /** Receives the product of a scan, or of a whole code that was typed and submitted. */
   onOpenProduct: (id: string) => void;
+  onOpenBin: (binCode: string) => void;
 }
 
 export function InventorySearchBar({
   search,
   onSearchChange,
   onOpenProduct,
+  onOpenBin,
 }: InventorySearchBarProps): ReactNode {
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [unknownCode, setUnknownCode] = useState<string | null>(null);
@@ -38,13 +40,19 @@ export function InventorySearchBar({
     return { outcome: 'match', message: match.product.name };
   }
 
-  useToastScanner(handleScan);
+  function handleBinScan(binCode: string): ScanResult {
+    setIsCameraOpen(false);
+    onOpenBin(binCode);
+    return { outcome: 'match', message: `Bin ${binCode}` };
+  }
+
+  useToastScanner(handleScan, { onBinScan: handleBinScan });
 
   return (
     <>
       <SearchBar
         label="Search products"
-        placeholder="Name, SKU or barcode"
+        placeholder="Name, SKU or bin"
         value={search}
         onChange={onSearchChange}
         onSubmit={(text) => text && void handleScan({ text }).catch(showErrorToast)}
@@ -58,7 +66,11 @@ export function InventorySearchBar({
         }
       />
       <Sheet isOpen={isCameraOpen} title="Scan a product" onClose={() => setIsCameraOpen(false)}>
-        <ScannerViewfinder hint="Scan a barcode to see its stock" onScan={handleScan} />
+        <ScannerViewfinder
+          hint="Scan a product or a bin label to see its stock"
+          onScan={handleScan}
+          onBinScan={handleBinScan}
+        />
       </Sheet>
       {unknownCode !== null && (
         <UnknownCodeSheet

@@ -36,6 +36,11 @@ export function formatDelta(delta: number): string {
   return `${delta > 0 ? '+' : '−'}${formatNumber(Math.abs(delta))}`;
 }
 
+export function formatDifference(difference: number): string {
+  if (difference === 0) return 'Matches';
+  return `${formatNumber(Math.abs(difference))} ${difference > 0 ? 'over' : 'short'}`;
+}
+
 export function formatPackQty(packQty: number): string {
   return packQty === 1 ? 'Single item' : `Pack of ${formatNumber(packQty)}`;
 }

@@ -25,6 +25,8 @@ export const menuSections: { title: string; entries: MenuEntry[] }[] = [
       { title: 'Purchasing', icon: 'shopping-cart', href: '/purchasing', permission: 'purchasing.manage' },
       { title: 'Counter sale', icon: 'point-of-sale', href: '/stock/sale', permission: 'inventory.sell' },
       { title: 'Transfers', icon: 'swap-horiz', href: '/transfers', permission: 'warehouse.operate' },
+      { title: 'Stocktakes', icon: 'checklist', href: '/stocktakes', permission: 'warehouse.operate' },
+      { title: 'Bins', icon: 'shelves', href: '/bins', permission: 'warehouse.operate' },
     ],
   },
   {

@@ -6,7 +6,7 @@ import { radius } from '@/constants';
 import { useHardwareScanner } from '@/hooks/scanner/useHardwareScanner';
 import { useScanQueue } from '@/hooks/scanner/useScanQueue';
 import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
-import type { CameraStatus, ScanHandler, ScanResult } from '@/lib/scanner/types';
+import type { BinScanHandler, CameraStatus, ScanHandler, ScanResult } from '@/lib/scanner/types';
 
 import { CameraPanel, hasCameraFailed, type CameraSize } from './CameraPanel';
 import { ManualCodeField } from './ManualCodeField';
@@ -16,6 +16,8 @@ import { ScanResultBanner } from './ScanResultBanner';
 interface ScannerViewfinderProps {
   /** Receives each camera scan, hardware scan and typed code, one at a time. */
   onScan: ScanHandler;
+  /** Receives the code of a bin label. Without it, a bin label is refused with an explanation. */
+  onBinScan?: BinScanHandler;
   /** Says what to scan, until the first result replaces it. */
   hint?: string;
   /** Set while a dialog or a save is in progress: the camera's scans are ignored, and others are refused. */
@@ -32,6 +34,7 @@ function refuseScan(): ScanResult {
 
 export function ScannerViewfinder({
   onScan,
+  onBinScan,
   hint = 'Ready to scan',
   isPaused = false,
   resetKey,
@@ -39,7 +42,10 @@ export function ScannerViewfinder({
 }: ScannerViewfinderProps): ReactNode {
   const [cameraStatus, setCameraStatus] = useState<CameraStatus>({ state: 'starting' });
   const [isEntryOpen, setIsEntryOpen] = useState(false);
-  const { enqueueScan, lastScan } = useScanQueue(isPaused ? refuseScan : onScan);
+  const { enqueueScan, lastScan } = useScanQueue(
+    isPaused ? refuseScan : onScan,
+    isPaused ? refuseScan : onBinScan,
+  );
   const cameraSize = useIsKeyboardOpen() && size === 'compact' ? 'hidden' : size;
   useHardwareScanner(enqueueScan);
 

@@ -1,4 +1,4 @@
-export type { ScanHandler, ScanResult } from '@/lib/scanner/types';
+export type { BinScanHandler, ScanHandler, ScanResult } from '@/lib/scanner/types';
 
 export { CameraToggleButton } from './CameraToggleButton';
 export { HardwareScannerInput } from './HardwareScannerInput';

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/core';
+import { useBinOpener } from '@/hooks/inventory/useBins';
 import { useHardwareScanner } from '@/hooks/scanner/useHardwareScanner';
 import { useScanQueue } from '@/hooks/scanner/useScanQueue';
 import { useScanOpener } from '@/hooks/scans/useScanOpener';
@@ -13,11 +14,14 @@ export function ScanButton(): ReactNode {
     onOpen: (href) => router.navigate(href),
     onUnresolved: (query) => router.navigate({ pathname: '/scan', params: query }),
   });
-  const { enqueueScan } = useScanQueue((scan) =>
-    openScan(scan).catch((error: unknown) => {
-      showErrorToast(error);
-      throw error;
-    }),
+  const openBin = useBinOpener((href) => router.navigate(href));
+  const { enqueueScan } = useScanQueue(
+    (scan) =>
+      openScan(scan).catch((error: unknown) => {
+        showErrorToast(error);
+        throw error;
+      }),
+    openBin,
   );
   useHardwareScanner(enqueueScan, { isFallback: true });
 

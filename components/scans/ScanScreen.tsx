@@ -6,6 +6,7 @@ import { LinkBarcodeSheet } from '@/components/inventory';
 import { ScannerViewfinder } from '@/components/scanner';
 import { ScreenLayout } from '@/components/shell';
 import { cleanScanText } from '@/domain/barcodes/scan';
+import { useBinOpener } from '@/hooks/inventory/useBins';
 import { useScanOpener } from '@/hooks/scans/useScanOpener';
 import { useScanMatches } from '@/hooks/scans/useScanResolver';
 import { usePermission } from '@/hooks/useSession';
@@ -29,6 +30,9 @@ function ScannableCodes(): ReactNode {
         <ListRow icon="inventory" tone="neutral" title="Product barcode" subtitle="Shows its stock" />
       )}
       {canReadOrders && (
+        <ListRow icon="shelves" tone="neutral" title="Bin label" subtitle="Lists what is kept there" />
+      )}
+      {canReadOrders && (
         <ListRow
           icon="description"
           tone="neutral"
@@ -44,6 +48,7 @@ export function ScanScreen(): ReactNode {
   const { code, symbology } = useLocalSearchParams<{ code?: string; symbology?: string }>();
   const lookupQuery = useScanMatches(code ? { code, symbology } : null);
   const [isLinking, setIsLinking] = useState(false);
+  const openBin = useBinOpener((href) => router.replace(href));
   const openScan = useScanOpener({
     onOpen: (href) => router.replace(href),
     onUnresolved: (query) => router.setParams(query),
@@ -51,7 +56,12 @@ export function ScanScreen(): ReactNode {
 
   return (
     <ScreenLayout title="Scan">
-      <ScannerViewfinder onScan={openScan} hint="Scan any barcode to open it" isPaused={isLinking} />
+      <ScannerViewfinder
+        onScan={openScan}
+        onBinScan={openBin}
+        hint="Scan any barcode to open it"
+        isPaused={isLinking}
+      />
       {code ? (
         <QueryView query={lookupQuery}>
           {({ matches }) =>

@@ -16,6 +16,7 @@ export const entityTypeSchema = z.enum([
   'purchase_order',
   'return',
   'route',
+  'stocktake',
   'todo',
   'transfer',
   'user',

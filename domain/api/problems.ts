@@ -10,6 +10,7 @@ import { pickingProblemStatuses } from '@/domain/picking/problems';
 import { planningProblemStatuses } from '@/domain/planning/problems';
 import { purchasingProblemStatuses } from '@/domain/purchasing/problems';
 import { returnProblemStatuses } from '@/domain/returns/problems';
+import { stocktakeProblemStatuses } from '@/domain/stocktakes/problems';
 
 const generalProblemStatuses = {
   not_found: 404,
@@ -39,6 +40,7 @@ export const problemStatuses = {
   ...planningProblemStatuses,
   ...purchasingProblemStatuses,
   ...returnProblemStatuses,
+  ...stocktakeProblemStatuses,
 };
 export type ProblemCode = keyof typeof problemStatuses;
 

@@ -3,7 +3,7 @@ import { attempt } from 'es-toolkit';
 import { normalizeCode } from './normalize';
 
 /** Reserved: no SKU or product barcode may start with it. */
-export const BIN_BARCODE_PREFIX = 'BIN:';
+const BIN_BARCODE_PREFIX = 'BIN:';
 
 /**
  * Returns the text that the label of `binCode` encodes. `%` and non-ASCII characters are percent-encoded,

@@ -7,6 +7,8 @@ import { confirmDispatchSchema } from '@/domain/dispatch/schemas';
 import { SHIPPED_STATUSES } from '@/domain/orders/transitions';
 import { receiveTransferSchema } from '@/domain/inventory/transferSchemas';
 import { createReceiptSchema } from '@/domain/purchasing/requests';
+import { checkInReturnSchema } from '@/domain/returns/schemas';
+import { addCountsSchema, correctCountSchema, lineParamsSchema } from '@/domain/stocktakes/requests';
 
 import type { RejectedCommand } from './schemas';
 
@@ -17,6 +19,13 @@ const storedRequestSchema = z.discriminatedUnion('endpointName', [
     endpointName: z.literal('receiveTransfer'),
     params: idParamsSchema,
     body: receiveTransferSchema,
+  }),
+  z.object({ endpointName: z.literal('checkInReturn'), params: idParamsSchema, body: checkInReturnSchema }),
+  z.object({ endpointName: z.literal('addStocktakeCounts'), params: idParamsSchema, body: addCountsSchema }),
+  z.object({
+    endpointName: z.literal('correctStocktakeCount'),
+    params: lineParamsSchema,
+    body: correctCountSchema,
   }),
   z.object({ endpointName: z.literal('checkInStop'), params: idParamsSchema, body: checkInSchema }),
   z.object({ endpointName: z.literal('signStop'), params: idParamsSchema, body: signStopSchema }),
@@ -33,7 +42,10 @@ export function parseStoredRequest({ endpointName, input }: RejectedCommand): St
 }
 
 /** False when the rejection itself shows that the work is already recorded, or was called off. */
-export function canApplyCommand({ problem: { data }, subject }: RejectedCommand): boolean {
+export function canApplyCommand({ problem: { data }, subject, input }: RejectedCommand): boolean {
+  if (subject.entityType === 'return') return data?.status === 'cancelled';
+  if (subject.entityType === 'stocktake')
+    return data?.status === 'posted' && correctCountSchema.safeParse(input.body).data?.qty !== null;
   if (subject.entityType !== 'order') return true;
   const events = packagingEventsDataSchema.safeParse(data).data?.packagingEvents ?? [];
   return (

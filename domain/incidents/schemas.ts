@@ -29,7 +29,7 @@ const rejectedCommandSchema = z.object({
   problem: problemSchema,
   /** The record that the command is about. */
   subject: z.object({
-    entityType: z.enum(['order', 'purchase_order', 'transfer']),
+    entityType: z.enum(['order', 'purchase_order', 'return', 'stocktake', 'transfer']),
     id: z.string(),
     number: z.string(),
   }),

@@ -36,7 +36,7 @@ const unresolvedScanSchema = scanSchema.extend({
   occurredAt: dateTimeSchema.optional(),
 });
 
-const stockCommandSchema = commandSchema.extend({
+export const stockCommandSchema = commandSchema.extend({
   locationId: idSchema,
   unresolvedScans: z.array(unresolvedScanSchema).max(MAX_LINE_COUNT).optional(),
   /** Omits the `unresolvedScans` that match no product, instead of refusing with `unknown_codes`. */
@@ -44,10 +44,10 @@ const stockCommandSchema = commandSchema.extend({
 });
 export type StockCommand = z.infer<typeof stockCommandSchema>;
 
-function hasAnyLine(command: { lines: unknown[]; unresolvedScans?: unknown[] }): boolean {
+export function hasAnyLine(command: { lines: unknown[]; unresolvedScans?: unknown[] }): boolean {
   return command.lines.length > 0 || Boolean(command.unresolvedScans?.length);
 }
-const missingLineIssue = { path: ['lines'], error: 'expected at least one line' };
+export const missingLineIssue = { path: ['lines'], error: 'expected at least one line' };
 
 export const createCountSchema = stockCommandSchema
   .extend({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { booleanParamSchema, listQuerySchema } from '@/domain/api/pagination';
+import { parseBinBarcode } from '@/domain/barcodes/binBarcodes';
 import {
   createClearableSchema,
   createRequiredTextSchema,
@@ -15,6 +16,7 @@ import {
 } from '@/domain/common/schemas';
 import { labelFormatSchema } from '@/domain/printing/schemas';
 
+import { binCodeSchema } from './binCodes';
 import { extractProductCode } from './productCodes';
 import { movementSourceTypeSchema, movementTypeSchema } from './stock';
 
@@ -87,14 +89,14 @@ export const productLookupQuerySchema = z.object({
 /** `packQty` is the number of units that the scanned code stands for. */
 export const scannedProductSchema = productSchema.extend({ packQty: z.int() });
 
-const barcodeSchema = z
-  .string()
-  .max(MAX_SCAN_LENGTH)
-  .transform(extractProductCode)
-  .pipe(createRequiredTextSchema(100));
+const productCodeSchema = createRequiredTextSchema(100).refine((code) => parseBinBarcode(code) === null, {
+  params: { code: 'bin_label' },
+});
+
+const barcodeSchema = z.string().max(MAX_SCAN_LENGTH).transform(extractProductCode).pipe(productCodeSchema);
 
 export const createProductSchema = z.object({
-  sku: createRequiredTextSchema(100),
+  sku: productCodeSchema,
   name: nameSchema,
   unitPrice: moneySchema,
   reorderPoint: nonNegativeQtySchema,
@@ -115,7 +117,7 @@ export type LinkBarcode = z.infer<typeof linkBarcodeSchema>;
 export const stockSettingsSchema = z
   .object({
     reorderPoint: nonNegativeQtySchema.nullish(),
-    binCode: createClearableSchema(createTextSchema(40).toUpperCase()),
+    binCode: createClearableSchema(binCodeSchema),
   })
   .refine((settings) => settings.reorderPoint !== undefined || settings.binCode !== undefined, {
     error: 'expected reorderPoint or binCode',
@@ -125,12 +127,17 @@ export type StockSettings = z.infer<typeof stockSettingsSchema>;
 /** A product with its stock at the queried location, or summed over all locations. */
 export const inventoryItemSchema = productSchema
   .pick({ id: true, sku: true, name: true, unitPrice: true, unitCost: true, supplier: true, imageUrl: true })
-  .extend({ ...stockQuantitiesSchema.shape, lowStockLocationIds: z.array(z.string()) });
+  .extend({
+    ...stockQuantitiesSchema.shape,
+    lowStockLocationIds: z.array(z.string()),
+    binCodes: z.array(z.string()),
+  });
 export type InventoryItem = z.infer<typeof inventoryItemSchema>;
 
 const inventoryFiltersSchema = z.object({
   isLowStock: booleanParamSchema.optional(),
   locationId: idSchema.optional(),
+  binCode: binCodeSchema.optional(),
   /** Whether the product has a stock level at `locationId`, or at any location. */
   isStocked: booleanParamSchema.optional(),
   /** True lists the archived products instead of the active ones. */

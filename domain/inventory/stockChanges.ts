@@ -1,4 +1,4 @@
-import { groupBy, pick, sumBy } from 'es-toolkit';
+import { groupBy, pick, sumBy, uniq } from 'es-toolkit';
 
 import type { IncomingStock, InventoryItem, Product, ProductStockLevel } from './schemas';
 import { getAvailableQty, isLowStock } from './stock';
@@ -68,6 +68,7 @@ export function summarizeProduct(product: Product, locationId?: string | null): 
     available: sumBy(levels, (level) => level.available),
     isLowStock: lowStockLocationIds.length > 0,
     lowStockLocationIds,
+    binCodes: uniq(levels.flatMap((level) => level.binCode ?? [])),
   };
 }
 

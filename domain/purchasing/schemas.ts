@@ -35,6 +35,8 @@ const purchaseOrderLineSchema = productSchema.pick({ sku: true, name: true, barc
   qtyOrdered: z.int(),
   qtyReceived: z.int(),
   unitCost: z.string().nullable(),
+  /** The default keeps a purchase order that version 0.1.0 stored on a device receivable offline. */
+  binCodesByLocationId: z.record(z.string(), z.string()).default({}),
 });
 export type PurchaseOrderLine = z.infer<typeof purchaseOrderLineSchema>;
 

@@ -34,7 +34,7 @@ export interface StockEntry {
 }
 
 /** Looks up the codes that were scanned without a connection, one at a time, once there is one. */
-function useCodeResolution({ value, update }: ScanListDraft): void {
+export function useCodeResolution({ value, update }: ScanListDraft): void {
   const isOnline = useIsOnline();
   const { key, scan } = value.lines.filter(isCodeLine).find((line) => !line.isUnknown) ?? {};
   useEffect(() => {

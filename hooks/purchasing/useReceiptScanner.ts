@@ -13,7 +13,7 @@ import { formatCount } from '@/lib/format';
 import { addScannedQty, getLastScannedLineId, undoAddition } from '@/lib/purchasing/receiptDraft';
 import { createAddedResult, createInvalidQtyResult, UNKNOWN_CODE_RESULT } from '@/lib/scanner/scanResults';
 import type { ScanHandler, ScanResult } from '@/lib/scanner/types';
-import { cacheLineBarcodes } from '@/store/commands/purchasing';
+import { cacheLineProduct } from '@/store/commands/purchasing';
 import { lookUpProduct } from '@/store/productLookup';
 
 import { getReceiptDraft, updateReceiptDraft } from './useReceiptDraft';
@@ -57,7 +57,7 @@ export function useReceiptScanner(
   function countProduct(product: Product, qty: number): ScanResult {
     const line = order.lines.find(({ productId }) => productId === product.id);
     if (!line) return { outcome: 'mismatch', message: `${product.name} is not on this purchase order` };
-    cacheLineBarcodes(product);
+    cacheLineProduct(product);
     return countUnits(line, qty);
   }
 

@@ -1,17 +1,22 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
+import { parseBinBarcode } from '@/domain/barcodes/binBarcodes';
 import type { Scan } from '@/domain/barcodes/scan';
 import { logError } from '@/lib/logError';
 import { getErrorMessage } from '@/lib/messages';
 import { playScanFeedback } from '@/lib/scanner/scanFeedback';
-import type { ScanHandler, ScanResult } from '@/lib/scanner/types';
+import type { BinScanHandler, ScanHandler, ScanResult } from '@/lib/scanner/types';
 
 import { useLatestRef } from './useLatestRef';
 
 export interface HandledScan extends ScanResult {
   scan: Scan;
   sequenceNo: number;
+}
+
+function refuseBinLabel(binCode: string): ScanResult {
+  return { outcome: 'mismatch', message: `That is the label of bin ${binCode}. Scan the item itself.` };
 }
 
 async function runScanHandler(onScan: ScanHandler, scan: Scan): Promise<ScanResult> {
@@ -25,13 +30,19 @@ async function runScanHandler(onScan: ScanHandler, scan: Scan): Promise<ScanResu
 
 /**
  * Passes scans to `onScan` one at a time, and plays the feedback of each. A scan waits until the
- * previous result has rendered, so `onScan` always reads current state.
+ * previous result has rendered, so `onScan` always reads current state. A bin label goes to `onBinScan`.
  */
-export function useScanQueue(onScan: ScanHandler): {
+export function useScanQueue(
+  onScan: ScanHandler,
+  onBinScan: BinScanHandler = refuseBinLabel,
+): {
   enqueueScan: (scan: Scan) => void;
   lastScan: HandledScan | null;
 } {
-  const onScanRef = useLatestRef(onScan);
+  const onScanRef = useLatestRef<ScanHandler>((scan) => {
+    const binCode = parseBinBarcode(scan.text);
+    return binCode === null ? onScan(scan) : onBinScan(binCode);
+  });
   const queueTailRef = useRef(Promise.resolve());
   const onRenderedRef = useRef<() => void>(null);
   const [lastScan, setLastScan] = useState<HandledScan | null>(null);

@@ -13,6 +13,7 @@ import { planningMessages } from './planning';
 import type { ProblemMessages } from './problemMessages';
 import { purchasingMessages } from './purchasing';
 import { returnMessages } from './returns';
+import { stocktakeMessages } from './stocktakes';
 
 const FALLBACK_MESSAGE = 'Something went wrong. Try again.';
 
@@ -28,6 +29,7 @@ const messagesByCode: ProblemMessages<string> = {
   ...planningMessages,
   ...purchasingMessages,
   ...returnMessages,
+  ...stocktakeMessages,
 } satisfies ProblemMessages<ProblemCode>;
 
 const messagesByFailure: Record<TransportFailure, string> = {

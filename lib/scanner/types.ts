@@ -16,6 +16,8 @@ export interface ScanResult {
 /** A thrown error is shown as a mismatch, in the words of `getErrorMessage`. */
 export type ScanHandler = (scan: Scan) => ScanResult | Promise<ScanResult>;
 
+export type BinScanHandler = (binCode: string) => ReturnType<ScanHandler>;
+
 export type CameraStatus =
   { state: 'starting' | 'denied' | 'unavailable' } | { state: 'running'; hasTorch: boolean };
 

@@ -1,5 +1,7 @@
 /** Field messages by a refinement's `params.code` or a server field error's `code`, in alphabetical order. */
 export const messagesByIssueCode: Record<string, string> = {
+  bin_before_start: 'Enter a bin after the first one',
+  bin_label: "That is a bin's label, not a product's code",
   common_password: 'Too many people use this password. Try a few unrelated words',
   credentials_required: 'Enter the key or password again for a different site',
   duplicate_product: 'Each product can be listed only once',

@@ -33,6 +33,7 @@ const readPermissions: Record<EntityType, Permission | null> = {
   return: 'orders.read',
   route: 'routes.plan',
   todo: null,
+  stocktake: 'inventory.read',
   transfer: 'inventory.read',
   user: 'company.manage',
   weather: 'account.use',

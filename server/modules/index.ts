@@ -40,6 +40,8 @@ import { reportRoutes } from './reports/routes';
 import { returnInvariants } from './returns/invariants';
 import { returnRoutes } from './returns/routes';
 import { scanRoutes } from './scans/routes';
+import { stocktakeInvariants } from './stocktakes/invariants';
+import { stocktakeRoutes } from './stocktakes/routes';
 import { syncJobHandlers } from './sync/jobs';
 import { spreadsheetImportRoutes } from './spreadsheetImports/routes';
 import { syncRoutes } from './sync/routes';
@@ -72,6 +74,7 @@ export const routes: Route[] = [
   ...returnRoutes,
   ...scanRoutes,
   ...spreadsheetImportRoutes,
+  ...stocktakeRoutes,
   ...syncRoutes,
   ...systemRoutes,
   ...todoRoutes,
@@ -93,6 +96,7 @@ export const jobHandlers: JobHandler[] = [
 
 export const invariants: Invariant[] = [
   ...inventoryInvariants,
+  ...stocktakeInvariants,
   ...orderInvariants,
   ...pickingInvariants,
   ...dispatchInvariants,

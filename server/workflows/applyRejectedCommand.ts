@@ -17,9 +17,13 @@ import { resolveRejectedCommand } from '@/server/modules/incidents/rejectedComma
 import { receiveApprovedLines } from '@/server/modules/inventory/transfers';
 import { getOrder } from '@/server/modules/orders/queries';
 import { postReceipt } from '@/server/modules/purchasing/receipts';
+import { checkInReturn } from '@/server/modules/returns/service';
+import { applyLateCounts } from '@/server/modules/stocktakes/posting';
 import { listAppliedKeys } from '@/server/modules/sync/queries';
 
 import { confirmDispatch } from './confirmDispatch';
+
+const VISIT_ENDPOINT_NAMES = ['checkInStop', 'signStop', 'failStop'];
 
 interface StoredCommand extends OpenCommand {
   request: StoredRequest;
@@ -34,7 +38,8 @@ async function listStoredCommands(tx: Transaction, subjectId: string): Promise<S
     return {
       ...openCommand,
       request,
-      stopId: 'params' in request && request.endpointName !== 'receiveTransfer' ? request.params.id : null,
+      stopId:
+        'params' in request && VISIT_ENDPOINT_NAMES.includes(request.endpointName) ? request.params.id : null,
       authorTx: { ...tx, actor: openCommand.author, occurredAt: openCommand.command.occurredAt },
     };
   });
@@ -78,7 +83,7 @@ async function runVisitCommand(
 
 /** `commands` are one user's at `stopId`. Their visit is a check-in, and a signature or else a failure. */
 async function applyVisit(tx: Transaction, stopId: string, commands: StoredCommand[]): Promise<void> {
-  const [checkIn, signature, failure] = ['checkInStop', 'signStop', 'failStop'].map((endpointName) =>
+  const [checkIn, signature, failure] = VISIT_ENDPOINT_NAMES.map((endpointName) =>
     commands.find(({ request }) => request.endpointName === endpointName),
   );
   const claimedCommands: StoredCommand[] = [];
@@ -105,6 +110,16 @@ async function applyStockCommand(tx: Transaction, storedCommand: StoredCommand):
   } else if (request.endpointName === 'receiveTransfer') {
     const transfer = await receiveApprovedLines(authorTx, request.params.id, request.body.lines);
     await completeCommand(tx, storedCommand, transfer);
+  } else if (request.endpointName === 'checkInReturn') {
+    const customerReturn = await checkInReturn(authorTx, request.params.id, request.body, {
+      isApproved: true,
+    });
+    await completeCommand(tx, storedCommand, customerReturn);
+  } else if (
+    request.endpointName === 'addStocktakeCounts' ||
+    request.endpointName === 'correctStocktakeCount'
+  ) {
+    await completeCommand(tx, storedCommand, await applyLateCounts(tx, authorTx, request));
   }
 }
 

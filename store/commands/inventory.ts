@@ -42,14 +42,18 @@ export function cacheTransfer(transfer: Transfer): void {
   );
 }
 
-function skipUnknownCodes<Body>({ body }: { body: Body }): { body: Body } {
-  return { body: { ...body, skipUnknownCodes: true } };
+function skipUnknownCodes<Request extends { body: object }>(request: Request): Request {
+  return { ...request, body: { ...request.body, skipUnknownCodes: true } };
 }
+
+export const unknownCodeFixes = {
+  unknown_codes: { label: 'Save without unknown codes', amendRequest: skipUnknownCodes },
+};
 
 const stockDocumentOptions = {
   entityTypes: ['product'],
   cacheReply: cacheStockBalances,
-  fixes: { unknown_codes: { label: 'Save without unknown codes', amendRequest: skipUnknownCodes } },
+  fixes: unknownCodeFixes,
 } as const;
 
 export const inventoryCommands = {

@@ -36,17 +36,22 @@ export function cachePurchaseOrder(order: PurchaseOrder): void {
   });
 }
 
-/** Makes a newly linked barcode scannable on the cached purchase orders. */
-export function cacheLineBarcodes({ id, barcodes }: Product): void {
-  function replaceBarcodes<Order extends ReceivingOrder>(order: Order): Order {
+/** Copies a product's barcodes and bins to its lines on the cached purchase orders. */
+export function cacheLineProduct({ id, barcodes, stockLevels }: Product): void {
+  const binCodesByLocationId = Object.fromEntries(
+    stockLevels.flatMap(({ locationId, binCode }) => (binCode ? [[locationId, binCode]] : [])),
+  );
+  function updateLines<Order extends ReceivingOrder>(order: Order): Order {
     if (!order.lines.some((line) => line.productId === id)) return order;
     return {
       ...order,
-      lines: order.lines.map((line) => (line.productId === id ? { ...line, barcodes } : line)),
+      lines: order.lines.map((line) =>
+        line.productId === id ? { ...line, barcodes, binCodesByLocationId } : line,
+      ),
     };
   }
-  apiCache.updateReplies(purchasingApi.getPurchaseOrder, replaceBarcodes);
-  apiCache.updateListItems(purchasingApi.listReceivingOrders, (items) => items.map(replaceBarcodes));
+  apiCache.updateReplies(purchasingApi.getPurchaseOrder, updateLines);
+  apiCache.updateListItems(purchasingApi.listReceivingOrders, (items) => items.map(updateLines));
 }
 
 export const purchasingCommands = {

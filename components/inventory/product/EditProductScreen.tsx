@@ -1,13 +1,15 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 
 import { QueryFallback } from '@/components/core';
 import { ScreenLayout } from '@/components/shell';
-import { createProductSchema, type Product } from '@/domain/inventory/schemas';
+import { createProductSchema, type CreateProduct, type Product } from '@/domain/inventory/schemas';
 import { useProduct, useUpdateProduct } from '@/hooks/useProducts';
 import { useZodForm } from '@/hooks/useZodForm';
 import { goBack } from '@/lib/navigation';
 
 import { ProductFormScreen, type ProductFormValues } from './ProductFormScreen';
+
+type FieldName = keyof ProductFormValues;
 
 const TITLE = 'Edit product';
 
@@ -29,20 +31,45 @@ function EditProductForm({ product }: { product: Product }): ReactNode {
   const { id, version } = product;
   const updateProduct = useUpdateProduct();
   const form = useZodForm(createProductSchema, getFormValues(product));
+  const baseValuesRef = useRef(getFormValues(product));
+  const conflictingNamesRef = useRef(new Set<FieldName>());
 
   // Another user's edit replaces the fields that this user has not changed, so that saving does not revert it.
-  const mergeProduct = useEffectEvent(() =>
-    form.reset(getFormValues(product), { keepDirtyValues: true, keepDirty: true, keepErrors: true }),
-  );
+  const mergeProduct = useEffectEvent(() => {
+    const savedValues = getFormValues(product);
+    for (const name of Object.keys(savedValues) as FieldName[]) {
+      const values = [baseValuesRef.current[name], savedValues[name], form.getValues(name)];
+      if (new Set(values).size === values.length) conflictingNamesRef.current.add(name);
+    }
+    baseValuesRef.current = savedValues;
+    form.reset(savedValues, { keepDirtyValues: true, keepDirty: true, keepErrors: true });
+  });
   useEffect(() => mergeProduct(), [version]);
 
-  const handleSubmit = form.handleSubmit(async (values) => {
+  /** Shows the other user's value at each field that both changed. Returns whether there was any. */
+  function reportConflicts(): boolean {
+    const names = [...conflictingNamesRef.current];
+    conflictingNamesRef.current.clear();
+    for (const name of names) {
+      const savedValue = baseValuesRef.current[name];
+      const change = savedValue === '' ? 'cleared this' : `changed this to “${savedValue}”`;
+      form.setError(
+        name,
+        { message: `Someone else has just ${change}. Save again to use yours.` },
+        { shouldFocus: true },
+      );
+    }
+    return names.length > 0;
+  }
+
+  async function saveChanges(values: CreateProduct): Promise<void> {
+    if (reportConflicts()) return;
     const savedProduct = await updateProduct.submit(
       { params: { id }, body: { ...values, version } },
       { form },
     );
     if (savedProduct) goBack(`/product/${id}`);
-  });
+  }
 
   return (
     <ProductFormScreen
@@ -50,7 +77,7 @@ function EditProductForm({ product }: { product: Product }): ReactNode {
       backHref={`/product/${id}`}
       control={form.control}
       submitLabel="Save changes"
-      onSubmit={handleSubmit}
+      onSubmit={() => form.handleSubmit(saveChanges)()}
     />
   );
 }

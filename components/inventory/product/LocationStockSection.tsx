@@ -6,6 +6,7 @@ import { useLocationOptions } from '@/components/locations';
 import { statuses } from '@/constants';
 import type { IncomingStock, Product } from '@/domain/inventory/schemas';
 import { findStockLevel, sumIncomingQty } from '@/domain/inventory/stockChanges';
+import { useBinResolver } from '@/hooks/inventory/useBins';
 
 import { StockFigures } from './StockFigures';
 import { StockSettingsSheet } from './StockSettingsSheet';
@@ -24,6 +25,7 @@ export function LocationStockSection({
 }: LocationStockSectionProps): ReactNode {
   const [isAddingLocation, setIsAddingLocation] = useState(false);
   const [editedLocationId, setEditedLocationId] = useState<string | null>(null);
+  const resolveBin = useBinResolver();
   const locations = sortBy(
     uniqBy([...product.stockLevels, ...(incoming ?? [])], (item) => item.locationId),
     [(item) => Number(item.locationId !== ownLocationId)],
@@ -49,15 +51,13 @@ export function LocationStockSection({
       >
         {locations.map(({ locationId, locationName }) => {
           const level = findStockLevel(product, locationId);
+          const binCode = resolveBin(product.id, locationId, level?.binCode);
           const reorderPoint = level?.reorderPoint ?? product.reorderPoint;
           return (
             <ListRow
               key={locationId}
               title={locationName}
-              subtitle={compact([
-                level?.binCode && `Bin ${level.binCode}`,
-                `Reorder point ${reorderPoint}`,
-              ]).join(' · ')}
+              subtitle={compact([binCode && `Bin ${binCode}`, `Reorder point ${reorderPoint}`]).join(' · ')}
               onPress={() => setEditedLocationId(locationId)}
             >
               <StockFigures

@@ -34,12 +34,15 @@ export function ProductScreen({ id, locationId, isPane }: ProductScreenProps): R
   const isOnline = useIsOnline();
   const { data } = query;
 
-  useToastScanner(async (scan) => {
-    const match = await lookUpProduct(scan);
-    if (!match) return UNKNOWN_CODE_RESULT;
-    router.setParams({ id: match.product.id });
-    return { outcome: 'match', message: match.product.name };
-  }, !isPane);
+  useToastScanner(
+    async (scan) => {
+      const match = await lookUpProduct(scan);
+      if (!match) return UNKNOWN_CODE_RESULT;
+      router.setParams({ id: match.product.id });
+      return { outcome: 'match', message: match.product.name };
+    },
+    { isEnabled: !isPane },
+  );
 
   return (
     <ScreenLayout

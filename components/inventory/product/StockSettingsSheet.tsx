@@ -27,11 +27,18 @@ export function StockSettingsSheet({ product, locationId, onClose }: StockSettin
     reorderPoint: level?.hasOwnReorderPoint ? level.reorderPoint : null,
   });
 
+  const { dirtyFields, isDirty } = form.formState;
+
+  // An unedited field is not sent, so that it cannot revert another user's change.
   const handleSubmit = form.handleSubmit(async ({ binCode, reorderPoint }) => {
+    if (!isDirty) {
+      onClose();
+      return;
+    }
     const savedProduct = await updateSettings.submit(
       {
         params: { id: product.id, locationId },
-        body: { ...(canOperate && { binCode }), ...(canManage && { reorderPoint }) },
+        body: { ...(dirtyFields.binCode && { binCode }), ...(dirtyFields.reorderPoint && { reorderPoint }) },
       },
       { form },
     );
@@ -81,7 +88,7 @@ export function StockSettingsSheet({ product, locationId, onClose }: StockSettin
           isCompact
           icon="fact-check"
           label="Count here"
-          isDisabled={form.formState.isDirty}
+          isDisabled={isDirty}
           onPress={openCount}
         />
       )}

@@ -12,7 +12,12 @@ import {
   VirtualList,
   type ButtonProps,
 } from '@/components/core';
-import { ScanDraftMenu, ScannerViewfinder, type ScanHandler } from '@/components/scanner';
+import {
+  ScanDraftMenu,
+  ScannerViewfinder,
+  type BinScanHandler,
+  type ScanHandler,
+} from '@/components/scanner';
 import { ScreenLayout } from '@/components/shell';
 import { sizes, spacing } from '@/constants';
 import type { Scan } from '@/domain/barcodes/scan';
@@ -32,6 +37,7 @@ export interface ScanListScreenProps<Line extends ScanListLine> {
   fields?: ReactNode;
   scanHint: string;
   onScan: ScanHandler;
+  onBinScan?: BinScanHandler;
   isPaused?: boolean;
   /** The heading of the lines, and the button opposite it. */
   summary: string;
@@ -92,6 +98,7 @@ export function ScanListScreen<Line extends ScanListLine>(props: ScanListScreenP
         hint={lastUndo?.list === draft.value ? lastUndo.message : props.scanHint}
         isPaused={props.isPaused || isConfirmingClear || submitButton.isLoading}
         onScan={handleScan}
+        onBinScan={props.onBinScan}
         size={isCameraHidden ? 'hidden' : cameraSize}
         resetKey={resetCount}
       />

@@ -6,10 +6,10 @@ import { createUnknownCodeResult } from '@/lib/scanner/scanResults';
 import { UnknownCodeSheet } from '@/components/inventory/UnknownCodeSheet';
 import { LocationField } from '@/components/locations';
 import type { ScanResult } from '@/components/scanner';
-import { createProductMatcher } from '@/domain/barcodes/productMatcher';
+import { createProductMatcher, type ProductMatch } from '@/domain/barcodes/productMatcher';
 import type { Scan } from '@/domain/barcodes/scan';
 import { MAX_LINE_COUNT } from '@/domain/common/schemas';
-import type { Product } from '@/domain/inventory/schemas';
+import type { Product, ProductReference } from '@/domain/inventory/schemas';
 import type { StockEntry } from '@/hooks/inventory/useStockEntry';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import {
@@ -27,9 +27,12 @@ import { StockEntryRow, type LineNoteProps } from './StockEntryRow';
 
 interface StockEntryScreenProps extends Pick<
   ScanListScreenProps<never>,
-  'title' | 'scanHint' | 'isPaused' | 'submitButton' | 'disabledReason' | 'total'
+  'title' | 'subtitle' | 'onBinScan' | 'scanHint' | 'isPaused' | 'submitButton' | 'disabledReason' | 'total'
 > {
-  entry: StockEntry;
+  entry: Pick<StockEntry, 'draft' | 'locationId'> & Partial<StockEntry>;
+  backHref?: string;
+  /** Matches a scan on the device, before the server is asked. */
+  matchStoredProduct?: (scan: Scan) => ProductMatch<ProductReference> | null;
   /** Replaces the location field. Null for a task that needs no location. */
   fields?: ReactNode;
   /** The task does not go through the outbox, so every code must be matched before it is submitted. */
@@ -42,12 +45,14 @@ interface StockEntryScreenProps extends Pick<
 /** A scan list to which any product can be added. */
 export function StockEntryScreen({
   entry,
+  backHref = '/inventory',
+  matchStoredProduct,
   isOnlineOnly,
   minQty = 1,
   LineNote,
   ...screenProps
 }: StockEntryScreenProps): ReactNode {
-  const { draft, locationId } = entry;
+  const { draft, locationId, changeLocation } = entry;
   const { lines } = draft.value;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [unknownScan, setUnknownScan] = useState<Scan | null>(null);
@@ -65,8 +70,9 @@ export function StockEntryScreen({
     const listedMatch = matchListedProduct(draft.getValue(), scan);
     if (!listedMatch && isFull)
       return { outcome: 'mismatch', message: 'This list is full. Finish it, then start another.' };
-    const [lookupError, match] = listedMatch
-      ? [null, listedMatch]
+    const localMatch = listedMatch ?? matchStoredProduct?.(scan);
+    const [lookupError, match] = localMatch
+      ? [null, localMatch]
       : await attemptAsync(() => lookUpProduct(scan));
     if (lookupError) {
       draft.actions.addCode(scan);
@@ -85,9 +91,11 @@ export function StockEntryScreen({
   return (
     <>
       <ScanListScreen
-        fields={<LocationField isLabelHidden value={locationId} onChange={entry.changeLocation} />}
+        fields={
+          changeLocation && <LocationField isLabelHidden value={locationId} onChange={changeLocation} />
+        }
         {...screenProps}
-        backHref="/inventory"
+        backHref={backHref}
         draft={draft}
         onScan={handleScan}
         isPaused={screenProps.isPaused || isPickerOpen || unknownScan !== null}

@@ -7,6 +7,7 @@ import {
   useStockQuantities,
   type LineNoteProps,
 } from '@/components/inventory/scanList';
+import { formatDifference } from '@/components/inventory/stockTexts';
 import { useStockEntry } from '@/hooks/inventory/useStockEntry';
 import { useOutboxCommand } from '@/hooks/useOutbox';
 import { usePackedStock } from '@/hooks/useProducts';
@@ -19,11 +20,6 @@ import { inventoryCommands } from '@/store/commands/inventory';
 import { ReasonSheet } from './ReasonSheet';
 
 const COUNT_REASONS = ['Routine count', 'Recount', 'Opening stock'];
-
-function formatDifference(difference: number): string {
-  if (difference === 0) return 'Matches';
-  return `${formatNumber(Math.abs(difference))} ${difference > 0 ? 'over' : 'short'}`;
-}
 
 function CountNote(props: LineNoteProps): ReactNode {
   const { line, locationId } = props;

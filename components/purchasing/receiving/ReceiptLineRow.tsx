@@ -28,7 +28,13 @@ function LineFrame({ line, children }: { line: PurchaseOrderLine; children: Reac
   );
 }
 
-export const ReceiptLineRow = memo(function ReceiptLineRow({ line }: { line: PurchaseOrderLine }): ReactNode {
+export const ReceiptLineRow = memo(function ReceiptLineRow({
+  line,
+  binCode,
+}: {
+  line: PurchaseOrderLine;
+  binCode: string | null;
+}): ReactNode {
   const { id, poId, name, sku, qtyOrdered, qtyReceived } = line;
   const draftQty = useReceiptDraft(poId, (draft) => draft.qtyByLineId[id]);
   const qty = draftQty === null ? NaN : (draftQty ?? 0);
@@ -46,6 +52,11 @@ export const ReceiptLineRow = memo(function ReceiptLineRow({ line }: { line: Pur
         <Text color="muted" variant="bodySmall" isTabular>
           {`${sku} · ${formatNumber(qtyOrdered)} expected · ${formatNumber(qtyReceived)} received`}
         </Text>
+        {binCode !== null && (
+          <Text variant="titleSmall" color="link" isTabular>
+            Put away in {binCode}
+          </Text>
+        )}
       </Stack>
       <Row>
         <Stack isFlexible>

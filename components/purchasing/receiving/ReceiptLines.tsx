@@ -13,6 +13,7 @@ import {
 import { EmptyState, SearchBar, VirtualList } from '@/components/core';
 import { getRecordKey } from '@/components/purchasing/PurchaseOrderCard';
 import type { PurchaseOrderLine, ReceivingOrder } from '@/domain/purchasing/schemas';
+import { useLineBins } from '@/hooks/purchasing/useReceiptBins';
 import { getReceiptDraft } from '@/hooks/purchasing/useReceiptDraft';
 import { useScrollIntoView } from '@/hooks/useScrollIntoView';
 import { filterBySearch } from '@/lib/filterBySearch';
@@ -28,10 +29,6 @@ const DRAW_DISTANCE = 80;
 
 export interface ReceiptLinesHandle {
   scrollToLine: (lineId: string) => void;
-}
-
-function renderLine(line: PurchaseOrderLine): ReactElement {
-  return <ReceiptLineRow line={line} />;
 }
 
 /** A line that was removed from the order stays listed while the draft has a quantity for it. */
@@ -50,6 +47,7 @@ export const ReceiptLines = memo(function ReceiptLines({
 }): ReactNode {
   const listRef = useRef<FlashListRef<PurchaseOrderLine>>(null);
   const scrollIntoView = useScrollIntoView(listRef);
+  const getLineBin = useLineBins(order);
   const [search, setSearch] = useState('');
   const lines = useMemo(() => getListedLines(order), [order]);
 
@@ -59,6 +57,10 @@ export const ReceiptLines = memo(function ReceiptLines({
       void scrollIntoView(lines.findIndex((line) => line.id === lineId));
     },
   }));
+
+  function renderLine(line: PurchaseOrderLine): ReactElement {
+    return <ReceiptLineRow line={line} binCode={getLineBin(line)} />;
+  }
 
   return (
     <VirtualList

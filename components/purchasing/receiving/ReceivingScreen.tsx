@@ -7,6 +7,7 @@ import { ScanDraftMenu, ScannerViewfinder } from '@/components/scanner';
 import { ScreenLayout } from '@/components/shell';
 import { statuses } from '@/constants';
 import type { ReceivingOrder } from '@/domain/purchasing/schemas';
+import { useReceiptBinScanner } from '@/hooks/purchasing/useReceiptBins';
 import { getReceiptDraftKey, useReceiptDraft } from '@/hooks/purchasing/useReceiptDraft';
 import { useReceiptScanner } from '@/hooks/purchasing/useReceiptScanner';
 import { useReceiptSubmission } from '@/hooks/purchasing/useReceiptSubmission';
@@ -34,6 +35,7 @@ function OrderReceiving({ order, isPane }: { order: ReceivingOrder; isPane?: boo
   const { scanToLink, ...scanner } = useReceiptScanner(order, (lineId) =>
     linesRef.current?.scrollToLine(lineId),
   );
+  const handleBinScan = useReceiptBinScanner(order, scanner.showHint);
   const { overReceiptMessage, ...submission } = useReceiptSubmission(order, scanner.showHint);
 
   function clearDraft(): void {
@@ -76,6 +78,7 @@ function OrderReceiving({ order, isPane }: { order: ReceivingOrder; isPane?: boo
               scanToLink !== null || overReceiptMessage !== null || isConfirmingClear || submission.isSaving
             }
             onScan={scanner.handleScan}
+            onBinScan={handleBinScan}
           />
         </>
       }

@@ -4,6 +4,7 @@ import { HardwareScannerInput } from '@/components/scanner';
 import { usePickingWorkingSet } from '@/hooks/picking/usePickLists';
 import { usePushNotifications } from '@/hooks/push/usePushNotifications';
 import { useScannerPreload } from '@/hooks/scanner/useScannerPreload';
+import { useStocktakeWorkingSet } from '@/hooks/stocktakes/useStocktakes';
 import { useProfileRefresh } from '@/hooks/useAuth';
 import { useCompany } from '@/hooks/useCompany';
 import { useDeliveryWorkingSet } from '@/hooks/deliveries/useDeliveries';
@@ -32,6 +33,7 @@ export function SessionEffects(): ReactNode {
   useDeliveryWorkingSet();
   useTransferWorkingSet();
   useReturnWorkingSet();
+  useStocktakeWorkingSet();
   useTodoQuery();
   return <HardwareScannerInput />;
 }

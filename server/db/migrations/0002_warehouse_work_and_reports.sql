@@ -1,6 +1,8 @@
 CREATE TYPE "public"."pick_list_status" AS ENUM('picking', 'picked', 'completed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."pick_release_reason" AS ENUM('packed', 'cancelled', 'removed');--> statement-breakpoint
+CREATE TYPE "public"."stocktake_status" AS ENUM('open', 'posted', 'cancelled');--> statement-breakpoint
 CREATE SEQUENCE "public"."pick_list_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1001 CACHE 1;--> statement-breakpoint
+CREATE SEQUENCE "public"."stocktake_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1001 CACHE 1;--> statement-breakpoint
 CREATE TABLE "box_items" (
 	"box_id" uuid NOT NULL,
 	"product_id" uuid NOT NULL,
@@ -110,6 +112,71 @@ CREATE TABLE "report_stock_histories" (
 	CONSTRAINT "report_stock_histories_location_id_product_id_pk" PRIMARY KEY("location_id","product_id")
 );
 --> statement-breakpoint
+CREATE TABLE "stocktake_counts" (
+	"stocktake_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "stocktake_counts_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"qty" integer NOT NULL,
+	"occurred_at" timestamp(3) with time zone NOT NULL,
+	"is_voided" boolean NOT NULL,
+	CONSTRAINT "stocktake_counts_stocktake_id_product_id_seq_pk" PRIMARY KEY("stocktake_id","product_id","seq"),
+	CONSTRAINT "stocktake_counts_qty_check" CHECK (qty >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "stocktake_lines" (
+	"stocktake_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"bin_code" text,
+	"qty_shelf" integer,
+	"counted_at" timestamp(3) with time zone,
+	"qty_packed" integer DEFAULT 0 NOT NULL,
+	"qty_expected" integer NOT NULL,
+	"unit_cost" numeric(20, 2),
+	"has_moved" boolean DEFAULT false NOT NULL,
+	"is_superseded" boolean DEFAULT false NOT NULL,
+	"is_out_of_range" boolean DEFAULT false NOT NULL,
+	"is_skipped" boolean DEFAULT false NOT NULL,
+	"is_zeroed" boolean DEFAULT false NOT NULL,
+	"recount_requested_at" timestamp(3) with time zone,
+	"late_document_id" uuid,
+	"status" text GENERATED ALWAYS AS (
+      case when is_zeroed then 'zeroed'
+        when is_skipped then 'skipped'
+        when qty_shelf is null and recount_requested_at is null then 'uncounted'
+        when qty_shelf is null then 'recount'
+        when is_superseded then 'superseded'
+        when qty_shelf + qty_packed = qty_expected then 'matched'
+        else 'variance' end) STORED NOT NULL,
+	"qty_variance" integer GENERATED ALWAYS AS (
+  case when is_zeroed or (qty_shelf is not null and not is_skipped and not is_superseded)
+    then coalesce(qty_shelf, 0) + qty_packed - qty_expected else 0 end) STORED NOT NULL,
+	"absolute_variance_cents" bigint GENERATED ALWAYS AS (least(abs(
+  case when is_zeroed or (qty_shelf is not null and not is_skipped and not is_superseded)
+    then coalesce(qty_shelf, 0) + qty_packed - qty_expected else 0 end) * coalesce(unit_cost, 0) * 100, 9e15)) STORED NOT NULL,
+	CONSTRAINT "stocktake_lines_stocktake_id_product_id_pk" PRIMARY KEY("stocktake_id","product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "stocktakes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" text DEFAULT 'ST-' || nextval('stocktake_numbers') NOT NULL,
+	"status" "stocktake_status" DEFAULT 'open' NOT NULL,
+	"location_id" uuid NOT NULL,
+	"from_bin_code" text,
+	"to_bin_code" text,
+	"note" text,
+	"version" integer DEFAULT 1 NOT NULL,
+	"totals" jsonb NOT NULL,
+	"document_id" uuid,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"closed_by" uuid,
+	"closed_at" timestamp(3) with time zone,
+	"search_text" text GENERATED ALWAYS AS (normalize_text(number || ' ' || coalesce(note, ''))) STORED NOT NULL,
+	CONSTRAINT "stocktakes_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "password_expires_at" timestamp(3) with time zone;--> statement-breakpoint
 ALTER TABLE "box_items" ADD CONSTRAINT "box_items_box_id_boxes_id_fk" FOREIGN KEY ("box_id") REFERENCES "public"."boxes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "box_items" ADD CONSTRAINT "box_items_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -121,6 +188,11 @@ ALTER TABLE "pick_list_orders" ADD CONSTRAINT "pick_list_orders_pick_list_id_pic
 ALTER TABLE "pick_list_orders" ADD CONSTRAINT "pick_list_orders_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pick_lists" ADD CONSTRAINT "pick_lists_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pick_lists" ADD CONSTRAINT "pick_lists_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stocktake_counts" ADD CONSTRAINT "stocktake_counts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stocktakes" ADD CONSTRAINT "stocktakes_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stocktakes" ADD CONSTRAINT "stocktakes_document_id_stock_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."stock_documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stocktakes" ADD CONSTRAINT "stocktakes_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stocktakes" ADD CONSTRAINT "stocktakes_closed_by_users_id_fk" FOREIGN KEY ("closed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "pick_events_product_id_occurred_at_index" ON "pick_events" USING btree ("product_id","occurred_at");--> statement-breakpoint
 CREATE INDEX "pick_items_in_tote_index" ON "pick_items" USING btree ("product_id") WHERE qty_picked > qty_packed;--> statement-breakpoint
 CREATE UNIQUE INDEX "pick_list_orders_active_index" ON "pick_list_orders" USING btree ("order_id") WHERE released_at is null;--> statement-breakpoint
@@ -130,6 +202,10 @@ CREATE INDEX "pick_lists_is_open_created_at_id_index" ON "pick_lists" USING btre
 CREATE INDEX "report_delivery_days_date_index" ON "report_delivery_days" USING btree ("date");--> statement-breakpoint
 CREATE INDEX "report_dispatch_days_date_index" ON "report_dispatch_days" USING btree ("date");--> statement-breakpoint
 CREATE INDEX "report_order_days_date_index" ON "report_order_days" USING btree ("date");--> statement-breakpoint
+CREATE INDEX "stocktake_lines_stocktake_id_seq_index" ON "stocktake_lines" USING btree ("stocktake_id","seq");--> statement-breakpoint
+CREATE INDEX "stocktakes_created_at_id_index" ON "stocktakes" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "stocktakes_status_created_at_id_index" ON "stocktakes" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "stops_closed_at_index" ON "stops" USING btree ("closed_at") WHERE closed_at is not null;--> statement-breakpoint
+CREATE INDEX "stock_levels_bin_index" ON "stock_levels" USING btree ("bin_code","location_id") WHERE bin_code is not null;--> statement-breakpoint
 CREATE INDEX "orders_pickable_index" ON "orders" USING btree ("fulfillment_location_id",coalesce(due_date, (created_at at time zone 'UTC')::date),"created_at","id") WHERE status = 'confirmed' and not needs_review and not is_backordered;--> statement-breakpoint
 CREATE INDEX "shipments_dispatched_index" ON "shipments" USING btree ("dispatched_at") WHERE dispatched_at is not null;

@@ -21,23 +21,31 @@ function matchLevelExistence(isExpected: boolean | undefined, condition: SQL | u
   return isExpected ? hasLevel : not(hasLevel);
 }
 
+function selectBinProductIds(binCode: string, { locationId }: InventoryFilters): SQL {
+  const condition = and(eq(stockLevels.binCode, binCode), matchFilter(stockLevels.locationId, locationId));
+  return sql`array(select product_id from ${stockLevels} where ${condition})`;
+}
+
 function matchInventoryFilters(filters: InventoryFilters): SQL | undefined {
   return and(
     filters.isArchived ? isNotNull(products.archivedAt) : isNull(products.archivedAt),
+    filters.binCode ? sql`${products.id} = any(${selectBinProductIds(filters.binCode, filters)})` : undefined,
     matchLevelExistence(filters.isStocked, matchQueriedLevels(filters)),
     matchLevelExistence(filters.isLowStock, and(matchQueriedLevels(filters), sql`${stockLevels.isLowStock}`)),
   );
 }
 
-/** Matches words of the name or SKU, or a whole barcode in any of its forms. */
-function matchProductSearch(db: Database, search: string | undefined): SQL | undefined {
+/** Matches words of the name or SKU, a whole barcode in any of its forms, or a whole bin code. */
+function matchProductSearch(db: Database, query: InventoryListQuery): SQL | undefined {
+  const { search } = query;
   if (!search) return undefined;
   const codes = getProductCodeCandidates({ text: search }).map((candidate) => candidate.code);
   const barcodeOwnerIds = db
     .select({ id: productBarcodes.productId })
     .from(productBarcodes)
     .where(matchAny(productBarcodes.barcode, codes));
-  return or(matchSearchTerm(products.searchText, search), sql`${products.id} = any(array${barcodeOwnerIds})`);
+  const exactIds = sql`array${barcodeOwnerIds} || ${selectBinProductIds(search.toUpperCase(), query)}`;
+  return or(matchSearchTerm(products.searchText, search), sql`${products.id} = any(${exactIds})`);
 }
 
 /** Returns the length of the inventory list with the same `filters`. */
@@ -57,13 +65,16 @@ export async function listInventory(db: Database, query: InventoryListQuery): Pr
       lowStockLocationIds: sql<
         string[]
       >`coalesce(json_agg(location_id) filter (where is_low_stock), '[]')`.as('low_stock_location_ids'),
+      binCodes: sql<
+        string[]
+      >`coalesce(json_agg(distinct bin_code) filter (where bin_code is not null), '[]')`.as('bin_codes'),
     })
     .from(stockLevels)
     .where(matchQueriedLevels(query))
     .as('totals');
 
   const { id, sku, name, unitPrice, unitCost, supplier, imageUrl } = products;
-  const { onHand, reserved, lowStockLocationIds } = totals;
+  const { onHand, reserved, lowStockLocationIds, binCodes } = totals;
   const { items, nextCursor } = await selectPage(
     query,
     { columns: { name, id }, direction: 'asc' },
@@ -72,7 +83,7 @@ export async function listInventory(db: Database, query: InventoryListQuery): Pr
       const pageIds = db
         .select({ id })
         .from(products)
-        .where(and(page.cursorCondition, matchInventoryFilters(query), matchProductSearch(db, query.search)))
+        .where(and(page.cursorCondition, matchInventoryFilters(query), matchProductSearch(db, query)))
         .orderBy(...page.orderBy)
         .limit(page.limit);
       return db
@@ -87,6 +98,7 @@ export async function listInventory(db: Database, query: InventoryListQuery): Pr
           onHand,
           reserved,
           lowStockLocationIds,
+          binCodes,
         })
         .from(products)
         .crossJoinLateral(totals)

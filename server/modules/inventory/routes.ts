@@ -1,3 +1,4 @@
+import { binEndpoints } from '@/domain/inventory/binEndpoints';
 import { inventoryEndpoints } from '@/domain/inventory/endpoints';
 import { transferEndpoints } from '@/domain/inventory/transferEndpoints';
 import { assertPermission } from '@/server/http/authorization';
@@ -5,6 +6,7 @@ import { defineCommand } from '@/server/http/command';
 import { defineRoute } from '@/server/http/route';
 
 import { linkBarcode, unlinkBarcode } from './barcodes';
+import { assignBin, listBins } from './bins';
 import { postCount } from './counts';
 import { getStockDocument } from './documentQueries';
 import { postAdjustment, postCounterSale } from './documents';
@@ -67,6 +69,10 @@ const stockRoutes = [
   defineRoute(inventoryEndpoints.getPackedStock, async ({ db }, { query }) => ({
     qtyByProductId: await getPackedStock(db, query.locationId),
   })),
+  defineRoute(binEndpoints.listBins, async ({ db }, { query }) => ({
+    items: await listBins(db, query.locationId),
+  })),
+  defineCommand(binEndpoints.assignBin, (tx, { body }) => assignBin(tx, body)),
   defineCommand(inventoryEndpoints.createCount, (tx, { body }) => postCount(tx, body)),
   defineCommand(inventoryEndpoints.createAdjustment, (tx, { body }) => postAdjustment(tx, body)),
   defineCommand(inventoryEndpoints.createCounterSale, (tx, { body }) => postCounterSale(tx, body)),

@@ -109,6 +109,9 @@ export const stockLevels = pgTable(
     index('stock_levels_low_stock_index')
       .on(table.locationId, table.productId)
       .where(sql`is_low_stock`),
+    index('stock_levels_bin_index')
+      .on(table.binCode, table.locationId)
+      .where(sql`bin_code is not null`),
     check('stock_levels_reserved_check', sql`reserved >= 0`),
   ],
 );

@@ -26,7 +26,11 @@ function selectLines(condition: SQL): SQL {
     select line from (
       select purchase_order_lines.id, po_id as "poId", product_id as "productId", sku, name,
         ${barcodesColumn} as barcodes, qty_ordered as "qtyOrdered", qty_received as "qtyReceived",
-        purchase_order_lines.unit_cost::text as "unitCost"
+        purchase_order_lines.unit_cost::text as "unitCost",
+        (
+          select coalesce(json_object_agg(stock_levels.location_id, bin_code), '{}') from stock_levels
+          where stock_levels.product_id = products.id and bin_code is not null
+        ) as "binCodesByLocationId"
       from purchase_order_lines join products on products.id = product_id
       where po_id = purchase_orders.id and ${condition}
       order by seq, purchase_order_lines.id

@@ -199,3 +199,28 @@ test('a check-in that syncs after a later count does not add its units again', a
   expect((await checkIn(openReturn, { occurredAt })).closedAt).toBe(occurredAt);
   expect(await getOnHand(order)).toBe(12);
 });
+
+test('a rejected check-in opens an incident, which applies only while the units are still returnable', async () => {
+  const order = await createReturnableOrder(company, [{ qty: 3 }]);
+  async function rejectCheckIn(customerReturn) {
+    const options = { idempotencyKey: randomUUID() };
+    await expect(checkIn(customerReturn, {}, options)).rejects.toMatchObject({ status: 409 });
+    const { items } = await manager.get('/incidents?type=rejected_command');
+    const { id, content } = items.find((item) => item.content.idempotencyKey === options.idempotencyKey);
+    expect(content.subject).toMatchObject({ entityType: 'return', number: customerReturn.number });
+    return { options, applyIncident: () => manager.post(`/incidents/${id}/apply`) };
+  }
+  async function createCancelledReturn() {
+    return warehouse.post(`/returns/${(await createTestReturn(company, order, [2])).id}/cancel`);
+  }
+
+  const [firstReturn, secondReturn] = [await createCancelledReturn(), await createCancelledReturn()];
+  const { options, applyIncident } = await rejectCheckIn(firstReturn);
+  await applyIncident();
+  expect(await checkIn(firstReturn, {}, options)).toMatchObject({ status: 'checked_in' });
+  await expect((await rejectCheckIn(firstReturn)).applyIncident()).rejects.toMatchObject({ status: 409 });
+  await expect((await rejectCheckIn(secondReturn)).applyIncident()).rejects.toMatchObject(
+    createExcessProblem(1),
+  );
+  expect(await getOnHand(order)).toBe(12);
+});

@@ -18,6 +18,11 @@ export const returnRoutes = [
     if (!order) throw createUnknownReferenceError('orderId', body.orderId);
     return createReturn(tx, order, body);
   }),
-  defineCommand(returnEndpoints.checkInReturn, (tx, { params, body }) => checkInReturn(tx, params.id, body)),
+  defineCommand(returnEndpoints.checkInReturn, (tx, { params, body }) => checkInReturn(tx, params.id, body), {
+    findRejectionSubject: async (db, { params }) => {
+      const { id, number } = await getReturn(db, params.id);
+      return { entityType: 'return', id, number };
+    },
+  }),
   defineCommand(returnEndpoints.cancelReturn, (tx, { params }) => cancelReturn(tx, params.id)),
 ];

@@ -90,13 +90,19 @@ export async function createReturn(
   return customerReturn;
 }
 
+/** With `isApproved`, a cancelled return is checked in too, if its units are still returnable. */
 export async function checkInReturn(
   tx: UserTransaction,
   id: string,
   checkIn: CheckInReturn,
+  { isApproved = false } = {},
 ): Promise<CustomerReturn> {
-  const { order, customerReturn: openReturn } = await lockReturn(tx, id);
-  assertNoViolation(validateReturnCheckIn(openReturn, checkIn));
+  const { order, customerReturn: storedReturn } = await lockReturn(tx, id);
+  assertNoViolation(
+    isApproved && storedReturn.status === 'cancelled'
+      ? validateNewReturn(order, await listOrderReturns(tx.db, order.id), checkIn.lines ?? storedReturn.lines)
+      : validateReturnCheckIn(storedReturn, checkIn),
+  );
   const { locationId, lines: correctedLines } = checkIn;
   if (correctedLines) {
     await tx.db.delete(returnLines).where(eq(returnLines.returnId, id));

@@ -1,0 +1,5 @@
+import { stocktakeEndpoints } from '@/domain/stocktakes/endpoints';
+
+import { apiClient } from './client';
+
+export const stocktakeApi = apiClient.bindEndpoints(stocktakeEndpoints);

@@ -1,0 +1,2 @@
+export { BinListScreen } from './BinListScreen';
+export { PutAwayScreen } from './PutAwayScreen';

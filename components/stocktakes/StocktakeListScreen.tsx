@@ -1,0 +1,146 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import {
+  ActionBar,
+  Button,
+  Card,
+  EmptyState,
+  PagedList,
+  Row,
+  SearchBar,
+  SegmentedControl,
+  SplitView,
+  StatusChip,
+  Text,
+} from '@/components/core';
+import { ScreenLayout } from '@/components/shell';
+import { statuses } from '@/constants';
+import type { Stocktake } from '@/domain/stocktakes/schemas';
+import { useStocktakeList, type StocktakeView } from '@/hooks/stocktakes/useStocktakes';
+import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
+import { usePermission } from '@/hooks/useSession';
+import { useSplitSelection } from '@/hooks/useSplitSelection';
+import { formatRelativeTime } from '@/lib/format';
+
+import { NewStocktakeSheet } from './NewStocktakeSheet';
+import { StocktakeScreen } from './StocktakeScreen';
+import { StocktakeProgress } from './StocktakeSummary';
+import { formatScope } from './stocktakeTexts';
+
+const viewOptions: { value: StocktakeView; label: string }[] = [
+  { value: 'open', label: 'Under way' },
+  { value: 'finished', label: 'Finished' },
+];
+
+function getStocktakeHref(id: string): string {
+  return `/stocktake/${id}`;
+}
+
+function getStocktakeKey(stocktake: Stocktake): string {
+  return stocktake.id;
+}
+
+function setSearch(search: string): void {
+  router.setParams({ search: search || undefined });
+}
+
+export function StocktakeListScreen(): ReactNode {
+  const canOperate = usePermission('warehouse.operate');
+  const { search = '', ...params } = useLocalSearchParams<{ search?: string; view?: string }>();
+  const view = params.view === 'finished' ? 'finished' : 'open';
+  const query = useStocktakeList(view, search);
+  const formatMoney = useMoneyFormatter();
+  const [isCreating, setIsCreating] = useState(false);
+  const { selectedId, selectItem } = useSplitSelection(getStocktakeHref);
+
+  function renderStocktake(stocktake: Stocktake): ReactElement {
+    const { id, number, status, note, totals, createdAt, createdByName } = stocktake;
+    return (
+      <Card isCompact isSelected={id === selectedId} onPress={() => selectItem(id)}>
+        <Row canWrap justify="between">
+          <Text variant="titleMedium" isTabular>
+            {number}
+          </Text>
+          <StatusChip {...statuses.stocktake[status]} />
+        </Row>
+        <Text color="subtle">{formatScope(stocktake)}</Text>
+        {note !== null && (
+          <Text color="subtle" numberOfLines={2}>
+            {note}
+          </Text>
+        )}
+        {status === 'open' && <StocktakeProgress stocktake={stocktake} />}
+        {status === 'posted' && <Text isTabular>Net change {formatMoney(totals.netValue)}</Text>}
+        <Text variant="bodySmall" color="muted">
+          Started {formatRelativeTime(createdAt)} by {createdByName}
+        </Text>
+      </Card>
+    );
+  }
+
+  const empty = search ? (
+    <EmptyState
+      icon="search-off"
+      title="No matching stocktakes"
+      action={{ label: 'Clear search', variant: 'secondary', onPress: () => setSearch('') }}
+    />
+  ) : (
+    <EmptyState
+      icon="checklist"
+      title={view === 'open' ? 'No stocktake under way' : 'No finished stocktakes'}
+      message="Count a location together, then check the differences before stock changes."
+    />
+  );
+
+  const list = (
+    <ScreenLayout
+      title="Stocktakes"
+      backHref="/more"
+      isScrollable={false}
+      footer={
+        canOperate && (
+          <ActionBar>
+            <Button
+              label="New stocktake"
+              icon="add"
+              variant={selectedId ? 'secondary' : 'primary'}
+              onPress={() => setIsCreating(true)}
+            />
+          </ActionBar>
+        )
+      }
+      toolbar={
+        <>
+          <SegmentedControl
+            label="Stocktakes"
+            options={viewOptions}
+            value={view}
+            onChange={(value) => router.setParams({ view: value })}
+          />
+          <SearchBar
+            label="Search stocktakes"
+            placeholder="Number or note"
+            value={search}
+            onChange={setSearch}
+          />
+        </>
+      }
+    >
+      <PagedList query={query} getItemKey={getStocktakeKey} renderItem={renderStocktake} empty={empty} />
+      {isCreating && <NewStocktakeSheet onCreated={selectItem} onClose={() => setIsCreating(false)} />}
+    </ScreenLayout>
+  );
+
+  return (
+    <SplitView
+      list={list}
+      detail={selectedId && <StocktakeScreen key={selectedId} id={selectedId} isPane />}
+      placeholder={{
+        icon: 'checklist',
+        title: 'Choose a stocktake',
+        message: 'Its progress and differences appear here.',
+      }}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export { StocktakeCountScreen } from './StocktakeCountScreen';
+export { StocktakeListScreen } from './StocktakeListScreen';
+export { StocktakeScreen } from './StocktakeScreen';

@@ -1,0 +1,55 @@
+import { expect, test } from 'vitest';
+
+import { createTestStore } from '@/tests/helpers/inventory';
+import { createTestPurchaseOrder } from '@/tests/helpers/purchasing';
+import { createTestProduct } from '@/tests/helpers/records';
+import { setUpTestCompany } from '@/tests/helpers/server';
+import { createBinnedProduct } from '@/tests/helpers/stocktakes';
+
+const company = await setUpTestCompany();
+const { warehouse, office } = company;
+const locationId = company.location.id;
+
+async function listNames(query: string) {
+  return (await office.get(`/inventory?${query}`)).items.map((item) => item.name);
+}
+
+test('bins are listed in natural order, and a bin code lists its products', async () => {
+  const store = await createTestStore(company);
+  for (const [name, binCode] of Object.entries({ Jug: 'K-10', Mug: 'K-2', Pot: 'K-2', Tin: null }))
+    await createBinnedProduct(company, { name, binCode, locationId: store.id });
+  await createBinnedProduct(company, { name: 'Urn', binCode: 'K-2' });
+
+  expect((await office.get(`/bins?locationId=${store.id}`)).items).toEqual([
+    { binCode: 'K-2', productCount: 2 },
+    { binCode: 'K-10', productCount: 1 },
+  ]);
+  expect(await listNames(`binCode=k-2&locationId=${store.id}`)).toEqual(['Mug', 'Pot']);
+  expect(await listNames('search=k-2')).toEqual(['Mug', 'Pot', 'Urn']);
+  expect((await office.get(`/inventory?search=k-2&locationId=${locationId}`)).items).toMatchObject([
+    { name: 'Urn', binCodes: ['K-2'] },
+  ]);
+});
+
+test('a bin is assigned by product id or by an unresolved scan, and appears on purchase order lines', async () => {
+  const { id: productId, sku } = await createTestProduct(company);
+  const assignBin = (fields) =>
+    warehouse.post('/bins/assignments', { locationId, binCode: 'b-1', ...fields });
+  await expect(assignBin({})).rejects.toMatchObject({ errors: [{ field: 'productId' }] });
+  await expect(assignBin({ unresolvedScan: { text: 'NO-SUCH' } })).rejects.toMatchObject({
+    code: 'unknown_codes',
+  });
+  await assignBin({ unresolvedScan: { text: sku } });
+  const order = await createTestPurchaseOrder(company, { lines: [{ productId, qtyOrdered: 1 }] });
+  expect(order.lines[0].binCodesByLocationId).toEqual({ [locationId]: 'B-1' });
+  expect((await assignBin({ productId, binCode: null })).stockLevels).toMatchObject([{ binCode: null }]);
+});
+
+test('a bin label cannot become a SKU or a barcode', async () => {
+  const { id } = await createTestProduct(company);
+  const problem = { status: 422, errors: [{ code: 'bin_label' }] };
+  await expect(createTestProduct(company, { sku: 'bin:A-1' })).rejects.toMatchObject(problem);
+  await expect(warehouse.post(`/products/${id}/barcodes`, { code: 'BIN:A-1' })).rejects.toMatchObject(
+    problem,
+  );
+});
