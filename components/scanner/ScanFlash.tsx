@@ -1,4 +1,4 @@
-import { type ReactNode, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 
 import type { HandledScan } from '@/hooks/scanner/useScanQueue';
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -14,15 +14,16 @@ export function ScanFlash({ lastScan }: { lastScan: HandledScan | null }): React
   const { colors } = useAppTheme();
   const matchLayerRef = useRef<FlashLayerHandle>(null);
   const mismatchLayerRef = useRef<FlashLayerHandle>(null);
+  const [initialScan] = useState(lastScan);
   const lastFlashAtMsRef = useRef(-Infinity);
 
   useLayoutEffect(() => {
-    if (!lastScan || lastScan.outcome === 'duplicate') return;
+    if (!lastScan || lastScan === initialScan || lastScan.outcome === 'duplicate') return;
     if (performance.now() - lastFlashAtMsRef.current < MIN_FLASH_INTERVAL_MS) return;
     lastFlashAtMsRef.current = performance.now();
     const layerRef = lastScan.outcome === 'match' ? matchLayerRef : mismatchLayerRef;
     layerRef.current?.fadeFromOpacity(FLASH_OPACITY);
-  }, [lastScan]);
+  }, [lastScan, initialScan]);
 
   return (
     <>

@@ -60,9 +60,12 @@ export function ScannerViewfinder({
           onStatusChange={setCameraStatus}
           onEntryOpenChange={setIsEntryOpen}
         />
-        <ScanFlash lastScan={lastScan} />
+        {cameraSize !== 'hidden' && <ScanFlash lastScan={lastScan} />}
       </View>
-      <ScanResultBanner key={resetKey} lastScan={lastScan} hint={hint} />
+      <View style={styles.result}>
+        <ScanResultBanner key={resetKey} lastScan={lastScan} hint={hint} />
+        {cameraSize === 'hidden' && <ScanFlash lastScan={lastScan} />}
+      </View>
       {(isEntryOpen || size === 'hidden' || hasCameraFailed(cameraStatus)) && (
         <ManualCodeField
           hasInitialFocus={isEntryOpen}
@@ -76,4 +79,5 @@ export function ScannerViewfinder({
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', borderRadius: radius.panel },
+  result: { overflow: 'hidden', borderRadius: radius.control },
 });

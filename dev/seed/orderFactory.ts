@@ -1,9 +1,12 @@
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 
+import { chunk, range } from 'es-toolkit';
+
 import { dispatchEndpoints } from '@/domain/dispatch/endpoints';
+import { getOrderedItems } from '@/domain/orders/boxContents';
 import { orderEndpoints } from '@/domain/orders/endpoints';
 import type { CreateOrder } from '@/domain/orders/requests';
-import type { Order } from '@/domain/orders/schemas';
+import type { FilledBox, Order } from '@/domain/orders/schemas';
 
 import type { SeedContext } from './seedContext';
 
@@ -11,11 +14,22 @@ const LABEL_POLL_INTERVAL_MS = 20;
 
 type SeedOrderStatus = 'new' | 'confirmed' | 'packed' | 'labelled' | 'dispatched';
 
+/** Divides the order's units evenly over at most `boxCount` boxes. */
+function fillBoxes({ lines }: Order, boxCount: number): FilledBox[] {
+  const units = getOrderedItems(lines).flatMap(({ productId, qty }) =>
+    range(qty).map(() => ({ productId, qty: 1 })),
+  );
+  return chunk(units, Math.ceil(units.length / boxCount)).map((items) => ({ items }));
+}
+
 async function advanceOrder({ callAs }: SeedContext, order: Order, boxCount: number): Promise<Order> {
   const params = { id: order.id };
   if (order.status === 'new') return callAs('office', orderEndpoints.confirmOrder, { params, body: {} });
   if (order.status === 'confirmed')
-    return callAs('warehouse', orderEndpoints.packOrder, { params, body: { boxCount } });
+    return callAs('warehouse', orderEndpoints.packOrder, {
+      params,
+      body: { boxes: fillBoxes(order, boxCount) },
+    });
   if (order.shipment) {
     const { trackingNo } = order.shipment;
     const boxMarks = order.boxes.map((box) => box.mark);

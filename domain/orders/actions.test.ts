@@ -92,6 +92,7 @@ test.each([
       'replace_label',
       'request_label',
       'restock',
+      'scan_to_pack',
       'split',
       'start_return',
       'unpack',

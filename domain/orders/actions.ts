@@ -5,7 +5,13 @@ import { canRestockOrder } from '@/domain/dispatch/scanCheck';
 import { hasPackingSlip } from '@/domain/printing/rules';
 
 import { isBeforePacking, isOrderOpen } from './editRules';
-import { hasUnmappedLine, validateConfirm, validateMarkDelivered, validatePack } from './rules';
+import {
+  hasUnmappedLine,
+  isAwaitingCarrierLabel,
+  isOrderPackable,
+  validateConfirm,
+  validateMarkDelivered,
+} from './rules';
 import type { Order, OrderLine } from './schemas';
 import { isTransitionAllowed } from './transitions';
 
@@ -25,10 +31,7 @@ interface ActionRule<State> {
 
 const bulkActionRules = {
   confirm: { permission: 'orders.manage', isAvailable: (order) => !validateConfirm(order) },
-  pack: {
-    permission: 'orders.pack',
-    isAvailable: (order) => !validatePack(order) && !order.isBackordered,
-  },
+  pack: { permission: 'orders.pack', isAvailable: isOrderPackable },
   request_label: {
     permission: 'orders.pack',
     isAvailable: (order) =>
@@ -58,12 +61,9 @@ const actionRules = {
     permission: 'orders.manage',
     isAvailable: (order) => order.status === 'new' && hasUnmappedLine(order.lines),
   },
-  attach_label: {
-    permission: 'orders.pack',
-    isAvailable: (order) =>
-      isTransitionAllowed(order.status, 'store_label') && order.fulfillmentMethod === 'carrier',
-  },
+  attach_label: { permission: 'orders.pack', isAvailable: isAwaitingCarrierLabel },
   ...bulkActionRules,
+  scan_to_pack: { ...secondaryAction, ...bulkActionRules.pack },
   dispatch: {
     permission: 'warehouse.operate',
     isAvailable: isReadyToDispatch,

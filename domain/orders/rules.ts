@@ -1,7 +1,7 @@
 import type { Violation } from '@/domain/api/problems';
 
 import type { Order } from './schemas';
-import { createInvalidTransition, validateTransition } from './transitions';
+import { createInvalidTransition, isTransitionAllowed, validateTransition } from './transitions';
 
 type ReviewableOrder = Pick<Order, 'number' | 'status' | 'needsReview'>;
 
@@ -22,6 +22,19 @@ export function validateConfirm(order: ReviewableOrder): Violation | null {
 
 export function validatePack(order: ReviewableOrder): Violation | null {
   return validateTransition(order, 'pack') ?? validateReviewed(order);
+}
+
+export function isOrderPackable(order: ReviewableOrder & Pick<Order, 'isBackordered'>): boolean {
+  return !validatePack(order) && !order.isBackordered;
+}
+
+/** A job is creating the label. */
+export function isAwaitingOwnLabel(order: Pick<Order, 'labelStatus' | 'fulfillmentMethod'>): boolean {
+  return order.labelStatus === 'pending' && order.fulfillmentMethod !== 'carrier';
+}
+
+export function isAwaitingCarrierLabel(order: Pick<Order, 'status' | 'fulfillmentMethod'>): boolean {
+  return isTransitionAllowed(order.status, 'store_label') && order.fulfillmentMethod === 'carrier';
 }
 
 /** An own-delivery order is delivered only by its stop's signature. */

@@ -19,11 +19,12 @@ interface ScanOpenerOptions {
 
 /** Returns a function that gives the screen on which the user's role works with a record. */
 export function useMatchHref(): (match: ScanMatch) => Href {
-  const canReceive = usePermission('warehouse.operate');
+  const isWarehouseUser = usePermission('warehouse.operate');
   return ({ entityType, id, status }) => {
+    if (entityType === 'order' && status === 'confirmed' && isWarehouseUser) return `/pack/${id}`;
     if (entityType !== 'purchase_order') return `/${kebabCase(entityType)}/${id}`;
     const isAwaited = AWAITED_STATUSES.some((awaitedStatus) => awaitedStatus === status);
-    return canReceive && isAwaited ? `/receiving/${id}` : `/purchase-order/${id}`;
+    return isWarehouseUser && isAwaited ? `/receiving/${id}` : `/purchase-order/${id}`;
   };
 }
 

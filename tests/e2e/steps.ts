@@ -1,3 +1,7 @@
+import { sendHardwareScan } from '@/tests/helpers/scanner';
+
+import { expect } from './fixtures';
+
 /** In these steps, `scope` is a page or a locator. */
 export function getButton(scope, name: string | RegExp) {
   return scope.getByRole('button', { name, exact: true });
@@ -19,4 +23,9 @@ export function getSection(scope, name: string) {
 export async function chooseMenuAction(page, menuName: string, actionName: string) {
   await clickButton(page, menuName);
   await clickButton(page.getByRole('dialog', { name: menuName }), actionName);
+}
+
+export async function expectScanResult(page, code: string, expectedText: string | RegExp) {
+  await sendHardwareScan(page, code);
+  await expect(page.getByTestId('scan-result').filter({ visible: true })).toContainText(expectedText);
 }

@@ -1,4 +1,4 @@
-import { compact, sumBy } from 'es-toolkit';
+import { compact, pick, sumBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
@@ -7,6 +7,8 @@ import type { StatusAppearance } from '@/constants';
 import { sumLineValues } from '@/domain/common/money';
 import type { Order, OrderLine } from '@/domain/orders/schemas';
 import { formatCount, formatMoney, formatNumber } from '@/lib/format';
+
+import type { OrderControls } from './useOrderActions';
 
 const COLLAPSED_LINE_COUNT = 20;
 
@@ -50,12 +52,13 @@ function LineRow({ order, line }: { order: Order; line: OrderLine }): ReactNode 
   );
 }
 
-export function LinesSection({ order }: { order: Order }): ReactNode {
+export function LinesSection({ order, controls }: { order: Order; controls: OrderControls }): ReactNode {
   const { lines, total, amountDue, currency } = order;
   const [isExpanded, setIsExpanded] = useState(false);
   const shownLines = isExpanded ? lines : lines.slice(0, COLLAPSED_LINE_COUNT);
+  const scanAction = controls.findAction('scan_to_pack');
   return (
-    <Section title="Items">
+    <Section title="Items" action={scanAction && pick(scanAction, ['label', 'icon', 'onPress'])}>
       {shownLines.map((line) => (
         <LineRow key={line.id} order={order} line={line} />
       ))}

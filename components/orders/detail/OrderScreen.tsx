@@ -62,7 +62,7 @@ function LoadedOrderScreen({ order, query, isPane }: LoadedOrderProps): ReactNod
             {isPacked && labelSection}
             {isShipped && <OrderDeliverySection order={order} />}
             {order.status === 'confirmed' && <OrderPickingSection order={order} />}
-            <LinesSection order={order} />
+            <LinesSection order={order} controls={controls} />
             <PartsSection parts={order.parts} isPane={isPane} />
             <CustomerSection order={order} />
             <DestinationSection

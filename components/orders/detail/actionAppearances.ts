@@ -5,6 +5,7 @@ export const actionAppearances: Record<OrderAction, Omit<MenuAction, 'onPress'>>
   map_skus: { label: 'Map SKUs', icon: 'link' },
   confirm: { label: 'Confirm order', icon: 'check' },
   pack: { label: 'Mark packed', icon: 'inventory-2' },
+  scan_to_pack: { label: 'Scan to pack', icon: 'qr-code-scanner', description: 'Check each item into a box' },
   attach_label: { label: 'Attach carrier label', icon: 'qr-code-scanner' },
   request_label: {
     label: 'Request label',

@@ -73,6 +73,7 @@ export function useOrderActions(order: Order): OrderControls {
     unpack: () => setDialog({ type: 'unpack' }),
     cancel: () => setDialog({ type: 'cancel' }),
     map_skus: () => router.push(`/sku-mapping?orderId=${id}`),
+    scan_to_pack: () => router.push(`/pack/${id}`),
     dispatch: () => router.push(`/dispatch/${id}`),
     restock: () => router.push(`/restock/${id}`),
     plan_route: () => router.push(`/planner?orderId=${id}`),

@@ -1,16 +1,12 @@
 import { attemptAsync, uniq } from 'es-toolkit';
 
 import type { LabelsQuery } from '@/domain/dispatch/schemas';
+import { isAwaitingOwnLabel } from '@/domain/orders/rules';
 import type { ServerContext } from '@/server/context';
 import { runTransaction } from '@/server/db/transaction';
 import { ProblemError } from '@/server/http/problems';
 import type { FileReply } from '@/server/http/route';
-import {
-  allocateTrackingNos,
-  failLabel,
-  isAwaitingOwnLabel,
-  storeLabels,
-} from '@/server/modules/orders/labels';
+import { allocateTrackingNos, failLabel, storeLabels } from '@/server/modules/orders/labels';
 import { lockOrders } from '@/server/modules/orders/lockedOrders';
 import { describeLabelFile } from '@/server/printing/formatting';
 

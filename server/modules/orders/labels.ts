@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { normalizeTrackingNo } from '@/domain/barcodes/normalize';
 import { getOwnCodeType } from '@/domain/barcodes/ownCodes';
 import type { RequestLabel } from '@/domain/orders/requests';
+import { isAwaitingOwnLabel } from '@/domain/orders/rules';
 import { validateTransition } from '@/domain/orders/transitions';
 import { matchAny } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
@@ -103,10 +104,6 @@ export async function requestLabel(
 export async function failLabel(tx: Transaction, order: LockedOrder, labelError: string): Promise<void> {
   await recordOrderEvent(tx, order, 'fail_label', { changes: { labelStatus: 'failed', labelError } });
   await notifyPendingLabel(tx, order, 'failed');
-}
-
-export function isAwaitingOwnLabel(order: LockedOrder): boolean {
-  return order.labelStatus === 'pending' && order.fulfillmentMethod !== 'carrier';
 }
 
 /** Replaces the order's boxes and label, if it has any, with earlier ones, which leaves it labelled. */

@@ -1,0 +1,89 @@
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+
+import { IconButton, ListRow, Row, StatusChip, Text } from '@/components/core';
+import { ProductImage } from '@/components/inventory/ProductImage';
+import type { StatusAppearance } from '@/constants';
+import type { ProductReference } from '@/domain/inventory/schemas';
+import { formatNumber } from '@/lib/format';
+import type { PackLine } from '@/lib/packing/packDraft';
+
+interface PackItemRowProps {
+  line: PackLine;
+  product: ProductReference | undefined;
+  isSelected: boolean;
+  isDisabled: boolean;
+  onEdit: (line: PackLine) => void;
+  onPackOne: (line: PackLine) => void;
+}
+
+function getLineChips({ qtyOrdered, qtyPacked, quantities }: PackLine): StatusAppearance[] {
+  const boxChips = quantities.flatMap((qty, boxIndex): StatusAppearance[] =>
+    qty > 0 && quantities.length > 1
+      ? [{ label: `${formatNumber(qty)} in box ${boxIndex + 1}`, tone: 'neutral', icon: 'inventory-2' }]
+      : [],
+  );
+  if (qtyPacked <= qtyOrdered) return boxChips;
+  return [
+    { label: `Take out ${formatNumber(qtyPacked - qtyOrdered)}`, tone: 'danger', icon: 'unarchive' },
+    ...boxChips,
+  ];
+}
+
+function LineCount({ line: { qtyOrdered, qtyPacked } }: { line: PackLine }): ReactNode {
+  if (qtyPacked === qtyOrdered)
+    return <StatusChip icon="check" tone="success" label={formatNumber(qtyPacked)} />;
+  return (
+    <Text variant="titleLarge" color={qtyPacked > qtyOrdered ? 'danger' : 'default'} isTabular>
+      {formatNumber(qtyPacked)}
+      <Text variant="titleSmall" color="muted">{`/${formatNumber(qtyOrdered)}`}</Text>
+    </Text>
+  );
+}
+
+export function PackItemRow({
+  line,
+  product,
+  isSelected,
+  isDisabled,
+  onEdit,
+  onPackOne,
+}: PackItemRowProps): ReactNode {
+  const { name, sku, qtyOrdered, qtyPacked } = line;
+  const hasNoBarcode = product?.barcodes.length === 0;
+  const chips = getLineChips(line);
+  return (
+    <ListRow
+      isCard
+      aria-label={[name, `${qtyPacked} of ${qtyOrdered} packed`, ...chips.map((chip) => chip.label)].join(
+        ', ',
+      )}
+      leading={<ProductImage imageUrl={product?.imageUrl ?? null} />}
+      title={name}
+      subtitle={compact([sku, hasNoBarcode && 'No barcode']).join(' · ')}
+      trailing={<LineCount line={line} />}
+      action={
+        hasNoBarcode &&
+        qtyPacked < qtyOrdered && (
+          <IconButton
+            variant="secondary"
+            icon="add"
+            label={`Pack one ${name}`}
+            onPress={() => onPackOne(line)}
+          />
+        )
+      }
+      isSelected={isSelected}
+      isDisabled={isDisabled}
+      onPress={() => onEdit(line)}
+    >
+      {chips.length > 0 && (
+        <Row canWrap>
+          {chips.map((chip) => (
+            <StatusChip key={chip.label} {...chip} />
+          ))}
+        </Row>
+      )}
+    </ListRow>
+  );
+}

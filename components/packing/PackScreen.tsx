@@ -1,0 +1,174 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { QueryFallback, Row, Stack } from '@/components/core';
+import { ScannerViewfinder } from '@/components/scanner';
+import { ScreenLayout } from '@/components/shell';
+import { sizes, spacing } from '@/constants';
+import { isAwaitingCarrierLabel, isOrderPackable } from '@/domain/orders/rules';
+import type { Order } from '@/domain/orders/schemas';
+import { usePackBatch, usePackProducts, type PackBatch } from '@/hooks/packing/usePackData';
+import { usePackFlow } from '@/hooks/packing/usePackFlow';
+import { usePackScanner } from '@/hooks/packing/usePackScanner';
+import { useLabelAttachment } from '@/hooks/useLabelAttachment';
+import { useOrder } from '@/hooks/useOrders';
+import { useResponsive } from '@/hooks/useResponsive';
+import type { PackLine } from '@/lib/packing/packDraft';
+import { useSettingsStore } from '@/store/settings';
+
+import { DraftBoxSection, PackedBoxSection } from './BoxSections';
+import { ItemQuantitySheet } from './ItemQuantitySheet';
+import { NextStepBar } from './NextStepBar';
+import { PackActionBar } from './PackActionBar';
+import { PackItemList } from './PackItemList';
+import { PackMenu } from './PackMenu';
+import { PackOutcome } from './PackOutcome';
+import { PackProgress } from './PackProgress';
+import { ReopenOrderDialog } from './ReopenOrderDialog';
+import { LastPackedSection, ToteSection } from './ToteSections';
+
+const SIDE_COLUMN_WIDTH = 420;
+
+interface PackScreenProps {
+  orderId: string;
+  pickListId?: string;
+  /** Must change `orderId` without a remount, which would restart the camera and lose the scans in between. */
+  onOpenOrder: (id: string) => void;
+}
+
+type PackDialog = { type: 'clear' } | { type: 'item'; line: PackLine } | { type: 'reopen'; orderId: string };
+
+function getScanHint(order: Order | undefined, { nextTote }: PackBatch): string {
+  if (!order || isOrderPackable(order)) return 'Scan each item into the box';
+  if (isAwaitingCarrierLabel(order)) return "Scan the carrier's label";
+  return nextTote ? `Scan an item from tote ${nextTote.toteNumber}` : 'Scan the next order, or a label';
+}
+
+export function PackScreen({ orderId, pickListId, onOpenOrder }: PackScreenProps): ReactNode {
+  const orderQuery = useOrder(orderId);
+  const order = orderQuery.data;
+  const batch = usePackBatch(pickListId, orderId);
+  const products = usePackProducts(orderId, batch.pickList);
+  const flow = usePackFlow(order, batch, onOpenOrder);
+  const { carrierChoice, attachLabel } = useLabelAttachment();
+  const handleScan = usePackScanner({ orderId, products, batch, flow, attachLabel, onOpenOrder });
+  const isCameraHidden = useSettingsStore((settings) => settings.isCameraHidden);
+  const { isDesktop } = useResponsive();
+  const [dialog, setDialog] = useState<PackDialog | null>(null);
+  const isPacking = order !== undefined && isOrderPackable(order);
+
+  function closeDialog(): void {
+    setDialog(null);
+  }
+
+  function confirmReopening(id: string): void {
+    setDialog({ type: 'reopen', orderId: id });
+  }
+
+  const sideSections = (
+    <>
+      {order &&
+        (isPacking ? isDesktop && <DraftBoxSection order={order} /> : <PackedBoxSection order={order} />)}
+      <LastPackedSection batch={batch} flow={flow} onReopen={confirmReopening} />
+      <ToteSection batch={batch} onSelect={flow.openOrder} />
+    </>
+  );
+  const trailingSections = !isDesktop && sideSections;
+
+  return (
+    <ScreenLayout
+      title={order?.number ?? 'Pack'}
+      subtitle={order && `Pack · ${order.shipName ?? order.customerName}`}
+      backHref={pickListId ? `/pick-list/${pickListId}` : `/order/${orderId}`}
+      actions={
+        order && (
+          <PackMenu
+            order={order}
+            batch={batch}
+            isConfirmingClear={dialog?.type === 'clear'}
+            onConfirmingClearChange={(isConfirming) => setDialog(isConfirming ? { type: 'clear' } : null)}
+            onCleared={flow.resetScanResult}
+          />
+        )
+      }
+      width={isDesktop ? 'wide' : 'content'}
+      isScrollable={false}
+      footer={
+        order &&
+        (isPacking ? (
+          <PackActionBar order={order} flow={flow} />
+        ) : (
+          <NextStepBar
+            order={order}
+            batch={batch}
+            isSubmitting={flow.isSubmitting}
+            onOpenOrder={flow.openOrder}
+          />
+        ))
+      }
+    >
+      <Row gap="none" align="stretch" isFlexible>
+        <Stack isFlexible>
+          <Stack style={styles.scanner}>
+            <ScannerViewfinder
+              size={isCameraHidden ? 'hidden' : 'compact'}
+              hint={getScanHint(order, batch)}
+              resetKey={flow.resetCount}
+              isPaused={dialog !== null}
+              onScan={handleScan}
+            />
+            {isPacking && <PackProgress order={order} tote={batch.currentTote} />}
+          </Stack>
+          {isPacking ? (
+            <PackItemList
+              key={order.id}
+              order={order}
+              products={products}
+              batch={batch}
+              flow={flow}
+              footer={trailingSections}
+              onEditItem={(line) => setDialog({ type: 'item', line })}
+            />
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {order ? (
+                <PackOutcome
+                  order={order}
+                  batch={batch}
+                  carrierChoice={carrierChoice}
+                  isSubmitting={flow.isSubmitting}
+                  onReopen={confirmReopening}
+                />
+              ) : (
+                <QueryFallback query={orderQuery} />
+              )}
+              {trailingSections}
+            </ScrollView>
+          )}
+        </Stack>
+        {isDesktop && (
+          <View style={styles.sideColumn}>
+            <ScrollView contentContainerStyle={styles.content}>{sideSections}</ScrollView>
+          </View>
+        )}
+      </Row>
+      {order && dialog?.type === 'item' && (
+        <ItemQuantitySheet
+          order={order}
+          line={dialog.line}
+          onSave={flow.saveQuantities}
+          onClose={closeDialog}
+        />
+      )}
+      {dialog?.type === 'reopen' && (
+        <ReopenOrderDialog orderId={dialog.orderId} onReopened={flow.openOrder} onClose={closeDialog} />
+      )}
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  scanner: { paddingHorizontal: sizes.screenMargin },
+  content: { gap: spacing.lg, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.lg },
+  sideColumn: { width: SIDE_COLUMN_WIDTH },
+});
