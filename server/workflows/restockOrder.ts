@@ -8,7 +8,7 @@ import { restockBoxes, writeOffBoxes } from '@/server/modules/dispatch/restock';
 import { isCancelledAtSource } from '@/server/modules/imports/sourceQueries';
 import { resolveIncidents } from '@/server/modules/incidents/service';
 import { updateOrder } from '@/server/modules/orders/lockedOrders';
-import { reserveStock } from '@/server/modules/orders/reservations';
+import { reserveStock } from '@/server/modules/orders/confirmation';
 
 import { cancelLockedOrder } from './cancelOrder';
 
@@ -36,6 +36,7 @@ export async function recordLostParcel(tx: Transaction, orderId: string, reason:
   assertNoViolation(validateRestockStatus(order));
   await removeOpenStop(tx, order);
   await writeOffBoxes(tx, order, reason);
-  if (await isCancelledAtSource(tx.db, orderId)) await applySourceCancellation(tx, order);
-  else await updateOrder(tx, order, await reserveStock(tx, order, { allowBackorder: true }));
+  if (await isCancelledAtSource(tx.db, orderId)) return applySourceCancellation(tx, order);
+  const shortagesByOrder = await reserveStock(tx, [order], { allowBackorder: true });
+  await updateOrder(tx, order, { isBackordered: shortagesByOrder.has(order) });
 }

@@ -11,13 +11,13 @@ import { raiseNotifications } from '@/server/modules/notifications/service';
 import { lockOrdersWithRoutes, type LockedRoute } from './locks';
 import { deriveDeliveryStatuses, detachStops } from './orderStops';
 import { refreshRoute, writeRoute } from './refresh';
-import { isDriver } from './routeQueries';
+import { filterDriverIds } from './routeQueries';
 import { addStops } from './stopPlanning';
 import { isOpenStopRow } from './stopQueries';
 import { routes, stops } from './tables';
 
 async function assertDriver({ db }: Transaction, driverId: string | null | undefined): Promise<void> {
-  if (!driverId || (await isDriver(db, driverId))) return;
+  if (!driverId || (await filterDriverIds(db, [driverId])).length > 0) return;
   const detail = `no active driver or manager has id ${driverId}`;
   throw createInputError([{ field: 'driverId', code: 'unknown_reference', detail }]);
 }

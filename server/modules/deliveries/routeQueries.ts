@@ -8,7 +8,7 @@ import type { RouteListQuery } from '@/domain/deliveries/requests';
 import { getRouteProgress } from '@/domain/deliveries/rules';
 import type { DeliveryRoute, RouteSummary, Stop } from '@/domain/deliveries/schemas';
 import type { User } from '@/domain/users/schemas';
-import { matchFilter, matchSearchTerm, normalizeText } from '@/server/db/conditions';
+import { matchAny, matchFilter, matchSearchTerm, normalizeText } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
 import { defineStatement } from '@/server/db/statements';
 import { selectPage } from '@/server/http/pagination';
@@ -137,8 +137,13 @@ export async function listRoutes(
 
 const isDriverRow = and(eq(users.active, true), inArray(users.role, getRolesWithPermission('routes.work')));
 
-export async function isDriver(db: Database, userId: string): Promise<boolean> {
-  return (await db.$count(users, and(eq(users.id, userId), isDriverRow))) > 0;
+/** Returns those of `userIds` that can be given a route. */
+export async function filterDriverIds(db: Database, userIds: readonly string[]): Promise<string[]> {
+  const rows = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(matchAny(users.id, userIds), isDriverRow));
+  return rows.map((row) => row.id);
 }
 
 export function listDrivers(db: Database, query: ListQuery): Promise<Page<User>> {

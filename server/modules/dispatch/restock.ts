@@ -12,7 +12,7 @@ export async function restockBoxes(tx: Transaction, order: LockedOrder): Promise
     onHandDelta: line.qty,
     reservedDelta: line.qty,
   }));
-  await postLineMovements(tx, order, 'restock', lineMovements);
+  await postLineMovements(tx, [order], 'restock', lineMovements);
 }
 
 /** Restocks and writes off a dispatched order's units. */

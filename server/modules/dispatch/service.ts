@@ -77,5 +77,5 @@ export async function dispatchOrder(
     onHandDelta: -line.qty,
     reservedDelta: -line.qtyReserved,
   }));
-  await postLineMovements(tx, order, 'dispatch', lineMovements);
+  await postLineMovements(tx, [order], 'dispatch', lineMovements);
 }

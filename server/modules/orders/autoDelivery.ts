@@ -7,7 +7,8 @@ import { runTransaction, type Transaction } from '@/server/db/transaction';
 import { carriers } from '@/server/modules/company/tables';
 
 import { lockOrders } from './lockedOrders';
-import { markOrderDelivered, updateShipment } from './shipments';
+import { assertNoRefusal } from './refusals';
+import { markOrdersDelivered, updateShipments } from './shipments';
 import { orders, shipments } from './tables';
 
 const BATCH_SIZE = 100;
@@ -37,10 +38,10 @@ async function deliverBatch(tx: Transaction): Promise<number> {
   const candidates = await lockOrders(tx, candidateIds);
   // A candidate can have been delivered or restocked before it was locked.
   const overdueIds = new Set(await listOverdueOrderIds(tx.db, candidateIds));
-  for (const order of candidates.filter(({ id }) => overdueIds.has(id))) {
-    await markOrderDelivered(tx, order, "Assumed, because the carrier's usual delivery time has passed.");
-    await updateShipment(tx, order, { isDeliveryAssumed: true });
-  }
+  const overdueOrders = candidates.filter(({ id }) => overdueIds.has(id));
+  const note = "Assumed, because the carrier's usual delivery time has passed.";
+  assertNoRefusal(await markOrdersDelivered(tx, overdueOrders, note));
+  await updateShipments(tx, overdueOrders, { isDeliveryAssumed: true });
   return candidateIds.length;
 }
 

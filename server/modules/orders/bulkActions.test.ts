@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
-import { createSingleLineOrder } from '@/tests/helpers/orders';
+import { createSingleLineOrder, getReservedQuantities, setOnHand } from '@/tests/helpers/orders';
 import { createTestOrder, createTestProduct, getStockLevel } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
 
@@ -44,6 +44,20 @@ test('confirm gives scarce stock to the oldest order and reports each refusal', 
   const packResult = await runBulkAction('pack', [olderOrder, newerOrder]);
   expect(packResult.orders).toMatchObject([{ id: olderOrder.id, status: 'packed' }]);
   expect(listRefusals(packResult)).toEqual([[newerOrder.number, 'insufficient_stock']]);
+});
+
+test('the orders of one request share the stock that is reserved and packed', async () => {
+  const product = await createTestProduct(company, { onHand: 5 });
+  const orders = [];
+  while (orders.length < 4) orders.push(await createSingleLineOrder(company, product, 2));
+
+  const confirmResult = await runBulkAction('confirm', orders, { allowBackorder: true });
+  expect(confirmResult.orders.map((order) => order.isBackordered)).toEqual([false, false, true, true]);
+  expect(await getReservedQuantities(company, orders)).toEqual([2, 2, 1, 0]);
+
+  await setOnHand(company, product, 3);
+  const packResult = await runBulkAction('pack', orders.slice(0, 2));
+  expect(listRefusals(packResult)).toEqual([[orders[1].number, 'insufficient_stock']]);
 });
 
 test('a refused order creates no stock level for a product that its location never stocked', async () => {

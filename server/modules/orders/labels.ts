@@ -10,16 +10,25 @@ import { matchAny } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
 import { insertRows } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
-import { assertNoViolation, createInputError, type ProblemError } from '@/server/http/problems';
+import { createInputError, type ProblemError } from '@/server/http/problems';
 import { defineJob, enqueueJob } from '@/server/jobs/job';
 import { matchScannedProducts } from '@/server/modules/inventory/queries';
 import { raiseNotifications } from '@/server/modules/notifications/service';
 
-import { recordOrderEvent, transitionOrder, transitionOrders, type LockedOrder } from './lockedOrders';
+import {
+  recordOrderEvent,
+  recordOrderEvents,
+  transitionOrder,
+  transitionOrders,
+  type LockedOrder,
+} from './lockedOrders';
 import { voidPackaging } from './packing';
+import { assertNoRefusal, partitionByRule, type Refusals } from './refusals';
 import { boxes, shipments } from './tables';
 
 export const createLabelsJob = defineJob('create_labels', z.object({ orderIds: z.array(z.string()) }));
+
+export type OrderLabel = RequestLabel & { order: LockedOrder; trackingNo: string };
 
 const READY_LABEL = { labelStatus: 'ready', labelError: null } as const;
 
@@ -31,12 +40,9 @@ export async function allocateTrackingNos(db: Database, count: number): Promise<
   return rows.map((row) => row.trackingNo);
 }
 
-export async function storeLabels(
-  tx: Transaction,
-  labels: readonly (RequestLabel & { order: LockedOrder; trackingNo: string })[],
-): Promise<void> {
+export async function storeLabels(tx: Transaction, labels: readonly OrderLabel[]): Promise<void> {
   const orders = labels.map((label) => label.order);
-  await transitionOrders(tx, orders, 'store_label', READY_LABEL);
+  await transitionOrders(tx, orders, 'store_label', { changes: READY_LABEL });
   await insertRows(
     tx.db,
     shipments,
@@ -73,32 +79,42 @@ function notifyPendingLabel(
   return raiseNotifications(tx, [{ type: 'pending_label', orderId, orderNumber, locationId, labelStatus }]);
 }
 
-/** A carrier's label then waits for a person. Any other waits for `enqueueOwnLabels`. */
-export async function markLabelPending(tx: Transaction, order: LockedOrder): Promise<void> {
-  assertNoViolation(validateTransition(order, 'store_label'));
-  if (order.labelStatus === 'pending') return;
-  await recordOrderEvent(tx, order, 'request_label', {
-    changes: { labelStatus: 'pending', labelError: null },
-  });
-  if (order.fulfillmentMethod === 'carrier') await notifyPendingLabel(tx, order, 'pending');
-}
-
-export async function enqueueOwnLabels(tx: Transaction, orders: readonly LockedOrder[]): Promise<void> {
+async function enqueueOwnLabels(tx: Transaction, orders: readonly LockedOrder[]): Promise<void> {
   const orderIds = orders.filter(isAwaitingOwnLabel).map((order) => order.id);
   if (orderIds.length > 0) await enqueueJob(tx, createLabelsJob, { orderIds });
+}
+
+/** Leaves each label pending: a carrier's label waits for a person, and any other for a job. */
+export async function requestLabels(tx: Transaction, orders: readonly LockedOrder[]): Promise<Refusals> {
+  const { validOrders, refusals } = partitionByRule(orders, (order) =>
+    validateTransition(order, 'store_label'),
+  );
+  const requestedOrders = validOrders.filter((order) => order.labelStatus !== 'pending');
+  await recordOrderEvents(tx, requestedOrders, 'request_label', {
+    changes: { labelStatus: 'pending', labelError: null },
+  });
+  for (const order of requestedOrders) {
+    if (order.fulfillmentMethod === 'carrier') await notifyPendingLabel(tx, order, 'pending');
+  }
+  await enqueueOwnLabels(tx, validOrders);
+  return refusals;
+}
+
+export function attachCarrierLabels(tx: Transaction, labels: readonly OrderLabel[]): Promise<void> {
+  return storeLabels(
+    tx,
+    labels.map((label) => ({ ...label, trackingNo: parseCarrierTrackingNo(label.trackingNo) })),
+  );
 }
 
 /** Attaches a bought label if `request` has a `trackingNo`, and otherwise leaves the label pending. */
 export async function requestLabel(
   tx: Transaction,
   order: LockedOrder,
-  request: RequestLabel,
+  { trackingNo, carrierId }: RequestLabel,
 ): Promise<void> {
-  if (request.trackingNo) {
-    return storeLabels(tx, [{ ...request, order, trackingNo: parseCarrierTrackingNo(request.trackingNo) }]);
-  }
-  await markLabelPending(tx, order);
-  await enqueueOwnLabels(tx, [order]);
+  if (trackingNo) await attachCarrierLabels(tx, [{ order, trackingNo, carrierId }]);
+  else assertNoRefusal(await requestLabels(tx, [order]));
 }
 
 export async function failLabel(tx: Transaction, order: LockedOrder, labelError: string): Promise<void> {

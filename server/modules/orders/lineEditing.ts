@@ -18,8 +18,9 @@ import { products } from '@/server/modules/inventory/tables';
 
 import type { NewOrderLine } from './creation';
 import { getStockLines, type LockedOrder } from './lockedOrders';
+import { assertNoRefusal } from './refusals';
 import { evaluateShortLevels, getUnclaimedQuantities } from './reservations';
-import { assertNoShortage } from './shortages';
+import { createShortageRefusals } from './shortages';
 import { orderLines } from './tables';
 
 /** With an `id`, it replaces that line of the order. */
@@ -126,7 +127,10 @@ export async function reallocateReservation(
     ({ productId, qtyRequired, qtyAvailable }) =>
       qtyRequired - qtyAvailable > (previousShortfalls.get(productId) ?? 0),
   );
-  if (!allowBackorder) await assertNoShortage(tx.db, locationId, increasedShortages);
+  if (!allowBackorder && increasedShortages.length > 0) {
+    const editedOrder = { ...order, fulfillmentLocationId: locationId };
+    assertNoRefusal(await createShortageRefusals(tx.db, new Map([[editedOrder, increasedShortages]])));
+  }
 
   const reservedLines = allocation.lines.map((line) => ({ ...line, qtyReserved: line.qtyAllocated }));
   await postStockMovements(tx, getReservationMovements(order.id, previousLines, reservedLines));

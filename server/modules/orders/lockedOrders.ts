@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import { groupBy, isUndefined, omitBy } from 'es-toolkit';
+import { groupBy, isUndefined, omitBy, uniq } from 'es-toolkit';
 
 import type { OrderEventType } from '@/domain/orders/schemas';
 import { orderTransitions, validateTransition, type OrderTransition } from '@/domain/orders/transitions';
@@ -16,10 +16,7 @@ type OrderRow = typeof orders.$inferSelect;
 type OrderLineRow = typeof orderLines.$inferSelect;
 type OrderChanges = Partial<Omit<typeof orders.$inferInsert, 'id' | 'status' | 'version'>>;
 
-/**
- * An order whose row the current transaction has locked; the order functions keep it up to date. Each of
- * them throws any `ProblemError` before its first write, so that a bulk action can skip that order.
- */
+/** An order whose row the current transaction has locked; the order functions keep it up to date. */
 export type LockedOrder = OrderRow & { lines: OrderLineRow[] };
 
 export type StockLine = OrderLineRow & StockKey;
@@ -57,6 +54,18 @@ export async function lockOrders({ db }: Transaction, ids: readonly string[]): P
 export async function lockOrder(tx: Transaction, id: string): Promise<LockedOrder> {
   const [order] = await lockOrders(tx, [id]);
   return requireRecord(order, 'order', id);
+}
+
+/** Keeps the sequence of `lockedOrders` within each location. `productIds` are those of the location's lines. */
+export function groupByLocation(
+  lockedOrders: readonly LockedOrder[],
+): { locationId: string; locationOrders: LockedOrder[]; productIds: string[] }[] {
+  const ordersByLocationId = groupBy(lockedOrders, (order) => order.fulfillmentLocationId);
+  return Object.entries(ordersByLocationId).map(([locationId, locationOrders]) => ({
+    locationId,
+    locationOrders,
+    productIds: uniq(locationOrders.flatMap(getStockLines).map((line) => line.productId)),
+  }));
 }
 
 /** Returns the lines that have a product, each with the key of its stock level. */
@@ -138,16 +147,36 @@ export async function transitionOrder(
   );
 }
 
-/** Applies one transition and the same `changes` to any number of orders, in two statements. */
+/** `recordOrderEvent` for orders that all have the same status. */
+export async function recordOrderEvents(
+  tx: Transaction,
+  lockedOrders: readonly LockedOrder[],
+  type: Exclude<OrderEventType, OrderTransition>,
+  update: OrderUpdate = {},
+): Promise<void> {
+  const [firstOrder] = lockedOrders;
+  if (firstOrder) await writeOrdersWithEvent(tx, lockedOrders, { type, toStatus: firstOrder.status }, update);
+}
+
 export async function transitionOrders(
   tx: Transaction,
   lockedOrders: readonly LockedOrder[],
   type: OrderTransition,
-  changes: OrderChanges = {},
+  update: OrderUpdate = {},
 ): Promise<void> {
   for (const order of lockedOrders) assertNoViolation(validateTransition(order, type));
-  const status = orderTransitions[type].to;
-  const event = { type, toStatus: status, actorId: tx.actor?.id, occurredAt: tx.occurredAt };
+  await writeOrdersWithEvent(tx, lockedOrders, { type, toStatus: orderTransitions[type].to }, update);
+}
+
+/** Appends one event to any number of orders and stores the same `changes`, in two statements. */
+async function writeOrdersWithEvent(
+  tx: Transaction,
+  lockedOrders: readonly LockedOrder[],
+  { type, toStatus: status }: Pick<typeof orderEvents.$inferInsert, 'type' | 'toStatus'>,
+  { changes, note }: OrderUpdate,
+): Promise<void> {
+  if (lockedOrders.length === 0) return;
+  const event = { type, toStatus: status, note, actorId: tx.actor?.id, occurredAt: tx.occurredAt };
   await insertRows(
     tx.db,
     orderEvents,

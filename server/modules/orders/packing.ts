@@ -8,38 +8,69 @@ import type { PackOrder } from '@/domain/orders/requests';
 import { validatePack } from '@/domain/orders/rules';
 import { insertRows } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
-import { assertNoViolation } from '@/server/http/problems';
 import { getLockedStockLevel, lockStockLevels } from '@/server/modules/inventory/stockLevels';
 
 import { getPackedQuantities } from './demandQueries';
-import { getStockLines, transitionOrder, type LockedOrder } from './lockedOrders';
+import {
+  getStockLines,
+  groupByLocation,
+  transitionOrder,
+  transitionOrders,
+  type LockedOrder,
+} from './lockedOrders';
+import { partitionByRule, type Refusals } from './refusals';
 import { updateShipment } from './shipments';
-import { assertNoShortage } from './shortages';
+import { createShortageRefusals, type ShortagesByOrder } from './shortages';
 import { boxes, boxItems } from './tables';
 
-/** A unit can be packed if it is reserved for this order, on hand, and not in another order's box. */
-async function getPackableQuantities(tx: Transaction, order: LockedOrder): Promise<Map<string, number>> {
-  const lines = getStockLines(order);
-  const locationId = order.fulfillmentLocationId;
-  await lockStockLevels(tx, lines);
-  const linesByProductId = groupBy(lines, (line) => line.productId);
-  const packedQuantities = await getPackedQuantities(tx.db, locationId, Object.keys(linesByProductId));
-  return new Map(
-    Object.entries(linesByProductId).map(([productId, productLines]) => {
-      const { onHand } = getLockedStockLevel(tx, { productId, locationId });
-      const qtyReserved = sumBy(productLines, (line) => line.qtyReserved);
-      return [productId, Math.min(qtyReserved, onHand - (packedQuantities.get(productId) ?? 0))];
-    }),
-  );
+/** A unit can be packed if it is reserved for its order, on hand, and not in another order's box. */
+async function findPackingShortages(
+  tx: Transaction,
+  orders: readonly LockedOrder[],
+): Promise<ShortagesByOrder> {
+  await lockStockLevels(tx, orders.flatMap(getStockLines));
+  const shortagesByOrder: ShortagesByOrder = new Map();
+  for (const { locationId, locationOrders, productIds } of groupByLocation(orders)) {
+    const packedQuantities = await getPackedQuantities(tx.db, locationId, productIds);
+    const getPackedQty = (productId: string): number => packedQuantities.get(productId) ?? 0;
+    for (const order of locationOrders) {
+      const lines = getStockLines(order);
+      const packableQuantities = new Map(
+        Object.entries(groupBy(lines, (line) => line.productId)).map(([productId, productLines]) => {
+          const { onHand } = getLockedStockLevel(tx, { productId, locationId });
+          const qtyReserved = sumBy(productLines, (line) => line.qtyReserved);
+          return [productId, Math.min(qtyReserved, onHand - getPackedQty(productId))];
+        }),
+      );
+      const { shortages } = allocateStock(lines, packableQuantities);
+      if (shortages.length > 0) {
+        shortagesByOrder.set(order, shortages);
+        continue;
+      }
+      for (const { productId, qty } of lines) packedQuantities.set(productId, getPackedQty(productId) + qty);
+    }
+  }
+  return shortagesByOrder;
 }
 
-async function insertBoxes(tx: Transaction, order: LockedOrder, request: PackOrder): Promise<void> {
+async function insertBoxes(
+  tx: Transaction,
+  orders: readonly LockedOrder[],
+  request: PackOrder,
+): Promise<void> {
   const contents = request.boxes ?? range(request.boxCount ?? 1).map(() => ({ items: [] }));
-  const newBoxes = contents.map(({ items }) => ({ id: createId(), items: mergeItems(items) }));
+  const newBoxes = orders.flatMap(({ id: orderId }) =>
+    contents.map(({ items }, index) => ({
+      id: createId(),
+      orderId,
+      seq: index + 1,
+      items: mergeItems(items),
+    })),
+  );
   await insertRows(
     tx.db,
     boxes,
-    newBoxes.map(({ id }, index) => ({ id, orderId: order.id, seq: index + 1 })),
+    newBoxes.map(({ items, ...box }) => box),
   );
   await insertRows(
     tx.db,
@@ -48,13 +79,22 @@ async function insertBoxes(tx: Transaction, order: LockedOrder, request: PackOrd
   );
 }
 
-export async function packOrder(tx: Transaction, order: LockedOrder, request: PackOrder): Promise<void> {
-  assertNoViolation(validatePack(order));
-  if (request.boxes) assertNoViolation(validateBoxContents(getStockLines(order), request.boxes));
-  const { shortages } = allocateStock(getStockLines(order), await getPackableQuantities(tx, order));
-  await assertNoShortage(tx.db, order.fulfillmentLocationId, shortages);
-  await insertBoxes(tx, order, request);
-  await transitionOrder(tx, order, 'pack');
+export async function packOrders(
+  tx: Transaction,
+  orders: readonly LockedOrder[],
+  request: PackOrder,
+): Promise<Refusals> {
+  const { validOrders, refusals } = partitionByRule(
+    orders,
+    (order) =>
+      validatePack(order) ??
+      (request.boxes ? validateBoxContents(getStockLines(order), request.boxes) : null),
+  );
+  const shortagesByOrder = await findPackingShortages(tx, validOrders);
+  const packedOrders = validOrders.filter((order) => !shortagesByOrder.has(order));
+  await insertBoxes(tx, packedOrders, request);
+  await transitionOrders(tx, packedOrders, 'pack');
+  return new Map([...refusals, ...(await createShortageRefusals(tx.db, shortagesByOrder))]);
 }
 
 export async function updateBoxes(

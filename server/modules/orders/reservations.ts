@@ -3,14 +3,10 @@ import { sortBy } from 'es-toolkit';
 
 import { getAvailableQty, type MovementType } from '@/domain/inventory/stock';
 import { allocateStock, type Shortage } from '@/domain/orders/allocation';
-import type { ConfirmOrder } from '@/domain/orders/requests';
-import { validateConfirm } from '@/domain/orders/rules';
 import { matchAny } from '@/server/db/conditions';
 import { defineSqlStatement } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
-import { assertNoViolation } from '@/server/http/problems';
 import { postStockMovements } from '@/server/modules/inventory/ledger';
-import type { StockKey } from '@/server/modules/inventory/stockKeys';
 import {
   getLockedStockLevel,
   lockStockLevels,
@@ -22,19 +18,13 @@ import {
   getStockLines,
   lockOrders,
   recordOrderEvent,
-  transitionOrder,
   type LockedOrder,
   type StockLine,
 } from './lockedOrders';
-import { assertNoShortage } from './shortages';
 import { orderLines, orders } from './tables';
 
 type LineMovement = StockLine & { onHandDelta?: number; reservedDelta: number };
-
-interface ReservationOptions extends ConfirmOrder {
-  /** A key for which this is false counts as out of stock and is not locked, since locking creates its row. */
-  hasStockLevel?: (key: StockKey) => boolean;
-}
+export type AllocatedLine = StockLine & { qtyAllocated: number };
 
 const addToReservedQuantities = defineSqlStatement(
   'add_to_qty_reserved',
@@ -47,37 +37,39 @@ const addToReservedQuantities = defineSqlStatement(
 /** Posts one movement per line and changes each line's `qtyReserved` by the same amount. */
 export async function postLineMovements(
   tx: Transaction,
-  order: LockedOrder,
+  orders: readonly LockedOrder[],
   type: MovementType,
   lineMovements: readonly LineMovement[],
 ): Promise<void> {
+  if (lineMovements.length === 0) return;
   const deltasByLineId = new Map(lineMovements.map((line) => [line.id, line.reservedDelta]));
   await addToReservedQuantities(tx.db, {
     lineIds: [...deltasByLineId.keys()],
     deltas: [...deltasByLineId.values()],
   });
-  for (const line of order.lines) line.qtyReserved += deltasByLineId.get(line.id) ?? 0;
+  for (const line of orders.flatMap((order) => order.lines))
+    line.qtyReserved += deltasByLineId.get(line.id) ?? 0;
   await postStockMovements(
     tx,
-    lineMovements.map(({ productId, locationId, onHandDelta, reservedDelta }) => ({
+    lineMovements.map(({ orderId, productId, locationId, onHandDelta, reservedDelta }) => ({
       type,
       productId,
       locationId,
       onHandDelta,
       reservedDelta,
       sourceType: 'order',
-      sourceId: order.id,
+      sourceId: orderId,
     })),
   );
 }
 
-function postReservations(
+export function postReservations(
   tx: Transaction,
-  order: LockedOrder,
-  lines: readonly (StockLine & { qtyAllocated: number })[],
+  orders: readonly LockedOrder[],
+  lines: readonly AllocatedLine[],
 ): Promise<void> {
   const lineMovements = lines.map((line) => ({ ...line, reservedDelta: line.qtyAllocated }));
-  return postLineMovements(tx, order, 'reservation', lineMovements);
+  return postLineMovements(tx, orders, 'reservation', lineMovements);
 }
 
 /**
@@ -110,34 +102,9 @@ export async function evaluateShortLevels(
   if (levels.length > 0) await saveStockLevels(tx, levels);
 }
 
-/** Reserves stock for an order that holds none. Stock that earlier backorders wait for is not available. */
-export async function reserveStock(
-  tx: Transaction,
-  order: LockedOrder,
-  { allowBackorder, hasStockLevel = () => true }: ReservationOptions,
-): Promise<{ isBackordered: boolean }> {
-  const lines = getStockLines(order);
-  const locationId = order.fulfillmentLocationId;
-  const productIds = lines.filter(hasStockLevel).map((line) => line.productId);
-  const allocation = allocateStock(lines, await getUnclaimedQuantities(tx, locationId, productIds));
-  if (!allowBackorder) await assertNoShortage(tx.db, locationId, allocation.shortages);
-  await postReservations(tx, order, allocation.lines);
-  await evaluateShortLevels(tx, locationId, allocation.shortages);
-  return { isBackordered: allocation.shortages.length > 0 };
-}
-
 export function releaseReservation(tx: Transaction, order: LockedOrder): Promise<void> {
   const lineMovements = getStockLines(order).map((line) => ({ ...line, reservedDelta: -line.qtyReserved }));
-  return postLineMovements(tx, order, 'release', lineMovements);
-}
-
-export async function confirmOrder(
-  tx: Transaction,
-  order: LockedOrder,
-  options: ReservationOptions,
-): Promise<void> {
-  assertNoViolation(validateConfirm(order));
-  await transitionOrder(tx, order, 'confirm', { changes: await reserveStock(tx, order, options) });
+  return postLineMovements(tx, [order], 'release', lineMovements);
 }
 
 /** Reserves the available stock of `productIds` for the orders that wait for it, oldest first. */
@@ -174,7 +141,7 @@ export async function fillBackorders(
     }));
     const { lines, shortages } = allocateStock(unreservedLines, supplyByProductId);
     if (lines.every((line) => line.qtyAllocated === 0)) continue;
-    await postReservations(tx, order, lines);
+    await postReservations(tx, [order], lines);
     await recordOrderEvent(tx, order, 'fill_backorder', { changes: { isBackordered: shortages.length > 0 } });
   }
 }

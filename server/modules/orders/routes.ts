@@ -4,18 +4,19 @@ import { defineRoute } from '@/server/http/route';
 import { cancelOrder } from '@/server/workflows/cancelOrder';
 import { editOrder } from '@/server/workflows/editOrder';
 
-import { confirmOrders, markOrdersDelivered, packOrders, requestLabels } from './bulkActions';
+import { runBulkAction } from './bulkActions';
+import { confirmOrders } from './confirmation';
 import { createOrder } from './creation';
 import { replaceLabel } from './editing';
-import { assertNoProductCode, requestLabel } from './labels';
+import { assertNoProductCode, requestLabel, requestLabels } from './labels';
 import { listLineHints } from './lineHintQueries';
 import { listOrders } from './listQueries';
 import { lockOrder } from './lockedOrders';
-import { packOrder, voidPackaging } from './packing';
+import { packOrders, voidPackaging } from './packing';
 import { listOrderProducts } from './packingQueries';
 import { getOrder } from './queries';
-import { confirmOrder } from './reservations';
-import { markOrderDelivered } from './shipments';
+import { assertNoRefusal } from './refusals';
+import { markOrdersDelivered } from './shipments';
 import { splitOrder } from './splitting';
 
 export const orderRoutes = [
@@ -39,11 +40,11 @@ export const orderRoutes = [
     return getOrder(tx.db, id);
   }),
   defineCommand(orderEndpoints.confirmOrder, async (tx, { params: { id }, body }) => {
-    await confirmOrder(tx, await lockOrder(tx, id), body);
+    assertNoRefusal(await confirmOrders(tx, [await lockOrder(tx, id)], body));
     return getOrder(tx.db, id);
   }),
   defineCommand(orderEndpoints.packOrder, async (tx, { params: { id }, body }) => {
-    await packOrder(tx, await lockOrder(tx, id), body);
+    assertNoRefusal(await packOrders(tx, [await lockOrder(tx, id)], body));
     return getOrder(tx.db, id);
   }),
   defineCommand(orderEndpoints.unpackOrder, async (tx, { params: { id } }) => {
@@ -64,11 +65,19 @@ export const orderRoutes = [
     return getOrder(tx.db, id);
   }),
   defineCommand(orderEndpoints.markOrderDelivered, async (tx, { params: { id } }) => {
-    await markOrderDelivered(tx, await lockOrder(tx, id));
+    assertNoRefusal(await markOrdersDelivered(tx, [await lockOrder(tx, id)]));
     return getOrder(tx.db, id);
   }),
-  defineCommand(orderEndpoints.confirmOrders, (tx, { body }) => confirmOrders(tx, body.orderIds, body)),
-  defineCommand(orderEndpoints.packOrders, (tx, { body }) => packOrders(tx, body.orderIds)),
-  defineCommand(orderEndpoints.requestLabels, (tx, { body }) => requestLabels(tx, body.orderIds)),
-  defineCommand(orderEndpoints.markOrdersDelivered, (tx, { body }) => markOrdersDelivered(tx, body.orderIds)),
+  defineCommand(orderEndpoints.confirmOrders, (tx, { body }) =>
+    runBulkAction(tx, body.orderIds, (orders) => confirmOrders(tx, orders, body)),
+  ),
+  defineCommand(orderEndpoints.packOrders, (tx, { body }) =>
+    runBulkAction(tx, body.orderIds, (orders) => packOrders(tx, orders, {})),
+  ),
+  defineCommand(orderEndpoints.requestLabels, (tx, { body }) =>
+    runBulkAction(tx, body.orderIds, (orders) => requestLabels(tx, orders)),
+  ),
+  defineCommand(orderEndpoints.markOrdersDelivered, (tx, { body }) =>
+    runBulkAction(tx, body.orderIds, (orders) => markOrdersDelivered(tx, orders)),
+  ),
 ];

@@ -1,44 +1,60 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, isNull } from 'drizzle-orm';
 
 import { validateMarkDelivered } from '@/domain/orders/rules';
 import { matchAny } from '@/server/db/conditions';
 import type { Transaction } from '@/server/db/transaction';
-import { assertNoViolation } from '@/server/http/problems';
 
-import { transitionOrder, transitionOrders, type LockedOrder } from './lockedOrders';
+import { transitionOrders, type LockedOrder } from './lockedOrders';
+import { partitionByRule, type Refusals } from './refusals';
 import { shipments } from './tables';
 
-/** Changes the order's valid shipment, if it has one. */
-export async function updateShipment(
-  tx: Transaction,
-  order: LockedOrder,
-  changes: Partial<typeof shipments.$inferInsert>,
-): Promise<void> {
-  await tx.db
-    .update(shipments)
-    .set(changes)
-    .where(and(eq(shipments.orderId, order.id), isNull(shipments.voidedAt)));
-  tx.recordChange('order', order.id);
-}
+type ShipmentChanges = Partial<typeof shipments.$inferInsert>;
 
-export async function startDelivery(tx: Transaction, ...orders: LockedOrder[]): Promise<void> {
+/** Changes each order's valid shipment, if it has one. */
+export async function updateShipments(
+  tx: Transaction,
+  orders: readonly LockedOrder[],
+  changes: ShipmentChanges,
+): Promise<void> {
   if (orders.length === 0) return;
-  await transitionOrders(tx, orders, 'start_delivery');
   const orderIds = orders.map((order) => order.id);
   await tx.db
     .update(shipments)
-    .set({ status: 'in_transit' })
+    .set(changes)
     .where(and(matchAny(shipments.orderId, orderIds), isNull(shipments.voidedAt)));
+  for (const id of orderIds) tx.recordChange('order', id);
 }
 
-export async function completeDelivery(tx: Transaction, order: LockedOrder, note?: string): Promise<void> {
-  await transitionOrder(tx, order, 'deliver', { note });
-  await updateShipment(tx, order, { status: 'delivered' });
+export function updateShipment(tx: Transaction, order: LockedOrder, changes: ShipmentChanges): Promise<void> {
+  return updateShipments(tx, [order], changes);
 }
 
-/** Delivers a carrier or pickup order. */
-export async function markOrderDelivered(tx: Transaction, order: LockedOrder, note?: string): Promise<void> {
-  assertNoViolation(validateMarkDelivered(order));
-  await transitionOrder(tx, order, 'start_delivery');
-  await completeDelivery(tx, order, note);
+export async function startDelivery(tx: Transaction, ...orders: LockedOrder[]): Promise<void> {
+  await transitionOrders(tx, orders, 'start_delivery');
+  await updateShipments(tx, orders, { status: 'in_transit' });
+}
+
+async function completeDeliveries(
+  tx: Transaction,
+  orders: readonly LockedOrder[],
+  note?: string,
+): Promise<void> {
+  await transitionOrders(tx, orders, 'deliver', { note });
+  await updateShipments(tx, orders, { status: 'delivered' });
+}
+
+export function completeDelivery(tx: Transaction, order: LockedOrder): Promise<void> {
+  return completeDeliveries(tx, [order]);
+}
+
+/** Delivers carrier and pickup orders. */
+export async function markOrdersDelivered(
+  tx: Transaction,
+  orders: readonly LockedOrder[],
+  note?: string,
+): Promise<Refusals> {
+  const { validOrders, refusals } = partitionByRule(orders, validateMarkDelivered);
+  await transitionOrders(tx, validOrders, 'start_delivery');
+  await completeDeliveries(tx, validOrders, note);
+  return refusals;
 }

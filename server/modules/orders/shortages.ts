@@ -1,48 +1,57 @@
 import { keyBy } from 'es-toolkit';
 
+import type { Violation } from '@/domain/api/problems';
 import { getAvailableQty } from '@/domain/inventory/stock';
 import type { Shortage, ShortageData } from '@/domain/orders/allocation';
 import { matchAny } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
-import { ProblemError, requireRecord } from '@/server/http/problems';
+import { requireRecord } from '@/server/http/problems';
 import { products } from '@/server/modules/inventory/tables';
 
-/** Throws `insufficient_stock`, naming each short product and the other locations that have it. */
-export async function assertNoShortage(
-  db: Database,
-  locationId: string,
-  shortages: readonly Shortage[],
-): Promise<void> {
-  if (shortages.length === 0) return;
-  const productIds = shortages.map((shortage) => shortage.productId);
-  const productRows = await db.query.products.findMany({
-    where: matchAny(products.id, productIds),
-    with: { stockLevels: { with: { location: true } } },
-  });
-  const productsById = keyBy(productRows, (product) => product.id);
+import type { LockedOrder } from './lockedOrders';
+import type { Refusals } from './refusals';
 
-  const data: ShortageData = {
-    shortages: shortages.map((shortage) => {
-      const { sku, name, stockLevels } = requireRecord(
-        productsById[shortage.productId],
-        'product',
-        shortage.productId,
-      );
-      const otherLocations = stockLevels
-        .map((level) => ({
-          locationId: level.locationId,
-          name: level.location.name,
-          available: getAvailableQty(level),
-        }))
-        .filter((location) => location.locationId !== locationId && location.available > 0);
-      return { ...shortage, sku, name, otherLocations };
-    }),
-  };
+/** Only orders with at least one shortage have an entry. */
+export type ShortagesByOrder = Map<LockedOrder, readonly Shortage[]>;
+
+function createViolation(data: ShortageData): Violation {
   const detail = data.shortages
     .map(
       ({ sku, qtyRequired, qtyAvailable }) =>
         `sku ${sku}: qtyRequired ${qtyRequired} exceeds qtyAvailable ${qtyAvailable}`,
     )
     .join('; ');
-  throw new ProblemError({ code: 'insufficient_stock', detail, data });
+  return { code: 'insufficient_stock', detail, data };
+}
+
+/** Refuses each order with `insufficient_stock`, naming its short products and the other locations that have them. */
+export async function createShortageRefusals(
+  db: Database,
+  shortagesByOrder: ShortagesByOrder,
+): Promise<Refusals> {
+  const refusals: Refusals = new Map();
+  if (shortagesByOrder.size === 0) return refusals;
+  const productIds = [...shortagesByOrder.values()].flat().map((shortage) => shortage.productId);
+  const productRows = await db.query.products.findMany({
+    where: matchAny(products.id, productIds),
+    with: { stockLevels: { with: { location: true } } },
+  });
+  const productsById = keyBy(productRows, (product) => product.id);
+
+  for (const [order, orderShortages] of shortagesByOrder) {
+    const shortages = orderShortages.map((shortage) => {
+      const { productId } = shortage;
+      const { sku, name, stockLevels } = requireRecord(productsById[productId], 'product', productId);
+      const otherLocations = stockLevels
+        .map((level) => ({
+          locationId: level.locationId,
+          name: level.location.name,
+          available: getAvailableQty(level),
+        }))
+        .filter((location) => location.locationId !== order.fulfillmentLocationId && location.available > 0);
+      return { ...shortage, sku, name, otherLocations };
+    });
+    refusals.set(order, createViolation({ shortages }));
+  }
+  return refusals;
 }

@@ -10,7 +10,7 @@ import { createUnknownReferenceError, ProblemError, requireRecord } from '@/serv
 import { defineJob, enqueueJob } from '@/server/jobs/job';
 import { lockRoutesAndOrders, type LockedRoute } from '@/server/modules/deliveries/locks';
 import { discardRoute, listOpenOrderIds, publishRoute } from '@/server/modules/deliveries/routeLifecycle';
-import { isDriver } from '@/server/modules/deliveries/routeQueries';
+import { filterDriverIds } from '@/server/modules/deliveries/routeQueries';
 import { locations } from '@/server/modules/locations/tables';
 import { orders } from '@/server/modules/orders/tables';
 
@@ -24,8 +24,12 @@ async function assertReferences(
 ): Promise<void> {
   if ((await db.$count(locations, eq(locations.id, locationId))) === 0)
     throw createUnknownReferenceError('locationId', locationId);
+  const driverIds = await filterDriverIds(
+    db,
+    vehicles.map((vehicle) => vehicle.driverId),
+  );
   for (const [index, { driverId }] of vehicles.entries()) {
-    if (!(await isDriver(db, driverId)))
+    if (!driverIds.includes(driverId))
       throw createUnknownReferenceError(`vehicles.${index}.driverId`, driverId);
   }
   const rows = await db.select({ id: orders.id }).from(orders).where(matchAny(orders.id, orderIds));

@@ -1,12 +1,11 @@
 import { and, isNull, ne, or, sql } from 'drizzle-orm';
 
-import type { RequestLabel } from '@/domain/orders/requests';
 import { validateTransition } from '@/domain/orders/transitions';
 import { matchAny } from '@/server/db/conditions';
 import type { Transaction } from '@/server/db/transaction';
 import type { TrackingRecord } from '@/server/integrations/spreadsheets/trackingNumbers';
 import { carriers } from '@/server/modules/company/tables';
-import { requestLabel } from '@/server/modules/orders/labels';
+import { attachCarrierLabels, type OrderLabel } from '@/server/modules/orders/labels';
 import { lockOrders, type LockedOrder } from '@/server/modules/orders/lockedOrders';
 import { orders, shipments } from '@/server/modules/orders/tables';
 
@@ -65,7 +64,7 @@ export async function planTrackingNumbers(
     })
     .from(shipments)
     .where(and(isNull(shipments.voidedAt), matchAny(shipments.trackingNo, trackingNos)));
-  const labelsByOrder = new Map<LockedOrder, RequestLabel>();
+  const labels: OrderLabel[] = [];
 
   report.planRecords(records, (record) => {
     const { row, trackingNo } = record;
@@ -91,10 +90,8 @@ export async function planTrackingNumbers(
 
     matchedIds.add(order.id);
     report.addRecord(row, order.number, undefined, { trackingNo, carrier: carrier?.name ?? null });
-    labelsByOrder.set(order, { trackingNo, carrierId: carrier?.id });
+    labels.push({ order, trackingNo, carrierId: carrier?.id });
   });
 
-  return async () => {
-    for (const [order, label] of labelsByOrder) await requestLabel(tx, order, label);
-  };
+  return () => attachCarrierLabels(tx, labels);
 }
