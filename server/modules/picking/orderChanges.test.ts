@@ -151,3 +151,13 @@ test('splitting off the missing units readies the order, and flags the new part 
   await setOnHand(company, product, 50);
   expect(await getOfferedPart()).toMatchObject({ isStockMissing: false });
 });
+
+test('a pick that arrives after a later count requests a recount', async () => {
+  const { product, order, list } = await createBatch();
+  await recordPick(warehouse, list, order, product, 1);
+  expect(await findIncident('recount_required', 'productId', product.id)).toBeUndefined();
+  await recordPick(warehouse, list, order, product, 1, { occurredAt: subtractHours(1) });
+  expect(await findIncident('recount_required', 'productId', product.id)).toMatchObject({
+    locationId: location.id,
+  });
+});

@@ -12,6 +12,7 @@ import { assertNoViolation, createUnknownReferenceError, requireRecord } from '@
 import { lockPickList, savePickList } from './lockedPickLists';
 import { upsertPickItems, type OrderWithLines } from './orderChanges';
 import { findMemberships, getPickList, listPickers } from './queries';
+import { requestLatePickRecounts } from './recounts';
 import { pickEvents, pickListOrders, pickLists } from './tables';
 
 async function selectPickableOrders(
@@ -81,6 +82,7 @@ export async function recordPicks(
     return { pickListId: id, orderId, productId, qtyDelta, actorId: tx.actor.id, occurredAt: tx.occurredAt };
   });
   await insertRows(tx.db, pickEvents, events);
+  await requestLatePickRecounts(tx, list, events);
   return savePickList(tx, list, updatedList);
 }
 

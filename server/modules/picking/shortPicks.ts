@@ -1,14 +1,12 @@
-import { and, eq } from 'drizzle-orm';
-import { groupBy, isEqual, keyBy, uniqBy } from 'es-toolkit';
+import { groupBy, isEqual, keyBy } from 'es-toolkit';
 
 import { formatPickKey } from '@/domain/picking/changes';
 import { canSplitShortOrder, getPickItems, getShortItems } from '@/domain/picking/pickList';
 import type { PickItem, PickList } from '@/domain/picking/schemas';
-import { matchAny } from '@/server/db/conditions';
 import type { Transaction } from '@/server/db/transaction';
 import { openIncident, resolveIncidents } from '@/server/modules/incidents/service';
-import { formatStockKey } from '@/server/modules/inventory/stockKeys';
-import { stockLevels } from '@/server/modules/inventory/tables';
+
+import { requestShortPickRecounts } from './recounts';
 
 type ShortItem = PickItem & { productName: string; binCode: string | null; canSplit: boolean };
 
@@ -23,29 +21,6 @@ function groupShortItems(list: PickList): Partial<Record<string, ShortItem[]>> {
     })),
   );
   return groupBy(items, (item) => item.orderId);
-}
-
-/** The ledger still holds the units of `items`, unless their products were counted after the short pick. */
-async function requestRecounts(tx: Transaction, list: PickList, items: readonly ShortItem[]): Promise<void> {
-  if (items.length === 0) return;
-  const { locationId, locationName } = list;
-  const productIds = items.map((item) => item.productId);
-  const levels = await tx.db
-    .select({ productId: stockLevels.productId, lastCountedAt: stockLevels.lastCountedAt })
-    .from(stockLevels)
-    .where(and(eq(stockLevels.locationId, locationId), matchAny(stockLevels.productId, productIds)));
-  const levelsByProductId = keyBy(levels, (level) => level.productId);
-  const uncountedItems = items.filter(
-    (item) => (levelsByProductId[item.productId]?.lastCountedAt ?? '') < (item.shortAt ?? ''),
-  );
-  for (const { productId, productName } of uniqBy(uncountedItems, (item) => item.productId)) {
-    const subject = { productId, productName, locationId, locationName };
-    await openIncident(tx, formatStockKey(subject), {
-      type: 'recount_required',
-      cause: 'short_pick',
-      ...subject,
-    });
-  }
 }
 
 /** Keeps one open `short_pick` incident for each order on the list that has missing units. */
@@ -89,5 +64,5 @@ export async function updateShortPickIncidents(
     }
   }
   await resolveIncidents(tx, 'short_pick', resolvedOrderIds);
-  await requestRecounts(tx, after, abandonedItems);
+  await requestShortPickRecounts(tx, after, abandonedItems);
 }
