@@ -161,7 +161,7 @@ export const inventoryEndpoints = defineEndpoints({
   renderProductLabels: {
     method: 'POST',
     path: '/products/labels',
-    summary: 'Render barcode labels as a PDF with one 2.25 × 1.25 in page per label',
+    summary: 'Render 2.25 × 1.25 in barcode labels, as PDF or ZPL',
     permission: 'inventory.read',
     body: productLabelsSchema,
     response: { contentType: 'application/pdf' },

@@ -27,7 +27,13 @@ function createNumberedWords(wordCount) {
 
 test('paginates a table, repeats its header and numbers the pages of each document', async () => {
   const names = createNumberedWords(80);
-  const table = { type: 'table', columns, rows: names.map((name) => [name, '1']), totalRow: ['Total', '80'] };
+  const table = {
+    type: 'table',
+    heading: 'Box 1',
+    columns,
+    rows: names.map((name) => [name, '1']),
+    totalRow: ['Total', '80'],
+  };
   const facts = {
     type: 'facts',
     facts: [
@@ -49,7 +55,7 @@ test('paginates a table, repeats its header and numbers the pages of each docume
   ]);
   expect(pageTexts.filter((text) => text.includes('PRODUCT QTY'))).toHaveLength(3);
   expect(pageTexts.join(' ').match(/Item\d+/g)).toEqual(names);
-  expect(pageTexts[2]).toContain('Total 80');
+  expect(pageTexts[2]).toMatch(/Box 1 \(continued\).*Total 80/);
   expect(pageTexts[3]).toContain('SUPPLIER Acme');
   expect(pageTexts[3]).not.toContain('NOTE');
 });

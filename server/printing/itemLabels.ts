@@ -1,11 +1,11 @@
-import { compact, uniq } from 'es-toolkit';
+import { clamp, compact } from 'es-toolkit';
 
 import { getGtinReadings } from '@/domain/barcodes/gtin';
 import type { LabelFormat } from '@/domain/printing/schemas';
 
 import { drawLinearBarcode, drawQrCode, encodeLinearBarcode, type LinearSymbology } from './kit/barcodes';
 import { type Canvas, POINTS_PER_INCH } from './kit/canvas';
-import { drawFittedText, type TextStyle } from './kit/text';
+import { drawFittedText, getUnbrokenFontSize, type TextStyle } from './kit/text';
 import { type Label, renderLabelFile } from './labelFile';
 
 export interface ItemLabel {
@@ -63,8 +63,14 @@ function drawLinearLabel(canvas: Canvas, label: ItemLabel, layout: Layout, modul
 function drawQrLabel(canvas: Canvas, label: ItemLabel, layout: Layout): void {
   const column = { x: TEXT_COLUMN.x, width: QR_AREA.x - TEXT_COLUMN.x };
   const titleArea = { ...column, y: CONTENT_TOP + 4, height: layout.titleHeight + 18 };
-  const y = titleArea.y + drawFittedText(canvas, label.title, titleArea, getTitleStyle(layout)) + 2;
-  const details = uniq(compact([label.detail, layout.hasCodeText && label.code])).join('\n');
+  const style = getTitleStyle(layout);
+  const size = clamp(
+    getUnbrokenFontSize(canvas, label.title, column.width, style),
+    DETAIL_STYLE.size,
+    style.size,
+  );
+  const y = titleArea.y + drawFittedText(canvas, label.title, titleArea, { ...style, size }) + 2;
+  const details = compact([label.detail, layout.hasCodeText && label.code]).join('\n');
   drawFittedText(canvas, details, { ...column, y, height: CONTENT_BOTTOM - y }, DETAIL_STYLE);
   drawQrCode(canvas, label.code, QR_AREA);
 }
@@ -79,13 +85,12 @@ function selectSymbol(code: string): { code: string; symbology: LinearSymbology 
 
 function createLabel(item: ItemLabel, layout: Layout): Label {
   const { code, symbology } = selectSymbol(item.code);
+  const label = { ...item, code, detail: item.detail === code ? null : item.detail };
   const modules = encodeLinearBarcode(code, PAGE_SIZE.width, symbology);
   return {
     copyCount: item.copyCount,
     drawOn: (canvas) =>
-      modules
-        ? drawLinearLabel(canvas, { ...item, code }, layout, modules)
-        : drawQrLabel(canvas, item, layout),
+      modules ? drawLinearLabel(canvas, label, layout, modules) : drawQrLabel(canvas, label, layout),
   };
 }
 

@@ -65,7 +65,8 @@ function drawNameAndAddress(
   nameSize: number,
 ): void {
   const nameArea = { ...area, height: area.height * 0.36 };
-  const nameHeight = drawFittedText(canvas, party.name, nameArea, { size: nameSize, isBold: true }) + 1;
+  const name = party.name.replace(/\s+/g, ' ');
+  const nameHeight = drawFittedText(canvas, name, nameArea, { size: nameSize, isBold: true }) + 1;
   const phoneHeight = party.phone ? 15 : 0;
   const addressArea = { ...area, y: area.y + nameHeight, height: area.height - nameHeight - phoneHeight };
   drawFittedText(canvas, party.address, addressArea, { size: nameSize * 0.82 });

@@ -27,7 +27,8 @@ async function readPdf(pdfBytes, readDocument) {
 /** Returns the text of each page, with every run of whitespace as one space. */
 export function extractPdfPageTexts(pdfBytes): Promise<string[]> {
   return readPdf(pdfBytes, (document) =>
-    [...document.pages()].map((page) => page.getText().replace(/\s+/g, ' ')),
+    // PDFium reports a hyphen at the end of a line as U+FFFE.
+    [...document.pages()].map((page) => page.getText().replaceAll('\ufffe', '-').replace(/\s+/g, ' ')),
   );
 }
 
@@ -38,13 +39,17 @@ export function rasterizePdfPage(pdfBytes, pageIndex, dpi = THERMAL_PRINTER_DPI)
   );
 }
 
-/** Returns the page's barcodes as `{ format, text }`, decoded from 1-bit pixels as a thermal printer has. */
-export async function decodePdfPageBarcodes(pdfBytes, pageIndex, dpi = THERMAL_PRINTER_DPI) {
-  const [{ width, height, data }] = await Promise.all([
-    rasterizePdfPage(pdfBytes, pageIndex, dpi),
-    loadDecoder(),
-  ]);
-  const monochromeData = new Uint8ClampedArray(data).map((channel) => (channel < 128 ? 0 : 255));
-  const barcodes = await readBarcodes({ width, height, data: monochromeData, colorSpace: 'srgb' });
+/** Returns the barcodes in pixel data or an image file as `{ format, text }`. */
+export async function decodeBarcodes(image) {
+  await loadDecoder();
+  const barcodes = await readBarcodes(image, { tryInvert: false, tryRotate: false, tryDownscale: false });
   return barcodes.map(({ format, text }) => ({ format, text }));
+}
+
+/** Decodes the page's barcodes from 1-bit pixels, as a thermal printer has. */
+export async function decodePdfPageBarcodes(pdfBytes, pageIndex, dpi = THERMAL_PRINTER_DPI) {
+  const { width, height, data } = await rasterizePdfPage(pdfBytes, pageIndex, dpi);
+  const monochromeData = new Uint8ClampedArray(data.length);
+  for (let index = 0; index < data.length; index += 1) monochromeData[index] = data[index] < 128 ? 0 : 255;
+  return decodeBarcodes({ width, height, data: monochromeData, colorSpace: 'srgb' });
 }

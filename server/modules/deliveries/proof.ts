@@ -9,19 +9,16 @@ import type { ServerContext } from '@/server/context';
 import { requireRecord } from '@/server/http/problems';
 import type { FileReply } from '@/server/http/route';
 import { getCompany } from '@/server/modules/company/queries';
+import { renderDocumentFile } from '@/server/modules/printing/documentFile';
 import type {
   BusinessDocument,
   DocumentBlock,
   FactsBlock,
   TableBlock,
 } from '@/server/printing/documents/types';
+import { formatInstant } from '@/server/printing/formatting';
 
 import { findDeliveryPhoto, listOrderStops } from './stopQueries';
-
-function formatInstant(instant: string | null, { timeZone }: Company): string | null {
-  const format = new Intl.DateTimeFormat('en-GB', { timeZone, dateStyle: 'medium', timeStyle: 'short' });
-  return instant && format.format(new Date(instant));
-}
 
 function buildItemsBlock({ order, refusedLines }: StopDetail): TableBlock {
   return {
@@ -92,16 +89,11 @@ function buildProofDocument(
   };
 }
 
-export async function renderDeliveryProof(
-  { db, adapters }: ServerContext,
-  orderId: string,
-): Promise<FileReply> {
+export async function renderDeliveryProof(context: ServerContext, orderId: string): Promise<FileReply> {
+  const { db } = context;
   const deliveredStop = (await listOrderStops(db, orderId)).find(({ status }) => status === 'delivered');
   const stop = requireRecord(deliveredStop, 'proof of delivery of order', orderId);
   const [company, photo] = await Promise.all([getCompany(db), findDeliveryPhoto(db, orderId)]);
   const documents = [buildProofDocument(stop, company, photo)];
-  return {
-    fileName: `proof-of-delivery-${stop.order.number}.pdf`,
-    body: await adapters.workerPool.runTask('renderBusinessDocuments', { documents }),
-  };
+  return renderDocumentFile(context, `proof-of-delivery-${stop.order.number}`, documents);
 }

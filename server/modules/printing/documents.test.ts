@@ -31,7 +31,7 @@ test('a pick list has merged lines in bin order, without the units of a cancelle
   await manager.post(`/orders/${orders[2].id}/cancel`, { reason: 'Customer request' });
 
   const [text] = await getPageTexts(warehouse, `/pick-lists/${list.id}/pdf`);
-  expect(text).toMatch(/A-2 Pen PEN 1 Tote 1 × 1 ☐ A-10 Mug MUG 5 Tote 1 × 2 Tote 2 × 3 ☐/);
+  expect(text).toMatch(/A-2 Pen PEN 1 in tote 1 1 ☐ A-10 Mug MUG 2 in tote 1 3 in tote 2 5 ☐/);
   expect(text).toContain('UNITS 6');
   expect(text).not.toContain(orders[2].number);
 });

@@ -18,10 +18,10 @@ function buildLineTable(lines: readonly PickLine[]): TableBlock {
   return {
     type: 'table',
     columns: [
-      { header: 'Bin', weight: 2 },
-      { header: 'Product', weight: 4.6 },
+      { header: 'Bin', weight: 2.2 },
+      { header: 'Product', weight: 4.4 },
+      { header: 'Totes', weight: 1.8 },
       { header: 'Quantity', weight: 1.3, align: 'right' },
-      { header: 'Into', weight: 1.8 },
       { header: 'Picked', weight: 0.9, align: 'right' },
     ],
     rows: lines.map(({ binCode, product, items }) => {
@@ -33,8 +33,8 @@ function buildLineTable(lines: readonly PickLine[]): TableBlock {
       return [
         binCode ? { text: binCode, isLarge: true } : 'No bin',
         { text: product.name, detail: product.sku },
+        items.map(({ toteNumber, qty }) => `${qty} in tote ${toteNumber}`).join('\n'),
         { text: String(sumQty(items)), detail: progress.join('\n'), isLarge: true },
-        items.map(({ toteNumber, qty }) => `Tote ${toteNumber} × ${qty}`).join('\n'),
         { isChecked: items.every((item) => item.qtyPicked >= item.qty) },
       ];
     }),

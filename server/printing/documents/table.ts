@@ -75,6 +75,11 @@ export function drawTable(flow: PageFlow, table: TableBlock): void {
     flow.y += 1.5 * CELL_PADDING;
   }
 
+  function continueTable(): void {
+    startBlock(flow, table.heading && `${table.heading} (continued)`, 0);
+    drawHeaderRow();
+  }
+
   startBlock(
     flow,
     table.heading,
@@ -82,8 +87,8 @@ export function drawTable(flow: PageFlow, table: TableBlock): void {
   );
   drawHeaderRow();
   bodyRows.forEach((row, rowIndex) => {
-    if (ensureSpace(flow, getUnbrokenHeight(row))) drawHeaderRow();
-    drawRow(flow, row, drawHeaderRow);
+    if (ensureSpace(flow, getUnbrokenHeight(row))) continueTable();
+    drawRow(flow, row, continueTable);
     const isAboveTotal = table.totalRow !== undefined && rowIndex === table.rows.length - 1;
     if (rowIndex < table.rows.length)
       drawRule(canvas, flow.y + CELL_PADDING - 1, isAboveTotal ? STRONG_RULE : {});

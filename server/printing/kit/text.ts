@@ -57,6 +57,13 @@ export function wrapText(canvas: Canvas, text: string, width: number, style: Tex
     .flatMap((paragraph) => wrapParagraph(canvas, paragraph, width, style));
 }
 
+/** Returns the largest font size at which `text` wraps to `width` at spaces and hyphens only. */
+export function getUnbrokenFontSize(canvas: Canvas, text: string, width: number, style: TextStyle): number {
+  const words = convertToPrintableText(text).split(/\s|(?<=-)/);
+  const unitWidths = words.map((word) => measureText(canvas, word, { ...style, size: 1 }));
+  return Math.floor(width / Math.max(...unitWidths));
+}
+
 function drawMissingGlyphNotice(canvas: Canvas): void {
   const page = canvas.getPage();
   if (pagesWithNotice.has(page)) return;
