@@ -2,16 +2,17 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { accountApi } from '@/apis/account';
 import type { AccountSecurity } from '@/domain/auth/accountSchemas';
-import { useEnrollmentStore } from '@/store/enrollment';
+import { useAccountSetupStore } from '@/store/accountSetup';
 import { outbox } from '@/store/outbox';
 import { useSessionStore } from '@/store/session';
 
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
+import { replaceSession } from './useAuth';
 
 /** Reopens the app, and restarts the outbox, which stops when the server asks for an enrollment. */
 export function resumeSession(): void {
-  useEnrollmentStore.setState({ restrictedToken: null });
+  useAccountSetupStore.setState({ restrictedToken: null, step: null });
   outbox.setUser(useSessionStore.getState().user);
 }
 
@@ -20,7 +21,11 @@ export function useAccountSecurity(): UseQueryResult<AccountSecurity> {
 }
 
 export function useChangePassword(): ApiMutation<typeof accountApi.changePassword> {
-  return useApiMutation(accountApi.changePassword, { entityTypes: ['user'] });
+  return useApiMutation(accountApi.changePassword, { entityTypes: ['user'], cacheReply: replaceSession });
+}
+
+export function useReauthenticateSession(): ApiMutation<typeof accountApi.reauthenticateSession> {
+  return useApiMutation(accountApi.reauthenticateSession, { entityTypes: [], cacheReply: replaceSession });
 }
 
 export function useEndOwnSessions(): ApiMutation<typeof accountApi.endOwnSessions> {

@@ -5,6 +5,7 @@ import { authApi } from '@/apis/auth';
 import { MAX_DEVICE_NAME_LENGTH, type Credentials, type Session } from '@/domain/auth/schemas';
 import { logError } from '@/lib/logError';
 import { describeDevice } from '@/lib/push/describeDevice';
+import { revokeToken } from '@/store/revocations';
 import { endSession, startSession, updateSessionUser, useSessionStore } from '@/store/session';
 
 import { type ApiMutation, useApiMutation } from './useApiMutation';
@@ -30,10 +31,18 @@ export function useSignIn(): ApiMutation<typeof authApi.signIn> {
   return useApiMutation(authApi.signIn, { entityTypes: [], cacheReply: handleSignedIn });
 }
 
-/** Signs out at once, also offline. The device's next sign-in revokes a token that this request did not. */
+/** Signs out at once, also offline. */
 export function signOut(): void {
-  authApi.signOut.send({}).catch(logError);
+  const { token } = useSessionStore.getState();
   endSession('signed_out');
+  if (token) void revokeToken(token);
+}
+
+/** Continues with the user's new token, and revokes the previous one. */
+export function replaceSession(session: Session): void {
+  const { token } = useSessionStore.getState();
+  startSession(session);
+  if (token) void revokeToken(token);
 }
 
 /** Keeps the session's name, role and home location current. Its requests also detect an ended session. */

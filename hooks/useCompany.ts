@@ -3,6 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { companyApi } from '@/apis/company';
 import type { Company, CompanyOptions, SetupProgress } from '@/domain/company/schemas';
 import { apiCache } from '@/store/queryCache';
+import { addReauthentication } from '@/store/reauthentication';
 
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
@@ -20,7 +21,7 @@ export function useSetupProgress(isEnabled: boolean): UseQueryResult<SetupProgre
 }
 
 export function useUpdateCompany(): ApiMutation<typeof companyApi.updateCompany> {
-  return useApiMutation(companyApi.updateCompany, {
+  return useApiMutation(addReauthentication(companyApi.updateCompany), {
     entityTypes: ['company'],
     cacheReply: (company) => apiCache.setReply(companyApi.getCompany, {}, company),
   });

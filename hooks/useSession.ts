@@ -1,16 +1,16 @@
 import { hasPermission, type Permission } from '@/domain/auth/permissions';
 import type { User } from '@/domain/users/schemas';
-import { useEnrollmentStore } from '@/store/enrollment';
+import { useAccountSetupStore } from '@/store/accountSetup';
 import { useSessionStore } from '@/store/session';
 
-export function useIsEnrollmentRequired(): boolean {
-  const restrictedToken = useEnrollmentStore((state) => state.restrictedToken);
+export function useIsAccountSetupRequired(): boolean {
+  const restrictedToken = useAccountSetupStore((state) => state.restrictedToken);
   return useSessionStore((state) => state.isReady && state.token === restrictedToken);
 }
 
 export function useIsSignedIn(): boolean {
-  const isEnrollmentRequired = useIsEnrollmentRequired();
-  return useSessionStore((state) => state.isReady) && !isEnrollmentRequired;
+  const isAccountSetupRequired = useIsAccountSetupRequired();
+  return useSessionStore((state) => state.isReady) && !isAccountSetupRequired;
 }
 
 export function useCurrentUser(): User {

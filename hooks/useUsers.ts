@@ -4,6 +4,7 @@ import { userApi } from '@/apis/users';
 import type { AccountSecurity } from '@/domain/auth/accountSchemas';
 import type { User } from '@/domain/users/schemas';
 import { apiCache } from '@/store/queryCache';
+import { addReauthentication } from '@/store/reauthentication';
 
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 import { type ListQueryResult, useApiQuery, useListQuery } from './useApiQuery';
@@ -26,17 +27,21 @@ export function useUserSecurity(id: string): UseQueryResult<AccountSecurity> {
 }
 
 export function useCreateUser(): ApiMutation<typeof userApi.createUser> {
-  return useApiMutation(userApi.createUser, mutationOptions);
+  return useApiMutation(addReauthentication(userApi.createUser), mutationOptions);
 }
 
 export function useUpdateUser(): ApiMutation<typeof userApi.updateUser> {
-  return useApiMutation(userApi.updateUser, mutationOptions);
+  return useApiMutation(addReauthentication(userApi.updateUser), mutationOptions);
 }
 
 export function useEndUserSessions(): ApiMutation<typeof userApi.endUserSessions> {
   return useApiMutation(userApi.endUserSessions, mutationOptions);
 }
 
+export function useEndAllSessions(): ApiMutation<typeof userApi.endAllSessions> {
+  return useApiMutation(userApi.endAllSessions, { entityTypes: ['user'] });
+}
+
 export function useResetUserAuthenticator(): ApiMutation<typeof userApi.resetUserAuthenticator> {
-  return useApiMutation(userApi.resetUserAuthenticator, mutationOptions);
+  return useApiMutation(addReauthentication(userApi.resetUserAuthenticator), mutationOptions);
 }

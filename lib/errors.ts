@@ -42,7 +42,9 @@ export function getProblem(error: unknown): Problem | null {
 
 /** Whether the server refuses the session itself, whatever the request. */
 export function isSessionProblem(problem: Problem): boolean {
-  return ['unauthenticated', 'deactivated', 'enrollment_required'].includes(problem.code);
+  return ['unauthenticated', 'deactivated', 'password_change_required', 'enrollment_required'].includes(
+    problem.code,
+  );
 }
 
 /** Whether the record no longer exists for this user, which makes a cached copy of it invalid. */

@@ -11,6 +11,7 @@ import { watchExternalWrites } from '@/lib/storage/sharedAccess';
 import { loadDrafts, reloadDraft } from './drafts';
 import { commandRunner, outbox, publishOutboxState } from './outbox';
 import { invalidateEntities, queryClient } from './queryCache';
+import { sendPendingRevocations } from './revocations';
 import { serverClock } from './serverClock';
 import { loadSession, SESSION_KEY, type SessionEndReason, useSessionStore } from './session';
 import { loadSettings, SETTINGS_KEY } from './settings';
@@ -58,7 +59,9 @@ const connectStores = once(() => {
   watchExternalWrites((key) => void applyExternalWrite(key).catch(logError));
   for (const manager of [onlineManager, focusManager]) {
     manager.subscribe((isAvailable) => {
-      if (isAvailable) void outbox.flush();
+      if (!isAvailable) return;
+      void outbox.flush();
+      sendPendingRevocations();
     });
   }
   useSessionStore.subscribe(({ token, user, isReady, endReason }, previous) => {
@@ -74,6 +77,7 @@ const connectStores = once(() => {
 /** Loads what the first screen needs from the device, and keeps the stores in step from then on. */
 export async function initializeStores(): Promise<void> {
   connectStores();
+  sendPendingRevocations();
   await Promise.all([loadSettings(), serverClock.load(), outbox.load()]);
   await loadSession().catch(logError);
   await userDataLoad;

@@ -64,7 +64,7 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
     options: RequestOptions = {},
   ): Promise<unknown> {
     const { idempotencyKey, onUploadProgress } = options;
-    const token = endpoint.permission === 'public' ? null : getToken();
+    const token = endpoint.permission === 'public' ? null : (options.token ?? getToken());
     const hasFileReply = isFileResponse(endpoint.response);
     const startedAtMs = Date.now();
     const response: HttpResponse = await httpClient

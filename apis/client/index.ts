@@ -1,8 +1,8 @@
 import { problemStatuses } from '@/domain/api/problems';
 import { apiBaseUrl } from '@/lib/apiBaseUrl';
 import { reportReachability } from '@/lib/connectivity';
+import { useAccountSetupStore } from '@/store/accountSetup';
 import { useCompatibilityStore } from '@/store/compatibility';
-import { useEnrollmentStore } from '@/store/enrollment';
 import { serverClock } from '@/store/serverClock';
 import { endSession, useSessionStore } from '@/store/session';
 
@@ -12,8 +12,8 @@ export const apiClient = createApiClient({
   baseUrl: apiBaseUrl,
   getToken: () => useSessionStore.getState().token,
   onUnauthorized: ({ code }) => {
-    if (code === 'enrollment_required')
-      useEnrollmentStore.setState({ restrictedToken: useSessionStore.getState().token });
+    if (code === 'password_change_required' || code === 'enrollment_required')
+      useAccountSetupStore.setState({ restrictedToken: useSessionStore.getState().token, step: code });
     else endSession(code === 'deactivated' ? 'deactivated' : 'expired');
   },
   onReply: (reply) => {

@@ -18,6 +18,8 @@ export interface UntypedRequest {
 }
 
 export interface RequestOptions {
+  /** Defaults to the current session's token. */
+  token?: string;
   idempotencyKey?: string;
   headers?: Record<string, string>;
   signal?: AbortSignal;

@@ -83,7 +83,13 @@ export function AccountScreen(): ReactNode {
       </QueryView>
       {sheet?.type === 'password' && <ChangePasswordSheet onClose={closeSheet} />}
       {sheet?.type === 'enroll' && <EnrollmentSheets onClose={closeSheet} />}
-      {sheet?.type === 'endSessions' && <EndSessionsSheet sessionId={sheet.sessionId} onClose={closeSheet} />}
+      {sheet?.type === 'endSessions' && (
+        <EndSessionsSheet
+          scope={sheet.sessionId ? 'session' : 'user'}
+          sessionId={sheet.sessionId}
+          onClose={closeSheet}
+        />
+      )}
       {(sheet?.type === 'replaceCodes' || sheet?.type === 'remove') && (
         <AuthenticatorChangeSheet change={sheet.type} onClose={closeSheet} />
       )}

@@ -1,81 +1,77 @@
 import type { ReactNode } from 'react';
 
 import { FormSheet, FormTextField } from '@/components/core';
-import { changePasswordSchema, endSessionsSchema } from '@/domain/auth/accountSchemas';
-import { useAccountSecurity, useChangePassword, useEndOwnSessions } from '@/hooks/useAccount';
+import { endSessionsSchema } from '@/domain/auth/accountSchemas';
+import { useEndOwnSessions } from '@/hooks/useAccount';
+import { useEndAllSessions } from '@/hooks/useUsers';
 import { useZodForm } from '@/hooks/useZodForm';
 import { showToast } from '@/lib/toast';
 
-import { codeOrRecoveryCodeProps, currentPasswordProps, newPasswordProps } from './fieldProps';
+import { currentPasswordProps } from './fieldProps';
+import { PasswordChangeFields, usePasswordChangeForm } from './PasswordChangeForm';
+
+const OWN_WORK_NOTE = 'Unsent work is kept until you sign in there again.';
+
+const textsByScope = {
+  session: { title: 'Sign out that device', subtitle: OWN_WORK_NOTE, successTitle: 'Device signed out' },
+  user: {
+    title: 'Sign out other devices',
+    subtitle: OWN_WORK_NOTE,
+    successTitle: 'Other devices signed out',
+  },
+  company: {
+    title: 'Sign everyone out',
+    subtitle: 'Every device but this one has to sign in again. Unsent work is kept.',
+    successTitle: 'Everyone signed out',
+  },
+};
 
 export function ChangePasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const changePassword = useChangePassword();
-  const hasAuthenticator = useAccountSecurity().data?.hasAuthenticator;
-  const form = useZodForm(changePasswordSchema, { password: '', newPassword: '', code: '' });
-  const { control } = form;
-
-  const handleSubmit = form.handleSubmit(async (body) => {
-    if (!(await changePassword.submit({ body }, { form }))) return;
-    showToast({ title: 'Password changed' });
-    onClose();
-  });
-
+  const { form, onSubmit } = usePasswordChangeForm(onClose);
   return (
     <FormSheet
       title="Change password"
       subtitle="Your other devices will be signed out."
-      control={control}
+      control={form.control}
       submitLabel="Change password"
-      onSubmit={handleSubmit}
+      onSubmit={onSubmit}
       onClose={onClose}
     >
-      <FormTextField
-        control={control}
-        name="password"
-        {...currentPasswordProps}
-        onSubmitEditing={() => form.setFocus('newPassword')}
-      />
-      <FormTextField
-        control={control}
-        name="newPassword"
-        {...newPasswordProps}
-        onSubmitEditing={() => (hasAuthenticator ? form.setFocus('code') : void handleSubmit())}
-      />
-      {hasAuthenticator && (
-        <FormTextField
-          control={control}
-          name="code"
-          {...codeOrRecoveryCodeProps}
-          onSubmitEditing={() => void handleSubmit()}
-        />
-      )}
+      <PasswordChangeFields form={form} onSubmit={onSubmit} />
     </FormSheet>
   );
 }
 
-export function EndSessionsSheet({
-  sessionId,
-  onClose,
-}: {
+interface EndSessionsSheetProps {
+  scope: keyof typeof textsByScope;
+  /** Required for the `session` scope. */
   sessionId?: string;
   onClose: () => void;
-}): ReactNode {
-  const endSessions = useEndOwnSessions();
+}
+
+export function EndSessionsSheet({ scope, sessionId, onClose }: EndSessionsSheetProps): ReactNode {
+  const { title, subtitle, successTitle } = textsByScope[scope];
+  const endOwnSessions = useEndOwnSessions();
+  const endAllSessions = useEndAllSessions();
   const form = useZodForm(endSessionsSchema, { password: '', sessionId });
 
   const handleSubmit = form.handleSubmit(async (body) => {
-    if (!(await endSessions.submit({ body }, { form }))) return;
-    showToast({ title: sessionId ? 'Device signed out' : 'Other devices signed out' });
+    const reply =
+      scope === 'company'
+        ? await endAllSessions.submit({ body }, { form })
+        : await endOwnSessions.submit({ body }, { form });
+    if (!reply) return;
+    showToast({ title: successTitle });
     onClose();
   });
 
-  const title = sessionId ? 'Sign out that device' : 'Sign out other devices';
   return (
     <FormSheet
       title={title}
-      subtitle="Unsent work is kept until you sign in there again."
+      subtitle={subtitle}
       control={form.control}
       submitLabel={title}
+      isDestructive={scope === 'company'}
       onSubmit={handleSubmit}
       onClose={onClose}
     >

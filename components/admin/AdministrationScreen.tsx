@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
+import { EndSessionsSheet } from '@/components/account/PasswordSheets';
 import { DetailRow, ListRow, QueryView, Section } from '@/components/core';
 import { ScreenLayout } from '@/components/shell';
 import { useCompany } from '@/hooks/useCompany';
@@ -18,6 +19,7 @@ const links = [
 export function AdministrationScreen(): ReactNode {
   const companyQuery = useCompany();
   const [isEditing, setIsEditing] = useState(false);
+  const [isEndingSessions, setIsEndingSessions] = useState(false);
   return (
     <ScreenLayout title="Administration" backHref="/more">
       <Section>
@@ -49,11 +51,18 @@ export function AdministrationScreen(): ReactNode {
                 icon="history"
                 onPress={() => router.push('/admin/audit-log')}
               />
+              <ListRow
+                title="Sign everyone out"
+                subtitle="On every device but this one"
+                icon="logout"
+                onPress={() => setIsEndingSessions(true)}
+              />
             </Section>
             {isEditing && <CompanySheet company={company} onClose={() => setIsEditing(false)} />}
           </>
         )}
       </QueryView>
+      {isEndingSessions && <EndSessionsSheet scope="company" onClose={() => setIsEndingSessions(false)} />}
     </ScreenLayout>
   );
 }

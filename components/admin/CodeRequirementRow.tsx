@@ -1,15 +1,31 @@
 import { useState, type ReactNode } from 'react';
 
+import { ReauthenticationSheet } from '@/components/account/ReauthenticationSheet';
 import { ConfirmDialog, SwitchRow } from '@/components/core';
 import { useUpdateCompany } from '@/hooks/useCompany';
 
+const dialogPropsByChange = {
+  require: {
+    title: 'Require a sign-in code?',
+    message:
+      'Anyone without a code, you included, must set one up before they can carry on. Their unsent work is kept.',
+    confirmLabel: 'Require code',
+  },
+  waive: {
+    title: 'Stop requiring a code?',
+    message: 'Anyone without a code can then sign in with their password alone.',
+    confirmLabel: 'Stop requiring',
+    isDestructive: true,
+  },
+};
+
 export function CodeRequirementRow({ isCodeRequired }: { isCodeRequired: boolean }): ReactNode {
   const updateCompany = useUpdateCompany();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [change, setChange] = useState<keyof typeof dialogPropsByChange | null>(null);
 
-  async function saveRequirement(isRequired: boolean): Promise<void> {
-    await updateCompany.submit({ body: { isCodeRequired: isRequired } });
-    setIsConfirming(false);
+  async function saveRequirement(): Promise<void> {
+    await updateCompany.submit({ body: { isCodeRequired: change === 'require' } });
+    setChange(null);
   }
 
   return (
@@ -19,18 +35,20 @@ export function CodeRequirementRow({ isCodeRequired }: { isCodeRequired: boolean
         description="Everyone uses an authenticator app"
         icon="phonelink-lock"
         isChecked={isCodeRequired}
-        onChange={(isChecked) => (isChecked ? setIsConfirming(true) : void saveRequirement(false))}
+        onChange={(isChecked) => setChange(isChecked ? 'require' : 'waive')}
       />
-      <ConfirmDialog
-        isOpen={isConfirming}
-        icon="phonelink-lock"
-        title="Require a sign-in code?"
-        message="Anyone without a code, you included, must set one up before they can carry on. Their unsent work is kept."
-        confirmLabel="Require code"
-        isLoading={updateCompany.isPending}
-        onConfirm={() => void saveRequirement(true)}
-        onClose={() => setIsConfirming(false)}
-      />
+      {change && (
+        <ConfirmDialog
+          isOpen
+          icon="phonelink-lock"
+          {...dialogPropsByChange[change]}
+          isLoading={updateCompany.isPending}
+          onConfirm={() => void saveRequirement()}
+          onClose={() => setChange(null)}
+        >
+          <ReauthenticationSheet />
+        </ConfirmDialog>
+      )}
     </>
   );
 }

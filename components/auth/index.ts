@@ -1,3 +1,3 @@
-export { EnrollmentRequiredScreen } from './EnrollmentRequiredScreen';
+export { AccountSetupScreen } from './AccountSetupScreen';
 export { SignInScreen } from './SignInScreen';
-export { SignOutRow } from './SignOutRow';
+export { SignOutRailButton, SignOutRow } from './SignOutControls';

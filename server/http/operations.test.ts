@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
@@ -43,6 +45,24 @@ test('generated files are rate-limited per user, and other requests are not', as
   await expect(office.get(labelPath)).rejects.toMatchObject({ status: 429, code: 'throttled' });
   expect((await office.sendRequest('GET', '/orders')).status).toBe(200);
   expect((await manager.sendRequest('GET', labelPath)).status).toBe(200);
+});
+
+test.each([
+  ['prune_sessions', 'sessions', '31 days'],
+  ['prune_idempotency_keys', 'idempotency_keys', '91 days'],
+])('%s deletes only the expired rows of %s', async (jobName, table, age) => {
+  const client = await company.createUserClient('office', jobName);
+  for (const { post } of [client, office])
+    await post('/todos', { text: 'Refuel' }, { idempotencyKey: randomUUID() });
+  await pool.query(`update ${table} set created_at = now() - $1::interval where user_id = $2`, [
+    age,
+    client.user.id,
+  ]);
+
+  await company.context.jobHandlers.get(jobName).run(company.context, {});
+  const userIds = (await pool.query(`select user_id from ${table}`)).rows.map((row) => row.user_id);
+  expect(userIds).toContain(office.user.id);
+  expect(userIds).not.toContain(client.user.id);
 });
 
 async function findJob(key: string) {

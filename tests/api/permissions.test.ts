@@ -23,6 +23,7 @@ const expectedRolesByOperation = {
   'GET /users': ['manager'],
   'GET /users/{id}/security': ['manager'],
   'POST /users/{id}/end-sessions': ['manager'],
+  'POST /users/end-sessions': ['manager'],
   'POST /users/{id}/reset-code': ['manager'],
   'PATCH /company': ['manager'],
   'GET /audit-log': ['manager'],

@@ -1,8 +1,14 @@
-import { generateCode, generateUnusedCode } from '@/tests/helpers/accounts';
+import { backdateSessions, generateCode, generateUnusedCode } from '@/tests/helpers/accounts';
 import { signInClient, TEST_PASSWORD } from '@/tests/helpers/company';
 
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
-import { getScreenHeading, getSyncBadge, pressSignOut, signIn } from './sessionSteps';
+import {
+  getScreenHeading,
+  getSyncBadge,
+  pressSignOut,
+  replaceTemporaryPassword,
+  signIn,
+} from './sessionSteps';
 import { getButton, getField, getSection } from './steps';
 
 const NEW_PASSWORD = 'otter lantern gravel';
@@ -75,25 +81,39 @@ test('a user signs out another device and changes their password', async ({ comp
   await getButton(page.getByRole('dialog'), 'Change password').click();
   await expect(page.getByText('Password changed')).toBeVisible();
   await signInClient(company, 'office', NEW_PASSWORD);
+  await expect.poll(async () => (await company.office.sendRequest('GET', '/auth/me')).status).toBe(401);
+  await expect(page.getByText('Unknown device')).toHaveCount(2);
 });
 
-test("a manager's changes reach the user's open app and the audit log", async ({ company, openApp }) => {
+test("after one password prompt, a manager's changes reach the user's open app and the audit log", async ({
+  company,
+  openApp,
+}) => {
   const userPage = await openApp(company.office);
-  const page = await openApp(company.manager, '/admin/users', { viewport: DESKTOP_VIEWPORT });
+  const page = await openApp(company.anonymous, '/admin/users', { viewport: DESKTOP_VIEWPORT });
+  await signIn(page, 'manager');
   await page.getByRole('button', { name: 'Omar Farouk' }).click();
+  await backdateSessions(company, '1 hour');
   await getButton(page, 'Edit details').click();
   await page.getByRole('combobox', { name: 'Role' }).click();
   await page.getByRole('radio', { name: 'Driver' }).click();
   await getButton(page, 'Save changes').click();
+  await getButton(page.getByRole('dialog', { name: "Confirm that it's you" }), 'Close').click();
+  await expect(page.getByText('Confirm your password to do this.')).toBeVisible();
+  await getButton(page, 'Save changes').click();
+  await expect(getField(page, 'Your password')).toBeFocused();
+  await submitField(page, 'Your password', TEST_PASSWORD);
   await expect(userPage.getByRole('tab', { name: 'Deliveries' })).toBeVisible();
 
   await confirmAction(page, 'Deactivate');
   await expect(userPage.getByText('Account disabled')).toBeVisible();
   await confirmAction(page, 'Reactivate');
   await getButton(page, 'Reset password').click();
-  await submitField(page, 'New password', NEW_PASSWORD);
+  await submitField(page, 'Temporary password', NEW_PASSWORD);
   await expect(page.getByRole('dialog')).toBeHidden();
   await signIn(userPage, 'office', NEW_PASSWORD);
+  await replaceTemporaryPassword(userPage, NEW_PASSWORD);
+  await expect(getScreenHeading(userPage, 'Dashboard')).toBeVisible();
   await confirmAction(page, 'Sign out everywhere');
   await expect(userPage.getByText('Your session has expired')).toBeVisible();
 

@@ -5,7 +5,7 @@ import { test } from './emptyDatabase';
 import { expect } from './fixtures';
 import { MUG } from './inventorySteps';
 import { deliverOnlyStop, dispatchOrder, packAndPrintLabel, publishRoute } from './orderJourney';
-import { getScreenHeading, signIn } from './sessionSteps';
+import { getScreenHeading, replaceTemporaryPassword, signIn } from './sessionSteps';
 import { getButton, getField, getSection } from './steps';
 
 async function chooseOption(page, fieldName: string, optionName: string, search?: string) {
@@ -96,6 +96,7 @@ test('a new installation is set up on screen, and takes an order to delivered an
     await publishRoute(page, order, 'Dana Petrova');
     const driverPage = await openApp({}, '/deliveries', createLocationOptions(TEST_WAREHOUSE));
     await signIn(driverPage, 'dana');
+    await replaceTemporaryPassword(driverPage);
     await deliverOnlyStop(driverPage);
   });
 

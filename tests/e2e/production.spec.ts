@@ -1,4 +1,5 @@
 import { API_VERSION_HEADER } from '@/domain/api/headers';
+import { TEST_WAREHOUSE } from '@/tests/helpers/company';
 import { createTestRoute, deliverStop } from '@/tests/helpers/deliveries';
 import { extractPdfPageTexts } from '@/tests/helpers/pdf';
 import { createTestPurchaseOrder } from '@/tests/helpers/purchasing';
@@ -12,7 +13,7 @@ import { getButton } from './steps';
 const SCRIPT_FRAGMENT = '<img src=x onerror=alert(1)>';
 const FRAGMENTS = `${SCRIPT_FRAGMENT}'); drop table orders;--\r\nX-Injected: 1 ^XZ^XA`;
 
-test('script, SQL, header and ZPL fragments stay text on screens and in PDFs', async ({
+test('script, SQL, header and ZPL fragments stay text on screens, labels and PDFs', async ({
   company,
   openApp,
 }) => {
@@ -32,6 +33,8 @@ test('script, SQL, header and ZPL fragments stay text on screens and in PDFs', a
     lines: [{ productId: product.id, qty: 1 }],
   });
   const labelReply = await manager.sendRequest('GET', `/labels?orderIds=${order.id}`);
+  const zplLabel = await manager.get(`/labels?orderIds=${order.id}&format=zpl_203`);
+  expect(String(zplLabel).match(/\^X[AZ]/g)).toEqual(['^XA', '^XZ']);
   const route = await createTestRoute(company, { orders: [order] });
   const stop = await deliverStop(driver, route.stops[0], { recipientName: FRAGMENTS });
   const customerReturn = await manager.post('/returns', {
@@ -40,6 +43,10 @@ test('script, SQL, header and ZPL fragments stay text on screens and in PDFs', a
   });
   const purchaseOrder = await createTestPurchaseOrder(company, { supplier: FRAGMENTS });
   await manager.post('/todos', { text: FRAGMENTS });
+  await manager.patch('/company', { name: FRAGMENTS });
+  await manager.patch(`/users/${driver.user.id}`, { name: FRAGMENTS, username: FRAGMENTS });
+  await manager.post('/locations', { ...TEST_WAREHOUSE, name: FRAGMENTS, address: FRAGMENTS });
+  await manager.post('/carriers', { name: FRAGMENTS });
 
   for (const { headers, body } of [
     labelReply,
@@ -62,6 +69,11 @@ test('script, SQL, header and ZPL fragments stay text on screens and in PDFs', a
     `/stop/${stop.id}`,
     `/return/${customerReturn.id}`,
     `/purchase-order/${purchaseOrder.id}`,
+    '/admin',
+    `/admin/user/${driver.user.id}`,
+    '/admin/locations',
+    '/admin/carriers',
+    '/admin/audit-log',
   ]) {
     const response = await page.goto(path);
     expect(response.headers()['content-security-policy']).toContain("script-src 'self' 'wasm-unsafe-eval';");

@@ -8,9 +8,16 @@ export async function signIn(page: Page, username: string, password = TEST_PASSW
   await page.getByRole('button', { name: 'Sign in' }).click();
 }
 
+export async function replaceTemporaryPassword(page: Page, temporaryPassword = TEST_PASSWORD) {
+  await page.getByLabel('Temporary password').fill(temporaryPassword);
+  await page.getByLabel('New password').fill('heron copper meadow');
+  await page.getByRole('button', { name: 'Save password' }).click();
+  await page.getByText('Password changed').waitFor();
+}
+
 export async function pressSignOut(page: Page) {
   await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('main').getByRole('button', { name: 'Sign out' }).click();
 }
 
 export function getScreenHeading(page: Page, name: string) {

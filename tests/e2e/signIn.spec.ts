@@ -1,5 +1,6 @@
 import { expect, test } from './fixtures';
 import { getScreenHeading, pressSignOut, signIn } from './sessionSteps';
+import { clickButton } from './steps';
 
 const expectedTabsByRole = {
   warehouse: ['Dashboard', 'Orders', 'Warehouse', 'More'],
@@ -86,4 +87,21 @@ test('signing out revokes the session, clears the cache and applies to every tab
   await signIn(page, 'driver');
   await expect(getScreenHeading(page, 'Dashboard')).toBeVisible();
   await expect(otherPage.getByText('Dana Petrova')).toBeVisible();
+});
+
+test('an offline sign-out revokes the session when the connection returns', async ({ company, openApp }) => {
+  const page = await openApp(company.office, '/more');
+  await expect(getScreenHeading(page, 'More')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByText(/offline/i).first()).toBeVisible();
+  await clickButton(page, 'Sign out');
+  await clickButton(page.getByRole('dialog'), 'Sign out');
+  await expect(page.getByLabel('Username')).toBeVisible();
+  await company.office.get('/auth/me');
+
+  await page.context().setOffline(false);
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain(company.office.token);
+  await expect(company.office.get('/auth/me')).rejects.toMatchObject({ status: 401 });
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { newPasswordProps } from '@/components/account/fieldProps';
+import { temporaryPasswordProps } from '@/components/account/fieldProps';
+import { ReauthenticationSheet } from '@/components/account/ReauthenticationSheet';
 import { FormSheet, FormTextField, Text } from '@/components/core';
 import { createUserSchema, type User } from '@/domain/users/schemas';
 import { useUpdateUser } from '@/hooks/useUsers';
@@ -13,7 +14,8 @@ export function ResetPasswordSheet({ user, onClose }: { user: User; onClose: () 
   const updateUser = useUpdateUser();
   const form = useZodForm(formSchema, { password: '' });
 
-  const handleSubmit = form.handleSubmit(async (body) => {
+  const handleSubmit = form.handleSubmit(async ({ password }) => {
+    const body = { password, isPasswordTemporary: true };
     if (!(await updateUser.submit({ params: { id: user.id }, body }, { form }))) return;
     showToast({ title: 'Password reset' });
     onClose();
@@ -28,15 +30,14 @@ export function ResetPasswordSheet({ user, onClose }: { user: User; onClose: () 
       onSubmit={handleSubmit}
       onClose={onClose}
     >
-      <Text color="subtle">
-        This signs them out everywhere. Give them the new password in person, and ask them to change it.
-      </Text>
+      <Text color="subtle">This signs them out everywhere. Give them the temporary password in person.</Text>
       <FormTextField
         control={form.control}
         name="password"
-        {...newPasswordProps}
+        {...temporaryPasswordProps}
         onSubmitEditing={() => void handleSubmit()}
       />
+      <ReauthenticationSheet />
     </FormSheet>
   );
 }

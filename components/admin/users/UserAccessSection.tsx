@@ -1,13 +1,16 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
+import { ReauthenticationSheet } from '@/components/account/ReauthenticationSheet';
 import { ConfirmDialog, ListRow, Section } from '@/components/core';
 import type { IconName, Tone } from '@/constants';
 import type { AccountSecurity } from '@/domain/auth/accountSchemas';
 import type { User } from '@/domain/users/schemas';
 import { useCurrentUser } from '@/hooks/useSession';
 import { useEndUserSessions, useResetUserAuthenticator, useUpdateUser } from '@/hooks/useUsers';
+import { formatDateTime } from '@/lib/format';
 import { showToast } from '@/lib/toast';
+import { serverClock } from '@/store/serverClock';
 
 import { ResetPasswordSheet } from './ResetPasswordSheet';
 
@@ -18,6 +21,13 @@ interface AccessAction {
   message: string;
   successTitle: string;
   submitRequest: () => Promise<User | null>;
+}
+
+function describeTemporaryPassword({ passwordExpiresAt }: AccountSecurity): string | null {
+  if (passwordExpiresAt === null) return null;
+  return Date.parse(passwordExpiresAt) > serverClock.getTimeMs()
+    ? `Their temporary one works until ${formatDateTime(passwordExpiresAt)}`
+    : 'Their temporary one has expired';
 }
 
 export function UserAccessSection({ user, security }: { user: User; security: AccountSecurity }): ReactNode {
@@ -77,7 +87,12 @@ export function UserAccessSection({ user, security }: { user: User; security: Ac
   return (
     <>
       <Section title="Access">
-        <ListRow title="Reset password" icon="lock-reset" onPress={() => setIsResettingPassword(true)} />
+        <ListRow
+          title="Reset password"
+          subtitle={describeTemporaryPassword(security)}
+          icon="lock-reset"
+          onPress={() => setIsResettingPassword(true)}
+        />
         {actions.map(
           (action) =>
             action && (
@@ -105,7 +120,9 @@ export function UserAccessSection({ user, security }: { user: User; security: Ac
           isLoading={[updateUser, endSessions, resetAuthenticator].some(({ isPending }) => isPending)}
           onConfirm={() => void runAction(openAction)}
           onClose={() => setOpenAction(null)}
-        />
+        >
+          <ReauthenticationSheet />
+        </ConfirmDialog>
       )}
     </>
   );

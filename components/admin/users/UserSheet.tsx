@@ -1,7 +1,8 @@
 import { pickBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import { newPasswordProps } from '@/components/account/fieldProps';
+import { temporaryPasswordProps } from '@/components/account/fieldProps';
+import { ReauthenticationSheet } from '@/components/account/ReauthenticationSheet';
 import { FormSelectField, FormSheet, FormTextField, type Option } from '@/components/core';
 import { FormLocationField } from '@/components/locations';
 import type { Role } from '@/domain/auth/permissions';
@@ -62,7 +63,7 @@ export function UserSheet({ user, onCreated, onClose }: UserSheetProps): ReactNo
           { params: { id: user.id }, body: pickBy(profile, (_, field) => field in dirtyFields) },
           { form },
         )
-      : await createUser.submit({ body: { ...profile, password } }, { form });
+      : await createUser.submit({ body: { ...profile, password, isPasswordTemporary: true } }, { form });
     if (!savedUser) return;
     showToast({
       title: user ? 'Changes saved' : `${savedUser.name} can now sign in as ${savedUser.username}`,
@@ -94,9 +95,10 @@ export function UserSheet({ user, onCreated, onClose }: UserSheetProps): ReactNo
         autoComplete="off"
         autoCorrect={false}
       />
-      {!user && <FormTextField control={control} name="password" {...newPasswordProps} label="Password" />}
+      {!user && <FormTextField control={control} name="password" {...temporaryPasswordProps} />}
       <FormSelectField control={control} name="role" label="Role" options={roleOptions} />
       <FormLocationField control={control} name="homeLocationId" label="Home location" />
+      <ReauthenticationSheet />
     </FormSheet>
   );
 }

@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 
-import { ConfirmDialog, ListRow } from '@/components/core';
+import { ConfirmDialog, ListRow, RailButton } from '@/components/core';
 import { signOut } from '@/hooks/useAuth';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatCount } from '@/lib/format';
 import { useOutboxStore } from '@/store/outboxState';
 
 /** Asks first when signing out would leave work unsent, or when signing back in is not possible. */
-export function SignOutRow(): ReactNode {
+function SignOutControl({ renderButton }: { renderButton: (onPress: () => void) => ReactNode }): ReactNode {
   const unsentCount = useOutboxStore((state) => state.queuedItems.length + state.rejectedItems.length);
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -19,13 +19,7 @@ export function SignOutRow(): ReactNode {
 
   return (
     <>
-      <ListRow
-        icon="logout"
-        tone="danger"
-        title="Sign out"
-        trailing={null}
-        onPress={() => (warnings.length > 0 ? setIsConfirming(true) : signOut())}
-      />
+      {renderButton(() => (warnings.length > 0 ? setIsConfirming(true) : signOut()))}
       <ConfirmDialog
         isOpen={isConfirming}
         isDestructive
@@ -37,5 +31,23 @@ export function SignOutRow(): ReactNode {
         onClose={() => setIsConfirming(false)}
       />
     </>
+  );
+}
+
+export function SignOutRow(): ReactNode {
+  return (
+    <SignOutControl
+      renderButton={(onPress) => (
+        <ListRow icon="logout" tone="danger" title="Sign out" trailing={null} onPress={onPress} />
+      )}
+    />
+  );
+}
+
+export function SignOutRailButton(): ReactNode {
+  return (
+    <SignOutControl
+      renderButton={(onPress) => <RailButton icon="logout" label="Sign out" onPress={onPress} />}
+    />
   );
 }
