@@ -3,11 +3,9 @@ import { sql, type SQL } from 'drizzle-orm';
 import { LEAD_TIME_LIMITS_HOURS, type DispatchTimeReport } from '@/domain/reports/schemas';
 import type { Database } from '@/server/db/pool';
 import { getOnlyRow } from '@/server/db/statements';
-import { matchTimeRange } from '@/server/modules/company/queries';
-import { orders } from '@/server/modules/orders/tables';
 
 import { selectJsonRow, selectJsonRows } from './jsonSql';
-import { matchLocation, matchSummaryDays, type ReportScope } from './scope';
+import { matchLocation, matchPeriod, matchSummaryDays, type ReportScope } from './scope';
 
 /** In an ascending array, `width_bucket` is the number of elements that do not exceed its operand. */
 function countDispatches(maxHours: number | null): SQL {
@@ -36,7 +34,7 @@ export async function getDispatchTimeReport(db: Database, scope: ReportScope): P
       (
         select count(*) from orders
         where status in ('new', 'confirmed', 'packed', 'labelled')
-          and ${matchTimeRange(orders.createdAt, scope.from, scope.to)}
+          and ${matchPeriod(scope, sql`created_at`)}
           and ${matchLocation(scope, sql`fulfillment_location_id`)}
       ) as "waitingCount"
     from days`;

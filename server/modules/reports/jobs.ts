@@ -1,17 +1,12 @@
-import { asyncNoop } from 'es-toolkit';
 import { z } from 'zod';
 
 import { defineJob, handleJob } from '@/server/jobs/job';
 
-import { runWithSummaries } from './summaries/refresh';
+import { refreshIdleSummaries } from './summaries/refresh';
 
-/** Every report refreshes the summaries itself. This job keeps the work left to it small. */
+/** Every report refreshes the summaries itself. This job keeps that backlog small. */
 export const reportJobHandlers = [
-  handleJob(
-    defineJob('refresh_report_summaries', z.unknown()),
-    (context) => runWithSummaries(context, asyncNoop),
-    {
-      schedule: '* * * * *',
-    },
-  ),
+  handleJob(defineJob('refresh_report_summaries', z.unknown()), refreshIdleSummaries, {
+    schedule: '* * * * *',
+  }),
 ];

@@ -3,11 +3,9 @@ import { sql, type SQL } from 'drizzle-orm';
 import { MAX_REPORT_ROW_COUNT, returnReasonGroupSchema, type ReturnReport } from '@/domain/reports/schemas';
 import type { Database } from '@/server/db/pool';
 import { getOnlyRow } from '@/server/db/statements';
-import { matchTimeRange } from '@/server/modules/company/queries';
-import { returns } from '@/server/modules/returns/tables';
 
 import { buildJsonRecord, selectJsonRow, selectJsonRows } from './jsonSql';
-import { matchLocation, type ReportScope } from './scope';
+import { matchLocation, matchPeriod, type ReportScope } from './scope';
 import { getQtySold, matchHistories } from './stockHistorySql';
 
 type ReturnedProduct = ReturnReport['products'][number];
@@ -23,7 +21,7 @@ function selectReturnedLines(scope: ReportScope): SQL {
       case lower(trim(split_part(reason, ':', 1))) ${sql.join(reasonCases, sql` `)}
         else ${returnReasonGroupSchema.enum.Other} end as reason
     from returns join return_lines on return_id = returns.id
-    where status <> 'cancelled' and ${matchTimeRange(returns.createdAt, scope.from, scope.to)}
+    where status <> 'cancelled' and ${matchPeriod(scope, sql`created_at`)}
       and ${matchLocation(scope, sql`(select fulfillment_location_id from orders where id = order_id)`)}`;
 }
 
@@ -40,7 +38,8 @@ function selectReturnedProducts(scope: ReportScope, limit: number | null): SQL {
     select listed.*, sku, name, ${getQtySold(scope)}::float8 as "qtySold"
     from (
       select product_id as "productId", ${figures} from lines
-      group by product_id order by "qtyReturned" desc, product_id limit ${limit}
+      where product_id in (select product_id from lines group by 1 order by sum(qty) desc, 1 limit ${limit})
+      group by product_id
     ) as listed
     join products on id = "productId"
     left join report_stock_histories on product_id = "productId" and ${matchHistories(scope)}

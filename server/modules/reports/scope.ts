@@ -31,6 +31,10 @@ export function matchLocation({ locationId }: ReportScope, column = sql`location
   return locationId ? sql`${column} = ${locationId}` : sql`true`;
 }
 
+export function matchPeriod({ from, to }: ReportScope, instant: SQL): SQL {
+  return sql`${instant}::date between ${from} and ${to}`;
+}
+
 /** Matches the rows of a daily summary. */
 export function matchSummaryDays(scope: ReportScope): SQL {
   return sql`date between ${scope.from} and ${scope.to} and ${matchLocation(scope)}`;

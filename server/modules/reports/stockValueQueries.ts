@@ -28,13 +28,19 @@ function selectInTransit(scope: ReportScope): SQL {
     group by product_id`;
 }
 
-/** `balances` holds the quantity on hand on each of `dates`. */
+function getBalanceColumn(dateIndex: number): SQL {
+  return sql.raw(`balance_${dateIndex}`);
+}
+
+/** Selects one balance column per entry of `dates`. Values are in cents, since `numeric` products are slow. */
 function selectStock(scope: ReportScope, dates: readonly string[]): SQL {
+  const balances = dates.map(
+    (date, dateIndex) => sql`, ${getOnHand(date)} as ${getBalanceColumn(dateIndex)}`,
+  );
   // The slices decompress each array once instead of once per date. `offset 0` stops their inlining.
   return sql`
-    select product_id, sku, name, unit_cost, ${getOnHand(scope.lastDate)} as on_hand,
-      coalesce(in_transit.qty, 0) as in_transit,
-      array[${sql.join(dates.map(getOnHand), sql`, `)}]::bigint[] as balances
+    select product_id, sku, name, (unit_cost * 100)::bigint as cost_cents, ${getOnHand(scope.lastDate)} as on_hand,
+      coalesce(in_transit.qty, 0) as in_transit ${sql.join(balances)}
     from (
       select product_id, dates[:], on_hand_totals[:] from report_stock_histories
       where ${matchHistories(scope)} offset 0
@@ -45,18 +51,22 @@ function selectStock(scope: ReportScope, dates: readonly string[]): SQL {
 
 const hasStock = sql`(on_hand <> 0 or in_transit <> 0)`;
 
+function formatCents(cents: SQL): SQL {
+  return sql`(${cents} * 0.01)::text`;
+}
+
 function selectProductValues(limit: number | null): SQL {
   return sql`
     select product_id as "productId", sku, name, on_hand::float8 as "onHand", in_transit::float8 as "inTransit",
-      unit_cost::text as "unitCost", (on_hand * unit_cost)::text as value,
-      (in_transit * unit_cost)::text as "inTransitValue"
+      ${formatCents(sql`cost_cents`)} as "unitCost", ${formatCents(sql`on_hand * cost_cents`)} as value,
+      ${formatCents(sql`in_transit * cost_cents`)} as "inTransitValue"
     from (
-      select * from stock where ${hasStock} order by on_hand * unit_cost desc nulls last, sku limit ${limit}
+      select * from stock where ${hasStock} order by on_hand * cost_cents desc nulls last, sku limit ${limit}
     ) as listed`;
 }
 
 function sumValues(qty: SQL): SQL {
-  return sql`round(coalesce(sum(${qty} * unit_cost), 0), 2)::text`;
+  return formatCents(sql`coalesce(sum(${qty} * cost_cents), 0)`);
 }
 
 export async function listProductValues(db: Database, scope: ReportScope): Promise<ProductValue[]> {
@@ -70,14 +80,14 @@ export async function getStockValueReport(db: Database, scope: ReportScope): Pro
   const trendDates = sampleDates({ from: scope.from, to: scope.lastDate }, MAX_TREND_DATE_COUNT);
   const trend = trendDates.map(
     (date, dateIndex) =>
-      sql`json_build_object('date', ${date}::text, 'value', ${sumValues(sql`balances[${dateIndex + 2}]`)})`,
+      sql`json_build_object('date', ${date}::text, 'value', ${sumValues(getBalanceColumn(dateIndex + 1))})`,
   );
   const totals = sql`
-    select ${sumValues(sql`on_hand`)} as value, ${sumValues(sql`balances[1]`)} as "openingValue",
-      ${sumValues(sql`nullif(in_transit, 0)`)} as "inTransitValue",
+    select ${sumValues(sql`on_hand`)} as value, ${sumValues(getBalanceColumn(0))} as "openingValue",
+      ${sumValues(sql`in_transit`)} as "inTransitValue",
       coalesce(sum(on_hand), 0) as "onHand", coalesce(sum(in_transit), 0) as "inTransit",
       count(*) filter (where ${hasStock}) as "productCount",
-      count(*) filter (where ${hasStock} and unit_cost is null) as "uncostedProductCount",
+      count(*) filter (where ${hasStock} and cost_cents is null) as "uncostedProductCount",
       count(*) filter (where on_hand < 0) as "negativeProductCount"
     from stock`;
   const { rows } = await db.execute<StockValueReport>(sql`

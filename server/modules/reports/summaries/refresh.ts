@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { Mutex } from 'es-toolkit';
+import { asyncNoop, Mutex } from 'es-toolkit';
 
 import type { Company } from '@/domain/company/schemas';
 import type { ServerContext } from '@/server/context';
@@ -51,6 +51,7 @@ export async function runWithSummaries<Result>(
       await db.execute(sql`
         set transaction isolation level repeatable read;
         set local work_mem = '64MB';
+        set local lock_timeout = 0;
         lock table report_state in exclusive mode`);
       const company = await getCompany(db);
       await db.execute(sql`select set_config('timezone', ${company.timeZone}, true)`);
@@ -60,4 +61,9 @@ export async function runWithSummaries<Result>(
   } finally {
     connectionMutex.release();
   }
+}
+
+/** Returns at once during another refresh, so that waiting calls cannot occupy every job worker. */
+export async function refreshIdleSummaries(context: ServerContext): Promise<void> {
+  if (!connectionMutex.isLocked) await runWithSummaries(context, asyncNoop);
 }
