@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Icon, Row, Section, Stack, Text, Touchable } from '@/components/core';
 import { sizes, spacing } from '@/constants';
-import { useResponsive } from '@/hooks/useResponsive';
 import { formatNumber } from '@/lib/format';
 
 import { formatPartOfWhole } from './formatting';
+import { useIsCompact } from './useIsCompact';
 
 const INITIAL_ROW_COUNT = 10;
 const ROW_COUNT_INCREMENT = 50;
@@ -103,11 +103,10 @@ export function ReportTable({
   totalCount = 0,
   truncationHint = 'The CSV file has them all.',
 }: ReportTableProps): ReactNode {
-  const { isPhone, hasLargeText } = useResponsive();
+  const isStacked = useIsCompact();
   const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
   if (rows.length === 0) return null;
 
-  const isStacked = isPhone || hasLargeText;
   const hasHiddenRows = visibleCount < rows.length;
   const isTruncated = !hasHiddenRows && totalCount > rows.length;
   return (

@@ -94,7 +94,7 @@ export const reportDefinitions: Record<ReportName, ReportDefinition> = {
   },
   'supplier-fill': {
     title: 'Supplier fill rate',
-    description: 'Who delivers in full and on time',
+    description: 'Who delivers in full',
     icon: 'factory',
     View: SupplierFillView,
     notes: [

@@ -30,7 +30,10 @@ async function receiveSeedLines(
   });
 }
 
-async function createSeedPurchaseOrder(seed: SeedContext, definition: SeedPurchaseOrder): Promise<void> {
+export async function createSeedPurchaseOrder(
+  seed: SeedContext,
+  definition: SeedPurchaseOrder,
+): Promise<void> {
   const { dueInDays, lines, ...fields } = definition;
   const order = await seed.callAs('office', purchasingEndpoints.createPurchaseOrder, {
     body: {

@@ -2,7 +2,9 @@ import { seedRoutes } from './deliveries';
 import { seedConnections, seedFeedOrders } from './imports';
 import { seedStockHistory, seedTransfer } from './inventory';
 import { seedBackorder, seedCarriers, seedLowStockOrder, seedWaitingOrders } from './orders';
+import { seedPickLists } from './picking';
 import { seedExpectedDeliveries, seedPurchasingHistory } from './purchasing';
+import { seedReportHistory } from './reportHistory';
 import { seedReturns } from './returns';
 import type { SeedContext } from './seedContext';
 
@@ -10,6 +12,7 @@ export type SeedStep = (seed: SeedContext) => Promise<void>;
 
 /** Run once, after the company is created. */
 export const initialSteps: SeedStep[] = [
+  seedReportHistory,
   seedStockHistory,
   seedPurchasingHistory,
   seedCarriers,
@@ -22,6 +25,7 @@ export const initialSteps: SeedStep[] = [
 export const dailySteps: SeedStep[] = [
   seedRoutes,
   seedWaitingOrders,
+  seedPickLists,
   seedTransfer,
   seedReturns,
   seedExpectedDeliveries,

@@ -8,6 +8,7 @@ import type { ChartCanvasProps } from './types';
 
 /** Limits a category label to about 45% of the chart's width. */
 const WIDTH_PER_LABEL_CHARACTER = 15;
+const MIN_WIDE_CHART_WIDTH = 600;
 
 function truncateLabel(label: string, maxLength: number): string {
   const characters = [...label];
@@ -35,7 +36,7 @@ export function StackedBars({
       height={height}
       barRadius={2}
       legend={false}
-      yTickCount={4}
+      yTickCount={isHorizontal && width < MIN_WIDE_CHART_WIDTH ? 2 : 4}
       formatXLabel={(label) => truncateLabel(String(label), Math.floor(width / WIDTH_PER_LABEL_CHARACTER))}
       formatYLabel={formatTick}
       accessibilityLabel={description}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { StatTile, TileGrid } from '@/components/core';
+import { StatTile } from '@/components/core';
 import { failReasonLabels } from '@/domain/deliveries/labels';
 import type { DeliveryFigures } from '@/domain/reports/schemas';
 import { useOpenTab } from '@/hooks/useOpenTab';
@@ -15,6 +15,7 @@ import { EmptyReport } from '../EmptyReport';
 import { formatDay, formatPartOfWhole, formatShare } from '../formatting';
 import { ReportContent } from '../ReportContent';
 import { ReportTable } from '../ReportTable';
+import { ReportTiles } from '../ReportTiles';
 import type { ReportViewProps } from './ReportViewProps';
 
 const FIGURE_HEADERS = ['First attempt', 'On time', 'Delivered', 'Failed'];
@@ -39,7 +40,7 @@ export function DeliveryView({ filters }: ReportViewProps): ReactNode {
         const unpromisedCount = totals.deliveredCount - totals.promisedCount;
         return (
           <>
-            <TileGrid columnCount={4}>
+            <ReportTiles>
               <StatTile
                 label="First attempt"
                 icon="looks-one"
@@ -72,7 +73,7 @@ export function DeliveryView({ filters }: ReportViewProps): ReactNode {
                 value={totals.failedCount}
                 caption={`${formatShare(totals.failedCount, totals.failedCount + totals.deliveredCount)} of visits`}
               />
-            </TileGrid>
+            </ReportTiles>
             <ReportChart
               title={`Visits per ${getBarInterval(filters)}`}
               series={[

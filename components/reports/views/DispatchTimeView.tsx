@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { StatTile, TileGrid } from '@/components/core';
+import { StatTile } from '@/components/core';
 import { useListOpener } from '@/components/dashboard/useListOpener';
 import { orderTransitions } from '@/domain/orders/transitions';
 import { useReport } from '@/hooks/useReports';
@@ -13,6 +13,7 @@ import { EmptyReport } from '../EmptyReport';
 import { formatDay, formatPartOfWhole, formatShare, NO_VALUE } from '../formatting';
 import { ReportContent } from '../ReportContent';
 import { ReportTable } from '../ReportTable';
+import { ReportTiles } from '../ReportTiles';
 import type { ReportViewProps } from './ReportViewProps';
 
 function formatMinutes(minutes: number | null): string {
@@ -42,7 +43,7 @@ export function DispatchTimeView({ filters }: ReportViewProps): ReactNode {
           <EmptyReport title="Nothing dispatched in these days" />
         ) : (
           <>
-            <TileGrid columnCount={4}>
+            <ReportTiles>
               <StatTile
                 label="Median"
                 icon="timer"
@@ -68,10 +69,10 @@ export function DispatchTimeView({ filters }: ReportViewProps): ReactNode {
                 icon="schedule"
                 tone="warning"
                 value={totals.waitingCount}
-                caption="Not in these times"
+                caption="Not yet dispatched"
                 onPress={openWaitingOrders}
               />
-            </TileGrid>
+            </ReportTiles>
             <ReportChart
               title="Orders by time taken"
               isHorizontal

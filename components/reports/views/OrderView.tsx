@@ -1,7 +1,7 @@
 import { maxBy, sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import { StatTile, TileGrid } from '@/components/core';
+import { StatTile } from '@/components/core';
 import { useListOpener } from '@/components/dashboard/useListOpener';
 import type { OrderFigures } from '@/domain/reports/schemas';
 import { useCompany } from '@/hooks/useCompany';
@@ -15,6 +15,7 @@ import { EmptyReport } from '../EmptyReport';
 import { formatDay, formatShare, NO_VALUE } from '../formatting';
 import { ReportContent } from '../ReportContent';
 import { ReportTable } from '../ReportTable';
+import { ReportTiles } from '../ReportTiles';
 import type { ReportViewProps } from './ReportViewProps';
 
 const channelColors = { web: 'blue', marketplace: 'gold', phone: 'green', store: 'grey' } as const;
@@ -52,7 +53,7 @@ export function OrderView({ filters }: ReportViewProps): ReactNode {
           return <EmptyReport title="No orders in these days" />;
         return (
           <>
-            <TileGrid columnCount={4}>
+            <ReportTiles longestValue={mainValue}>
               <StatTile
                 label="Orders"
                 icon="receipt-long"
@@ -81,7 +82,7 @@ export function OrderView({ filters }: ReportViewProps): ReactNode {
                 value={totals.cancelledCount}
                 caption={`${formatShare(totals.cancelledCount, placedCount)} of all placed`}
               />
-            </TileGrid>
+            </ReportTiles>
             <ReportChart
               title={`Orders per ${getBarInterval(filters)}`}
               series={channels.map(({ channel }) => ({

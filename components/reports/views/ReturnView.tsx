@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import { StatTile, TileGrid } from '@/components/core';
+import { StatTile } from '@/components/core';
 import { useReport } from '@/hooks/useReports';
 import { formatCount, formatNumber } from '@/lib/format';
 
@@ -12,6 +12,7 @@ import { formatShare } from '../formatting';
 import { createProductRow } from '../productRows';
 import { ReportContent } from '../ReportContent';
 import { ReportTable } from '../ReportTable';
+import { ReportTiles } from '../ReportTiles';
 import type { ReportViewProps } from './ReportViewProps';
 
 function rankReasons(qtyByReason: Record<string, number>): [reason: string, qty: number][] {
@@ -29,7 +30,7 @@ export function ReturnView({ filters }: ReportViewProps): ReactNode {
         const reasons = rankReasons(totals.qtyByReason);
         return (
           <>
-            <TileGrid columnCount={4}>
+            <ReportTiles>
               <StatTile label="Returns" icon="assignment-return" tone="info" value={totals.returnCount} />
               <StatTile
                 label="Units"
@@ -52,7 +53,7 @@ export function ReturnView({ filters }: ReportViewProps): ReactNode {
                 value={totals.qtyDamaged}
                 caption={`${formatShare(totals.qtyDamaged, totals.qtyReturned)} of units`}
               />
-            </TileGrid>
+            </ReportTiles>
             <ReportChart
               title="Units by reason"
               isHorizontal

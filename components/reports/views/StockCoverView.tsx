@@ -1,7 +1,7 @@
 import { sum } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
-import { ChipRow, FilterChip, QueryView, StatTile, TileGrid } from '@/components/core';
+import { ChipRow, FilterChip, QueryView, StatTile } from '@/components/core';
 import { coverBandSchema, type CoverBand } from '@/domain/reports/schemas';
 import { useReport } from '@/hooks/useReports';
 import { formatCount, formatDate, formatNumber } from '@/lib/format';
@@ -12,6 +12,7 @@ import { EmptyReport } from '../EmptyReport';
 import { createProductRow } from '../productRows';
 import { ReportContent } from '../ReportContent';
 import { ReportTable } from '../ReportTable';
+import { ReportTiles } from '../ReportTiles';
 import type { ReportViewProps } from './ReportViewProps';
 
 const bandLabels: Record<CoverBand, string> = {
@@ -43,7 +44,7 @@ export function StockCoverView({ filters }: ReportViewProps): ReactNode {
         if (productCount === 0) return <EmptyReport title="No stock or sales in these days" />;
         return (
           <>
-            <TileGrid columnCount={4}>
+            <ReportTiles>
               <StatTile
                 label="Median"
                 icon="hourglass-bottom"
@@ -72,7 +73,7 @@ export function StockCoverView({ filters }: ReportViewProps): ReactNode {
                 value={countsByBand.no_sales}
                 caption="Not moving"
               />
-            </TileGrid>
+            </ReportTiles>
             <ReportChart
               title="Products by cover"
               isHorizontal

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 
-import { Banner, StatTile, TileGrid } from '@/components/core';
+import { Banner, StatTile } from '@/components/core';
 import { countDays } from '@/domain/reports/periods';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { useReport } from '@/hooks/useReports';
@@ -15,6 +15,7 @@ import { NO_VALUE } from '../formatting';
 import { ReportContent } from '../ReportContent';
 import { createProductRow } from '../productRows';
 import { ReportTable } from '../ReportTable';
+import { ReportTiles } from '../ReportTiles';
 import type { ReportViewProps } from './ReportViewProps';
 
 export function StockValueView({ filters }: ReportViewProps): ReactNode {
@@ -30,7 +31,7 @@ export function StockValueView({ filters }: ReportViewProps): ReactNode {
           return <EmptyReport title={`No stock on ${formatDate(date)}`} />;
         return (
           <>
-            <TileGrid columnCount={4}>
+            <ReportTiles longestValue={formatAmount(totals.value)}>
               <StatTile
                 label="Value"
                 icon="account-balance-wallet"
@@ -59,7 +60,7 @@ export function StockValueView({ filters }: ReportViewProps): ReactNode {
                 value={formatAmount(totals.inTransitValue)}
                 caption={formatCount(totals.inTransit, 'more unit')}
               />
-            </TileGrid>
+            </ReportTiles>
             {totals.uncostedProductCount > 0 && (
               <Banner
                 tone="warning"

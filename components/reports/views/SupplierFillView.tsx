@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Banner, StatTile, TileGrid } from '@/components/core';
+import { Banner, StatTile } from '@/components/core';
 import { useReport } from '@/hooks/useReports';
 import { formatCount, formatDate, formatNumber, formatPercent } from '@/lib/format';
 
@@ -12,6 +12,7 @@ import { EmptyReport } from '../EmptyReport';
 import { formatPartOfWhole, formatShare } from '../formatting';
 import { ReportContent } from '../ReportContent';
 import { ReportTable } from '../ReportTable';
+import { ReportTiles } from '../ReportTiles';
 import type { ReportViewProps } from './ReportViewProps';
 
 const CHARTED_SUPPLIER_COUNT = 8;
@@ -40,7 +41,7 @@ export function SupplierFillView({ filters }: ReportViewProps): ReactNode {
         }
         return (
           <>
-            <TileGrid columnCount={4}>
+            <ReportTiles>
               <StatTile
                 label="Fill rate"
                 icon="inventory"
@@ -69,7 +70,7 @@ export function SupplierFillView({ filters }: ReportViewProps): ReactNode {
                 value={totals.qtyOrdered - totals.qtyFilled}
                 caption={`On ${formatCount(totals.shortOrderCount, 'order')}`}
               />
-            </TileGrid>
+            </ReportTiles>
             {exclusionBanner}
             <ReportChart
               title={
