@@ -7,6 +7,7 @@ import { seedExpectedDeliveries, seedPurchasingHistory } from './purchasing';
 import { seedReportHistory } from './reportHistory';
 import { seedReturns } from './returns';
 import type { SeedContext } from './seedContext';
+import { seedStocktake } from './stocktakes';
 
 export type SeedStep = (seed: SeedContext) => Promise<void>;
 
@@ -19,6 +20,7 @@ export const initialSteps: SeedStep[] = [
   seedBackorder,
   seedLowStockOrder,
   seedConnections,
+  seedStocktake,
 ];
 
 /** Run at the first start of each business day, so that every role has work waiting. */

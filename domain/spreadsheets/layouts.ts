@@ -13,6 +13,8 @@ export interface ImportLayout {
   /** The accepted headers of each column, in order of preference. Screens and templates use the first. */
   columns: Record<string, readonly [string, ...string[]]>;
   requiredColumns: readonly string[];
+  /** Maps a required column to one whose presence makes it optional. */
+  alternativeColumns?: Partial<Record<string, string>>;
 }
 
 /** The column by which an import recognises the records of an export. */
@@ -82,6 +84,7 @@ export const importLayouts = {
       binCode: splitNames('Bin', 'Bin code, Bin name, Bin location, Shelf'),
     },
     requiredColumns: ['sku', 'onHand'],
+    alternativeColumns: { onHand: 'binCode' },
   },
   'purchase-orders': {
     columns: {

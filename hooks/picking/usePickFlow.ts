@@ -1,7 +1,6 @@
 import { keyBy } from 'es-toolkit';
 import { useState } from 'react';
 
-import { parseBinBarcode } from '@/domain/barcodes/binBarcodes';
 import { normalizeCode } from '@/domain/barcodes/normalize';
 import { createProductMatcher } from '@/domain/barcodes/productMatcher';
 import type { Scan } from '@/domain/barcodes/scan';
@@ -26,6 +25,7 @@ export interface PickFlow {
   /** Reports the last action other than a scan. `sequenceNo` changes with each. */
   notice: { message: string | null; sequenceNo: number };
   handleScan: (scan: Scan) => Promise<ScanResult>;
+  selectBin: (binCode: string) => ScanResult;
   /** Resolves to false when nothing was stored. */
   recordEntries: (entries: PickEntry[], description: string) => Promise<boolean>;
   selectLine: (productId: string) => void;
@@ -67,8 +67,6 @@ export function usePickFlow(list: PickList): PickFlow {
       return { outcome: 'duplicate', message: `${list.number} is already open.` };
     if (!isAssignee)
       return { outcome: 'mismatch', message: `Not counted. ${list.assigneeName} has this list.` };
-    const binCode = parseBinBarcode(scan.text);
-    if (binCode) return selectBin(binCode);
 
     const match = createProductMatcher(list.lines.map((line) => line.product))(scan);
     const { result, entries } = resolvePickScan(list, match);
@@ -96,6 +94,7 @@ export function usePickFlow(list: PickList): PickFlow {
     remainingLines,
     notice,
     handleScan,
+    selectBin,
     async recordEntries(entries, description) {
       const isStored = await recordUndoableStep(entries, description);
       if (isStored) showNotice(description);

@@ -52,6 +52,8 @@ const valueMessages: Messages<string> = {
   out_of_range: ({ value }) => `${value ? `“${value}”` : 'a value'} is too large or too small.`,
   too_long: () => 'the text is too long.',
   rounded_identifier: ({ value }) => `a spreadsheet shortened this to “${value}”. Use the original file.`,
+  date_identifier: ({ value }) =>
+    `a spreadsheet turned this into the date “${value}”. Format the column as text and type it again.`,
   extra_cells: () => 'the row has more cells than the header.',
   truncated_row: () => 'the file ends in the middle of the row.',
   conflicting_values: () => 'its rows disagree.',

@@ -171,6 +171,18 @@ export function createRandomOperations({ manager, driver, pool }, { productIds, 
       manager.sendRequest('PATCH', `/products/${id}`, { body: { version, reorderPoint: inputs[0] % 20 } }),
     ),
     postCounterSale: (inputs) => postBody('/stock/counter-sales', createStockBody(inputs)),
+    // Of concurrent runs at one location, the later ones count into the stocktake that the first one started.
+    async postStocktake(inputs) {
+      const { locationId, ...countBody } = createStockBody(inputs, 'qty', 8);
+      await postBody('/stocktakes', { locationId });
+      const [{ id }] = (await manager.get(`/stocktakes?locationId=${locationId}`)).items;
+      const countReply = await postBody(`/stocktakes/${id}/counts`, countBody);
+      if (countReply.status !== 200) return countReply;
+      return postBody(`/stocktakes/${id}/post`, {
+        version: countReply.body.stocktake.version,
+        uncountedAction: 'keep',
+      });
+    },
     sendTransfer: (inputs) =>
       postBody('/transfers', {
         fromLocationId: pickItem(locationIds, inputs[2]),

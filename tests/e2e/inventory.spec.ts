@@ -86,12 +86,14 @@ test('the office creates, edits, photographs, labels, archives and restores a pr
   await getField(page, 'Supplier').fill('Kiln & Clay');
   await page.route(`**/api/products/${id}`, async (route) => {
     if (route.request().postDataJSON()?.version === version)
-      await company.manager.patch(`/products/${id}`, { version, unitCost: '3.70' });
+      await company.manager.patch(`/products/${id}`, { version, unitCost: '3.70', supplier: 'Potters' });
     await route.continue();
   });
   await getButton(page, 'Save changes').click();
   await expect(page.getByRole('alert')).toContainText('Someone else changed this');
   await expect(getField(page, 'Cost')).toHaveValue('3.70');
+  await getButton(page, 'Save changes').click();
+  await expect(page.getByRole('alert')).toContainText('Someone else has just changed this to “Potters”');
   await getButton(page, 'Save changes').click();
   await expect(getSection(page, 'Details')).toContainText(/3\.70.*Kiln & Clay/);
 

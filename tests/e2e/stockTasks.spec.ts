@@ -43,7 +43,7 @@ test('offline scenario 10: a count on a device with a wrong clock adds packed un
   await enterCode(page, 'CASE-12');
   await expect(qtyField).toHaveValue('27');
   await getButton(page, 'Undo last scan').click();
-  await expect(getSection(page, MUG.name)).toContainText(/2 short.*\+ 3 packed = 18.*Expected 20/);
+  await expect(getSection(page, MUG.name)).toContainText(/2 short.*\+ 3 picked or packed = 18.*Expected 20/);
 
   await advanceOrder(company, order, 'dispatched');
   await page.goto('/inventory');

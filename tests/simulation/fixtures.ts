@@ -54,6 +54,7 @@ export async function createWorld({ instances, pool }: Cluster) {
     products: await Promise.all(
       range(PRODUCT_COUNT).map(() => createTestProduct(company, { onHand: 100_000 })),
     ),
+    stocktake: await company.manager.post('/stocktakes', { locationId: company.location.id }),
   };
 }
 export type World = Awaited<ReturnType<typeof createWorld>>;

@@ -22,6 +22,7 @@ interface EndState {
   effects: Map<string, Effect>;
   initialStock: Map<string, number>;
   finalStock: Map<string, number>;
+  countedQuantities: Map<string, number>;
   pickedQuantities: Map<string, number>;
 }
 
@@ -78,6 +79,22 @@ function checkTotes({ pickedQuantities }: EndState, savedCommands: AcceptedComma
   });
 }
 
+/** Users' counts add up, and a correction replaces the earlier counts of its own user. */
+function checkStocktake({ countedQuantities }: EndState, savedCommands: AcceptedCommand[]) {
+  return [...countedQuantities].flatMap(([productId, qtyShelf]) => {
+    const commands = savedCommands.filter((command) => command.countChange?.productId === productId);
+    const expectedQty = sumBy(Object.values(groupBy(commands, (command) => command.userId)), (userCommands) =>
+      userCommands.reduce(
+        (sum, { countChange }) => countChange.qty + (countChange.isCorrection ? 0 : sum),
+        0,
+      ),
+    );
+    return qtyShelf === expectedQty
+      ? []
+      : `product ${productId}: qtyShelf ${qtyShelf}, expected ${expectedQty}`;
+  });
+}
+
 function isProblemJustified({ canConflict }: AcceptedCommand, { problem, failureCount }: OutboxItem) {
   if (!problem || problem.status >= 500) return failureCount >= FAILURE_COUNT_OF_A_PROBLEM;
   return canConflict && problem.status === 409;
@@ -127,6 +144,11 @@ export function checkEndState(state: EndState) {
     lostCount,
     duplicateCount,
     savedCommands,
-    failures: [...failures, ...checkStock(state, savedCommands), ...checkTotes(state, savedCommands)],
+    failures: [
+      ...failures,
+      ...checkStock(state, savedCommands),
+      ...checkTotes(state, savedCommands),
+      ...checkStocktake(state, savedCommands),
+    ],
   };
 }

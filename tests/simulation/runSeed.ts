@@ -9,7 +9,13 @@ import { Random } from '@/server/solver/search/random';
 import type { SimulationBuild } from './build';
 import { createCluster } from './cluster';
 import { startDevice } from './device';
-import { installWriteLog, readEffects, readPickedQuantities, readStockLevels } from './effects';
+import {
+  installWriteLog,
+  readCountedQuantities,
+  readEffects,
+  readPickedQuantities,
+  readStockLevels,
+} from './effects';
 import { createFaultInjector } from './faults';
 import { createRoundRecords, createWorld, type World } from './fixtures';
 import { checkEndState } from './model';
@@ -37,6 +43,7 @@ async function readEndState(pool: Pool, devices: Device[]) {
     effects,
     remainingItems,
     finalStock: await readStockLevels(pool),
+    countedQuantities: await readCountedQuantities(pool),
     pickedQuantities: await readPickedQuantities(pool),
   };
   return isEqual(effects, await readEffects(pool)) ? endState : readEndState(pool, devices);

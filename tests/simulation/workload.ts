@@ -10,8 +10,10 @@ import { createDispatchBody } from '../helpers/dispatch';
 import { createReceiptBody } from '../helpers/purchasing';
 import type { RoundRecords, World } from './fixtures';
 import type { OfficeWrite } from './office';
+import { createShelfTaskPlanner } from './shelfTasks';
 
 const STOCK_DOCUMENTS_PER_ROUND = 36;
+const SHELF_TASKS_PER_ROUND = 8;
 const TODOS_PER_ROUND = 12;
 
 export interface PlannedCommand {
@@ -24,15 +26,15 @@ export interface PlannedCommand {
   isEffectShared?: boolean;
   /** Another device or the office may legitimately make the server refuse the command. */
   canConflict?: boolean;
+  countChange?: { productId: string; qty: number; isCorrection: boolean };
   toteChange?: { orderId: string; qtyDelta: number };
   stockChange?: { productId: string; locationId: string } & ({ delta: number } | { qtyCounted: number });
 }
 
 /** Returns a function that plans one round of about 100 commands, in the order in which their users act. */
-export function createRoundPlanner(
-  { company, store, warehouseUsers, drivers, products }: World,
-  random: Random,
-) {
+export function createRoundPlanner(world: World, random: Random) {
+  const { company, store, warehouseUsers, drivers, products } = world;
+  const planShelfTask = createShelfTaskPlanner(world, random);
   const drawLocationId = () => random.drawItem([company.location, store]).id;
   const drawWarehouseUserId = () => random.drawItem(warehouseUsers).id;
   let documentCount = 0;
@@ -231,6 +233,7 @@ export function createRoundPlanner(
       ...planTransferReceipts(transfer),
       ...driverIds.map((driverId) => planRoute(route, driverId)),
       ...range(STOCK_DOCUMENTS_PER_ROUND).map(planStockDocument),
+      ...range(SHELF_TASKS_PER_ROUND).map(planShelfTask),
       ...range(TODOS_PER_ROUND).map(planTodo),
     ];
     return { officeWrites, commands: shuffleItems<PlannedCommand | PlannedCommand[]>(tasks).flat() };

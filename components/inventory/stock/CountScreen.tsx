@@ -35,7 +35,7 @@ function CountNote(props: LineNoteProps): ReactNode {
       )}
       {qtyPacked > 0 && (
         <Text variant="bodySmall" color="link" align="right">
-          + {formatNumber(qtyPacked)} packed = {formatNumber(qtyCounted)}
+          + {formatNumber(qtyPacked)} picked or packed = {formatNumber(qtyCounted)}
         </Text>
       )}
       {onHand !== undefined && (
@@ -76,7 +76,7 @@ export function CountScreen(): ReactNode {
       <StockEntryScreen
         title="Count stock"
         entry={entry}
-        scanHint="Scan what is on the shelf. Packed orders are added for you."
+        scanHint="Scan what is on the shelf. Picked and packed orders are added for you."
         minQty={0}
         LineNote={CountNote}
         isPaused={isFinishing}

@@ -88,6 +88,7 @@ function LoadedPickListScreen({ list, isPane }: { list: PickList; isPane?: boole
             scrollToTop();
             return flow.handleScan(scan);
           }}
+          onBinScan={flow.selectBin}
         />
       )}
       {currentLine && <PutBackSection list={list} flow={flow} />}

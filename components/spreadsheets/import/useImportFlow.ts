@@ -39,7 +39,7 @@ export interface ImportFlow extends FlowState {
 }
 
 export function useImportFlow(kind: ImportKind, initialChoice: FileChoice | null): ImportFlow {
-  const { requiredColumns }: ImportLayout = importLayouts[kind];
+  const { requiredColumns, alternativeColumns }: ImportLayout = importLayouts[kind];
   const { sendFile, progress, errorMessage } = useSpreadsheetImport(kind);
   const initialState: FlowState = {
     step: 'File',
@@ -86,7 +86,9 @@ export function useImportFlow(kind: ImportKind, initialChoice: FileChoice | null
   return {
     ...state,
     selectedHeaders,
-    missingColumnKeys: requiredColumns.filter((key) => !selectedHeaders[key]),
+    missingColumnKeys: requiredColumns.filter(
+      (key) => !selectedHeaders[key] && !selectedHeaders[alternativeColumns?.[key] ?? key],
+    ),
     progress,
     errorMessage,
     chooseFile,

@@ -19,6 +19,8 @@ export interface TableLayout<Key extends string> {
   /** The accepted header names of each column, in order of preference. Messages use the first. */
   columns: Partial<Record<Key, readonly string[]>>;
   requiredColumns: readonly NoInfer<Key>[];
+  /** Maps a required column to one whose presence makes it optional. */
+  alternativeColumns?: Partial<Record<NoInfer<Key>, NoInfer<Key>>>;
   /** The notation that the format is known to use. */
   notation?: Notation;
   /** The tab-separated form of the format does not quote fields, so `"` is an ordinary character. */
@@ -141,7 +143,10 @@ export function readTable<Key extends string>(
     return columnHeaders[key] ?? layout.columns[key]?.[0] ?? key;
   }
 
-  const missingKeys = layout.requiredColumns.filter((key) => !header.columnIndexes.has(key));
+  const missingKeys = layout.requiredColumns.filter(
+    (key) =>
+      !header.columnIndexes.has(key) && !header.columnIndexes.has(layout.alternativeColumns?.[key] ?? key),
+  );
   if (missingKeys.length > 0) {
     throw new FileError({
       code: 'missing_columns',

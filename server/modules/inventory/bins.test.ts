@@ -2,8 +2,9 @@ import { expect, test } from 'vitest';
 
 import { createTestStore } from '@/tests/helpers/inventory';
 import { createTestPurchaseOrder } from '@/tests/helpers/purchasing';
-import { createTestProduct } from '@/tests/helpers/records';
+import { createTestProduct, getStockLevel } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
+import { importFile, listErrors } from '@/tests/helpers/spreadsheets';
 import { createBinnedProduct } from '@/tests/helpers/stocktakes';
 
 const company = await setUpTestCompany();
@@ -43,6 +44,21 @@ test('a bin is assigned by product id or by an unresolved scan, and appears on p
   const order = await createTestPurchaseOrder(company, { lines: [{ productId, qtyOrdered: 1 }] });
   expect(order.lines[0].binCodesByLocationId).toEqual({ [locationId]: 'B-1' });
   expect((await assignBin({ productId, binCode: null })).stockLevels).toMatchObject([{ binCode: null }]);
+});
+
+test('a file of bins alone leaves stock unchanged, and a bin that became a date is refused', async () => {
+  const { id, sku } = await createTestProduct(company, { onHand: 7 });
+  await importFile(company, 'stock', ['SKU,Bin', `${sku},1-2`], { locationId });
+  for (const text of ['02-Jan', '01/02/2003']) {
+    const result = await importFile(company, 'stock', ['SKU,Bin', `${sku},${text}`], { locationId });
+    expect(listErrors(result)).toEqual([[2, 'Bin', 'date_identifier']]);
+  }
+  expect(await getStockLevel(company, id)).toMatchObject({ onHand: 7, binCode: '1-2' });
+  await expect(importFile(company, 'stock', ['SKU,Menge', `${sku},3`], { locationId })).rejects.toMatchObject(
+    {
+      data: { code: 'missing_columns', columns: ['On hand'] },
+    },
+  );
 });
 
 test('a bin label cannot become a SKU or a barcode', async () => {

@@ -72,9 +72,12 @@ export async function reviewStocktake(tx: UserTransaction, id: string): Promise<
   return saveStocktake(tx, id);
 }
 
-/** Whether the line would post another variance than the reviewed one. Current work never causes that. */
+/** Whether the line would post another variance than the reviewed one. Zeroing fewer units is accepted. */
 function isUnreviewedChange({ status, before, after }: LineChange, isZeroing: boolean): boolean {
-  if (status === 'uncounted') return isZeroing && !after.hasMoved && after.qtyExpected !== before.qtyExpected;
+  if (status === 'uncounted') {
+    const hasOtherLoss = after.qtyExpected !== before.qtyExpected || after.qtyPacked < before.qtyPacked;
+    return isZeroing && !after.hasMoved && hasOtherLoss;
+  }
   return (
     POSTED_LINE_STATUSES.includes(status) &&
     (after.isSuperseded || after.qtyExpected - after.qtyPacked !== before.qtyExpected - before.qtyPacked)
