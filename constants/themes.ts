@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 import { darkColors, darkTones, lightColors, lightTones, type ThemeColors, type ToneColors } from './colors';
 import { fontFamilies, typeScale } from './typography';
@@ -14,9 +14,12 @@ const fonts: MD3Theme['fonts'] = {
   default: { fontFamily: fontFamilies.regular, fontWeight: 'normal', letterSpacing: 0 },
 };
 
+/** Importing Paper's own MD3 themes would bundle the whole library, because its Babel plugin does not map them. */
+const baseTheme = { version: 3, isV3: true, roundness: 4, animation: { scale: 1 }, fonts } as const;
+
 export const darkTheme: AppTheme = {
-  ...MD3DarkTheme,
-  fonts,
+  ...baseTheme,
+  dark: true,
   colors: darkColors,
   tones: darkTones,
   borderWidth: 1,
@@ -24,8 +27,8 @@ export const darkTheme: AppTheme = {
 
 /** "Sunlight mode": higher contrast and heavier borders, for use outdoors. */
 export const lightTheme: AppTheme = {
-  ...MD3LightTheme,
-  fonts,
+  ...baseTheme,
+  dark: false,
   colors: lightColors,
   tones: lightTones,
   borderWidth: 1.5,

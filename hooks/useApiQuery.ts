@@ -6,9 +6,9 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 
 import type { ApiReply, ApiRequest, BoundEndpoint } from '@/apis/client/types';
+import { useIsScreenActive } from '@/context/ScreenActivityProvider';
 import type { Endpoint } from '@/domain/api/endpoint';
 import type { Page } from '@/domain/api/pagination';
 import type { ListEndpoint, ListItem } from '@/lib/query/queryOptions';
@@ -35,7 +35,7 @@ function useObserverOptions(request: unknown, options: ApiQueryOptions = {}): Ob
   return {
     enabled: request !== null,
     // A screen that is covered or in another tab neither refetches nor re-renders.
-    subscribed: useIsFocused(),
+    subscribed: useIsScreenActive(),
     // Data restored from storage is always stale.
     staleTime: ({ state }) => (state.dataUpdateCount === 0 ? 0 : staleTimeMs),
     placeholderData: isPreviousDataKept ? keepPreviousData : undefined,

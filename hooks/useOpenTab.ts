@@ -1,7 +1,24 @@
-import { type Href, router, useSegments } from 'expo-router';
+import { type Href, router, useNavigationContainerRef } from 'expo-router';
 
-/** Returns a function that opens a tab's screen. `router.push` would stack a second set of tabs. */
+interface NavigatorState {
+  index?: number;
+  routes: readonly { name: string; state?: NavigatorState }[];
+}
+
+function isInsideTabs({ routes, index = -1 }: NavigatorState): boolean {
+  const route = routes.at(index);
+  return route?.name === '(tabs)' || (route?.state !== undefined && isInsideTabs(route.state));
+}
+
+/**
+ * Returns a function that opens a tab's screen. `router.push` would stack a second set of tabs. The state
+ * is read on use, because `useSegments` would render every caller on each navigation.
+ */
 export function useOpenTab(): (href: Href) => void {
-  const isInsideTabs = useSegments()[0] === '(tabs)';
-  return (href) => (isInsideTabs ? router.navigate(href) : router.dismissTo(href));
+  const navigationRef = useNavigationContainerRef();
+  return (href) => {
+    const state = navigationRef.current?.getRootState();
+    if (!state || isInsideTabs(state)) router.navigate(href);
+    else router.dismissTo(href);
+  };
 }

@@ -1,9 +1,9 @@
 import type { RefetchOptions, UseQueryResult } from '@tanstack/react-query';
 import { compact, uniq } from 'es-toolkit';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 
 import { orderApi } from '@/apis/orders';
+import { useIsScreenActive } from '@/context/ScreenActivityProvider';
 import type { EndpointRequest } from '@/domain/api/endpoint';
 import { MAX_PAGE_SIZE } from '@/domain/api/pagination';
 import type { LineHint, Order, OrderSummary } from '@/domain/orders/schemas';
@@ -21,7 +21,7 @@ function useLabelPolling(
   refetch: (options: RefetchOptions) => unknown,
 ): void {
   const isPolling =
-    useIsFocused() &&
+    useIsScreenActive() &&
     orders.some((order) => order.labelStatus === 'pending' && order.fulfillmentMethod !== 'carrier');
 
   useEffect(() => {

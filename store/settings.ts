@@ -13,6 +13,7 @@ const settingsSchema = z.object({
   labelFormat: labelFormatSchema.catch('pdf'),
   isScanSoundEnabled: z.boolean().catch(true),
   isCameraHidden: z.boolean().catch(false),
+  hasCharacterShortcuts: z.boolean().catch(true),
   /** Per user, because staff share phones. */
   defaultLocationIdByUserId: z.record(z.string(), z.string().nullable()).catch({}),
 });

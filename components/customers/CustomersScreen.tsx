@@ -34,7 +34,13 @@ export function CustomersScreen(): ReactNode {
       value={search}
       onChange={(value) => router.setParams({ search: value || undefined })}
       actions={
-        <IconButton variant="secondary" icon="person-add" label="New customer" onPress={openNewCustomer} />
+        <IconButton
+          variant="secondary"
+          icon="person-add"
+          label="New customer"
+          shortcut="create"
+          onPress={openNewCustomer}
+        />
       }
     />
   );

@@ -1,20 +1,17 @@
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 import { Stack, Text } from '@/components/core';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useChunk } from '@/hooks/useChunk';
 
 import type { MapCanvasProps } from './MapCanvasProps';
 
-/** Loads Leaflet on first use. Unlike `lazy`, it survives a failed download and retries on reconnection. */
-export function MapCanvas(props: MapCanvasProps): ReactNode {
-  const isOnline = useIsOnline();
-  const [chunk, setChunk] = useState<{ LeafletMap: ComponentType<MapCanvasProps> } | 'loading' | 'failed'>(
-    'loading',
-  );
-  useEffect(() => {
-    import('./leaflet/LeafletMap').then(setChunk, () => setChunk('failed'));
-  }, [isOnline]);
+function importLeafletMap(): Promise<{ LeafletMap: ComponentType<MapCanvasProps> }> {
+  return import('./leaflet/LeafletMap');
+}
 
+/** Loads Leaflet on first use. */
+export function MapCanvas(props: MapCanvasProps): ReactNode {
+  const chunk = useChunk(importLeafletMap);
   if (typeof chunk === 'object') return <chunk.LeafletMap {...props} />;
   return (
     <Stack align="center" justify="center" isFlexible>

@@ -1,2 +1,2 @@
 export { PlanDayScreen } from './day/PlanDayScreen';
-export { PlannerScreen } from './PlannerScreen';
+export { PlannerScreen } from './PlannerScreenLoader';

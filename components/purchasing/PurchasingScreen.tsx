@@ -101,6 +101,7 @@ export function PurchasingScreen(): ReactNode {
           <Button
             label="New order"
             icon="add"
+            shortcut="create"
             variant={selectedId ? 'secondary' : 'primary'}
             onPress={() => router.push('/purchase-order/new')}
           />

@@ -111,6 +111,7 @@ export function ReturnsScreen(): ReactNode {
           <Button
             label="New return"
             icon="add"
+            shortcut="create"
             variant={selectedId ? 'secondary' : 'primary'}
             onPress={() => router.push('/return/new')}
           />

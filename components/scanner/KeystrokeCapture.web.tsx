@@ -1,9 +1,8 @@
 import { type ReactNode, useLayoutEffect } from 'react';
 
+import { TEXT_FIELD_SELECTOR } from '@/lib/keyboard/elements';
 import { dispatchHardwareScan, hardwareScanListeners } from '@/lib/scanner/hardwareScans';
 import { createKeystrokeDecoder, SCAN_TIMEOUT_MS } from '@/lib/scanner/keystrokeDecoder';
-
-const TEXT_FIELD_SELECTOR = 'input:read-write, textarea, select, [contenteditable]';
 
 /** Shared, so that a scan in progress survives a change of screen. */
 const decodeKeystroke = createKeystrokeDecoder();

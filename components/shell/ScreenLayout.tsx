@@ -21,6 +21,12 @@ interface ScreenLayoutProps
   isPane?: boolean;
 }
 
+/** A component of its own, so that a change of focus does not render the layout. */
+function DocumentTitle({ title }: { title: string }): ReactNode {
+  useDocumentTitle(title);
+  return null;
+}
+
 /** The frame of every signed-in screen. */
 export function ScreenLayout({
   title,
@@ -34,7 +40,6 @@ export function ScreenLayout({
   ...screenProps
 }: ScreenLayoutProps): ReactNode {
   const isTabRoot = use(TabRootContext);
-  useDocumentTitle(title);
 
   const header = (
     <ScreenHeader
@@ -55,6 +60,7 @@ export function ScreenLayout({
   );
   return (
     <Screen {...screenProps} header={header} hasBottomInset={!isTabRoot}>
+      <DocumentTitle title={title} />
       {children}
     </Screen>
   );

@@ -13,7 +13,7 @@ interface KeystrokeResult {
 export const MIN_SCAN_LENGTH = 2;
 
 /** Scanners send a key every 5 to 50 ms; people are slower. */
-const MAX_MEDIAN_INTERVAL_MS = 70;
+export const MAX_MEDIAN_INTERVAL_MS = 70;
 /** A wireless scanner can pause this long within a code. */
 export const SCAN_TIMEOUT_MS = 500;
 const MODIFIER_KEYS = new Set(['Shift', 'Control', 'Alt', 'AltGraph', 'CapsLock', 'NumLock']);

@@ -64,7 +64,12 @@ export function UsersScreen(): ReactNode {
           }
           footer={
             <ActionBar>
-              <Button label="Add a person" icon="person-add" onPress={() => setIsCreating(true)} />
+              <Button
+                label="Add a person"
+                icon="person-add"
+                shortcut="create"
+                onPress={() => setIsCreating(true)}
+              />
             </ActionBar>
           }
         >

@@ -5,10 +5,10 @@ import { DISABLED_OPACITY, type IconName, radius, sizes, spacing } from '@/const
 
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 import { type ButtonVariant, useButtonAppearance } from './useButtonAppearance';
 
-export interface ButtonProps {
+export interface ButtonProps extends Pick<TouchableProps, 'shortcut'> {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;

@@ -5,10 +5,10 @@ import { DISABLED_OPACITY, type IconName, radius, sizes } from '@/constants';
 
 import { Badge } from '../display/Badge';
 import { Icon } from '../display/Icon';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 import { type ButtonVariant, useButtonAppearance } from './useButtonAppearance';
 
-interface IconButtonProps {
+interface IconButtonProps extends Pick<TouchableProps, 'shortcut'> {
   icon: IconName;
   /** The accessible name. */
   label: string;
@@ -25,6 +25,7 @@ export function IconButton({
   variant = 'text',
   badgeCount = 0,
   isDisabled,
+  shortcut,
 }: IconButtonProps): ReactNode {
   const { containerStyle, color } = useButtonAppearance(variant);
   return (
@@ -32,6 +33,7 @@ export function IconButton({
       <Touchable
         aria-label={label}
         onPress={onPress}
+        shortcut={shortcut}
         isDisabled={isDisabled}
         style={[styles.button, containerStyle, isDisabled && styles.disabled]}
       >

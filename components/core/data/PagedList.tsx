@@ -23,7 +23,7 @@ interface PagedQueryState<Item> extends QueryState<{ pages: Page<Item>[] }> {
 
 interface PagedListProps<Item> extends Pick<
   VirtualListProps<Item>,
-  'getItemKey' | 'renderItem' | 'header' | 'listRef'
+  'getItemKey' | 'renderItem' | 'header' | 'listRef' | 'selection'
 > {
   query: PagedQueryState<Item>;
   empty: ReactElement;
@@ -54,6 +54,7 @@ export function PagedList<Item>({
   empty,
   skeleton,
   listRef: externalListRef,
+  selection,
 }: PagedListProps<Item>): ReactNode {
   const { hasNextPage, isFetching, isFetchNextPageError, isPlaceholderData, fetchNextPage } = query;
   const isOnline = useIsOnline();
@@ -89,6 +90,7 @@ export function PagedList<Item>({
     <VirtualList
       listRef={listRef}
       items={items}
+      selection={selection}
       getItemKey={getItemKey}
       renderItem={renderItem}
       header={

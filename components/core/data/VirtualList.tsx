@@ -1,10 +1,12 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type RefObject, useCallback } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants';
+import type { ListSelection } from '@/lib/keyboard/listCursor';
 
 import { useRefreshControl } from '../layout/useRefreshControl';
+import { ListCell, ListNavigation } from './ListNavigation';
 
 // Anchoring the scroll position would hide rows that arrive at the top.
 const scrollAnchoring = { disabled: true };
@@ -24,6 +26,8 @@ export interface VirtualListProps<Item> {
   /** How far outside the viewport rows are rendered, in dp. */
   drawDistance?: number;
   listRef?: RefObject<FlashListRef<Item> | null>;
+  /** Lets the keyboard select a row, a range or all rows. */
+  selection?: ListSelection;
 }
 
 /** A virtualised list with the screen's margins, for a Screen or Sheet that has `isScrollable={false}`. */
@@ -37,30 +41,35 @@ export function VirtualList<Item>({
   onRefresh,
   onEndReached,
   drawDistance,
-  listRef,
+  listRef: externalListRef,
+  selection,
 }: VirtualListProps<Item>): ReactNode {
+  const internalListRef = useRef<FlashListRef<Item>>(null);
+  const listRef = externalListRef ?? internalListRef;
   const refreshControl = useRefreshControl(onRefresh);
   const renderCell = useCallback<ListRenderItem<Item>>(
-    ({ item, index }) => <View style={styles.cell}>{renderItem(item, index)}</View>,
-    [renderItem],
+    ({ item, index }) => <ListCell itemKey={getItemKey(item)}>{renderItem(item, index)}</ListCell>,
+    [getItemKey, renderItem],
   );
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      keyExtractor={getItemKey}
-      renderItem={renderCell}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
-      ListEmptyComponent={empty}
-      refreshControl={refreshControl}
-      onEndReached={onEndReached}
-      drawDistance={drawDistance}
-      onEndReachedThreshold={2}
-      maintainVisibleContentPosition={scrollAnchoring}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <ListNavigation items={items} getItemKey={getItemKey} listRef={listRef} selection={selection}>
+      <FlashList
+        ref={listRef}
+        data={items}
+        keyExtractor={getItemKey}
+        renderItem={renderCell}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+        ListEmptyComponent={empty}
+        refreshControl={refreshControl}
+        onEndReached={onEndReached}
+        drawDistance={drawDistance}
+        onEndReachedThreshold={2}
+        maintainVisibleContentPosition={scrollAnchoring}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </ListNavigation>
   );
 }
 
@@ -68,5 +77,4 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.lg },
   header: { gap: spacing.md, paddingBottom: spacing.md },
   footer: { gap: spacing.md },
-  cell: { paddingBottom: 10 },
 });

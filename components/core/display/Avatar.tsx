@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Avatar as PaperAvatar } from 'react-native-paper';
 
-import { fontFamilies, type Tone } from '@/constants';
-import { useAppTheme } from '@/hooks/useAppTheme';
+import { radius, type Tone } from '@/constants';
 import { formatInitials } from '@/lib/format';
+
+import { Stack } from '../layout/Stack';
+import { Text } from './Text';
+import { useToneFillStyles } from './toneStyles';
 
 interface AvatarProps {
   name: string;
@@ -12,18 +13,24 @@ interface AvatarProps {
   tone?: Tone;
 }
 
+/** Paper's Avatar would add a second icon set to the web build. */
 export function Avatar({ name, size = 40, tone = 'info' }: AvatarProps): ReactNode {
-  const { text, fill } = useAppTheme().tones[tone];
+  const fillStyles = useToneFillStyles();
   return (
-    <View aria-hidden>
-      <PaperAvatar.Text
-        label={formatInitials(name)}
-        size={size}
-        color={text}
+    <Stack
+      aria-hidden
+      align="center"
+      justify="center"
+      style={[fillStyles[tone], { width: size, height: size, borderRadius: radius.pill }]}
+    >
+      <Text
+        color={tone}
+        weight="bold"
         maxFontSizeMultiplier={1}
-        style={{ backgroundColor: fill }}
-        labelStyle={{ fontFamily: fontFamilies.bold, fontSize: size * 0.36 }}
-      />
-    </View>
+        style={{ fontSize: size * 0.36, lineHeight: size }}
+      >
+        {formatInitials(name)}
+      </Text>
+    </Stack>
   );
 }

@@ -1,6 +1,7 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { memoize } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import type { StyleProp, TextStyle } from 'react-native';
+import { type StyleProp, StyleSheet, Text, type TextStyle } from 'react-native';
 
 import type { IconName } from '@/constants';
 
@@ -13,8 +14,21 @@ interface IconProps {
   style?: StyleProp<TextStyle>;
 }
 
-/** Decorative: the glyph is hidden from assistive technology, so its parent carries the name. */
+const getGlyphStyle = memoize(
+  (fontSize: number) =>
+    StyleSheet.create({ glyph: { fontFamily: MaterialIcons.getFontFamily(), fontSize, userSelect: 'none' } })
+      .glyph,
+);
+
+/**
+ * Decorative: the glyph is hidden from assistive technology, so its parent carries the name. The font loads
+ * at start-up, so this skips the icon set's component, which checks for the font on every mount.
+ */
 export function Icon({ name, size = 24, color = 'subtle', style }: IconProps): ReactNode {
   const colorStyles = useContentColorStyles();
-  return <MaterialIcons aria-hidden name={name} size={size} style={[colorStyles[color], style]} />;
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[getGlyphStyle(size), colorStyles[color], style]}>
+      {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
+    </Text>
+  );
 }

@@ -5,6 +5,7 @@ export * from './DetailRow';
 export * from './Divider';
 export * from './Icon';
 export * from './IconBox';
+export * from './KeyCap';
 export * from './LastUpdated';
 export * from './ListRow';
 export * from './Logo';

@@ -1,12 +1,12 @@
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { type DimensionValue, View } from 'react-native';
-import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 
-import { durationsMs, radius, spacing } from '@/constants';
+import { radius, spacing } from '@/constants';
 import { createThemedStyles, useAppTheme } from '@/hooks/useAppTheme';
 
 import { Stack } from '../layout/Stack';
+import { PulsingView } from './PulsingView';
 
 interface SkeletonBlockProps {
   width?: DimensionValue;
@@ -21,15 +21,7 @@ export function SkeletonBlock({
   borderRadius = radius.small,
 }: SkeletonBlockProps): ReactNode {
   const { colors } = useAppTheme();
-  const isMotionReduced = useReducedMotion();
-  return (
-    <Animated.View
-      style={[
-        { width, height, borderRadius, backgroundColor: colors.surfaceVariant },
-        !isMotionReduced && pulseAnimation,
-      ]}
-    />
-  );
+  return <PulsingView style={{ width, height, borderRadius, backgroundColor: colors.surfaceVariant }} />;
 }
 
 export function Skeleton({ rowCount = 3 }: { rowCount?: number }): ReactNode {
@@ -49,13 +41,6 @@ export function Skeleton({ rowCount = 3 }: { rowCount?: number }): ReactNode {
     </Stack>
   );
 }
-
-const pulseAnimation = {
-  animationName: { from: { opacity: 0.35 }, to: { opacity: 0.85 } },
-  animationDuration: durationsMs.pulse,
-  animationDirection: 'alternate',
-  animationIterationCount: 'infinite',
-} satisfies CSSAnimationProperties;
 
 const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
   row: {

@@ -1,9 +1,16 @@
-import { type ReactNode, type Ref, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { type ReactNode, type Ref, use, useState } from 'react';
+import { Platform, StyleSheet, type TextInput, View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
+import { spacing } from '@/constants';
+import { useResponsive } from '@/hooks/useResponsive';
+import { getMarkerProps } from '@/lib/keyboard/markers';
+import { useSettingsStore } from '@/store/settings';
+
 import { IconButton } from '../actions/IconButton';
+import { KeyCap } from '../display/KeyCap';
 import { Row, Stack } from '../layout/Stack';
+import { OverlayContext } from '../overlays/OverlayContext';
 import { TextField } from './TextField';
 
 const DEBOUNCE_DELAY_MS = 200;
@@ -25,6 +32,17 @@ interface SearchBarProps {
   actions?: ReactNode;
   autoFocus?: boolean;
   ref?: Ref<TextInput>;
+}
+
+function SearchKeyHint(): ReactNode {
+  const { isDesktop } = useResponsive();
+  const isEnabled = useSettingsStore((settings) => settings.hasCharacterShortcuts);
+  if (Platform.OS !== 'web' || !isDesktop || !isEnabled || use(OverlayContext)) return null;
+  return (
+    <View aria-hidden style={styles.hint}>
+      <KeyCap label="/" />
+    </View>
+  );
 }
 
 export function SearchBar({
@@ -60,6 +78,7 @@ export function SearchBar({
     <Row>
       <Stack isFlexible>
         <TextField
+          {...getMarkerProps('search')}
           ref={ref}
           label={label}
           isLabelHidden
@@ -81,7 +100,9 @@ export function SearchBar({
             onSubmit?.(text.trim());
           }}
           trailing={
-            text !== '' && (
+            text === '' ? (
+              <SearchKeyHint />
+            ) : (
               <IconButton
                 icon="close"
                 label="Clear text"
@@ -99,6 +120,7 @@ export function SearchBar({
           variant="secondary"
           icon="tune"
           label="Filters"
+          shortcut="filter"
           badgeCount={filterCount}
           onPress={onOpenFilters}
         />
@@ -107,3 +129,7 @@ export function SearchBar({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { marginRight: spacing.md },
+});

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
+import { getMarkerProps } from '@/lib/keyboard/markers';
+
 import { DateField, type DateFieldProps, TimeField, type TimeFieldProps } from '../fields/DateField';
 import { NumberField, type NumberFieldProps } from '../fields/NumberField';
 import { QuantityStepper, type QuantityStepperProps } from '../fields/QuantityStepper';
@@ -8,6 +10,14 @@ import { TextField, type TextFieldProps } from '../fields/TextField';
 import { type FormFieldProps, useFormField } from './useFormField';
 
 type FormTextProps = Omit<TextFieldProps, 'onBlur'>;
+
+/** On the web, Enter presses the main button of the screen or sheet, unless the field handles it. */
+function getSubmitProps({
+  multiline,
+  onSubmitEditing,
+}: Pick<TextFieldProps, 'multiline' | 'onSubmitEditing'>): object | undefined {
+  return getMarkerProps(multiline || onSubmitEditing ? undefined : 'formField');
+}
 
 export function FormTextField<Values extends FieldValues, Output>({
   control,
@@ -21,6 +31,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   });
   return (
     <TextField
+      {...getSubmitProps(props)}
       {...props}
       {...field}
       ref={registerInput}
@@ -54,7 +65,7 @@ export function FormNumberField<Values extends FieldValues, Output>({
   ...props
 }: FormFieldProps<Omit<NumberFieldProps, 'onBlur'>, Values, Output>): ReactNode {
   const { registerInput, ...field } = useFormField<number, Values, Output>({ control, name });
-  return <NumberField {...props} {...field} ref={registerInput} />;
+  return <NumberField {...getSubmitProps(props)} {...props} {...field} ref={registerInput} />;
 }
 
 export function FormQuantityStepper<Values extends FieldValues, Output>({

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { contentWidths, sizes, spacing } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
+import { getMarkerProps } from '@/lib/keyboard/markers';
 
 import { ButtonGroup } from '../actions/ButtonGroup';
 import { Text } from '../display/Text';
@@ -22,7 +23,7 @@ export function ActionBar({ children, hint, errorMessage }: ActionBarProps): Rea
   const styles = useStyles();
   const maxWidth = contentWidths[use(ContentWidthContext)];
   return (
-    <View style={styles.bar}>
+    <View {...getMarkerProps('actionBar')} style={styles.bar}>
       <View style={[styles.content, { maxWidth }]}>
         {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
         {hint ? (

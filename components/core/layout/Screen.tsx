@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type ContentWidth, contentWidths, glowGradient, sizes, spacing } from '@/constants';
 import { createThemedStyles, useAppTheme } from '@/hooks/useAppTheme';
+import { getMarkerProps } from '@/lib/keyboard/markers';
 
 import { ContentWidthContext } from './ContentWidthContext';
 import { useRefreshControl } from './useRefreshControl';
@@ -58,7 +59,7 @@ export function Screen({
 
   return (
     <ContentWidthContext value={width}>
-      <View style={[styles.screen, insetStyle]}>
+      <View {...getMarkerProps('screen')} style={[styles.screen, insetStyle]}>
         {hasGlow && isDark && (
           <LinearGradient {...glowGradient} style={[styles.glow, { height: GLOW_HEIGHT + insets.top }]} />
         )}

@@ -40,7 +40,7 @@ export function ScreenHeader({
         <Row gap="xs" style={styles.titleRow}>
           {onBack && (
             <View style={styles.back}>
-              <IconButton icon="arrow-back" label="Back" onPress={onBack} />
+              <IconButton icon="arrow-back" label="Back" shortcut="back" onPress={onBack} />
             </View>
           )}
           <Text

@@ -12,7 +12,8 @@ export function NavigationRail<Key extends string>({
   items,
   activeKey,
   onSelect,
-}: NavigationProps<Key>): ReactNode {
+  footer,
+}: NavigationProps<Key> & { footer?: ReactNode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -29,6 +30,7 @@ export function NavigationRail<Key extends string>({
           />
         ))}
       </View>
+      {footer}
     </View>
   );
 }
@@ -38,10 +40,11 @@ const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
     alignItems: 'center',
     gap: spacing.xxl,
     width: 96,
+    paddingBottom: spacing.lg,
     borderRightWidth: borderWidth,
     borderColor: colors.outlineVariant,
     backgroundColor: colors.background,
   },
-  tabs: { alignSelf: 'stretch', gap: spacing.sm, paddingHorizontal: 6 },
+  tabs: { flexGrow: 1, alignSelf: 'stretch', gap: spacing.sm, paddingHorizontal: 6 },
   tab: { minHeight: sizes.row },
 }));

@@ -1,7 +1,9 @@
 import { compact } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import type { IconName } from '@/constants';
+import { getMarkerProps } from '@/lib/keyboard/markers';
 
 import type { ButtonProps } from '../actions/Button';
 import { IconButton } from '../actions/IconButton';
@@ -41,24 +43,32 @@ export function ActionMenu({
 
   return (
     <>
-      <IconButton variant={variant} icon={icon} label={label} onPress={() => setIsOpen(true)} />
+      <IconButton
+        variant={variant}
+        icon={icon}
+        label={label}
+        shortcut="openMenu"
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet isOpen={isOpen} isFullBleed title={title} onClose={() => setIsOpen(false)}>
-        {availableActions.map((action) => (
-          <ListRow
-            key={action.label}
-            aria-label={action.label}
-            title={action.label}
-            subtitle={action.description}
-            icon={action.icon}
-            tone={action.isDestructive ? 'danger' : 'info'}
-            trailing={null}
-            isDisabled={action.isDisabled}
-            onPress={() => {
-              setIsOpen(false);
-              action.onPress();
-            }}
-          />
-        ))}
+        <View {...getMarkerProps('menu')}>
+          {availableActions.map((action) => (
+            <ListRow
+              key={action.label}
+              aria-label={action.label}
+              title={action.label}
+              subtitle={action.description}
+              icon={action.icon}
+              tone={action.isDestructive ? 'danger' : 'info'}
+              trailing={null}
+              isDisabled={action.isDisabled}
+              onPress={() => {
+                setIsOpen(false);
+                action.onPress();
+              }}
+            />
+          ))}
+        </View>
       </Sheet>
     </>
   );

@@ -6,6 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, sizes } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
 
+import { OverlayContext } from './OverlayContext';
+import { useFocusRestore } from './useFocusRestore';
+
 interface OverlayProps {
   /** The dialog's accessible name. */
   title: string;
@@ -17,6 +20,7 @@ interface OverlayProps {
 export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useFocusRestore();
   return (
     <Modal
       aria-label={title}
@@ -35,7 +39,9 @@ export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
           style={StyleSheet.absoluteFill}
         />
         <KeyboardAvoidingView behavior="padding" style={styles.layer}>
-          <View style={styles.layer}>{children}</View>
+          <View style={styles.layer}>
+            <OverlayContext value>{children}</OverlayContext>
+          </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>

@@ -31,7 +31,7 @@ export function ConnectionsScreen(): ReactNode {
       title="Connections"
       backHref="/more"
       isScrollable={false}
-      actions={<IconButton icon="add" label="New connection" onPress={openNewConnection} />}
+      actions={<IconButton icon="add" shortcut="create" label="New connection" onPress={openNewConnection} />}
     >
       <PagedList
         query={query}

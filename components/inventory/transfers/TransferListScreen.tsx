@@ -100,6 +100,7 @@ export function TransferListScreen(): ReactNode {
                 <Button
                   label="New transfer"
                   icon="add"
+                  shortcut="create"
                   variant={selectedId ? 'secondary' : 'primary'}
                   onPress={() => openStockTask('transfer')}
                 />

@@ -12,6 +12,7 @@ import {
   useRequestLabels,
 } from '@/hooks/useOrderMutations';
 import { usePrintLabels } from '@/hooks/usePrintLabels';
+import { useResponsive } from '@/hooks/useResponsive';
 import { useCurrentUser } from '@/hooks/useSession';
 import { formatCount } from '@/lib/format';
 import { showToast } from '@/lib/toast';
@@ -39,6 +40,7 @@ interface BulkActionBarProps {
 
 export function BulkActionBar({ orders, onOpenOrder }: BulkActionBarProps): ReactNode {
   const { role } = useCurrentUser();
+  const { isDesktop } = useResponsive();
   const mutations = {
     confirm: useConfirmOrders(),
     pack: usePackOrders(),
@@ -101,7 +103,10 @@ export function BulkActionBar({ orders, onOpenOrder }: BulkActionBarProps): Reac
       <ActionBar hint={mainChoice ? null : emptyHint}>
         {mainChoice && (
           <Row>
-            <ActionMenu label="Other bulk actions" actions={otherChoices} />
+            <ActionMenu
+              label="Bulk actions"
+              actions={isDesktop ? [mainChoice, ...otherChoices] : otherChoices}
+            />
             <Stack isFlexible>
               <Button
                 icon={mainChoice.icon}

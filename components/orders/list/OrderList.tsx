@@ -87,7 +87,13 @@ export function OrderList({ selectedId, onOpenOrder }: OrderListProps): ReactNod
     <ScreenLayout
       title="Sales Orders"
       isScrollable={false}
-      actions={canManage ? <IconButton icon="add" label="New order" onPress={openNewOrder} /> : fileMenu}
+      actions={
+        canManage ? (
+          <IconButton icon="add" label="New order" shortcut="create" onPress={openNewOrder} />
+        ) : (
+          fileMenu
+        )
+      }
       toolbar={
         <>
           <SearchBar
@@ -132,6 +138,7 @@ export function OrderList({ selectedId, onOpenOrder }: OrderListProps): ReactNod
         query={query}
         getItemKey={getOrderKey}
         renderItem={renderOrder}
+        selection={selection.listSelection}
         empty={emptyState}
         header={
           filterCount > 0 && (

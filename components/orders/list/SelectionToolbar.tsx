@@ -15,7 +15,13 @@ export function SelectionToolbar({ selection, loadedCount }: SelectionToolbarPro
   const checkedCount = selection.checkedIds?.size ?? 0;
   return (
     <Row gap="md">
-      <IconButton variant="secondary" icon="close" label="Stop selecting" onPress={selection.endSelection} />
+      <IconButton
+        variant="secondary"
+        icon="close"
+        label="Stop selecting"
+        shortcut="dismiss"
+        onPress={selection.endSelection}
+      />
       <Stack isFlexible>
         <Text aria-live="polite" variant="titleMedium" color="accent">
           {checkedCount} selected{checkedCount === MAX_BULK_ORDER_COUNT && ', the most at once'}

@@ -4,11 +4,14 @@ import { useCallback, useMemo, useState } from 'react';
 import { MAX_BULK_ORDER_COUNT } from '@/domain/orders/requests';
 import type { OrderSummary } from '@/domain/orders/schemas';
 import { useOrders } from '@/hooks/useOrders';
+import type { ListSelection } from '@/lib/keyboard/listCursor';
 
 export interface OrderSelection {
   /** Null outside selection mode. */
   checkedIds: ReadonlySet<string> | null;
   checkedOrders: OrderSummary[];
+  /** For the list's keyboard shortcuts. Deselecting the last order ends selection mode. */
+  listSelection: ListSelection;
   startSelection: () => void;
   endSelection: () => void;
   toggleOrder: (id: string) => void;
@@ -32,6 +35,10 @@ export function useOrderSelection(loadedOrders: readonly OrderSummary[]): OrderS
       knownOrders.filter((order) => checkedIds?.has(order.id)),
       (order) => order.id,
     ),
+    listSelection: {
+      selectedKeys: ids ?? [],
+      onChange: (keys) => setIds(keys.length > 0 ? keys.slice(0, MAX_BULK_ORDER_COUNT) : null),
+    },
     startSelection: () => setIds([]),
     endSelection: () => setIds(null),
     toggleOrder: useCallback(

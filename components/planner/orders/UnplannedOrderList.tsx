@@ -66,6 +66,7 @@ export function UnplannedOrderList({
             onSetPin={setPinOrder}
           />
         )}
+        selection={{ selectedKeys: selectedIds, onChange: onSelect }}
         onRefresh={query.refetch}
         header={
           <>

@@ -6,13 +6,17 @@ import { NavigationRail } from '@/components/core';
 import { useResponsive } from '@/hooks/useResponsive';
 import { useIsSignedIn } from '@/hooks/useSession';
 
+import { KeyboardShortcuts, ShortcutSheetButton } from '../keyboard/KeyboardShortcuts';
 import { RequireSession } from './RequireSession';
+import { Scene, stackScreenOptions } from './Scene';
 import { SessionEffects } from './SessionEffects';
 import { useTabNavigation } from './tabs';
 
 function DesktopRail(): ReactNode {
   const tabNavigation = useTabNavigation();
-  return useResponsive().isDesktop ? <NavigationRail {...tabNavigation} /> : null;
+  return useResponsive().isDesktop ? (
+    <NavigationRail {...tabNavigation} footer={<ShortcutSheetButton />} />
+  ) : null;
 }
 
 function renderScreen({
@@ -23,7 +27,7 @@ function renderScreen({
   children: ReactElement;
 }): ReactElement {
   // The tab navigator guards its own screens, because unmounting it would reset the active tab.
-  return route.name === '(tabs)' ? children : <RequireSession>{children}</RequireSession>;
+  return <Scene>{route.name === '(tabs)' ? children : <RequireSession>{children}</RequireSession>}</Scene>;
 }
 
 export function AppNavigator(): ReactNode {
@@ -31,9 +35,10 @@ export function AppNavigator(): ReactNode {
   return (
     <View style={styles.frame}>
       {isSignedIn && <SessionEffects />}
+      {isSignedIn && <KeyboardShortcuts />}
       {isSignedIn && <DesktopRail />}
       <View role="main" style={styles.content}>
-        <Stack screenOptions={{ headerShown: false }} screenLayout={renderScreen} />
+        <Stack screenOptions={stackScreenOptions} screenLayout={renderScreen} />
       </View>
     </View>
   );

@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect, useMemo } from 'react';
-import { PaperProvider } from 'react-native-paper';
+import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
 import { darkTheme, lightTheme } from '@/constants';
 import { useDocumentColorScheme } from '@/hooks/useBrowserPage';
@@ -24,9 +24,9 @@ export function AppThemeProvider({ children }: { children: ReactNode }): ReactNo
   }, [background]);
 
   return (
-    <PaperProvider theme={theme}>
+    <PaperThemeProvider theme={theme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
-    </PaperProvider>
+    </PaperThemeProvider>
   );
 }

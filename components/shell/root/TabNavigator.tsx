@@ -9,6 +9,7 @@ import { useIsSignedIn } from '@/hooks/useSession';
 import { RequirePermission } from '../RequirePermission';
 import { TabRootContext } from '../TabRootContext';
 import { RequireSession } from './RequireSession';
+import { Scene } from './Scene';
 import { tabs, useTabNavigation } from './tabs';
 
 interface TabScreenProps {
@@ -25,9 +26,11 @@ function renderTabScreen({ route, children }: TabScreenProps): ReactElement {
   const tab = tabs.find(({ key }) => key === route.name);
   if (!tab) throw new Error(`route ${route.name} has no entry in tabs`);
   return (
-    <RequireSession>
-      <RequirePermission permission={tab.permission}>{children}</RequirePermission>
-    </RequireSession>
+    <Scene>
+      <RequireSession>
+        <RequirePermission permission={tab.permission}>{children}</RequirePermission>
+      </RequireSession>
+    </Scene>
   );
 }
 

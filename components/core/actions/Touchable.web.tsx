@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { Pressable, type PressableStateCallbackType, StyleSheet, View } from 'react-native';
+
+import { createThemedStyles } from '@/hooks/useAppTheme';
+import { getMarkerProps } from '@/lib/keyboard/markers';
+
+import type { TouchableProps } from './TouchableProps';
+
+/**
+ * The base of every pressable: a role, press and hover feedback, and a keyboard focus ring. Paper's ripple
+ * would parse colours on every render and force a layout on every press.
+ */
+export function Touchable({
+  children,
+  onPress,
+  isDisabled,
+  role = 'button',
+  shortcut,
+  style,
+  ...pressableProps
+}: TouchableProps): ReactNode {
+  const styles = useStyles();
+
+  // react-native-web maps Space to a press for the button role only.
+  function handleKeyDown(event: KeyboardEvent): void {
+    if (event.key !== ' ' || isDisabled) return;
+    event.preventDefault();
+    if (!event.repeat) onPress();
+  }
+
+  return (
+    <Pressable
+      {...pressableProps}
+      {...getMarkerProps(shortcut)}
+      {...(role !== 'button' && { onKeyDown: handleKeyDown })}
+      role={role}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.touchable, style]}
+    >
+      {({ pressed, hovered }: PressableStateCallbackType & { hovered?: boolean }) => (
+        <>
+          {(pressed || hovered) && !isDisabled && (
+            <View style={[styles.stateLayer, pressed && styles.pressed]} />
+          )}
+          {children}
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  // The browser supplies the outline style on :focus-visible only.
+  touchable: { overflow: 'hidden', outlineColor: colors.secondary, outlineWidth: 2, outlineOffset: -2 },
+  stateLayer: { ...StyleSheet.absoluteFill, pointerEvents: 'none', backgroundColor: colors.hover },
+  pressed: { backgroundColor: colors.ripple },
+}));

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native';
+
+import type { ControlMarker } from '@/lib/keyboard/markers';
+
+export interface TouchableProps extends AccessibilityProps {
+  children: ReactNode;
+  onPress: () => void;
+  /** Precedes `onPress`, for a prefetch. */
+  onPressIn?: () => void;
+  onLongPress?: () => void;
+  isDisabled?: boolean;
+  /** The keyboard shortcut that presses it on the web. */
+  shortcut?: ControlMarker;
+  'aria-current'?: boolean;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}

@@ -1,0 +1,2 @@
+/** A native modal restores the focus itself. */
+export function useFocusRestore(): void {}

@@ -1,0 +1,59 @@
+import { debounce } from 'es-toolkit';
+
+import { MAX_MEDIAN_INTERVAL_MS } from '@/lib/scanner/keystrokeDecoder';
+
+const MODIFIER_KEYS = new Set(['Shift', 'Control', 'Alt', 'AltGraph', 'Meta', 'CapsLock', 'NumLock']);
+const SEQUENCE_PREFIX = 'G';
+const SEQUENCE_TIMEOUT_MS = 1_500;
+const CHARACTER_DELAY_MS = MAX_MEDIAN_INTERVAL_MS + 10;
+
+export type ShortcutAction = () => void;
+
+/** Shift and AltGr, which Windows reports as Ctrl plus Alt, are part of the character that they produce. */
+function formatChord({ key, ctrlKey, metaKey, altKey, shiftKey }: KeyboardEvent): string {
+  const isCharacter = key.length === 1;
+  if (isCharacter && ctrlKey && altKey) return key;
+  return [
+    (ctrlKey || metaKey) && 'Mod',
+    altKey && 'Alt',
+    shiftKey && !isCharacter && 'Shift',
+    isCharacter ? key.toUpperCase() : key,
+  ]
+    .filter(Boolean)
+    .join('+');
+}
+
+/**
+ * Returns a `keydown` listener that runs the action which `findAction` returns for a binding. A scanner's
+ * first character is indistinguishable from a person's, so a character's action is delayed, and is
+ * cancelled when another key follows at a scanner's speed.
+ */
+export function createShortcutListener(
+  findAction: (binding: string) => ShortcutAction | undefined,
+): (event: KeyboardEvent) => void {
+  const scheduleAction = debounce((action: ShortcutAction) => action(), CHARACTER_DELAY_MS);
+  let characterTimeMs = -Infinity;
+  let prefixTimeMs = -Infinity;
+
+  return (event) => {
+    // Autofill dispatches `keydown` events that have no `key`.
+    if (!event.key || event.isComposing || MODIFIER_KEYS.has(event.key)) return;
+    const isNewCharacter = event.key.length === 1 && !event.repeat;
+    const isFromScanner = event.timeStamp - characterTimeMs <= MAX_MEDIAN_INTERVAL_MS;
+    const isAfterPrefix = event.timeStamp - prefixTimeMs <= SEQUENCE_TIMEOUT_MS;
+    if (isNewCharacter || isFromScanner) characterTimeMs = event.timeStamp;
+    prefixTimeMs = -Infinity;
+    if (isFromScanner) return scheduleAction.cancel();
+
+    scheduleAction.flush();
+    const chord = formatChord(event);
+    if (chord === SEQUENCE_PREFIX) prefixTimeMs = event.timeStamp;
+    const action = findAction(isAfterPrefix && chord.length === 1 ? `${SEQUENCE_PREFIX} ${chord}` : chord);
+    if (!action) return;
+    event.preventDefault();
+    // A focused button would take Mod+Enter as a press of its own.
+    event.stopPropagation();
+    if (isNewCharacter) scheduleAction(action);
+    else action();
+  };
+}
