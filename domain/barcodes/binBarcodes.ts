@@ -10,7 +10,9 @@ const BIN_BARCODE_PREFIX = 'BIN:';
  * because Code 128 and keyboard-mode scanners carry ASCII only.
  */
 export function formatBinBarcode(binCode: string): string {
-  return BIN_BARCODE_PREFIX + binCode.toUpperCase().replace(/[^ -$&-~]+/g, encodeURIComponent);
+  // `encodeURIComponent` throws for a lone surrogate.
+  const wellFormedCode = binCode.replace(/[\uD800-\uDFFF]/gu, '\uFFFD');
+  return BIN_BARCODE_PREFIX + wellFormedCode.toUpperCase().replace(/[^ -$&-~]+/g, encodeURIComponent);
 }
 
 /** Returns the upper-case bin code in scanned `text`, or null when `text` is not a bin label. */
