@@ -1,10 +1,13 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Card, LastUpdated } from '@/components/core';
+import { getListAppearance } from '@/components/picking/pickingAppearance';
 import type { IconName, Tone } from '@/constants';
 import { hasPermission, type Permission } from '@/domain/auth/permissions';
 import { getFigureFilters } from '@/domain/dashboard/listFilters';
 import type { OrderFigure } from '@/domain/dashboard/schemas';
+import { useOwnPickLists } from '@/hooks/picking/usePickLists';
 import { useCurrentUser } from '@/hooks/useSession';
 import { formatNumber } from '@/lib/format';
 
@@ -32,14 +35,27 @@ const queues: { figure: OrderFigure; title: string; icon: IconName; tone?: Tone;
 export function WorkQueueCard({ dashboard, updatedAt }: DashboardCardProps): ReactNode {
   const { role } = useCurrentUser();
   const { openOrders } = useListOpener();
+  const pickLists = useOwnPickLists();
   const counts = dashboard.orderCounts;
   const waitingQueues = queues.filter(
     ({ figure, permission }) => counts?.[figure] && hasPermission(role, permission),
   );
-  if (!counts || waitingQueues.length === 0) return null;
+  if (!counts || waitingQueues.length + pickLists.length === 0) return null;
 
   return (
     <Card title="All open orders">
+      {pickLists.map((list) => {
+        const { label, ...appearance } = getListAppearance(list);
+        return (
+          <CardRow
+            key={list.id}
+            {...appearance}
+            title={`Your pick list ${list.number}`}
+            subtitle={label}
+            onPress={() => router.push(`/pick-list/${list.id}`)}
+          />
+        );
+      })}
       {waitingQueues.map(({ figure, permission, ...appearance }) => (
         <CardRow
           key={figure}

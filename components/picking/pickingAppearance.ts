@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
 import { statuses, type StatusAppearance } from '@/constants';
-import { getPickedOrders, getPickItems } from '@/domain/picking/pickList';
+import { getMissingQty, getPickedOrders, getPickItems, getShortItems } from '@/domain/picking/pickList';
 import type { PickList, PickListOrder } from '@/domain/picking/schemas';
 import { formatNumber } from '@/lib/format';
 
@@ -22,6 +22,8 @@ export function getListAppearance(list: PickList): StatusAppearance {
   if (putBackQty > 0)
     return { label: `${formatNumber(putBackQty)} to put back`, tone: 'warning', icon: 'keyboard-return' };
   if (list.status === 'completed') return { ...toteStatuses.picked, label: 'Finished' };
+  const shortQty = sumBy(getShortItems(list), getMissingQty);
+  if (shortQty > 0) return { ...toteStatuses.short, label: `${formatNumber(shortQty)} short` };
   const isBlocked = list.status === 'picked' && getPickedOrders(list).length === 0;
   return toteStatuses[isBlocked ? 'on_hold' : list.status];
 }

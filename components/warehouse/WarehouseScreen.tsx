@@ -14,6 +14,7 @@ import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { useQueuedDispatchIds, useReadyOrders } from '@/hooks/useDispatch';
 import { useLocation } from '@/hooks/useLocations';
 import { useReceivingOrders } from '@/hooks/usePurchaseOrders';
+import { useResponsive } from '@/hooks/useResponsive';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
 
 import { ALL_LOCATIONS, LocationFilterButton } from './LocationFilterButton';
@@ -74,6 +75,8 @@ export function WarehouseScreen(): ReactNode {
   const { data: readyOrders = [] } = useReadyOrders(locationId);
   const { data: purchaseOrders = [] } = useReceivingOrders(locationId);
   const { data: pickLists = [] } = useOpenPickLists(locationId);
+  // Three segments with a badge each do not fit a narrow phone.
+  const { isNarrow } = useResponsive();
   const queuedOrderIds = useQueuedDispatchIds();
   const [searchResetCount, setSearchResetCount] = useState(0);
 
@@ -92,7 +95,7 @@ export function WarehouseScreen(): ReactNode {
       <SegmentedControl
         label="Warehouse work"
         options={[
-          { value: 'picking', label: 'Picking', badgeCount: pickLists.length },
+          { value: 'picking', label: 'Picking', badgeCount: isNarrow ? 0 : pickLists.length },
           {
             value: 'dispatch',
             label: 'Dispatch',

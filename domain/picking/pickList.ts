@@ -5,7 +5,7 @@ import type { PickItem, PickLine, PickList, PickListOrder, PickListStatus } from
 type StoredOrder = Omit<PickListOrder, 'status'>;
 type StoredItem = Omit<PickItem, 'qtyToPick' | 'qtyToPutBack' | 'qtyPacked'>;
 type StoredLine = Omit<PickLine, 'qty' | 'qtyPicked' | 'items'> & { items: StoredItem[] };
-type StoredPickList = Omit<PickList, 'isOpen' | 'orders' | 'lines'> & {
+export type StoredPickList = Omit<PickList, 'isOpen' | 'orders' | 'lines'> & {
   orders: StoredOrder[];
   lines: StoredLine[];
 };

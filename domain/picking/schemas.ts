@@ -82,6 +82,8 @@ export const pickListSchema = z.object({
 export type PickList = z.infer<typeof pickListSchema>;
 
 export const pickListQuerySchema = listQuerySchema.omit({ search: true }).extend({
+  /** Each item is a whole list, so the default page is short. */
+  pageSize: listQuerySchema.shape.pageSize.unwrap().default(10),
   locationId: idSchema.optional(),
   isOpen: booleanParamSchema.optional(),
   /** Selects the list that the order is on now. */

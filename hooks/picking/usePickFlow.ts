@@ -71,7 +71,7 @@ export function usePickFlow(list: PickList): PickFlow {
     const match = createProductMatcher(list.lines.map((line) => line.product))(scan);
     const { result, entries } = resolvePickScan(list, match);
     if (!match || entries.length === 0) return result;
-    if (!(await recordUndoableStep(entries, match.product.name)))
+    if (!(await recordUndoableStep(entries, `${result.title} (${result.message})`)))
       return { outcome: 'mismatch', message: 'Not counted. Scan it again.' };
     setCurrentProductId(match.product.id);
     return result;

@@ -12,7 +12,7 @@ import { useApiMutation, type ApiMutation } from '../useApiMutation';
 import { useAllItemsQuery, useApiQuery } from '../useApiQuery';
 import { useDefaultLocation } from '../useDefaultLocation';
 import { useOutboxCommand, usePendingCommands } from '../useOutbox';
-import { usePermission } from '../useSession';
+import { useCurrentUser, usePermission } from '../useSession';
 
 type QueryState<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused' | 'refetch'>;
 
@@ -39,6 +39,12 @@ export function useOpenPickLists(locationId: string | undefined): QueryState<Pic
     [data, queuedItems],
   );
   return { data: lists, error, isPaused, refetch };
+}
+
+export function useOwnPickLists(): PickList[] {
+  const user = useCurrentUser();
+  const { data: lists = [] } = useOpenPickLists(useDefaultLocation().defaultLocationId ?? undefined);
+  return lists.filter((list) => list.assigneeId === user.id);
 }
 
 /** A list with its queued picks applied. It also opens offline for the first time. Null disables the query. */

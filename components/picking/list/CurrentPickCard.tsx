@@ -36,7 +36,7 @@ export function CurrentPickCard({ line, onSkip }: { line: PickLine; onSkip?: () 
       <Divider />
       {item && (
         <Stack gap="none">
-          <Row justify="between" canWrap>
+          <Row gap="lg" canWrap>
             <Text variant="headlineMedium" isTabular>{`Pick ${formatNumber(item.qtyToPick)}`}</Text>
             <Icon name="arrow-forward" color="muted" />
             <Text variant="headlineMedium" isTabular>{`Tote ${item.toteNumber}`}</Text>

@@ -75,7 +75,6 @@ function LoadedPickListScreen({ list, isPane }: { list: PickList; isPane?: boole
       ) : (
         <PickOutcomeCard list={list} />
       )}
-      {!currentLine && <PutBackSection list={list} flow={flow} />}
       {activeOrderIds.size > 0 && (
         <ScannerViewfinder
           size={isCameraHidden ? 'hidden' : 'compact'}
@@ -91,7 +90,7 @@ function LoadedPickListScreen({ list, isPane }: { list: PickList; isPane?: boole
           onBinScan={flow.selectBin}
         />
       )}
-      {currentLine && <PutBackSection list={list} flow={flow} />}
+      <PutBackSection list={list} flow={flow} />
       <SegmentedControl
         label="Show"
         options={[

@@ -19,7 +19,7 @@ const sumPackedStock = defineSqlStatement<ProductQty>(
       where status in ${packedStatuses} and fulfillment_location_id = ${sql.placeholder('locationId')}
       union all
       select product_id, qty_picked - qty_packed from pick_items join pick_lists on pick_lists.id = pick_list_id
-      where qty_picked > qty_packed and location_id = ${sql.placeholder('locationId')}
+      where qty_picked > qty_packed and is_open and location_id = ${sql.placeholder('locationId')}
     ) as quantities
     group by product_id`,
 );
@@ -61,11 +61,14 @@ const sumPastPickedStock = defineSqlStatement<ProductQty>(
       select pick_list_id, -qty_delta from pick_events
       where product_id = input.product_id and occurred_at > input.occurred_at
       union all
-      select pick_list_id, qty_packed from pick_list_orders join pick_items using (pick_list_id, order_id)
-      where product_id = input.product_id and released_at > input.occurred_at
+      select pick_list_id, item.qty_packed from pick_list_orders as tote
+      cross join lateral (
+        select qty_packed from pick_items
+        where (pick_list_id, order_id, product_id) = (tote.pick_list_id, tote.order_id, input.product_id) limit 1
+      ) as item
+      where released_at > input.occurred_at
     ) as picked
-    join pick_lists on pick_lists.id = picked.pick_list_id
-    where location_id = ${sql.placeholder('locationId')}
+    where (select location_id from pick_lists where id = picked.pick_list_id) = ${sql.placeholder('locationId')}
     group by input.product_id`,
 );
 

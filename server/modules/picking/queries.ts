@@ -1,122 +1,71 @@
 import { and, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
 
 import type { Page } from '@/domain/api/pagination';
 import { getRolesWithPermission } from '@/domain/auth/permissions';
 import { normalizeCode } from '@/domain/barcodes/normalize';
 import type { Scan } from '@/domain/barcodes/scan';
 import { compareBinCodes } from '@/domain/inventory/binCodes';
-import { derivePickList } from '@/domain/picking/pickList';
+import { derivePickList, type StoredPickList } from '@/domain/picking/pickList';
 import type { Picker, PickList, PickListQuery } from '@/domain/picking/schemas';
 import type { ScanMatch } from '@/domain/scans/schemas';
 import { matchAny, matchFilter } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
-import { defineStatement } from '@/server/db/statements';
+import { defineSqlStatement, defineStatement } from '@/server/db/statements';
 import { selectPage } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
-import { customers } from '@/server/modules/customers/tables';
-import { barcodesColumn } from '@/server/modules/inventory/sqlFragments';
-import { products, stockLevels } from '@/server/modules/inventory/tables';
-import { locations } from '@/server/modules/locations/tables';
-import { orders } from '@/server/modules/orders/tables';
+import { barcodesColumn, formatInstant } from '@/server/modules/inventory/sqlFragments';
 import { users } from '@/server/modules/users/tables';
 
-import { pickItems, pickListOrders, pickLists } from './tables';
+import { pickListOrders, pickLists } from './tables';
 
-const listIds = sql`any(${sql.placeholder('ids')})`;
+// Correlated subqueries keep every lookup on an index, whatever the planner estimates.
+const ordersColumn = sql`(
+  select json_agg((
+    select json_build_object('orderId', order_id, 'orderNumber', orders.number, 'dueDate', due_date,
+      'customerName', (select name from customers where customers.id = customer_id),
+      'isOnHold', needs_review or is_backordered, 'toteNumber', tote_number,
+      'releaseReason', release_reason, 'releasedAt', ${formatInstant(sql`released_at`)})
+    from orders where orders.id = order_id
+  ) order by tote_number)
+  from pick_list_orders where pick_list_id = pick_lists.id)`;
 
-const prepareListLookup = defineStatement('select_pick_lists', (db) => {
-  const { id, number, status, locationId, assigneeId, createdAt } = pickLists;
-  return db
-    .select({
-      id,
-      number,
-      status,
-      locationId,
-      locationName: locations.name,
-      assigneeId,
-      assigneeName: users.name,
-      createdAt,
-    })
-    .from(pickLists)
-    .innerJoin(locations, eq(locations.id, locationId))
-    .innerJoin(users, eq(users.id, assigneeId))
-    .where(eq(id, listIds))
-    .orderBy(desc(createdAt), desc(id));
-});
+const linesColumn = sql`(
+  select json_agg((
+    select json_build_object('productId', products.id, 'items', line.items,
+      'product', json_build_object('id', products.id, 'sku', sku, 'name', products.name,
+        'unitPrice', unit_price::text, 'imageUrl', image_url, 'barcodes', ${barcodesColumn}),
+      'binCode', (
+        select bin_code from stock_levels
+        where stock_levels.product_id = products.id and stock_levels.location_id = pick_lists.location_id))
+    from products where products.id = line.product_id))
+  from (
+    select product_id, json_agg(json_build_object('orderId', order_id, 'productId', product_id,
+      'toteNumber', tote_number, 'qty', qty, 'qtyPicked', qty_picked, 'shortAt', ${formatInstant(sql`short_at`)},
+      'lastPickedAt', ${formatInstant(sql`last_picked_at`)}) order by tote_number) as items
+    from pick_items join pick_list_orders using (pick_list_id, order_id)
+    where pick_list_id = pick_lists.id group by product_id
+  ) as line)`;
 
-const prepareOrderLookup = defineStatement('select_pick_list_orders', (db) => {
-  const { pickListId, orderId, toteNumber, releaseReason, releasedAt } = pickListOrders;
-  return db
-    .select({
-      pickListId,
-      order: {
-        orderId,
-        orderNumber: orders.number,
-        customerName: customers.name,
-        dueDate: orders.dueDate,
-        isOnHold: sql<boolean>`${orders.needsReview} or ${orders.isBackordered}`,
-        toteNumber,
-        releaseReason,
-        releasedAt,
-      },
-    })
-    .from(pickListOrders)
-    .innerJoin(orders, eq(orders.id, orderId))
-    .innerJoin(customers, eq(customers.id, orders.customerId))
-    .where(eq(pickListId, listIds))
-    .orderBy(toteNumber);
-});
+const selectPickLists = defineSqlStatement<StoredPickList>(
+  'select_pick_lists',
+  sql`
+    select id, number, status, location_id as "locationId", assignee_id as "assigneeId",
+      (select name from locations where locations.id = location_id) as "locationName",
+      (select name from users where users.id = assignee_id) as "assigneeName",
+      ${formatInstant(sql`created_at`)} as "createdAt", ${ordersColumn} as orders, ${linesColumn} as lines
+    from pick_lists where id = any(${sql.placeholder('ids')})
+    order by created_at desc, id desc`,
+);
 
-const prepareItemLookup = defineStatement('select_pick_items', (db) => {
-  const { pickListId, orderId, productId, qty, qtyPicked, shortAt, lastPickedAt } = pickItems;
-  const { id, sku, name, unitPrice, imageUrl } = products;
-  const { toteNumber } = pickListOrders;
-  return db
-    .select({
-      pickListId,
-      binCode: stockLevels.binCode,
-      product: { id, sku, name, unitPrice, imageUrl, barcodes: barcodesColumn },
-      item: { orderId, productId, toteNumber, qty, qtyPicked, shortAt, lastPickedAt },
-    })
-    .from(pickItems)
-    .innerJoin(pickLists, eq(pickLists.id, pickListId))
-    .innerJoin(
-      pickListOrders,
-      and(eq(pickListOrders.pickListId, pickListId), eq(pickListOrders.orderId, orderId)),
-    )
-    .innerJoin(products, eq(id, productId))
-    .leftJoin(
-      stockLevels,
-      and(eq(stockLevels.productId, id), eq(stockLevels.locationId, pickLists.locationId)),
-    )
-    .where(eq(pickListId, listIds))
-    .orderBy(sku, toteNumber);
-});
-
-/** Loads any number of lists in three statements, newest first. Unknown ids are omitted. */
+/** Loads any number of lists in one statement, newest first. Unknown ids are omitted. */
 export async function getPickLists(db: Database, ids: readonly string[]): Promise<PickList[]> {
-  if (ids.length === 0) return [];
-  const lists = await prepareListLookup(db).execute({ ids });
-  const orderRows = groupBy(await prepareOrderLookup(db).execute({ ids }), (row) => row.pickListId);
-  const itemRows = groupBy(await prepareItemLookup(db).execute({ ids }), (row) => row.pickListId);
+  const lists = await selectPickLists(db, { ids });
   return lists.map((list) => {
-    const rowsByProductId = groupBy(itemRows[list.id] ?? [], (row) => row.product.id);
-    const lines = Object.entries(rowsByProductId).flatMap(([productId, rows]) =>
-      rows[0]
-        ? {
-            productId,
-            product: rows[0].product,
-            binCode: rows[0].binCode,
-            items: rows.map((row) => row.item),
-          }
-        : [],
+    list.lines.sort(
+      (first, second) =>
+        compareBinCodes(first.binCode, second.binCode) || first.product.sku.localeCompare(second.product.sku),
     );
-    return derivePickList({
-      ...list,
-      orders: (orderRows[list.id] ?? []).map((row) => row.order),
-      lines: lines.sort((first, second) => compareBinCodes(first.binCode, second.binCode)),
-    });
+    return derivePickList(list);
   });
 }
 
