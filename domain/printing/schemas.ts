@@ -13,8 +13,12 @@ export const ZPL_CONTENT_TYPE = 'application/octet-stream';
 export const labelFormatSchema = z.enum(['pdf', 'zpl_203', 'zpl_300']);
 export type LabelFormat = z.infer<typeof labelFormatSchema>;
 
+const binCodeSchema = createRequiredTextSchema(MAX_BIN_CODE_LENGTH).refine((text) => !/\p{Cs}/u.test(text), {
+  error: 'must not contain an unpaired surrogate',
+});
+
 export const binLabelsSchema = z.object({
-  binCodes: z.array(createRequiredTextSchema(MAX_BIN_CODE_LENGTH)).min(1).max(MAX_BIN_LABEL_COUNT),
+  binCodes: z.array(binCodeSchema).min(1).max(MAX_BIN_LABEL_COUNT),
   /** Prints the location's name under each code. */
   locationId: idSchema.nullish(),
   format: labelFormatSchema.default('pdf'),

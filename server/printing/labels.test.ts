@@ -85,7 +85,7 @@ describe('order labels', () => {
     'Ελένη Παπαδοπούλου',
     '张伟',
     '陳美玲',
-    '髙橋さくら',
+    '山﨑さくら',
     '김민준',
   ])('print the name %s', async (name) => {
     const [label] = await renderPageTexts(

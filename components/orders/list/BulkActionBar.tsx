@@ -5,12 +5,14 @@ import { ActionBar, ActionMenu, Button, ConfirmDialog, Row, Stack } from '@/comp
 import type { IconName } from '@/constants';
 import { getBulkOrderActions, type BulkOrderAction } from '@/domain/orders/actions';
 import type { OrderSummary } from '@/domain/orders/schemas';
+import { hasPackingSlip } from '@/domain/printing/rules';
 import {
   useConfirmOrders,
   useMarkOrdersDelivered,
   usePackOrders,
   useRequestLabels,
 } from '@/hooks/useOrderMutations';
+import { usePrintDocument } from '@/hooks/usePrintDocument';
 import { usePrintLabels } from '@/hooks/usePrintLabels';
 import { useResponsive } from '@/hooks/useResponsive';
 import { useCurrentUser } from '@/hooks/useSession';
@@ -48,6 +50,7 @@ export function BulkActionBar({ orders, onOpenOrder }: BulkActionBarProps): Reac
     deliver: useMarkOrdersDelivered(),
   };
   const { printLabels, isPrinting } = usePrintLabels();
+  const packingSlips = usePrintDocument('renderPackingSlips');
   const { runStep, isRunning } = useStepRunner();
   const [report, setReport] = useState<RefusalReport | null>(null);
   const [deliveryIds, setDeliveryIds] = useState<string[]>([]);
@@ -68,7 +71,7 @@ export function BulkActionBar({ orders, onOpenOrder }: BulkActionBarProps): Reac
   }
 
   const labelledIds = orders.filter((order) => order.status === 'labelled').map((order) => order.id);
-  const choices = [
+  const stepChoices = [
     ...bulkActions.map(({ action, icon, label }) => {
       const eligibleOrders = orders.filter((order) => getBulkOrderActions(order, role).includes(action));
       // Blocked orders at the same stage are sent too, so that the reply explains why they stay behind.
@@ -91,8 +94,17 @@ export function BulkActionBar({ orders, onOpenOrder }: BulkActionBarProps): Reac
       count: labelledIds.length,
       onPress: () => printLabels(labelledIds),
     },
-  ].flatMap((choice) => (choice.count > 0 ? { ...choice, label: `${choice.label} (${choice.count})` } : []));
-  const [mainChoice, ...otherChoices] = orderBy(choices, ['count'], ['desc']);
+  ];
+  const slipOrderIds = orders.filter(hasPackingSlip).map((order) => order.id);
+  const slipChoice = {
+    icon: 'print' as const,
+    label: 'Print packing slips',
+    count: slipOrderIds.length,
+    onPress: () => packingSlips.print({ query: { orderIds: slipOrderIds } }),
+  };
+  const [mainChoice, ...otherChoices] = [...orderBy(stepChoices, ['count'], ['desc']), slipChoice].flatMap(
+    (choice) => (choice.count > 0 ? { ...choice, label: `${choice.label} (${choice.count})` } : []),
+  );
   const emptyHint =
     orders.length === 0
       ? 'Select orders to confirm, pack, label or print together.'
@@ -111,7 +123,7 @@ export function BulkActionBar({ orders, onOpenOrder }: BulkActionBarProps): Reac
               <Button
                 icon={mainChoice.icon}
                 label={mainChoice.label}
-                isLoading={isRunning || isPrinting}
+                isLoading={isRunning || isPrinting || packingSlips.isPending}
                 onPress={mainChoice.onPress}
               />
             </Stack>

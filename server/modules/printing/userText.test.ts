@@ -191,3 +191,9 @@ test.each(['A-01-02', 'СТЕЛЛАЖ-7', 'W'.repeat(40), '棚'.repeat(40)])(
     expect(parseBinBarcode((await decodePdfPageBarcodes(pdf, 0))[0].text)).toBe(binCode);
   },
 );
+
+test('a bin code with an unpaired surrogate is refused', async () => {
+  await expect(warehouse.post('/bins/labels', { binCodes: ['A\ud800'] })).rejects.toMatchObject({
+    errors: [{ field: 'binCodes.0' }],
+  });
+});

@@ -1,7 +1,6 @@
 import type { Font } from 'fontkit';
 
-import { findCjkFont } from './cjkFonts';
-import { loadFont } from './fontFiles';
+import { type FontName, loadFont } from './fontFiles';
 
 /** Text of one font and one direction. */
 export interface TextRun {
@@ -11,9 +10,10 @@ export interface TextRun {
 
 export const MISSING_GLYPH_MARKER = '□';
 
-// Every document of a thread shares these objects, so that their layout tables are parsed once.
-const regularFont = loadFont('dejavu-fonts-ttf/ttf/DejaVuSans.ttf');
-const boldFont = loadFont('dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf');
+const CJK_FONT_NAMES = ['chinese', 'japanese', 'korean'] as const;
+
+const regularFont = loadFont('regular');
+const boldFont = loadFont('bold');
 
 /** The distance from the top of a line to its baseline, relative to the font size. */
 export const ASCENT_RATIO = regularFont.ascent / regularFont.unitsPerEm;
@@ -22,8 +22,22 @@ function hasPrimaryGlyph(codePoint: number): boolean {
   return regularFont.hasGlyphForCodePoint(codePoint) && boldFont.hasGlyphForCodePoint(codePoint);
 }
 
+/** Han characters have regional forms; kana or Hangul in `text` identifies the language. */
+function selectCjkFontName(text: string): FontName {
+  if (/[\p{Script=Hiragana}\p{Script=Katakana}]/u.test(text)) return 'japanese';
+  return /\p{Script=Hangul}/u.test(text) ? 'korean' : 'chinese';
+}
+
+function findCjkFont(codePoint: number, preferredName: FontName): Font | undefined {
+  const fontName = [preferredName, ...CJK_FONT_NAMES].find((name) =>
+    loadFont(name).hasGlyphForCodePoint(codePoint),
+  );
+  return fontName && loadFont(fontName);
+}
+
 /** Removes invisible characters, and replaces each one that the fonts lack with `MISSING_GLYPH_MARKER`. */
 export function convertToPrintableText(text: string): string {
+  const cjkFontName = selectCjkFontName(text);
   return text
     .normalize('NFC')
     .replace(/\p{Default_Ignorable_Code_Point}/gu, '')
@@ -31,7 +45,8 @@ export function convertToPrintableText(text: string): string {
     .trim()
     .replace(/[^\n -~]/gu, (character) => {
       const codePoint = character.codePointAt(0) ?? 0;
-      return hasPrimaryGlyph(codePoint) || findCjkFont(codePoint) ? character : MISSING_GLYPH_MARKER;
+      const hasGlyph = hasPrimaryGlyph(codePoint) || findCjkFont(codePoint, cjkFontName);
+      return hasGlyph ? character : MISSING_GLYPH_MARKER;
     });
 }
 
@@ -39,10 +54,13 @@ export function convertToPrintableText(text: string): string {
 export function splitIntoFontRuns(text: string, isBold = false): TextRun[] {
   const primaryFont = isBold ? boldFont : regularFont;
   if (/^[ -~]+$/.test(text)) return [{ text, font: primaryFont }];
+  const cjkFontName = selectCjkFontName(text);
   const runs: TextRun[] = [];
   for (const character of text) {
     const codePoint = character.codePointAt(0) ?? 0;
-    const font = hasPrimaryGlyph(codePoint) ? primaryFont : (findCjkFont(codePoint, text) ?? primaryFont);
+    const font = hasPrimaryGlyph(codePoint)
+      ? primaryFont
+      : (findCjkFont(codePoint, cjkFontName) ?? primaryFont);
     const lastRun = runs.at(-1);
     if (lastRun?.font === font) lastRun.text += character;
     else runs.push({ text: character, font });
