@@ -4,7 +4,7 @@ import { enterCode, sendHardwareScan } from '@/tests/helpers/scanner';
 
 import { expect, test } from './fixtures';
 import { getCurrentPick, reportShortPick, scanPick, startPicking } from './pickingSteps';
-import { clickButton, getButton, getField, getSection } from './steps';
+import { chooseMenuAction, clickButton, getButton, getField, getSection } from './steps';
 import { waitForCachedReplies } from './storedOutbox';
 
 async function createOrders(company) {
@@ -81,4 +81,26 @@ test('offline picks survive a restart, and those of a cancelled order are put ba
   await expect
     .poll(async () => (await company.warehouse.get(`/pick-lists/${id}`)).lines[0].items)
     .toMatchObject([{ qtyPicked: 0 }, { qtyPicked: 1 }]);
+});
+
+test('a list made from selected orders is taken over and cancelled', async ({ company, openApp }) => {
+  const { mug, orders } = await createOrders(company);
+  const page = await openApp(company.warehouse, '/orders');
+  await clickButton(page, 'Select orders');
+  for (const { customerName } of orders) await page.getByText(customerName, { exact: true }).click();
+  await chooseMenuAction(page, 'Bulk actions', 'Pick (2)');
+
+  await chooseMenuAction(page, 'Pick list actions', 'Hand over');
+  await page.getByText(company.manager.user.name).click();
+  await expect(getButton(page, 'Take over')).toBeVisible();
+  await scanPick(page, mug.sku, 'Not counted');
+  await clickButton(page, 'Take over');
+  await expect(getButton(page, 'Short')).toBeVisible();
+
+  await chooseMenuAction(page, 'Pick list actions', 'Cancel list');
+  await clickButton(page.getByRole('dialog', { name: /^Cancel PL/ }), 'Cancel list');
+  await expect(page.getByText('List cancelled')).toBeVisible();
+  await page.goto(`/order/${orders[1].id}`);
+  await page.getByText('Pick this order').click();
+  await expect(getCurrentPick(page)).toContainText(/Pick 1.*Tote 1/);
 });

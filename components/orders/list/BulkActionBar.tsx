@@ -2,6 +2,7 @@ import { orderBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
 import { ActionBar, ActionMenu, Button, ConfirmDialog, Row, Stack } from '@/components/core';
+import { useBulkPickAction } from '@/components/picking/useBulkPickAction';
 import type { IconName } from '@/constants';
 import { getBulkOrderActions, type BulkOrderAction } from '@/domain/orders/actions';
 import type { OrderSummary } from '@/domain/orders/schemas';
@@ -51,6 +52,7 @@ export function BulkActionBar({ orders, onOpenOrder }: BulkActionBarProps): Reac
   };
   const { printLabels, isPrinting } = usePrintLabels();
   const packingSlips = usePrintDocument('renderPackingSlips');
+  const pickAction = useBulkPickAction(orders);
   const { runStep, isRunning } = useStepRunner();
   const [report, setReport] = useState<RefusalReport | null>(null);
   const [deliveryIds, setDeliveryIds] = useState<string[]>([]);
@@ -88,6 +90,7 @@ export function BulkActionBar({ orders, onOpenOrder }: BulkActionBarProps): Reac
             : runBulkAction(action, orderIds),
       };
     }),
+    pickAction,
     {
       icon: 'print' as const,
       label: 'Print labels',

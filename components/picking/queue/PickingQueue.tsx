@@ -120,6 +120,7 @@ export function PickingQueue({
             onToggle={(orderId) => setCheckedIds((ids) => xor(ids, [orderId]))}
           />
         )}
+        selection={{ selectedKeys: checkedIds, onChange: setCheckedIds }}
         header={header}
         empty={renderEmptyState()}
         onRefresh={() => Promise.all([listQuery.refetch(), orderQuery.refetch()])}

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Page } from '@/domain/api/pagination';
 import { getRolesWithPermission } from '@/domain/auth/permissions';
