@@ -34,7 +34,8 @@ test('script, SQL, header and ZPL fragments stay text on screens, labels and PDF
   });
   const labelReply = await manager.sendRequest('GET', `/labels?orderIds=${order.id}`);
   const zplLabel = await manager.get(`/labels?orderIds=${order.id}&format=zpl_203`);
-  expect(String(zplLabel).match(/\^X[AZ]/g)).toEqual(['^XA', '^XZ']);
+  const expectedDelimiters = (await extractPdfPageTexts(labelReply.body)).flatMap(() => ['^XA', '^XZ']);
+  expect(String(zplLabel).match(/\^X[AZ]/g)).toEqual(expectedDelimiters);
   const route = await createTestRoute(company, { orders: [order] });
   const stop = await deliverStop(driver, route.stops[0], { recipientName: FRAGMENTS });
   const customerReturn = await manager.post('/returns', {
