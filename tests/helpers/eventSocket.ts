@@ -18,6 +18,8 @@ export async function openTestSocket({ apiUrl }: ApiTarget, firstMessage: object
   socket.on('close', (code) => (connection.closeCode = code));
   await once(socket, 'open');
   socket.send(typeof firstMessage === 'string' ? firstMessage : JSON.stringify(firstMessage));
-  await Promise.race([once(socket, 'message'), once(socket, 'close')]);
+  // A change event can precede `ready`.
+  const closePromise = once(socket, 'close');
+  while (!connection.isReady && connection.closeCode === null) await Promise.race([once(socket, 'message'), closePromise]);
   return connection;
 }
