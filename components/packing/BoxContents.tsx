@@ -10,7 +10,7 @@ const MAX_SUMMARY_ITEM_COUNT = 3;
 export function summarizeContents(items: readonly ContentLine[] = []): string {
   const summary = items
     .slice(0, MAX_SUMMARY_ITEM_COUNT)
-    .map(({ name, qty }) => `${formatNumber(qty)} × ${name}`)
+    .map(({ name, qty }) => `${formatNumber(qty)}\u00a0×\u00a0${name}`)
     .join(' · ');
   const otherCount = items.length - MAX_SUMMARY_ITEM_COUNT;
   return otherCount > 0 ? `${summary} · ${formatNumber(otherCount)} more` : summary;

@@ -50,11 +50,6 @@ export function PackItemList({
     if (lastAddition) void scrollIntoView(lastLineIndex);
   }, [lastAddition, lastLineIndex, scrollIntoView]);
 
-  function packOneUnit(line: PackLine): void {
-    flow.resetScanResult();
-    void flow.packUnits(order, line, 1);
-  }
-
   const headerParts = [
     lines.some((line) => line.qtyPacked > line.qtyOrdered) && (
       <Banner
@@ -102,8 +97,8 @@ export function PackItemList({
           product={productsById[line.productId]}
           isSelected={index === lastLineIndex}
           isDisabled={flow.isSubmitting}
-          onEdit={onEditItem}
-          onPackOne={packOneUnit}
+          onEdit={() => onEditItem(line)}
+          onPackOne={() => flow.packUnitWithoutScan(order, line)}
         />
       )}
       header={headerParts.some(Boolean) && headerParts}

@@ -13,8 +13,8 @@ interface PackItemRowProps {
   product: ProductReference | undefined;
   isSelected: boolean;
   isDisabled: boolean;
-  onEdit: (line: PackLine) => void;
-  onPackOne: (line: PackLine) => void;
+  onEdit: () => void;
+  onPackOne: () => void;
 }
 
 function getLineChips({ qtyOrdered, qtyPacked, quantities }: PackLine): StatusAppearance[] {
@@ -60,22 +60,17 @@ export function PackItemRow({
       )}
       leading={<ProductImage imageUrl={product?.imageUrl ?? null} />}
       title={name}
-      subtitle={compact([sku, hasNoBarcode && 'No barcode']).join(' · ')}
+      subtitle={compact([sku, hasNoBarcode && 'No\u00a0barcode']).join(' · ')}
       trailing={<LineCount line={line} />}
       action={
         hasNoBarcode &&
         qtyPacked < qtyOrdered && (
-          <IconButton
-            variant="secondary"
-            icon="add"
-            label={`Pack one ${name}`}
-            onPress={() => onPackOne(line)}
-          />
+          <IconButton variant="secondary" icon="add" label={`Pack one ${name}`} onPress={onPackOne} />
         )
       }
       isSelected={isSelected}
       isDisabled={isDisabled}
-      onPress={() => onEdit(line)}
+      onPress={onEdit}
     >
       {chips.length > 0 && (
         <Row canWrap>

@@ -3,12 +3,10 @@ import { type ReactNode, useLayoutEffect } from 'react';
 import { TEXT_FIELD_SELECTOR } from '@/lib/keyboard/elements';
 import { dispatchHardwareScan, hardwareScanListeners } from '@/lib/scanner/hardwareScans';
 import { createKeystrokeDecoder, SCAN_TIMEOUT_MS } from '@/lib/scanner/keystrokeDecoder';
+import { QUANTITY_TEXT_PATTERN } from '@/lib/scanner/quantityScanDecoder';
 
 /** Shared, so that a scan in progress survives a change of screen. */
 const decodeKeystroke = createKeystrokeDecoder();
-
-/** No quantity has eight digits or a letter, so fast typing is never taken for a scan. */
-const QUANTITY_TEXT_PATTERN = /^[\d.,-]{0,7}$/;
 
 let keystrokeRun = { initialText: '', lastTimeMs: -Infinity };
 

@@ -15,6 +15,7 @@ import { findExcessResult } from '@/lib/packing/scanResults';
 import { findNextTote } from '@/lib/packing/totes';
 import { createAddedResult } from '@/lib/scanner/scanResults';
 import type { ScanResult } from '@/lib/scanner/types';
+import { showToast } from '@/lib/toast';
 
 import { useLatestRef } from '../scanner/useLatestRef';
 import { useIsOnline } from '../useIsOnline';
@@ -29,13 +30,13 @@ export interface PackFlow {
   isSubmitting: boolean;
   /** Why the order on screen was not packed. */
   errorMessage: string | null;
-  /** The order that was on screen until the next tote opened by itself. */
   lastPackedOrderId: string | null;
   openOrder: (id: string) => void;
   /** Opens the tote after that of `order`, if there is one, and returns `result` with that instruction. */
   openNextTote: (order: Order, result: ScanResult) => ScanResult;
   /** Adds units to the current box, and packs the order if they were the last. */
   packUnits: (order: Order, line: PackLine, qty: number) => Promise<ScanResult>;
+  packUnitWithoutScan: (order: Order, line: PackLine) => void;
   saveQuantities: (order: Order, line: PackLine, quantities: number[]) => void;
   undoLastAddition: (order: Order) => void;
   finishOrder: (order: Order) => void;
@@ -70,7 +71,6 @@ export function usePackFlow(
   function openNextTote(order: Order, result: ScanResult): ScanResult {
     const nextTote = findNextTote(batchRef.current.totes, order.id);
     if (!nextTote) return result;
-    setLastPackedOrderId(order.id);
     onOpenOrder(nextTote.orderId);
     return { ...result, message: `Next: tote ${nextTote.toteNumber}, in a new box` };
   }
@@ -88,15 +88,19 @@ export function usePackFlow(
             message: `${order.number} is not packed yet`,
           };
     }
+    setLastPackedOrderId(order.id);
     const title = `${order.number} packed in ${formatCount(outcome.order.boxes.length, 'box', 'boxes')}`;
     return isAwaitingCarrierLabel(outcome.order)
       ? { outcome: 'match', title, message: "Now scan the carrier's label" }
       : openNextTote(order, { outcome: 'match', title, message: 'Everything matches the order' });
   }
 
+  /** Without a scan there is no result banner, so a toast announces that the next tote has opened. */
   function finishOrder(order: Order): void {
     resetScanResult();
-    void submitOrder(order);
+    void submitOrder(order).then(({ outcome, title = '', message }) => {
+      if (outcome === 'match' && batch.nextTote) showToast({ title, message });
+    });
   }
 
   async function packUnits(order: Order, line: PackLine, qty: number): Promise<ScanResult> {
@@ -108,11 +112,17 @@ export function usePackFlow(
     return createAddedResult(line.name, qty, line.qtyPacked + qty, line.qtyOrdered);
   }
 
+  function packUnitWithoutScan(order: Order, line: PackLine): void {
+    resetScanResult();
+    updatePackDraft(order, (draft) => addUnits(draft, line, 1));
+    if (isDraftComplete(order)) finishOrder(order);
+  }
+
   function saveQuantities(order: Order, line: PackLine, quantities: number[]): void {
     resetScanResult();
     updatePackDraft(order, (draft) => setQuantities(draft, line, quantities));
     // After a move or a removal, more corrections may follow.
-    if (line.qtyPacked < line.qtyOrdered && isDraftComplete(order)) void submitOrder(order);
+    if (line.qtyPacked < line.qtyOrdered && isDraftComplete(order)) finishOrder(order);
   }
 
   function undoLastAddition(order: Order): void {
@@ -143,6 +153,7 @@ export function usePackFlow(
     openOrder,
     openNextTote,
     packUnits,
+    packUnitWithoutScan,
     saveQuantities,
     undoLastAddition,
     finishOrder,

@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { scheduleNotificationAsync } from 'expo-notifications';
 import { router } from 'expo-router';
 
@@ -204,6 +204,22 @@ test('acceptance check 11: add "Check dock 2", tick it, then delete it; the to-d
   await pressControl('Delete Check dock 2');
   await screen.findByText(/^No to-dos/);
   await waitFor(() => expect(data.todos).toHaveLength(0));
+});
+
+test('a hardware scan into a focused quantity field keeps its number and counts the item', async () => {
+  const [{ id, lines }] = data.purchaseOrders;
+  const { sku } = lines.find((line) => line.name === 'Beans');
+  await openApp('warehouse', `/receiving/${id}`);
+  await fillField('Quantity of Beans', '5');
+
+  const field = screen.getByLabelText('Quantity of Beans');
+  act(() => {
+    fireEvent(field, 'change', { nativeEvent: { text: sku } });
+    fireEvent.changeText(field, sku);
+    fireEvent(field, 'blur');
+    fireEvent(field, 'endEditing');
+  });
+  await waitFor(() => expect(screen.getByLabelText('Quantity of Beans')).toHaveDisplayValue('6'));
 });
 
 test('every route renders, with its data or with its error state', async () => {

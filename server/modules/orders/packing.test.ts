@@ -3,12 +3,15 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { getBoxContents } from '@/domain/orders/boxContents';
+import { verifyInvariants } from '@/server/db/invariants';
 import { runTransaction } from '@/server/db/transaction';
 import { confirmDispatch } from '@/server/workflows/confirmDispatch';
 import { createTestRoute } from '@/tests/helpers/deliveries';
 import { createDispatchBody } from '@/tests/helpers/dispatch';
 import { advanceOrder, createTestOrder, createTestProduct } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
+
+import { orderInvariants } from './invariants';
 
 const company = await setUpTestCompany();
 const { manager, warehouse } = company;
@@ -153,4 +156,16 @@ test('a ready order names the contents of each box', async () => {
     ],
     [{ name: MUG.name, qty: 3 }],
   ]);
+});
+
+test.each([
+  'update box_items set qty = qty + 1 where box_id = $1',
+  'delete from box_items where box_id = $1',
+  'insert into boxes (order_id, seq) select order_id, 3 from boxes where id = $1',
+])('db:verify reports the order after: %s', async (statement) => {
+  const { id, boxes } = await packOrder(await createConfirmedOrder(), TWO_BOXES);
+  await company.context.pool.query(statement, [boxes[0].id]);
+  const results = await verifyInvariants(company.context.db, orderInvariants);
+  await warehouse.post(`/orders/${id}/unpack`);
+  expect(results.flatMap((result) => result.records)).toEqual([id]);
 });
