@@ -19,12 +19,12 @@ test('a manager reads, filters and exports reports, and opens a row', async ({ c
   await getButton('Orders by day').click();
   await expect(valueTile).toContainText('$25.00');
   await expect(page.getByRole('img', { name: /^Orders per day.*: Phone 1/ })).toBeVisible();
-  await getButton('Location: All locations').click();
+  await page.getByRole('checkbox', { name: 'Location: All locations' }).click();
   await page.getByRole('radio', { name: 'Bath store' }).click();
   await expect(page.getByText('No orders in these days')).toBeVisible();
   await getButton('Show all locations').click();
 
-  await getButton('Period: Last 30 days').click();
+  await page.getByRole('checkbox', { name: 'Period: Last 30 days' }).click();
   await page.getByRole('radio', { name: 'Custom dates' }).click();
   await page.getByLabel('First day').fill(getTestDate(-800));
   await getButton('Show report').click();
