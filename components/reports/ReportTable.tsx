@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -42,9 +43,8 @@ function TableRow({
   isStacked: boolean;
 }): ReactNode {
   const texts = row.cells.map((cell) => (typeof cell === 'number' ? formatNumber(cell) : cell));
-  const label = [row.title, row.subtitle ?? [], headers.map((header, index) => `${header} ${texts[index]}`)]
-    .flat()
-    .join(', ');
+  const figureTexts = headers.map((header, index) => `${header} ${texts[index]}`);
+  const label = compact([row.title, row.subtitle, ...figureTexts]).join(', ');
   const content = (
     <Stack gap="xs" justify="center" style={styles.row}>
       <Row>

@@ -22,12 +22,10 @@ export const periodSchema = z
   .object({ from: dateSchema, to: dateSchema })
   .refine(({ from, to }) => from <= to, {
     path: ['to'],
-    error: 'must not be before from',
     params: { code: 'last_day_before_first' },
   })
   .refine((period) => !(countDays(period) > MAX_PERIOD_DAYS), {
     path: ['to'],
-    error: `the period must not exceed ${MAX_PERIOD_DAYS} days`,
     params: { code: 'period_too_long' },
   });
 
