@@ -26,7 +26,7 @@ export function LineChips({ line, counts }: LineProps): ReactNode {
   const appearance = statuses.stocktakeLine[status];
   const label = compact([
     status === 'variance' ? formatDifference(qtyVariance) : appearance.label,
-    qtyVariance !== 0 && varianceValue && formatMoney(varianceValue),
+    qtyVariance !== 0 && varianceValue && formatMoney(varianceValue.replace('-', '')),
   ]).join(' · ');
   return (
     <>

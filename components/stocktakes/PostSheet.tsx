@@ -44,7 +44,7 @@ export function PostSheet({
     {
       value: 'zero',
       label: 'Set to zero',
-      description: `${formatCount(zeroableLineCount, 'product')}, a further ${formatMoney(zeroableValue)}`,
+      description: `${formatCount(zeroableLineCount, 'product')}: ${formatMoney(zeroableValue)} at cost`,
     },
   ];
 
@@ -68,7 +68,7 @@ export function PostSheet({
       onClose={onClose}
       footer={
         <ActionBar
-          hint={uncountedAction ? null : 'Choose what happens to the products not counted'}
+          hint={uncountedAction ? null : 'Decide on the products not counted'}
           errorMessage={postStocktake.error && getErrorMessage(postStocktake.error)}
         >
           <Button

@@ -17,12 +17,14 @@ import {
 import { ScreenLayout } from '@/components/shell';
 import { statuses } from '@/constants';
 import type { Stocktake } from '@/domain/stocktakes/schemas';
+import { useCountDrafts } from '@/hooks/stocktakes/useCounting';
 import { useStocktakeList, type StocktakeView } from '@/hooks/stocktakes/useStocktakes';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { usePermission } from '@/hooks/useSession';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
 import { formatRelativeTime } from '@/lib/format';
 
+import { CountDraftBanner } from './CountDraftBanner';
 import { NewStocktakeSheet } from './NewStocktakeSheet';
 import { StocktakeScreen } from './StocktakeScreen';
 import { StocktakeProgress } from './StocktakeSummary';
@@ -50,6 +52,7 @@ export function StocktakeListScreen(): ReactNode {
   const { search = '', ...params } = useLocalSearchParams<{ search?: string; view?: string }>();
   const view = params.view === 'finished' ? 'finished' : 'open';
   const query = useStocktakeList(view, search);
+  const drafts = useCountDrafts();
   const formatMoney = useMoneyFormatter();
   const [isCreating, setIsCreating] = useState(false);
   const { selectedId, selectItem } = useSplitSelection(getStocktakeHref);
@@ -104,6 +107,7 @@ export function StocktakeListScreen(): ReactNode {
             <Button
               label="New stocktake"
               icon="add"
+              shortcut="create"
               variant={selectedId ? 'secondary' : 'primary'}
               onPress={() => setIsCreating(true)}
             />
@@ -127,7 +131,15 @@ export function StocktakeListScreen(): ReactNode {
         </>
       }
     >
-      <PagedList query={query} getItemKey={getStocktakeKey} renderItem={renderStocktake} empty={empty} />
+      <PagedList
+        query={query}
+        getItemKey={getStocktakeKey}
+        renderItem={renderStocktake}
+        empty={empty}
+        header={
+          drafts.length > 0 && drafts.map((draft) => <CountDraftBanner key={draft.stocktakeId} {...draft} />)
+        }
+      />
       {isCreating && <NewStocktakeSheet onCreated={selectItem} onClose={() => setIsCreating(false)} />}
     </ScreenLayout>
   );

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 
 import {
   ActionBar,
-  Banner,
   Button,
   ChipRow,
   FilterChip,
@@ -11,7 +10,6 @@ import {
   SearchBar,
   StatusChip,
 } from '@/components/core';
-import { formatListSize } from '@/components/inventory/scanList';
 import { ScreenLayout } from '@/components/shell';
 import { statuses } from '@/constants';
 import type { Stocktake, StocktakeLine } from '@/domain/stocktakes/schemas';
@@ -19,6 +17,7 @@ import { useCountDraft, usePendingCounts } from '@/hooks/stocktakes/useCounting'
 import { useReviewStocktake, useStocktake } from '@/hooks/stocktakes/useStocktakes';
 import { usePermission } from '@/hooks/useSession';
 
+import { CountDraftBanner } from './CountDraftBanner';
 import { LineList } from './LineList';
 import { LineSheet } from './LineSheet';
 import { LINE_VIEW_NAMES, lineViews, type LineViewName } from './lineViews';
@@ -39,10 +38,6 @@ function StocktakeDetails({ stocktake, isPane }: { stocktake: Stocktake; isPane?
   // A snapshot, so that the posted version is the one whose figures the user saw.
   const [reviewedStocktake, setReviewedStocktake] = useState<Stocktake | null>(null);
 
-  function openCounting(): void {
-    router.push(`/stocktake/${id}/count`);
-  }
-
   async function startReview(): Promise<void> {
     const reply = await reviewStocktake.submit({ params: { id } });
     if (reply) setReviewedStocktake(reply);
@@ -56,14 +51,7 @@ function StocktakeDetails({ stocktake, isPane }: { stocktake: Stocktake; isPane?
 
   const header = (
     <>
-      {draft.hasInput && (
-        <Banner
-          tone="warning"
-          title="You have counts that aren't saved"
-          message={formatListSize(draft.value)}
-          action={{ label: 'Continue', onPress: openCounting }}
-        />
-      )}
+      {draft.hasInput && <CountDraftBanner stocktakeId={id} list={draft.value} />}
       <StocktakeSummary stocktake={stocktake} hasTotals={viewName === 'variances' || status === 'posted'} />
     </>
   );
@@ -114,7 +102,11 @@ function StocktakeDetails({ stocktake, isPane }: { stocktake: Stocktake; isPane?
               isLoading={reviewStocktake.isPending}
               onPress={() => void startReview()}
             />
-            <Button label="Count" icon="qr-code-scanner" onPress={openCounting} />
+            <Button
+              label="Count"
+              icon="qr-code-scanner"
+              onPress={() => router.push(`/stocktake/${id}/count`)}
+            />
           </ActionBar>
         )
       }

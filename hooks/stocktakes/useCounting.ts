@@ -9,8 +9,12 @@ import type { Stocktake, StocktakeCount } from '@/domain/stocktakes/schemas';
 import { useScanList, type ScanListDraft } from '@/hooks/inventory/useScanList';
 import { useOutboxCommand, usePendingCommands } from '@/hooks/useOutbox';
 import { useCurrentUser } from '@/hooks/useSession';
+import { scanListSchema, type ScanList } from '@/lib/inventory/scanList';
 import { announceOutcome } from '@/store/announceOutcome';
 import { stocktakeCommands } from '@/store/commands/stocktakes';
+import { getDraftValue, useDraftStore } from '@/store/drafts';
+
+const DRAFT_KEY_PREFIX = 'stocktake:';
 
 interface PendingCounts {
   hasQueuedCounts: boolean;
@@ -26,7 +30,15 @@ interface CountCommands {
 
 /** The user's scans that are not yet added to the stocktake. */
 export function useCountDraft(stocktakeId: string): ScanListDraft {
-  return useScanList(`stocktake:${stocktakeId}`);
+  return useScanList(DRAFT_KEY_PREFIX + stocktakeId);
+}
+
+/** The user's non-empty count drafts, also of closed stocktakes. */
+export function useCountDrafts(): { stocktakeId: string; list: ScanList }[] {
+  return Object.entries(useDraftStore()).flatMap(([key, draft]) => {
+    const list = key.startsWith(DRAFT_KEY_PREFIX) ? getDraftValue(draft, scanListSchema) : null;
+    return list?.lines.length ? { stocktakeId: key.slice(DRAFT_KEY_PREFIX.length), list } : [];
+  });
 }
 
 function listQueuedQuantities(

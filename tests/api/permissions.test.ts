@@ -42,6 +42,7 @@ const expectedRolesByOperation = {
   'POST /stock/adjustments': ['warehouse', 'manager'],
   'POST /stock/counter-sales': ['warehouse', 'office', 'manager'],
   'POST /transfers': ['warehouse', 'manager'],
+  'POST /stocktakes/{id}/post': ['warehouse', 'manager'],
   'POST /stock/counts': ['warehouse', 'manager'],
   'GET /purchase-orders': ['warehouse', 'office', 'manager'],
   'POST /purchase-orders': ['office', 'manager'],
