@@ -37,7 +37,7 @@ export function createAppConfig(imageDirectory) {
     name: 'Loadbay',
     slug: 'loadbay',
     scheme: 'loadbay',
-    version: '0.1.0',
+    version: '0.2.0',
     platforms: ['ios', 'android', 'web'],
     icon: `${imageDirectory}/icon.png`,
     userInterfaceStyle: 'automatic',

@@ -7,5 +7,5 @@ export const IDEMPOTENCY_KEY_HEADER = 'idempotency-key';
 export const SERVER_TIME_HEADER = 'loadbay-time';
 
 /** Raise it with a change that older apps cannot follow. The server then tells those apps to update. */
-export const API_VERSION = 1;
+export const API_VERSION = 2;
 export const API_VERSION_HEADER = 'loadbay-api-version';
