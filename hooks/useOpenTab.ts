@@ -22,3 +22,14 @@ export function useOpenTab(): (href: Href) => void {
     else router.dismissTo(href);
   };
 }
+
+/** Opens a tab by its route's name. Unlike an href, that leaves absent parameters identical, so no screen renders. */
+export function useSwitchTab(): (name: string) => void {
+  const navigationRef = useNavigationContainerRef();
+  const openTab = useOpenTab();
+  return (name) => {
+    const state = navigationRef.current?.getRootState();
+    if (state && isInsideTabs(state)) navigationRef.dispatch({ type: 'JUMP_TO', payload: { name } });
+    else openTab(name === 'index' ? '/' : `/${name}`);
+  };
+}

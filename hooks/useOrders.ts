@@ -1,5 +1,5 @@
 import type { RefetchOptions, UseQueryResult } from '@tanstack/react-query';
-import { compact, uniq } from 'es-toolkit';
+import { compact, noop, uniq } from 'es-toolkit';
 import { useEffect, useMemo } from 'react';
 
 import { orderApi } from '@/apis/orders';
@@ -7,6 +7,7 @@ import { useIsScreenActive } from '@/context/ScreenActivityProvider';
 import type { EndpointRequest } from '@/domain/api/endpoint';
 import { MAX_PAGE_SIZE } from '@/domain/api/pagination';
 import type { LineHint, Order, OrderSummary } from '@/domain/orders/schemas';
+import { getReplyOptions, queryClient } from '@/store/queryCache';
 
 import { useApiQuery, useListQuery, type ListQueryResult } from './useApiQuery';
 
@@ -47,6 +48,11 @@ export function useOrder(id: string | null | undefined): UseQueryResult<Order> {
   const result = useApiQuery(orderApi.getOrder, id ? { params: { id } } : null);
   useLabelPolling(compact([result.data]), result.refetch);
   return result;
+}
+
+/** Starts to load an order that is about to open. Its screen reports a failure. */
+export function prefetchOrder(id: string): void {
+  queryClient.query(getReplyOptions(orderApi.getOrder, { params: { id } })).catch(noop);
 }
 
 /** Returns the hints of the last `MAX_PAGE_SIZE` products, by product id. */

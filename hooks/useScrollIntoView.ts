@@ -1,12 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef, type RefObject } from 'react';
 
+import { waitForPaint } from '@/lib/waitForPaint';
+
 /** The first jump uses estimated row heights, and the later ones correct it. */
 const MAX_JUMP_COUNT = 4;
-
-function waitForPaint(): Promise<void> {
-  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
-}
 
 function centerRowIfHidden<Item>(list: FlashListRef<Item>, rowIndex: number): void {
   const layout = list.getLayout(rowIndex);

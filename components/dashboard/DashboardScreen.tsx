@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SetupChecklist } from '@/components/admin/SetupChecklist';
-import { IconButton, QueryView, Row, Stack } from '@/components/core';
+import { Deferred, IconButton, QueryView, Row, Stack } from '@/components/core';
 import { LocationFilterChip } from '@/components/locations';
 import { NotificationBell } from '@/components/notifications';
 import { ScreenLayout } from '@/components/shell';
@@ -84,7 +84,9 @@ export function DashboardScreen(): ReactNode {
               <>
                 <TodayOrdersCard dashboard={dashboard} updatedAt={updatedAt} />
                 <DashboardTiles dashboard={dashboard} updatedAt={updatedAt} />
-                <WorkQueueCard dashboard={dashboard} updatedAt={updatedAt} />
+                <Deferred>
+                  <WorkQueueCard dashboard={dashboard} updatedAt={updatedAt} />
+                </Deferred>
               </>
             )}
           </QueryView>
@@ -93,8 +95,10 @@ export function DashboardScreen(): ReactNode {
           {isDesktop && incidentCount !== null && (
             <AttentionCard incidentCount={incidentCount} updatedAt={updatedAt} />
           )}
-          {canPlanRoutes && <FleetCard locationId={locationId} />}
-          <TodoCard />
+          <Deferred>
+            {canPlanRoutes && <FleetCard locationId={locationId} />}
+            <TodoCard />
+          </Deferred>
         </Stack>
       </Columns>
     </ScreenLayout>

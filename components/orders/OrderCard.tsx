@@ -6,6 +6,7 @@ import { Card, CheckboxRow, Row, Stack, StatusChip, Text } from '@/components/co
 import { statuses } from '@/constants';
 import { isOrderOpen } from '@/domain/orders/editRules';
 import type { OrderSummary } from '@/domain/orders/schemas';
+import { prefetchOrder } from '@/hooks/useOrders';
 import { formatDate, formatEnumLabel, formatMoney, formatWeekdayDate } from '@/lib/format';
 
 import { getOrderFlags, methodAppearances, queuedDispatchFlag } from './orderAppearance';
@@ -46,8 +47,9 @@ export const OrderCard = memo(function OrderCard({
   const details = compact([!isCustomerHidden && numbers, formatDate(order.createdAt)]).join(' · ');
   const statusRow = (
     <Row gap="xs" canWrap>
-      {chips.map((chip) => (
-        <StatusChip key={chip.label} {...chip} />
+      {/* Keyed by index, so that a recycled card reuses its chips. */}
+      {chips.map((chip, index) => (
+        <StatusChip key={index} {...chip} />
       ))}
       <Text variant="bodySmall" color="muted" style={styles.channel}>
         {`${formatEnumLabel(order.channel)} · ${methodAppearances[order.fulfillmentMethod].label}`}
@@ -76,6 +78,7 @@ export const OrderCard = memo(function OrderCard({
       aria-label={accessibleName}
       isSelected={isSelected}
       onPress={() => onPress(order.id)}
+      onPressIn={() => prefetchOrder(order.id)}
       onLongPress={onLongPress && (() => onLongPress(order.id))}
     >
       <Stack gap="none">

@@ -7,6 +7,7 @@ import { logError } from '@/lib/logError';
 import { getErrorMessage } from '@/lib/messages';
 import { playScanFeedback } from '@/lib/scanner/scanFeedback';
 import type { BinScanHandler, ScanHandler, ScanResult } from '@/lib/scanner/types';
+import { waitForPaint } from '@/lib/waitForPaint';
 
 import { useLatestRef } from './useLatestRef';
 
@@ -58,8 +59,8 @@ export function useScanQueue(
         await new Promise<void>((resolve) => {
           onRenderedRef.current = resolve;
           setLastScan((previous) => ({ ...result, scan, sequenceNo: (previous?.sequenceNo ?? 0) + 1 }));
-          // Starting the tone blocks the thread, so it follows the render.
-          setTimeout(() => playScanFeedback(result.outcome));
+          // Starting the tone blocks the thread, so it follows the paint.
+          void waitForPaint().then(() => playScanFeedback(result.outcome));
           // The other platforms announce the result's live region.
           if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(result.message);
         });

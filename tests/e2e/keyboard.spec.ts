@@ -44,11 +44,17 @@ test('the office searches, opens, selects and confirms orders without the mouse'
     await expect(page.getByTestId('list-cursor')).toBeInViewport({ ratio: 1 });
     await pressKeys(page, 'Enter');
     await expect(details.getByRole('heading', { name: orders[8].number })).toBeVisible();
+    await pressKeys(page, 'Tab');
+    await expect(details.locator(':focus')).toHaveCount(1);
+    await pressKeys(page, 'Escape');
+    await expect(getRow(orders[8])).toBeFocused();
   });
 
   await test.step('a scan runs no shortcut, and a range is confirmed from the menu', async () => {
     await sendHardwareScan(page, 'xjn/?');
-    await page.waitForTimeout(600);
+    await expect(page.getByText('Nothing in Loadbay has the code xjn/?.')).toBeVisible();
+    await pressKeys(page, 'u');
+    await expect(getRow(orders[8])).toBeVisible();
     await pressKeys(page, 'x', 'j', 'j', 'Shift+ArrowDown', 'Shift+ArrowDown', 'Shift+ArrowUp');
     await expect(page.getByText('3 selected')).toBeVisible();
     await pressKeys(page, '.');
@@ -89,7 +95,8 @@ test('the office searches, opens, selects and confirms orders without the mouse'
   await test.step('single keys can be turned off, while chords and arrows still work', async () => {
     await pressKeys(page, 'g', 'c');
     await expect(getScreenHeading(page, 'Customers')).toBeVisible();
-    await pressKeys(page, '?');
+    await expect(getField(page, 'Search customers')).toBeFocused();
+    await pressKeys(page, 'Escape', '?');
     await page.getByRole('switch', { name: 'Single-key shortcuts' }).press('Space', { delay: KEY_DELAY_MS });
     await pressKeys(page, 'Escape');
     await expect(page.getByRole('dialog')).toBeHidden();

@@ -1,15 +1,40 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type RefObject, useCallback, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import {
+  memo,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useCallback,
+  useDeferredValue,
+  useRef,
+} from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants';
+import { useIsScreenActive } from '@/context/ScreenActivityProvider';
 import type { ListSelection } from '@/lib/keyboard/listCursor';
 
 import { useRefreshControl } from '../layout/useRefreshControl';
 import { ListCell, ListNavigation } from './ListNavigation';
 
+/** FlashList's own defaults. */
+const DEFAULT_DRAW_DISTANCE = Platform.OS === 'web' ? 500 : 250;
+
 // Anchoring the scroll position would hide rows that arrive at the top.
 const scrollAnchoring = { disabled: true };
+
+function ActiveFlashList<Item>({
+  isScreenActive,
+  ...props
+}: FlashListProps<Item> & { isScreenActive: boolean; ref: RefObject<FlashListRef<Item> | null> }): ReactNode {
+  return <FlashList {...props} />;
+}
+
+/** FlashList measures its rows on every render, so it is not rendered again while its screen is hidden. */
+const FreezableFlashList = memo(
+  ActiveFlashList,
+  (_, { isScreenActive }) => !isScreenActive,
+) as typeof ActiveFlashList;
 
 export interface VirtualListProps<Item> {
   items: readonly Item[];
@@ -40,12 +65,15 @@ export function VirtualList<Item>({
   empty,
   onRefresh,
   onEndReached,
-  drawDistance,
+  drawDistance = DEFAULT_DRAW_DISTANCE,
   listRef: externalListRef,
   selection,
 }: VirtualListProps<Item>): ReactNode {
   const internalListRef = useRef<FlashListRef<Item>>(null);
   const listRef = externalListRef ?? internalListRef;
+  const isScreenActive = useIsScreenActive();
+  // Rows outside the viewport are mounted in a later render than the first visible ones.
+  const hasShownRows = useDeferredValue(items.length > 0, false);
   const refreshControl = useRefreshControl(onRefresh);
   const renderCell = useCallback<ListRenderItem<Item>>(
     ({ item, index }) => <ListCell itemKey={getItemKey(item)}>{renderItem(item, index)}</ListCell>,
@@ -53,7 +81,8 @@ export function VirtualList<Item>({
   );
   return (
     <ListNavigation items={items} getItemKey={getItemKey} listRef={listRef} selection={selection}>
-      <FlashList
+      <FreezableFlashList
+        isScreenActive={isScreenActive}
         ref={listRef}
         data={items}
         keyExtractor={getItemKey}
@@ -63,7 +92,7 @@ export function VirtualList<Item>({
         ListEmptyComponent={empty}
         refreshControl={refreshControl}
         onEndReached={onEndReached}
-        drawDistance={drawDistance}
+        drawDistance={hasShownRows ? drawDistance : 0}
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={scrollAnchoring}
         keyboardShouldPersistTaps="handled"

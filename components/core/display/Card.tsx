@@ -17,6 +17,7 @@ interface CardProps {
   isCompact?: boolean;
   isSelected?: boolean;
   onPress?: () => void;
+  onPressIn?: () => void;
   onLongPress?: () => void;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
@@ -31,6 +32,7 @@ export function Card({
   isCompact,
   isSelected,
   onPress,
+  onPressIn,
   onLongPress,
   'aria-label': accessibleName,
   style,
@@ -59,6 +61,7 @@ export function Card({
         aria-label={accessibleName}
         aria-current={isSelected}
         onPress={onPress}
+        onPressIn={onPressIn}
         onLongPress={onLongPress}
         style={cardStyle}
         testID={testID}

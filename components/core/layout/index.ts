@@ -1,4 +1,5 @@
 export * from './ActionBar';
+export * from './Deferred';
 export * from './Screen';
 export * from './ScreenHeader';
 export * from './SplitView';

@@ -30,7 +30,7 @@ export function NavigationRail<Key extends string>({
           />
         ))}
       </View>
-      {footer}
+      <View style={styles.footer}>{footer}</View>
     </View>
   );
 }
@@ -46,5 +46,6 @@ const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
     backgroundColor: colors.background,
   },
   tabs: { flexGrow: 1, alignSelf: 'stretch', gap: spacing.sm, paddingHorizontal: 6 },
+  footer: { gap: spacing.sm },
   tab: { minHeight: sizes.row },
 }));

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ActionMenu, LastUpdated, QueryView, StatusChip } from '@/components/core';
+import { ActionMenu, Deferred, LastUpdated, QueryView, StatusChip } from '@/components/core';
 import { OrderDeliverySection } from '@/components/deliveries';
 import { OrderReviewSection } from '@/components/imports';
 import { OrderPickingSection } from '@/components/picking/OrderPickingSection';
@@ -63,18 +63,21 @@ function LoadedOrderScreen({ order, query, isPane }: LoadedOrderProps): ReactNod
             {isShipped && <OrderDeliverySection order={order} />}
             {order.status === 'confirmed' && <OrderPickingSection order={order} />}
             <LinesSection order={order} controls={controls} />
-            <PartsSection parts={order.parts} isPane={isPane} />
-            <CustomerSection order={order} />
-            <DestinationSection
-              order={order}
-              onEdit={
-                controls.findAction('edit') && (() => router.push(`/order/${order.id}/edit?section=delivery`))
-              }
-            />
-            {!isPacked && labelSection}
-            {!isShipped && <OrderDeliverySection order={order} />}
-            <OrderReturnsSection order={order} />
-            <HistorySection events={order.events} />
+            <Deferred>
+              <PartsSection parts={order.parts} isPane={isPane} />
+              <CustomerSection order={order} />
+              <DestinationSection
+                order={order}
+                onEdit={
+                  controls.findAction('edit') &&
+                  (() => router.push(`/order/${order.id}/edit?section=delivery`))
+                }
+              />
+              {!isPacked && labelSection}
+              {!isShipped && <OrderDeliverySection order={order} />}
+              <OrderReturnsSection order={order} />
+              <HistorySection events={order.events} />
+            </Deferred>
           </>
         )}
       </QueryView>

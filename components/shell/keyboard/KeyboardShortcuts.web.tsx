@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
-import { IconButton } from '@/components/core';
+import { RailButton } from '@/components/core';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { findShortcutAction } from '@/lib/keyboard/shortcutActions';
 import { createShortcutListener, type ShortcutAction } from '@/lib/keyboard/shortcutListener';
@@ -39,5 +39,5 @@ export function KeyboardShortcuts(): ReactNode {
 }
 
 export function ShortcutSheetButton(): ReactNode {
-  return <IconButton icon="keyboard" label="Keyboard shortcuts" onPress={openShortcutSheet} />;
+  return <RailButton icon="keyboard" label="Shortcuts" onPress={openShortcutSheet} />;
 }

@@ -2,7 +2,9 @@ import { Stack } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { NavigationRail } from '@/components/core';
+import { SignOutRailButton } from '@/components/auth';
+import { Deferred, NavigationRail } from '@/components/core';
+import { HardwareScannerInput } from '@/components/scanner';
 import { useResponsive } from '@/hooks/useResponsive';
 import { useIsSignedIn } from '@/hooks/useSession';
 
@@ -15,7 +17,15 @@ import { useTabNavigation } from './tabs';
 function DesktopRail(): ReactNode {
   const tabNavigation = useTabNavigation();
   return useResponsive().isDesktop ? (
-    <NavigationRail {...tabNavigation} footer={<ShortcutSheetButton />} />
+    <NavigationRail
+      {...tabNavigation}
+      footer={
+        <>
+          <ShortcutSheetButton />
+          <SignOutRailButton />
+        </>
+      }
+    />
   ) : null;
 }
 
@@ -34,7 +44,12 @@ export function AppNavigator(): ReactNode {
   const isSignedIn = useIsSignedIn();
   return (
     <View style={styles.frame}>
-      {isSignedIn && <SessionEffects />}
+      {isSignedIn && (
+        <Deferred>
+          <SessionEffects />
+        </Deferred>
+      )}
+      {isSignedIn && <HardwareScannerInput />}
       {isSignedIn && <KeyboardShortcuts />}
       {isSignedIn && <DesktopRail />}
       <View role="main" style={styles.content}>

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { HardwareScannerInput } from '@/components/scanner';
 import { usePickingWorkingSet } from '@/hooks/picking/usePickLists';
 import { usePushNotifications } from '@/hooks/push/usePushNotifications';
 import { useScannerPreload } from '@/hooks/scanner/useScannerPreload';
@@ -35,5 +34,5 @@ export function SessionEffects(): ReactNode {
   useReturnWorkingSet();
   useStocktakeWorkingSet();
   useTodoQuery();
-  return <HardwareScannerInput />;
+  return null;
 }

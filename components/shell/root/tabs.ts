@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { NavigationItem } from '@/components/core';
 import { hasPermission, type Permission } from '@/domain/auth/permissions';
-import { useOpenTab } from '@/hooks/useOpenTab';
+import { useSwitchTab } from '@/hooks/useOpenTab';
 import { useCurrentUser } from '@/hooks/useSession';
 
 /** `key` is the name of the route file in `app/(tabs)`. */
@@ -23,7 +23,7 @@ interface TabNavigation {
 
 /** The props of TabBar and NavigationRail. A screen above the tabs keeps the tab it was opened from active. */
 export function useTabNavigation(): TabNavigation {
-  const openTab = useOpenTab();
+  const switchTab = useSwitchTab();
   const { role } = useCurrentUser();
   const [firstSegment, secondSegment = 'index']: string[] = useSegments();
   const [activeKey, setActiveKey] = useState(firstSegment);
@@ -32,6 +32,6 @@ export function useTabNavigation(): TabNavigation {
   return {
     items: tabs.filter((tab) => hasPermission(role, tab.permission)),
     activeKey,
-    onSelect: (key) => openTab(key === 'index' ? '/' : `/${key}`),
+    onSelect: switchTab,
   };
 }
