@@ -98,7 +98,7 @@ export function InventoryScreen(): ReactNode {
       isScrollable={false}
       actions={
         <>
-          {canManage && !isPhone && <IconButton {...newProductAction} />}
+          {canManage && !isPhone && <IconButton {...newProductAction} shortcut="create" />}
           <ActionMenu
             actions={[
               canManage && isPhone && newProductAction,

@@ -39,9 +39,10 @@ test('a character matches with Shift or AltGr, but not with Alt', () => {
   ).toEqual(['/', '/']);
 });
 
-test('a held key repeats', () => {
+test('a held key repeats a movement, but no other action', () => {
   const repeatedKey = { key: 'j', repeat: true };
   expect(sendKeys(['j', 400, repeatedKey, repeatedKey], 30)).toEqual(['J', 'J', 'J']);
+  expect(sendKeys(['Enter', 400, { key: 'Enter', repeat: true }], 30)).toEqual(['Enter']);
 });
 
 test.each([

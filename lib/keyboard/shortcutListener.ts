@@ -3,6 +3,8 @@ import { debounce } from 'es-toolkit';
 import { MAX_MEDIAN_INTERVAL_MS } from '@/lib/scanner/keystrokeDecoder';
 
 const MODIFIER_KEYS = new Set(['Shift', 'Control', 'Alt', 'AltGraph', 'Meta', 'CapsLock', 'NumLock']);
+/** Only movement repeats: a held Mod+Enter would take orders through one step after another. */
+const REPEATABLE_CHORD_PATTERN = /Arrow|Tab|^[JK]$/;
 const SEQUENCE_PREFIX = 'G';
 const SEQUENCE_TIMEOUT_MS = 1_500;
 const CHARACTER_DELAY_MS = MAX_MEDIAN_INTERVAL_MS + 10;
@@ -54,6 +56,6 @@ export function createShortcutListener(
     // A focused button would take Mod+Enter as a press of its own.
     event.stopPropagation();
     if (isNewCharacter) scheduleAction(action);
-    else action();
+    else if (!event.repeat || REPEATABLE_CHORD_PATTERN.test(chord)) action();
   };
 }

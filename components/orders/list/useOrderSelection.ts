@@ -1,4 +1,4 @@
-import { difference, union, uniqBy, xor } from 'es-toolkit';
+import { difference, isEqual, union, uniqBy, xor } from 'es-toolkit';
 import { useCallback, useMemo, useState } from 'react';
 
 import { MAX_BULK_ORDER_COUNT } from '@/domain/orders/requests';
@@ -27,14 +27,18 @@ export function useOrderSelection(loadedOrders: readonly OrderSummary[]): OrderS
   const unlistedQuery = useOrders(
     unlistedIds.length > 0 ? { ids: unlistedIds, pageSize: MAX_BULK_ORDER_COUNT } : null,
   );
-  const knownOrders = [...loadedOrders, ...(unlistedQuery.data?.pages[0]?.items ?? [])];
+  const unlistedOrders = (!unlistedQuery.isPlaceholderData && unlistedQuery.data?.pages[0]?.items) || [];
+  // An order that has just left the list is in neither query until `unlistedQuery` has answered.
+  const [previousOrders, setPreviousOrders] = useState<OrderSummary[]>([]);
+  const checkedOrders = uniqBy(
+    [...loadedOrders, ...unlistedOrders, ...previousOrders].filter((order) => checkedIds?.has(order.id)),
+    (order) => order.id,
+  );
+  if (!isEqual(checkedOrders, previousOrders)) setPreviousOrders(checkedOrders);
 
   return {
     checkedIds,
-    checkedOrders: uniqBy(
-      knownOrders.filter((order) => checkedIds?.has(order.id)),
-      (order) => order.id,
-    ),
+    checkedOrders,
     listSelection: {
       selectedKeys: ids ?? [],
       onChange: (keys) => setIds(keys.length > 0 ? keys.slice(0, MAX_BULK_ORDER_COUNT) : null),
