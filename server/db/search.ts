@@ -1,23 +1,26 @@
-import { and, getTableName, like, or, type Column, type SQL, type Subquery } from 'drizzle-orm';
-import type { PgTable } from 'drizzle-orm/pg-core';
+import { and, like, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
 
 import { matchSearchTerm } from './conditions';
-import type { Database } from './pool';
 
 /** How many rows are scanned in sort order, per requested row, in the first and the last attempt. */
 const MIN_SCAN_FACTOR = 20;
 const MAX_SCAN_FACTOR = 200;
 
-interface PageSearch<Row> {
-  table: PgTable;
+export interface SearchConditions {
+  /** The alternatives that a row can match, each answered by an index. Undefined elements are ignored. */
+  indexConditions: (SQL | undefined)[];
+  /** Equivalent to the disjunction of `indexConditions`, its default, and cheap to evaluate for one row. */
+  rowCondition?: SQL;
+}
+
+interface PageSearch<Row> extends SearchConditions {
+  /** A column of the searched table that is unique among the rows of `filterCondition`. */
+  idColumn: Column;
   /** The cursor and the filters. */
   filterCondition: SQL | undefined;
-  /** The search term, as a condition that the indexes of `table` can answer. */
-  indexCondition: SQL | undefined;
-  /** An equivalent condition that is cheap to evaluate for one row. Defaults to `indexCondition`. */
-  rowCondition?: SQL;
-  /** Selects one sorted page from `source`, which has the name and the columns of `table`. */
-  selectRows: (source: Subquery, condition?: SQL) => Promise<Row[]>;
+  /** Selects one sorted page of the rows that match `condition`. */
+  selectRows: (condition: SQL | undefined) => Promise<Row[]>;
 }
 
 /**
@@ -30,33 +33,46 @@ export function matchTypeAheadTerm(searchColumn: Column, searchTerm: string): SQ
   return or(like(searchColumn, `${prefix}%`), like(searchColumn, `% ${prefix}%`));
 }
 
+/** The array makes the planner run `idQuery` first, instead of filtering the whole list in its sort order. */
+export function matchSelectedIds(idColumn: Column, idQuery: SQL): SQL {
+  return sql`${idColumn} = any(array(${idQuery}))`;
+}
+
 /**
+ * Selects one page of a search or, if `indexConditions` has no condition, of the whole list.
  * A broad term fills a page from the first rows in sort order; a selective term is fast only through the
  * search indexes. The planner often picks the wrong one of the two, so both are forced, the cheaper first.
  */
 export async function searchPage<Row>(
-  db: Database,
   page: { orderBy: SQL[]; limit: number },
-  { table, filterCondition, indexCondition, rowCondition = indexCondition, selectRows }: PageSearch<Row>,
+  {
+    idColumn,
+    filterCondition,
+    indexConditions,
+    rowCondition = or(...indexConditions),
+    selectRows,
+  }: PageSearch<Row>,
 ): Promise<Row[]> {
+  if (!rowCondition) return selectRows(filterCondition);
+  const { table } = idColumn;
+  const filteredRows = sql`select * from ${table} where (${filterCondition ?? sql`true`})`;
+  const sortClause = sql`order by ${sql.join(page.orderBy, sql`, `)}`;
+
   for (const scanFactor of [MIN_SCAN_FACTOR, MAX_SCAN_FACTOR]) {
-    const firstRows = db
-      .select()
-      .from(table)
-      .where(filterCondition)
-      .orderBy(...page.orderBy)
-      .limit(page.limit * scanFactor);
-    const rows = await selectRows(firstRows.as(getTableName(table)), rowCondition);
+    const idQuery = sql`
+      select ${idColumn} from (${filteredRows} ${sortClause} limit ${page.limit * scanFactor}) as ${table}
+      where ${rowCondition} ${sortClause} limit ${page.limit}`;
+    const rows = await selectRows(and(filterCondition, matchSelectedIds(idColumn, idQuery)));
     if (rows.length === page.limit) return rows;
     const projectedRowCount = (rows.length * MAX_SCAN_FACTOR) / scanFactor;
     if (projectedRowCount < page.limit) break;
   }
 
-  // A subquery with a limit is planned without regard to the outer sort order.
-  const matches = db
-    .select()
-    .from(table)
-    .where(and(filterCondition, indexCondition))
-    .limit(Number.MAX_SAFE_INTEGER);
-  return selectRows(matches.as(getTableName(table)));
+  // With `offset 0`, a subquery is planned without regard to the outer sort order.
+  const idQueries = compact(indexConditions).map(
+    (condition) => sql`(
+      select ${idColumn} from (${filteredRows} and (${condition}) offset 0) as ${table}
+      ${sortClause} limit ${page.limit})`,
+  );
+  return selectRows(and(filterCondition, matchSelectedIds(idColumn, sql.join(idQueries, sql` union all `))));
 }

@@ -177,6 +177,13 @@ CREATE TABLE "stocktakes" (
 	CONSTRAINT "stocktakes_number_unique" UNIQUE("number")
 );
 --> statement-breakpoint
+DROP INDEX "customers_name_id_index";--> statement-breakpoint
+DROP INDEX "user_notifications_notification_id_index";--> statement-breakpoint
+DROP INDEX "source_orders_outcome_index";--> statement-breakpoint
+ALTER TABLE "sku_mappings" ADD COLUMN "search_text" text GENERATED ALWAYS AS (normalize_text(coalesce(source_sku, '') || ' ' || source_title)) STORED NOT NULL;--> statement-breakpoint
+ALTER TABLE "source_orders" ADD COLUMN "search_text" text GENERATED ALWAYS AS (normalize_text(source_number)) STORED NOT NULL;--> statement-breakpoint
+ALTER TABLE "incidents" ADD COLUMN "search_text" text GENERATED ALWAYS AS (normalize_text(coalesce(content #>> '{orderNumber}', '') || ' ' || coalesce(content #>> '{productName}', '') || ' ' || coalesce(content #>> '{connectionName}', '') || ' ' || coalesce(content #>> '{userName}', '') || ' ' || coalesce(content #>> '{subject,number}', ''))) STORED NOT NULL;--> statement-breakpoint
+ALTER TABLE "notifications" ADD COLUMN "search_text" text GENERATED ALWAYS AS (normalize_text(coalesce(content->>'orderNumber', '') || ' ' || coalesce(content->>'productName', ''))) STORED NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "password_expires_at" timestamp(3) with time zone;--> statement-breakpoint
 ALTER TABLE "box_items" ADD CONSTRAINT "box_items_box_id_boxes_id_fk" FOREIGN KEY ("box_id") REFERENCES "public"."boxes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "box_items" ADD CONSTRAINT "box_items_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -203,9 +210,21 @@ CREATE INDEX "report_delivery_days_date_index" ON "report_delivery_days" USING b
 CREATE INDEX "report_dispatch_days_date_index" ON "report_dispatch_days" USING btree ("date");--> statement-breakpoint
 CREATE INDEX "report_order_days_date_index" ON "report_order_days" USING btree ("date");--> statement-breakpoint
 CREATE INDEX "stocktake_lines_stocktake_id_seq_index" ON "stocktake_lines" USING btree ("stocktake_id","seq");--> statement-breakpoint
+CREATE INDEX "stocktake_lines_variance_index" ON "stocktake_lines" USING btree ("stocktake_id","absolute_variance_cents","seq");--> statement-breakpoint
 CREATE INDEX "stocktakes_created_at_id_index" ON "stocktakes" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "stocktakes_status_created_at_id_index" ON "stocktakes" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "customers_name_id_search_text_index" ON "customers" USING btree ("name","id","search_text");--> statement-breakpoint
+CREATE INDEX "customers_id_search_name_index" ON "customers" USING btree ("id","search_name");--> statement-breakpoint
 CREATE INDEX "stops_closed_at_index" ON "stops" USING btree ("closed_at") WHERE closed_at is not null;--> statement-breakpoint
+CREATE INDEX "sku_mappings_product_id_index" ON "sku_mappings" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "source_orders_search_text_index" ON "source_orders" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "incidents_search_text_index" ON "incidents" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "stock_levels_bin_index" ON "stock_levels" USING btree ("bin_code","location_id") WHERE bin_code is not null;--> statement-breakpoint
+CREATE INDEX "user_notifications_notification_id_user_id_index" ON "user_notifications" USING btree ("notification_id","user_id");--> statement-breakpoint
+CREATE INDEX "orders_location_status_index" ON "orders" USING btree ("fulfillment_location_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_pickable_index" ON "orders" USING btree ("fulfillment_location_id",coalesce(due_date, (created_at at time zone 'UTC')::date),"created_at","id") WHERE status = 'confirmed' and not needs_review and not is_backordered;--> statement-breakpoint
-CREATE INDEX "shipments_dispatched_index" ON "shipments" USING btree ("dispatched_at") WHERE dispatched_at is not null;
+CREATE INDEX "shipments_dispatched_index" ON "shipments" USING btree ("dispatched_at") WHERE dispatched_at is not null;--> statement-breakpoint
+CREATE INDEX "shipments_failed_index" ON "shipments" USING btree ("order_id") WHERE voided_at is null and status = 'failed';--> statement-breakpoint
+CREATE INDEX "purchase_orders_awaited_index" ON "purchase_orders" USING btree ("expected_date","id") WHERE status in ('open', 'partial');--> statement-breakpoint
+CREATE INDEX "purchase_orders_supplier_created_at_index" ON "purchase_orders" USING btree ("supplier","created_at");--> statement-breakpoint
+CREATE INDEX "source_orders_outcome_index" ON "source_orders" USING btree ("outcome","connection_id","updated_at","source_id","search_text");

@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, ne, or, sql, type SQL, type Subquery } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, ne, or, sql, type SQL } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import type { ListQuery, Page } from '@/domain/api/pagination';
@@ -37,24 +37,20 @@ function matchCustomer(searchTerm: string): SQL | undefined {
 
 export function listCustomers(db: Database, query: ListQuery): Promise<Page<Customer>> {
   const columns = { name: customers.name, id: customers.id };
-  return selectPage(query, { columns, direction: 'asc' }, (page) => {
-    function selectRows(source: Subquery | typeof customers, condition?: SQL): Promise<Customer[]> {
-      return db
-        .select(customerColumns)
-        .from(source)
-        .where(condition)
-        .orderBy(...page.orderBy)
-        .limit(page.limit);
-    }
-
-    if (!query.search) return selectRows(customers, page.cursorCondition);
-    return searchPage(db, page, {
-      table: customers,
+  return selectPage(query, { columns, direction: 'asc' }, (page) =>
+    searchPage(page, {
+      idColumn: customers.id,
       filterCondition: page.cursorCondition,
-      indexCondition: matchCustomer(query.search),
-      selectRows,
-    });
-  });
+      indexConditions: query.search ? [matchCustomer(query.search)] : [],
+      selectRows: (condition) =>
+        db
+          .select(customerColumns)
+          .from(customers)
+          .where(condition)
+          .orderBy(...page.orderBy)
+          .limit(page.limit),
+    }),
+  );
 }
 
 export async function listDuplicateCustomers(

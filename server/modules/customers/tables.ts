@@ -28,7 +28,9 @@ export const customers = pgTable(
     ),
   },
   (table) => [
-    index().on(table.name, table.id),
+    // Both cover the scans of `searchPage`, which would otherwise read a heap page per row.
+    index().on(table.name, table.id, table.searchText),
+    index().on(table.id, table.searchName),
     index('customers_email_index').on(customerMatchKeys.email),
     index('customers_phone_index').on(customerMatchKeys.phone),
     index('customers_name_and_address_index').on(customerMatchKeys.nameAndAddress),

@@ -3,7 +3,7 @@ import { mapValues } from 'es-toolkit';
 
 import { hasPermission } from '@/domain/auth/permissions';
 import { getBusinessDate } from '@/domain/company/businessDay';
-import { getFigureFilters, getLowStockFilters, getTodayFilters } from '@/domain/dashboard/listFilters';
+import { getFigureFilters, getTodayFilters } from '@/domain/dashboard/listFilters';
 import { orderFigureSchema, type Dashboard, type OrderFigure } from '@/domain/dashboard/schemas';
 import { orderStatusSchema, type OrderStatus } from '@/domain/orders/transitions';
 import type { User } from '@/domain/users/schemas';
@@ -11,7 +11,7 @@ import type { Database } from '@/server/db/pool';
 import { getOnlyRow } from '@/server/db/statements';
 import { getCompany } from '@/server/modules/company/queries';
 import { countOpenIncidents } from '@/server/modules/incidents/queries';
-import { countInventory } from '@/server/modules/inventory/listQueries';
+import { countLowStockProducts } from '@/server/modules/inventory/listQueries';
 import { matchOrderFilters } from '@/server/modules/orders/listQueries';
 import { orders } from '@/server/modules/orders/tables';
 
@@ -24,7 +24,7 @@ async function countTodayOrders(db: Database, scope: Scope): Promise<Record<Orde
   const rows = await db
     .select({ status: orders.status, orderCount: count() })
     .from(orders)
-    .where(matchOrderFilters(db, getTodayFilters(scope)))
+    .where(matchOrderFilters(getTodayFilters(scope)))
     .groupBy(orders.status);
   return mapValues(
     orderStatusSchema.enum,
@@ -34,7 +34,7 @@ async function countTodayOrders(db: Database, scope: Scope): Promise<Record<Orde
 
 async function countOrderFigures(db: Database, scope: Scope): Promise<Record<OrderFigure, number>> {
   const columns = orderFigureSchema.options.map((figure) => {
-    const condition = matchOrderFilters(db, getFigureFilters(scope, figure));
+    const condition = matchOrderFilters(getFigureFilters(scope, figure));
     return sql`(select count(*)::int from ${orders} where ${condition}) as ${sql.identifier(figure)}`;
   });
   const { rows } = await db.execute<Record<OrderFigure, number>>(sql`select ${sql.join(columns, sql`, `)}`);
@@ -50,7 +50,7 @@ export async function getDashboard(db: Database, user: User, locationId: string 
     await Promise.all([
       canReadOrders ? countTodayOrders(db, scope) : null,
       canReadOrders ? countOrderFigures(db, scope) : null,
-      hasPermission(user.role, 'inventory.read') ? countInventory(db, getLowStockFilters(scope)) : null,
+      hasPermission(user.role, 'inventory.read') ? countLowStockProducts(db, locationId) : null,
       hasPermission(user.role, 'incidents.manage') ? countOpenIncidents(db, user) : null,
       getWeather(db, user.homeLocationId ?? locationId),
       getTraffic(db, user, { ...scope, timeZone }),

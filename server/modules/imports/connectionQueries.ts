@@ -12,6 +12,7 @@ import {
 } from '@/domain/imports/connections';
 import { matchSearchTerm, normalizeText } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
+import { searchPage } from '@/server/db/search';
 import { selectPage } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
 
@@ -56,19 +57,22 @@ export function listSourceOrders(
   query: SourceOrderQuery,
 ): Promise<Page<SourceOrderRecord>> {
   const columns = { updatedAt: sourceOrders.updatedAt, sourceId: sourceOrders.sourceId };
-  return selectPage(query, { columns, direction: 'desc' }, ({ cursorCondition, orderBy, limit }) =>
-    db
-      .select(sourceOrderColumns)
-      .from(sourceOrders)
-      .where(
-        and(
-          eq(sourceOrders.connectionId, connectionId),
-          eq(sourceOrders.outcome, query.outcome),
-          matchSearchTerm(normalizeText(sourceOrders.sourceNumber), query.search),
-          cursorCondition,
-        ),
-      )
-      .orderBy(...orderBy)
-      .limit(limit),
+  return selectPage(query, { columns, direction: 'desc' }, (page) =>
+    searchPage(page, {
+      idColumn: sourceOrders.sourceId,
+      filterCondition: and(
+        eq(sourceOrders.connectionId, connectionId),
+        eq(sourceOrders.outcome, query.outcome),
+        page.cursorCondition,
+      ),
+      indexConditions: [matchSearchTerm(sourceOrders.searchText, query.search)],
+      selectRows: (condition) =>
+        db
+          .select(sourceOrderColumns)
+          .from(sourceOrders)
+          .where(condition)
+          .orderBy(...page.orderBy)
+          .limit(page.limit),
+    }),
   );
 }

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import { groupBy, orderBy as sortItems, uniq } from 'es-toolkit';
 
 import type { ListQuery, Page } from '@/domain/api/pagination';
@@ -11,8 +11,9 @@ import {
   type UnmappedItemQuery,
   type UnmappedItems,
 } from '@/domain/imports/skuMapping';
-import { matchAny, matchFilter, matchSearchTerm, normalizeText } from '@/server/db/conditions';
+import { matchAny, matchFilter, matchSearchTerm } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
+import { searchPage, type SearchConditions } from '@/server/db/search';
 import { selectPage } from '@/server/http/pagination';
 import { getCompany } from '@/server/modules/company/queries';
 import { matchScannedProducts } from '@/server/modules/inventory/queries';
@@ -137,29 +138,46 @@ export async function getUnmappedItems(
   };
 }
 
+/** Each word can match the mapping or its product, so some word matches the mapping or all match the product. */
+function matchMappingSearch(searchTerm: string | undefined): SearchConditions {
+  if (!searchTerm) return { indexConditions: [] };
+  const combinedText = sql`${skuMappings.searchText} || ' ' || ${products.searchText}`;
+  const rowCondition = sql`(select ${matchSearchTerm(combinedText, searchTerm)} from products where id = product_id)`;
+  const wordConditions = searchTerm.split(/\s+/).map((word) => matchSearchTerm(skuMappings.searchText, word));
+  return {
+    indexConditions: [
+      and(or(...wordConditions), rowCondition),
+      sql`product_id in (select id from products where ${matchSearchTerm(products.searchText, searchTerm)})`,
+    ],
+    rowCondition,
+  };
+}
+
 export function listSkuMappings(db: Database, query: ListQuery): Promise<Page<SkuMapping>> {
   const { id, connectionId, sourceSku, sourceTitle, quantityMultiplier, createdAt } = skuMappings;
-  const searchText = normalizeText(sql`concat_ws(' ', ${sourceSku}, ${sourceTitle}, ${products.searchText})`);
-  return selectPage(
-    query,
-    { columns: { createdAt, id }, direction: 'desc' },
-    ({ cursorCondition, orderBy, limit }) =>
-      db
-        .select({
-          id,
-          connectionId,
-          connectionName: connections.name,
-          sourceSku,
-          sourceTitle,
-          product: productReferenceColumns,
-          quantityMultiplier,
-          createdAt,
-        })
-        .from(skuMappings)
-        .innerJoin(connections, eq(connections.id, connectionId))
-        .innerJoin(products, eq(products.id, skuMappings.productId))
-        .where(and(matchSearchTerm(searchText, query.search), cursorCondition))
-        .orderBy(...orderBy)
-        .limit(limit),
+  return selectPage(query, { columns: { createdAt, id }, direction: 'desc' }, (page) =>
+    searchPage(page, {
+      ...matchMappingSearch(query.search),
+      idColumn: id,
+      filterCondition: page.cursorCondition,
+      selectRows: (condition) =>
+        db
+          .select({
+            id,
+            connectionId,
+            connectionName: connections.name,
+            sourceSku,
+            sourceTitle,
+            product: productReferenceColumns,
+            quantityMultiplier,
+            createdAt,
+          })
+          .from(skuMappings)
+          .innerJoin(connections, eq(connections.id, connectionId))
+          .innerJoin(products, eq(products.id, skuMappings.productId))
+          .where(condition)
+          .orderBy(...page.orderBy)
+          .limit(page.limit),
+    }),
   );
 }

@@ -21,6 +21,8 @@ import {
   defineIdColumn,
   defineNowColumn,
   defineReferenceColumn,
+  defineSearchColumn,
+  defineSearchIndex,
   defineVersionColumn,
   sortableText,
 } from '@/server/db/columns';
@@ -92,6 +94,7 @@ export const sourceOrders = pgTable(
     writeBackProblem: jsonb().$type<ImportProblem>(),
     /** When the import that found the latest state began to read its source. */
     updatedAt: dateTime().notNull(),
+    searchText: defineSearchColumn('source_number'),
   },
   (table) => [
     primaryKey({ columns: [table.sourceId, table.connectionId] }),
@@ -101,7 +104,9 @@ export const sourceOrders = pgTable(
       table.connectionId,
       table.updatedAt,
       table.sourceId,
+      table.searchText,
     ),
+    defineSearchIndex(table.searchText),
     index('source_orders_pending_index')
       .on(table.orderId)
       .where(sql`pending_content is not null`),
@@ -124,8 +129,13 @@ export const skuMappings = pgTable(
     productId: defineReferenceColumn(() => products.id),
     quantityMultiplier: integer().notNull(),
     createdAt: defineNowColumn(),
+    searchText: defineSearchColumn(`coalesce(source_sku, '') || ' ' || source_title`),
   },
-  (table) => [uniqueIndex().on(table.itemHash, table.connectionId), index().on(table.createdAt, table.id)],
+  (table) => [
+    uniqueIndex().on(table.itemHash, table.connectionId),
+    index().on(table.createdAt, table.id),
+    index().on(table.productId),
+  ],
 );
 
 /** A row exists while a spreadsheet import runs, so that any server instance can report the progress. */

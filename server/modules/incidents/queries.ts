@@ -5,16 +5,14 @@ import type { Page } from '@/domain/api/pagination';
 import type { Incident, IncidentContent, IncidentListQuery } from '@/domain/incidents/schemas';
 import { getReadableIncidentTypes } from '@/domain/incidents/visibility';
 import type { User } from '@/domain/users/schemas';
-import { matchAny, matchFilter, matchSearchTerm, normalizeText } from '@/server/db/conditions';
+import { matchAny, matchFilter, matchSearchTerm } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
+import { searchPage } from '@/server/db/search';
 import { selectPage, type PageClauses } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
 import { users } from '@/server/modules/users/tables';
 
 import { incidents } from './tables';
-
-const subjectNames = sql`concat_ws(' ', content->>'orderNumber', content->>'productName',
-  content->>'connectionName', content->>'userName', content->'subject'->>'number')`;
 
 /** An order that is delivered after its shop cancelled it needs a return, and can no longer be restocked. */
 const currentContent = sql<IncidentContent>`case
@@ -33,7 +31,7 @@ function selectIncidents(
 ): Promise<Incident[]> {
   return db
     .select({
-      ...omit(getTableColumns(incidents), ['key', 'closedBy']),
+      ...omit(getTableColumns(incidents), ['key', 'closedBy', 'searchText']),
       content: currentContent,
       closedByName: users.name,
     })
@@ -56,10 +54,14 @@ export function listIncidents(db: Database, reader: User, query: IncidentListQue
     matchReadableIncidents(reader),
     query.isClosed ? isNotNull(incidents.closedAt) : isNull(incidents.closedAt),
     matchFilter(incidents.type, query.type),
-    matchSearchTerm(normalizeText(subjectNames), query.search),
   );
   return selectPage(query, { columns, direction: 'desc' }, (page) =>
-    selectIncidents(db, and(page.cursorCondition, condition), page),
+    searchPage(page, {
+      idColumn: incidents.id,
+      filterCondition: and(page.cursorCondition, condition),
+      indexConditions: [matchSearchTerm(incidents.searchText, query.search)],
+      selectRows: (pageCondition) => selectIncidents(db, pageCondition, page),
+    }),
   );
 }
 

@@ -2,8 +2,16 @@ import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import type { IncidentContent, IncidentType } from '@/domain/incidents/schemas';
-import { dateTime, defineIdColumn, defineNowColumn } from '@/server/db/columns';
+import {
+  dateTime,
+  defineIdColumn,
+  defineNowColumn,
+  defineSearchColumn,
+  defineSearchIndex,
+} from '@/server/db/columns';
 import { users } from '@/server/modules/users/tables';
+
+const SEARCHED_CONTENT_PATHS = ['orderNumber', 'productName', 'connectionName', 'userName', 'subject,number'];
 
 export const incidents = pgTable(
   'incidents',
@@ -17,12 +25,16 @@ export const incidents = pgTable(
     closedAt: dateTime(),
     closedBy: uuid().references(() => users.id),
     closingNote: text(),
+    searchText: defineSearchColumn(
+      SEARCHED_CONTENT_PATHS.map((path) => `coalesce(content #>> '{${path}}', '')`).join(` || ' ' || `),
+    ),
   },
   (table) => [
     uniqueIndex()
       .on(table.type, table.key)
       .where(sql`closed_at is null`),
     index().on(table.createdAt, table.id),
+    defineSearchIndex(table.searchText),
     index('incidents_open_index')
       .on(table.createdAt, table.id)
       .where(sql`closed_at is null`),

@@ -1,4 +1,4 @@
-import { and, count, eq, isNotNull, isNull, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, not, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Page } from '@/domain/api/pagination';
 import { getProductCodeCandidates } from '@/domain/barcodes/candidates';
@@ -6,8 +6,9 @@ import type { InventoryFilters, InventoryItem, InventoryListQuery } from '@/doma
 import { getAvailableQty } from '@/domain/inventory/stock';
 import { matchAny, matchFilter, matchSearchTerm } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
+import { matchSelectedIds, searchPage } from '@/server/db/search';
 import { getOnlyRow } from '@/server/db/statements';
-import { selectPage } from '@/server/http/pagination';
+import { selectPage, type PageClauses } from '@/server/http/pagination';
 
 import { productBarcodes, products, stockLevels } from './tables';
 
@@ -48,13 +49,45 @@ function matchProductSearch(db: Database, query: InventoryListQuery): SQL | unde
   return or(matchSearchTerm(products.searchText, search), sql`${products.id} = any(${exactIds})`);
 }
 
-/** Returns the length of the inventory list with the same `filters`. */
-export async function countInventory(db: Database, filters: InventoryFilters): Promise<number> {
-  const rows = await db
-    .select({ productCount: count() })
-    .from(products)
-    .where(matchInventoryFilters(filters));
+function selectLowStockProductIds(locationId: string | undefined): SQL {
+  const condition = and(sql`is_low_stock`, matchFilter(stockLevels.locationId, locationId));
+  return sql`select distinct product_id from ${stockLevels} where ${condition}`;
+}
+
+/** Returns the length of the low-stock list. It reads the archived products, which are fewer than the active. */
+export async function countLowStockProducts(db: Database, locationId: string | null): Promise<number> {
+  const { rows } = await db.execute<{ productCount: number }>(sql`
+    select count(*)::int as "productCount" from (${selectLowStockProductIds(locationId ?? undefined)}) as low_stock
+    where not exists (select from products where id = product_id and archived_at is not null)`);
   return getOnlyRow(rows).productCount;
+}
+
+/** Selecting the ids of the page first lets the filtering read indexes only. */
+function selectInventoryPage<Row>(
+  db: Database,
+  page: PageClauses,
+  query: InventoryListQuery,
+  selectRows: (condition: SQL | undefined) => Promise<Row[]>,
+): Promise<Row[]> {
+  const { isLowStock, ...otherFilters } = query;
+  // Few products are low at one location, so their ids are cheaper to list than to look up per product.
+  if (isLowStock && query.locationId && !query.search) {
+    const lowStockIds = selectLowStockProductIds(query.locationId);
+    return searchPage(page, {
+      idColumn: products.id,
+      filterCondition: and(page.cursorCondition, matchInventoryFilters(otherFilters)),
+      indexConditions: [matchSelectedIds(products.id, lowStockIds)],
+      rowCondition: sql`(${products.id} in (${lowStockIds})) is true`,
+      selectRows,
+    });
+  }
+  const pageIds = db
+    .select({ id: products.id })
+    .from(products)
+    .where(and(page.cursorCondition, matchInventoryFilters(query), matchProductSearch(db, query)))
+    .orderBy(...page.orderBy)
+    .limit(page.limit);
+  return selectRows(matchSelectedIds(products.id, pageIds.getSQL()));
 }
 
 export async function listInventory(db: Database, query: InventoryListQuery): Promise<Page<InventoryItem>> {
@@ -75,18 +108,9 @@ export async function listInventory(db: Database, query: InventoryListQuery): Pr
 
   const { id, sku, name, unitPrice, unitCost, supplier, imageUrl } = products;
   const { onHand, reserved, lowStockLocationIds, binCodes } = totals;
-  const { items, nextCursor } = await selectPage(
-    query,
-    { columns: { name, id }, direction: 'asc' },
-    (page) => {
-      // Selecting the ids first lets the filtering read indexes only.
-      const pageIds = db
-        .select({ id })
-        .from(products)
-        .where(and(page.cursorCondition, matchInventoryFilters(query), matchProductSearch(db, query)))
-        .orderBy(...page.orderBy)
-        .limit(page.limit);
-      return db
+  const { items, nextCursor } = await selectPage(query, { columns: { name, id }, direction: 'asc' }, (page) =>
+    selectInventoryPage(db, page, query, (condition) =>
+      db
         .select({
           id,
           sku,
@@ -102,9 +126,9 @@ export async function listInventory(db: Database, query: InventoryListQuery): Pr
         })
         .from(products)
         .crossJoinLateral(totals)
-        .where(sql`${id} = any(array${pageIds})`)
-        .orderBy(...page.orderBy);
-    },
+        .where(condition)
+        .orderBy(...page.orderBy),
+    ),
   );
   return {
     items: items.map((item) => ({

@@ -10,8 +10,9 @@ import type {
   UserNotification,
 } from '@/domain/notifications/schemas';
 import type { User } from '@/domain/users/schemas';
-import { matchAny, matchFilter, matchSearchTerm, normalizeText } from '@/server/db/conditions';
+import { matchAny, matchFilter, matchSearchTerm } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
+import { searchPage } from '@/server/db/search';
 import { selectPage } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
 
@@ -27,8 +28,6 @@ const notificationColumns = {
 
 const isSameNotification = eq(notifications.id, userNotifications.notificationId);
 
-const subjectNames = sql`concat_ws(' ', content->>'orderNumber', content->>'productName')`;
-
 export function matchUnread(userId: string): SQL | undefined {
   return and(eq(userNotifications.userId, userId), isNull(userNotifications.readAt));
 }
@@ -39,22 +38,29 @@ export function listNotifications(
   query: ListQuery & { type?: NotificationType },
 ): Promise<Page<UserNotification>> {
   const columns = { createdAt: userNotifications.createdAt, id: userNotifications.id };
-  return selectPage(query, { columns, direction: 'desc' }, (page) =>
-    db
-      .select(notificationColumns)
-      .from(userNotifications)
-      .innerJoin(notifications, isSameNotification)
-      .where(
-        and(
-          page.cursorCondition,
-          eq(userNotifications.userId, userId),
-          matchFilter(notifications.type, query.type),
-          matchSearchTerm(normalizeText(subjectNames), query.search),
-        ),
-      )
-      .orderBy(...page.orderBy)
-      .limit(page.limit),
-  );
+  return selectPage(query, { columns, direction: 'desc' }, (page) => {
+    const contentCondition = and(
+      matchFilter(notifications.type, query.type),
+      matchSearchTerm(notifications.searchText, query.search),
+    );
+    return searchPage(page, {
+      idColumn: userNotifications.id,
+      filterCondition: and(page.cursorCondition, eq(userNotifications.userId, userId)),
+      indexConditions: [
+        contentCondition && sql`notification_id in (select id from notifications where ${contentCondition})`,
+      ],
+      rowCondition:
+        contentCondition && sql`(select ${contentCondition} from notifications where ${isSameNotification})`,
+      selectRows: (condition) =>
+        db
+          .select(notificationColumns)
+          .from(userNotifications)
+          .innerJoin(notifications, isSameNotification)
+          .where(condition)
+          .orderBy(...page.orderBy)
+          .limit(page.limit),
+    });
+  });
 }
 
 export async function countUnread(db: Database, userId: string): Promise<{ unreadCount: number }> {

@@ -12,7 +12,13 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import type { Device, NotificationContent, NotificationType } from '@/domain/notifications/schemas';
-import { dateTime, defineIdColumn, defineNowColumn, defineReferenceColumn } from '@/server/db/columns';
+import {
+  dateTime,
+  defineIdColumn,
+  defineNowColumn,
+  defineReferenceColumn,
+  defineSearchColumn,
+} from '@/server/db/columns';
 import { users } from '@/server/modules/users/tables';
 
 export const notifications = pgTable('notifications', {
@@ -21,6 +27,9 @@ export const notifications = pgTable('notifications', {
   content: jsonb().$type<NotificationContent>().notNull(),
   recordCount: integer().notNull(),
   createdAt: defineNowColumn(),
+  searchText: defineSearchColumn(
+    `coalesce(content->>'orderNumber', '') || ' ' || coalesce(content->>'productName', '')`,
+  ),
 });
 
 /** One row per notification and recipient. The API identifies a notification by this table's `id`. */
@@ -38,7 +47,7 @@ export const userNotifications = pgTable(
     readAt: dateTime(),
   },
   (table) => [
-    index().on(table.notificationId),
+    index().on(table.notificationId, table.userId),
     index().on(table.userId, table.createdAt, table.id),
     index('user_notifications_unread_index')
       .on(table.userId, table.createdAt)

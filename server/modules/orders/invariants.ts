@@ -3,8 +3,14 @@ import { sql } from 'drizzle-orm';
 import { orderTransitions, RESERVING_STATUSES, SHIPPED_STATUSES } from '@/domain/orders/transitions';
 import type { Invariant } from '@/server/db/invariants';
 
+import { conditionsByShipmentStatus } from './listQueries';
+
 const permittedStatusPairs = Object.values(orderTransitions).flatMap(({ from, to }) =>
   from.map((status) => `${status}>${to}`),
+);
+
+const shipmentStatusMismatches = Object.entries(conditionsByShipmentStatus).map(
+  ([status, condition]) => sql`(shipments.status = ${status}) <> (${condition})`,
 );
 
 export const orderInvariants: Invariant[] = [
@@ -42,6 +48,12 @@ export const orderInvariants: Invariant[] = [
       group by orders.id
       having total is distinct from sum(qty * unit_price)
         or is_backordered <> (status = 'confirmed' and bool_or(qty_reserved < qty))`,
+  },
+  {
+    description: "a shipment's status agrees with its order's",
+    violationQuery: sql`
+      select number as record from orders join shipments on order_id = orders.id
+      where voided_at is null and (${sql.join(shipmentStatusMismatches, sql` or `)})`,
   },
   {
     description: "an order's boxes either have no items, or all have items that add up to its lines",

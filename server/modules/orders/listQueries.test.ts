@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
-import { expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 
+import { MAX_LISTED_CUSTOMER_COUNT } from '@/server/modules/customers/nameSearch';
 import { createTestCustomer, createTestOrder, createTestProduct } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
 
@@ -61,4 +62,47 @@ test('a whole order number excludes the longer numbers that start with it', asyn
     allOrders[1].id,
   ]);
   expect(await listAllNumbers({ search: oldestOrder.number.toLowerCase() })).toEqual([oldestOrder.number]);
+});
+
+describe('with more orders than a search scans', () => {
+  beforeAll(async () => {
+    await pool.query(`
+      insert into customers (name, default_address)
+      select 'Buyer ' || n, '' from generate_series(1, ${MAX_LISTED_CUSTOMER_COUNT}) as n;
+
+      with new_orders as (
+        insert into orders (number, source_number, channel, customer_id, fulfillment_method,
+          fulfillment_location_id, ship_address, currency, total, created_at)
+        select 'SO-' || (70000 + n * 10), '#' || (500 + n), (array['web', 'phone'])[1 + n % 2]::order_channel,
+          coalesce((select id from customers where name = 'Buyer ' || n and (n < 20 or n % 30 = 0 and n > 600)), customer_id),
+          fulfillment_method, fulfillment_location_id, '', currency, 0,
+          -- The numbers are only roughly in time order, as after an import.
+          timestamptz '2020-01-01Z' + (n + n * 7 % 25) * interval '1 hour'
+        from generate_series(1, 800) as n, orders where id = '${allOrders[1].id}'
+        returning id
+      ), new_lines as (
+        insert into order_lines (order_id, seq, product_id, qty, unit_price)
+        select id, 0, '${lines[0].productId}', 1, 0 from new_orders
+      )
+      insert into order_events (order_id, type, to_status, occurred_at) select id, 'create', 'new', now() from new_orders`);
+  });
+
+  test.each([
+    { search: 'so-701' },
+    { search: 'so-779', channel: 'web' },
+    { search: '#51' },
+    { search: 'buyer' },
+    { search: 'buyer', channel: 'phone' },
+    { search: 'buyer 6' },
+    { search: '750' },
+  ])('%j finds the same orders as a sequential scan', async (query) => {
+    const { rows } = await pool.query(
+      `select number from orders join customers on customers.id = customer_id
+      where (orders.search_text like all($1) or search_name like all($1)) and channel = coalesce($2, channel)
+      order by orders.created_at desc, orders.id desc`,
+      [query.search.split(' ').map((word) => `%${word}%`), query.channel],
+    );
+    expect(rows.length).toBeGreaterThan(4);
+    expect(await listAllNumbers(query)).toEqual(rows.map((row) => row.number));
+  });
 });

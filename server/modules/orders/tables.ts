@@ -105,6 +105,12 @@ export const orders = pgTable(
     index().on(table.status, table.createdAt, table.id),
     index('orders_number_prefix_index').on(sql`number text_pattern_ops`, table.createdAt, table.id),
     index().on(table.channel, table.createdAt, table.id),
+    index('orders_location_status_index').on(
+      table.fulfillmentLocationId,
+      table.status,
+      table.createdAt,
+      table.id,
+    ),
     index().on(table.customerId, table.createdAt, table.id),
     index()
       .on(table.rootOrderId)
@@ -225,6 +231,9 @@ export const shipments = pgTable(
     index('shipments_dispatched_index')
       .on(table.dispatchedAt)
       .where(sql`dispatched_at is not null`),
+    index('shipments_failed_index')
+      .on(table.orderId)
+      .where(sql`voided_at is null and status = 'failed'`),
     index('shipments_in_transit_index')
       .on(table.dispatchedAt)
       .where(sql`voided_at is null and status = 'in_transit'`),

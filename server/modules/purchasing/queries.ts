@@ -101,12 +101,25 @@ export function listReceivingOrders(
   });
 }
 
+/** A loose index scan: one index lookup per distinct supplier of `source`, however many rows it has. */
+function selectDistinctSuppliers(source: SQL): SQL {
+  return sql`(
+    with recursive names (name) as (
+      select min(supplier) from ${source}
+      union all
+      select (select min(supplier) from ${source} where supplier > names.name) from names where name is not null
+    )
+    select name from names where name is not null) as names`;
+}
+
 export async function suggestSuppliers(db: Database, search: string | undefined): Promise<string[]> {
+  const activeProducts = sql`(select supplier from products where archived_at is null) as products`;
   const { rows } = await db.execute<{ supplier: string }>(sql`
     with suppliers as materialized (
-      select supplier, max(created_at) as ordered_at from purchase_orders group by supplier
+      select name as supplier, (select max(created_at) from purchase_orders where supplier = name) as ordered_at
+      from ${selectDistinctSuppliers(sql`purchase_orders`)}
       union all
-      select supplier, null from products where supplier is not null and archived_at is null group by supplier
+      select name, null from ${selectDistinctSuppliers(activeProducts)}
     )
     select min(supplier) as supplier from suppliers
     where ${matchSearchTerm(normalizeText(sql`supplier`), search) ?? sql`true`}

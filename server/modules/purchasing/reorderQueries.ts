@@ -1,5 +1,4 @@
 import { sql } from 'drizzle-orm';
-import { sortBy } from 'es-toolkit';
 
 import { MAX_LINE_COUNT } from '@/domain/common/schemas';
 import { SALES_PERIOD_DAYS, suggestReorder } from '@/domain/purchasing/reorder';
@@ -15,7 +14,7 @@ import { getLocation } from '@/server/modules/locations/queries';
 type ProductOutlook = StockOutlook & { productId: string };
 type ProductFields = Pick<ReorderSuggestion, 'productId' | 'sku' | 'name' | 'supplier' | 'unitCost'>;
 
-/** Selects a superset of the products that `suggestReorder` accepts, so that well-stocked ones are not transferred. */
+/** Selects a superset of the products that `suggestReorder` accepts, best-selling first. */
 async function selectCandidates(db: Database, locationId: string): Promise<ProductOutlook[]> {
   const { rows } = await db.execute<ProductOutlook>(sql`
     with sold as (
@@ -37,24 +36,19 @@ async function selectCandidates(db: Database, locationId: string): Promise<Produ
         from transfers join transfer_lines on transfer_id = transfers.id
         where to_location_id = ${locationId} and closed_at is null and qty_received < qty_sent
       ) as lines group by product_id
+    ), candidates as (
+      select product_id, on_hand - reserved as available, reorder_point, coalesce(sold.qty, 0) as qty_sold
+      from stock_levels left join sold using (product_id)
+      where location_id = ${locationId} and (is_low_stock or on_hand - reserved - sold.qty <= reorder_point
+        or product_id in (select product_id from backordered))
+      offset 0
     )
-    select * from (
-      select product_id as "productId", on_hand - reserved as available, reorder_point as "reorderPoint",
-        coalesce(backordered.qty, 0)::float8 as "qtyBackordered", coalesce(sold.qty, 0)::float8 as "qtySold",
-        coalesce(incoming.qty, 0)::float8 as "qtyIncoming"
-      from (
-        select product_id from stock_levels where location_id = ${locationId} and is_low_stock
-        union select product_id from sold
-        union select product_id from backordered
-      ) as candidates
-      join stock_levels using (product_id)
-      left join sold using (product_id)
-      left join backordered using (product_id)
-      left join incoming using (product_id)
-      where location_id = ${locationId}
-        and not exists (select from products where id = product_id and archived_at is not null)
-    ) as outlooks
-    where available + "qtyIncoming" - "qtyBackordered" - "qtySold" <= "reorderPoint"`);
+    select product_id as "productId", available, reorder_point as "reorderPoint",
+      coalesce(backordered.qty, 0)::float8 as "qtyBackordered", qty_sold::float8 as "qtySold",
+      coalesce(incoming.qty, 0)::float8 as "qtyIncoming"
+    from candidates left join backordered using (product_id) left join incoming using (product_id)
+    where not exists (select from products where id = product_id and archived_at is not null)
+    order by qty_sold desc, product_id`);
   return rows;
 }
 
@@ -65,7 +59,7 @@ async function selectProducts(db: Database, productIds: readonly string[]): Prom
       select supplier from purchase_order_lines join purchase_orders on purchase_orders.id = po_id
       where product_id = products.id and qty_ordered > 0 order by created_at desc limit 1
     )) as supplier
-    from products where id = any(${sql.param(productIds)}) order by name, id`);
+    from products where id = any((select ${sql.param(productIds)}::uuid[])::uuid[]) order by name, id`);
   return rows;
 }
 
@@ -77,16 +71,16 @@ export async function getReorderSuggestions(db: Database, locationId: string): P
   const [candidates] = await Promise.all([selectCandidates(db, locationId), getLocation(db, locationId)]);
   const suggestions = candidates.flatMap((outlook) => {
     const suggestion = suggestReorder(outlook);
-    return suggestion ? { ...outlook, ...suggestion } : [];
+    return suggestion ? { outlook, suggestion, rank: getUrgencyRank(suggestion) } : [];
   });
+  suggestions.sort((left, right) => left.rank - right.rank);
   const urgentSuggestions = new Map(
-    sortBy(suggestions, [getUrgencyRank, ({ qtySold }) => -qtySold, 'productId'])
-      .slice(0, MAX_LINE_COUNT)
-      .map((suggestion) => [suggestion.productId, suggestion]),
+    suggestions.slice(0, MAX_LINE_COUNT).map((entry) => [entry.outlook.productId, entry]),
   );
   const items = (await selectProducts(db, [...urgentSuggestions.keys()])).flatMap((product) => {
-    const suggestion = urgentSuggestions.get(product.productId);
-    return suggestion ? { ...product, ...suggestion } : [];
+    const entry = urgentSuggestions.get(product.productId);
+    return entry ? { rank: entry.rank, item: { ...product, ...entry.outlook, ...entry.suggestion } } : [];
   });
-  return { items: sortBy(items, [getUrgencyRank]), totalCount: suggestions.length };
+  items.sort((left, right) => left.rank - right.rank);
+  return { items: items.map(({ item }) => item), totalCount: suggestions.length };
 }

@@ -61,6 +61,10 @@ export const purchaseOrders = pgTable(
     index().on(table.createdAt, table.id),
     index().on(table.status, table.createdAt, table.id),
     index().on(table.expectedDate, table.id),
+    index('purchase_orders_awaited_index')
+      .on(table.expectedDate, table.id)
+      .where(sql`status in ('open', 'partial')`),
+    index().on(table.supplier, table.createdAt),
     index('purchase_orders_reference_index').on(purchaseOrderReferenceKey),
     defineSearchIndex(table.searchText),
   ],

@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, or, sql, type SQL, type Subquery } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import type { Page } from '@/domain/api/pagination';
@@ -12,7 +12,7 @@ import { matchTypeAheadTerm, searchPage } from '@/server/db/search';
 import { defineStatement } from '@/server/db/statements';
 import { selectPage } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
-import { customers } from '@/server/modules/customers/tables';
+import { matchCustomerName } from '@/server/modules/customers/nameSearch';
 
 import { returns } from './tables';
 
@@ -82,30 +82,22 @@ export async function findScannedReturns(db: Database, scan: Scan): Promise<Scan
 
 export function listReturns(db: Database, query: ReturnListQuery): Promise<Page<CustomerReturn>> {
   const columns = { createdAt: returns.createdAt, id: returns.id };
-  return selectPage(query, { columns, direction: 'desc' }, (page) => {
-    function selectRows(source: Subquery | typeof returns, condition?: SQL): Promise<CustomerReturn[]> {
-      return db
-        .select(returnColumns)
-        .from(source)
-        .where(condition)
-        .orderBy(...page.orderBy)
-        .limit(page.limit);
-    }
-
-    const filterCondition = and(page.cursorCondition, matchFilter(returns.status, query.status));
-    if (!query.search) return selectRows(returns, filterCondition);
-
-    const numberCondition = matchTypeAheadTerm(returns.searchText, query.search);
-    const nameCondition = matchTypeAheadTerm(customers.searchName, query.search);
-    return searchPage(db, page, {
-      table: returns,
-      filterCondition,
-      indexCondition: or(
-        numberCondition,
-        sql`customer_id = any(array(select id from customers where ${nameCondition}))`,
-      ),
-      rowCondition: or(numberCondition, sql`(select ${nameCondition} from customers where id = customer_id)`),
-      selectRows,
+  return selectPage(query, { columns, direction: 'desc' }, async (page) => {
+    const { search } = query;
+    const numberCondition = search ? matchTypeAheadTerm(returns.searchText, search) : undefined;
+    const nameMatch = search ? await matchCustomerName(db, returns.customerId, search) : {};
+    return searchPage(page, {
+      idColumn: returns.id,
+      filterCondition: and(page.cursorCondition, matchFilter(returns.status, query.status)),
+      indexConditions: [numberCondition, nameMatch.indexCondition],
+      rowCondition: or(numberCondition, nameMatch.rowCondition),
+      selectRows: (condition) =>
+        db
+          .select(returnColumns)
+          .from(returns)
+          .where(condition)
+          .orderBy(...page.orderBy)
+          .limit(page.limit),
     });
   });
 }

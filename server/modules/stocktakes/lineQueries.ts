@@ -1,4 +1,4 @@
-import { and, asc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, asc, eq, or, sql, type SQL } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import type { Page } from '@/domain/api/pagination';
@@ -7,6 +7,7 @@ import type { StocktakeLine } from '@/domain/stocktakes/schemas';
 import { matchFilter, matchSearchTerm } from '@/server/db/conditions';
 import { formatInstant } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
+import { searchPage, type SearchConditions } from '@/server/db/search';
 import { selectPage, type PageClauses } from '@/server/http/pagination';
 import { barcodesColumn } from '@/server/modules/inventory/sqlFragments';
 import { products } from '@/server/modules/inventory/tables';
@@ -20,10 +21,14 @@ export function matchLines(stocktakeId: string, productIds?: string | readonly s
   return and(eq(stocktakeLines.stocktakeId, stocktakeId), matchFilter(stocktakeLines.productId, productIds));
 }
 
-function matchLineSearch(search: string | undefined): SQL | undefined {
-  if (!search) return undefined;
-  return sql`(starts_with(bin_code, ${search.toUpperCase()})
-    or product_id in (select id from products where ${matchSearchTerm(products.searchText, search)}))`;
+function matchLineSearch(searchTerm: string | undefined): SearchConditions {
+  if (!searchTerm) return { indexConditions: [] };
+  const binCondition = sql`starts_with(bin_code, ${searchTerm.toUpperCase()})`;
+  const productCondition = matchSearchTerm(products.searchText, searchTerm);
+  return {
+    indexConditions: [binCondition, sql`product_id in (select id from products where ${productCondition})`],
+    rowCondition: or(binCondition, sql`(select ${productCondition} from products where id = product_id)`),
+  };
 }
 
 async function selectLines(
@@ -65,13 +70,14 @@ export async function listLines(
   query: LineListQuery,
 ): Promise<Page<StocktakeLine>> {
   const { seq, absoluteVarianceCents, status } = stocktakeLines;
-  const condition = and(
-    matchLines(stocktakeId, query.productId),
-    matchFilter(status, query.status),
-    matchLineSearch(query.search),
-  );
+  const condition = and(matchLines(stocktakeId, query.productId), matchFilter(status, query.status));
   function selectRows(page: PageClauses): Promise<LineRow[]> {
-    return selectLines(db, and(condition, page.cursorCondition), page);
+    return searchPage(page, {
+      ...matchLineSearch(query.search),
+      idColumn: stocktakeLines.productId,
+      filterCondition: and(condition, page.cursorCondition),
+      selectRows: (pageCondition) => selectLines(db, pageCondition, page),
+    });
   }
   const { items, nextCursor } = await (query.sort === 'variance'
     ? selectPage(query, { columns: { absoluteVarianceCents, seq }, direction: 'desc' }, selectRows)

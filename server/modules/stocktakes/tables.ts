@@ -99,6 +99,7 @@ export const stocktakeLines = pgTable(
   (table) => [
     primaryKey({ columns: [table.stocktakeId, table.productId] }),
     index().on(table.stocktakeId, table.seq),
+    index('stocktake_lines_variance_index').on(table.stocktakeId, table.absoluteVarianceCents, table.seq),
   ],
 );
 
