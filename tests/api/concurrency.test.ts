@@ -19,6 +19,7 @@ const MAX_ROUND_COUNT = 30;
 const FREQUENT_OPERATIONS = [
   'createOrder',
   'confirmOrder',
+  'createPickList',
   'packOrder',
   'labelOrders',
   'dispatchOrder',

@@ -1,3 +1,5 @@
+import { getPickItems } from '@/domain/picking/pickList';
+import { createPickEntry } from '@/lib/picking/pickScans';
 import { getTestDate, TEST_SIGNATURE } from '@/tests/helpers/deliveries';
 import { createDispatchBody } from '@/tests/helpers/dispatch';
 
@@ -59,6 +61,8 @@ export function createRandomOperations({ manager, driver, pool }, { productIds, 
   }
 
   const reasonBody = { reason: 'Property test' };
+  const pickableCondition = `status = 'confirmed' and not is_backordered
+    and id not in (select order_id from pick_list_orders where released_at is null)`;
   const openStopCondition = `removed_at is null and status in ('pending', 'arrived')`;
 
   return {
@@ -75,6 +79,14 @@ export function createRandomOperations({ manager, driver, pool }, { productIds, 
     confirmOrders: defineBulkAction('confirm', 'new'),
     packOrder: defineAction('orders', 'pack', `status = 'confirmed' and not is_backordered`),
     packOrders: defineBulkAction('pack', 'confirmed'),
+    packScannedOrder: defineAction(
+      'orders',
+      'pack',
+      `status = 'confirmed' and not is_backordered`,
+      ({ lines }) => ({
+        boxes: lines.map(({ productId, qty }) => ({ items: [{ productId, qty }] })),
+      }),
+    ),
     labelOrders: defineBulkAction('label', 'packed'),
     unpackOrder: defineAction('orders', 'unpack', `status in ('packed', 'labelled')`),
     cancelOrder: defineAction('orders', 'cancel', `status in ('confirmed', 'labelled')`, () => reasonBody),
@@ -99,6 +111,44 @@ export function createRandomOperations({ manager, driver, pool }, { productIds, 
       'orders',
       'deliver',
       `status = 'dispatched' and fulfillment_method = 'pickup'`,
+    ),
+
+    createPickList: defineOperation('orders', pickableCondition, async ({ id, fulfillmentLocationId }) =>
+      postBody('/pick-lists', {
+        locationId: fulfillmentLocationId,
+        orderIds: [id, ...(await selectIds(`orders where ${pickableCondition}`))],
+        skipUnavailable: true,
+      }),
+    ),
+    recordPicks: defineAction(
+      'pick-lists',
+      'picks',
+      `status in ('picking', 'picked')`,
+      ({ lines }, inputs) => ({
+        entries: getPickItems({ lines }).map((item) =>
+          createPickEntry(item, inputs[0] % 2, inputs[1] % 4 > 0),
+        ),
+        occurredAt: createStockBody(inputs).occurredAt,
+      }),
+    ),
+    putBackPicks: defineAction('pick-lists', 'picks', 'is_open', (list) => ({
+      entries: getPickItems(list).map((item) => createPickEntry(item, -item.qtyToPutBack)),
+    })),
+    assignPickList: defineAction('pick-lists', 'assign', 'is_open', () => ({ assigneeId: manager.user.id })),
+    cancelPickList: defineAction('pick-lists', 'cancel', `status in ('picking', 'picked')`),
+    removePickListOrder: defineOperation('pick-lists', 'is_open', ({ id, orders }, inputs) =>
+      postBody(`/pick-lists/${id}/orders/${pickItem(orders, inputs[0]).orderId}/remove`),
+    ),
+    splitShortOrder: defineOperation(
+      'pick-lists',
+      `status in ('picking', 'picked')`,
+      async (list, inputs) => {
+        const item = pickItem(getPickItems(list), inputs[0]);
+        const reply = await postBody(`/pick-lists/${list.id}/picks`, {
+          entries: [createPickEntry(item, 0, true)],
+        });
+        return reply.status === 200 ? postBody(`/pick-lists/${list.id}/orders/${item.orderId}/split`) : reply;
+      },
     ),
 
     createRoute: defineOperation(

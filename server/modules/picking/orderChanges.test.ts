@@ -29,6 +29,11 @@ async function findIncident(type: string, field: string, id: string) {
   return items.find((incident) => incident.content[field] === id)?.content;
 }
 
+async function findOfferedOrder({ customerName }) {
+  const { items } = await warehouse.get(`/picking/orders?locationId=${location.id}`);
+  return items.find((item) => item.customerName === customerName);
+}
+
 test('cancelling an order reduces the line, and its picked units are to be put back', async () => {
   const { product, order, list, getList } = await createBatch();
   await recordPick(warehouse, list, order, product, 2);
@@ -143,13 +148,35 @@ test('splitting off the missing units readies the order, and flags the new part 
     cause: 'short_pick',
   });
 
-  async function getOfferedPart() {
-    const { items } = await warehouse.get(`/picking/orders?locationId=${location.id}`);
-    return items.find((item) => item.customerName === order.customerName);
-  }
-  expect(await getOfferedPart()).toMatchObject({ qty: 2, isStockMissing: true });
+  expect(await findOfferedOrder(order)).toMatchObject({ qty: 2, isStockMissing: true });
   await setOnHand(company, product, 50);
-  expect(await getOfferedPart()).toMatchObject({ isStockMissing: false });
+  expect(await findOfferedOrder(order)).toMatchObject({ isStockMissing: false });
+});
+
+test("the missing unit's order stays flagged while the only counted unit is in another order's tote or box", async () => {
+  const product = await createTestProduct(company);
+  const order = await createConfirmedOrder(company, [
+    [product, 1],
+    [product, 1],
+  ]);
+  const list = await createTestPickList(company, [order]);
+  await recordPick(warehouse, list, order, product, 1, { isShort: true });
+  await warehouse.post(`/pick-lists/${list.id}/orders/${order.id}/split`);
+  const lines = [{ productId: product.id, qtyCounted: 0, qtyPacked: 0 }];
+  await warehouse.post('/stock/counts', { locationId: location.id, lines });
+  expect(await findOfferedOrder(order)).toMatchObject({ qty: 1, isStockMissing: true });
+  await warehouse.post(`/orders/${order.id}/pack`, {});
+  expect(await findOfferedOrder(order)).toMatchObject({ isStockMissing: true });
+});
+
+test('an order is flagged when its lines of one product together exceed the stock', async () => {
+  const product = await createTestProduct(company);
+  const order = await createConfirmedOrder(company, [
+    [product, 2],
+    [product, 2],
+  ]);
+  await setOnHand(company, product, 3);
+  expect(await findOfferedOrder(order)).toMatchObject({ qty: 4, isStockMissing: true });
 });
 
 test('a pick that arrives after a later count requests a recount', async () => {

@@ -3,12 +3,15 @@ import { sql } from 'drizzle-orm';
 import { MAX_PICK_ORDER_COUNT, type PickableOrder, type PickableOrders } from '@/domain/picking/schemas';
 import type { Database } from '@/server/db/pool';
 import { defineSqlStatement } from '@/server/db/statements';
+import { packedStockQuery } from '@/server/modules/inventory/packedQueries';
 import { formatInstant } from '@/server/modules/inventory/sqlFragments';
 import { effectiveDueDate } from '@/server/modules/orders/tables';
 
+// `packed_stock` is computed only if a product has fewer units on hand than are reserved.
 const selectPickableOrders = defineSqlStatement<PickableOrder>(
   'select_pickable_orders',
   sql`
+    with packed_stock as materialized (${packedStockQuery})
     select candidates.id as "orderId", number as "orderNumber", due_date::text as "dueDate",
       (select name from customers where id = customer_id) as "customerName",
       ${formatInstant(sql`created_at`)} as "createdAt", totals.*
@@ -21,13 +24,19 @@ const selectPickableOrders = defineSqlStatement<PickableOrder>(
       limit ${sql.raw(String(MAX_PICK_ORDER_COUNT + 1))}
     ) as candidates
     cross join lateral (
-      select sum(qty)::float8 as qty, bool_or(on_hand < qty or product_id::text in (
-        select content ->> 'productId' from incidents
-        where type = 'recount_required' and closed_at is null and content ->> 'cause' = 'short_pick'
-          and content ->> 'locationId' = ${sql.placeholder('locationId')}::text
-      )) as "isStockMissing"
-      from order_lines join stock_levels using (product_id)
-      where order_id = candidates.id and location_id = ${sql.placeholder('locationId')}
+      select sum(line.qty)::float8 as qty, bool_or(
+        line.qty > case when on_hand >= reserved then on_hand
+          else on_hand - coalesce((select qty from packed_stock where "productId" = line.product_id), 0) end
+        or product_id::text in (
+          select content ->> 'productId' from incidents
+          where type = 'recount_required' and closed_at is null and content ->> 'cause' = 'short_pick'
+            and content ->> 'locationId' = ${sql.placeholder('locationId')}::text)
+      ) as "isStockMissing"
+      from (
+        select product_id, sum(qty) as qty from order_lines where order_id = candidates.id group by product_id
+      ) as line
+      join stock_levels using (product_id)
+      where location_id = ${sql.placeholder('locationId')}
     ) as totals
     order by ${effectiveDueDate}, created_at, candidates.id`,
 );
