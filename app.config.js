@@ -1,4 +1,9 @@
-import { withAndroidManifest, withDangerousMod } from 'expo/config-plugins.js';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withGradleProperties,
+} from 'expo/config-plugins.js';
 
 const APPLICATION_ID = 'app.loadbay.staff';
 const LAUNCH_BACKGROUND_COLOR = '#0F131C';
@@ -17,6 +22,25 @@ function withLegacyCameraStorage(config) {
       },
     ];
     return modConfig;
+  });
+}
+
+/** A Bluetooth scanner that connects or sleeps changes `navigation`, for which Android restarts the activity. */
+function withScannerConfigChanges(config) {
+  return withAndroidManifest(config, (modConfig) => {
+    const { $: attributes } = AndroidConfig.Manifest.getMainActivityOrThrow(modConfig.modResults);
+    const configChanges = new Set(attributes['android:configChanges'].split('|')).add('navigation');
+    attributes['android:configChanges'] = [...configChanges].join('|');
+    return modConfig;
+  });
+}
+
+/** Android's default of 6 MB would make a long outbox evict the offline cache. */
+function withStorageSize(config) {
+  const key = 'AsyncStorage_db_size_in_MB';
+  return withGradleProperties(config, (modConfig) => {
+    const otherItems = modConfig.modResults.filter((item) => item.key !== key);
+    return { ...modConfig, modResults: [...otherItems, { type: 'property', key, value: '64' }] };
   });
 }
 
@@ -42,7 +66,13 @@ export function createAppConfig(imageDirectory) {
     icon: `${imageDirectory}/icon.png`,
     userInterfaceStyle: 'automatic',
     backgroundColor: LAUNCH_BACKGROUND_COLOR,
-    ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      supportsTablet: true,
+      infoPlist: {
+        NSLocalNetworkUsageDescription: "Loadbay connects to your company's server on this network.",
+      },
+    },
     android: {
       package: APPLICATION_ID,
       // A restored backup would resend another device's outbox.
@@ -87,7 +117,8 @@ export function createAppConfig(imageDirectory) {
             'Loadbay uses your location to confirm that you are at a delivery stop.',
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          // App Store Connect rejects a build without this text, because expo-location links Core Motion.
+          motionUsagePermission: 'Loadbay does not read your motion or fitness activity.',
         },
       ],
       [
@@ -99,6 +130,8 @@ export function createAppConfig(imageDirectory) {
         },
       ],
       withLegacyCameraStorage,
+      withScannerConfigChanges,
+      withStorageSize,
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-notifications', { icon: `${imageDirectory}/notification-icon.png`, color: BRAND_COLOR }],
       'expo-background-task',

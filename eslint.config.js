@@ -2,6 +2,8 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
+import { phoneLintConfig } from './scripts/phoneLintConfig.js';
+
 /** Each layer may import the layers after it, never those before it. */
 const appLayers = [['app'], ['components'], ['hooks', 'context'], ['apis', 'store', 'lib'], ['domain']];
 const serviceLayers = [
@@ -18,6 +20,12 @@ const serviceLayers = [
 
 const appDirectories = ['app', 'components', 'hooks', 'context', 'apis', 'store', 'lib', 'constants'];
 const testFiles = ['**/*.test.{ts,tsx}', 'tests/**', 'bench/**'];
+const browserOnlyFiles = [
+  '**/*.{web,worker}.{ts,tsx}',
+  'components/map/leaflet/**',
+  'lib/keyboard/**',
+  'lib/scanner/{browserCamera,frameDecoder}.ts',
+];
 
 function createLayerZones(layers, { targetSuffix = '', sourceSuffix = '' } = {}) {
   return layers.slice(1).map((layer, layerIndex) => ({
@@ -77,6 +85,11 @@ export default defineConfig(
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'no-empty': 'error',
     },
+  },
+  {
+    files: [...appDirectories, 'domain'].map((directory) => `${directory}/**/*.{ts,tsx}`),
+    ignores: [...testFiles, ...browserOnlyFiles],
+    ...phoneLintConfig,
   },
   {
     files: ['domain/**'],

@@ -1,6 +1,9 @@
 import { useSyncExternalStore } from 'react';
 import { Keyboard } from 'react-native';
 
+/** iOS also reports the scanner input's empty input view, and a hardware keyboard's toolbar, as a keyboard. */
+const MIN_KEYBOARD_HEIGHT = 100;
+
 function subscribeToKeyboard(onChange: () => void): () => void {
   const subscriptions = [
     Keyboard.addListener('keyboardDidShow', onChange),
@@ -11,5 +14,8 @@ function subscribeToKeyboard(onChange: () => void): () => void {
 
 /** Always false in a browser, which scrolls a focused field into view by itself. */
 export function useIsKeyboardOpen(): boolean {
-  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  return useSyncExternalStore(
+    subscribeToKeyboard,
+    () => Keyboard.isVisible() && (Keyboard.metrics()?.height ?? 0) >= MIN_KEYBOARD_HEIGHT,
+  );
 }

@@ -14,23 +14,25 @@ interface ToastOptions {
   action?: ToastAction;
 }
 
-let isToastVisible = false;
+let visibleToast: ToastOptions | null = null;
 let showDeferredToast: (() => void) | null = null;
 
-function handleHide(): void {
-  isToastVisible = false;
+function handleHide(toast: ToastOptions): void {
+  if (toast !== visibleToast) return;
+  visibleToast = null;
   showDeferredToast?.();
 }
 
-export function showToast({ title, message, type = 'success', action }: ToastOptions): void {
-  isToastVisible = true;
+export function showToast(toast: ToastOptions): void {
+  const { title, message, type = 'success', action } = toast;
+  visibleToast = toast;
   Toast.show({
     type,
     text1: title,
     text2: message,
     autoHide: type !== 'error',
     props: { action },
-    onHide: handleHide,
+    onHide: () => handleHide(toast),
   });
   AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
 }
@@ -41,5 +43,13 @@ export function showToastWhenIdle(options: ToastOptions, signal: AbortSignal): v
     showDeferredToast = null;
     if (!signal.aborted) showToast(options);
   };
-  if (!isToastVisible) showDeferredToast();
+  if (!visibleToast) showDeferredToast();
+}
+
+/** Returns a function to call after the host has unmounted, which moves its toast to the next host. */
+export function registerTemporaryToastHost(): () => void {
+  const initialToast = visibleToast;
+  return () => {
+    if (visibleToast && visibleToast !== initialToast) showToast(visibleToast);
+  };
 }

@@ -58,7 +58,7 @@ function CredentialsSheet(): ReactNode {
   );
 }
 
-/** The prompt of `addReauthentication`. It goes inside the open overlay, since iOS stacks only nested modals. */
+/** The prompt of `addReauthentication`. It goes inside the overlay that submits the request. */
 export function ReauthenticationSheet(): ReactNode {
   const isOpen = useReauthenticationStore((state) => state.resolvePrompt !== null);
   useEffect(() => cancelReauthentication, []);

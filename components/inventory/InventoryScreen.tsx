@@ -131,12 +131,12 @@ export function InventoryScreen(): ReactNode {
             onOpenBin={showBin}
           />
           <ChipRow>
-            {binCode && (
+            {binCode ? (
               <ActiveFilterChip
                 label={`Bin ${binCode}`}
                 onRemove={() => router.setParams({ binCode: undefined })}
               />
-            )}
+            ) : null}
             <FilterChip
               label="Low stock"
               icon="trending-down"

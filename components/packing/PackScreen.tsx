@@ -148,7 +148,9 @@ export function PackScreen({ orderId, pickListId, onOpenOrder }: PackScreenProps
         </Stack>
         {isDesktop && (
           <View style={styles.sideColumn}>
-            <ScrollView contentContainerStyle={styles.content}>{sideSections}</ScrollView>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {sideSections}
+            </ScrollView>
           </View>
         )}
       </Row>

@@ -1,9 +1,11 @@
 import type { Href } from 'expo-router';
 import { type ReactNode, use } from 'react';
+import { Platform } from 'react-native';
 
 import { Screen, ScreenHeader, type ScreenHeaderProps, type ScreenProps } from '@/components/core';
 import { ScanButton } from '@/components/scans/ScanButton';
 import { useDocumentTitle } from '@/hooks/useBrowserPage';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { goBack } from '@/lib/navigation';
 
 import { OfflineBanner } from './OfflineBanner';
@@ -27,6 +29,11 @@ function DocumentTitle({ title }: { title: string }): ReactNode {
   return null;
 }
 
+function HardwareBack({ onBack }: { onBack: () => void }): ReactNode {
+  useHardwareBack(onBack);
+  return null;
+}
+
 /** The frame of every signed-in screen. */
 export function ScreenLayout({
   title,
@@ -34,7 +41,7 @@ export function ScreenLayout({
   status,
   actions,
   backHref,
-  onBack = () => goBack(backHref),
+  onBack,
   isPane = false,
   children,
   ...screenProps
@@ -47,7 +54,7 @@ export function ScreenLayout({
       subtitle={subtitle}
       status={status}
       isDetail={isPane || !isTabRoot}
-      onBack={isPane || isTabRoot ? undefined : onBack}
+      onBack={isPane || isTabRoot ? undefined : (onBack ?? (() => goBack(backHref)))}
       actions={
         <>
           {actions}
@@ -61,6 +68,7 @@ export function ScreenLayout({
   return (
     <Screen {...screenProps} header={header} hasBottomInset={!isTabRoot}>
       <DocumentTitle title={title} />
+      {onBack && Platform.OS === 'android' && <HardwareBack onBack={onBack} />}
       {children}
     </Screen>
   );

@@ -19,7 +19,11 @@ export function getTimeOfDayS(instantMs: number, timeZone: string): number {
     minute: '2-digit',
     hourCycle: 'h23',
   });
-  return parseTimeOfDay(format.format(instantMs)) + (Math.floor(instantMs / 1_000) % 60);
+  // On iOS, the device's 12-hour clock setting can override `hourCycle`.
+  const [, hourText, minuteText, dayPeriod] =
+    /(\d+):(\d+)\s*([ap])?/.exec(format.format(instantMs).toLowerCase()) ?? [];
+  const hours = dayPeriod ? (Number(hourText) % 12) + (dayPeriod === 'p' ? 12 : 0) : Number(hourText);
+  return hours * 3_600 + Number(minuteText) * 60 + (Math.floor(instantMs / 1_000) % 60);
 }
 
 /** When the van left, or is expected to leave, the last place that it reached. */

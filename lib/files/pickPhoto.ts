@@ -1,5 +1,10 @@
 import { SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  type ImagePickerAsset,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
 
@@ -21,11 +26,25 @@ async function requestCameraAccess(): Promise<boolean> {
   return false;
 }
 
+/** Resolves to null when the user cancels. */
+async function launchPicker(source: PhotoSource): Promise<ImagePickerAsset | null> {
+  const { assets } = await (source === 'camera' ? launchCameraAsync() : launchImageLibraryAsync());
+  return assets?.[0] ?? null;
+}
+
+/**
+ * Opens the camera or, without permission for it, the photo library. Resolves to the temporary URI of a JPEG
+ * scaled down to `maxSidePx`, or to null when the user cancels.
+ */
+export async function takePhoto(maxSidePx: number): Promise<string | null> {
+  const asset = await launchPicker((await requestCameraPermissionsAsync()).granted ? 'camera' : 'library');
+  return asset && compressPhoto(asset, maxSidePx);
+}
+
 /** Takes or picks a photo and scales it down to `maxSidePx`. Resolves to null when the user cancels. */
 export async function pickPhoto(source: PhotoSource, maxSidePx: number): Promise<UploadFile | null> {
   if (source === 'camera' && !(await requestCameraAccess())) return null;
-  const { assets } = await (source === 'camera' ? launchCameraAsync() : launchImageLibraryAsync());
-  const [asset] = assets ?? [];
+  const asset = await launchPicker(source);
   if (!asset) return null;
 
   // JPEG would turn a transparent background black.

@@ -12,7 +12,9 @@ import type { ScanOutcome } from './types';
 /** The players are never released, so that a tone finishes when its scan closes the screen. */
 export const loadTonePlayers = once(() => {
   setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }).catch(logError);
-  return { match: createAudioPlayer(matchTone), mismatch: createAudioPlayer(mismatchTone) };
+  // Otherwise iOS deactivates its audio session after each tone, and the next one waits for the activation.
+  const options = { keepAudioSessionActive: true };
+  return { match: createAudioPlayer(matchTone, options), mismatch: createAudioPlayer(mismatchTone, options) };
 });
 
 async function playTone(outcome: 'match' | 'mismatch'): Promise<void> {

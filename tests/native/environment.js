@@ -11,16 +11,20 @@ export default class MemoryApiEnvironment extends ReactNativeEnvironment {
     await super.setup();
     // The query cache's garbage collection timers would keep Jest from exiting.
     this.global.setTimeout = (...parameters) => setTimeout(...parameters).unref();
+    this.api = await this.startApi();
+    this.global.testApi = this.api;
+  }
+
+  async startApi() {
     const { startMemoryApi } = requireTypeScript(
       './dev/standIns/memoryApi/index.ts',
       resolve('package.json'),
     );
-    this.memoryApi = await startMemoryApi(PASSWORD);
-    this.global.memoryApi = { ...this.memoryApi, password: PASSWORD };
+    return { ...(await startMemoryApi(PASSWORD)), password: PASSWORD };
   }
 
   async teardown() {
-    await this.memoryApi?.close();
+    await this.api?.close();
     await super.teardown();
   }
 }

@@ -1,5 +1,12 @@
 import { jest } from '@jest/globals';
 
+import { missingStaticMembers } from '@/scripts/missingPhoneApis';
+
+// Without the built-ins that Hermes lacks, a dependency that calls one fails here as it would on a phone.
+delete Array.prototype.toSorted;
+for (const [objectName, memberNames] of Object.entries(missingStaticMembers))
+  for (const memberName of memberNames) delete globalThis[objectName][memberName];
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -30,7 +37,7 @@ jest.mock('axios', () => jest.requireActual('axios/dist/node/axios.cjs'));
 
 jest.mock('expo-constants', () => {
   const constants = jest.requireActual('expo-constants');
-  const expoConfig = { scheme: 'loadbay', extra: { apiBaseUrl: globalThis.memoryApi.apiUrl } };
+  const expoConfig = { scheme: 'loadbay', extra: { apiBaseUrl: globalThis.testApi.apiUrl } };
   return { ...constants, __esModule: true, default: { ...constants.default, expoConfig } };
 });
 jest.mock('expo-crypto', () => ({ getRandomValues: jest.requireActual('node:crypto').randomFillSync }));
@@ -51,6 +58,7 @@ jest.mock('expo-camera', () => {
   const getPermission = async () => permission;
   return { CameraView: 'CameraView', useCameraPermissions: () => [permission, getPermission, getPermission] };
 });
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   getPermissionsAsync: async () => ({ granted: true }),

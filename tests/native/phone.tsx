@@ -8,11 +8,12 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { ServicesProvider } from '@/context/ServicesProvider';
 import { createFakePushService } from '@/dev/fakePushService';
-import type { MemoryApi } from '@/dev/standIns/memoryApi';
 import type { LocationFix } from '@/lib/location/locationService';
+import { queryClient } from '@/store/queryCache';
 import { endSession } from '@/store/session';
 
-export const api: MemoryApi & { password: string } = globalThis.memoryApi;
+/** The result of `startApi` in the test file's environment. */
+export const api = globalThis.testApi;
 export const pushService = createFakePushService();
 
 export const routeContext = getMockContext('app');
@@ -24,7 +25,22 @@ export function assertNoBareStrings() {
   expect(children.filter((child) => typeof child === 'string')).toEqual([]);
 }
 
-/** Gives each test fresh data and a signed-out app, and fails it if the app logs a warning or an error. */
+/** The path of every screen, with its `[id]` or `[name]` segment. */
+export const routePatterns = routeContext
+  .keys()
+  .filter((fileName) => !/_layout|\+|sign-in/.test(fileName))
+  .map((fileName) => fileName.replace(/^\.|\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/');
+
+/** Opens `path`, waits for its requests, and fails if the screen crashes. */
+export async function openRoute(path: string) {
+  await act(async () => router.replace(path));
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  assertNoBareStrings();
+  const hasCrashed = screen.queryByText(/queued work are still on this device/) !== null;
+  expect({ path, hasCrashed }).toEqual({ path, hasCrashed: false });
+}
+
+/** Gives each test a signed-out app, and fails it if the app logs a warning or an error. */
 export function setUpPhone() {
   Dimensions.set({ window: display, screen: display });
   configure({ asyncUtilTimeout: 20_000 });
@@ -33,9 +49,11 @@ export function setUpPhone() {
   beforeEach(() => {
     // Replies arrive over real sockets at any time, so state updates cannot all be inside `act`.
     globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+    for (const spy of consoleSpies) spy.mockClear();
+    // Only the in-memory API has fresh data for each test.
+    if (!api.resetState) return;
     api.resetState();
     setAirplaneMode(false);
-    for (const spy of consoleSpies) spy.mockClear();
   });
   afterEach(() => {
     cleanup();

@@ -70,7 +70,7 @@ const toastConfig: ToastConfig = {
   error: (params: ToastParams) => <ToastCard {...params} tone="danger" />,
 };
 
-/** Renders what `showToast` shows. Mount it once, after the navigator. */
+/** Renders what `showToast` shows. Of several hosts, the one that mounted last is used. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   return (

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import type { IconName } from '@/constants';
 import { getMarkerProps } from '@/lib/keyboard/markers';
@@ -9,6 +9,9 @@ import type { ButtonProps } from '../actions/Button';
 import { IconButton } from '../actions/IconButton';
 import { ListRow } from '../display/ListRow';
 import { Sheet } from './Sheet';
+
+/** UIKit would present an action's picker or sheet on the closing menu, and then dismiss it instead of the menu. */
+const IOS_ACTION_DELAY_MS = 150;
 
 export interface MenuAction {
   label: string;
@@ -64,7 +67,8 @@ export function ActionMenu({
               isDisabled={action.isDisabled}
               onPress={() => {
                 setIsOpen(false);
-                action.onPress();
+                if (Platform.OS === 'ios') setTimeout(action.onPress, IOS_ACTION_DELAY_MS);
+                else action.onPress();
               }}
             />
           ))}

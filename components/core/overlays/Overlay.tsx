@@ -1,20 +1,15 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, sizes } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
 
+import type { OverlayProps } from './ModalLayer';
 import { OverlayContext } from './OverlayContext';
+import { OverlayLayer } from './OverlayLayer';
 import { useFocusRestore } from './useFocusRestore';
-
-interface OverlayProps {
-  /** The dialog's accessible name. */
-  title: string;
-  onClose: () => void;
-  children: ReactNode;
-}
 
 /** A modal layer that traps focus, avoids the keyboard, and closes on Escape, Android back or the backdrop. */
 export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
@@ -22,14 +17,7 @@ export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
   const insets = useSafeAreaInsets();
   useFocusRestore();
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <OverlayLayer title={title} onClose={onClose}>
       <GestureHandlerRootView style={[styles.backdrop, { paddingTop: insets.top }]}>
         {/* A responder, because the focus trap would focus a Pressable and Enter would then close the overlay. */}
         <View
@@ -44,7 +32,7 @@ export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </OverlayLayer>
   );
 }
 

@@ -3,11 +3,13 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { IconButton, ListRow } from '@/components/core';
 import { createId } from '@/lib/createId';
 import { photoStore } from '@/lib/files/photoStore';
-import { takePhoto } from '@/lib/files/takePhoto';
+import { takePhoto } from '@/lib/files/pickPhoto';
 import { logError } from '@/lib/logError';
 import { showToast } from '@/lib/toast';
 
 import { DeliveryPhoto } from '../proof/DeliveryPhoto';
+
+const MAX_PHOTO_SIDE_PX = 1_280;
 
 interface PhotoRowProps {
   photoId: string | null;
@@ -25,7 +27,7 @@ function StoredPhoto({ photoId }: { photoId: string }): ReactNode {
 export function PhotoRow({ photoId, onChange }: PhotoRowProps): ReactNode {
   async function addPhoto(): Promise<void> {
     try {
-      const temporaryUri = await takePhoto();
+      const temporaryUri = await takePhoto(MAX_PHOTO_SIDE_PX);
       if (!temporaryUri) return;
       const fileId = createId();
       await photoStore.saveFile(fileId, temporaryUri);

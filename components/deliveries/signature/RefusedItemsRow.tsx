@@ -45,7 +45,7 @@ export function RefusedItemsRow({ order, refusedLines, onChange }: RefusedItemsR
           </ActionBar>
         }
       >
-        {formatCashDue(order) && (
+        {Boolean(formatCashDue(order)) && (
           <Banner
             tone="warning"
             message="The cash due is for the whole order. Ask the office before taking less."

@@ -135,7 +135,11 @@ export function ScanListScreen<Line extends ScanListLine>(props: ScanListScreenP
     >
       <Row gap="none" align="stretch" isFlexible>
         {isDesktop && (
-          <ScrollView style={styles.inputPane} contentContainerStyle={styles.inputs}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.inputPane}
+            contentContainerStyle={styles.inputs}
+          >
             {inputs}
           </ScrollView>
         )}

@@ -48,7 +48,11 @@ export function RouteEditor({ route, planner, map }: PaneProps & { route: Delive
 
   return (
     <>
-      <Animated.ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+      <Animated.ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <RouteHeader
           route={route}
           onMovePendingStops={() => setMovingStops(stopOrder.pendingStops)}

@@ -1,0 +1,1 @@
+export { ModalLayer as OverlayLayer } from './ModalLayer';
