@@ -23,14 +23,23 @@ interface PageSearch<Row> extends SearchConditions {
   selectRows: (condition: SQL | undefined) => Promise<Row[]>;
 }
 
+const SHORT_WORDS_PATTERN = /^[a-z]{1,2}(\s+[a-z]{1,2})*$/i;
+
 /**
- * The same as `matchSearchTerm`, except that one or two letters match only the start of a word: anywhere
- * else they contain no trigram, and the query would read the whole table.
+ * The same as `matchSearchTerm`, except that words of one or two letters, if the term has no other, match only
+ * the start of a word: anywhere else they contain no trigram, and the query would read the whole table.
  */
 export function matchTypeAheadTerm(searchColumn: Column, searchTerm: string): SQL | undefined {
-  if (!/^[a-z]{1,2}$/i.test(searchTerm)) return matchSearchTerm(searchColumn, searchTerm);
-  const prefix = searchTerm.toLowerCase();
-  return or(like(searchColumn, `${prefix}%`), like(searchColumn, `% ${prefix}%`));
+  if (!SHORT_WORDS_PATTERN.test(searchTerm)) return matchSearchTerm(searchColumn, searchTerm);
+  const prefixes = searchTerm.toLowerCase().split(/\s+/);
+  return and(
+    ...prefixes.map((prefix) => or(like(searchColumn, `${prefix}%`), like(searchColumn, `% ${prefix}%`))),
+  );
+}
+
+/** False if the condition of `matchTypeAheadTerm` has no trigram to look up. */
+export function isIndexableTerm(searchTerm: string): boolean {
+  return SHORT_WORDS_PATTERN.test(searchTerm) || /\S{3}/.test(searchTerm);
 }
 
 /** The array makes the planner run `idQuery` first, instead of filtering the whole list in its sort order. */

@@ -8,7 +8,7 @@ import { RECORD_ID_HEADER } from '@/domain/spreadsheets/layouts';
 import { matchFilter } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
 import { listCustomers } from '@/server/modules/customers/queries';
-import { listInventory } from '@/server/modules/inventory/listQueries';
+import { listInventoryIds } from '@/server/modules/inventory/listQueries';
 import { stockLevels } from '@/server/modules/inventory/tables';
 import { listPurchaseOrders } from '@/server/modules/purchasing/queries';
 import { listReturns } from '@/server/modules/returns/queries';
@@ -32,7 +32,7 @@ export function defineInventoryExport(db: Database, query: Filters<InventoryList
     ) as totals`;
   return {
     name: 'products',
-    sources: [{ listPage: (page) => listInventory(db, { ...query, ...page }), joins }],
+    sources: [{ listPage: (page) => listInventoryIds(db, { ...query, ...page }), joins }],
     columns: [
       ['SKU', 'sku', 'identifier'],
       ['Name', 'name'],
@@ -66,7 +66,11 @@ export function defineStockExport(db: Database, query: Filters<InventoryListQuer
   return {
     name: 'stock',
     sources: [
-      { listPage: (page) => listInventory(db, { ...query, ...page }), joins, rowOrder: sql`locations.name` },
+      {
+        listPage: (page) => listInventoryIds(db, { ...query, ...page }),
+        joins,
+        rowOrder: sql`locations.name`,
+      },
     ],
     columns: [
       ['SKU', 'sku', 'identifier'],

@@ -1,7 +1,7 @@
 import { sql, type Column, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/server/db/pool';
-import { matchTypeAheadTerm } from '@/server/db/search';
+import { isIndexableTerm, matchTypeAheadTerm } from '@/server/db/search';
 import { getOnlyRow } from '@/server/db/statements';
 
 import { customers } from './tables';
@@ -20,6 +20,12 @@ export async function matchCustomerName(
 ): Promise<{ rowCondition?: SQL; indexCondition?: SQL }> {
   const nameCondition = matchTypeAheadTerm(customers.searchName, searchTerm);
   const matchingIds = sql`select id from customers where ${nameCondition}`;
+  const joinConditions = {
+    rowCondition: sql`(select ${nameCondition} from customers where id = ${customerIdColumn})`,
+    indexCondition: sql`${customerIdColumn} in (${matchingIds})`,
+  };
+  if (!isIndexableTerm(searchTerm)) return joinConditions;
+
   // `materialized` keeps the limit from turning the index scan into a sequential one.
   const { rows } = await db.execute<{ customerCount: number; idArray: string | null }>(sql`
     with matches as materialized (${matchingIds})
@@ -28,13 +34,8 @@ export async function matchCustomerName(
     from (select id from matches limit ${MAX_LISTED_CUSTOMER_COUNT}) as listed`);
   const { customerCount, idArray } = getOnlyRow(rows);
   if (customerCount === 0) return {};
-  if (idArray) {
-    const condition = sql`${customerIdColumn} in (select unnest(${idArray}::uuid[]))`;
-    // `is true` makes the subquery a hash lookup per row instead of a join.
-    return { rowCondition: sql`(${condition}) is true`, indexCondition: condition };
-  }
-  return {
-    rowCondition: sql`(select ${nameCondition} from customers where id = ${customerIdColumn})`,
-    indexCondition: sql`${customerIdColumn} in (${matchingIds})`,
-  };
+  if (!idArray) return joinConditions;
+  const condition = sql`${customerIdColumn} in (select unnest(${idArray}::uuid[]))`;
+  // `is true` makes the subquery a hash lookup per row instead of a join.
+  return { rowCondition: sql`(${condition}) is true`, indexCondition: condition };
 }

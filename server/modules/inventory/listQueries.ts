@@ -12,6 +12,8 @@ import { selectPage, type PageClauses } from '@/server/http/pagination';
 
 import { productBarcodes, products, stockLevels } from './tables';
 
+const sortOrder = { columns: { name: products.name, id: products.id }, direction: 'asc' } as const;
+
 function matchQueriedLevels({ locationId }: InventoryFilters): SQL | undefined {
   return and(eq(stockLevels.productId, products.id), matchFilter(stockLevels.locationId, locationId));
 }
@@ -27,9 +29,8 @@ function selectBinProductIds(binCode: string, { locationId }: InventoryFilters):
   return sql`array(select product_id from ${stockLevels} where ${condition})`;
 }
 
-function matchInventoryFilters(filters: InventoryFilters): SQL | undefined {
+function matchLevelFilters(filters: InventoryFilters): SQL | undefined {
   return and(
-    filters.isArchived ? isNotNull(products.archivedAt) : isNull(products.archivedAt),
     filters.binCode ? sql`${products.id} = any(${selectBinProductIds(filters.binCode, filters)})` : undefined,
     matchLevelExistence(filters.isStocked, matchQueriedLevels(filters)),
     matchLevelExistence(filters.isLowStock, and(matchQueriedLevels(filters), sql`${stockLevels.isLowStock}`)),
@@ -70,24 +71,44 @@ function selectInventoryPage<Row>(
   selectRows: (condition: SQL | undefined) => Promise<Row[]>,
 ): Promise<Row[]> {
   const { isLowStock, ...otherFilters } = query;
+  const filterCondition = and(
+    page.cursorCondition,
+    (query.isArchived ? isNotNull : isNull)(products.archivedAt),
+  );
+  const search = { idColumn: products.id, filterCondition, selectRows };
+  if (query.search) {
+    const condition = and(matchProductSearch(db, query), matchLevelFilters(query));
+    return searchPage(page, { ...search, indexConditions: [condition] });
+  }
   // Few products are low at one location, so their ids are cheaper to list than to look up per product.
-  if (isLowStock && query.locationId && !query.search) {
+  if (isLowStock && query.locationId) {
     const lowStockIds = selectLowStockProductIds(query.locationId);
     return searchPage(page, {
-      idColumn: products.id,
-      filterCondition: and(page.cursorCondition, matchInventoryFilters(otherFilters)),
-      indexConditions: [matchSelectedIds(products.id, lowStockIds)],
-      rowCondition: sql`(${products.id} in (${lowStockIds})) is true`,
-      selectRows,
+      ...search,
+      indexConditions: [and(matchSelectedIds(products.id, lowStockIds), matchLevelFilters(otherFilters))],
+      rowCondition: and(sql`(${products.id} in (${lowStockIds})) is true`, matchLevelFilters(otherFilters)),
     });
   }
   const pageIds = db
     .select({ id: products.id })
     .from(products)
-    .where(and(page.cursorCondition, matchInventoryFilters(query), matchProductSearch(db, query)))
+    .where(and(filterCondition, matchLevelFilters(query)))
     .orderBy(...page.orderBy)
     .limit(page.limit);
   return selectRows(matchSelectedIds(products.id, pageIds.getSQL()));
+}
+
+/** The ids of `listInventory`, in its order. */
+export function listInventoryIds(db: Database, query: InventoryListQuery): Promise<Page<{ id: string }>> {
+  return selectPage(query, sortOrder, (page) =>
+    selectInventoryPage(db, page, query, (condition) =>
+      db
+        .select(sortOrder.columns)
+        .from(products)
+        .where(condition)
+        .orderBy(...page.orderBy),
+    ),
+  );
 }
 
 export async function listInventory(db: Database, query: InventoryListQuery): Promise<Page<InventoryItem>> {
@@ -108,7 +129,7 @@ export async function listInventory(db: Database, query: InventoryListQuery): Pr
 
   const { id, sku, name, unitPrice, unitCost, supplier, imageUrl } = products;
   const { onHand, reserved, lowStockLocationIds, binCodes } = totals;
-  const { items, nextCursor } = await selectPage(query, { columns: { name, id }, direction: 'asc' }, (page) =>
+  const { items, nextCursor } = await selectPage(query, sortOrder, (page) =>
     selectInventoryPage(db, page, query, (condition) =>
       db
         .select({

@@ -10,8 +10,8 @@ import { matchCustomerName } from '@/server/modules/customers/nameSearch';
 
 import { orders } from './tables';
 
-/** One or two letters are compared with customer names only, since every order number starts with the same. */
-const NAME_FRAGMENT_PATTERN = /^\p{L}{1,2}$/u;
+/** Words of one or two letters are compared with names only, since every order number starts with the same. */
+const NAME_FRAGMENT_PATTERN = /^\p{L}{1,2}(\s+\p{L}{1,2})*$/u;
 
 /** The start of an order number, too short to be a whole one. */
 const INCOMPLETE_NUMBER_PATTERN = /^SO-\d{1,3}$/i;

@@ -8,6 +8,7 @@ import type { PurchaseOrderListQuery } from '@/domain/purchasing/requests';
 import type { PurchaseOrder, PurchaseOrderSummary, ReceivingOrder } from '@/domain/purchasing/schemas';
 import { matchAny, matchFilter, matchSearchTerm, normalizeText } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
+import { searchPage } from '@/server/db/search';
 import { defineSqlStatement } from '@/server/db/statements';
 import { selectPage, type PageClauses } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
@@ -61,21 +62,26 @@ async function selectOrderPage<Row extends PurchaseOrderSummary>(
   query: PurchaseOrderListQuery,
 ): Promise<Page<Row>> {
   const { id, createdAt, expectedDate, status, locationId } = purchaseOrders;
-  const condition = and(
+  const filterCondition = and(
     matchFilter(status, query.status),
     matchFilter(locationId, query.locationId),
-    matchSearch(query.search),
     await matchOverdue(db, query.isOverdue),
   );
 
-  async function selectRows({ cursorCondition, orderBy, limit }: PageClauses): Promise<Row[]> {
-    const sortOrder = sql.join(orderBy, sql`, `);
-    const { rows } = await db.execute(sql`
-      select ${selectedColumns} from (
-        select * from purchase_orders where ${and(sql`true`, condition, cursorCondition)}
-        order by ${sortOrder} limit ${limit}
-      ) as purchase_orders ${totalsJoin} order by ${sortOrder}`);
-    return rows as Row[];
+  function selectRows(page: PageClauses): Promise<Row[]> {
+    const sortOrder = sql.join(page.orderBy, sql`, `);
+    return searchPage(page, {
+      idColumn: id,
+      filterCondition: and(filterCondition, page.cursorCondition),
+      indexConditions: [matchSearch(query.search)],
+      async selectRows(condition = sql`true`) {
+        const { rows } = await db.execute(sql`
+          select ${selectedColumns} from (
+            select * from purchase_orders where ${condition} order by ${sortOrder} limit ${page.limit}
+          ) as purchase_orders ${totalsJoin} order by ${sortOrder}`);
+        return rows as Row[];
+      },
+    });
   }
 
   return query.sort === 'expected_date'
