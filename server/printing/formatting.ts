@@ -2,7 +2,6 @@ import dayjs from 'dayjs';
 import { memoize } from 'es-toolkit';
 
 import type { Company } from '@/domain/company/schemas';
-import { type LabelFormat, ZPL_CONTENT_TYPE } from '@/domain/printing/schemas';
 
 const getCurrencyFormat = memoize(
   (currency: string) => new Intl.NumberFormat('en-GB', { style: 'currency', currency }),
@@ -34,13 +33,4 @@ export function formatInlineAddress(address: string): string {
 /** The footer of a document whose record can change, which tells two printouts apart. */
 export function formatPrintTime(company: Company): string {
   return `Printed ${formatInstant(new Date().toISOString(), company)}`;
-}
-
-export function describeLabelFile(
-  baseName: string,
-  format: LabelFormat,
-): { fileName: string; contentType: string } {
-  return format === 'pdf'
-    ? { fileName: `${baseName}.pdf`, contentType: 'application/pdf' }
-    : { fileName: `${baseName}.zpl`, contentType: ZPL_CONTENT_TYPE };
 }

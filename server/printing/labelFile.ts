@@ -1,7 +1,6 @@
 import type { LabelFormat } from '@/domain/printing/schemas';
 
 import type { Canvas, Size } from './kit/canvas';
-import { renderPdf } from './kit/pdfCanvas';
 import { createBitmapCanvas } from './zpl/bitmapCanvas';
 import { formatBitmapCommands, formatLabel } from './zpl/commands';
 
@@ -28,6 +27,8 @@ export async function renderLabelFile({
   format = 'pdf',
 }: LabelFile): Promise<Uint8Array<ArrayBuffer>> {
   if (format === 'pdf') {
+    // A thread that renders only ZPL does not load pdfkit.
+    const { renderPdf } = await import('./kit/pdfCanvas');
     return renderPdf(title, (canvas) => {
       for (const { drawOn, copyCount = 1 } of labels) {
         for (let copyIndex = 0; copyIndex < copyCount; copyIndex += 1) {

@@ -8,7 +8,7 @@ import { ProblemError } from '@/server/http/problems';
 import type { FileReply } from '@/server/http/route';
 import { allocateTrackingNos, failLabel, storeLabels } from '@/server/modules/orders/labels';
 import { lockOrders } from '@/server/modules/orders/lockedOrders';
-import { describeLabelFile } from '@/server/printing/formatting';
+import { describeLabelFile } from '@/server/modules/printing/documentFile';
 
 import { getPrintableOrders } from './labelQueries';
 

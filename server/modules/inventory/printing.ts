@@ -4,9 +4,9 @@ import type { ServerContext } from '@/server/context';
 import { createInputError, createUnknownReferenceError } from '@/server/http/problems';
 import type { FileReply } from '@/server/http/route';
 import { getCompany } from '@/server/modules/company/queries';
-import { renderDocumentFile } from '@/server/modules/printing/documentFile';
+import { describeLabelFile, renderDocumentFile } from '@/server/modules/printing/documentFile';
 import type { BusinessDocument } from '@/server/printing/documents/types';
-import { describeLabelFile } from '@/server/printing/formatting';
+import { formatDate } from '@/server/printing/formatting';
 import type { ItemLabel } from '@/server/printing/itemLabels';
 
 import { getProductsById } from './queries';
@@ -65,7 +65,7 @@ export async function renderTransferNote(context: ServerContext, id: string): Pr
         facts: [
           { label: 'From', value: transfer.fromLocationName },
           { label: 'To', value: transfer.toLocationName },
-          { label: 'Sent on', value: getBusinessDate(transfer.sentAt, company.timeZone) },
+          { label: 'Sent on', value: formatDate(getBusinessDate(transfer.sentAt, company.timeZone)) },
           { label: 'Sent by', value: transfer.sentByName },
         ],
       },

@@ -3,7 +3,8 @@ import type { BinLabels } from '@/domain/printing/schemas';
 import type { ServerContext } from '@/server/context';
 import type { FileReply } from '@/server/http/route';
 import { getLocation } from '@/server/modules/locations/queries';
-import { describeLabelFile } from '@/server/printing/formatting';
+
+import { describeLabelFile } from './documentFile';
 
 export async function renderBinLabels(
   { db, adapters }: ServerContext,

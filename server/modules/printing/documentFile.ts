@@ -1,3 +1,4 @@
+import { type LabelFormat, ZPL_CONTENT_TYPE } from '@/domain/printing/schemas';
 import type { ServerContext } from '@/server/context';
 import type { FileReply } from '@/server/http/route';
 import type { BusinessDocument } from '@/server/printing/documents/types';
@@ -11,4 +12,13 @@ export async function renderDocumentFile(
     fileName: `${baseName}.pdf`,
     body: await adapters.workerPool.runTask('renderBusinessDocuments', { documents }),
   };
+}
+
+export function describeLabelFile(
+  baseName: string,
+  format: LabelFormat,
+): { fileName: string; contentType: string } {
+  return format === 'pdf'
+    ? { fileName: `${baseName}.pdf`, contentType: 'application/pdf' }
+    : { fileName: `${baseName}.zpl`, contentType: ZPL_CONTENT_TYPE };
 }

@@ -7,6 +7,7 @@ import { getCompany } from '@/server/modules/company/queries';
 import { getLocation } from '@/server/modules/locations/queries';
 import { renderDocumentFile } from '@/server/modules/printing/documentFile';
 import type { BusinessDocument, TableBlock } from '@/server/printing/documents/types';
+import { formatDate } from '@/server/printing/formatting';
 
 import { getPurchaseOrder } from './queries';
 
@@ -46,11 +47,14 @@ export async function renderPurchaseOrder(context: ServerContext, id: string): P
         facts: [
           { label: 'Supplier', value: order.supplier },
           { label: 'Deliver to', value: `${location.name}, ${location.address}` },
-          { label: 'Deliver by', value: order.expectedDate },
-          { label: 'Ordered on', value: getBusinessDate(order.createdAt, company.timeZone) },
+          { label: 'Deliver by', value: formatDate(order.expectedDate) },
+          { label: 'Ordered on', value: formatDate(getBusinessDate(order.createdAt, company.timeZone)) },
           { label: 'Ordered by', value: order.createdByName },
           { label: 'Reference', value: order.reference },
-          { label: 'Closed on', value: order.closedAt && getBusinessDate(order.closedAt, company.timeZone) },
+          {
+            label: 'Closed on',
+            value: order.closedAt && formatDate(getBusinessDate(order.closedAt, company.timeZone)),
+          },
         ],
       },
       createLineTable(order, company.currency),

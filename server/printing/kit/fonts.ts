@@ -1,6 +1,7 @@
 import type { Font } from 'fontkit';
 
 import { type FontName, loadFont } from './fontFiles';
+import { addSimpleLayout } from './simpleLayout';
 
 /** Text of one font and one direction. */
 export interface TextRun {
@@ -12,8 +13,8 @@ export const MISSING_GLYPH_MARKER = '□';
 
 const CJK_FONT_NAMES = ['chinese', 'japanese', 'korean'] as const;
 
-const regularFont = loadFont('regular');
-const boldFont = loadFont('bold');
+const regularFont = addSimpleLayout(loadFont('regular'));
+const boldFont = addSimpleLayout(loadFont('bold'));
 
 /** The distance from the top of a line to its baseline, relative to the font size. */
 export const ASCENT_RATIO = regularFont.ascent / regularFont.unitsPerEm;
@@ -37,6 +38,7 @@ function findCjkFont(codePoint: number, preferredName: FontName): Font | undefin
 
 /** Removes invisible characters, and replaces each one that the fonts lack with `MISSING_GLYPH_MARKER`. */
 export function convertToPrintableText(text: string): string {
+  if (/^[!-~]+(?:[ \n][!-~]+)*$/.test(text)) return text;
   const cjkFontName = selectCjkFontName(text);
   return text
     .normalize('NFC')

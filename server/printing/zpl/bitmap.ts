@@ -18,17 +18,42 @@ export function createBitmap(width: number, height: number): Bitmap {
   return { width, height, bytesPerRow, bytes: new Uint8Array(bytesPerRow * height) };
 }
 
-/** Sets the dots of `span` that lie inside `bitmap`. */
-export function fillSpan({ width, height, bytesPerRow, bytes }: Bitmap, span: Span, isBlack: boolean): void {
-  if (span.y < 0 || span.y >= height) return;
+/** Sets the dots of `span` that lie inside `bitmap`, in `rowCount` consecutive rows. */
+export function fillSpan(
+  { width, height, bytesPerRow, bytes }: Bitmap,
+  span: Span,
+  isBlack: boolean,
+  rowCount = 1,
+): void {
   const endX = Math.min(span.endX, width);
+  const startIndex = Math.max(span.y, 0) * bytesPerRow;
+  const endIndex = Math.min(span.y + rowCount, height) * bytesPerRow;
   for (let x = Math.max(span.startX, 0); x < endX;) {
-    const bitOffset = x % 8;
+    const bitOffset = x & 7;
     const bitCount = Math.min(8 - bitOffset, endX - x);
     const mask = ((1 << bitCount) - 1) << (8 - bitOffset - bitCount);
-    const byteIndex = span.y * bytesPerRow + (x >> 3);
-    const byte = bytes[byteIndex] ?? 0;
-    bytes[byteIndex] = isBlack ? byte | mask : byte & ~mask;
+    for (let byteIndex = startIndex + (x >> 3); byteIndex < endIndex; byteIndex += bytesPerRow) {
+      const byte = bytes[byteIndex] ?? 0;
+      bytes[byteIndex] = isBlack ? byte | mask : byte & ~mask;
+    }
     x += bitCount;
+  }
+}
+
+/** Sets the dots that are set in `mask`, whose top left corner is at `x`, `y`. It must fit `bitmap`'s width. */
+export function fillMask(
+  { bytesPerRow, bytes }: Bitmap,
+  mask: Bitmap,
+  x: number,
+  y: number,
+  isBlack: boolean,
+): void {
+  for (let row = 0, maskIndex = 0; row < mask.height; row += 1) {
+    let byteIndex = (y + row) * bytesPerRow + (x >> 3);
+    for (let column = 0, bits = 0; column <= mask.bytesPerRow; column += 1, byteIndex += 1) {
+      bits = (bits << 8) | (column < mask.bytesPerRow ? (mask.bytes[maskIndex++] ?? 0) : 0);
+      const byte = bytes[byteIndex] ?? 0;
+      bytes[byteIndex] = isBlack ? byte | (bits >> (x & 7)) : byte & ~(bits >> (x & 7));
+    }
   }
 }

@@ -1,14 +1,20 @@
-import { memoize, sumBy, zip } from 'es-toolkit';
+import { memoize, sumBy } from 'es-toolkit';
 import type { Font, Glyph, GlyphRun } from 'fontkit';
 
 import { type Canvas, POINTS_PER_INCH, type Rectangle } from '../kit/canvas';
 import type { TextRun } from '../kit/fonts';
-import { type Bitmap, createBitmap, fillSpan } from './bitmap';
-import { rasterizeOutline } from './rasterizeOutline';
+import { type Bitmap, createBitmap, fillMask, fillSpan } from './bitmap';
+import { flattenOutline, rasterizeOutline } from './rasterizeOutline';
 
 export interface BitmapCanvas extends Canvas {
-  /** Returns the current page. */
+  /** Returns the current page, whose memory the next page reuses. */
   getBitmap: () => Bitmap;
+}
+
+/** Shapes word by word, as pdfkit does. `width` is in ems. */
+function shapeText(font: Font, text: string): { words: GlyphRun[]; width: number } {
+  const words = text.split(/(?<= )/).map((word) => font.layout(word));
+  return { words, width: sumBy(words, (word) => word.advanceWidth) / font.unitsPerEm };
 }
 
 /**
@@ -17,9 +23,10 @@ export interface BitmapCanvas extends Canvas {
  */
 export function createBitmapCanvas(dpi: number): BitmapCanvas {
   const dotSize = POINTS_PER_INCH / dpi;
-  const getShaper = memoize((font: Font) => memoize((word: string) => font.layout(word)));
-  const getRasterizer = memoize((glyph: Glyph) =>
-    memoize((scale: number) => rasterizeOutline(glyph.path.commands, scale)),
+  const getShaper = memoize((font: Font) => memoize((text: string) => shapeText(font, text)));
+  const getOutline = memoize((glyph: Glyph) => flattenOutline(glyph.path.commands));
+  const getRasterizer = memoize((scale: number) =>
+    memoize((glyph: Glyph) => rasterizeOutline(getOutline(glyph), scale)),
   );
   let page = { width: 0, height: 0 };
   let bitmap = createBitmap(0, 0);
@@ -28,13 +35,9 @@ export function createBitmapCanvas(dpi: number): BitmapCanvas {
     return Math.round(length / dotSize);
   }
 
-  function shapeWords({ text, font }: TextRun): GlyphRun[] {
-    return text.split(/(?<= )/).map((word) => getShaper(font)(word));
-  }
-
   function fillRectangle({ x, y, width, height }: Rectangle): void {
-    const [startX, endX, endY] = [roundToDots(x), roundToDots(x + width), roundToDots(y + height)];
-    for (let row = roundToDots(y); row < endY; row += 1) fillSpan(bitmap, { y: row, startX, endX }, true);
+    const span = { y: roundToDots(y), startX: roundToDots(x), endX: roundToDots(x + width) };
+    fillSpan(bitmap, span, true, roundToDots(y + height) - span.y);
   }
 
   return {
@@ -42,22 +45,24 @@ export function createBitmapCanvas(dpi: number): BitmapCanvas {
     getPage: () => page,
     getBitmap: () => bitmap,
     addPage({ width, height }) {
+      if (width === page.width && height === page.height) bitmap.bytes.fill(0);
+      else bitmap = createBitmap(roundToDots(width), roundToDots(height));
       page = { width, height };
-      bitmap = createBitmap(roundToDots(width), roundToDots(height));
     },
-    measureRun: (run, fontSize) =>
-      (sumBy(shapeWords(run), (word) => word.advanceWidth) * fontSize) / run.font.unitsPerEm,
+    measureRun: ({ font, text }, fontSize) => getShaper(font)(text).width * fontSize,
     drawRun(run, fontSize, origin, color) {
       const unitSize = fontSize / run.font.unitsPerEm;
+      const rasterizeGlyph = getRasterizer(unitSize / dotSize);
       let penX = origin.x;
-      for (const word of shapeWords(run)) {
-        for (const [glyph, { xOffset, yOffset, xAdvance }] of zip(word.glyphs, word.positions)) {
-          const x = roundToDots(penX + xOffset * unitSize);
-          const baselineY = roundToDots(origin.y - yOffset * unitSize);
-          for (const { y, startX, endX } of getRasterizer(glyph)(unitSize / dotSize))
-            fillSpan(bitmap, { y: baselineY + y, startX: x + startX, endX: x + endX }, color !== 'white');
+      for (const { glyphs, positions } of getShaper(run.font)(run.text).words) {
+        glyphs.forEach((glyph, index) => {
+          const { xOffset = 0, yOffset = 0, xAdvance = 0 } = positions[index] ?? {};
+          const image = rasterizeGlyph(glyph);
+          const x = roundToDots(penX + xOffset * unitSize) + image.x;
+          const y = roundToDots(origin.y - yOffset * unitSize) + image.y;
+          fillMask(bitmap, image.mask, x, y, color !== 'white');
           penX += xAdvance * unitSize;
-        }
+        });
       }
     },
     drawBox({ x, y, width, height }, { lineWidth, isFilled }) {

@@ -1,6 +1,6 @@
 import { constants, deflateSync } from 'node:zlib';
 
-import { crc16xmodem } from 'crc';
+import crc16xmodem from 'crc/crc16xmodem';
 import { range } from 'es-toolkit';
 
 import type { Bitmap } from './bitmap';

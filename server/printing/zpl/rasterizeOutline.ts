@@ -1,7 +1,12 @@
 import type { PathCommand } from 'fontkit';
 
 import type { Point } from '../kit/canvas';
-import type { Span } from './bitmap';
+import { type Bitmap, createBitmap, fillSpan, type Span } from './bitmap';
+
+/** `x` and `y` are the offset of `mask` from the glyph's origin, in dots, with y pointing down. */
+export interface GlyphImage extends Point {
+  mask: Bitmap;
+}
 
 const SEGMENTS_PER_CURVE = 6;
 
@@ -15,7 +20,7 @@ function evaluateBezier([first = 0, ...rest]: readonly number[], t: number): num
 }
 
 /** Approximates each contour by a polygon. */
-function flattenOutline(commands: readonly PathCommand[]): Point[][] {
+export function flattenOutline(commands: readonly PathCommand[]): Point[][] {
   const polygons: Point[][] = [];
   let point = { x: 0, y: 0 };
   for (const { command, args } of commands) {
@@ -33,13 +38,25 @@ function flattenOutline(commands: readonly PathCommand[]): Point[][] {
   return polygons;
 }
 
+function createGlyphImage(spans: readonly Span[]): GlyphImage {
+  const x = Math.min(0, ...spans.map((span) => span.startX));
+  const y = spans[0]?.y ?? 0;
+  const mask = createBitmap(
+    Math.max(0, ...spans.map((span) => span.endX)) - x,
+    (spans.at(-1)?.y ?? -1) + 1 - y,
+  );
+  for (const span of spans)
+    fillSpan(mask, { y: span.y - y, startX: span.startX - x, endX: span.endX - x }, true);
+  return { x, y, mask };
+}
+
 /**
- * Scan-converts a glyph outline with the non-zero winding rule. `scale` is in dots per font unit, and the
- * spans are relative to the glyph's origin, with y pointing down. A thin stroke keeps a width of one dot.
+ * Scan-converts a flattened outline with the non-zero winding rule. `scale` is in dots per font unit.
+ * A thin stroke keeps a width of one dot.
  */
-export function rasterizeOutline(commands: readonly PathCommand[], scale: number): Span[] {
+export function rasterizeOutline(polygons: readonly Point[][], scale: number): GlyphImage {
   const crossings: (Point & { direction: number })[] = [];
-  for (const polygon of flattenOutline(commands)) {
+  for (const polygon of polygons) {
     const vertices = polygon.map(({ x, y }) => ({ x: x * scale, y: -y * scale }));
     vertices.forEach((end, index) => {
       const start = vertices.at(index - 1) ?? end;
@@ -59,5 +76,5 @@ export function rasterizeOutline(commands: readonly PathCommand[], scale: number
     windingNumber += direction;
     if (windingNumber === 0) spans.push({ y, startX, endX: Math.max(Math.round(x), startX + 1) });
   }
-  return spans;
+  return createGlyphImage(spans);
 }
