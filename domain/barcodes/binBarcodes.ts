@@ -2,8 +2,16 @@ import { attempt } from 'es-toolkit';
 
 import { normalizeCode } from './normalize';
 
-/** Reserved: no SKU or product barcode may start with it. */
-const BIN_BARCODE_PREFIX = 'BIN:';
+const PREFIX_LENGTH = 4;
+
+/** `B`, two check digits and a colon. A SKU can be any text, so a fixed prefix could not identify a bin label. */
+function computePrefix(encodedBinCode: string): string {
+  const checksum = [...encodedBinCode].reduce(
+    (sum, character) => (sum * 10 + character.charCodeAt(0)) % 97,
+    0,
+  );
+  return `B${String(checksum).padStart(2, '0')}:`;
+}
 
 /**
  * Returns the text that the label of `binCode` encodes. `%` and non-ASCII characters are percent-encoded,
@@ -12,14 +20,15 @@ const BIN_BARCODE_PREFIX = 'BIN:';
 export function formatBinBarcode(binCode: string): string {
   // `encodeURIComponent` throws for a lone surrogate.
   const wellFormedCode = binCode.replace(/[\uD800-\uDFFF]/gu, '\uFFFD');
-  return BIN_BARCODE_PREFIX + wellFormedCode.toUpperCase().replace(/[^ -$&-~]+/g, encodeURIComponent);
+  const encodedBinCode = wellFormedCode.toUpperCase().replace(/[^ -$&-~]+/g, encodeURIComponent);
+  return computePrefix(encodedBinCode) + encodedBinCode;
 }
 
 /** Returns the upper-case bin code in scanned `text`, or null when `text` is not a bin label. */
 export function parseBinBarcode(text: string): string | null {
   const code = normalizeCode(text);
-  if (!code.startsWith(BIN_BARCODE_PREFIX)) return null;
-  const encodedBinCode = code.slice(BIN_BARCODE_PREFIX.length);
+  const encodedBinCode = code.slice(PREFIX_LENGTH);
+  if (code[PREFIX_LENGTH - 1] !== ':' || !code.startsWith(computePrefix(encodedBinCode))) return null;
   const binCode = attempt(() => decodeURIComponent(encodedBinCode))[1] ?? encodedBinCode;
   return normalizeCode(binCode) || null;
 }

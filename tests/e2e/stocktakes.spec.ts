@@ -1,3 +1,4 @@
+import { formatBinBarcode } from '@/domain/barcodes/binBarcodes';
 import { createTestPurchaseOrder } from '@/tests/helpers/purchasing';
 import { getStockLevel } from '@/tests/helpers/records';
 import { sendHardwareScan } from '@/tests/helpers/scanner';
@@ -71,13 +72,13 @@ test('bin labels are printed, set bins by scan, also while receiving offline, an
 
   await clickButton(page, 'Set bins');
   await expect(page.getByText('Scan a bin label, then')).toBeVisible();
-  for (const code of ['BIN:A-9', MUG.barcode]) await sendHardwareScan(page, code);
+  for (const code of [formatBinBarcode('A-9'), MUG.barcode]) await sendHardwareScan(page, code);
   await expect.poll(() => getStockLevel(company, mug.id)).toMatchObject({ binCode: 'A-9' });
 
   await page.goto(`/receiving/${order.id}`);
   await expect(getSection(page, MUG.name)).toContainText('Put away in A-9');
   await page.context().setOffline(true);
-  for (const code of [MUG.barcode, 'BIN:A-10']) await sendHardwareScan(page, code);
+  for (const code of [MUG.barcode, formatBinBarcode('A-10')]) await sendHardwareScan(page, code);
   await clickButton(page, 'Move to A-10');
   await expect(getSection(page, MUG.name)).toContainText('Put away in A-10');
   await page.context().setOffline(false);
@@ -85,12 +86,12 @@ test('bin labels are printed, set bins by scan, also while receiving offline, an
 
   await page.goto('/stock/sale');
   await expect(page.getByText('Nothing scanned yet')).toBeVisible();
-  await sendHardwareScan(page, 'BIN:A-10');
+  await sendHardwareScan(page, formatBinBarcode('A-10'));
   await expect(page.getByText('That is the label of bin A-10')).toBeVisible();
   await clickButton(page, 'Back');
   await expect(getButton(page, /Speckled mug.*A-10/)).toBeVisible();
-  await sendHardwareScan(page, 'BIN:A-9');
+  await sendHardwareScan(page, formatBinBarcode('A-9'));
   await expect(page.getByText('Nothing is kept in bin A-9')).toBeVisible();
-  await sendHardwareScan(page, 'BIN:A-10');
+  await sendHardwareScan(page, formatBinBarcode('A-10'));
   await expect(getButton(page, /Speckled mug.*A-10/)).toBeVisible();
 });

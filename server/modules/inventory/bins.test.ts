@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { formatBinBarcode } from '@/domain/barcodes/binBarcodes';
 import { createTestStore } from '@/tests/helpers/inventory';
 import { createTestPurchaseOrder } from '@/tests/helpers/purchasing';
 import { createTestProduct, getStockLevel } from '@/tests/helpers/records';
@@ -64,8 +65,19 @@ test('a file of bins alone leaves stock unchanged, and a bin that became a date 
 test('a bin label cannot become a SKU or a barcode', async () => {
   const { id } = await createTestProduct(company);
   const problem = { status: 422, errors: [{ code: 'bin_label' }] };
-  await expect(createTestProduct(company, { sku: 'bin:A-1' })).rejects.toMatchObject(problem);
-  await expect(warehouse.post(`/products/${id}/barcodes`, { code: 'BIN:A-1' })).rejects.toMatchObject(
-    problem,
-  );
+  await expect(
+    createTestProduct(company, { sku: formatBinBarcode('A-1').toLowerCase() }),
+  ).rejects.toMatchObject(problem);
+  await expect(
+    warehouse.post(`/products/${id}/barcodes`, { code: formatBinBarcode('A-1') }),
+  ).rejects.toMatchObject(problem);
+});
+
+test('a product whose codes resemble a bin label can be edited, imported and scanned', async () => {
+  const { id, sku, version } = await createTestProduct(company, { sku: 'BIN:20L', barcode: 'B22:60W' });
+  await company.manager.patch(`/products/${id}`, { sku, version, name: 'Pedal bin' });
+  await importFile(company, 'stock', ['SKU,Bin', `${sku},A-7`], { locationId });
+  expect(await getStockLevel(company, id)).toMatchObject({ binCode: 'A-7' });
+  for (const code of [sku, 'B22:60W'])
+    expect(await warehouse.get(`/products/lookup?code=${code}`)).toMatchObject({ id, name: 'Pedal bin' });
 });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { parseBinBarcode } from '@/domain/barcodes/binBarcodes';
+import { formatBinBarcode, parseBinBarcode } from '@/domain/barcodes/binBarcodes';
 import { createTestRoute, deliverStop, getTestDate } from '@/tests/helpers/deliveries';
 import { createDispatchBody } from '@/tests/helpers/dispatch';
 import { createTestStore } from '@/tests/helpers/orders';
@@ -102,7 +102,7 @@ const labelCases = [
     path: '/bins/labels',
     body: { binCodes: [BIN_CODE], locationId: location.id },
     fieldNames: [],
-    barcodes: [`BIN:${BIN_CODE}`],
+    barcodes: [formatBinBarcode(BIN_CODE)],
   },
 ];
 const documentCases = [
@@ -160,6 +160,7 @@ test.each([...labelCases, ...documentCases])(
     // A line break in an address may be printed as a comma.
     const text = removeWhitespace((await extractPdfPageTexts(pdf)).join('')).replaceAll(',', '');
     for (const fieldName of fieldNames) expect(text).toContain(removeWhitespace(createText(fieldName)));
+    expect(text, 'a date in ISO format').not.toMatch(/\d{4}-\d\d-\d\d/);
     expect((await decodePdfPageBarcodes(pdf, 0)).map((barcode) => barcode.text).sort()).toEqual(barcodes);
   },
 );
