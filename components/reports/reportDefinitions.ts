@@ -76,7 +76,7 @@ export const reportDefinitions: Record<ReportName, ReportDefinition> = {
     icon: 'account-balance-wallet',
     View: StockValueView,
     notes: [
-      "Units on hand at the end of the day, reserved ones included, at each product's current cost. Changing a cost changes past values too.",
+      "Units on hand at the end of the day, reserved ones included, at each product's cost on that day. Changing a cost leaves earlier days as they were.",
       'Stock in transit is shown apart, under the location it is going to.',
       'Work still queued on a phone counts once it has synced, on the day it was done.',
     ],

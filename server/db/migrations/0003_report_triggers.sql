@@ -76,3 +76,14 @@ END $$;
 --> statement-breakpoint
 CREATE TRIGGER log_relocated_route AFTER UPDATE OF location_id ON routes FOR EACH ROW
 WHEN (OLD.location_id <> NEW.location_id) EXECUTE FUNCTION log_relocated_route();
+--> statement-breakpoint
+CREATE FUNCTION log_cost_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO product_cost_changes (product_id, changed_at, previous_cost)
+  VALUES (OLD.id, clock_timestamp(), OLD.unit_cost);
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+-- A product's first cost is not logged, so it also values the stock that preceded it.
+CREATE TRIGGER log_cost_change AFTER UPDATE OF unit_cost ON products FOR EACH ROW
+WHEN (OLD.unit_cost IS NOT NULL AND OLD.unit_cost IS DISTINCT FROM NEW.unit_cost) EXECUTE FUNCTION log_cost_change();

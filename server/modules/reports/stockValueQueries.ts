@@ -28,25 +28,41 @@ function selectInTransit(scope: ReportScope): SQL {
     group by product_id`;
 }
 
-function getBalanceColumn(dateIndex: number): SQL {
-  return sql.raw(`balance_${dateIndex}`);
+function getValueColumn(dateIndex: number): SQL {
+  return sql.raw(`value_cents_${dateIndex}`);
 }
 
-/** Selects one balance column per entry of `dates`. Values are in cents, since `numeric` products are slow. */
+/** Selects each product with its current cost, and the costs that were replaced since the period began. */
+function selectCostedProducts({ from }: ReportScope): SQL {
+  return sql`
+    select id, sku, name, (unit_cost * 100)::bigint as current_cents, change_dates, previous_cents
+    from products left join (
+      select product_id, array_agg(changed_at::date order by changed_at) as change_dates,
+        array_agg((previous_cost * 100)::bigint order by changed_at) as previous_cents
+      from product_cost_changes where changed_at::date >= ${from} group by product_id
+    ) as changes on product_id = id offset 0`;
+}
+
+/** The cost at the end of `date` is the one that the next change replaced. */
+function getCostCents(date: string): SQL {
+  return sql`coalesce(previous_cents[width_bucket(${date}::date, change_dates) + 1], current_cents)`;
+}
+
+/** Selects one value column per entry of `dates`. Values are in cents, since `numeric` products are slow. */
 function selectStock(scope: ReportScope, dates: readonly string[]): SQL {
-  const balances = dates.map(
-    (date, dateIndex) => sql`, ${getOnHand(date)} as ${getBalanceColumn(dateIndex)}`,
+  const values = dates.map(
+    (date, dateIndex) => sql`, ${getOnHand(date)} * ${getCostCents(date)} as ${getValueColumn(dateIndex)}`,
   );
   // The slices decompress each array once instead of once per date. `offset 0` stops their inlining.
   return sql`
-    select product_id, sku, name, (unit_cost * 100)::bigint as cost_cents, ${getOnHand(scope.lastDate)} as on_hand,
-      coalesce(in_transit.qty, 0) as in_transit ${sql.join(balances)}
+    select product_id, sku, name, ${getCostCents(scope.lastDate)} as cost_cents, ${getOnHand(scope.lastDate)} as on_hand,
+      coalesce(in_transit.qty, 0) as in_transit ${sql.join(values)}
     from (
       select product_id, dates[:], on_hand_totals[:] from report_stock_histories
       where ${matchHistories(scope)} offset 0
     ) as histories
     full join (${selectInTransit(scope)}) as in_transit using (product_id)
-    join products on id = product_id`;
+    join (${selectCostedProducts(scope)}) as products on id = product_id`;
 }
 
 const hasStock = sql`(on_hand <> 0 or in_transit <> 0)`;
@@ -65,8 +81,8 @@ function selectProductValues(limit: number | null): SQL {
     ) as listed`;
 }
 
-function sumValues(qty: SQL): SQL {
-  return formatCents(sql`coalesce(sum(${qty} * cost_cents), 0)`);
+function sumValues(cents: SQL): SQL {
+  return formatCents(sql`coalesce(sum(${cents}), 0)`);
 }
 
 export async function listProductValues(db: Database, scope: ReportScope): Promise<ProductValue[]> {
@@ -80,11 +96,11 @@ export async function getStockValueReport(db: Database, scope: ReportScope): Pro
   const trendDates = sampleDates({ from: scope.from, to: scope.lastDate }, MAX_TREND_DATE_COUNT);
   const trend = trendDates.map(
     (date, dateIndex) =>
-      sql`json_build_object('date', ${date}::text, 'value', ${sumValues(getBalanceColumn(dateIndex + 1))})`,
+      sql`json_build_object('date', ${date}::text, 'value', ${sumValues(getValueColumn(dateIndex + 1))})`,
   );
   const totals = sql`
-    select ${sumValues(sql`on_hand`)} as value, ${sumValues(getBalanceColumn(0))} as "openingValue",
-      ${sumValues(sql`in_transit`)} as "inTransitValue",
+    select ${sumValues(sql`on_hand * cost_cents`)} as value, ${sumValues(getValueColumn(0))} as "openingValue",
+      ${sumValues(sql`in_transit * cost_cents`)} as "inTransitValue",
       coalesce(sum(on_hand), 0) as "onHand", coalesce(sum(in_transit), 0) as "inTransit",
       count(*) filter (where ${hasStock}) as "productCount",
       count(*) filter (where ${hasStock} and cost_cents is null) as "uncostedProductCount",

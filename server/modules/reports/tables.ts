@@ -16,7 +16,14 @@ import type { FailReason } from '@/domain/deliveries/schemas';
 import { dateTime, money } from '@/server/db/columns';
 import { orderChannel } from '@/server/modules/orders/tables';
 
-// These tables hold derived data. They have no foreign keys, so that a refresh locks no row of another module.
+/** The costs that products had before their current ones. A trigger appends them, and nothing can rebuild them. */
+export const productCostChanges = pgTable('product_cost_changes', {
+  productId: uuid().notNull(),
+  changedAt: dateTime().notNull(),
+  previousCost: money().notNull(),
+});
+
+// The other tables hold derived data. They have no foreign keys, so that a refresh locks no row of another module.
 
 /** Holds at most one row. Without it, or with another `timeZone` than the company's, every summary is rebuilt. */
 export const reportState = pgTable(

@@ -73,6 +73,8 @@ export const stocktakeLines = pgTable(
     countedAt: dateTime(),
     qtyPacked: integer().notNull().default(0),
     qtyExpected: integer().notNull(),
+    /** The change of the balance from the time of `qtyExpected` to `countedAt`. It is posted with the count. */
+    qtyMoved: integer().notNull().default(0),
     unitCost: money(),
     hasMoved: boolean().notNull().default(false),
     isSuperseded: boolean().notNull().default(false),
