@@ -31,7 +31,8 @@ export function getLineWarning({ status, hasMoved, isOutOfRange, binCode }: Stoc
     const place = binCode ? `It is kept in bin ${binCode}` : 'It has no bin';
     return `${place}, so this may not be all of it. Use the count only if it is.`;
   }
-  if (status === 'uncounted' && hasMoved) return 'Its stock has changed since this stocktake began.';
+  if (status === 'uncounted' && hasMoved)
+    return 'Its stock or its bin has changed since this stocktake began.';
   if (status === 'variance' && hasMoved) return 'Its stock changed between two counts. A recount is safest.';
   return null;
 }

@@ -82,13 +82,16 @@ export const stocktakeLineSchema = z.object({
   counts: z.array(stocktakeCountSchema),
   /** The sum of the counts. Null without any. */
   qtyShelf: z.int().nullable(),
-  /** The units that were picked or packed, and the ledger balance, at the last count or else the last review. */
+  /**
+   * The units that were picked or packed, and the ledger balance, at the first or the last count, whichever gives
+   * the smaller variance. Without a count, at the last review.
+   */
   qtyPacked: z.int(),
   qtyExpected: z.int(),
   /** `qtyShelf + qtyPacked - qtyExpected` for a line that posts, else 0. */
   qtyVariance: z.int(),
   varianceValue: z.string().nullable(),
-  /** Stock moved between the line's first and last count or, without a count, since the stocktake began. */
+  /** Stock moved between the line's first and last count or, without a count, it or its bin changed since the start. */
   hasMoved: z.boolean(),
   /** Found in the counted bins, but stored elsewhere. Such a line starts as `skipped`. */
   isOutOfRange: z.boolean(),

@@ -55,6 +55,12 @@ CREATE TABLE "pick_lists" (
 	CONSTRAINT "pick_lists_number_unique" UNIQUE("number")
 );
 --> statement-breakpoint
+CREATE TABLE "product_cost_changes" (
+	"product_id" uuid NOT NULL,
+	"changed_at" timestamp(3) with time zone NOT NULL,
+	"previous_cost" numeric(20, 2) NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "report_changes" (
 	"summary" text NOT NULL,
 	"record_id" uuid,
@@ -133,6 +139,7 @@ CREATE TABLE "stocktake_lines" (
 	"counted_at" timestamp(3) with time zone,
 	"qty_packed" integer DEFAULT 0 NOT NULL,
 	"qty_expected" integer NOT NULL,
+	"qty_moved" integer DEFAULT 0 NOT NULL,
 	"unit_cost" numeric(20, 2),
 	"has_moved" boolean DEFAULT false NOT NULL,
 	"is_superseded" boolean DEFAULT false NOT NULL,

@@ -31,6 +31,6 @@ export const stocktakeInvariants: Invariant[] = [
       left join stock_document_lines as posted on posted.product_id = line.product_id
         and posted.document_id = coalesce(late_document_id, stocktakes.document_id)
       where stocktakes.status = 'posted' and line.status in ('matched', 'variance', 'zeroed')
-        and qty_counted is distinct from coalesce(qty_shelf, 0) + qty_packed`,
+        and qty_counted is distinct from coalesce(qty_shelf, 0) + qty_packed + qty_moved`,
   },
 ];

@@ -49,16 +49,16 @@ async function postLines(
   { id, number, locationId, createdAt }: LockedStocktake,
   productIds?: readonly string[],
 ): Promise<string | null> {
-  const { productId, qtyShelf, qtyPacked, countedAt, seq } = stocktakeLines;
+  const { productId, qtyShelf, qtyPacked, qtyMoved, countedAt, seq } = stocktakeLines;
   const rows = await tx.db
-    .select({ productId, qtyShelf, qtyPacked, countedAt })
+    .select({ productId, qtyShelf, qtyPacked, qtyMoved, countedAt })
     .from(stocktakeLines)
     .where(and(matchLines(id, productIds), postedCondition))
     .orderBy(seq);
   if (rows.length === 0) return null;
   const lines = rows.map((row) => ({
     productId: row.productId,
-    qtyCounted: (row.qtyShelf ?? 0) + row.qtyPacked,
+    qtyCounted: (row.qtyShelf ?? 0) + row.qtyPacked + row.qtyMoved,
     occurredAt: row.countedAt ?? createdAt,
   }));
   return (await postCount(tx, { locationId, reason: `Stocktake ${number}`, lines })).id;
@@ -135,13 +135,13 @@ export async function applyLateCounts(
   const productIds = await storeCounts(authorTx, stocktake, request);
   const lineCondition = and(matchLines(id, productIds), isNotNull(stocktakeLines.qtyShelf));
   await lockLineLevels(tx, stocktake, matchLines(id, productIds));
-  // The ledger balance now includes the variance that this stocktake posted.
+  // A posted line stays posted: the ledger itself keeps a newer count intact.
   const changes = (await evaluateLines(tx, stocktake, productIds)).map(({ after, ...change }) => ({
     ...change,
     after: {
       ...after,
-      qtyExpected: after.qtyExpected - change.qtyVariance,
       hasMoved: change.before.hasMoved,
+      isSuperseded: after.isSuperseded && !POSTED_LINE_STATUSES.includes(change.status),
     },
   }));
   await saveLineChanges(tx, id, changes);
