@@ -52,6 +52,8 @@ test('a reset runs every seed step, and leaves working logins and intact invaria
   }
   const { items } = await (await signIn('warehouse')).get('/orders?status=labelled');
   expect(items.length).toBeGreaterThanOrEqual(2);
+  const notifications = await (await signIn('manager')).get('/notifications');
+  expect(notifications.items.filter(({ readAt }) => !readAt).length).toBeOneOf([1, 2, 3, 4, 5]);
   const results = await verifyInvariants(createDatabase(pool), invariants);
   expect(results.flatMap((result) => result.records)).toEqual([]);
 });

@@ -68,6 +68,16 @@ it.each([
   expect(onUnauthorized).not.toHaveBeenCalled();
 });
 
+it('reports a malformed id as not_found without sending a request', async () => {
+  const { client, requests } = await setUpClient();
+  await expect(
+    client.send({ ...endpoint, params: z.object({ id: z.uuid() }) }, request),
+  ).rejects.toMatchObject({
+    problem: { status: 404, code: 'not_found' },
+  });
+  expect(requests).toEqual([]);
+});
+
 it('times out', async () => {
   const { client } = await setUpClient({ status: null });
   await expect(client.send(endpoint, request, { timeoutMs: 50 })).rejects.toMatchObject({

@@ -9,7 +9,7 @@ import {
   SERVER_TIME_HEADER,
 } from '@/domain/api/headers';
 import type { Problem } from '@/domain/api/problems';
-import { isSessionProblem, TransportError } from '@/lib/errors';
+import { ApiError, isSessionProblem, TransportError } from '@/lib/errors';
 
 import { createApiError, getHeader, type HttpResponse, isFileResponse, readReply } from './replies';
 import { createRequestBody } from './requestBody';
@@ -42,6 +42,13 @@ interface ApiClient {
   ) => BoundEndpoints<Endpoints>;
 }
 
+/** A malformed id, as in a mistyped link, identifies no record. */
+function assertValidParams(endpoint: Endpoint, { params }: UntypedRequest): void {
+  if (!endpoint.params || endpoint.params.safeParse(params).success) return;
+  const detail = `params ${JSON.stringify(params)} are invalid for ${endpoint.path}`;
+  throw new ApiError({ status: 404, code: 'not_found', detail });
+}
+
 export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
   const { baseUrl, getToken, onUnauthorized, onReply, onUnreachable } = clientOptions;
   const httpClient = axios.create({
@@ -63,6 +70,7 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
     request: UntypedRequest,
     options: RequestOptions = {},
   ): Promise<unknown> {
+    assertValidParams(endpoint, request);
     const { idempotencyKey, onUploadProgress } = options;
     const token = endpoint.permission === 'public' ? null : (options.token ?? getToken());
     const hasFileReply = isFileResponse(endpoint.response);

@@ -1,6 +1,7 @@
 import { seedRoutes } from './deliveries';
 import { seedConnections, seedFeedOrders } from './imports';
 import { seedStockHistory, seedTransfer } from './inventory';
+import { markOlderNotificationsRead } from './notifications';
 import { seedBackorder, seedCarriers, seedLowStockOrder, seedWaitingOrders } from './orders';
 import { seedPickLists } from './picking';
 import { seedExpectedDeliveries, seedPurchasingHistory } from './purchasing';
@@ -32,4 +33,5 @@ export const dailySteps: SeedStep[] = [
   seedReturns,
   seedExpectedDeliveries,
   seedFeedOrders,
+  markOlderNotificationsRead,
 ];

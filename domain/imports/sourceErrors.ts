@@ -43,6 +43,8 @@ export type ValueProblemCode =
   | 'too_long'
   /** A spreadsheet stored an identifier as a number and dropped digits, as in `5.01234E+12`. */
   | 'rounded_identifier'
+  /** A numeric SKU may be a stored one whose leading zeros a spreadsheet dropped. */
+  | 'missing_leading_zeros'
   /** A spreadsheet converted a code such as `1-2` to a date. */
   | 'date_identifier'
   /** The row has more cells than the header, so its values may be under the wrong columns. */

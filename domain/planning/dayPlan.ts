@@ -30,6 +30,8 @@ export const createDayPlanSchema = z.object({
   date: dateSchema,
   locationId: idSchema,
   serviceMinutes: serviceMinutesSchema.default(DEFAULT_SERVICE_MINUTES),
+  /** Shares the stops between the drivers, at the cost of some extra driving. */
+  isBalanced: z.boolean().optional(),
   vehicles: z
     .array(vehicleSchema)
     .min(1)

@@ -1,11 +1,15 @@
+import { sumBy } from 'es-toolkit';
 import { useState } from 'react';
 
+import type { Violation } from '@/domain/api/problems';
 import { validateReceipt } from '@/domain/purchasing/receipts';
+import { createReceiptSchema, type CreateReceipt } from '@/domain/purchasing/requests';
 import type { ReceivingOrder } from '@/domain/purchasing/schemas';
 import { useOutboxCommand } from '@/hooks/useOutbox';
+import { useZodForm } from '@/hooks/useZodForm';
 import { formatCount } from '@/lib/format';
 import { getProblemMessage } from '@/lib/messages';
-import { getDraftUnitCount, getReceiptLines } from '@/lib/purchasing/receiptDraft';
+import { getReceiptLines } from '@/lib/purchasing/receiptDraft';
 import { showToast } from '@/lib/toast';
 import { purchasingCommands } from '@/store/commands/purchasing';
 
@@ -28,24 +32,24 @@ interface ReceiptSubmission {
   completedReceipt: CompletedReceipt | null;
 }
 
+function showReceiptError(violation: Pick<Violation, 'code' | 'data'>): void {
+  showToast({ type: 'error', title: 'Receipt not saved', message: getProblemMessage(violation) });
+}
+
+/** The form takes its values from the draft on submission, because scans and other tabs write to the draft. */
 export function useReceiptSubmission(order: ReceivingOrder, onCompleted: () => void): ReceiptSubmission {
   const enqueueReceipt = useOutboxCommand(purchasingCommands.createReceipt);
-  const [overReceiptMessage, setOverReceiptMessage] = useState<string | null>(null);
-  const [isSaving, setIsSaving] = useState(false);
+  const form = useZodForm(createReceiptSchema, {});
+  const { errors, isSubmitting } = form.formState;
   const [completedReceipt, setCompletedReceipt] = useState<CompletedReceipt | null>(null);
 
-  async function completeReceipt(confirmOverReceipt?: true): Promise<void> {
-    const draft = getReceiptDraft(order.id);
-    const unitCount = getDraftUnitCount(draft);
-    const locationId = draft.locationId ?? order.locationId;
-    const body = { poId: order.id, locationId, lines: getReceiptLines(draft), confirmOverReceipt };
+  async function saveReceipt(body: CreateReceipt): Promise<void> {
     const violation = validateReceipt(order, body);
-    if (violation?.code === 'over_receipt') return setOverReceiptMessage(getProblemMessage(violation));
-    setOverReceiptMessage(null);
-    if (violation)
-      return showToast({ type: 'error', title: 'Receipt not saved', message: getProblemMessage(violation) });
+    if (violation?.code === 'over_receipt')
+      return form.setError('confirmOverReceipt', { message: getProblemMessage(violation) });
+    if (violation) return showReceiptError(violation);
 
-    setIsSaving(true);
+    const unitCount = sumBy(body.lines, (line) => line.qty);
     const item = await enqueueReceipt(
       { body },
       {
@@ -54,17 +58,23 @@ export function useReceiptSubmission(order: ReceivingOrder, onCompleted: () => v
         draft: { key: getReceiptDraftKey(order.id) },
       },
     );
-    setIsSaving(false);
     if (!item) return;
-    setCompletedReceipt({ outboxItemId: item.id, unitCount, locationId });
+    setCompletedReceipt({ outboxItemId: item.id, unitCount, locationId: body.locationId });
     onCompleted();
+  }
+
+  async function completeReceipt(confirmOverReceipt?: true): Promise<void> {
+    const draft = getReceiptDraft(order.id);
+    const locationId = draft.locationId ?? order.locationId;
+    form.reset({ poId: order.id, locationId, lines: getReceiptLines(draft), confirmOverReceipt });
+    await form.handleSubmit(saveReceipt, () => showReceiptError({ code: 'invalid_input' }))();
   }
 
   return {
     completeReceipt,
-    isSaving,
-    overReceiptMessage,
-    cancelOverReceipt: () => setOverReceiptMessage(null),
+    isSaving: isSubmitting,
+    overReceiptMessage: errors.confirmOverReceipt?.message ?? null,
+    cancelOverReceipt: () => form.clearErrors('confirmOverReceipt'),
     completedReceipt,
   };
 }

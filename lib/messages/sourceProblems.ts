@@ -52,6 +52,8 @@ const valueMessages: Messages<string> = {
   out_of_range: ({ value }) => `${value ? `“${value}”` : 'a value'} is too large or too small.`,
   too_long: () => 'the text is too long.',
   rounded_identifier: ({ value }) => `a spreadsheet shortened this to “${value}”. Use the original file.`,
+  missing_leading_zeros: ({ value }) =>
+    `“${value}” looks like an existing SKU without its leading zeros. Format the column as text and put them back. If it is a different product, add it in Inventory first.`,
   date_identifier: ({ value }) =>
     `a spreadsheet turned this into the date “${value}”. Format the column as text and type it again.`,
   extra_cells: () => 'the row has more cells than the header.',

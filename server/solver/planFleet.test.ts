@@ -61,8 +61,9 @@ test.each([false, true])(
       fc.property(
         generateProblem({ maxStopCount: 20, maxVehicleCount: 5, hasWindows }),
         fc.constantFrom(0, 100, 1_000, 10_000),
-        (problem, iterationCount) => {
-          const plan = planFleet({ ...problem, limit: { iterationCount } });
+        fc.boolean(),
+        (problem, iterationCount, isBalanced) => {
+          const plan = planFleet({ ...problem, isBalanced, limit: { iterationCount } });
           const nodes = [...plan.routes.flatMap(getNodes), ...plan.unassigned.map(({ node }) => node)];
           expect(nodes.sort((first, second) => first - second)).toEqual(
             problem.stops.map(({ node }) => node),
@@ -177,4 +178,19 @@ test.each([
   expect(planFleet({ matrix, vehicles: [van], stops, limit, isWaitingFree }).routes.map(getNodes)).toEqual([
     nodes,
   ]);
+});
+
+test.each([
+  ['equal vehicles', [{}, {}, {}], [8, 8, 8]],
+  ['a shift of half the length', [{}, { endS: 15_000 }], [16, 8]],
+  ['a vehicle too small for its share', [{}, { capacityBoxes: 4 }], [20, 4]],
+])('isBalanced shares the stops between %s', (_description, overrides, expectedStopCounts) => {
+  const plan = planFleet({
+    matrix: createLineMatrix(range(25).map((node) => node * 20)),
+    vehicles: overrides.map((override) => ({ ...van, capacityBoxes: 30, endS: 30_000, ...override })),
+    stops: range(1, 25).map((node) => createStop(node)),
+    isBalanced: true,
+    limit,
+  });
+  expect(plan.routes.map((route) => route.visits.length)).toEqual(expectedStopCounts);
 });

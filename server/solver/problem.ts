@@ -56,6 +56,8 @@ export interface FleetProblem extends Objective {
   matrix: DurationMatrix;
   vehicles: Vehicle[];
   stops: FleetStop[];
+  /** Also shares the stops between the vehicles, in proportion to the lengths of their shifts. */
+  isBalanced?: boolean;
 }
 
 /** The cost of one second of waiting, relative to one second of driving. */

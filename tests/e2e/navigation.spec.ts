@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
 import { getScreenHeading, getSyncBadge } from './sessionSteps';
 
@@ -9,6 +11,19 @@ test("another role's tab and an unknown link both lead back to Dashboard", async
 
   await page.goto('/no/such/page');
   await expect(getScreenHeading(page, 'Page not found')).toBeVisible();
+  await page.getByRole('button', { name: 'Go to Dashboard' }).click();
+  await expect(getScreenHeading(page, 'Dashboard')).toBeVisible();
+});
+
+test('a link with a malformed or unknown id says so and leads back to Dashboard', async ({
+  company,
+  openApp,
+}) => {
+  const page = await openApp(company.manager, `/product/${randomUUID()}`);
+  await expect(page.getByText('Not found')).toBeVisible();
+
+  await page.goto('/order/12');
+  await expect(page.getByText('Not found')).toBeVisible();
   await page.getByRole('button', { name: 'Go to Dashboard' }).click();
   await expect(getScreenHeading(page, 'Dashboard')).toBeVisible();
 });

@@ -185,8 +185,9 @@ test('Plan the day proposes drafts, explains what does not fit, and publishes th
 
   await getButton(page, 'Plan the day').click();
   await expect(page.getByText('5 orders · 7 boxes · 2 drivers')).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Share stops evenly' })).toBeChecked();
   await getButton(page, 'Plan routes').click();
-  await expect(page.getByText('4 orders on 1 route')).toBeVisible({ timeout: 30_000 });
+  await expect(page.getByText('4 orders on 2 routes')).toBeVisible({ timeout: 30_000 });
   await getButton(page, 'Discard').click();
   await getButton(page, 'Discard drafts').click();
 

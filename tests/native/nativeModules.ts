@@ -56,9 +56,21 @@ jest.mock('expo-audio', () => ({
 jest.mock('expo-camera', () => {
   const permission = { granted: true, status: 'granted', canAskAgain: true };
   const getPermission = async () => permission;
-  return { CameraView: 'CameraView', useCameraPermissions: () => [permission, getPermission, getPermission] };
+  return {
+    CameraView: 'CameraView',
+    useCameraPermissions: jest.fn(() => [permission, getPermission, getPermission]),
+  };
 });
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual<object>('expo-haptics'),
+  impactAsync: jest.fn(async () => undefined),
+}));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual<object>('expo-linking'),
+  openURL: jest.fn(async () => true),
+  openSettings: jest.fn(async () => undefined),
+}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   getPermissionsAsync: async () => ({ granted: true }),

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
 
-import { type IconName, radius } from '@/constants';
-import { createThemedStyles } from '@/hooks/useAppTheme';
+import { fixedColors, type IconName } from '@/constants';
+import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { ListRow } from '../display/ListRow';
 
@@ -16,7 +17,7 @@ export interface SwitchRowProps {
   isDisabled?: boolean;
 }
 
-/** The whole row is the switch; the track only shows its state. */
+/** The whole row is the switch. `inert` keeps the indicator out of a browser's tab order. */
 export function SwitchRow({
   label,
   description,
@@ -24,7 +25,7 @@ export function SwitchRow({
   onChange,
   ...rowProps
 }: SwitchRowProps): ReactNode {
-  const styles = useStyles();
+  const { colors } = useAppTheme();
   return (
     <ListRow
       {...rowProps}
@@ -35,31 +36,18 @@ export function SwitchRow({
       subtitle={description}
       onPress={() => onChange(!isChecked)}
       trailing={
-        <View style={[styles.track, isChecked && styles.checkedTrack]}>
-          <View style={[styles.thumb, isChecked && styles.checkedThumb]} />
+        <View aria-hidden {...{ inert: true }} style={styles.indicator}>
+          <Switch
+            value={isChecked}
+            color={fixedColors.white}
+            thumbColor={fixedColors.white}
+            trackColor={{ false: colors.outline, true: colors.primaryContainer }}
+            ios_backgroundColor={colors.outline}
+          />
         </View>
       }
     />
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  track: {
-    justifyContent: 'center',
-    width: 50,
-    height: 30,
-    paddingHorizontal: 5,
-    borderRadius: radius.pill,
-    borderWidth: 1.5,
-    borderColor: colors.outline,
-    backgroundColor: colors.surfaceVariant,
-  },
-  checkedTrack: {
-    alignItems: 'flex-end',
-    paddingHorizontal: 3,
-    borderColor: colors.primaryContainer,
-    backgroundColor: colors.primaryContainer,
-  },
-  thumb: { width: 18, height: 18, borderRadius: radius.pill, backgroundColor: colors.outline },
-  checkedThumb: { width: 22, height: 22, backgroundColor: colors.onPrimaryContainer },
-}));
+const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { getProblem } from '@/lib/errors';
 import { getErrorMessage } from '@/lib/messages';
 
 import { EmptyState } from './EmptyState';
+import { NotFoundState } from './NotFoundState';
 
 interface ErrorStateProps {
   error: unknown;
@@ -11,6 +13,7 @@ interface ErrorStateProps {
 }
 
 export function ErrorState({ error, onRetry, title = "Couldn't load this" }: ErrorStateProps): ReactNode {
+  if (getProblem(error)?.code === 'not_found') return <NotFoundState />;
   return (
     <EmptyState
       icon="error-outline"

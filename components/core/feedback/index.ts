@@ -1,5 +1,6 @@
 export * from './Banner';
 export * from './EmptyState';
+export * from './NotFoundState';
 export * from './ProgressBar';
 export * from './SegmentBar';
 export * from './ProgressSteps';

@@ -10,6 +10,7 @@ import {
   Button,
   FormDateField,
   FormNumberField,
+  FormSwitchRow,
   SegmentedControl,
 } from '@/components/core';
 import { joinDetails } from '@/components/deliveries/formatting';
@@ -109,6 +110,7 @@ export function DayPlanForm({
     locationId: defaultLocationId ?? undefined,
     serviceMinutes: DEFAULT_SERVICE_MINUTES,
     ...latestPlan?.settings,
+    isBalanced: latestPlan?.settings.isBalanced ?? true,
     date: initialDate,
     vehicles: getInitialVehicles(latestPlan, drivers),
   });
@@ -181,6 +183,13 @@ export function DayPlanForm({
             <EndedShiftsBanner date={date} vehicles={vehicles} />
             <FormLocationField control={control} name="locationId" label="Vans start and end at" />
             <FormNumberField control={control} name="serviceMinutes" label="Time at each stop" suffix="min" />
+            <FormSwitchRow
+              control={control}
+              name="isBalanced"
+              label="Share stops evenly"
+              description="Turn off for the least driving, often with fewer vans"
+              isCard
+            />
             <VehicleFields form={form} date={date} />
           </ScrollView>
           {actionBar}

@@ -226,6 +226,7 @@ CREATE INDEX "stops_closed_at_index" ON "stops" USING btree ("closed_at") WHERE 
 CREATE INDEX "sku_mappings_product_id_index" ON "sku_mappings" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "source_orders_search_text_index" ON "source_orders" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "incidents_search_text_index" ON "incidents" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "products_padded_sku_index" ON "products" USING btree (ltrim(sku, '0')) WHERE sku like '0%';--> statement-breakpoint
 CREATE INDEX "stock_levels_bin_index" ON "stock_levels" USING btree ("bin_code","location_id") WHERE bin_code is not null;--> statement-breakpoint
 CREATE INDEX "user_notifications_notification_id_user_id_index" ON "user_notifications" USING btree ("notification_id","user_id");--> statement-breakpoint
 CREATE INDEX "orders_location_status_index" ON "orders" USING btree ("fulfillment_location_id","status","created_at","id");--> statement-breakpoint

@@ -21,6 +21,8 @@ const getCompiledSchema = memoize((schema: CellSchema) => z.compile(schema));
 export class Sheet {
   columnMatch: ColumnMatch = { headers: [], columnHeaders: {} };
   skippedCount = 0;
+  /** The numeric SKUs that the file lists with leading zeros. */
+  paddedSkus = new Set<string>();
   readonly problems: ValueProblem[] = [];
 
   constructor(
@@ -35,6 +37,10 @@ export class Sheet {
       abbreviateValue(rows.find((row) => row.hasValue(key))?.getRawIdentifier(key) ?? ''),
     ]);
     this.columnMatch = { headers, columnHeaders, sampleValues: Object.fromEntries(sampleEntries) };
+    if ('sku' in columnHeaders) {
+      const skus = rows.map((row) => row.getRawIdentifier('sku' as Key));
+      this.paddedSkus = new Set(skus.filter((sku) => /^0\d+$/.test(sku)));
+    }
     return rows;
   }
 

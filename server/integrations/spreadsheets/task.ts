@@ -33,6 +33,7 @@ interface SpreadsheetTask {
 
 export interface ParsedSpreadsheet {
   columnMatch: ColumnMatch;
+  paddedSkus: Sheet['paddedSkus'];
   recordCount: number;
   skippedCount: number;
   failedCount: number;
@@ -53,6 +54,7 @@ export async function readSpreadsheet({
     const records: object[] = readRecords(sheet);
     return {
       columnMatch: sheet.columnMatch,
+      paddedSkus: sheet.paddedSkus,
       recordCount: records.length,
       skippedCount: sheet.skippedCount,
       failedCount: sheet.problems.length,

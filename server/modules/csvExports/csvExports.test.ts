@@ -103,6 +103,7 @@ test('addresses are those of packed carrier orders, and shipments have source an
       'Order number': packed.number,
       Phone: '0044 117 496 0123',
       'Address line 1': '12 Queen Square',
+      Postcode: 'BS1 4NT',
       Boxes: '2',
     },
   ]);

@@ -1,7 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 import { sql, type SQL } from 'drizzle-orm';
-import { chunk } from 'es-toolkit';
+import { chunk, identity } from 'es-toolkit';
 import Papa from 'papaparse';
 
 import type { ListQuery, Page } from '@/domain/api/pagination';
@@ -18,8 +18,13 @@ const BYTE_ORDER_MARK = '\uFEFF';
 
 export type PageQuery = Pick<ListQuery, 'cursor' | 'pageSize'>;
 
-/** `expression` is literal SQL over the tables that each source joins. */
-export type CsvColumn = [header: string, expression: string, type?: CellType];
+/** `expression` is literal SQL over the tables that each source joins. `convertText` derives the cell from its value. */
+export type CsvColumn = [
+  header: string,
+  expression: string,
+  type?: CellType,
+  convertText?: (text: string) => string | null,
+];
 
 export type RowColumn<Row> = [
   header: string,
@@ -67,7 +72,11 @@ async function* generateChunks(
         ${joins} order by page.ordinality, ${rowOrder}`);
       if (rows.length > 0) {
         yield formatRows(
-          rows.map(({ cells }) => columns.map(([, , type], index) => escapeCell(cells[index], type))),
+          rows.map(({ cells }) =>
+            columns.map(([, , type, convertText = identity], index) =>
+              escapeCell(convertText(cells[index] ?? ''), type),
+            ),
+          ),
         );
       }
       cursor = nextCursor ?? undefined;

@@ -6,6 +6,7 @@ import type { Database } from '@/server/db/pool';
 import { listOrders } from '@/server/modules/orders/listQueries';
 
 import type { CsvColumn, CsvExport, CsvSource, PageQuery } from './csvStream';
+import { findPostcode } from './postcodes';
 
 type OrderQuery = Omit<OrderListQuery, keyof PageQuery>;
 
@@ -85,6 +86,7 @@ export function defineAddressExport(db: Database, query: OrderQuery): CsvExport 
       ['Cash due', 'amount_due', 'number'],
       ['Currency', 'orders.currency'],
       ['Tracking number', 'tracking_no'],
+      ['Postcode', 'ship_address', 'text', findPostcode],
     ],
   };
 }

@@ -62,6 +62,14 @@ test('the later of two counts wins, whichever arrives last', async () => {
   expect(await getStockLevel(company, productId)).toMatchObject({ onHand: 12 });
 });
 
+test('a movement between two counts is not added to the later one, also when the earlier arrived last', async () => {
+  const productId = await createProductCountedYesterday(12);
+  await postCount(productId, 17, subtractHours(1));
+  await postCount(productId, 12, subtractHours(5));
+  await postAdjustment(productId, 5, subtractHours(3));
+  expect(await getStockLevel(company, productId)).toMatchObject({ onHand: 17 });
+});
+
 test('a late movement within an hour of a count requests a recount, which only a newer count closes', async () => {
   const productId = await createProductCountedYesterday(12);
   await postCount(productId, 17, subtractHours(1));

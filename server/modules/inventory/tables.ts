@@ -52,6 +52,9 @@ export const products = pgTable(
   },
   (table) => [
     uniqueIndex('products_sku_index').on(sql`upper(sku)`),
+    index('products_padded_sku_index')
+      .on(sql`ltrim(sku, '0')`)
+      .where(sql`sku like '0%'`),
     // Covers a search for a broad term, which reads the names in order until a page is full.
     index('products_active_index')
       .on(table.name, table.id, table.searchText)

@@ -70,6 +70,7 @@ async function assignOrders(
         ...createSolverStop(FIRST_STOP_NODE + index, order.deliveryWindow, settings.serviceMinutes),
         boxCount: getPlannedBoxCount(order),
       })),
+      isBalanced: settings.isBalanced,
       limit: FLEET_SEARCH_LIMIT,
     },
     { signal, onProgress: (fraction) => onProgress(startFraction + fraction * (1 - startFraction)) },

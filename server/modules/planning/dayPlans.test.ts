@@ -95,6 +95,18 @@ test('counts the service time against the shift', async () => {
   expect(plan.routes[0].etaMinutes).toBeLessThanOrEqual(60);
 });
 
+test.each([
+  [true, [3, 3]],
+  [undefined, [6]],
+])('isBalanced %s gives routes of %j stops', async (isBalanced, expectedStopCounts) => {
+  const { plan } = await proposePlan(
+    [1, 2, 3, 4, 5, 6].map((index) => ({ northM: 500 * index })),
+    { isBalanced, vehicles: [{}, { driverId: secondDriver.user.id }] },
+  );
+
+  expect(plan.routes.map((route) => route.progress.stopCount)).toEqual(expectedStopCounts);
+});
+
 test('a plan for today starts no earlier than now', async () => {
   const date = getTestDate();
   vi.useFakeTimers({ toFake: ['Date'], now: new Date(`${date}T14:00:00Z`), shouldAdvanceTime: true });

@@ -1,9 +1,5 @@
-import { sql } from 'drizzle-orm';
-
-import type { Database } from '@/server/db/pool';
 import type { Transaction } from '@/server/db/transaction';
 import { normalizeName } from '@/server/integrations/tables/header';
-import { products } from '@/server/modules/inventory/tables';
 
 import type { ImportReport } from './report';
 
@@ -19,6 +15,8 @@ export interface ImportRun {
   findLocations: (nameOrId: string | null) => NamedRecord[];
   /** The stored records that earlier rows matched. */
   matchedIds: Set<string>;
+  /** The numeric SKUs that the file lists with leading zeros. */
+  paddedSkus: ReadonlySet<string>;
 }
 
 /** Writes what a planner reported. A dry run does not call it. */
@@ -26,11 +24,6 @@ export type BatchWriter = () => Promise<void>;
 
 /** Compares records with the stored data and reports their outcomes, without writing. */
 export type BatchPlanner<Item> = (tx: Transaction, records: Item[], run: ImportRun) => Promise<BatchWriter>;
-
-export type ProductsBySku = Map<
-  string,
-  Pick<typeof products.$inferSelect, 'id' | 'sku' | 'unitCost' | 'archivedAt'>
->;
 
 export function filterByName(records: readonly NamedRecord[], nameOrId: string | null): NamedRecord[] {
   const expectedName = nameOrId && normalizeName(nameOrId);
@@ -45,17 +38,4 @@ export function resolveLocation(
   if (otherLocation) throw run.report.createError(record, 'location', 'ambiguous_reference');
   if (location) return location;
   throw run.report.createError(record, 'location', record.location ? 'unknown_location' : 'missing_value');
-}
-
-/** The map's keys are upper case. */
-export async function getProductsBySku(
-  db: Database,
-  records: readonly { sku: string }[],
-): Promise<ProductsBySku> {
-  const { id, sku, unitCost, archivedAt } = products;
-  const rows = await db
-    .select({ id, sku, unitCost, archivedAt })
-    .from(products)
-    .where(sql`upper(sku) = any(${sql.param(records.map((record) => record.sku.toUpperCase()))})`);
-  return new Map(rows.map((row) => [row.sku.toUpperCase(), row]));
 }

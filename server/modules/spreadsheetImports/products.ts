@@ -11,6 +11,7 @@ import { applyInheritedReorderPoints } from '@/server/modules/inventory/stockSet
 import { productBarcodes, products } from '@/server/modules/inventory/tables';
 
 import type { BatchWriter, ImportRun } from './importRun';
+import { findPaddedSkus, restoreLeadingZeros } from './skuMatching';
 import { updateRows, type RowUpdate } from './updateRows';
 
 function hasBarcode({ barcodes }: Product, barcode: string): boolean {
@@ -23,9 +24,14 @@ function hasBarcode({ barcodes }: Product, barcode: string): boolean {
 export async function planProducts(
   tx: Transaction,
   records: ProductRecord[],
-  { report }: ImportRun,
+  run: ImportRun,
 ): Promise<BatchWriter> {
-  const codes = records.flatMap(({ sku, barcode }) => (barcode ? [sku, barcode] : sku));
+  const { report } = run;
+  const candidatesBySku = await findPaddedSkus(tx.db, records, run);
+  const codes = [
+    ...records.flatMap(({ sku, barcode }) => (barcode ? [sku, barcode] : sku)),
+    ...[...candidatesBySku.values()].flat(),
+  ];
   const matches = await matchScannedProducts(
     tx.db,
     codes.map((text) => ({ text })),
@@ -38,12 +44,16 @@ export async function planProducts(
   report.planRecords(records, (record) => {
     const { row, sku, ...values } = record;
     const { barcode } = values;
-    const stored = productsByCode.get(sku);
-    if (stored && stored.sku.toUpperCase() !== sku.toUpperCase())
+    const fullSku = restoreLeadingZeros(run, record, candidatesBySku);
+    const stored = productsByCode.get(fullSku);
+    if (stored && stored.sku.toUpperCase() !== fullSku.toUpperCase())
       throw report.createError(record, 'sku', 'code_in_use');
     const barcodeOwner = barcode ? productsByCode.get(barcode) : undefined;
     if (barcodeOwner && barcodeOwner.id !== stored?.id)
       throw report.createError(record, 'barcode', 'code_in_use');
+    // With another name and no shared barcode, the row may describe a new product.
+    if (fullSku !== sku && values.name && values.name !== stored?.name && !barcodeOwner)
+      throw report.createError(record, 'sku', 'missing_leading_zeros');
 
     if (stored) {
       const storedBarcode = barcode && hasBarcode(stored, barcode) ? barcode : null;

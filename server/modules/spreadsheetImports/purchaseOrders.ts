@@ -10,14 +10,9 @@ import { detailColumns, totalsJoin } from '@/server/modules/purchasing/columns';
 import { insertPurchaseOrders, updatePurchaseOrder } from '@/server/modules/purchasing/purchaseOrders';
 import { purchaseOrderReferenceKey, purchaseOrders } from '@/server/modules/purchasing/tables';
 
-import {
-  getProductsBySku,
-  resolveLocation,
-  type BatchWriter,
-  type ImportRun,
-  type ProductsBySku,
-} from './importRun';
+import { resolveLocation, type BatchWriter, type ImportRun } from './importRun';
 import { getChangedEntries, type ImportReport } from './report';
+import { createProductResolver, type ProductResolver } from './skuMatching';
 
 type Line = OrderedLine & { sku: string };
 type CandidateOrder = PurchaseOrder & { referenceKey: string | null };
@@ -56,12 +51,11 @@ function mergeLines(
   report: ImportReport,
   record: PurchaseOrderRecord,
   storedLines: readonly Line[],
-  productsBySku: ProductsBySku,
+  resolveProduct: ProductResolver,
 ): Line[] {
   const linesByProductId = new Map(storedLines.map((line) => [line.productId, line]));
   for (const line of record.lines) {
-    const product = productsBySku.get(line.sku.toUpperCase());
-    if (!product) throw report.createError(line, 'sku', 'unknown_product');
+    const product = resolveProduct(line);
     const storedLine = linesByProductId.get(product.id);
     if (product.archivedAt && !storedLine) throw report.createError(line, 'sku', 'archived_product');
     const unitCost = line.unitCost ?? (storedLine ?? product).unitCost;
@@ -91,9 +85,10 @@ export async function planPurchaseOrders(
 ): Promise<BatchWriter> {
   const { report } = run;
   const candidateOrders = await lockCandidateOrders(tx, records);
-  const productsBySku = await getProductsBySku(
+  const { resolveProduct } = await createProductResolver(
     tx.db,
     records.flatMap((record) => record.lines),
+    run,
   );
   const newOrders: CreatePurchaseOrder[] = [];
   const updatesById = new Map<string, UpdatePurchaseOrder>();
@@ -105,7 +100,7 @@ export async function planPurchaseOrders(
     if (stored && run.matchedIds.has(stored.id))
       throw report.createError(record, 'reference', 'duplicate_row');
     const location = resolveLocation(run, { row, location: record.location ?? stored?.locationId ?? null });
-    const lines = mergeLines(report, record, stored?.lines ?? [], productsBySku);
+    const lines = mergeLines(report, record, stored?.lines ?? [], resolveProduct);
     const order = { supplier, expectedDate, note: note ?? stored?.note, locationId: location.id, lines };
     const values = { supplier, expectedDate, note, location: location.name, ...formatLineFields(lines) };
     if (!stored) {

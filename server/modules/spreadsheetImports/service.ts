@@ -79,7 +79,7 @@ export async function importSpreadsheet<Kind extends ImportKind>(
   const findLocations = await createLocationFinder(context, request);
   const spreadsheet = await parseSpreadsheet(context, kind, bytes, request);
   const report = new ImportReport(kind, spreadsheet);
-  const run: ImportRun = { report, findLocations, matchedIds: new Set() };
+  const run: ImportRun = { report, findLocations, matchedIds: new Set(), paddedSkus: spreadsheet.paddedSkus };
   const lowStockAlerts: LowStockAlert[] = [];
   const progress = { processedCount: 0, recordCount: spreadsheet.recordCount };
 

@@ -13,7 +13,8 @@ import {
 } from '@/server/modules/inventory/stockLevels';
 import { stockLevels } from '@/server/modules/inventory/tables';
 
-import { getProductsBySku, resolveLocation, type BatchWriter, type ImportRun } from './importRun';
+import { resolveLocation, type BatchWriter, type ImportRun } from './importRun';
+import { createProductResolver } from './skuMatching';
 
 type StockChange = StockKey & { onHand?: number; reorderPoint?: number; binCode?: string };
 
@@ -44,8 +45,7 @@ export async function planStock(
   run: ImportRun,
 ): Promise<BatchWriter> {
   const { report } = run;
-  const productsBySku = await getProductsBySku(tx.db, records);
-  const productIds = [...productsBySku.values()].map((product) => product.id);
+  const { productIds, resolveProduct } = await createProductResolver(tx.db, records, run);
   const locationIds = uniq(records.flatMap((record) => run.findLocations(record.location))).map(
     ({ id }) => id,
   );
@@ -58,8 +58,7 @@ export async function planStock(
 
   report.planRecords(records, (record) => {
     const { row, onHand, reorderPoint, binCode } = record;
-    const product = productsBySku.get(record.sku.toUpperCase());
-    if (!product) throw report.createError(record, 'sku', 'unknown_product');
+    const product = resolveProduct(record);
     const location = resolveLocation(run, record);
     const key = { productId: product.id, locationId: location.id };
     const stored = levelsByKey.get(formatStockKey(key));

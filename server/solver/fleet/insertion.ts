@@ -43,7 +43,9 @@ export class CheapestInsertion {
     route.lastScanId = this.scanId;
     const boxCount = this.solution.instance.boxCounts[this.node] ?? 0;
     const excessBoxCount = route.boxCount + boxCount - route.capacityBoxes;
-    const penalty = this.solution.computeExcessCost(excessBoxCount < boxCount ? excessBoxCount : boxCount);
+    const penalty =
+      this.solution.computeExcessCost(excessBoxCount < boxCount ? excessBoxCount : boxCount) +
+      route.balanceWeight * (2 * route.stopCount + 1);
     if (penalty < this.bestCost) this.scanPositions(route, penalty);
   }
 

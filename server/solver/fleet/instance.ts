@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { clamp, isEqual, sum } from 'es-toolkit';
 
 import {
   WAIT_WEIGHT,
@@ -10,6 +10,9 @@ import {
 import { findNearestNodes } from '../search/neighbours';
 
 const NEIGHBOUR_COUNT = 100;
+/** A route that is `n` stops off its share costs `IMBALANCE_COST_S * n ** 2 / share` seconds of driving. */
+const IMBALANCE_COST_S = 900;
+const MAX_SHIFT_S = 24 * 3_600;
 
 /** A fleet problem in the layout that the search reads: typed arrays indexed by node. */
 export interface FleetInstance extends DurationMatrix {
@@ -18,6 +21,8 @@ export interface FleetInstance extends DurationMatrix {
   vehicles: Vehicle[];
   /** For each vehicle, the index of the first vehicle that is interchangeable with it. */
   vehicleTypes: number[];
+  /** For each vehicle, the cost of the square of its stop count; 0 unless the problem `isBalanced`. */
+  balanceWeights: number[];
   stopNodes: number[];
   boxCounts: Float64Array;
   servicesS: Float64Array;
@@ -34,7 +39,18 @@ export interface FleetInstance extends DurationMatrix {
   neighbours: (Int32Array | undefined)[];
 }
 
-export function createFleetInstance({ matrix, vehicles, stops, isWaitingFree }: FleetProblem): FleetInstance {
+/**
+ * For a fixed total of stops, the sum of `count ** 2 / share` differs from that of `(count - share) ** 2 / share`
+ * by a constant, and never gives an insertion a negative cost.
+ */
+function computeBalanceWeights({ vehicles, stops, isBalanced }: FleetProblem): number[] {
+  const shiftsS = vehicles.map(({ startS, endS }) => clamp(endS - startS, 1, MAX_SHIFT_S));
+  const stopsPerSecond = stops.length / sum(shiftsS);
+  return shiftsS.map((shiftS) => (isBalanced ? IMBALANCE_COST_S / Math.max(1, shiftS * stopsPerSecond) : 0));
+}
+
+export function createFleetInstance(problem: FleetProblem): FleetInstance {
+  const { matrix, vehicles, stops, isWaitingFree } = problem;
   const { nodeCount, durationsS } = matrix;
   const earliestStartS = Math.min(...vehicles.map((vehicle) => vehicle.startS));
   const hasWaitCost = !isWaitingFree && stops.some((stop) => stop.windowStartS > earliestStartS);
@@ -57,6 +73,7 @@ export function createFleetInstance({ matrix, vehicles, stops, isWaitingFree }: 
     inboundDurationsS: transposeDurations(matrix),
     vehicles,
     vehicleTypes: vehicles.map((vehicle) => vehicles.findIndex((other) => isEqual(other, vehicle))),
+    balanceWeights: computeBalanceWeights(problem),
     stopNodes,
     boxCounts: indexByNode('boxCount'),
     servicesS: indexByNode('serviceS'),

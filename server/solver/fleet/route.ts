@@ -30,6 +30,7 @@ export class FleetRoute {
     private readonly instance: FleetInstance,
     private readonly vehicle: Vehicle,
     readonly vehicleType: number,
+    readonly balanceWeight: number,
   ) {
     const maxLength = instance.stopNodes.length + 2;
     this.nodes = new Int32Array(maxLength);

@@ -21,9 +21,10 @@ export class FleetSolution {
   private readonly listedTypeFlags: Uint8Array;
 
   constructor(readonly instance: FleetInstance) {
-    const { vehicles, vehicleTypes, nodeCount, stopNodes } = instance;
+    const { vehicles, vehicleTypes, balanceWeights, nodeCount, stopNodes } = instance;
     this.routes = vehicles.map(
-      (vehicle, index) => new FleetRoute(instance, vehicle, vehicleTypes[index] ?? 0),
+      (vehicle, index) =>
+        new FleetRoute(instance, vehicle, vehicleTypes[index] ?? 0, balanceWeights[index] ?? 0),
     );
     this.routesByNode = Array.from({ length: nodeCount }, () => null);
     this.unassignedNodes = stopNodes;
@@ -52,6 +53,7 @@ export class FleetSolution {
       cost +=
         route.travelS +
         this.instance.spanWeight * route.spanS +
+        route.balanceWeight * route.stopCount * route.stopCount +
         this.computeExcessCost(route.getExcessBoxCount());
       unassignedCount -= route.stopCount;
     }

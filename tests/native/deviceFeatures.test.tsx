@@ -1,0 +1,69 @@
+import { expect, jest, test } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { useCameraPermissions } from 'expo-camera';
+import { impactAsync } from 'expo-haptics';
+import { openSettings, openURL } from 'expo-linking';
+import { getItemAsync } from 'expo-secure-store';
+import { RefreshControl } from 'react-native';
+
+import { loadTonePlayers } from '@/lib/scanner/scanFeedback';
+
+import { api, findButton, openApp, pressControl, scanWithCamera, setUpPhone } from './phone';
+
+const { data } = api;
+const getLabelledOrder = () => data.orders.find((order) => order.customerName === 'Dev Patel');
+
+setUpPhone();
+
+test('the session token is in the secure store, and not in AsyncStorage', async () => {
+  await openApp('driver');
+  await screen.findByText(/^No to-dos/);
+
+  const { token } = JSON.parse(await getItemAsync('session'));
+  expect(token).toEqual(expect.any(String));
+  expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(token);
+});
+
+test('pull-to-refresh refetches the dashboard', async () => {
+  await openApp('office');
+  expect(await findButton(/Pending labels/)).toHaveTextContent(/0\s*Orders/);
+  Object.assign(getLabelledOrder(), { status: 'packed', labelStatus: 'pending' });
+
+  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  await waitFor(async () => expect(await findButton(/Pending labels/)).toHaveTextContent(/1\s*Order/));
+});
+
+test("a stop's phone number opens the dialler", async () => {
+  const [stop] = data.routes[0].stops;
+  stop.order.phone = '+44 (0)117 496 0123';
+  await openApp('driver', `/stop/${stop.id}`);
+  await pressControl(/^Call/);
+
+  expect(openURL).toHaveBeenLastCalledWith('tel:+441174960123');
+});
+
+test('a matching scan plays one tone and one haptic', async () => {
+  const { id, boxes } = getLabelledOrder();
+  await openApp('warehouse', `/dispatch/${id}`);
+  await screen.findByText('0 of 2 boxes');
+  await scanWithCamera(boxes[0].mark);
+
+  await screen.findByText('1 of 2 boxes');
+  expect(loadTonePlayers().match.play).toHaveBeenCalledTimes(1);
+  expect(impactAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a denied camera offers the system settings', async () => {
+  const permission = { granted: false, status: 'denied', canAskAgain: false };
+  const getPermission = async () => permission;
+  await jest.mocked(useCameraPermissions).withImplementation(
+    () => [permission, getPermission, getPermission],
+    async () => {
+      await openApp('warehouse', `/dispatch/${getLabelledOrder().id}`);
+      await pressControl('Open settings');
+    },
+  );
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
+});
