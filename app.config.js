@@ -1,9 +1,4 @@
-import {
-  AndroidConfig,
-  withAndroidManifest,
-  withDangerousMod,
-  withGradleProperties,
-} from 'expo/config-plugins.js';
+import { withAndroidManifest, withDangerousMod, withGradleProperties } from 'expo/config-plugins.js';
 
 const APPLICATION_ID = 'app.loadbay.staff';
 const LAUNCH_BACKGROUND_COLOR = '#0F131C';
@@ -28,7 +23,8 @@ function withLegacyCameraStorage(config) {
 /** A Bluetooth scanner that connects or sleeps changes `navigation`, for which Android restarts the activity. */
 function withScannerConfigChanges(config) {
   return withAndroidManifest(config, (modConfig) => {
-    const { $: attributes } = AndroidConfig.Manifest.getMainActivityOrThrow(modConfig.modResults);
+    const [{ activity: activities }] = modConfig.modResults.manifest.application;
+    const { $: attributes } = activities.find(({ $ }) => $['android:name'] === '.MainActivity');
     const configChanges = new Set(attributes['android:configChanges'].split('|')).add('navigation');
     attributes['android:configChanges'] = [...configChanges].join('|');
     return modConfig;
