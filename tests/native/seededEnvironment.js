@@ -1,10 +1,11 @@
-import { tsImport } from 'tsx/esm/api';
+import { resolve } from 'node:path';
+
+import { require as requireTypeScript } from 'tsx/cjs/api';
 
 import MemoryApiEnvironment from './environment.js';
 
 export default class SeededApiEnvironment extends MemoryApiEnvironment {
-  async startApi() {
-    const { startSeededApi } = await tsImport('./seededApi.ts', import.meta.url);
-    return startSeededApi();
+  startApi() {
+    return requireTypeScript('./tests/native/seededApi.ts', resolve('package.json')).startSeededApi();
   }
 }
