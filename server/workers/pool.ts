@@ -8,11 +8,15 @@ import type { ProgressListener, TaskInput, TaskName, TaskOutput } from './tasks'
 import type { TaskMessage } from './worker';
 
 const IDLE_TIMEOUT_MS = 60_000;
+/** A quarter of Node's default, which a thread that parses a large file fills completely. */
+const YOUNG_GENERATION_MB = 12;
 
 interface RunTaskOptions {
   /** Aborting terminates the task's thread, and `runTask` rejects with an `AbortError`. */
   signal?: AbortSignal;
   onProgress?: ProgressListener;
+  /** Buffers of the input that move to the thread instead of being copied. They become empty for the caller. */
+  transferList?: ArrayBuffer[];
 }
 
 export interface WorkerPool {
@@ -33,18 +37,22 @@ export function createWorkerPool({ workerUrl }: { workerUrl: URL }): WorkerPool 
     // At least two threads, so that one long task does not block every short one.
     maxThreads: clamp(availableParallelism() - 1, 2, 4),
     idleTimeout: IDLE_TIMEOUT_MS,
+    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MB },
   });
 
   async function runTask<Name extends TaskName>(
     name: Name,
     input: TaskInput<Name>,
-    { signal, onProgress }: RunTaskOptions = {},
+    { signal, onProgress, transferList = [] }: RunTaskOptions = {},
   ): Promise<TaskOutput<Name>> {
     const { port1: listenerPort, port2: progressPort } = new MessageChannel();
     if (onProgress) listenerPort.on('message', onProgress);
     const message: TaskMessage<Name> = { name, input, progressPort };
     try {
-      return (await piscina.run(message, { signal, transferList: [progressPort] })) as TaskOutput<Name>;
+      return (await piscina.run(message, {
+        signal,
+        transferList: [progressPort, ...transferList],
+      })) as TaskOutput<Name>;
     } finally {
       listenerPort.close();
     }

@@ -16,8 +16,9 @@ export async function parseOrderFile(
   workerPool: WorkerPool,
   bytes: Uint8Array,
   options: TableOptions,
+  transferList?: ArrayBuffer[],
 ): Promise<OrderFile> {
-  const result = await workerPool.runTask('readOrderFile', { bytes, options });
+  const result = await workerPool.runTask('readOrderFile', { bytes, options }, { transferList });
   if ('problem' in result) throw new FileError(result.problem);
   return { format: result.format, orders: decompressOrders(result.chunks) };
 }

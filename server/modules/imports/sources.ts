@@ -70,15 +70,16 @@ async function readFeed(
   );
 }
 
+/** Moves the buffer of `bytes` to the worker thread, which leaves `bytes` empty. */
 export async function readUploadedFile(
   { adapters, db }: ServerContext,
   bytes: Uint8Array,
   { dateOrder, decimalSeparator }: Notation,
 ): Promise<OrderFile> {
   const { timeZone } = await getCompany(db);
-  return parseOrderFile(adapters.workerPool, bytes, { dateOrder, decimalSeparator, timeZone }).catch(
-    throwSourceProblem,
-  );
+  return parseOrderFile(adapters.workerPool, bytes, { dateOrder, decimalSeparator, timeZone }, [
+    bytes.buffer as ArrayBuffer,
+  ]).catch(throwSourceProblem);
 }
 
 export async function* fetchOrderBatches(

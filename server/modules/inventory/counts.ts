@@ -51,7 +51,7 @@ async function getCountedLines(tx: Transaction, count: CreateCount): Promise<Cou
 }
 
 /** Posts each line's difference from the ledger balance at the time when that line was counted. */
-export async function postCount(tx: Transaction, count: CreateCount): Promise<StockDocument> {
+export async function postCount(tx: Transaction, count: CreateCount): Promise<Pick<StockDocument, 'id'>> {
   const { locationId, reason } = count;
   const lines = await getCountedLines(tx, count);
   // The sums are sent behind the lock, so they include what its previous holder committed.

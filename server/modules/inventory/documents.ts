@@ -28,7 +28,7 @@ interface NewStockDocument {
 export async function postStockDocument(
   tx: Transaction,
   { type, locationId, reason, lines }: NewStockDocument,
-): Promise<StockDocument> {
+): Promise<Pick<StockDocument, 'id'>> {
   const id = createId();
   const document = { id, type, locationId, reason, occurredAt: tx.occurredAt, createdBy: tx.actor?.id };
   tx.pipelineStatement(() => insertRows(tx.db, stockDocuments, [document]));
@@ -38,7 +38,7 @@ export async function postStockDocument(
   );
   const lineRows = lines.map((line, seq) => ({ ...line, documentId: id, seq }));
   tx.pipelineStatement(() => insertRows(tx.db, stockDocumentLines, lineRows));
-  return getStockDocument(tx.db, id);
+  return { id };
 }
 
 async function postQuantities(
@@ -56,7 +56,8 @@ async function postQuantities(
       ),
     }),
   );
-  return postStockDocument(tx, { ...command, type, lines });
+  const { id } = await postStockDocument(tx, { ...command, type, lines });
+  return getStockDocument(tx.db, id);
 }
 
 export function postAdjustment(tx: Transaction, adjustment: CreateAdjustment): Promise<StockDocument> {

@@ -73,7 +73,9 @@ const stockRoutes = [
     items: await listBins(db, query.locationId),
   })),
   defineCommand(binEndpoints.assignBin, (tx, { body }) => assignBin(tx, body)),
-  defineCommand(inventoryEndpoints.createCount, (tx, { body }) => postCount(tx, body)),
+  defineCommand(inventoryEndpoints.createCount, async (tx, { body }) =>
+    getStockDocument(tx.db, (await postCount(tx, body)).id),
+  ),
   defineCommand(inventoryEndpoints.createAdjustment, (tx, { body }) => postAdjustment(tx, body)),
   defineCommand(inventoryEndpoints.createCounterSale, (tx, { body }) => postCounterSale(tx, body)),
   defineRoute(inventoryEndpoints.getStockDocument, ({ db }, { params }) => getStockDocument(db, params.id)),
