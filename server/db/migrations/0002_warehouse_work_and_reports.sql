@@ -185,6 +185,7 @@ CREATE TABLE "stocktakes" (
 );
 --> statement-breakpoint
 DROP INDEX "customers_name_id_index";--> statement-breakpoint
+DROP INDEX "stock_movements_product_id_occurred_at_id_index";--> statement-breakpoint
 DROP INDEX "user_notifications_notification_id_index";--> statement-breakpoint
 DROP INDEX "source_orders_outcome_index";--> statement-breakpoint
 ALTER TABLE "sku_mappings" ADD COLUMN "search_text" text GENERATED ALWAYS AS (normalize_text(coalesce(source_sku, '') || ' ' || source_title)) STORED NOT NULL;--> statement-breakpoint
@@ -227,7 +228,10 @@ CREATE INDEX "sku_mappings_product_id_index" ON "sku_mappings" USING btree ("pro
 CREATE INDEX "source_orders_search_text_index" ON "source_orders" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "incidents_search_text_index" ON "incidents" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "products_padded_sku_index" ON "products" USING btree (ltrim(sku, '0')) WHERE sku like '0%';--> statement-breakpoint
+CREATE INDEX "stock_levels_low_stock_product_index" ON "stock_levels" USING btree ("product_id") WHERE is_low_stock;--> statement-breakpoint
+CREATE INDEX "stock_levels_location_id_bin_code_index" ON "stock_levels" USING btree ("location_id","bin_code");--> statement-breakpoint
 CREATE INDEX "stock_levels_bin_index" ON "stock_levels" USING btree ("bin_code","location_id") WHERE bin_code is not null;--> statement-breakpoint
+CREATE INDEX "stock_movements_product_index" ON "stock_movements" USING btree ("product_id","occurred_at","id","location_id","on_hand_delta");--> statement-breakpoint
 CREATE INDEX "user_notifications_notification_id_user_id_index" ON "user_notifications" USING btree ("notification_id","user_id");--> statement-breakpoint
 CREATE INDEX "orders_location_status_index" ON "orders" USING btree ("fulfillment_location_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "orders_pickable_index" ON "orders" USING btree ("fulfillment_location_id",coalesce(due_date, (created_at at time zone 'UTC')::date),"created_at","id") WHERE status = 'confirmed' and not needs_review and not is_backordered;--> statement-breakpoint

@@ -112,6 +112,10 @@ export const stockLevels = pgTable(
     index('stock_levels_low_stock_index')
       .on(table.locationId, table.productId)
       .where(sql`is_low_stock`),
+    index('stock_levels_low_stock_product_index')
+      .on(table.productId)
+      .where(sql`is_low_stock`),
+    index().on(table.locationId, table.binCode),
     index('stock_levels_bin_index')
       .on(table.binCode, table.locationId)
       .where(sql`bin_code is not null`),
@@ -137,7 +141,14 @@ export const stockMovements = pgTable(
     createdAt: defineNowColumn(),
   },
   (table) => [
-    index().on(table.productId, table.occurredAt, table.id),
+    // Covers the sum of the newer movements, from which a past balance is derived.
+    index('stock_movements_product_index').on(
+      table.productId,
+      table.occurredAt,
+      table.id,
+      table.locationId,
+      table.onHandDelta,
+    ),
     index().on(table.sourceId),
     index('stock_movements_invoicing_index')
       .on(table.occurredAt, table.id)

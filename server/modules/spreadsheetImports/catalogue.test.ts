@@ -172,12 +172,14 @@ test('stock is counted in per location, with its reorder point and bin', async (
     'VASE,Attic,1,,',
     'NONE,High Street,1,,',
     'VASE,High Street,9,,',
+    `VASE,${store.id},7,,`,
   ];
   expect(listErrors(await importFile(company, 'stock', lines))).toEqual([
     [3, 'Qty', 'negative_stock'],
     [4, 'Location', 'unknown_location'],
     [5, 'SKU', 'unknown_product'],
     [6, 'SKU', 'duplicate_row'],
+    [7, 'SKU', 'duplicate_row'],
   ]);
   expect(await importFile(company, 'stock', lines)).toMatchObject({
     createdCount: 0,
@@ -202,19 +204,19 @@ test('stock is counted in per location, with its reorder point and bin', async (
 });
 
 test('an import of several batches reports its progress and raises one notification', async () => {
-  const lines = ['SKU,Name,Reorder point,On hand', ...range(1_100).map((index) => `BULK-${index},Item,5,1`)];
+  const lines = ['SKU,Name,Reorder point,On hand', ...range(3_100).map((index) => `BULK-${index},Item,5,1`)];
   await importFile(company, 'products', lines);
   const notificationCount = await countRows('notifications');
 
   const progressId = randomUUID();
   const lockHolder = await pool.connect();
-  await lockHolder.query(`begin; select from products where sku = 'BULK-1099' for update`);
+  await lockHolder.query(`begin; select from products where sku = 'BULK-3099' for update`);
   const resultPromise = importFile(company, 'stock', lines, { progressId });
   const progress = await waitUntil(() =>
     manager.get(`/import-progress/${progressId}`).then((reply) => reply.recordCount > 0 && reply),
   ).finally(() => lockHolder.release(true));
-  expect(progress).toEqual({ processedCount: 1_000, recordCount: 1_100 });
-  expect((await resultPromise).createdCount).toBe(1_100);
+  expect(progress).toEqual({ processedCount: 3_000, recordCount: 3_100 });
+  expect((await resultPromise).createdCount).toBe(3_100);
   expect(await countRows('notifications')).toBe(notificationCount + 1);
   expect(await countRows('import_progress')).toBe(0);
 });

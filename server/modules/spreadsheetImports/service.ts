@@ -27,8 +27,8 @@ import { ImportReport } from './report';
 import { planStock } from './stock';
 import { planTrackingNumbers } from './trackingNumbers';
 
-/** The reader refuses a repeated SKU or barcode, so batches of products never touch the same rows. */
-const PRODUCT_BATCH_CONCURRENCY = 3;
+/** A repeated SKU, barcode or stock level is refused, so batches of products or stock never write the same rows. */
+const BATCH_CONCURRENCY = 3;
 
 const plannersByKind: { [Kind in ImportKind]: BatchPlanner<SheetRecord<Kind>> } = {
   products: planProducts,
@@ -83,7 +83,7 @@ export async function importSpreadsheet<Kind extends ImportKind>(
   const lowStockAlerts: LowStockAlert[] = [];
   const progress = { processedCount: 0, recordCount: spreadsheet.recordCount };
 
-  const concurrency = kind === 'products' ? PRODUCT_BATCH_CONCURRENCY : 1;
+  const concurrency = kind === 'products' || kind === 'stock' ? BATCH_CONCURRENCY : 1;
 
   function importBatch(batch: string): Promise<void> {
     return runTransaction(context, context, async (tx) => {

@@ -27,14 +27,15 @@ async function writeStockChanges(tx: Transaction, changes: readonly StockChange[
     await postCount(tx, { locationId, lines, reason: 'Spreadsheet import' });
   }
 
-  const levels = changes
-    .filter((change) => change.reorderPoint !== undefined || change.binCode !== undefined)
-    .map((change) => {
-      const level = getLockedStockLevel(tx, change);
-      const { reorderPoint = level.reorderPoint, binCode = level.binCode } = change;
-      const hasOwnReorderPoint = level.hasOwnReorderPoint || reorderPoint !== level.reorderPoint;
-      return { ...level, reorderPoint, hasOwnReorderPoint, binCode };
-    });
+  const levels = changes.flatMap((change) => {
+    const level = getLockedStockLevel(tx, change);
+    const { reorderPoint = level.reorderPoint, binCode = level.binCode } = change;
+    const isSavedByCount =
+      change.onHand !== undefined && reorderPoint === level.reorderPoint && binCode === level.binCode;
+    if (isSavedByCount) return [];
+    const hasOwnReorderPoint = level.hasOwnReorderPoint || reorderPoint !== level.reorderPoint;
+    return { ...level, reorderPoint, hasOwnReorderPoint, binCode };
+  });
   if (levels.length > 0) await saveStockLevels(tx, levels);
 }
 
@@ -61,6 +62,9 @@ export async function planStock(
     const product = resolveProduct(record);
     const location = resolveLocation(run, record);
     const key = { productId: product.id, locationId: location.id };
+    // The reader cannot tell that a name and an id, or two spellings, are the same location.
+    if (run.matchedIds.has(formatStockKey(key))) throw report.createError(record, 'sku', 'duplicate_row');
+    run.matchedIds.add(formatStockKey(key));
     const stored = levelsByKey.get(formatStockKey(key));
     // Nobody can count a negative quantity, but an export can contain one.
     if (onHand !== null && onHand < 0 && onHand !== stored?.onHand)
