@@ -54,7 +54,7 @@ export async function renderTransferNote(context: ServerContext, id: string): Pr
   const { db } = context;
   const [transfer, company] = await Promise.all([getTransfer(db, id), getCompany(db)]);
   const document: BusinessDocument = {
-    title: 'Transfer note',
+    title: transfer.status === 'cancelled' ? 'Cancelled transfer note' : 'Transfer note',
     reference: transfer.number,
     barcode: transfer.number,
     companyName: company.name ?? transfer.fromLocationName,

@@ -157,3 +157,20 @@ test("a handover list has one carrier's shipments of one location and business d
   for (const query of [{ date: getTestDate(-1) }, { locationId: (await createTestStore(company)).id }])
     await expect(getListTexts(query)).rejects.toMatchObject({ code: 'no_carrier_shipments' });
 });
+
+test('a cancelled transfer or pick list says so in its title', async () => {
+  const transfer = await warehouse.post('/transfers', {
+    fromLocationId: company.location.id,
+    toLocationId: (await createTestStore(company, 'Outlet')).id,
+    lines: [createLine(pen, 1)],
+  });
+  const pickList = await createTestPickList(company, [
+    await createTestOrder(company, { status: 'confirmed' }),
+  ]);
+  const [transferPath, pickListPath] = [`/transfers/${transfer.id}`, `/pick-lists/${pickList.id}`];
+  for (const path of [transferPath, pickListPath]) await warehouse.post(`${path}/cancel`, {});
+  expect((await getPageTexts(warehouse, `${transferPath}/pdf`))[0]).toContain('Cancelled transfer note');
+  const [pickListText] = await getPageTexts(warehouse, `${pickListPath}/pdf`);
+  expect(pickListText).toContain('Cancelled pick list');
+  expect(pickListText).not.toContain('Totes');
+});

@@ -96,8 +96,7 @@ export async function renderPickList(context: ServerContext, id: string): Promis
             { label: 'Units', value: String(sumQty(items)) },
           ],
         },
-        buildLineTable(lines),
-        buildToteTable(orders, items),
+        ...(orders.length > 0 ? [buildLineTable(lines), buildToteTable(orders, items)] : []),
       ],
     },
   ]);

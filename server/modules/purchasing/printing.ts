@@ -46,7 +46,7 @@ export async function renderPurchaseOrder(context: ServerContext, id: string): P
         type: 'facts',
         facts: [
           { label: 'Supplier', value: order.supplier },
-          { label: 'Deliver to', value: `${location.name}, ${location.address}` },
+          { label: 'Deliver to', value: `${location.name}\n${location.address}` },
           { label: 'Deliver by', value: formatDate(order.expectedDate) },
           { label: 'Ordered on', value: formatDate(getBusinessDate(order.createdAt, company.timeZone)) },
           { label: 'Ordered by', value: order.createdByName },
