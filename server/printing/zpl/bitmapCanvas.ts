@@ -2,7 +2,6 @@ import { memoize, sumBy } from 'es-toolkit';
 import type { Font, Glyph, GlyphRun } from 'fontkit';
 
 import { type Canvas, POINTS_PER_INCH, type Rectangle } from '../kit/canvas';
-import type { TextRun } from '../kit/fonts';
 import { type Bitmap, createBitmap, fillMask, fillSpan } from './bitmap';
 import { flattenOutline, rasterizeOutline } from './rasterizeOutline';
 
