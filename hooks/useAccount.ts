@@ -8,7 +8,7 @@ import { useSessionStore } from '@/store/session';
 
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
-import { replaceSession } from './useAuth';
+import { replaceSession } from './useSignIn';
 
 /** Reopens the app, and restarts the outbox, which stops when the server asks for an enrollment. */
 export function resumeSession(): void {

@@ -1,7 +1,7 @@
 import { type Href, router, useLocalSearchParams } from 'expo-router';
 import { useCallback } from 'react';
 
-import { useResponsive } from './useResponsive';
+import { useBreakpoints } from './useBreakpoints';
 
 interface SplitSelection {
   selectedId: string | undefined;
@@ -13,7 +13,7 @@ interface SplitSelection {
  * `getDetailHref(id)` in a narrower window. `selectItem` is stable when `getDetailHref` is.
  */
 export function useSplitSelection(getDetailHref: (id: string) => Href): SplitSelection {
-  const { isDesktop } = useResponsive();
+  const { isDesktop } = useBreakpoints();
   const { selected } = useLocalSearchParams<{ selected?: string }>();
   const selectItem = useCallback(
     (id: string) => (isDesktop ? router.setParams({ selected: id }) : router.navigate(getDetailHref(id))),

@@ -13,7 +13,7 @@ import { commandRunner, outbox, publishOutboxState } from './outbox';
 import { invalidateEntities, queryClient } from './queryCache';
 import { sendPendingRevocations } from './revocations';
 import { serverClock } from './serverClock';
-import { loadSession, SESSION_KEY, type SessionEndReason, useSessionStore } from './session';
+import { loadSession, SESSION_STORAGE_KEY, type SessionEndReason, useSessionStore } from './session';
 import { loadSettings, SETTINGS_KEY } from './settings';
 
 let userDataLoad = Promise.resolve();
@@ -48,7 +48,7 @@ async function reloadOutboxItem(id: string): Promise<void> {
 }
 
 function applyExternalWrite(key: string): Promise<void> {
-  if (key === SESSION_KEY) return loadSession();
+  if (key === SESSION_STORAGE_KEY) return loadSession();
   if (key === SETTINGS_KEY) return loadSettings();
   if (key.startsWith(OUTBOX_KEY_PREFIX)) return reloadOutboxItem(key.slice(OUTBOX_KEY_PREFIX.length));
   return reloadDraft(key);

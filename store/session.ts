@@ -7,7 +7,7 @@ import { logError } from '@/lib/logError';
 import { parseJson } from '@/lib/storage/keyValueStorage';
 import { readSecret, writeSecret } from '@/lib/storage/secureStorage';
 
-export const SESSION_KEY = 'session';
+export const SESSION_STORAGE_KEY = 'session';
 
 export type SessionEndReason = 'signed_out' | 'expired' | 'deactivated';
 
@@ -38,14 +38,14 @@ function applySession({ token, user }: Session): void {
 
 /** Reads the stored session. It needs no connection. */
 export async function loadSession(): Promise<void> {
-  const session = parseJson(await readSecret(SESSION_KEY), sessionSchema);
+  const session = parseJson(await readSecret(SESSION_STORAGE_KEY), sessionSchema);
   if (session) applySession(session);
   else useSessionStore.setState({ token: null, isReady: false });
 }
 
 export function startSession(session: Session): void {
   applySession(session);
-  writeSecret(SESSION_KEY, JSON.stringify(session)).catch(logError);
+  writeSecret(SESSION_STORAGE_KEY, JSON.stringify(session)).catch(logError);
 }
 
 export function updateSessionUser(nextUser: User): void {
@@ -56,5 +56,5 @@ export function updateSessionUser(nextUser: User): void {
 
 export function endSession(endReason: SessionEndReason): void {
   useSessionStore.setState({ token: null, isReady: false, endReason });
-  writeSecret(SESSION_KEY, null).catch(logError);
+  writeSecret(SESSION_STORAGE_KEY, null).catch(logError);
 }

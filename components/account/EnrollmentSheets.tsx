@@ -6,7 +6,7 @@ import { Button, FormSheet, FormTextField, Stack, Text } from '@/components/core
 import { fixedColors } from '@/constants';
 import { codeProofSchema, passwordProofSchema, type Enrollment } from '@/domain/auth/accountSchemas';
 import { useConfirmEnrollment, useStartEnrollment } from '@/hooks/useAccount';
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { useZodForm } from '@/hooks/useZodForm';
 import { openLink } from '@/lib/links';
 
@@ -68,7 +68,7 @@ function CodeStep({
   onComplete,
   onClose,
 }: StepProps<string[]> & { enrollment: Enrollment }): ReactNode {
-  const { isDesktop } = useResponsive();
+  const { isDesktop } = useBreakpoints();
   const confirmEnrollment = useConfirmEnrollment();
   const form = useZodForm(codeProofSchema, { code: '' });
   const handleSubmit = form.handleSubmit(async (body) => {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { IconButton, ListRow, Section } from '@/components/core';
 import type { SessionSummary } from '@/domain/auth/accountSchemas';
-import { formatDateTime, formatRelativeTime } from '@/lib/format';
+import { formatDateTime, formatElapsedTime } from '@/lib/format';
 
 interface SessionsSectionProps {
   sessions: readonly SessionSummary[];
@@ -18,7 +18,7 @@ export function SessionsSection({ sessions, onEnd }: SessionsSectionProps): Reac
     >
       {sessions.map(({ id, deviceName, clientAddress, createdAt, lastUsedAt, isCurrent }) => {
         const title = deviceName || 'Unknown device';
-        const activity = isCurrent ? 'This device' : `Used ${formatRelativeTime(lastUsedAt)}`;
+        const activity = isCurrent ? 'This device' : `Used ${formatElapsedTime(lastUsedAt)}`;
         return (
           <ListRow
             key={id}

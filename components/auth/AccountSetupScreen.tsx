@@ -5,7 +5,7 @@ import { PasswordChangeFields, usePasswordChangeForm } from '@/components/accoun
 import { Banner, Button, IconBox, Screen, Stack, Text } from '@/components/core';
 import type { IconName } from '@/constants';
 import { resumeSession, useAccountSecurity } from '@/hooks/useAccount';
-import { signOut } from '@/hooks/useAuth';
+import { signOut } from '@/hooks/useSignIn';
 import { useDocumentTitle } from '@/hooks/useBrowserPage';
 import { formatCount } from '@/lib/format';
 import { useAccountSetupStore } from '@/store/accountSetup';

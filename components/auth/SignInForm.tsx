@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { codeProps } from '@/components/account/fieldProps';
 import { Banner, Button, FormTextField, Stack } from '@/components/core';
 import { type Credentials, credentialsSchema } from '@/domain/auth/schemas';
-import { getDeviceIdentity, useSignIn } from '@/hooks/useAuth';
+import { getDeviceIdentity, useSignIn } from '@/hooks/useSignIn';
 import { useZodForm } from '@/hooks/useZodForm';
 import { getProblem } from '@/lib/errors';
 import { getErrorMessage, getProblemMessage } from '@/lib/messages';

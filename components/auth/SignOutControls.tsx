@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { ConfirmDialog, ListRow, RailButton } from '@/components/core';
-import { signOut } from '@/hooks/useAuth';
+import { signOut } from '@/hooks/useSignIn';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatCount } from '@/lib/format';
 import { useOutboxStore } from '@/store/outboxState';

@@ -5,7 +5,7 @@ import { ActionMenu, IconButton, SearchBar, SplitView } from '@/components/core'
 import { ScreenLayout } from '@/components/shell';
 import { useExportAction, useImportAction } from '@/components/spreadsheets';
 import type { Customer } from '@/domain/customers/schemas';
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
 
 import { CustomerList, customerSearchProps } from './CustomerList';
@@ -17,7 +17,7 @@ function getCustomerHref(id: string): string {
 
 export function CustomersScreen(): ReactNode {
   const { search = '' } = useLocalSearchParams<{ search?: string }>();
-  const { isDesktop } = useResponsive();
+  const { isDesktop } = useBreakpoints();
   const { selectedId, selectItem } = useSplitSelection(getCustomerHref);
   const selectCustomer = useCallback((customer: Customer) => selectItem(customer.id), [selectItem]);
   const importAction = useImportAction('customers');

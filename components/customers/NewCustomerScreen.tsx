@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 
 import { ActionBar, Button } from '@/components/core';
 import { ScreenLayout, UnsavedChangesGuard } from '@/components/shell';
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { showToast } from '@/lib/toast';
 
 import { CustomerFields } from './CustomerFields';
 import { useNewCustomerForm } from './useNewCustomerForm';
 
 export function NewCustomerScreen({ search = '' }: { search?: string }): ReactNode {
-  const { isDesktop } = useResponsive();
+  const { isDesktop } = useBreakpoints();
   const { form, handleSubmit } = useNewCustomerForm(search, ({ id }) => {
     showToast({ title: 'Customer added' });
     if (isDesktop) router.dismissTo({ pathname: '/customers', params: { selected: id } });

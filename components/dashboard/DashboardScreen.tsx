@@ -14,7 +14,7 @@ import { useBusinessClock } from '@/hooks/useBusinessClock';
 import { refreshDashboard, useDashboard } from '@/hooks/useDashboard';
 import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { useLocations } from '@/hooks/useLocations';
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { useCurrentUser, usePermission } from '@/hooks/useSession';
 import { formatWeekdayDate } from '@/lib/format';
 
@@ -39,7 +39,7 @@ function useLocationFilter(): string | undefined {
 export function DashboardScreen(): ReactNode {
   const user = useCurrentUser();
   const { today } = useBusinessClock();
-  const { isDesktop } = useResponsive();
+  const { isDesktop } = useBreakpoints();
   const canReadOrders = usePermission('orders.read');
   const canPlanRoutes = usePermission('routes.plan');
   const hasSeveralLocations = (useLocations().data?.length ?? 0) > 1;

@@ -7,7 +7,7 @@ import { radius, spacing, statuses } from '@/constants';
 import { getTodayFilters } from '@/domain/dashboard/listFilters';
 import { orderStatusSchema } from '@/domain/orders/transitions';
 import { useBusinessClock } from '@/hooks/useBusinessClock';
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { usePermission } from '@/hooks/useSession';
 import { formatNumber, formatWeekdayDate } from '@/lib/format';
 
@@ -18,7 +18,7 @@ import { useListOpener } from './useListOpener';
 
 export function TodayOrdersCard({ dashboard, updatedAt }: DashboardCardProps): ReactNode {
   const { openOrders } = useListOpener();
-  const { isPhone, hasLargeText } = useResponsive();
+  const { isPhone, hasLargeText } = useBreakpoints();
   const canManageOrders = usePermission('orders.manage');
   // Offline, the saved counts can be those of an earlier day.
   const isToday = dashboard.date >= useBusinessClock().today;

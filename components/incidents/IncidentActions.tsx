@@ -12,7 +12,7 @@ import { SHIPPED_STATUSES } from '@/domain/orders/transitions';
 import { useRecordPicks, useSplitShortOrder } from '@/hooks/picking/usePickLists';
 import { useImportOrders } from '@/hooks/useImports';
 import { useCloseIncident } from '@/hooks/useIncidents';
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { useCurrentUser, usePermission } from '@/hooks/useSession';
 import { useApplyRejectedCommand } from '@/hooks/useSyncProblems';
 import { getProblemMessage } from '@/lib/messages';
@@ -23,7 +23,7 @@ import { getResolutionLinks } from './incidentLinks';
 import { isWriteBackFailure } from './incidentTexts';
 
 function ActionButton(props: ButtonProps): ReactNode {
-  const { isPhone } = useResponsive();
+  const { isPhone } = useBreakpoints();
   return <Button variant="outlined" isCompact style={isPhone && styles.phoneButton} {...props} />;
 }
 

@@ -7,7 +7,7 @@ import { joinDetails, useDistanceFormatter } from '@/components/deliveries/forma
 import { spacing } from '@/constants';
 import type { Incident } from '@/domain/incidents/schemas';
 import { useCurrentUser } from '@/hooks/useSession';
-import { formatDateTime, formatRelativeTime } from '@/lib/format';
+import { formatDateTime, formatElapsedTime } from '@/lib/format';
 
 import { IncidentActions } from './IncidentActions';
 import { getRecordPath } from './incidentLinks';
@@ -29,7 +29,7 @@ export function IncidentCard({ incident, nowMs, onClose }: IncidentCardProps): R
     <Card isCompact aria-label={`${title}: ${subtitle}`} style={styles.card}>
       <ListRow
         title={title}
-        subtitle={joinDetails([subtitle, formatRelativeTime(createdAt, nowMs)])}
+        subtitle={joinDetails([subtitle, formatElapsedTime(createdAt, nowMs)])}
         icon={icon}
         tone={closedAt ? 'neutral' : tone}
         onPress={recordPath ? () => router.push(recordPath) : undefined}

@@ -16,7 +16,7 @@ import { useExportAction, useImportAction } from '@/components/spreadsheets';
 import type { InventoryFilters, InventoryItem } from '@/domain/inventory/schemas';
 import { useStockDrafts } from '@/hooks/inventory/useStockDrafts';
 import { useDefaultLocation } from '@/hooks/useDefaultLocation';
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { useCurrentUser, usePermission } from '@/hooks/useSession';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
 
@@ -54,7 +54,7 @@ function clearFilters(): void {
 export function InventoryScreen(): ReactNode {
   const { role } = useCurrentUser();
   const canManage = usePermission('products.manage');
-  const { isPhone } = useResponsive();
+  const { isPhone } = useBreakpoints();
   const { defaultLocationId } = useDefaultLocation();
   // A label list changes no stock and is kept after printing, so it is never unfinished work.
   const drafts = useStockDrafts().filter((draft) => draft.task !== 'labels');

@@ -5,7 +5,7 @@ import { CameraToggleButton, ScannerViewfinder } from '@/components/scanner';
 import type { InventoryItem } from '@/domain/inventory/schemas';
 import { summarizeProduct } from '@/domain/inventory/stockChanges';
 import { useToastScanner } from '@/hooks/scanner/useToastScanner';
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { showErrorToast } from '@/lib/showErrorToast';
 
 import { createActiveProductHandler } from './activeProductScans';
@@ -34,7 +34,7 @@ function OpenProductPicker({
   onSelect,
   onClose,
 }: ProductPickerProps): ReactNode {
-  const { isDesktop } = useResponsive();
+  const { isDesktop } = useBreakpoints();
   const [search, setSearch] = useState('');
   const [isCameraOpen, setIsCameraOpen] = useState(false);
 

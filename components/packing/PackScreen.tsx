@@ -12,7 +12,7 @@ import { usePackFlow } from '@/hooks/packing/usePackFlow';
 import { usePackScanner } from '@/hooks/packing/usePackScanner';
 import { useLabelAttachment } from '@/hooks/useLabelAttachment';
 import { useOrder } from '@/hooks/useOrders';
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import type { PackLine } from '@/lib/packing/packDraft';
 import { useSettingsStore } from '@/store/settings';
 
@@ -53,7 +53,7 @@ export function PackScreen({ orderId, pickListId, onOpenOrder }: PackScreenProps
   const { carrierChoice, attachLabel } = useLabelAttachment();
   const handleScan = usePackScanner({ orderId, products, batch, flow, attachLabel, onOpenOrder });
   const isCameraHidden = useSettingsStore((settings) => settings.isCameraHidden);
-  const { isDesktop } = useResponsive();
+  const { isDesktop } = useBreakpoints();
   const [dialog, setDialog] = useState<PackDialog | null>(null);
   const isPacking = order !== undefined && isOrderPackable(order);
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ListRow, Section, SplitView } from '@/components/core';
 import { ScreenLayout } from '@/components/shell';
 import { reportNameSchema } from '@/domain/reports/requests';
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
 
 import { reportDefinitions, reportSections } from './reportDefinitions';
@@ -14,7 +14,7 @@ function getReportHref(name: string): string {
 }
 
 export function ReportsScreen(): ReactNode {
-  const { isDesktop } = useResponsive();
+  const { isDesktop } = useBreakpoints();
   const { selectedId, selectItem } = useSplitSelection(getReportHref);
   const selectedName = reportNameSchema.catch('orders').parse(selectedId);
   return (

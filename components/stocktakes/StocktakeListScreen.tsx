@@ -22,7 +22,7 @@ import { useStocktakeList, type StocktakeView } from '@/hooks/stocktakes/useStoc
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { usePermission } from '@/hooks/useSession';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
-import { formatRelativeTime } from '@/lib/format';
+import { formatElapsedTime } from '@/lib/format';
 
 import { CountDraftBanner } from './CountDraftBanner';
 import { NewStocktakeSheet } from './NewStocktakeSheet';
@@ -76,7 +76,7 @@ export function StocktakeListScreen(): ReactNode {
         {status === 'open' && <StocktakeProgress stocktake={stocktake} />}
         {status === 'posted' && <Text isTabular>Net change {formatMoney(totals.netValue)}</Text>}
         <Text variant="bodySmall" color="muted">
-          Started {formatRelativeTime(createdAt)} by {createdByName}
+          Started {formatElapsedTime(createdAt)} by {createdByName}
         </Text>
       </Card>
     );

@@ -14,7 +14,7 @@ import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { useQueuedDispatchIds, useReadyOrders } from '@/hooks/useDispatch';
 import { useLocation } from '@/hooks/useLocations';
 import { useReceivingOrders } from '@/hooks/usePurchaseOrders';
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
 
 import { ALL_LOCATIONS, LocationFilterButton } from './LocationFilterButton';
@@ -76,7 +76,7 @@ export function WarehouseScreen(): ReactNode {
   const { data: purchaseOrders = [] } = useReceivingOrders(locationId);
   const { data: pickLists = [] } = useOpenPickLists(locationId);
   // Three segments with a badge each do not fit a narrow phone.
-  const { isNarrow } = useResponsive();
+  const { isNarrow } = useBreakpoints();
   const queuedOrderIds = useQueuedDispatchIds();
   const [searchResetCount, setSearchResetCount] = useState(0);
 

@@ -23,11 +23,11 @@ export function formatDateTime(instant: DateInput): string {
 }
 
 /** Formats a past `instant`. One after `now` comes from clock skew and reads "just now". */
-export function formatRelativeTime(instant: DateInput, now: DateInput = Date.now()): string {
+export function formatElapsedTime(instant: DateInput, now: DateInput = Date.now()): string {
   return dayjs(now).diff(instant, 'minute') < 1 ? 'just now' : dayjs(instant).from(now);
 }
 
 /** No-break spaces keep the age on one line in a narrow tile. */
 export function formatLastUpdated(instant: DateInput, now?: DateInput): string {
-  return `Last updated ${formatRelativeTime(instant, now).replace(/ /g, '\u00A0')}`;
+  return `Last updated ${formatElapsedTime(instant, now).replace(/ /g, '\u00A0')}`;
 }

@@ -5,7 +5,7 @@ import { defineTask } from 'expo-task-manager';
 import { createApiClient } from '@/apis/client/createApiClient';
 import { sessionSchema } from '@/domain/auth/schemas';
 import { notificationEndpoints } from '@/domain/notifications/endpoints';
-import { SESSION_KEY } from '@/store/session';
+import { SESSION_STORAGE_KEY } from '@/store/session';
 
 import { apiBaseUrl } from '../apiBaseUrl';
 import { logError } from '../logError';
@@ -22,7 +22,7 @@ const MINIMUM_INTERVAL_MINUTES = 15;
 
 /** Uses a client of its own, because the system can run the task without starting the app and its stores. */
 async function pollNotifications(): Promise<void> {
-  const session = parseJson(await readSecret(SESSION_KEY), sessionSchema);
+  const session = parseJson(await readSecret(SESSION_STORAGE_KEY), sessionSchema);
   if (!session || (await systemAlerts.getPermission()) !== 'granted') return;
   const client = createApiClient({
     baseUrl: apiBaseUrl,

@@ -40,9 +40,9 @@ export function SwitchRow({
           <Switch
             value={isChecked}
             color={fixedColors.white}
-            thumbColor={fixedColors.white}
-            trackColor={{ false: colors.outline, true: colors.primaryContainer }}
-            ios_backgroundColor={colors.outline}
+            thumbColor={isChecked ? fixedColors.white : colors.outline}
+            trackColor={{ false: colors.surfaceVariant, true: colors.primaryContainer }}
+            ios_backgroundColor={colors.surfaceVariant}
           />
         </View>
       }

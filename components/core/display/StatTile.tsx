@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type IconName, radius, spacing, type TextVariant, type Tone } from '@/constants';
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { type DateInput, formatNumber } from '@/lib/format';
 
 import { Card } from './Card';
@@ -38,7 +38,7 @@ export function StatTile({
   linkText,
   onPress,
 }: StatTileProps): ReactNode {
-  const { isDesktop } = useResponsive();
+  const { isDesktop } = useBreakpoints();
   const valueText = typeof value === 'number' ? formatNumber(value) : value;
   return (
     <Card aria-label={onPress ? undefined : label} onPress={onPress} style={styles.tile}>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { radius, spacing } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 
 import { Card } from '../display/Card';
 import { Icon } from '../display/Icon';
@@ -96,7 +96,7 @@ function StepNodes({ steps, currentIndex }: ProgressStepsProps): ReactNode {
 
 export function ProgressSteps(props: ProgressStepsProps): ReactNode {
   const styles = useStyles();
-  const { isPhone, hasLargeText } = useResponsive();
+  const { isPhone, hasLargeText } = useBreakpoints();
   const isCondensed = hasLargeText || (isPhone && props.steps.length > MAX_PHONE_NODE_COUNT);
   return (
     <Card aria-label="Progress" style={styles.tile}>

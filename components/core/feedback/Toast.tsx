@@ -5,7 +5,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 
 import { durationsMs, radius, sizes, spacing, type Tone } from '@/constants';
 import { createThemedStyles, useAppTheme } from '@/hooks/useAppTheme';
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import type { ToastAction } from '@/lib/toast';
 
 import { Button } from '../actions/Button';
@@ -26,7 +26,7 @@ function ToastCard({
   hide,
 }: ToastParams & { tone: Tone }): ReactNode {
   const { tones } = useAppTheme();
-  const { isPhone } = useResponsive();
+  const { isPhone } = useBreakpoints();
   const styles = useStyles();
   if (!isVisible) return null;
 

@@ -3,7 +3,7 @@ import { Platform, StyleSheet, type TextInput, View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { spacing } from '@/constants';
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { getMarkerProps } from '@/lib/keyboard/markers';
 import { useSettingsStore } from '@/store/settings';
 
@@ -35,7 +35,7 @@ interface SearchBarProps {
 }
 
 function SearchKeyHint(): ReactNode {
-  const { isDesktop } = useResponsive();
+  const { isDesktop } = useBreakpoints();
   const isEnabled = useSettingsStore((settings) => settings.hasCharacterShortcuts);
   if (Platform.OS !== 'web' || !isDesktop || !isEnabled || use(OverlayContext)) return null;
   return (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants';
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 
 import { IconButton } from '../actions/IconButton';
 import { Text } from '../display/Text';
@@ -32,7 +32,7 @@ export function ScreenHeader({
   actions,
   banner,
 }: ScreenHeaderProps): ReactNode {
-  const { isNarrow } = useResponsive();
+  const { isNarrow } = useBreakpoints();
   const rootVariant = isNarrow ? 'headlineSmall' : 'headlineMedium';
   return (
     <View style={styles.header}>

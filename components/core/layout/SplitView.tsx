@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '@/hooks/useAppTheme';
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 
 import { EmptyState, type EmptyStateProps } from '../feedback/EmptyState';
 
@@ -16,7 +16,7 @@ interface SplitViewProps {
 
 export function SplitView({ list, detail, placeholder }: SplitViewProps): ReactNode {
   const styles = useStyles();
-  const { isDesktop } = useResponsive();
+  const { isDesktop } = useBreakpoints();
   return (
     <View style={styles.container}>
       <View style={isDesktop ? styles.listPane : styles.fill}>{list}</View>

@@ -1,7 +1,7 @@
 import { chunk } from 'es-toolkit';
 import { Children, isValidElement, type ReactNode } from 'react';
 
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 
 import { Row, Stack } from './Stack';
 
@@ -13,7 +13,7 @@ interface TileGridProps {
 
 /** Equal-height cells. A shorter last row stretches to the full width; large text gets one column. */
 export function TileGrid({ children, phoneColumnCount = 2, columnCount = 3 }: TileGridProps): ReactNode {
-  const { isPhone, hasLargeText } = useResponsive();
+  const { isPhone, hasLargeText } = useBreakpoints();
   const cells = Children.toArray(children).filter(isValidElement);
   const rowLength = isPhone ? phoneColumnCount : columnCount;
   return (

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants';
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 
 import { IconButton } from '../actions/IconButton';
 import { Text } from '../display/Text';
@@ -41,7 +41,7 @@ function OpenSheet({
   hasUnsavedChanges,
 }: SheetProps): ReactNode {
   // Fixed at opening: changing the panel type on rotation would remount the content and lose its state.
-  const [isBottomSheet] = useState(useResponsive().isPhone);
+  const [isBottomSheet] = useState(useBreakpoints().isPhone);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function requestClose(): void {

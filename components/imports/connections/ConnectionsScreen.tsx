@@ -14,7 +14,7 @@ import {
 import { ScreenLayout } from '@/components/shell';
 import { useConnections } from '@/hooks/useConnections';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
-import { formatRelativeTime } from '@/lib/format';
+import { formatElapsedTime } from '@/lib/format';
 
 import { getConnectionHref, getConnectionStatus, typeAppearances } from './connectionAppearance';
 import { ConnectionScreen } from './ConnectionScreen';
@@ -49,7 +49,7 @@ export function ConnectionsScreen(): ReactNode {
               <StatusChip {...getConnectionStatus(connection)} />
               {connection.lastRunAt ? (
                 <Text variant="bodySmall" color="muted">
-                  {formatRelativeTime(connection.lastRunAt)}
+                  {formatElapsedTime(connection.lastRunAt)}
                 </Text>
               ) : null}
             </Row>

@@ -8,7 +8,7 @@ import { useLocation } from '@/hooks/useLocations';
 import { useUpdateStockSettings } from '@/hooks/useProducts';
 import { usePermission } from '@/hooks/useSession';
 import { useZodForm } from '@/hooks/useZodForm';
-import { formatRelativeTime } from '@/lib/format';
+import { formatElapsedTime } from '@/lib/format';
 
 interface StockSettingsSheetProps {
   product: Product;
@@ -55,9 +55,7 @@ export function StockSettingsSheet({ product, locationId, onClose }: StockSettin
       control={form.control}
       title={location?.name ?? 'Location'}
       subtitle={
-        level?.lastCountedAt
-          ? `Last counted ${formatRelativeTime(level.lastCountedAt)}`
-          : 'Never counted here'
+        level?.lastCountedAt ? `Last counted ${formatElapsedTime(level.lastCountedAt)}` : 'Never counted here'
       }
       submitLabel="Save"
       onSubmit={handleSubmit}

@@ -22,7 +22,7 @@ import { ScreenLayout } from '@/components/shell';
 import { sizes, spacing } from '@/constants';
 import type { Scan } from '@/domain/barcodes/scan';
 import type { ScanListDraft } from '@/hooks/inventory/useScanList';
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { undoLastAddition, type ScanList, type ScanListLine } from '@/lib/inventory/scanList';
 import { useSettingsStore } from '@/store/settings';
 
@@ -58,7 +58,7 @@ function getLineKey(line: ScanListLine): string {
 /** The frame of every task that scans into a persisted list: camera, lines, undo, discard and submit. */
 export function ScanListScreen<Line extends ScanListLine>(props: ScanListScreenProps<Line>): ReactNode {
   const { draft, submitButton } = props;
-  const { isDesktop } = useResponsive();
+  const { isDesktop } = useBreakpoints();
   const cameraSize = isDesktop ? 'full' : 'compact';
   const isCameraHidden = useSettingsStore((settings) => settings.isCameraHidden);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);

@@ -22,7 +22,7 @@ import type { TransferSummary } from '@/domain/inventory/transferSchemas';
 import { usePermission } from '@/hooks/useSession';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
 import { usePendingTransferReceipts, useTransferList, type TransferView } from '@/hooks/useTransfers';
-import { formatCount, formatRelativeTime } from '@/lib/format';
+import { formatCount, formatElapsedTime } from '@/lib/format';
 
 import { TransferScreen } from './TransferScreen';
 
@@ -66,7 +66,7 @@ export function TransferListScreen(): ReactNode {
           {transfer.fromLocationName} → {transfer.toLocationName}
         </Text>
         <Text variant="bodySmall" color="muted">
-          {formatCount(transfer.qtySent, 'unit')} · sent {formatRelativeTime(transfer.sentAt)}
+          {formatCount(transfer.qtySent, 'unit')} · sent {formatElapsedTime(transfer.sentAt)}
         </Text>
         {receipts.length > 0 && <StatusChip {...statuses.flag.queued} />}
       </Card>

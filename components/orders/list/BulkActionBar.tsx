@@ -15,7 +15,7 @@ import {
 } from '@/hooks/useOrderMutations';
 import { usePrintDocument } from '@/hooks/usePrintDocument';
 import { usePrintLabels } from '@/hooks/usePrintLabels';
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { useCurrentUser } from '@/hooks/useSession';
 import { formatCount } from '@/lib/format';
 import { showToast } from '@/lib/toast';
@@ -43,7 +43,7 @@ interface BulkActionBarProps {
 
 export function BulkActionBar({ orders, onOpenOrder }: BulkActionBarProps): ReactNode {
   const { role } = useCurrentUser();
-  const { isDesktop } = useResponsive();
+  const { isDesktop } = useBreakpoints();
   const mutations = {
     confirm: useConfirmOrders(),
     pack: usePackOrders(),

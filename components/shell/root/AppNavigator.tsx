@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SignOutRailButton } from '@/components/auth';
 import { Deferred, NavigationRail } from '@/components/core';
 import { HardwareScannerInput } from '@/components/scanner';
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { useIsSignedIn } from '@/hooks/useSession';
 
 import { KeyboardShortcuts, ShortcutSheetButton } from '../keyboard/KeyboardShortcuts';
@@ -16,7 +16,7 @@ import { useTabNavigation } from './tabs';
 
 function DesktopRail(): ReactNode {
   const tabNavigation = useTabNavigation();
-  return useResponsive().isDesktop ? (
+  return useBreakpoints().isDesktop ? (
     <NavigationRail
       {...tabNavigation}
       footer={

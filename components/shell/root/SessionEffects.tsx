@@ -4,7 +4,7 @@ import { usePickingWorkingSet } from '@/hooks/picking/usePickLists';
 import { usePushNotifications } from '@/hooks/push/usePushNotifications';
 import { useScannerPreload } from '@/hooks/scanner/useScannerPreload';
 import { useStocktakeWorkingSet } from '@/hooks/stocktakes/useStocktakes';
-import { useProfileRefresh } from '@/hooks/useAuth';
+import { useProfileRefresh } from '@/hooks/useSignIn';
 import { useCompany } from '@/hooks/useCompany';
 import { useDeliveryWorkingSet } from '@/hooks/deliveries/useDeliveries';
 import { useDispatchWorkingSet } from '@/hooks/useDispatch';

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { TabBar } from '@/components/core';
-import { useResponsive } from '@/hooks/useResponsive';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { useIsSignedIn } from '@/hooks/useSession';
 
 import { RequirePermission } from '../RequirePermission';
@@ -19,7 +19,7 @@ interface TabScreenProps {
 
 function PhoneTabBar(): ReactNode {
   const tabNavigation = useTabNavigation();
-  return useResponsive().isDesktop ? null : <TabBar {...tabNavigation} />;
+  return useBreakpoints().isDesktop ? null : <TabBar {...tabNavigation} />;
 }
 
 function renderTabScreen({ route, children }: TabScreenProps): ReactElement {

@@ -233,6 +233,20 @@ describe('applying a rejected dispatch', () => {
     },
   );
 
+  test('is refused once a backordered line was added, which moves no stock', async () => {
+    const order = await createLabelledOrder({ fulfillmentMethod: 'carrier' });
+    const { version, lines } = await manager.post(`/orders/${order.id}/unpack`);
+    const { id: productId } = await createTestProduct(company, { onHand: 0 });
+    await manager.patch(`/orders/${order.id}`, {
+      version,
+      allowBackorder: true,
+      lines: [...lines, { productId, qty: 1 }],
+    });
+    await expect(applyDispatch(createDispatchBody(order))).rejects.toMatchObject({
+      problem: { status: 409 },
+    });
+  });
+
   test('still needs every box of the voided packing', async () => {
     const order = await createLabelledOrder();
     await repackOrder(order, 'labelled');

@@ -98,6 +98,14 @@ test('an order that cannot be picked is refused with its cause, or skipped on re
   expect(list.orders).toMatchObject([{ orderId: order.id }]);
 });
 
+test('an order that needs review cannot be picked', async () => {
+  const order = await createTestOrder(company, { status: 'confirmed' });
+  await company.pool.query('update orders set needs_review = true where id = $1', [order.id]);
+  await expect(createTestPickList(company, [order])).rejects.toMatchObject({
+    data: { cause: 'needs_review' },
+  });
+});
+
 test('of concurrent requests for one order one succeeds, and the database refuses a second list', async () => {
   const order = await createTestOrder(company, { status: 'confirmed' });
   const results = await Promise.allSettled([1, 2, 3].map(() => createTestPickList(company, [order])));

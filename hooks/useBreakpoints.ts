@@ -13,7 +13,7 @@ interface ResponsiveLayout {
   hasLargeText: boolean;
 }
 
-export function useResponsive(): ResponsiveLayout {
+export function useBreakpoints(): ResponsiveLayout {
   const { width, fontScale } = useWindowDimensions();
   return {
     isNarrow: width < breakpoints.narrow,
