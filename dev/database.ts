@@ -45,14 +45,15 @@ async function runOnServer(
   }
 }
 
-/** Creates the database that `databaseUrl` names, unless it exists. */
-export function ensureDatabase(databaseUrl: string): Promise<void> {
+/** Creates the database that `databaseUrl` names, unless it exists: empty, or as a copy of `templateUrl`. */
+export function ensureDatabase(databaseUrl: string, templateUrl?: string): Promise<void> {
   const databaseName = getDatabaseName(databaseUrl);
+  const template = pg.escapeIdentifier(templateUrl ? getDatabaseName(templateUrl) : 'template0');
   return runOnServer(databaseUrl, async (client) => {
     const { rowCount } = await client.query('select from pg_database where datname = $1', [databaseName]);
     if (rowCount) return;
     await client.query(
-      `create database ${pg.escapeIdentifier(databaseName)} template template0 encoding 'UTF8'`,
+      `create database ${pg.escapeIdentifier(databaseName)} template ${template} encoding 'UTF8'`,
     );
   });
 }

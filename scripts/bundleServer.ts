@@ -6,11 +6,22 @@ import { build, type Plugin } from 'esbuild';
 import serverPackage from '@/server/package.json';
 
 /**
- * The bundle cannot resolve a package that npm installed under `server/` because of a version conflict.
- * Loading the hundreds of modules of es-toolkit would delay each new worker thread.
+ * Loading these packages' hundreds of modules one by one would delay the start of the server and of each worker
+ * thread. Their extensions are bundled too, so that they use the same copy.
  */
+const BUNDLED_PACKAGES = [
+  '@asteasolutions/zod-to-openapi',
+  '@hono/node-server',
+  'drizzle-orm',
+  'es-toolkit',
+  'hono',
+  'uuid',
+  'zod',
+];
+
+/** The bundle cannot resolve a package that npm installed under `server/` because of a version conflict. */
 function isBundledPackage(packageName: string): boolean {
-  return existsSync(`server/node_modules/${packageName}`) || packageName === 'es-toolkit';
+  return BUNDLED_PACKAGES.includes(packageName) || existsSync(`server/node_modules/${packageName}`);
 }
 
 export async function bundleServer(outputDirectory: string, plugins: Plugin[] = []): Promise<void> {
@@ -23,6 +34,7 @@ export async function bundleServer(outputDirectory: string, plugins: Plugin[] = 
     splitting: true,
     sourcemap: true,
     platform: 'node',
+    mainFields: ['module', 'main'],
     target: 'node20',
     format: 'esm',
     plugins,

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { sourceWorkerUrl } from '@/dev/workerUrl';
+import { getWorkerUrl } from '@/tests/helpers/runResources';
 import { normalizeProductCode } from '@/domain/barcodes/normalize';
 import { createWorkerPool } from '@/server/workers/pool';
 import { decodePdfPageBarcodes, extractPdfPageTexts } from '@/tests/helpers/pdf';
@@ -104,7 +104,7 @@ describe('order labels', () => {
   });
 
   test('render in a worker thread', async ({ onTestFinished }) => {
-    const pool = createWorkerPool({ workerUrl: sourceWorkerUrl });
+    const pool = createWorkerPool({ workerUrl: await getWorkerUrl() });
     onTestFinished(() => pool.close());
     const pdfBytes = await pool.runTask('renderOrderLabels', { orders: [createTestOrder()], parts });
     expect(await extractPdfPageTexts(pdfBytes)).toHaveLength(3);

@@ -5,7 +5,8 @@ import pg from 'pg';
 
 import { createFakeCamera, getCameraLaunchArguments, type FakeCamera } from '@/tests/helpers/camera';
 import { findChromiumPath } from '@/tests/helpers/chromium';
-import { createTestCompany, type TestCompany } from '@/tests/helpers/company';
+import { connectTestCompany, type TestCompany } from '@/tests/helpers/company';
+import { createCompanyTemplate, type CompanyTemplate } from '@/tests/helpers/companyTemplate';
 import { createTestDatabase } from '@/tests/helpers/database';
 import { startProductionServer } from '@/tests/helpers/productionServer';
 
@@ -27,6 +28,16 @@ interface TestFixtures {
   camera: FakeCamera;
 }
 
+interface WorkerFixtures {
+  cameraFilePath: string;
+  companyTemplate: CompanyTemplate;
+}
+
+/** Runs in the page. */
+function storeSession(session: { token?: string; user?: object }) {
+  if (session.token) localStorage.setItem('session', JSON.stringify(session));
+}
+
 function collectFailures(context: BrowserContext, failures: string[]) {
   context.on('weberror', (webError) => failures.push(`uncaught exception: ${webError.error().stack}`));
   context.on('console', (message) => {
@@ -39,7 +50,7 @@ function collectFailures(context: BrowserContext, failures: string[]) {
   });
 }
 
-export const test = baseTest.extend<TestFixtures, { cameraFilePath: string }>({
+export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   cameraFilePath: [
     ({}, use, { project, workerIndex }) => use(join(project.outputDir, `camera-${workerIndex}.y4m`)),
     { scope: 'worker' },
@@ -61,12 +72,22 @@ export const test = baseTest.extend<TestFixtures, { cameraFilePath: string }>({
 
   serverEnvironment: [{}, { option: true }],
 
-  company: async ({ serverEnvironment }, use) => {
-    const database = await createTestDatabase();
+  companyTemplate: [
+    async ({}, use) => {
+      const database = await createTestDatabase();
+      const server = await startProductionServer(database.url);
+      await use(await createCompanyTemplate(server, database.url).finally(() => server.stopServer('SIGTERM')));
+      await database.dropDatabase();
+    },
+    { scope: 'worker' },
+  ],
+
+  company: async ({ companyTemplate, serverEnvironment }, use) => {
+    const database = await createTestDatabase(companyTemplate.databaseUrl);
     const server = await startProductionServer(database.url, serverEnvironment);
     const pool = new pg.Pool({ connectionString: database.url, max: 2 });
     await use({
-      ...(await createTestCompany(server, pool)),
+      ...connectTestCompany(server, pool, structuredClone(companyTemplate)),
       origin: server.origin,
       databaseUrl: database.url,
     });
@@ -78,13 +99,11 @@ export const test = baseTest.extend<TestFixtures, { cameraFilePath: string }>({
 
   baseURL: ({ company }, use) => use(company.origin),
 
-  openApp: async ({ browser, company }, use) => {
+  openApp: async ({ browser }, use) => {
     const contexts: BrowserContext[] = [];
     const failures: string[] = [];
     await use(async ({ token, user }, path = '/', contextOptions = {}) => {
-      const localStorage = token ? [{ name: 'session', value: JSON.stringify({ token, user }) }] : [];
       const context = await browser.newContext({
-        storageState: { cookies: [], origins: [{ origin: company.origin, localStorage }] },
         ...contextOptions,
         // Without this permission, push notifications appear as toasts over the screen under test.
         permissions: ['notifications', ...(contextOptions.permissions ?? [])],
@@ -92,7 +111,10 @@ export const test = baseTest.extend<TestFixtures, { cameraFilePath: string }>({
       contexts.push(context);
       collectFailures(context, failures);
       const page = await context.newPage();
+      // The `storageState` option would open a second page, with its own processes, to store the session.
+      const sessionScript = await page.addInitScript(storeSession, { token, user });
       await page.goto(path);
+      await sessionScript.dispose();
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));

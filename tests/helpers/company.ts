@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import type { Pool } from 'pg';
 
 import { hashPassword } from '@/server/modules/auth/passwords';
@@ -15,13 +16,32 @@ export const TEST_WAREHOUSE = {
 };
 
 /** Returns an HTTP client that also carries the session's `token` and `user`. */
-export async function signInClient(target: ApiTarget, username: string, password = TEST_PASSWORD) {
-  const { token, user } = await createHttpClient(target).post('/auth/login', { username, password });
+function createSessionClient(target: ApiTarget, { token, user }) {
   return { ...createHttpClient(target, token), token, user };
+}
+
+export async function signInClient(target: ApiTarget, username: string, password = TEST_PASSWORD) {
+  const session = await createHttpClient(target).post('/auth/login', { username, password });
+  return createSessionClient(target, session);
 }
 
 function createUser(manager, homeLocationId: string, role: string, username: string, name: string) {
   return manager.post('/users', { username, name, role, password: TEST_PASSWORD, homeLocationId });
+}
+
+/** Creates the clients of a company whose users are signed in. `sessions` holds a session per role. */
+export function connectTestCompany(target: ApiTarget, pool: Pool, { location, sessions }) {
+  const { manager, warehouse, driver, office } = mapValues(sessions, (session) =>
+    createSessionClient(target, session),
+  );
+
+  async function createUserClient(role: string, username: string, name = username) {
+    await createUser(manager, location.id, role, username, name);
+    return signInClient(target, username);
+  }
+
+  const anonymous = createHttpClient(target);
+  return { ...target, pool, location, manager, warehouse, driver, office, anonymous, createUserClient };
 }
 
 /** Signs in the users of a database that `createTestCompany` has set up. */
@@ -34,15 +54,8 @@ export async function signInTestCompany(target: ApiTarget, pool: Pool, signedInM
   ]);
   const { items: locations } = await manager.get('/locations');
   const location = locations.find(({ id }) => id === warehouse.user.homeLocationId);
-
-  async function createUserClient(role: string, username: string, name = username) {
-    await createUser(manager, location.id, role, username, name);
-    return signInClient(target, username);
-  }
-
   manager.user.homeLocationId = location.id;
-  const anonymous = createHttpClient(target);
-  return { ...target, pool, location, manager, warehouse, driver, office, anonymous, createUserClient };
+  return connectTestCompany(target, pool, { location, sessions: { manager, warehouse, driver, office } });
 }
 
 /** Sets up one warehouse and one signed-in user per role, whose username is the role. */

@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 
-import { minBy } from 'es-toolkit';
+import { minBy, once } from 'es-toolkit';
 import { afterAll } from 'vitest';
 
-import { sourceWorkerUrl } from '@/dev/workerUrl';
 import { createAdapters } from '@/server/adapters';
 import { createApp } from '@/server/app';
 import { serverConfigSchema } from '@/server/config';
@@ -13,8 +12,10 @@ import { startListener } from '@/server/http/listener';
 import { createLogger } from '@/server/logger';
 import { invariants, routes } from '@/server/modules';
 
-import { createTestCompany } from './company';
+import { connectTestCompany } from './company';
+import { createCompanyTemplate } from './companyTemplate';
 import { createTestDatabase } from './database';
+import { dropDatabaseAfterRun, getWorkerUrl } from './runResources';
 
 /** Fails when a reply lacks a field of its endpoint's schema, or has one that the schema does not declare. */
 function assertReply(method: string, path: string, body: unknown) {
@@ -36,7 +37,7 @@ export async function startApiInstance(databaseUrl: string, environment: Record<
     ...environment,
   });
   const logger = createLogger(config.LOG_LEVEL);
-  const adapters = createAdapters(config, sourceWorkerUrl);
+  const adapters = createAdapters(config, await getWorkerUrl());
   const app = await createApp({ config, logger, pool: createPool(config, logger), adapters });
   const listener = await startListener(app.router, '127.0.0.1', 0);
   return {
@@ -50,12 +51,20 @@ export async function startApiInstance(databaseUrl: string, environment: Record<
   };
 }
 
+const getCompanyTemplate = once(async () => {
+  const { url } = await createTestDatabase();
+  await dropDatabaseAfterRun(url);
+  const instance = await startApiInstance(url);
+  return createCompanyTemplate(instance, url).finally(instance.stopInstance);
+});
+
 /**
  * Call at the top of a test file: `const company = await setUpTestCompany()`. Starts the API on a temporary
  * database and, after the file's tests, checks every `db:verify` invariant on what they left.
  */
 export async function setUpTestCompany(environment?: Record<string, string>) {
-  const database = await createTestDatabase();
+  const template = await getCompanyTemplate();
+  const database = await createTestDatabase(template.databaseUrl);
   const instance = await startApiInstance(database.url, environment);
   const { context } = instance;
   afterAll(async () => {
@@ -68,5 +77,6 @@ export async function setUpTestCompany(environment?: Record<string, string>) {
       [],
     );
   });
-  return { ...(await createTestCompany(instance, context.pool)), context, databaseUrl: database.url };
+  const company = connectTestCompany(instance, context.pool, structuredClone(template));
+  return { ...company, context, databaseUrl: database.url };
 }

@@ -2,7 +2,7 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 
 import { startLoopbackServer } from '@/dev/standIns/loopbackServer';
 import { startMarketplaceStandIn } from '@/dev/standIns/marketplace';
-import { sourceWorkerUrl } from '@/dev/workerUrl';
+import { getWorkerUrl } from '@/tests/helpers/runResources';
 import { createOutboundClient } from '@/server/integrations/outbound/client';
 import { FileError } from '@/server/integrations/tables';
 import { createWorkerPool } from '@/server/workers/pool';
@@ -10,7 +10,7 @@ import { createWorkerPool } from '@/server/workers/pool';
 import { fetchOrderFeed } from './fetchOrderFeed';
 
 const outboundClient = createOutboundClient({ allowedHosts: ['127.0.0.1'] });
-const workerPool = createWorkerPool({ workerUrl: sourceWorkerUrl });
+const workerPool = createWorkerPool({ workerUrl: await getWorkerUrl() });
 afterAll(() => workerPool.close());
 
 async function fetchFeed(feed) {
