@@ -10,6 +10,7 @@ export default defineConfig({
   workers: '75%',
   timeout: 120_000,
   expect: { timeout: 20_000 },
+  build: { external: ['**/dist/**'] },
   reporter: 'list',
   use: {
     viewport: { width: 360, height: 780 },

@@ -27,7 +27,7 @@ function isBundledPackage(packageName: string): boolean {
 export async function bundleServer(outputDirectory: string, plugins: Plugin[] = []): Promise<void> {
   await rm(outputDirectory, { recursive: true, force: true });
   await build({
-    entryPoints: { main: 'server/main.ts', worker: 'server/workers/worker.ts' },
+    entryPoints: { main: 'server/main.ts', startServer: 'server/startServer.ts', worker: 'server/workers/worker.ts' },
     outdir: outputDirectory,
     tsconfig: 'server/tsconfig.json',
     bundle: true,

@@ -4,11 +4,11 @@ import { test as baseTest, expect, type BrowserContext, type Page } from '@playw
 import pg from 'pg';
 
 import { createFakeCamera, getCameraLaunchArguments, type FakeCamera } from '@/tests/helpers/camera';
-import { findChromiumPath } from '@/tests/helpers/chromium';
+import { CHROMIUM_ARGUMENTS, findChromiumPath } from '@/tests/helpers/chromium';
 import { connectTestCompany, type TestCompany } from '@/tests/helpers/company';
 import { createCompanyTemplate, type CompanyTemplate } from '@/tests/helpers/companyTemplate';
 import { createTestDatabase } from '@/tests/helpers/database';
-import { startProductionServer } from '@/tests/helpers/productionServer';
+import { startInProcessServer } from '@/tests/helpers/productionServer';
 
 export { expect };
 
@@ -59,10 +59,9 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   launchOptions: [
     ({ cameraFilePath }, use) => {
       createFakeCamera(cameraFilePath);
-      const resolverArgument = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1';
       return use({
         executablePath: findChromiumPath(),
-        args: [resolverArgument, '--disable-gpu', ...getCameraLaunchArguments(cameraFilePath)],
+        args: [...CHROMIUM_ARGUMENTS, ...getCameraLaunchArguments(cameraFilePath)],
       });
     },
     { scope: 'worker' },
@@ -75,8 +74,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   companyTemplate: [
     async ({}, use) => {
       const database = await createTestDatabase();
-      const server = await startProductionServer(database.url);
-      await use(await createCompanyTemplate(server, database.url).finally(() => server.stopServer('SIGTERM')));
+      const server = await startInProcessServer(database.url);
+      await use(await createCompanyTemplate(server, database.url).finally(server.stopServer));
       await database.dropDatabase();
     },
     { scope: 'worker' },
@@ -84,7 +83,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   company: async ({ companyTemplate, serverEnvironment }, use) => {
     const database = await createTestDatabase(companyTemplate.databaseUrl);
-    const server = await startProductionServer(database.url, serverEnvironment);
+    const server = await startInProcessServer(database.url, serverEnvironment);
     const pool = new pg.Pool({ connectionString: database.url, max: 2 });
     await use({
       ...connectTestCompany(server, pool, structuredClone(companyTemplate)),

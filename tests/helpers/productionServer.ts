@@ -1,8 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
+import { pathToFileURL } from 'node:url';
+
+import { serverConfigSchema } from '@/server/config';
+import { createLogger } from '@/server/logger';
 
 const PINO_ERROR_LEVEL = 50;
+const BASE_ENVIRONMENT = { SECRET_KEY: 'k'.repeat(32), PORT: '0' };
 
 /** Starts the built server (`npm run build`) as its own process, on a free loopback port. */
 export async function startProductionServer(
@@ -16,8 +21,7 @@ export async function startProductionServer(
     env: {
       PGPASSWORD: process.env.PGPASSWORD,
       DATABASE_URL: databaseUrl,
-      SECRET_KEY: 'k'.repeat(32),
-      PORT: '0',
+      ...BASE_ENVIRONMENT,
       ...environment,
     },
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -45,4 +49,16 @@ export async function startProductionServer(
       await exitPromise;
     },
   };
+}
+
+/** Starts the built server in this process, which loads and compiles its modules only once. */
+export async function startInProcessServer(databaseUrl: string, environment: Record<string, string> = {}) {
+  const { startServer } = await import(pathToFileURL('dist/server/startServer.js').href);
+  const errorLogLines: string[] = [];
+  const { port, close } = await startServer(
+    serverConfigSchema.parse({ DATABASE_URL: databaseUrl, ...BASE_ENVIRONMENT, ...environment }),
+    createLogger('error', { write: (line) => errorLogLines.push(line) }),
+  );
+  const origin = `http://127.0.0.1:${port}`;
+  return { origin, apiUrl: `${origin}/api`, errorLogLines, stopServer: close };
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { minBy, once } from 'es-toolkit';
+import { once, sortBy } from 'es-toolkit';
 import { afterAll } from 'vitest';
 
 import { createAdapters } from '@/server/adapters';
@@ -17,14 +17,14 @@ import { createCompanyTemplate } from './companyTemplate';
 import { createTestDatabase } from './database';
 import { dropDatabaseAfterRun, getWorkerUrl } from './runResources';
 
+/** Sorted so that a literal path segment matches before a parameter does. */
+const routePatterns = sortBy(routes, [({ endpoint }) => endpoint.path.split('{').length]).map(
+  ({ endpoint }) => ({ endpoint, pattern: new RegExp(`^${endpoint.path.replace(/\{\w+\}/g, '[^/?]+')}(\\?|$)`) }),
+);
+
 /** Fails when a reply lacks a field of its endpoint's schema, or has one that the schema does not declare. */
 function assertReply(method: string, path: string, body: unknown) {
-  const candidates = routes.filter(
-    ({ endpoint }) =>
-      endpoint.method === method &&
-      new RegExp(`^${endpoint.path.replace(/\{\w+\}/g, '[^/?]+')}(\\?|$)`).test(path),
-  );
-  const route = minBy(candidates, ({ endpoint }) => endpoint.path.split('{').length);
+  const route = routePatterns.find(({ endpoint, pattern }) => endpoint.method === method && pattern.test(path));
   if (route) assert.deepEqual(body, route.endpoint.response.parse(body));
 }
 
