@@ -1,5 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
+import { WORKER_COUNT } from './tests/workerCount';
+
 const datasetTests = '*.dataset.spec.ts';
 
 export default defineConfig({
@@ -7,7 +9,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   retries: process.env.CI ? 1 : 0,
-  workers: '75%',
+  workers: WORKER_COUNT,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   build: { external: ['**/dist/**'] },

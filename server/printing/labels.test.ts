@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
 
-import { getWorkerUrl } from '@/tests/helpers/runResources';
 import { normalizeProductCode } from '@/domain/barcodes/normalize';
 import { createWorkerPool } from '@/server/workers/pool';
 import { decodePdfPageBarcodes, extractPdfPageTexts } from '@/tests/helpers/pdf';
+import { getWorkerUrl } from '@/tests/helpers/runResources';
 
 import { renderItemLabels } from './itemLabels';
 import { renderOrderLabels } from './orderLabels';

@@ -1,13 +1,14 @@
 import { range } from 'es-toolkit';
 import { afterAll, expect, test } from 'vitest';
 
-import { sourceWorkerUrl } from '@/dev/workerUrl';
 import { planFleet } from '@/server/solver/planFleet';
 import { createLineMatrix, createStop, DEPOT_SHIFT } from '@/tests/helpers/routingProblems';
+import { getWorkerUrl } from '@/tests/helpers/runResources';
 
 import { createWorkerPool } from './pool';
 
-const pool = createWorkerPool({ workerUrl: sourceWorkerUrl });
+const workerUrl = await getWorkerUrl();
+const pool = createWorkerPool({ workerUrl });
 afterAll(pool.close);
 
 const problem = {
@@ -41,7 +42,7 @@ test('reports progress while a task runs, aborts it, and accepts further tasks',
 });
 
 test('rejects a running task when the pool closes', async () => {
-  const closingPool = createWorkerPool({ workerUrl: sourceWorkerUrl });
+  const closingPool = createWorkerPool({ workerUrl });
   await expect(
     closingPool.runTask('planFleet', longProblem, { onProgress: closingPool.close }),
   ).rejects.toThrow('Terminating');

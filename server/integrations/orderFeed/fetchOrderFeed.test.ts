@@ -2,10 +2,10 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 
 import { startLoopbackServer } from '@/dev/standIns/loopbackServer';
 import { startMarketplaceStandIn } from '@/dev/standIns/marketplace';
-import { getWorkerUrl } from '@/tests/helpers/runResources';
 import { createOutboundClient } from '@/server/integrations/outbound/client';
 import { FileError } from '@/server/integrations/tables';
 import { createWorkerPool } from '@/server/workers/pool';
+import { getWorkerUrl } from '@/tests/helpers/runResources';
 
 import { fetchOrderFeed } from './fetchOrderFeed';
 

@@ -1,13 +1,14 @@
 import { afterAll, expect, test } from 'vitest';
 
 import { startWeatherStandIn } from '@/dev/standIns/weather';
+import { TEST_WAREHOUSE } from '@/tests/helpers/company';
 import { waitUntil } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
 
 import { refreshWeather } from './weather';
 
 const standIn = await startWeatherStandIn();
-const { driver, manager, location, context, pool } = await setUpTestCompany({ WEATHER_URL: standIn.url });
+const { driver, manager, context, pool } = await setUpTestCompany({ WEATHER_URL: standIn.url });
 afterAll(() => standIn.close());
 
 async function getWeather() {
@@ -15,6 +16,8 @@ async function getWeather() {
 }
 
 test('a new or moved location gets its own reading', async () => {
+  const location = await manager.post('/locations', { ...TEST_WAREHOUSE, name: 'North warehouse' });
+  await manager.patch(`/users/${driver.user.id}`, { homeLocationId: location.id });
   expect(await waitUntil(getWeather)).toMatchObject({
     tempC: 11.4,
     condition: 'partly_cloudy',
