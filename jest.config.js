@@ -1,5 +1,6 @@
 export default {
   testTimeout: 180_000,
+  maxWorkers: '100%',
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     displayName: platform,

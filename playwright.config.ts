@@ -1,15 +1,18 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
-import { WORKER_COUNT } from './tests/workerCount';
-
 const datasetTests = '*.dataset.spec.ts';
+/** More workers could exceed PostgreSQL's default limit of 100 connections. */
+const MAX_WORKER_COUNT = 5;
 
 export default defineConfig({
   testDir: 'tests/e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   retries: process.env.CI ? 1 : 0,
-  workers: WORKER_COUNT,
+  // Browser tests also wait for timers, so one worker per core would leave the cores partly idle.
+  workers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   build: { external: ['**/dist/**'] },

@@ -1,7 +1,5 @@
 import { defineConfig } from 'vitest/config';
 
-import { WORKER_COUNT } from './tests/workerCount';
-
 const datasetTests = '**/*.dataset.test.ts';
 const ignoredFiles = ['**/node_modules/**', 'tests/{bundles,e2e,native}/**'];
 
@@ -10,7 +8,7 @@ export default defineConfig({
   test: {
     // Each API test file has its own database, so files can share a worker's loaded modules.
     isolate: false,
-    maxWorkers: WORKER_COUNT,
+    maxWorkers: '100%',
     globalSetup: 'tests/globalSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -15,6 +15,7 @@ const BUNDLED_PACKAGES = [
   'drizzle-orm',
   'es-toolkit',
   'hono',
+  'jsbarcode',
   'uuid',
   'zod',
 ];
@@ -27,7 +28,11 @@ function isBundledPackage(packageName: string): boolean {
 export async function bundleServer(outputDirectory: string, plugins: Plugin[] = []): Promise<void> {
   await rm(outputDirectory, { recursive: true, force: true });
   await build({
-    entryPoints: { main: 'server/main.ts', startServer: 'server/startServer.ts', worker: 'server/workers/worker.ts' },
+    entryPoints: {
+      main: 'server/main.ts',
+      startServer: 'server/startServer.ts',
+      worker: 'server/workers/worker.ts',
+    },
     outdir: outputDirectory,
     tsconfig: 'server/tsconfig.json',
     bundle: true,
