@@ -7,15 +7,16 @@ import { phoneLintConfig } from './scripts/phoneLintConfig.js';
 /** Each layer may import the layers after it, never those before it. */
 const appLayers = [['app'], ['components'], ['hooks', 'context'], ['apis', 'store', 'lib'], ['domain']];
 const serviceLayers = [
+  ['modules/spreadsheetImports', 'modules/reports'],
   ['modules/imports'],
   ['workflows'],
   ['modules/planning'],
   ['modules/deliveries'],
   ['modules/dispatch', 'modules/returns'],
   ['modules/orders', 'modules/purchasing'],
-  ['modules/picking'],
+  ['modules/picking', 'modules/stocktakes'],
   ['modules/inventory'],
-  ['modules/incidents', 'modules/notifications'],
+  ['modules/incidents', 'modules/notifications', 'modules/customers', 'modules/positions'],
 ].map((layer) => layer.map((directory) => `server/${directory}`));
 
 const appDirectories = ['app', 'components', 'hooks', 'context', 'apis', 'store', 'lib', 'constants'];

@@ -4,7 +4,7 @@ import { useCallback, useRef, type RefObject } from 'react';
 import { waitForPaint } from '@/lib/waitForPaint';
 
 /** The first jump uses estimated row heights, and the later ones correct it. */
-const MAX_JUMP_COUNT = 4;
+const MAX_SCROLL_ATTEMPTS = 4;
 
 function centerRowIfHidden<Item>(list: FlashListRef<Item>, rowIndex: number): void {
   const layout = list.getLayout(rowIndex);
@@ -27,7 +27,7 @@ export function useScrollIntoView<Item>(
   return useCallback(
     async (rowIndex) => {
       targetIndexRef.current = rowIndex;
-      for (let jumpCount = 0; jumpCount < MAX_JUMP_COUNT; jumpCount += 1) {
+      for (let attemptCount = 0; attemptCount < MAX_SCROLL_ATTEMPTS; attemptCount += 1) {
         await waitForPaint();
         if (!listRef.current || targetIndexRef.current !== rowIndex) return;
         centerRowIfHidden(listRef.current, rowIndex);

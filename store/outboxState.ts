@@ -31,7 +31,7 @@ export const useOutboxStore = create<OutboxState>(() => ({
 export const savedItemIds = new Set<string>();
 
 /** Resolves when the server has answered the first queued item, or the device is offline. */
-export function waitForAnswer(): Promise<void> {
+export function waitForReply(): Promise<void> {
   const itemId = useOutboxStore.getState().queuedItems[0]?.id;
   return new Promise((resolve) => {
     const subscriptions = [useOutboxStore.subscribe(checkState), onlineManager.subscribe(checkState)];

@@ -5,7 +5,7 @@ import { createQueryOptionsFactory } from '@/lib/query/queryOptions';
 import { createQueryPersistence } from '@/lib/query/queryPersistence';
 import { cacheStorage } from '@/lib/storage/deviceStorage';
 
-import { useOutboxStore, waitForAnswer } from './outboxState';
+import { useOutboxStore, waitForReply } from './outboxState';
 
 export const queryClient = createQueryClient();
 
@@ -20,7 +20,7 @@ export const { getReplyOptions, getListOptions, getAllPagesOptions } = createQue
   {
     getQueuedEntityTypes: () => useOutboxStore.getState().queuedEntityTypes,
     getUnansweredEntityTypes: () => useOutboxStore.getState().unansweredEntityTypes,
-    waitForAnswer,
+    waitForReply,
   },
 );
 

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { Banner, Logo, Screen, Stack, Text } from '@/components/core';
@@ -10,7 +11,7 @@ import { SignInForm } from './SignInForm';
 function UnsentItemsBanner(): ReactNode {
   const items = useOutboxStore((state) => state.otherUsersItems);
   if (items.length === 0) return null;
-  const userNames = [...new Set(items.map((item) => item.userName))];
+  const userNames = uniq(items.map((item) => item.userName));
   return (
     <Banner
       tone="warning"

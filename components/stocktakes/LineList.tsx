@@ -28,7 +28,7 @@ function getSearchFields({ product, binCode }: StocktakeLine): (string | null)[]
   return [product.name, product.sku, binCode];
 }
 
-/** Pages through the server's list, and filters the stored count sheet when the server cannot answer. */
+/** Pages through the server's list, and filters the stored count sheet when that request fails. */
 export function LineList({
   stocktake,
   viewName,

@@ -18,7 +18,7 @@ import { formatCounters, formatProgress } from './stocktakeTexts';
 
 const StocktakeIdContext = createContext('');
 
-/** Shows no expected quantity, so that it cannot steer the count. */
+/** Shows no expected quantity, so that it cannot bias the count. */
 function EarlierCountsNote({ line: { product } }: LineNoteProps): ReactNode {
   const stocktakeId = use(StocktakeIdContext);
   const line = useStocktakeLine(stocktakeId, product.id);

@@ -23,13 +23,13 @@ export function formatCounters(counts: readonly StocktakeCount[], currentUserId:
     .join(', ');
 }
 
-/** Says why the line needs a second look, or why it does not post. */
+/** Describes why the line needs review, or why it does not post. */
 export function getLineWarning({ status, hasMoved, isOutOfRange, binCode }: StocktakeLine): string | null {
   if (status === 'superseded')
     return 'It has been counted again outside this stocktake, and that count stands.';
   if (isOutOfRange) {
-    const place = binCode ? `It is kept in bin ${binCode}` : 'It has no bin';
-    return `${place}, so this may not be all of it. Use the count only if it is.`;
+    const binText = binCode ? `It is kept in bin ${binCode}` : 'It has no bin';
+    return `${binText}, so this may not be all of it. Use the count only if it is.`;
   }
   if (status === 'uncounted' && hasMoved)
     return 'Its stock or its bin has changed since this stocktake began.';

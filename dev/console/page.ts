@@ -2,6 +2,8 @@ import { Hono } from 'hono';
 import { csrf } from 'hono/csrf';
 import { html, raw } from 'hono/html';
 
+import { darkColors, fixedColors } from '@/constants/colors';
+
 export type Html = ReturnType<typeof html>;
 type FormFields = Record<string, string>;
 
@@ -13,15 +15,15 @@ export interface ConsoleSection {
 }
 
 const STYLE_SHEET = `
-  body { max-width: 60rem; margin: 0 auto; padding: 1.25rem; background: #0f131c; color: #dfe2ef; font: 16px/1.5 system-ui }
-  form { margin: 1rem 0; padding: 1.25rem; border: 1px solid #2b2e36; border-radius: 24px; background: #191c25 }
+  body { max-width: 60rem; margin: 0 auto; padding: 1.25rem; background: ${darkColors.background}; color: ${darkColors.onBackground}; font: 16px/1.5 system-ui }
+  form { margin: 1rem 0; padding: 1.25rem; border: 1px solid ${darkColors.outlineVariant}; border-radius: 24px; background: ${darkColors.elevation.level1} }
   h2 { margin: 0 0 .5rem; font-size: 1.25rem }
-  a, code, summary { color: #b3c5ff; cursor: pointer }
+  a, code, summary { color: ${darkColors.primary}; cursor: pointer }
   td { padding-right: 1.5rem }
   button, select { max-width: 100%; min-height: 48px; margin: .25rem .5rem .25rem 0; padding: 0 1.25rem; border: 0; border-radius: 24px; font: inherit }
-  button { background: #0066ff; color: #f8f7ff; cursor: pointer }
-  button[aria-pressed='true'] { background: #ffe399; color: #3d2f00 }
-  figure { display: inline-block; margin: .5rem 2rem 2rem 0; padding: 1.5rem; border-radius: 12px; background: #fff; color: #0a0e17 }
+  button { background: ${darkColors.primaryContainer}; color: ${darkColors.onPrimaryContainer}; cursor: pointer }
+  button[aria-pressed='true'] { background: ${darkColors.secondary}; color: ${darkColors.onSecondary} }
+  figure { display: inline-block; margin: .5rem 2rem 2rem 0; padding: 1.5rem; border-radius: 12px; background: ${fixedColors.white}; color: ${fixedColors.ink} }
   figure svg { display: block; width: 9rem; margin-bottom: 1rem }`;
 
 export function renderChoices(choices: readonly string[], selectedChoice?: string): Html {

@@ -35,7 +35,7 @@ const FAIL_REASONS: (FailReason | null)[] = [
   null,
 ];
 
-const plentifulSkus = seedProducts.filter(({ onHand }) => onHand > 50).map(({ fields }) => fields.sku);
+const highStockSkus = seedProducts.filter(({ onHand }) => onHand > 50).map(({ fields }) => fields.sku);
 
 function pickCyclically<Item>(items: readonly Item[], index: number): Item {
   return items[index % items.length] as Item;
@@ -114,7 +114,7 @@ async function backdateOrder({ context }: SeedContext, order: Order, time: dayjs
 
 async function createPastOrder(seed: SeedContext, date: string, orderIndex: number): Promise<void> {
   const isOwnDelivery = orderIndex % 3 === 0;
-  const sku = pickCyclically(plentifulSkus, Math.floor(orderIndex ** 1.5));
+  const sku = pickCyclically(highStockSkus, Math.floor(orderIndex ** 1.5));
   const order = await createSeedOrder(
     seed,
     orderIndex,
@@ -150,7 +150,7 @@ async function createPastOrder(seed: SeedContext, date: string, orderIndex: numb
 }
 
 /** Buys and sells `weeklyQty` for three weeks, which leaves the stock unchanged and its cover short. */
-async function turnOverStock(
+async function seedStockTurnover(
   seed: SeedContext,
   supplier: string,
   sku: string,
@@ -181,7 +181,7 @@ export async function seedReportHistory(seed: SeedContext): Promise<void> {
   await Promise.all(
     dates.map(limitAsync((date: string, orderIndex: number) => createPastOrder(seed, date, orderIndex), 4)),
   );
-  await turnOverStock(seed, 'Mendip Roasters', 'COF-DEC-1K', 20);
-  await turnOverStock(seed, 'Severn Tea Merchants', 'TEA-MAT-100', 4);
+  await seedStockTurnover(seed, 'Mendip Roasters', 'COF-DEC-1K', 20);
+  await seedStockTurnover(seed, 'Severn Tea Merchants', 'TEA-MAT-100', 4);
   await seed.context.pool.query('delete from notifications where created_at >= $1', [startedAt]);
 }

@@ -7,7 +7,7 @@ export const MAX_BIN_CODE_LENGTH = 40;
 export const binCodeSchema = createRequiredTextSchema(MAX_BIN_CODE_LENGTH).toUpperCase();
 
 /** Returns a string whose code unit order is the natural order of `binCode`. `A-2` and `a-02` share a key. */
-export function getBinSortKey(binCode: string): string {
+function getBinSortKey(binCode: string): string {
   return binCode.toUpperCase().replace(/\d+/g, (digits) => digits.padStart(MAX_BIN_CODE_LENGTH, '0'));
 }
 

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { booleanParamSchema, listQuerySchema } from '@/domain/api/pagination';
@@ -198,7 +199,7 @@ export const productLabelsSchema = z.object({
     .array(productLabelLineSchema)
     .min(1)
     .max(MAX_LINE_COUNT)
-    .refine((lines) => lines.reduce((labelCount, line) => labelCount + line.qty, 0) <= MAX_LABEL_COUNT, {
+    .refine((lines) => sumBy(lines, (line) => line.qty) <= MAX_LABEL_COUNT, {
       error: `the sum of qty exceeds ${MAX_LABEL_COUNT}`,
     }),
   format: labelFormatSchema.default('pdf'),

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { z } from 'zod';
 
 interface Demand {
@@ -42,7 +43,7 @@ export function allocateStock<Line extends Demand>(
     const qtyAvailable = Math.max(0, supplyByProductId.get(productId) ?? 0);
     const precedingQty = totals.get(productId)?.qtyRequired ?? 0;
     totals.set(productId, { productId, qtyRequired: precedingQty + line.qty, qtyAvailable });
-    return { ...line, qtyAllocated: Math.min(line.qty, Math.max(0, qtyAvailable - precedingQty)) };
+    return { ...line, qtyAllocated: clamp(qtyAvailable - precedingQty, 0, line.qty) };
   });
   const shortages = [...totals.values()].filter((total) => total.qtyRequired > total.qtyAvailable);
   return { lines: allocatedLines, shortages };

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { uniq } from 'es-toolkit';
 
 import type { Violation } from '@/domain/api/problems';
 
@@ -9,11 +9,12 @@ type ContentSource = Pick<OrderLine, 'productId' | 'name' | 'qty'> & { sku?: str
 /** A quantity of one product, with the names to show for it. */
 export type ContentLine = BoxItem & { sku: string; name: string };
 
-/** The `data` of a `contents_mismatch` problem. */
-export const contentsMismatchDataSchema = z.object({
-  differences: z.array(z.object({ productId: z.string(), qtyOrdered: z.int(), qtyPacked: z.int() })),
-});
-export type ContentDifference = z.infer<typeof contentsMismatchDataSchema>['differences'][number];
+/** One of the `differences` in the `data` of a `contents_mismatch` problem. */
+interface ContentDifference {
+  productId: string;
+  qtyOrdered: number;
+  qtyPacked: number;
+}
 
 /** Sums the quantities per product, in order of first occurrence. */
 export function mergeItems<Item extends BoxItem>(items: readonly Item[]): Item[] {
@@ -34,7 +35,7 @@ export function getOrderedItems(lines: readonly ContentSource[]): ContentLine[] 
   );
 }
 
-export function getQuantitiesByProductId(items: readonly BoxItem[]): Map<string, number> {
+function getQuantitiesByProductId(items: readonly BoxItem[]): Map<string, number> {
   return new Map(mergeItems(items).map(({ productId, qty }) => [productId, qty]));
 }
 
@@ -57,13 +58,13 @@ export function getBoxContents(order: {
   });
 }
 
-export function getContentDifferences(
+function getContentDifferences(
   orderedItems: readonly BoxItem[],
   boxes: readonly FilledBox[],
 ): ContentDifference[] {
   const orderedQuantities = getQuantitiesByProductId(orderedItems);
   const packedQuantities = getQuantitiesByProductId(boxes.flatMap((box) => box.items));
-  return [...new Set([...orderedQuantities.keys(), ...packedQuantities.keys()])]
+  return uniq([...orderedQuantities.keys(), ...packedQuantities.keys()])
     .map((productId) => ({
       productId,
       qtyOrdered: orderedQuantities.get(productId) ?? 0,

@@ -5,7 +5,7 @@ import { dateSchema, idSchema } from '@/domain/common/schemas';
 import { countDays } from './periods';
 import { coverBandSchema } from './schemas';
 
-export const MAX_PERIOD_DAYS = 731;
+const MAX_PERIOD_DAYS = 731;
 
 export const reportNameSchema = z.enum([
   'orders',

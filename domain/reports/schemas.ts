@@ -155,7 +155,6 @@ const fillQuantitiesSchema = z.object({
   qtyFilled: z.int(),
   qtyOnTime: z.int(),
 });
-export type FillQuantities = z.infer<typeof fillQuantitiesSchema>;
 
 const fillFiguresSchema = fillQuantitiesSchema.extend({ orderCount: z.int(), onTimeInFullCount: z.int() });
 

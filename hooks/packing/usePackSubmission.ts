@@ -8,7 +8,7 @@ import { getDraftContents } from '@/lib/packing/packDraft';
 import { usePackOrder, useRequestLabel } from '../useOrderMutations';
 import { deletePackDraft, getPackDraft, updatePackDraft } from './usePackDraft';
 
-export type PackOutcome =
+type PackOutcome =
   | { state: 'packed'; order: Order }
   /** The draft keeps `isSubmitted` after `unanswered`, so that it is sent again. */
   | { state: 'refused' | 'unanswered'; message: string };

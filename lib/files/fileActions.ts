@@ -16,6 +16,7 @@ export async function saveFile(file: DownloadedFile): Promise<void> {
   await shareAsync(writeTemporaryFile(file), { mimeType: file.contentType, dialogTitle: file.name });
 }
 
+/** @alias */
 export const openFile = saveFile;
 
 export async function printFile(file: DownloadedFile): Promise<void> {

@@ -12,7 +12,7 @@ export interface ListSelection {
   onChange: (keys: string[]) => void;
 }
 
-export interface CursorList {
+interface CursorList {
   getKeys: () => string[];
   getVisibleRange: () => { startIndex: number; endIndex: number } | undefined;
   scrollToIndex: (index: number) => void;

@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import type { RequestOptions, UntypedRequest } from '@/apis/client/types';
 import type { EntityType } from '@/domain/api/changeEvents';
 import type { Endpoint } from '@/domain/api/endpoint';
@@ -33,7 +35,7 @@ export function createCommandRunner(options: CommandRunnerOptions): CommandRunne
   }
 
   function getEntityTypes(items: readonly OutboxItem[]): Set<EntityType> {
-    const actions = [...new Set(items.map((item) => item.action))];
+    const actions = uniq(items.map((item) => item.action));
     return new Set(actions.flatMap((action) => commandsByAction.get(action)?.entityTypes ?? []));
   }
 

@@ -50,15 +50,15 @@ function createServerModel(faults: string[]) {
 /** One run of the app. Once killed, its storage and network calls never return. */
 async function startApp(disk, server) {
   const lifetime = { remainingOperationCount: Infinity };
-  function makeKillable(operation) {
+  function addCrashPoints(operation) {
     return (...args) => (lifetime.remainingOperationCount-- > 0 ? operation(...args) : new Promise(() => {}));
   }
   const app = await startTestOutbox({
     storage: mapValues(
       pick(disk, ['getItem', 'setItem', 'getAllKeys', 'multiGet', 'multiRemove']),
-      makeKillable,
+      addCrashPoints,
     ),
-    sendCommand: makeKillable(server.sendCommand),
+    sendCommand: addCrashPoints(server.sendCommand),
     checkHealth: () => Promise.reject(new TransportError('unreachable')),
   });
   return { ...app, lifetime };

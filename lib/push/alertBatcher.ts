@@ -1,7 +1,7 @@
 import type { UserNotification } from '@/domain/notifications/schemas';
 
 import type { NotificationAlert } from './alerts';
-import { describeNotification, summariseNotifications } from './alertTexts';
+import { describeNotification, summarizeNotifications } from './alertTexts';
 import type { PushHandler } from './pushService';
 
 const MAX_SEPARATE_ALERT_COUNT = 3;
@@ -15,7 +15,7 @@ export function createAlertBatcher(showAlert: (alert: NotificationAlert) => Prom
     const notifications = batch.splice(0);
     const alerts =
       notifications.length > MAX_SEPARATE_ALERT_COUNT
-        ? [summariseNotifications(notifications)]
+        ? [summarizeNotifications(notifications)]
         : notifications.map(describeNotification);
     for (const alert of alerts) await showAlert(alert);
   }

@@ -86,7 +86,7 @@ export function describeNotification({ id, content, recordCount }: UserNotificat
   return { ...text, target: { path, notificationId: id } };
 }
 
-export function summariseNotifications(notifications: readonly UserNotification[]): NotificationAlert {
+export function summarizeNotifications(notifications: readonly UserNotification[]): NotificationAlert {
   const counts = notificationTypeSchema.options.flatMap((type) => {
     const recordCount = sumBy(notifications, (item) => (item.type === type ? item.recordCount : 0));
     return recordCount > 0 ? formatCount(recordCount, ...recordNouns[type]) : [];

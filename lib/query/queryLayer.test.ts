@@ -143,7 +143,7 @@ describe('a queued command', () => {
     const layer = await createQueryLayer(createMemoryStorage(), {
       getQueuedEntityTypes: getEntityTypes,
       getUnansweredEntityTypes: getEntityTypes,
-      waitForAnswer: () => new Promise(() => {}),
+      waitForReply: () => new Promise(() => {}),
     });
     const command = {
       endpoint: { name: 'createReceipt' },

@@ -62,12 +62,12 @@ interface OutboxView {
   /** Returns the entity types of the command that the server may have committed without the device knowing. */
   getUnansweredEntityTypes: () => ReadonlySet<EntityType>;
   /** Resolves when that command has been answered, or the device is offline. */
-  waitForAnswer: () => Promise<void>;
+  waitForReply: () => Promise<void>;
 }
 
 export function createQueryOptionsFactory(
   persistence: QueryPersistence,
-  { getQueuedEntityTypes, getUnansweredEntityTypes, waitForAnswer }: OutboxView,
+  { getQueuedEntityTypes, getUnansweredEntityTypes, waitForReply }: OutboxView,
 ): QueryOptionsFactory {
   function getBaseOptions<Data>(endpoint: Endpoint, kind: QueryKind, request: unknown): BaseOptions<Data> {
     const queryKey = getQueryKey(endpoint, kind, request);
@@ -104,7 +104,7 @@ export function createQueryOptionsFactory(
     if (!isQueryAffected(context, getUnansweredEntityTypes())) return reply;
 
     // A first load may include the unanswered command, so it is held until that has left the view.
-    await waitForAnswer();
+    await waitForReply();
     assertOnline();
     return isQueryAffected(context, getQueuedEntityTypes()) ? reply : fetchReply(endpoint, request, context);
   }

@@ -17,6 +17,7 @@ export * from '@/server/modules/positions/tables';
 export * from '@/server/modules/purchasing/tables';
 export * from '@/server/modules/reports/tables';
 export * from '@/server/modules/returns/tables';
+export * from '@/server/modules/spreadsheetImports/tables';
 export * from '@/server/modules/stocktakes/tables';
 export * from '@/server/modules/system/tables';
 export * from '@/server/modules/todos/tables';

@@ -32,6 +32,7 @@ import { pickingInvariants } from './picking/invariants';
 import { pickingRoutes } from './picking/routes';
 import { planningJobHandlers } from './planning/jobs';
 import { planningRoutes } from './planning/routes';
+import { positionJobHandlers } from './positions/jobs';
 import { printingRoutes } from './printing/routes';
 import { purchasingInvariants } from './purchasing/invariants';
 import { purchasingRoutes } from './purchasing/routes';
@@ -90,6 +91,7 @@ export const jobHandlers: JobHandler[] = [
   ...orderJobHandlers,
   ...syncJobHandlers,
   ...planningJobHandlers,
+  ...positionJobHandlers,
   ...reportJobHandlers,
   ...systemJobHandlers,
 ];

@@ -21,18 +21,18 @@ export function optimiseRoute(problem: RouteProblem & SearchOptions): Schedule {
   validateProblem(matrix, stops, [shift]);
   let bestStops = stops;
 
-  function keepIfBetter(candidateStops: RouteStop[]): void {
+  function updateBestStops(candidateStops: RouteStop[]): void {
     const totals = simulateRoute(matrix, shift, candidateStops);
     const bestTotals = simulateRoute(matrix, shift, bestStops);
     if (compareSchedules(totals, bestTotals, waitWeight) < 0) bestStops = candidateStops;
   }
 
   if (stops.some((stop) => stop.windowStartS > shift.startS || stop.windowEndS < Infinity)) {
-    keepIfBetter(searchIgnoringWindows(problem, allocateBudget(context, 0.05)));
-    keepIfBetter(searchWithinWindows(problem, allocateBudget(context, 0.75)));
-    keepIfBetter(refineSchedule(matrix, shift, bestStops, waitWeight, context));
+    updateBestStops(searchIgnoringWindows(problem, allocateBudget(context, 0.05)));
+    updateBestStops(searchWithinWindows(problem, allocateBudget(context, 0.75)));
+    updateBestStops(refineSchedule(matrix, shift, bestStops, waitWeight, context));
   } else {
-    keepIfBetter(searchIgnoringWindows(problem, context));
+    updateBestStops(searchIgnoringWindows(problem, context));
   }
   return computeSchedule(matrix, shift, bestStops);
 }

@@ -153,16 +153,16 @@ test("an address gets its position from a manager's pin or a driver's check-in",
   await getButton(page, 'Save pin').click();
   await pollStop(0).toMatchObject({ lat: 51.4612, lng: -2.6011 });
 
-  const doorstep = { lat: 51.47, lng: -2.59 };
+  const checkInPosition = { lat: 51.47, lng: -2.59 };
   const driverPage = await openApp(
     company.driver,
     `/stop/${route.stops[1].id}`,
-    createLocationOptions(doorstep, 0),
+    createLocationOptions(checkInPosition, 0),
   );
   await getButton(driverPage, 'Check in').click();
   await driverPage.getByRole('checkbox', { name: 'Save where I am' }).click();
   await saveCheckInNote(driverPage, 'At the door');
-  await pollStop(1).toMatchObject({ ...doorstep, flag: 'no_coordinates' });
+  await pollStop(1).toMatchObject({ ...checkInPosition, flag: 'no_coordinates' });
 });
 
 test('Plan the day proposes drafts, explains what does not fit, and publishes them', async ({

@@ -6,7 +6,7 @@ import { decodeBarcodes } from './pdf';
 const { ready } = createRequire(import.meta.url)('zpl-renderer-js');
 
 /** Returns a PNG per label of `zplBytes`, drawn by an independent ZPL interpreter at one pixel per dot. */
-export async function rasterizeZplLabels(zplBytes) {
+async function rasterizeZplLabels(zplBytes) {
   const zpl = Buffer.from(zplBytes).toString();
   const [, width, height] = zpl.match(/\^PW(\d+)\^LL(\d+)/);
   const dotsPerMm = 8;

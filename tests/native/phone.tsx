@@ -16,11 +16,11 @@ import { endSession } from '@/store/session';
 export const api = globalThis.testApi;
 export const pushService = createFakePushService();
 
-export const routeContext = getMockContext('app');
+const routeContext = getMockContext('app');
 const display = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 /** A browser accepts a string outside <Text>, and a phone crashes on it. */
-export function assertNoBareStrings() {
+function assertNoBareStrings() {
   const children = screen.UNSAFE_root.findAllByType('View').flatMap((view) => view.children);
   expect(children.filter((child) => typeof child === 'string')).toEqual([]);
 }

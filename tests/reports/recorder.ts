@@ -6,7 +6,7 @@ import { createReceiptBody } from '@/tests/helpers/purchasing';
 import { advanceOrder, createTestProduct } from '@/tests/helpers/records';
 
 /**
- * Performs work through the API, and notes each input in `facts`, from which `expectedReports.ts` computes
+ * Performs work through the API, and records each input in `facts`, from which `expectedReports.ts` computes
  * the reports. Only ids and numbers are taken from replies. A line is `[product, qty]`; every unit costs 10.
  */
 export function createRecorder(company) {
@@ -29,7 +29,7 @@ export function createRecorder(company) {
     return fact;
   }
 
-  function noteLines(list, lines, sign, fields) {
+  function recordLines(list, lines, sign, fields) {
     list.push(...lines.map(([product, qty]) => ({ product, qty: sign * qty, ...fields })));
   }
 
@@ -47,15 +47,15 @@ export function createRecorder(company) {
         reason: 'Found',
         lines: formatLines(lines),
       });
-      noteLines(facts.movements, lines, 1, { locationId, occurredAt });
+      recordLines(facts.movements, lines, 1, { locationId, occurredAt });
     },
     async sellAtCounter(locationId, occurredAt, lines) {
       await manager.post('/stock/counter-sales', { locationId, occurredAt, lines: formatLines(lines) });
-      noteLines(facts.movements, lines, -1, { locationId, occurredAt, isSale: true });
+      recordLines(facts.movements, lines, -1, { locationId, occurredAt, isSale: true });
     },
     async sendTransfer(fromLocationId, toLocationId, occurredAt, lines) {
-      noteLines(facts.movements, lines, -1, { locationId: fromLocationId, occurredAt });
-      noteLines(facts.transits, lines, 1, { locationId: toLocationId, occurredAt });
+      recordLines(facts.movements, lines, -1, { locationId: fromLocationId, occurredAt });
+      recordLines(facts.transits, lines, 1, { locationId: toLocationId, occurredAt });
       // This endpoint takes no `occurredAt`, and uses the clock of the API, which runs in this process.
       vi.setSystemTime(occurredAt);
       return manager
@@ -64,8 +64,8 @@ export function createRecorder(company) {
     },
     async receiveTransfer({ id, toLocationId: locationId }, occurredAt, lines) {
       await manager.post(`/transfers/${id}/receive`, { occurredAt, lines: formatLines(lines) });
-      noteLines(facts.movements, lines, 1, { locationId, occurredAt });
-      noteLines(facts.transits, lines, -1, { locationId, occurredAt });
+      recordLines(facts.movements, lines, 1, { locationId, occurredAt });
+      recordLines(facts.transits, lines, -1, { locationId, occurredAt });
     },
     /** Imports the order, because only an import can set `createdAt` and `currency`. */
     async placeOrder(locationId, createdAt, lines, { channel = 'web', currency = 'USD' } = {}) {
@@ -111,12 +111,16 @@ export function createRecorder(company) {
         trackingNo: shipment.trackingNo,
         occurredAt,
       });
-      noteLines(facts.movements, order.lines, -1, { locationId: order.locationId, occurredAt, isSale: true });
+      recordLines(facts.movements, order.lines, -1, {
+        locationId: order.locationId,
+        occurredAt,
+        isSale: true,
+      });
       Object.assign(order, { boxMarks, dispatchedAt: occurredAt });
     },
     async restockOrder(order) {
       await manager.post(`/orders/${order.id}/restock`, { boxMarks: order.boxMarks });
-      noteLines(facts.movements, order.lines, 1, {
+      recordLines(facts.movements, order.lines, 1, {
         locationId: order.locationId,
         occurredAt: getNow(),
         isSale: true,
@@ -184,12 +188,12 @@ export function createRecorder(company) {
         .map(([product], index) => [product, quantities[index]])
         .filter(([, qty]) => qty > 0);
       const movement = { locationId: purchase.locationId, occurredAt };
-      noteLines(facts.movements, lines, 1, movement);
+      recordLines(facts.movements, lines, 1, movement);
       return addFact(purchase.receipts, { id, occurredAt, quantities, lines, movement });
     },
     async reverseReceipt(receipt) {
       await manager.post(`/receipts/${receipt.id}/reverse`, { reason: 'Scanned twice' });
-      noteLines(facts.movements, receipt.lines, -1, receipt.movement);
+      recordLines(facts.movements, receipt.lines, -1, receipt.movement);
       receipt.isReversed = true;
     },
   };

@@ -67,7 +67,7 @@ export async function startDevice(
   const reviewedIds = new Set<string>();
   let app = startAppProcess(context, state);
 
-  async function passTime(durationMs: number) {
+  async function advanceClock(durationMs: number) {
     await pendingWork.waitUntilIdle();
     clock.advanceTime(durationMs);
   }
@@ -92,7 +92,7 @@ export async function startDevice(
       );
       if (outcome) return outcome.result;
       lastError = error;
-      await passTime(MAX_ACTION_INTERVAL_MS);
+      await advanceClock(MAX_ACTION_INTERVAL_MS);
     }
     throw new Error(`action of ${user.username} failed ${MAX_ATTEMPT_COUNT} times`, { cause: lastError });
   }
@@ -135,7 +135,7 @@ export async function startDevice(
       const { id, createdAt } = await completeAction(() => app.outbox.enqueue(newItem));
       acceptedCommands.push({ ...command, id, occurredAtMs: Date.parse(createdAt), trueTimeMs });
       // Otherwise the next command, or an app kill, comes while this one is in flight.
-      if (random.drawBoolean(0.7)) await passTime(random.drawIndex(MAX_ACTION_INTERVAL_MS));
+      if (random.drawBoolean(0.7)) await advanceClock(random.drawIndex(MAX_ACTION_INTERVAL_MS));
       await completeAction(reviewProblems);
     },
     /** Lets time pass, with no "Send now", until the outbox and the network have nothing left to send. */

@@ -32,7 +32,7 @@ function addRetries(client) {
 }
 
 /** Creates the company's locations, products and one user per device. */
-export async function createWorld({ instances, pool }: Cluster) {
+export async function createFixtures({ instances, pool }: Cluster) {
   const company = await createTestCompany({ apiUrl: instances[0].apiUrl }, pool);
   for (const role of ['manager', 'office', 'warehouse']) company[role] = addRetries(company[role]);
 
@@ -57,11 +57,11 @@ export async function createWorld({ instances, pool }: Cluster) {
     stocktake: await company.manager.post('/stocktakes', { locationId: company.location.id }),
   };
 }
-export type World = Awaited<ReturnType<typeof createWorld>>;
+export type Fixtures = Awaited<ReturnType<typeof createFixtures>>;
 
 /** Creates the records that the commands of one round work on. */
 export async function createRoundRecords(
-  { company, store, customer, drivers, products }: World,
+  { company, store, customer, drivers, products }: Fixtures,
   random: Random,
 ) {
   const drawProductId = () => random.drawItem(products).id;
@@ -87,15 +87,15 @@ export async function createRoundRecords(
     fulfillmentMethod: 'carrier',
   });
   await company.manager.post(`/orders/${returnedOrder.id}/deliver`);
-  const formerDriverId = random.drawItem(drivers).id;
-  const route = await createTestRoute(company, { orders, driverId: formerDriverId });
+  const previousDriverId = random.drawItem(drivers).id;
+  const route = await createTestRoute(company, { orders, driverId: previousDriverId });
   // A route can be on the phones of both its current and its former driver.
-  const driverId = random.drawBoolean(0.3) ? random.drawItem(drivers).id : formerDriverId;
-  if (driverId !== formerDriverId) await company.manager.patch(`/routes/${route.id}`, { driverId });
+  const driverId = random.drawBoolean(0.3) ? random.drawItem(drivers).id : previousDriverId;
+  if (driverId !== previousDriverId) await company.manager.patch(`/routes/${route.id}`, { driverId });
   return {
     orders: await Promise.all(orderIds.map((id) => waitUntil(() => findLabelledOrder(id), LABEL_TIMEOUT_MS))),
     route,
-    driverIds: uniq<string>([driverId, formerDriverId]),
+    driverIds: uniq<string>([driverId, previousDriverId]),
     returns: await Promise.all(
       range(RETURNS_PER_ORDER).map(() => createTestReturn(company, returnedOrder, [1])),
     ),

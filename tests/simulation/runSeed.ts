@@ -17,18 +17,18 @@ import {
   readStockLevels,
 } from './effects';
 import { createFaultInjector } from './faults';
-import { createRoundRecords, createWorld, type World } from './fixtures';
+import { createRoundRecords, createFixtures, type Fixtures } from './fixtures';
 import { checkEndState } from './model';
 import { createOffice } from './office';
 import { createRoundPlanner } from './workload';
 
 type Device = Awaited<ReturnType<typeof startDevice>>;
 
-async function planRounds(world: World, random: Random, commandCount: number) {
-  const planRound = createRoundPlanner(world, random);
+async function planRounds(fixtures: Fixtures, random: Random, commandCount: number) {
+  const planRound = createRoundPlanner(fixtures, random);
   const rounds: ReturnType<typeof planRound>[] = [];
   for (let remainingCount = commandCount; remainingCount > 0;) {
-    const { commands, officeWrites } = planRound(await createRoundRecords(world, random));
+    const { commands, officeWrites } = planRound(await createRoundRecords(fixtures, random));
     rounds.push({ commands: commands.slice(0, remainingCount), officeWrites });
     remainingCount -= commands.length;
   }
@@ -59,16 +59,16 @@ export async function runSeed(build: SimulationBuild, seed: number, commandCount
   try {
     await cluster.startInstances();
     await installWriteLog(pool);
-    const world = await createWorld(cluster);
-    const rounds = await planRounds(world, random, commandCount);
+    const fixtures = await createFixtures(cluster);
+    const rounds = await planRounds(fixtures, random, commandCount);
     const initialStock = await readStockLevels(pool);
-    for (const user of [...world.warehouseUsers, ...world.drivers]) {
+    for (const user of [...fixtures.warehouseUsers, ...fixtures.drivers]) {
       const deviceRandom = new Random(random.drawIndex(2 ** 31));
       const drawFault = (type) => faults.drawFault(type, deviceRandom);
       devices.push(await startDevice(build, user, { cluster, random: deviceRandom, drawFault }));
     }
 
-    const office = createOffice(cluster, world.company.manager.token, random);
+    const office = createOffice(cluster, fixtures.company.manager.token, random);
     for (const { commands, officeWrites } of rounds) {
       await Promise.all([
         ...devices.map(async (device) => {

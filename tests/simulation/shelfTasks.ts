@@ -1,10 +1,10 @@
 import type { Random } from '@/server/solver/search/random';
 
-import type { World } from './fixtures';
+import type { Fixtures } from './fixtures';
 import type { PlannedCommand } from './workload';
 
 /** Returns a function that plans a bin assignment, or a stocktake count that its user may then correct. */
-export function createShelfTaskPlanner({ stocktake, warehouseUsers, products }: World, random: Random) {
+export function createShelfTaskPlanner({ stocktake, warehouseUsers, products }: Fixtures, random: Random) {
   const { id, locationId } = stocktake;
   // Every quantity and bin code is unique, so that it identifies its command.
   let commandCount = 0;

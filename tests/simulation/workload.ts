@@ -8,7 +8,7 @@ import type { Random } from '@/server/solver/search/random';
 import { offsetPosition, TEST_SIGNATURE } from '../helpers/deliveries';
 import { createDispatchBody } from '../helpers/dispatch';
 import { createReceiptBody } from '../helpers/purchasing';
-import type { RoundRecords, World } from './fixtures';
+import type { RoundRecords, Fixtures } from './fixtures';
 import type { OfficeWrite } from './office';
 import { createShelfTaskPlanner } from './shelfTasks';
 
@@ -32,9 +32,9 @@ export interface PlannedCommand {
 }
 
 /** Returns a function that plans one round of about 100 commands, in the order in which their users act. */
-export function createRoundPlanner(world: World, random: Random) {
-  const { company, store, warehouseUsers, drivers, products } = world;
-  const planShelfTask = createShelfTaskPlanner(world, random);
+export function createRoundPlanner(fixtures: Fixtures, random: Random) {
+  const { company, store, warehouseUsers, drivers, products } = fixtures;
+  const planShelfTask = createShelfTaskPlanner(fixtures, random);
   const drawLocationId = () => random.drawItem([company.location, store]).id;
   const drawWarehouseUserId = () => random.drawItem(warehouseUsers).id;
   let documentCount = 0;

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import type { ComponentType, ReactNode } from 'react';
 
 import { FormChoiceChips, FormRadioGroup, FormSelectField, FormTextField } from '@/components/core';
@@ -33,7 +34,7 @@ function ShopStep({ form: { control }, connection }: StepProps): ReactNode {
 
 function OrdersStep({ form: { control, getValues }, connection }: StepProps): ReactNode {
   const type = getValues('type');
-  const intervals = [...new Set([5, 15, 60, 0, connection?.intervalMinutes ?? 0])];
+  const intervals = uniq([5, 15, 60, 0, connection?.intervalMinutes ?? 0]);
   const scheduleOptions = intervals.map((minutes) => ({
     value: String(minutes),
     label: formatSchedule(minutes),

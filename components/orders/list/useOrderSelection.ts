@@ -28,7 +28,7 @@ export function useOrderSelection(loadedOrders: readonly OrderSummary[]): OrderS
     unlistedIds.length > 0 ? { ids: unlistedIds, pageSize: MAX_BULK_ORDER_COUNT } : null,
   );
   const unlistedOrders = (!unlistedQuery.isPlaceholderData && unlistedQuery.data?.pages[0]?.items) || [];
-  // An order that has just left the list is in neither query until `unlistedQuery` has answered.
+  // An order that has just left the list is in neither query until `unlistedQuery` has loaded.
   const [previousOrders, setPreviousOrders] = useState<OrderSummary[]>([]);
   const checkedOrders = uniqBy(
     [...loadedOrders, ...unlistedOrders, ...previousOrders].filter((order) => checkedIds?.has(order.id)),

@@ -39,7 +39,7 @@ export const UnplannedOrderRow = memo(function UnplannedOrderRow({
   onToggle,
   onSetPin,
 }: UnplannedOrderRowProps): ReactNode {
-  const isPinDoubtful = getPositionChip(order) !== null || order.failedStopCount > 0;
+  const isPinUncertain = getPositionChip(order) !== null || order.failedStopCount > 0;
   return (
     <CheckboxRow
       isCard
@@ -47,7 +47,7 @@ export const UnplannedOrderRow = memo(function UnplannedOrderRow({
       subtitle={order.address}
       isChecked={isChecked}
       action={
-        isPinDoubtful && (
+        isPinUncertain && (
           <IconButton
             icon="edit-location-alt"
             label={`Set pin for ${order.number}`}

@@ -1,4 +1,4 @@
-export interface ChartSeries {
+interface ChartSeries {
   label: string;
   color: string;
 }

@@ -50,7 +50,7 @@ export function ItemsStep({ order, returns, editor, listRef, onBack, onNext }: I
   }
   useToastScanner(handleScan);
 
-  function selectEverything(): void {
+  function selectAllItems(): void {
     for (const { productId, maxQty } of entries) updateEntry(productId, { qty: maxQty });
   }
 
@@ -68,7 +68,7 @@ export function ItemsStep({ order, returns, editor, listRef, onBack, onNext }: I
             action={{ label: `Open ${number}`, onPress: () => router.replace(getReturnHref(id)) }}
           />
         ))}
-      <Section title="What came back?" action={{ label: 'Everything', onPress: selectEverything }}>
+      <Section title="What came back?" action={{ label: 'Everything', onPress: selectAllItems }}>
         {null}
       </Section>
     </>

@@ -7,7 +7,7 @@ import { startLoopbackServer } from '@/dev/standIns/loopbackServer';
 
 import { createServiceClient } from './client';
 
-function createEndlessReply() {
+function createInfiniteReply() {
   return new Response(new ReadableStream({ start: (controller) => controller.enqueue(Buffer.from('[')) }));
 }
 
@@ -43,7 +43,7 @@ test('reports a stopped service without the query', async () => {
 });
 
 test('times out during the download', async () => {
-  const error = await getRequestError(await startMock(createEndlessReply), { timeoutMs: 100 });
+  const error = await getRequestError(await startMock(createInfiniteReply), { timeoutMs: 100 });
   expect(error).toMatchObject({ failure: 'timeout', message: 'Service did not reply within 100 ms.' });
 });
 
@@ -51,7 +51,7 @@ test("rejects with the reason of the caller's signal", async () => {
   const controller = new AbortController();
   const baseUrl = await startMock(() => {
     controller.abort();
-    return createEndlessReply();
+    return createInfiniteReply();
   });
   expect(await getRequestError(baseUrl, { signal: controller.signal })).toBe(controller.signal.reason);
 });

@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import { FileError } from './errors';
 import { cleanCell, hasContent, type Cell, type Grid } from './grid';
 import { CURRENCY } from './numbers';
@@ -80,7 +82,7 @@ export function findHeader<Key extends string>(file: TableFile, columnNames: Col
   const equalCandidates = candidates.filter(
     (candidate) => candidate.columnIndexes.size === columnIndexes.size,
   );
-  const sheetNames = [...new Set(equalCandidates.flatMap((candidate) => candidate.grid.sheetName ?? []))];
+  const sheetNames = uniq(equalCandidates.flatMap((candidate) => candidate.grid.sheetName ?? []));
   if (columnIndexes.size > 0 && sheetNames.length > 1)
     throw new FileError({ code: 'ambiguous_sheet', sheetNames });
 

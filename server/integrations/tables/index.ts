@@ -2,6 +2,6 @@ export { createDateParser, createInstantConverter } from './dates';
 export { CellError, FileError } from './errors';
 export { cleanCell } from './grid';
 export { addDeliveryPrefixes, hasHeaderNames } from './header';
-export { readTable, type Table, type TableLayout, type TableOptions } from './readTable';
+export { readTable, type TableLayout, type TableOptions } from './readTable';
 export { openTableFile, type TableFile } from './tableFile';
 export type { TableRow } from './tableRow';

@@ -20,7 +20,7 @@ function getExpectedDurationS(stepCount) {
   return stepCount >= 0 ? 10 * stepCount : -20 * stepCount;
 }
 
-function summariseLeg(from, to) {
+function summarizeLeg(from, to) {
   if (from.lat === NO_EXIT_POSITION.lat) return { time: null, length: null };
   const stepCount = Math.round((to.lon - from.lon) * 1_000);
   return { time: getExpectedDurationS(stepCount), length: Math.abs(stepCount) * 0.085 };
@@ -39,7 +39,7 @@ const actions = {
     Response.json(locations.map((location) => ({ edges: isOffMap(location) ? [] : [{}] }))),
   sources_to_targets({ sources, targets, verbose }) {
     const mapPairs = (mapPair) => sources.map((source) => targets.map((target) => mapPair(source, target)));
-    if (verbose !== false) return Response.json({ sources_to_targets: mapPairs(summariseLeg) });
+    if (verbose !== false) return Response.json({ sources_to_targets: mapPairs(summarizeLeg) });
     if (sources.length * targets.length > 2_500) return createRefusal(150);
     if (
       mapPairs((from, to) => Math.abs(from.lat - to.lat) > 4)
@@ -48,15 +48,15 @@ const actions = {
     )
       return createRefusal(154);
     if ([...sources, ...targets].some(isOffMap)) return createRefusal(170);
-    const durations = mapPairs((from, to) => summariseLeg(from, to).time);
-    const distances = mapPairs((from, to) => summariseLeg(from, to).length);
+    const durations = mapPairs((from, to) => summarizeLeg(from, to).time);
+    const distances = mapPairs((from, to) => summarizeLeg(from, to).length);
     return Response.json({ sources_to_targets: { durations, distances } });
   },
   route({ locations }) {
     if (locations.length > 20) return createRefusal(150);
     if (locations.some(isOffMap)) return createRefusal(171);
     const legs = locations.slice(1).map((to, index) => ({
-      summary: summariseLeg(locations[index], to),
+      summary: summarizeLeg(locations[index], to),
       shape: polyline.encode(
         [locations[index], to].map(({ lat, lon }) => [lat, lon]),
         6,

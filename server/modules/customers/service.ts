@@ -4,6 +4,7 @@ import { validateVersion } from '@/domain/api/problems';
 import type { CreateCustomer, Customer } from '@/domain/customers/schemas';
 import { getOnlyRow, insertRows } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
+import { updateRows, type RowUpdate } from '@/server/db/updateRows';
 import { assertNoViolation, requireRecord } from '@/server/http/problems';
 
 import { customerColumns } from './queries';
@@ -15,6 +16,10 @@ export async function insertCustomers(
 ): Promise<void> {
   await insertRows(tx.db, customers, newCustomers);
   for (const { id } of newCustomers) tx.recordChange('customer', id);
+}
+
+export function updateCustomers(tx: Transaction, updates: readonly RowUpdate[]): Promise<void> {
+  return updateRows(tx, customers, 'customer', updates);
 }
 
 export async function updateCustomer(

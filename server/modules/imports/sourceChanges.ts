@@ -105,11 +105,11 @@ async function applyContent(
   const edit = await planSourceEdit(tx.db, connection, parts, previousContent, content);
   const openParts = parts.filter(isOrderOpen);
   // An outdated export, or the export of another shop that uses the same order numbers.
-  const isSuspectFile =
+  const isUnreliableFile =
     isUpload &&
     (stored.earlierStateHashes.includes(getStateHash(order)) ||
       content.customerName !== previousContent.customerName);
-  const canApply = !isSuspectFile && !edit.blocker && openParts.every((part) => part.status === 'new');
+  const canApply = !isUnreliableFile && !edit.blocker && openParts.every((part) => part.status === 'new');
 
   if (edit.fields.length > 0 && !canApply) {
     const { columns, result } = await requestReview(tx, openParts, 'edited');

@@ -137,10 +137,3 @@ export const skuMappings = pgTable(
     index().on(table.productId),
   ],
 );
-
-/** A row exists while a spreadsheet import runs, so that any server instance can report the progress. */
-export const importProgress = pgTable('import_progress', {
-  id: uuid().primaryKey(),
-  processedCount: integer().notNull(),
-  recordCount: integer().notNull(),
-});

@@ -3,12 +3,18 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import { normalizeProductCode } from '@/domain/barcodes/normalize';
 import type { LinkBarcode, Product } from '@/domain/inventory/schemas';
 import type { Database } from '@/server/db/pool';
+import { insertRows } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { ProblemError } from '@/server/http/problems';
 
 import { lockProduct, saveProduct } from './lockedProducts';
 import { getProduct, matchScannedProducts } from './queries';
 import { productBarcodes } from './tables';
+
+export interface NewBarcode {
+  productId: string;
+  code: string;
+}
 
 /** Refuses a SKU or barcode whose scan identifies a product other than `productId`, and names that product. */
 export async function assertUnusedCodes(
@@ -29,6 +35,11 @@ export async function assertUnusedCodes(
       data: { sku: owner.sku, productName: owner.name, isArchived: owner.archivedAt !== null },
     });
   }
+}
+
+export function insertBarcodes({ db }: Transaction, newBarcodes: readonly NewBarcode[]): Promise<void> {
+  const rows = newBarcodes.map((fields) => ({ ...fields, barcode: normalizeProductCode(fields.code) }));
+  return insertRows(db, productBarcodes, rows);
 }
 
 function matchBarcode(productId: string, code: string): SQL | undefined {

@@ -1,17 +1,17 @@
 import { v7 as createId } from 'uuid';
 
 import { validateVersion } from '@/domain/api/problems';
-import { normalizeProductCode } from '@/domain/barcodes/normalize';
 import type { CreateProduct, Product, UpdateProduct } from '@/domain/inventory/schemas';
 import { insertRows } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
+import { updateRows, type RowUpdate } from '@/server/db/updateRows';
 import { assertNoViolation } from '@/server/http/problems';
 
-import { assertUnusedCodes, replacePrimaryBarcode } from './barcodes';
+import { assertUnusedCodes, insertBarcodes, replacePrimaryBarcode } from './barcodes';
 import { lockProduct, saveProduct } from './lockedProducts';
 import { getProduct } from './queries';
 import { applyInheritedReorderPoints } from './stockSettings';
-import { productBarcodes, products } from './tables';
+import { products } from './tables';
 
 export async function insertProducts(
   tx: Transaction,
@@ -22,14 +22,17 @@ export async function insertProducts(
     products,
     newProducts.map((product) => ({ ...product, description: product.description ?? '' })),
   );
-  await insertRows(
-    tx.db,
-    productBarcodes,
-    newProducts.flatMap(({ id, barcode }) =>
-      barcode ? { productId: id, code: barcode, barcode: normalizeProductCode(barcode) } : [],
-    ),
+  await insertBarcodes(
+    tx,
+    newProducts.flatMap(({ id, barcode }) => (barcode ? { productId: id, code: barcode } : [])),
   );
   for (const { id } of newProducts) tx.recordChange('product', id);
+}
+
+export async function updateProducts(tx: Transaction, updates: readonly RowUpdate[]): Promise<void> {
+  await updateRows(tx, products, 'product', updates);
+  const reorderedIds = updates.filter((update) => 'reorderPoint' in update).map((update) => update.id);
+  if (reorderedIds.length > 0) await applyInheritedReorderPoints(tx, reorderedIds);
 }
 
 export async function createProduct(tx: Transaction, input: CreateProduct): Promise<Product> {

@@ -2,8 +2,6 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Product } from '@/domain/inventory/schemas';
 
-export { formatInstant } from '@/server/db/json';
-
 /** Requires `products` in the query. */
 export const barcodesColumn = sql<Product['barcodes']>`(
   select coalesce(json_agg(json_build_object('code', code, 'packQty', pack_qty) order by product_barcodes.seq), '[]')

@@ -182,12 +182,7 @@ export const stockDocumentLines = pgTable(
 );
 
 export const productRelations = relations(products, ({ many }) => ({
-  barcodes: many(productBarcodes),
   stockLevels: many(stockLevels),
-}));
-
-export const productBarcodeRelations = relations(productBarcodes, ({ one }) => ({
-  product: one(products, { fields: [productBarcodes.productId], references: [products.id] }),
 }));
 
 export const stockLevelRelations = relations(stockLevels, ({ one }) => ({

@@ -240,34 +240,8 @@ export const shipments = pgTable(
   ],
 );
 
-export const orderRelations = relations(orders, ({ one, many }) => ({
-  customer: one(customers, { fields: [orders.customerId], references: [customers.id] }),
-  lines: many(orderLines),
-  events: many(orderEvents),
-  boxes: many(boxes),
-  shipments: many(shipments),
-}));
+export const orderRelations = relations(orders, ({ many }) => ({ lines: many(orderLines) }));
 
 export const orderLineRelations = relations(orderLines, ({ one }) => ({
   order: one(orders, { fields: [orderLines.orderId], references: [orders.id] }),
-  product: one(products, { fields: [orderLines.productId], references: [products.id] }),
-}));
-
-export const orderEventRelations = relations(orderEvents, ({ one }) => ({
-  order: one(orders, { fields: [orderEvents.orderId], references: [orders.id] }),
-  actor: one(users, { fields: [orderEvents.actorId], references: [users.id] }),
-}));
-
-export const boxRelations = relations(boxes, ({ one, many }) => ({
-  order: one(orders, { fields: [boxes.orderId], references: [orders.id] }),
-  items: many(boxItems),
-}));
-
-export const boxItemRelations = relations(boxItems, ({ one }) => ({
-  box: one(boxes, { fields: [boxItems.boxId], references: [boxes.id] }),
-}));
-
-export const shipmentRelations = relations(shipments, ({ one }) => ({
-  order: one(orders, { fields: [shipments.orderId], references: [orders.id] }),
-  carrier: one(carriers, { fields: [shipments.carrierId], references: [carriers.id] }),
 }));

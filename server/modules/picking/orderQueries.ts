@@ -1,10 +1,10 @@
 import { sql } from 'drizzle-orm';
 
 import { MAX_PICK_ORDER_COUNT, type PickableOrder, type PickableOrders } from '@/domain/picking/schemas';
+import { formatInstant } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import { defineSqlStatement } from '@/server/db/statements';
 import { packedStockQuery } from '@/server/modules/inventory/packedQueries';
-import { formatInstant } from '@/server/modules/inventory/sqlFragments';
 import { effectiveDueDate } from '@/server/modules/orders/tables';
 
 // `packed_stock` is computed only if a product has fewer units on hand than are reserved.

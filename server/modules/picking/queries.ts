@@ -9,11 +9,12 @@ import { derivePickList, type StoredPickList } from '@/domain/picking/pickList';
 import type { Picker, PickList, PickListQuery } from '@/domain/picking/schemas';
 import type { ScanMatch } from '@/domain/scans/schemas';
 import { matchAny, matchFilter } from '@/server/db/conditions';
+import { formatInstant } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import { defineSqlStatement, defineStatement } from '@/server/db/statements';
 import { selectPage } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
-import { barcodesColumn, formatInstant } from '@/server/modules/inventory/sqlFragments';
+import { barcodesColumn } from '@/server/modules/inventory/sqlFragments';
 import { users } from '@/server/modules/users/tables';
 
 import { pickListOrders, pickLists } from './tables';

@@ -1,10 +1,10 @@
 import { sql } from 'drizzle-orm';
 
 import type { DeliveryReport } from '@/domain/reports/schemas';
+import { selectJsonRow, selectJsonRows } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import { getOnlyRow } from '@/server/db/statements';
 
-import { selectJsonRow, selectJsonRows } from './jsonSql';
 import { matchSummaryDays, type ReportScope } from './scope';
 
 const figures = sql`

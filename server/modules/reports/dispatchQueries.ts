@@ -1,10 +1,10 @@
 import { sql, type SQL } from 'drizzle-orm';
 
 import { LEAD_TIME_LIMITS_HOURS, type DispatchTimeReport } from '@/domain/reports/schemas';
+import { selectJsonRow, selectJsonRows } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import { getOnlyRow } from '@/server/db/statements';
 
-import { selectJsonRow, selectJsonRows } from './jsonSql';
 import { matchLocation, matchPeriod, matchSummaryDays, type ReportScope } from './scope';
 
 /** In an ascending array, `width_bucket` is the number of elements that do not exceed its operand. */

@@ -79,13 +79,13 @@ test('every figure equals the independently computed one', { timeout: 120_000 },
   ]);
   await recorder.receiveTransfer(transfer, '2026-11-02T00:00:00-05:00', [[mug, 15]]);
 
-  const punctual = await recorder.placeOrder(warehouseId, '2026-10-31T23:59:59-04:00', [
+  const onTimeOrder = await recorder.placeOrder(warehouseId, '2026-10-31T23:59:59-04:00', [
     [mug, 5],
     [tea, 4],
   ]);
-  await recorder.editOrder(punctual, { dueDate: '2026-11-01' });
-  await recorder.dispatchOrder(punctual, '2026-11-01T03:00:00-05:00');
-  await recorder.visitOrder(punctual, driver, '2026-11-01T23:30:00-05:00');
+  await recorder.editOrder(onTimeOrder, { dueDate: '2026-11-01' });
+  await recorder.dispatchOrder(onTimeOrder, '2026-11-01T03:00:00-05:00');
+  await recorder.visitOrder(onTimeOrder, driver, '2026-11-01T23:30:00-05:00');
 
   const retried = await recorder.placeOrder(
     warehouseId,
@@ -124,7 +124,7 @@ test('every figure equals the independently computed one', { timeout: 120_000 },
   const waiting = await recorder.placeOrder(warehouseId, '2026-10-22T15:00:00Z', [[mug, 3]]);
 
   await recorder.returnItems(
-    punctual,
+    onTimeOrder,
     'Faulty: cracked',
     'Faulty',
     [
@@ -135,7 +135,7 @@ test('every figure equals the independently computed one', { timeout: 120_000 },
   );
   await recorder.returnItems(retried, 'Too big: by far', 'Other', [[jug, 3]]);
   await recorder.returnItems(records.windowed, 'changed their mind', 'Changed their mind', [[mug, 1]]);
-  await recorder.cancelReturn(await recorder.returnItems(punctual, 'Faulty', 'Faulty', [[mug, 1]]));
+  await recorder.cancelReturn(await recorder.returnItems(onTimeOrder, 'Faulty', 'Faulty', [[mug, 1]]));
 
   const overReceived = await recorder.placePurchaseOrder('Kiln & Clay', warehouseId, '2026-11-01', [
     [mug, 10],

@@ -1,10 +1,10 @@
 import { sql, type SQL } from 'drizzle-orm';
 
 import { MAX_REPORT_ROW_COUNT, returnReasonGroupSchema, type ReturnReport } from '@/domain/reports/schemas';
+import { buildJsonRecord, selectJsonRow, selectJsonRows } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import { getOnlyRow } from '@/server/db/statements';
 
-import { buildJsonRecord, selectJsonRow, selectJsonRows } from './jsonSql';
 import { matchLocation, matchPeriod, type ReportScope } from './scope';
 import { getQtySold, matchHistories } from './stockHistorySql';
 

@@ -6,10 +6,10 @@ import {
   type CoverBand,
   type StockCoverReport,
 } from '@/domain/reports/schemas';
+import { buildJsonRecord, selectJsonRow, selectJsonRows } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import { getOnlyRow } from '@/server/db/statements';
 
-import { buildJsonRecord, selectJsonRow, selectJsonRows } from './jsonSql';
 import type { ReportScope } from './scope';
 import { getOnHand, getQtySold, matchHistories } from './stockHistorySql';
 

@@ -2,10 +2,10 @@ import { sql, type SQL } from 'drizzle-orm';
 
 import { addDays, sampleDates } from '@/domain/reports/periods';
 import { MAX_REPORT_ROW_COUNT, type StockValueReport } from '@/domain/reports/schemas';
+import { selectJsonRow, selectJsonRows } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import { getOnlyRow } from '@/server/db/statements';
 
-import { selectJsonRow, selectJsonRows } from './jsonSql';
 import { matchLocation, type ReportScope } from './scope';
 import { getOnHand, matchHistories } from './stockHistorySql';
 

@@ -1,10 +1,10 @@
 import { sql, type SQL } from 'drizzle-orm';
 
 import { MAX_REPORT_ROW_COUNT, type SupplierFillReport } from '@/domain/reports/schemas';
+import { selectJsonRow, selectJsonRows } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import { getOnlyRow } from '@/server/db/statements';
 
-import { selectJsonRow, selectJsonRows } from './jsonSql';
 import { matchLocation, type ReportScope } from './scope';
 
 type SupplierFill = SupplierFillReport['suppliers'][number];

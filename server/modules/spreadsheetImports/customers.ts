@@ -4,13 +4,12 @@ import { v7 as createId } from 'uuid';
 import type { Customer } from '@/domain/customers/schemas';
 import type { Database } from '@/server/db/pool';
 import type { Transaction } from '@/server/db/transaction';
+import type { RowUpdate } from '@/server/db/updateRows';
 import type { CustomerRecord } from '@/server/integrations/spreadsheets/customers';
 import { customerMatchKeys } from '@/server/modules/customers/matchKeys';
-import { insertCustomers } from '@/server/modules/customers/service';
-import { customers } from '@/server/modules/customers/tables';
+import { insertCustomers, updateCustomers } from '@/server/modules/customers/service';
 
 import type { BatchWriter, ImportRun } from './importRun';
-import { updateRows, type RowUpdate } from './updateRows';
 
 type CustomerFields = Omit<Customer, 'version' | 'createdAt'>;
 
@@ -104,6 +103,6 @@ export async function planCustomers(
 
   return async () => {
     await insertCustomers(tx, newCustomers);
-    await updateRows(tx, customers, 'customer', updates);
+    await updateCustomers(tx, updates);
   };
 }

@@ -2,17 +2,15 @@ import { v7 as createId } from 'uuid';
 
 import { normalizeProductCode } from '@/domain/barcodes/normalize';
 import { createProductSchema, type CreateProduct, type Product } from '@/domain/inventory/schemas';
-import { insertRows } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
+import type { RowUpdate } from '@/server/db/updateRows';
 import type { ProductRecord } from '@/server/integrations/spreadsheets/products';
-import { insertProducts } from '@/server/modules/inventory/products';
+import { insertBarcodes, type NewBarcode } from '@/server/modules/inventory/barcodes';
+import { insertProducts, updateProducts } from '@/server/modules/inventory/products';
 import { matchScannedProducts } from '@/server/modules/inventory/queries';
-import { applyInheritedReorderPoints } from '@/server/modules/inventory/stockSettings';
-import { productBarcodes, products } from '@/server/modules/inventory/tables';
 
 import type { BatchWriter, ImportRun } from './importRun';
 import { findPaddedSkus, restoreLeadingZeros } from './skuMatching';
-import { updateRows, type RowUpdate } from './updateRows';
 
 function hasBarcode({ barcodes }: Product, barcode: string): boolean {
   return barcodes.some(
@@ -38,7 +36,7 @@ export async function planProducts(
   );
   const productsByCode = new Map(codes.map((code, index) => [code, matches[index]?.product]));
   const newProducts: (CreateProduct & { id: string })[] = [];
-  const newBarcodes: (typeof productBarcodes.$inferInsert)[] = [];
+  const newBarcodes: NewBarcode[] = [];
   const updates: RowUpdate[] = [];
 
   report.planRecords(records, (record) => {
@@ -59,13 +57,7 @@ export async function planProducts(
       const storedBarcode = barcode && hasBarcode(stored, barcode) ? barcode : null;
       const changes = report.addRecord(row, stored.sku, { ...stored, barcode: storedBarcode }, values);
       if (changes) updates.push({ ...changes, id: stored.id });
-      if (changes?.barcode) {
-        newBarcodes.push({
-          productId: stored.id,
-          code: changes.barcode,
-          barcode: normalizeProductCode(changes.barcode),
-        });
-      }
+      if (changes?.barcode) newBarcodes.push({ productId: stored.id, code: changes.barcode });
       return;
     }
 
@@ -84,9 +76,7 @@ export async function planProducts(
 
   return async () => {
     await insertProducts(tx, newProducts);
-    await updateRows(tx, products, 'product', updates);
-    await insertRows(tx.db, productBarcodes, newBarcodes);
-    const reorderedIds = updates.filter((update) => 'reorderPoint' in update).map((update) => update.id);
-    if (reorderedIds.length > 0) await applyInheritedReorderPoints(tx, reorderedIds);
+    await updateProducts(tx, updates);
+    await insertBarcodes(tx, newBarcodes);
   };
 }

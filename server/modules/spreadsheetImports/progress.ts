@@ -2,7 +2,8 @@ import { eq } from 'drizzle-orm';
 
 import type { ImportProgress } from '@/domain/spreadsheets/schemas';
 import type { Database } from '@/server/db/pool';
-import { importProgress } from '@/server/modules/imports/tables';
+
+import { importProgress } from './tables';
 
 export async function getImportProgress(db: Database, id: string): Promise<ImportProgress> {
   const [row] = await db.select().from(importProgress).where(eq(importProgress.id, id));

@@ -15,7 +15,7 @@ function sumValue(qty: SQL, condition: SQL): SQL {
   return sql`coalesce(sum((${qty}) * unit_cost) filter (where ${condition}), 0.00)::text`;
 }
 
-/** An uncounted product whose stock moved during the stocktake was evidently there, so it is never zeroed. */
+/** An uncounted product whose stock moved during the stocktake was physically present, so it is never zeroed. */
 export const zeroableCondition = sql`status = 'uncounted' and not has_moved and qty_expected <> qty_packed`;
 
 /** Returns a subquery that aggregates the lines of `stocktakeId` into `StocktakeTotals`. */

@@ -1,6 +1,6 @@
 import { runAnnealing, type CoolingSchedule } from '../search/annealing';
 import type { SearchContext } from '../search/context';
-import { createSortKeys, orderForInsertion } from './insertionOrder';
+import { createSortKeys, sortNodesForInsertion } from './insertionOrder';
 import type { OverloadPenalty } from './overloadPenalty';
 import { recreateSolution } from './recreate';
 import { ruinSolution } from './ruin';
@@ -36,7 +36,7 @@ export function annealSolution(
       }
     }
     ruinSolution(solution, random);
-    orderForInsertion(solution.pendingNodes, sortKeys, random);
+    sortNodesForInsertion(solution.pendingNodes, sortKeys, random);
     if (!recreateSolution(solution, cost + tolerance, random)) {
       solution.revertChanges();
       return;

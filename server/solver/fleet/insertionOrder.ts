@@ -21,7 +21,7 @@ export function createSortKeys(instance: FleetInstance): Float64Array[] {
 }
 
 /** Shuffles `nodes` in place, or sorts them by one of `sortKeys`. */
-export function orderForInsertion(nodes: number[], sortKeys: Float64Array[], random: Random): void {
+export function sortNodesForInsertion(nodes: number[], sortKeys: Float64Array[], random: Random): void {
   if (random.drawBoolean(SHUFFLE_PROBABILITY)) random.shuffleValues(nodes);
   else sortAscending(nodes, random.drawItem(sortKeys));
 }

@@ -3,7 +3,8 @@ import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
 import type { EntityType } from '@/domain/api/changeEvents';
-import type { Transaction } from '@/server/db/transaction';
+
+import type { Transaction } from './transaction';
 
 export type RowUpdate = { id: string } & Record<string, unknown>;
 
