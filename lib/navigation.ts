@@ -5,3 +5,7 @@ export function goBack(fallbackHref: Href = '/'): void {
   if (router.canGoBack()) router.back();
   else router.replace(fallbackHref);
 }
+
+export function setSearchParam(search: string): void {
+  router.setParams({ search: search || undefined });
+}

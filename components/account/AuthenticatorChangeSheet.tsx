@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
-import { FormSheet, FormTextField } from '@/components/core';
+import { FormSheet } from '@/components/core';
 import { fullProofSchema } from '@/domain/auth/accountSchemas';
 import { useRemoveOwnAuthenticator, useReplaceRecoveryCodes } from '@/hooks/useAccount';
 import { useZodForm } from '@/hooks/useZodForm';
 
-import { codeOrRecoveryCodeProps, currentPasswordProps } from './fieldProps';
+import { CredentialFields } from './CredentialFields';
 import { RecoveryCodesSheet } from './RecoveryCodesSheet';
 
 const sheetTexts = {
@@ -33,7 +33,6 @@ export function AuthenticatorChangeSheet({
   const removeAuthenticator = useRemoveOwnAuthenticator();
   const [recoveryCodes, setRecoveryCodes] = useState<string[]>();
   const form = useZodForm(fullProofSchema, { password: '', code: '' });
-  const { control } = form;
 
   const handleSubmit = form.handleSubmit(async (body) => {
     if (change === 'replaceCodes')
@@ -45,23 +44,12 @@ export function AuthenticatorChangeSheet({
   return (
     <FormSheet
       {...sheetTexts[change]}
-      control={control}
+      control={form.control}
       isDestructive={change === 'remove'}
       onSubmit={handleSubmit}
       onClose={onClose}
     >
-      <FormTextField
-        control={control}
-        name="password"
-        {...currentPasswordProps}
-        onSubmitEditing={() => form.setFocus('code')}
-      />
-      <FormTextField
-        control={control}
-        name="code"
-        {...codeOrRecoveryCodeProps}
-        onSubmitEditing={() => void handleSubmit()}
-      />
+      <CredentialFields form={form} passwordName="password" codeName="code" onSubmit={handleSubmit} />
     </FormSheet>
   );
 }

@@ -10,7 +10,8 @@ import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { useZodForm } from '@/hooks/useZodForm';
 import { openLink } from '@/lib/links';
 
-import { codeProps, currentPasswordProps } from './fieldProps';
+import { CredentialFields } from './CredentialFields';
+import { codeProps } from './fieldProps';
 import { RecoveryCodesSheet } from './RecoveryCodesSheet';
 
 const QR_CODE_WIDTH = 196;
@@ -53,12 +54,7 @@ function PasswordStep({ onComplete, onClose }: StepProps<Enrollment>): ReactNode
       onSubmit={handleSubmit}
       onClose={onClose}
     >
-      <FormTextField
-        control={form.control}
-        name="password"
-        {...currentPasswordProps}
-        onSubmitEditing={() => void handleSubmit()}
-      />
+      <CredentialFields form={form} passwordName="password" onSubmit={handleSubmit} />
     </FormSheet>
   );
 }

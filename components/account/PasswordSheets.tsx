@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { FormSheet, FormTextField } from '@/components/core';
+import { FormSheet } from '@/components/core';
 import { endSessionsSchema } from '@/domain/auth/accountSchemas';
 import { useEndOwnSessions } from '@/hooks/useAccount';
 import { useEndAllSessions } from '@/hooks/useUsers';
 import { useZodForm } from '@/hooks/useZodForm';
 import { showToast } from '@/lib/toast';
 
-import { currentPasswordProps } from './fieldProps';
+import { CredentialFields } from './CredentialFields';
 import { PasswordChangeFields, usePasswordChangeForm } from './PasswordChangeForm';
 
 const OWN_WORK_NOTE = 'Unsent work is kept until you sign in there again.';
@@ -75,12 +75,7 @@ export function EndSessionsSheet({ scope, sessionId, onClose }: EndSessionsSheet
       onSubmit={handleSubmit}
       onClose={onClose}
     >
-      <FormTextField
-        control={form.control}
-        name="password"
-        {...currentPasswordProps}
-        onSubmitEditing={() => void handleSubmit()}
-      />
+      <CredentialFields form={form} passwordName="password" onSubmit={handleSubmit} />
     </FormSheet>
   );
 }

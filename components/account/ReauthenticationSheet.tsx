@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 
-import { FormSheet, FormTextField } from '@/components/core';
+import { FormSheet } from '@/components/core';
 import { durationsMs } from '@/constants';
 import { reauthenticationSchema } from '@/domain/auth/accountSchemas';
 import { useAccountSecurity, useReauthenticateSession } from '@/hooks/useAccount';
@@ -8,7 +8,7 @@ import { useCurrentUser } from '@/hooks/useSession';
 import { useZodForm } from '@/hooks/useZodForm';
 import { closeReauthentication, useReauthenticationStore } from '@/store/reauthentication';
 
-import { codeOrRecoveryCodeProps, currentPasswordProps } from './fieldProps';
+import { CredentialFields } from './CredentialFields';
 
 function cancelReauthentication(): void {
   closeReauthentication(false);
@@ -39,21 +39,13 @@ function CredentialsSheet(): ReactNode {
       onSubmit={handleSubmit}
       onClose={cancelReauthentication}
     >
-      <FormTextField
-        control={form.control}
-        name="password"
-        {...currentPasswordProps}
-        label="Your password"
-        onSubmitEditing={() => (hasAuthenticator ? form.setFocus('code') : void handleSubmit())}
+      <CredentialFields
+        form={form}
+        passwordName="password"
+        passwordLabel="Your password"
+        codeName={hasAuthenticator ? 'code' : undefined}
+        onSubmit={handleSubmit}
       />
-      {hasAuthenticator && (
-        <FormTextField
-          control={form.control}
-          name="code"
-          {...codeOrRecoveryCodeProps}
-          onSubmitEditing={() => void handleSubmit()}
-        />
-      )}
     </FormSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import { memo, useCallback, type ReactNode } from 'react';
 
-import { Avatar, EmptyState, ListRow, PagedList, type MenuAction } from '@/components/core';
+import { Avatar, EmptyState, getRecordKey, ListRow, PagedList, type MenuAction } from '@/components/core';
 import type { Customer } from '@/domain/customers/schemas';
 import { useCustomers } from '@/hooks/useCustomers';
 
@@ -39,10 +39,6 @@ const CustomerRow = memo(function CustomerRow({
   );
 });
 
-function getCustomerKey(customer: Customer): string {
-  return customer.id;
-}
-
 export function CustomerList({
   search,
   selectedId,
@@ -74,7 +70,5 @@ export function CustomerList({
       action={{ label: 'Add a customer', icon: 'person-add', onPress: onCreate }}
     />
   );
-  return (
-    <PagedList query={query} getItemKey={getCustomerKey} renderItem={renderCustomer} empty={emptyState} />
-  );
+  return <PagedList query={query} getItemKey={getRecordKey} renderItem={renderCustomer} empty={emptyState} />;
 }

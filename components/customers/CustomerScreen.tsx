@@ -5,6 +5,7 @@ import {
   ActionBar,
   Button,
   EmptyState,
+  getRecordKey,
   IconButton,
   PagedList,
   QueryFallback,
@@ -21,10 +22,6 @@ import { EditCustomerSheet } from './EditCustomerSheet';
 
 function openOrder(id: string): void {
   router.push(`/order/${id}`);
-}
-
-function getOrderKey(order: OrderSummary): string {
-  return order.id;
 }
 
 function renderOrder(order: OrderSummary): ReactElement {
@@ -58,7 +55,7 @@ export function CustomerScreen({ id, isPane }: { id: string; isPane?: boolean })
     >
       <PagedList
         query={ordersQuery}
-        getItemKey={getOrderKey}
+        getItemKey={getRecordKey}
         renderItem={renderOrder}
         header={
           <>

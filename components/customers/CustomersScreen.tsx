@@ -7,6 +7,7 @@ import { useExportAction, useImportAction } from '@/components/spreadsheets';
 import type { Customer } from '@/domain/customers/schemas';
 import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
+import { setSearchParam } from '@/lib/navigation';
 
 import { CustomerList, customerSearchProps } from './CustomerList';
 import { CustomerScreen } from './CustomerScreen';
@@ -32,7 +33,7 @@ export function CustomersScreen(): ReactNode {
       {...customerSearchProps}
       autoFocus={isDesktop}
       value={search}
-      onChange={(value) => router.setParams({ search: value || undefined })}
+      onChange={setSearchParam}
       actions={
         <IconButton
           variant="secondary"

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button, Card, IconBox, Row, Stack, Text } from '@/components/core';
+import { Button, Card, OutcomeRow, Text } from '@/components/core';
 import { statuses, type IconName, type Tone } from '@/constants';
 import type { DispatchOrder } from '@/domain/dispatch/schemas';
 import type { DispatchOutcome } from '@/hooks/dispatch/useDispatchFlow';
@@ -78,20 +78,19 @@ export function DispatchOutcomeCard({
   const { icon, tone, title, message, link } = describeOutcome(order, outcome);
   return (
     <Card aria-label="Dispatch result">
-      <Row gap="lg" role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite">
-        <IconBox icon={icon} tone={tone} size="large" />
-        <Stack gap="xs" isFlexible>
-          <Text variant="titleLarge" color={tone}>
-            {title}
+      <OutcomeRow
+        icon={icon}
+        tone={tone}
+        label={title}
+        message={message}
+        role={tone === 'danger' ? 'alert' : 'status'}
+      >
+        {outcome.state === 'dispatched' && order.dispatchedAt ? (
+          <Text variant="bodySmall" color="muted">
+            {compact([order.dispatchedByName, formatDateTime(order.dispatchedAt)]).join(' · ')}
           </Text>
-          <Text color="subtle">{message}</Text>
-          {outcome.state === 'dispatched' && order.dispatchedAt ? (
-            <Text variant="bodySmall" color="muted">
-              {compact([order.dispatchedByName, formatDateTime(order.dispatchedAt)]).join(' · ')}
-            </Text>
-          ) : null}
-        </Stack>
-      </Row>
+        ) : null}
+      </OutcomeRow>
       {link && (
         <Button variant="secondary" isCompact label={link.label} onPress={() => router.push(link.href)} />
       )}

@@ -1,7 +1,7 @@
 import { partition, sumBy } from 'es-toolkit';
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 
-import { EmptyState, LastUpdated, QueryFallback, Row, Text, VirtualList } from '@/components/core';
+import { EmptyState, getRecordKey, ListSummary, QueryFallback, VirtualList } from '@/components/core';
 import type { DispatchOrder } from '@/domain/dispatch/schemas';
 import { useQueuedDispatchIds, useReadyOrders } from '@/hooks/useDispatch';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -29,10 +29,6 @@ function getSearchFields(order: DispatchOrder): (string | null)[] {
     order.trackingNo,
     ...order.boxMarks,
   ];
-}
-
-function getOrderKey(order: DispatchOrder): string {
-  return order.id;
 }
 
 export function ReadyOrderList({
@@ -89,17 +85,16 @@ export function ReadyOrderList({
 
   const boxCount = sumBy(readyOrders, (order) => order.boxMarks.length);
   const header = query.data && (items.length > 0 || isOutdated) && (
-    <Row justify="between" canWrap>
-      <Text variant="labelSmall" color="muted" isTabular>
-        {`${formatCount(readyOrders.length, 'order')} ready · ${formatBoxCount(boxCount)}`}
-      </Text>
-      {isOutdated && <LastUpdated at={query.dataUpdatedAt} />}
-    </Row>
+    <ListSummary
+      text={`${formatCount(readyOrders.length, 'order')} ready · ${formatBoxCount(boxCount)}`}
+      updatedAt={query.dataUpdatedAt}
+      isOutdated={isOutdated}
+    />
   );
   return (
     <VirtualList
       items={items}
-      getItemKey={getOrderKey}
+      getItemKey={getRecordKey}
       renderItem={renderOrder}
       header={header}
       empty={renderEmptyState()}

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { PagedList } from '@/components/core';
+import { getRecordKey, PagedList } from '@/components/core';
 import { statuses } from '@/constants';
 import type { InventoryFilters, InventoryItem } from '@/domain/inventory/schemas';
 import { applyChangesToItem } from '@/domain/inventory/stockChanges';
@@ -18,10 +18,6 @@ interface InventoryListProps {
   header?: ReactNode;
   selectedId?: string;
   onSelect: (item: InventoryItem) => void;
-}
-
-function getItemKey(item: InventoryItem): string {
-  return item.id;
 }
 
 export function InventoryList({
@@ -60,6 +56,12 @@ export function InventoryList({
   }
 
   return (
-    <PagedList query={query} getItemKey={getItemKey} renderItem={renderItem} empty={empty} header={header} />
+    <PagedList
+      query={query}
+      getItemKey={getRecordKey}
+      renderItem={renderItem}
+      empty={empty}
+      header={header}
+    />
   );
 }

@@ -19,6 +19,7 @@ import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { useCurrentUser, usePermission } from '@/hooks/useSession';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
+import { setSearchParam } from '@/lib/navigation';
 
 import { InventoryEmptyState } from './InventoryEmptyState';
 import { InventoryList } from './InventoryList';
@@ -126,7 +127,7 @@ export function InventoryScreen(): ReactNode {
         <>
           <InventorySearchBar
             search={search}
-            onSearchChange={(text) => router.setParams({ search: text || undefined })}
+            onSearchChange={setSearchParam}
             onOpenProduct={selectItem}
             onOpenBin={showBin}
           />

@@ -9,6 +9,7 @@ import {
   ChipRow,
   EmptyState,
   FilterChip,
+  getRecordKey,
   PagedList,
   SearchBar,
   SplitView,
@@ -22,9 +23,10 @@ import { useBusinessClock } from '@/hooks/useBusinessClock';
 import { usePurchaseOrders } from '@/hooks/usePurchaseOrders';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
 import { formatEnumLabel } from '@/lib/format';
+import { setSearchParam } from '@/lib/navigation';
 
 import { PurchaseOrderScreen } from './detail/PurchaseOrderScreen';
-import { getRecordKey, PurchaseOrderCard } from './PurchaseOrderCard';
+import { PurchaseOrderCard } from './PurchaseOrderCard';
 
 const viewSchema = z.enum(['open', 'overdue', 'received', 'closed', 'all']);
 
@@ -88,7 +90,7 @@ export function PurchasingScreen(): ReactNode {
           label="Search purchase orders"
           placeholder="Number, supplier or SKU"
           value={search ?? ''}
-          onChange={(text) => router.setParams({ search: text || undefined })}
+          onChange={setSearchParam}
         />
       }
       footer={

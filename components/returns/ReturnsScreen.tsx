@@ -6,6 +6,7 @@ import {
   ActionMenu,
   Button,
   EmptyState,
+  getRecordKey,
   PagedList,
   SearchBar,
   SegmentedControl,
@@ -17,6 +18,7 @@ import type { CustomerReturn } from '@/domain/returns/schemas';
 import { useOrderScanner } from '@/hooks/returns/useOrderScanner';
 import { useQueuedCheckIns, useReturns } from '@/hooks/useReturns';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
+import { setSearchParam } from '@/lib/navigation';
 
 import { ReturnScreen } from './detail/ReturnScreen';
 import { getReturnHref } from './returnAppearance';
@@ -32,14 +34,6 @@ const views = [
   },
   { value: 'all', label: 'All', status: undefined, emptyTitle: 'No returns yet' },
 ] as const;
-
-function getReturnKey(customerReturn: CustomerReturn): string {
-  return customerReturn.id;
-}
-
-function setSearch(search: string): void {
-  router.setParams({ search: search || undefined });
-}
 
 function setView(view: string): void {
   router.setParams({ view });
@@ -78,7 +72,7 @@ export function ReturnsScreen(): ReactNode {
       action={
         view.status
           ? { label: 'Search all returns', variant: 'secondary', onPress: () => setView('all') }
-          : { label: 'Clear search', variant: 'secondary', onPress: () => setSearch('') }
+          : { label: 'Clear search', variant: 'secondary', onPress: () => setSearchParam('') }
       }
     />
   ) : (
@@ -102,7 +96,7 @@ export function ReturnsScreen(): ReactNode {
             label="Search returns"
             placeholder="Return, order or customer"
             value={search}
-            onChange={setSearch}
+            onChange={setSearchParam}
           />
         </>
       }
@@ -118,7 +112,7 @@ export function ReturnsScreen(): ReactNode {
         </ActionBar>
       }
     >
-      <PagedList query={query} getItemKey={getReturnKey} renderItem={renderReturn} empty={emptyState} />
+      <PagedList query={query} getItemKey={getRecordKey} renderItem={renderReturn} empty={emptyState} />
     </ScreenLayout>
   );
   return (

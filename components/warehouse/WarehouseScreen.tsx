@@ -16,6 +16,7 @@ import { useLocation } from '@/hooks/useLocations';
 import { useReceivingOrders } from '@/hooks/usePurchaseOrders';
 import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
+import { setSearchParam } from '@/lib/navigation';
 
 import { ALL_LOCATIONS, LocationFilterButton } from './LocationFilterButton';
 
@@ -57,10 +58,6 @@ const sections = {
   },
 } as const;
 
-function setSearch(search: string): void {
-  router.setParams({ search: search || undefined });
-}
-
 export function WarehouseScreen(): ReactNode {
   const params = useLocalSearchParams<{ section?: string; search?: string; locationId?: string }>();
   const { search = '' } = params;
@@ -85,7 +82,7 @@ export function WarehouseScreen(): ReactNode {
     const order = section === 'dispatch' && findOrderByPackaging(readyOrders, text);
     if (!order) return;
     recordPackagingScan('dispatch', order, text);
-    setSearch('');
+    setSearchParam('');
     setSearchResetCount(searchResetCount + 1);
     selectItem(order.id);
   }
@@ -111,7 +108,7 @@ export function WarehouseScreen(): ReactNode {
         key={searchResetCount}
         label={searchLabel}
         value={search}
-        onChange={setSearch}
+        onChange={setSearchParam}
         onSubmit={openScannedOrder}
         actions={
           <LocationFilterButton
@@ -137,7 +134,7 @@ export function WarehouseScreen(): ReactNode {
             locationId={locationId}
             selectedId={selectedId}
             onSelect={selectItem}
-            onClearSearch={() => setSearch('')}
+            onClearSearch={() => setSearchParam('')}
           />
         </ScreenLayout>
       }

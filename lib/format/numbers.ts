@@ -26,6 +26,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** The caption of a list that omits `count` items. */
+export function formatRemainder(count: number): string | undefined {
+  return count > 0 ? `And ${formatNumber(count)} more.` : undefined;
+}
+
 /**
  * Parses typed text: null when it is blank, NaN when it is not a number. A comma is a decimal separator,
  * as on European keypads, except before exactly three digits, where it could also group thousands.

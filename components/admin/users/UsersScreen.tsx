@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 
 import {
@@ -6,6 +6,7 @@ import {
   Avatar,
   Button,
   EmptyState,
+  getRecordKey,
   ListRow,
   PagedList,
   SearchBar,
@@ -16,16 +17,13 @@ import type { User } from '@/domain/users/schemas';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
 import { useUsers } from '@/hooks/useUsers';
 import { formatEnumLabel } from '@/lib/format';
+import { setSearchParam } from '@/lib/navigation';
 
 import { UserScreen } from './UserScreen';
 import { UserSheet } from './UserSheet';
 
 function getUserHref(id: string): string {
   return `/admin/user/${id}`;
-}
-
-function getUserKey(user: User): string {
-  return user.id;
 }
 
 export function UsersScreen(): ReactNode {
@@ -59,7 +57,7 @@ export function UsersScreen(): ReactNode {
               label="Search staff"
               placeholder="Name or username"
               value={search}
-              onChange={(value) => router.setParams({ search: value || undefined })}
+              onChange={setSearchParam}
             />
           }
           footer={
@@ -75,7 +73,7 @@ export function UsersScreen(): ReactNode {
         >
           <PagedList
             query={query}
-            getItemKey={getUserKey}
+            getItemKey={getRecordKey}
             renderItem={renderUser}
             empty={
               <EmptyState

@@ -9,6 +9,7 @@ export * from './KeyCap';
 export * from './LastUpdated';
 export * from './ListRow';
 export * from './Logo';
+export * from './OutcomeRow';
 export * from './Section';
 export * from './StatTile';
 export * from './StatusChip';

@@ -4,7 +4,7 @@ import { ActionBar, Button, ListRow, Section, Sheet, Text } from '@/components/c
 import type { Connection } from '@/domain/imports/connections';
 import type { OrderWriteBack, WriteBackPreview } from '@/domain/imports/shopSync';
 import { useUpdateConnection } from '@/hooks/useConnections';
-import { formatCount, formatNumber } from '@/lib/format';
+import { formatCount, formatNumber, formatRemainder } from '@/lib/format';
 import { getErrorMessage } from '@/lib/messages';
 
 interface WriteBackSheetProps {
@@ -17,10 +17,6 @@ function formatOrderChange({ trackings, isComplete }: OrderWriteBack): string {
   return [isComplete && 'Completed', ...trackings.map(({ trackingNo }) => `Tracking ${trackingNo}`)]
     .filter(Boolean)
     .join(' · ');
-}
-
-function formatRemainder(totalCount: number, listedCount: number): string | undefined {
-  return totalCount > listedCount ? `And ${formatNumber(totalCount - listedCount)} more.` : undefined;
 }
 
 export function WriteBackSheet({ connection, preview, onClose }: WriteBackSheetProps): ReactNode {
@@ -61,7 +57,7 @@ export function WriteBackSheet({ connection, preview, onClose }: WriteBackSheetP
       {orderCount > 0 && (
         <Section
           title={formatCount(orderCount, 'order')}
-          caption={formatRemainder(orderCount, orders.length)}
+          caption={formatRemainder(orderCount - orders.length)}
         >
           {orders.map((order) => (
             <ListRow
@@ -75,7 +71,7 @@ export function WriteBackSheet({ connection, preview, onClose }: WriteBackSheetP
       {stockChangeCount > 0 && (
         <Section
           title={formatCount(stockChangeCount, 'stock level')}
-          caption={formatRemainder(stockChangeCount, stockChanges.length)}
+          caption={formatRemainder(stockChangeCount - stockChanges.length)}
         >
           {stockChanges.map(({ sku, name, shopQty, qty }) => (
             <ListRow

@@ -1,17 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
-import { ChipRow, EmptyState, PagedList } from '@/components/core';
+import { ChipRow, EmptyState, getRecordKey, PagedList } from '@/components/core';
 import { LocationFilterChip } from '@/components/locations';
 import { ScreenLayout } from '@/components/shell';
 import type { Movement } from '@/domain/inventory/schemas';
 import { useMovements, useProduct } from '@/hooks/useProducts';
 
 import { MovementRow } from './MovementRow';
-
-function getMovementKey(movement: Movement): string {
-  return movement.id;
-}
 
 function renderMovement(movement: Movement): ReactElement {
   return <MovementRow movement={movement} isCard />;
@@ -37,7 +33,7 @@ export function MovementHistoryScreen({ id, locationId }: { id: string; location
     >
       <PagedList
         query={query}
-        getItemKey={getMovementKey}
+        getItemKey={getRecordKey}
         renderItem={renderMovement}
         empty={
           <EmptyState

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 
-import { EmptyState, IconButton, PagedList, Row, SearchBar, Stack } from '@/components/core';
+import { EmptyState, getRecordKey, IconButton, PagedList, Row, SearchBar, Stack } from '@/components/core';
 import { ImportOrdersActions } from '@/components/imports';
 import { ScreenLayout } from '@/components/shell';
 import { OrderFileMenu } from '@/components/spreadsheets';
@@ -21,10 +21,6 @@ import { useOrderSelection } from './useOrderSelection';
 interface OrderListProps {
   selectedId: string | undefined;
   onOpenOrder: (id: string) => void;
-}
-
-function getOrderKey(order: OrderSummary): string {
-  return order.id;
 }
 
 function openNewOrder(): void {
@@ -136,7 +132,7 @@ export function OrderList({ selectedId, onOpenOrder }: OrderListProps): ReactNod
     >
       <PagedList
         query={query}
-        getItemKey={getOrderKey}
+        getItemKey={getRecordKey}
         renderItem={renderOrder}
         selection={selection.listSelection}
         empty={emptyState}

@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { z } from 'zod';
 
 import { orderListQuerySchema } from '@/domain/orders/requests';
+import { setSearchParam } from '@/lib/navigation';
 
 const filtersSchema = orderListQuerySchema.omit({ ids: true, search: true, cursor: true, pageSize: true });
 export type OrderFilters = z.infer<typeof filtersSchema>;
@@ -31,7 +32,7 @@ export function useOrderFilters(): OrderFilterState {
     search: params.search ?? '',
     filters,
     filterCount: Object.values(filters).flat().length - (filters.createdFrom && filters.createdTo ? 1 : 0),
-    setSearch: (search) => router.setParams({ search: search || undefined }),
+    setSearch: setSearchParam,
     setFilters: (nextFilters) => router.setParams(formatFilterParams(nextFilters)),
     clearSearchAndFilters: () => router.setParams({ ...formatFilterParams({}), search: undefined }),
   };

@@ -7,6 +7,7 @@ import { LocationFilterChip } from '@/components/locations';
 import { sizes, spacing } from '@/constants';
 import { useAddStops } from '@/hooks/planning/usePlanning';
 import { formatCount } from '@/lib/format';
+import { setSearchParam } from '@/lib/navigation';
 
 import type { PaneProps } from '../PaneProps';
 import { RouteChoiceSheet } from '../RouteChoiceSheet';
@@ -50,7 +51,7 @@ export function UnplannedPane({ planner, map }: PaneProps): ReactNode {
           label="Search unplanned orders"
           placeholder="Name, address or number"
           value={search}
-          onChange={(text) => router.setParams({ search: text || undefined })}
+          onChange={setSearchParam}
         />
         {(hasSeveralLocations || locationId !== undefined) && (
           <Row>

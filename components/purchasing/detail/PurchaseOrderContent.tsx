@@ -1,7 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { EmptyState, SegmentedControl, VirtualList } from '@/components/core';
-import { getRecordKey } from '@/components/purchasing/PurchaseOrderCard';
+import { EmptyState, getRecordKey, SegmentedControl, VirtualList } from '@/components/core';
 import { RejectedReceiptBanner } from '@/components/purchasing/RejectedReceiptBanner';
 import type { PurchaseOrder, PurchaseOrderLine, Receipt } from '@/domain/purchasing/schemas';
 import { useHasQueuedReceipt } from '@/hooks/usePurchaseOrders';

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import { EmptyState, ListRow, SearchBar, Sheet, VirtualList } from '@/components/core';
+import { EmptyState, getRecordKey, ListRow, SearchBar, Sheet, VirtualList } from '@/components/core';
 import { LinkBarcodeSheet } from '@/components/inventory';
-import { getRecordKey } from '@/components/purchasing/PurchaseOrderCard';
 import type { Product } from '@/domain/inventory/schemas';
 import type { PurchaseOrderLine } from '@/domain/purchasing/schemas';
 import { filterBySearch } from '@/lib/filterBySearch';

@@ -10,8 +10,7 @@ import {
   type Ref,
 } from 'react';
 
-import { EmptyState, SearchBar, VirtualList } from '@/components/core';
-import { getRecordKey } from '@/components/purchasing/PurchaseOrderCard';
+import { EmptyState, getRecordKey, SearchBar, VirtualList } from '@/components/core';
 import type { PurchaseOrderLine, ReceivingOrder } from '@/domain/purchasing/schemas';
 import { useLineBins } from '@/hooks/purchasing/useReceiptBins';
 import { getReceiptDraft } from '@/hooks/purchasing/useReceiptDraft';

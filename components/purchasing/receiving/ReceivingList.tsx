@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
-import { EmptyState, LastUpdated, QueryFallback, Row, Text, VirtualList } from '@/components/core';
-import { getRecordKey, PurchaseOrderCard } from '@/components/purchasing/PurchaseOrderCard';
+import { EmptyState, getRecordKey, ListSummary, QueryFallback, VirtualList } from '@/components/core';
+import { PurchaseOrderCard } from '@/components/purchasing/PurchaseOrderCard';
 import type { ReceivingOrder } from '@/domain/purchasing/schemas';
 import { useBusinessClock } from '@/hooks/useBusinessClock';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -66,12 +66,11 @@ export function ReceivingList({
   }
 
   const header = query.data && (orders.length > 0 || isOutdated) && (
-    <Row justify="between" canWrap>
-      <Text variant="labelSmall" color="muted" isTabular>
-        {formatCount(orders.length, 'open purchase order')}
-      </Text>
-      {isOutdated && <LastUpdated at={query.dataUpdatedAt} />}
-    </Row>
+    <ListSummary
+      text={formatCount(orders.length, 'open purchase order')}
+      updatedAt={query.dataUpdatedAt}
+      isOutdated={isOutdated}
+    />
   );
   return (
     <VirtualList

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 
-import { EmptyState, PagedList, ProgressSteps, SearchBar, Section } from '@/components/core';
+import { EmptyState, getRecordKey, PagedList, ProgressSteps, SearchBar, Section } from '@/components/core';
 import { OrderCard } from '@/components/orders/OrderCard';
 import { CameraToggleButton, ScannerViewfinder } from '@/components/scanner';
 import { ScreenLayout } from '@/components/shell';
@@ -13,10 +13,6 @@ import { showErrorToast } from '@/lib/showErrorToast';
 
 import { getReturnHref } from '../returnAppearance';
 import { RETURN_STEPS } from './steps';
-
-function getOrderKey(order: OrderSummary): string {
-  return order.id;
-}
 
 export function OrderStep({ onSelect }: { onSelect: (orderId: string) => void }): ReactNode {
   const [search, setSearch] = useState('');
@@ -71,7 +67,7 @@ export function OrderStep({ onSelect }: { onSelect: (orderId: string) => void })
       ) : (
         <PagedList
           query={query}
-          getItemKey={getOrderKey}
+          getItemKey={getRecordKey}
           renderItem={renderOrder}
           header={<Section title={search ? 'Matching orders' : 'Delivered orders'}>{null}</Section>}
           empty={emptyState}

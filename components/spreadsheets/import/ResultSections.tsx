@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { ListRow, Section, StatTile, StatusChip, Text, TileGrid } from '@/components/core';
 import type { ImportResult, RecordChange } from '@/domain/spreadsheets/schemas';
-import { formatCount, formatNumber } from '@/lib/format';
+import { formatCount, formatNumber, formatRemainder } from '@/lib/format';
 import { formatValueProblem, sourceProblemSchema } from '@/lib/messages/sourceProblems';
 
 const INITIAL_ERROR_COUNT = 5;
@@ -11,10 +11,6 @@ const ERROR_PAGE_SIZE = 100;
 
 interface ResultProps {
   result: ImportResult;
-}
-
-function formatRemainder(count: number): string | undefined {
-  return count > 0 ? `And ${formatNumber(count)} more.` : undefined;
 }
 
 function formatFields({ outcome, fields }: RecordChange): string {

@@ -1,0 +1,3 @@
+export function getRecordKey({ id }: { id: string }): string {
+  return id;
+}
