@@ -6,7 +6,6 @@ export const spacing = {
   lg: 16,
   xl: 20,
   xxl: 24,
-  xxxl: 32,
   huge: 48,
 } as const;
 export type SpacingToken = keyof typeof spacing;

@@ -81,7 +81,7 @@ function ShortPickButtons({
       showToast({ title: `${orderNumber} split`, message: 'The missing units are on a new order.' });
   }
 
-  async function pickAgain(): Promise<void> {
+  async function reopenShortPicks(): Promise<void> {
     const entries = content.lines.map(({ productId }) => createPickEntry({ orderId, productId }, 0, false));
     if (await recordPicks(entries)) showToast({ title: `${orderNumber} is to be picked again on ${number}` });
   }
@@ -91,7 +91,7 @@ function ShortPickButtons({
       {content.canSplit && (
         <ActionButton label="Ship what was found" isLoading={isPending} onPress={() => void splitOrder()} />
       )}
-      {canPick && <ActionButton label="Pick again" onPress={() => void pickAgain()} />}
+      {canPick && <ActionButton label="Pick again" onPress={() => void reopenShortPicks()} />}
     </>
   );
 }

@@ -1,7 +1,5 @@
-import { sendHardwareScan } from '@/tests/helpers/scanner';
-
 import { expect } from './fixtures';
-import { clickButton } from './steps';
+import { clickButton, expectScanResult } from './steps';
 
 export function getCurrentPick(page) {
   return page.getByLabel('Current pick');
@@ -15,8 +13,7 @@ export async function startPicking(page, orderCount: number) {
 }
 
 export async function scanPick(page, code: string, expectedResult: string | RegExp = /Put \d+ in tote/) {
-  await sendHardwareScan(page, code);
-  await expect(page.getByTestId('scan-result').filter({ visible: true })).toContainText(expectedResult);
+  await expectScanResult(page, code, expectedResult);
 }
 
 /** Reports the rest of the current line as missing. */

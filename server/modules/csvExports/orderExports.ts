@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 
 import type { OrderListQuery } from '@/domain/orders/requests';
-import type { OrderStatus } from '@/domain/orders/transitions';
+import { SHIPPED_STATUSES } from '@/domain/orders/transitions';
 import type { Database } from '@/server/db/pool';
 import { listOrders } from '@/server/modules/orders/listQueries';
 
@@ -10,7 +10,6 @@ import { findPostcode } from './postcodes';
 
 type OrderQuery = Omit<OrderListQuery, keyof PageQuery>;
 
-const SHIPPED_STATUSES: OrderStatus[] = ['dispatched', 'out_for_delivery', 'delivered', 'returned'];
 const ADDRESS_PARTS = String.raw`(regexp_split_to_array(ship_address, '\s*[,\n]\s*'))`;
 
 export const orderNumberColumns: CsvColumn[] = [
