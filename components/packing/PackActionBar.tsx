@@ -2,15 +2,19 @@ import type { ReactNode } from 'react';
 
 import { ActionBar, Button } from '@/components/core';
 import type { Order } from '@/domain/orders/schemas';
-import { updatePackDraft, usePackDraft } from '@/hooks/packing/usePackDraft';
+import { updatePackDraft, usePackDraftFields } from '@/hooks/packing/usePackDraft';
 import type { PackFlow } from '@/hooks/packing/usePackFlow';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getPackLines, isPackComplete, selectEmptyBox } from '@/lib/packing/packDraft';
 
 export function PackActionBar({ order, flow }: { order: Order; flow: PackFlow }): ReactNode {
-  const draft = usePackDraft(order);
-  const isWaiting = !useIsOnline() && draft.isSubmitted;
-  const isComplete = isPackComplete(getPackLines(order, draft));
+  const { isSubmitted, isComplete, canUndo, canAddBox } = usePackDraftFields(order, (draft) => ({
+    isSubmitted: draft.isSubmitted,
+    isComplete: isPackComplete(getPackLines(order, draft)),
+    canUndo: draft.additions.length > 0,
+    canAddBox: selectEmptyBox(draft).boxIndex !== draft.boxIndex,
+  }));
+  const isWaiting = !useIsOnline() && isSubmitted;
 
   function addBox(): void {
     flow.resetScanResult();
@@ -27,7 +31,7 @@ export function PackActionBar({ order, flow }: { order: Order; flow: PackFlow })
         icon="undo"
         label="Undo"
         aria-label="Undo last scan"
-        isDisabled={draft.additions.length === 0 || flow.isSubmitting}
+        isDisabled={!canUndo || flow.isSubmitting}
         onPress={() => flow.undoLastAddition(order)}
       />
       {isComplete ? (
@@ -38,13 +42,7 @@ export function PackActionBar({ order, flow }: { order: Order; flow: PackFlow })
           onPress={() => flow.finishOrder(order)}
         />
       ) : (
-        <Button
-          variant="secondary"
-          icon="add"
-          label="Add box"
-          isDisabled={selectEmptyBox(draft).boxIndex === draft.boxIndex}
-          onPress={addBox}
-        />
+        <Button variant="secondary" icon="add" label="Add box" isDisabled={!canAddBox} onPress={addBox} />
       )}
     </ActionBar>
   );

@@ -1,20 +1,27 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { keyBy, range } from 'es-toolkit';
 import { router } from 'expo-router';
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactNode, type RefObject } from 'react';
 
 import { Banner, ChoiceChips, VirtualList } from '@/components/core';
 import type { ProductReference } from '@/domain/inventory/schemas';
+import type { ContentLine } from '@/domain/orders/boxContents';
 import type { Order } from '@/domain/orders/schemas';
 import type { PackBatch } from '@/hooks/packing/usePackData';
-import { updatePackDraft, usePackDraft } from '@/hooks/packing/usePackDraft';
+import {
+  getPackDraft,
+  updatePackDraft,
+  usePackDraft,
+  usePackDraftFields,
+} from '@/hooks/packing/usePackDraft';
 import type { PackFlow } from '@/hooks/packing/usePackFlow';
+import { useLatestRef } from '@/hooks/scanner/useLatestRef';
 import { useScrollIntoView } from '@/hooks/useScrollIntoView';
-import { getPackLines, type PackLine } from '@/lib/packing/packDraft';
+import { getPackItems, getSurplusItems, type PackLine } from '@/lib/packing/packDraft';
 
-import { PackItemRow } from './PackItemRow';
+import { PackItemRow, type PackItemActions } from './PackItemRow';
 
-/** Short, because a scan renders every drawn row. */
+/** Short, because a scan of a distant item renders every drawn row. */
 const DRAW_DISTANCE = 80;
 
 interface PackItemListProps {
@@ -26,10 +33,31 @@ interface PackItemListProps {
   onEditItem: (line: PackLine) => void;
 }
 
-function getLineKey(line: PackLine): string {
-  return line.productId;
+type ItemListRef = RefObject<FlashListRef<ContentLine> | null>;
+
+function getItemKey(item: ContentLine): string {
+  return item.productId;
 }
 
+function LastItemScroller({
+  order,
+  items,
+  listRef,
+}: {
+  order: Order;
+  items: ContentLine[];
+  listRef: ItemListRef;
+}): ReactNode {
+  const scrollIntoView = useScrollIntoView(listRef);
+  const lastAddition = usePackDraft(order).additions.at(-1);
+  const rowIndex = items.findIndex((item) => item.productId === lastAddition?.productId);
+  useEffect(() => {
+    if (lastAddition) void scrollIntoView(rowIndex);
+  }, [lastAddition, rowIndex, scrollIntoView]);
+  return null;
+}
+
+/** A scan does not render the list: each row reads its own quantities. */
 export function PackItemList({
   order,
   products,
@@ -38,20 +66,21 @@ export function PackItemList({
   footer,
   onEditItem,
 }: PackItemListProps): ReactNode {
-  const draft = usePackDraft(order);
-  const lines = useMemo(() => getPackLines(order, draft), [order, draft]);
+  const { boxCount, boxIndex, surplusCount } = usePackDraftFields(order, (draft) => ({
+    boxCount: draft.boxCount,
+    boxIndex: draft.boxIndex,
+    surplusCount: getSurplusItems(order, draft).length,
+  }));
+  const items = getPackItems(order, getPackDraft(order));
   const productsById = useMemo(() => keyBy(products, (product) => product.id), [products]);
-  const listRef = useRef<FlashListRef<PackLine>>(null);
-  const scrollIntoView = useScrollIntoView(listRef);
-  const lastAddition = draft.additions.at(-1);
-  const lastLineIndex = lines.findIndex((line) => line.productId === lastAddition?.productId);
-
-  useEffect(() => {
-    if (lastAddition) void scrollIntoView(lastLineIndex);
-  }, [lastAddition, lastLineIndex, scrollIntoView]);
+  const listRef: ItemListRef = useRef(null);
+  const actionsRef = useLatestRef<PackItemActions>({
+    editItem: onEditItem,
+    packUnit: (line) => flow.packUnitWithoutScan(order, line),
+  });
 
   const headerParts = [
-    lines.some((line) => line.qtyPacked > line.qtyOrdered) && (
+    surplusCount > 0 && (
       <Banner
         key="surplus"
         tone="danger"
@@ -73,36 +102,38 @@ export function PackItemList({
     order.note ? (
       <Banner key="note" tone="warning" icon="sticky-note-2" title="Note" message={order.note} />
     ) : null,
-    draft.boxCount > 1 && (
+    boxCount > 1 && (
       <ChoiceChips
         key="boxes"
         label="Box to fill"
         isLabelHidden
-        options={range(draft.boxCount).map((index) => ({ value: String(index), label: `Box ${index + 1}` }))}
-        value={String(draft.boxIndex)}
+        options={range(boxCount).map((index) => ({ value: String(index), label: `Box ${index + 1}` }))}
+        value={String(boxIndex)}
         onChange={(value) => updatePackDraft(order, (current) => ({ ...current, boxIndex: Number(value) }))}
       />
     ),
   ];
 
   return (
-    <VirtualList
-      listRef={listRef}
-      drawDistance={DRAW_DISTANCE}
-      items={lines}
-      getItemKey={getLineKey}
-      renderItem={(line, index) => (
-        <PackItemRow
-          line={line}
-          product={productsById[line.productId]}
-          isSelected={index === lastLineIndex}
-          isDisabled={flow.isSubmitting}
-          onEdit={() => onEditItem(line)}
-          onPackOne={() => flow.packUnitWithoutScan(order, line)}
-        />
-      )}
-      header={headerParts.some(Boolean) && headerParts}
-      footer={footer}
-    />
+    <>
+      <VirtualList
+        listRef={listRef}
+        drawDistance={DRAW_DISTANCE}
+        items={items}
+        getItemKey={getItemKey}
+        renderItem={(item) => (
+          <PackItemRow
+            order={order}
+            item={item}
+            product={productsById[item.productId]}
+            isDisabled={flow.isSubmitting}
+            actionsRef={actionsRef}
+          />
+        )}
+        header={headerParts.some(Boolean) && headerParts}
+        footer={footer}
+      />
+      <LastItemScroller order={order} items={items} listRef={listRef} />
+    </>
   );
 }

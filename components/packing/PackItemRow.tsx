@@ -1,20 +1,27 @@
 import { compact } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode, type RefObject } from 'react';
 
 import { IconButton, ListRow, Row, StatusChip, Text } from '@/components/core';
 import { ProductImage } from '@/components/inventory/ProductImage';
 import type { StatusAppearance } from '@/constants';
 import type { ProductReference } from '@/domain/inventory/schemas';
+import type { ContentLine } from '@/domain/orders/boxContents';
+import type { Order } from '@/domain/orders/schemas';
+import { getPackDraft, usePackDraftFields } from '@/hooks/packing/usePackDraft';
 import { formatNumber } from '@/lib/format';
-import type { PackLine } from '@/lib/packing/packDraft';
+import { getPackLine, type PackLine } from '@/lib/packing/packDraft';
+
+export interface PackItemActions {
+  editItem: (line: PackLine) => void;
+  packUnit: (line: PackLine) => void;
+}
 
 interface PackItemRowProps {
-  line: PackLine;
+  order: Order;
+  item: ContentLine;
   product: ProductReference | undefined;
-  isSelected: boolean;
   isDisabled: boolean;
-  onEdit: () => void;
-  onPackOne: () => void;
+  actionsRef: RefObject<PackItemActions>;
 }
 
 function getLineChips({ qtyOrdered, qtyPacked, quantities }: PackLine): StatusAppearance[] {
@@ -41,14 +48,20 @@ function LineCount({ line: { qtyOrdered, qtyPacked } }: { line: PackLine }): Rea
   );
 }
 
-export function PackItemRow({
-  line,
+export const PackItemRow = memo(function PackItemRow({
+  order,
+  item,
   product,
-  isSelected,
   isDisabled,
-  onEdit,
-  onPackOne,
+  actionsRef,
 }: PackItemRowProps): ReactNode {
+  const { isSelected } = usePackDraftFields(order, ({ additions, boxCount, itemsByProductId }) => ({
+    isSelected: additions.at(-1)?.productId === item.productId,
+    // The inputs of `getPackLine`.
+    boxCount,
+    packedItem: itemsByProductId[item.productId],
+  }));
+  const line = getPackLine(item, getPackDraft(order));
   const { name, sku, qtyOrdered, qtyPacked } = line;
   const hasNoBarcode = product?.barcodes.length === 0;
   const chips = getLineChips(line);
@@ -65,12 +78,17 @@ export function PackItemRow({
       action={
         hasNoBarcode &&
         qtyPacked < qtyOrdered && (
-          <IconButton variant="secondary" icon="add" label={`Pack one ${name}`} onPress={onPackOne} />
+          <IconButton
+            variant="secondary"
+            icon="add"
+            label={`Pack one ${name}`}
+            onPress={() => actionsRef.current.packUnit(line)}
+          />
         )
       }
       isSelected={isSelected}
       isDisabled={isDisabled}
-      onPress={onEdit}
+      onPress={() => actionsRef.current.editItem(line)}
     >
       {chips.length > 0 && (
         <Row canWrap>
@@ -81,4 +99,4 @@ export function PackItemRow({
       )}
     </ListRow>
   );
-}
+});

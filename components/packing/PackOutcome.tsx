@@ -11,7 +11,9 @@ import type { PackBatch } from '@/hooks/packing/usePackData';
 import type { LabelAttachment } from '@/hooks/useLabelAttachment';
 import { useRequestLabel } from '@/hooks/useOrderMutations';
 import { usePrintDocument } from '@/hooks/usePrintDocument';
+import { useCurrentUser } from '@/hooks/useSession';
 import { formatCount } from '@/lib/format';
+import { findOtherPacker } from '@/lib/packing/packDraft';
 
 interface PackOutcomeProps extends Pick<LabelAttachment, 'carrierChoice'> {
   order: Order;
@@ -27,7 +29,7 @@ function describeLabel(order: Order): string {
   return 'No label yet';
 }
 
-function describeOutcome(order: Order): StatusAppearance & { message: string } {
+function describeOutcome(order: Order, userName: string): StatusAppearance & { message: string } {
   const appearance = statuses.order[order.status];
   if (order.status === 'cancelled')
     return { ...appearance, message: "Don't pack it. Put its items back on the shelves." };
@@ -43,6 +45,15 @@ function describeOutcome(order: Order): StatusAppearance & { message: string } {
       tone: 'warning',
       label: 'Waiting for stock',
       message: 'Split the order to pack what is here.',
+    };
+  }
+  const packerName = findOtherPacker(order, userName);
+  if (packerName) {
+    return {
+      icon: 'person',
+      tone: 'warning',
+      label: `Packed by ${packerName}`,
+      message: `Don't pack it again. ${describeLabel(order)}`,
     };
   }
   return { icon: 'check-circle', tone: 'success', label: 'Packed', message: describeLabel(order) };
@@ -77,7 +88,7 @@ export function PackOutcome({
   const requestLabel = useRequestLabel();
   const packingSlips = usePrintDocument('renderPackingSlips');
   const isPacked = PACKED_STATUSES.includes(status);
-  const { icon, tone, label, message } = describeOutcome(order);
+  const { icon, tone, label, message } = describeOutcome(order, useCurrentUser().name);
   return (
     <>
       <BatchBanner batch={batch} />

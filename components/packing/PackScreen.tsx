@@ -8,7 +8,7 @@ import { sizes, spacing } from '@/constants';
 import { isAwaitingCarrierLabel, isOrderPackable } from '@/domain/orders/rules';
 import type { Order } from '@/domain/orders/schemas';
 import { usePackBatch, usePackProducts, type PackBatch } from '@/hooks/packing/usePackData';
-import { usePackFlow } from '@/hooks/packing/usePackFlow';
+import { usePackFlow, type PackFlow } from '@/hooks/packing/usePackFlow';
 import { usePackScanner } from '@/hooks/packing/usePackScanner';
 import { useLabelAttachment } from '@/hooks/useLabelAttachment';
 import { useOrder } from '@/hooks/useOrders';
@@ -36,12 +36,15 @@ interface PackScreenProps {
   onOpenOrder: (id: string) => void;
 }
 
-type PackDialog = { type: 'clear' } | { type: 'item'; line: PackLine } | { type: 'reopen'; orderId: string };
+type PackDialog =
+  { type: 'clear' } | { type: 'item'; orderId: string; line: PackLine } | { type: 'reopen'; orderId: string };
 
-function getScanHint(order: Order | undefined, { nextTote }: PackBatch): string {
+function getScanHint(order: Order | undefined, { nextTote }: PackBatch, flow: PackFlow): string {
   if (!order || isOrderPackable(order)) return 'Scan each item into the box';
   if (isAwaitingCarrierLabel(order)) return "Scan the carrier's label";
-  return nextTote ? `Scan an item from tote ${nextTote.toteNumber}` : 'Scan the next order, or a label';
+  return nextTote && flow.lastPackedOrderId === order.id
+    ? `Scan an item from tote ${nextTote.toteNumber}`
+    : 'Scan the next order, or a label';
 }
 
 export function PackScreen({ orderId, pickListId, onOpenOrder }: PackScreenProps): ReactNode {
@@ -54,8 +57,10 @@ export function PackScreen({ orderId, pickListId, onOpenOrder }: PackScreenProps
   const handleScan = usePackScanner({ orderId, products, batch, flow, attachLabel, onOpenOrder });
   const isCameraHidden = useSettingsStore((settings) => settings.isCameraHidden);
   const { isDesktop } = useBreakpoints();
-  const [dialog, setDialog] = useState<PackDialog | null>(null);
+  const [openedDialog, setDialog] = useState<PackDialog | null>(null);
   const isPacking = order !== undefined && isOrderPackable(order);
+  const isDialogObsolete = openedDialog?.type === 'item' && (!isPacking || openedDialog.orderId !== orderId);
+  const dialog = isDialogObsolete ? null : openedDialog;
 
   function closeDialog(): void {
     setDialog(null);
@@ -112,7 +117,7 @@ export function PackScreen({ orderId, pickListId, onOpenOrder }: PackScreenProps
           <Stack style={styles.scanner}>
             <ScannerViewfinder
               size={isCameraHidden ? 'hidden' : 'compact'}
-              hint={getScanHint(order, batch)}
+              hint={getScanHint(order, batch, flow)}
               resetKey={flow.resetCount}
               isPaused={dialog !== null}
               onScan={handleScan}
@@ -127,7 +132,7 @@ export function PackScreen({ orderId, pickListId, onOpenOrder }: PackScreenProps
               batch={batch}
               flow={flow}
               footer={trailingSections}
-              onEditItem={(line) => setDialog({ type: 'item', line })}
+              onEditItem={(line) => setDialog({ type: 'item', orderId, line })}
             />
           ) : (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -33,6 +33,7 @@ export function ScanResultBanner({
           key={lastScan.sequenceNo}
           tone={TONES_BY_OUTCOME[lastScan.outcome]}
           action={lastScan.action}
+          isTitleLarge={lastScan.isTitleLarge}
           {...getBannerTexts(lastScan)}
         />
       ) : (

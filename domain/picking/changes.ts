@@ -5,6 +5,8 @@ import { MAX_QTY } from '@/domain/common/schemas';
 import { derivePickList } from './pickList';
 import type { PickEntry, PickItem, PickList, ReleaseReason } from './schemas';
 
+type TimedPickEntry = PickEntry & { occurredAt: string };
+
 export function formatPickKey({ orderId, productId }: Pick<PickItem, 'orderId' | 'productId'>): string {
   return `${orderId}:${productId}`;
 }
@@ -13,33 +15,33 @@ export function formatPickKey({ orderId, productId }: Pick<PickItem, 'orderId' |
  * Applies work that was physically done, so nothing is refused: units that no order needs become
  * `qtyToPutBack`. The server stores the result, and a device shows it while the command is queued.
  */
-export function applyPickEntries(
-  list: PickList,
-  entries: readonly PickEntry[],
-  occurredAt: string,
-): PickList {
-  const entriesByKey = groupBy(entries, formatPickKey);
+export function applyPickEntries(list: PickList, entries: readonly TimedPickEntry[]): PickList {
+  const entriesByProductId = groupBy(entries, (entry) => entry.productId);
   const ordersById = keyBy(list.orders, (order) => order.orderId);
 
-  function applyEntry(item: PickItem, { qtyDelta, isShort }: PickEntry): PickItem {
+  function applyEntry(item: PickItem, { orderId, qtyDelta, isShort, occurredAt }: TimedPickEntry): PickItem {
+    if (orderId !== item.orderId) return item;
     const minQty = occurredAt > (ordersById[item.orderId]?.releasedAt ?? '') ? item.qtyPacked : 0;
     const isLatestPick = qtyDelta > 0 && occurredAt > (item.lastPickedAt ?? '');
     // A surplus unit does not change when the tote became complete.
     const isRequiredPick = item.qtyPicked < item.qty;
+    const qtyPicked = Math.min(Math.max(minQty, item.qtyPicked + qtyDelta), item.qty + MAX_QTY);
     return {
       ...item,
-      qtyPicked: Math.min(Math.max(minQty, item.qtyPicked + qtyDelta), item.qty + MAX_QTY),
+      qtyPicked,
       lastPickedAt: isLatestPick && isRequiredPick ? occurredAt : item.lastPickedAt,
-      shortAt: (isShort ?? item.shortAt) ? (item.shortAt ?? occurredAt) : null,
+      shortAt: qtyPicked < item.qty && (isShort ?? item.shortAt) ? (item.shortAt ?? occurredAt) : null,
     };
   }
 
   return derivePickList({
     ...list,
-    lines: list.lines.map((line) => ({
-      ...line,
-      items: line.items.map((item) => entriesByKey[formatPickKey(item)]?.reduce(applyEntry, item) ?? item),
-    })),
+    lines: list.lines.map((line) => {
+      const lineEntries = entriesByProductId[line.productId];
+      return lineEntries
+        ? { ...line, items: line.items.map((item) => lineEntries.reduce(applyEntry, item)) }
+        : line;
+    }),
   });
 }
 

@@ -9,6 +9,7 @@ import {
   createPickListSchema,
   pickableOrderQuerySchema,
   pickableOrdersSchema,
+  pickedLinesSchema,
   pickerSchema,
   pickListOrderParamsSchema,
   pickListQuerySchema,
@@ -63,9 +64,10 @@ export const pickingEndpoints = defineEndpoints({
   recordPicks: {
     ...pickListWrite,
     path: '/pick-lists/{id}/picks',
-    summary: 'Record units that were picked, put back or missing; accepted in any status and from any picker',
+    summary: 'Record picked, put back or missing units, in any status and by any picker; returns their lines',
     params: idParamsSchema,
     body: recordPicksSchema,
+    response: pickedLinesSchema,
   },
   assignPickList: {
     ...pickListWrite,

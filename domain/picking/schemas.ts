@@ -130,6 +130,10 @@ const pickEntrySchema = z.object({
 });
 export type PickEntry = z.infer<typeof pickEntrySchema>;
 
+/** Not the whole list, because every scan has a reply, and each reply is stored under its idempotency key. */
+export const pickedLinesSchema = pickListSchema.pick({ id: true, lines: true });
+export type PickedLines = z.infer<typeof pickedLinesSchema>;
+
 export const recordPicksSchema = commandSchema.extend({
   entries: z.array(pickEntrySchema).min(1).max(MAX_LINE_COUNT),
 });

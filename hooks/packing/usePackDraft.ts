@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { Order } from '@/domain/orders/schemas';
 import { createPackDraft, getPackingCount, packDraftSchema, type PackDraft } from '@/lib/packing/packDraft';
@@ -24,6 +25,13 @@ export function getPackDraft(order: Order): PackDraft {
 export function usePackDraft(order: Order): PackDraft {
   const draft = useDraftStore((drafts) => getStoredPackDraft(order.id, drafts));
   return useMemo(() => getValidDraft(order, draft), [order, draft]);
+}
+
+/** Renders only when a field of the selected object changes. */
+export function usePackDraftFields<Fields>(order: Order, selectFields: (draft: PackDraft) => Fields): Fields {
+  return useDraftStore(
+    useShallow((drafts) => selectFields(getValidDraft(order, getStoredPackDraft(order.id, drafts)))),
+  );
 }
 
 export function updatePackDraft(order: Order, getNextDraft: (draft: PackDraft) => PackDraft): void {

@@ -1,10 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { isAwaitingCarrierLabel } from '@/domain/orders/rules';
 import type { Order } from '@/domain/orders/schemas';
 import { formatCount } from '@/lib/format';
 import {
   addUnits,
+  findOtherPacker,
   getPackLines,
   isPackComplete,
   setQuantities,
@@ -16,9 +17,11 @@ import { findNextTote } from '@/lib/packing/totes';
 import { createAddedResult } from '@/lib/scanner/scanResults';
 import type { ScanResult } from '@/lib/scanner/types';
 import { showToast } from '@/lib/toast';
+import { waitForPaint } from '@/lib/waitForPaint';
 
 import { useLatestRef } from '../scanner/useLatestRef';
 import { useIsOnline } from '../useIsOnline';
+import { useCurrentUser } from '../useSession';
 import type { PackBatch } from './usePackData';
 import { deletePackDraft, getPackDraft, getStoredPackDraft, updatePackDraft } from './usePackDraft';
 import { usePackSubmission } from './usePackSubmission';
@@ -40,6 +43,8 @@ export interface PackFlow {
   saveQuantities: (order: Order, line: PackLine, quantities: number[]) => void;
   undoLastAddition: (order: Order) => void;
   finishOrder: (order: Order) => void;
+  /** Resolves once the outcome of the last `finishOrder` is on screen. */
+  waitForOutcome: () => Promise<void>;
 }
 
 function isDraftComplete(order: Order): boolean {
@@ -51,9 +56,11 @@ export function usePackFlow(
   batch: PackBatch,
   onOpenOrder: (id: string) => void,
 ): PackFlow {
+  const user = useCurrentUser();
   const isOnline = useIsOnline();
   const { submitDraft, isSubmitting } = usePackSubmission();
   const batchRef = useLatestRef(batch);
+  const outcomeRef = useRef(Promise.resolve());
   const [resetCount, setResetCount] = useState(0);
   const [failure, setFailure] = useState<{ orderId: string; message: string } | null>(null);
   const [lastPackedOrderId, setLastPackedOrderId] = useState<string | null>(null);
@@ -81,7 +88,7 @@ export function usePackFlow(
     if (outcome.state !== 'packed') {
       setFailure({ orderId: order.id, message: outcome.message });
       return outcome.state === 'refused'
-        ? { outcome: 'mismatch', message: `Counted, but ${order.number} is not packed` }
+        ? { outcome: 'mismatch', message: `Your boxes for ${order.number} were not accepted` }
         : {
             outcome: 'duplicate',
             title: 'Everything is scanned',
@@ -98,15 +105,16 @@ export function usePackFlow(
   /** Without a scan there is no result banner, so a toast announces that the next tote has opened. */
   function finishOrder(order: Order): void {
     resetScanResult();
-    void submitOrder(order).then(({ outcome, title = '', message }) => {
+    outcomeRef.current = submitOrder(order).then(({ outcome, title = '', message }) => {
       if (outcome === 'match' && batch.nextTote) showToast({ title, message });
+      return waitForPaint();
     });
   }
 
   async function packUnits(order: Order, line: PackLine, qty: number): Promise<ScanResult> {
     const refusal = findExcessResult(line, qty);
     if (refusal) return refusal;
-    setFailure(null);
+    if (failure) setFailure(null);
     updatePackDraft(order, (draft) => addUnits(draft, line, qty));
     if (isDraftComplete(order)) return submitOrder(order);
     return createAddedResult(line.name, qty, line.qtyPacked + qty, line.qtyOrdered);
@@ -135,9 +143,12 @@ export function usePackFlow(
     const draft = currentOrder && getStoredPackDraft(currentOrder.id);
     if (!draft || isSubmitting) return;
     const isOutdated = draft !== getPackDraft(currentOrder) || currentOrder.status === 'cancelled';
-    const isResumable = draft.isSubmitted && (!isOutdated || currentOrder.boxes.length > 0);
+    const hasOwnBoxes = currentOrder.boxes.length > 0 && !findOtherPacker(currentOrder, user.name);
+    const isResumable = draft.isSubmitted && (!isOutdated || hasOwnBoxes);
     if (isResumable && isOnline) finishOrder(currentOrder);
-    if (!isResumable && isOutdated) deletePackDraft(currentOrder.id);
+    if (isResumable || !isOutdated) return;
+    deletePackDraft(currentOrder.id);
+    resetScanResult();
   });
   useEffect(
     () => reconcileDraftRef.current(),
@@ -157,5 +168,6 @@ export function usePackFlow(
     saveQuantities,
     undoLastAddition,
     finishOrder,
+    waitForOutcome: () => outcomeRef.current,
   };
 }

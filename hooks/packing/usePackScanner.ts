@@ -13,6 +13,7 @@ import { UNKNOWN_CODE_RESULT } from '@/lib/scanner/scanResults';
 import type { ScanHandler, ScanResult } from '@/lib/scanner/types';
 import { lookUpProduct } from '@/store/productLookup';
 
+import { useLatestRef } from '../scanner/useLatestRef';
 import { describeMatches, useMatchHref } from '../scans/useScanOpener';
 import { useScanResolver } from '../scans/useScanResolver';
 import type { LabelAttachment } from '../useLabelAttachment';
@@ -60,7 +61,8 @@ export function usePackScanner({
 
   async function startNextTote(order: Order, match: ScannedProduct): Promise<ScanResult> {
     const { nextTote } = batch;
-    if (!nextTote) {
+    // If the order changed elsewhere, the item still comes from its own tote and goes into its box.
+    if (!nextTote || flow.lastPackedOrderId !== order.id) {
       const reason = order.boxes.length > 0 ? 'is already packed' : "can't be packed";
       return { outcome: 'mismatch', message: `Not counted: ${order.number} ${reason}` };
     }
@@ -89,7 +91,7 @@ export function usePackScanner({
     return result;
   }
 
-  return async (scan) => {
+  const handleScanRef = useLatestRef<ScanHandler>(async (scan) => {
     const order = await loadOrder(orderId);
     const match = matchProduct(scan);
     const ownCodeType = getOwnCodeType(scan.text);
@@ -105,5 +107,10 @@ export function usePackScanner({
     if (ownCodeType || !isAwaitingCarrierLabel(order)) return openScannedRecord(scan);
     const result = await attachLabel(order.id, scan);
     return result.outcome === 'match' ? flow.openNextTote(order, result) : result;
+  });
+
+  return async (scan) => {
+    await flow.waitForOutcome();
+    return handleScanRef.current(scan);
   };
 }

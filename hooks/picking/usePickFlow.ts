@@ -1,11 +1,9 @@
-import { keyBy } from 'es-toolkit';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { normalizeCode } from '@/domain/barcodes/normalize';
 import { createProductMatcher } from '@/domain/barcodes/productMatcher';
 import type { Scan } from '@/domain/barcodes/scan';
-import { formatPickKey } from '@/domain/picking/changes';
-import { getPickItems } from '@/domain/picking/pickList';
 import type { PickEntry, PickLine, PickList } from '@/domain/picking/schemas';
 import { createPickEntry, getRemainingLines, resolvePickScan } from '@/lib/picking/pickScans';
 import type { ScanResult } from '@/lib/scanner/types';
@@ -19,6 +17,7 @@ interface UndoStep {
 }
 
 export interface PickFlow {
+  list: PickList;
   isAssignee: boolean;
   /** The first is the current one. */
   remainingLines: PickLine[];
@@ -33,12 +32,25 @@ export interface PickFlow {
   undoLastStep: (() => Promise<void>) | null;
 }
 
+function getProducts({ lines }: PickList): PickLine['product'][] {
+  return lines.map((line) => line.product);
+}
+
+function createInverseEntry({ lines }: PickList, entry: PickEntry): PickEntry {
+  const item = lines
+    .find(({ productId }) => productId === entry.productId)
+    ?.items.find(({ orderId }) => orderId === entry.orderId);
+  return createPickEntry(entry, 0 - entry.qtyDelta, Boolean(item?.shortAt));
+}
+
 export function usePickFlow(list: PickList): PickFlow {
   const isAssignee = useCurrentUser().id === list.assigneeId;
   const recordPicks = useRecordPicks(list);
   const [currentProductId, setCurrentProductId] = useState<string | null>(null);
   const [undoSteps, setUndoSteps] = useState<UndoStep[]>([]);
   const [notice, setNotice] = useState<PickFlow['notice']>({ message: null, sequenceNo: 0 });
+  const products = useShallow(getProducts)(list);
+  const matchProduct = useMemo(() => createProductMatcher(products), [products]);
   const remainingLines = getRemainingLines(list, currentProductId);
 
   function showNotice(message: string | null): void {
@@ -46,10 +58,7 @@ export function usePickFlow(list: PickList): PickFlow {
   }
 
   async function recordUndoableStep(entries: PickEntry[], description: string): Promise<boolean> {
-    const itemsByKey = keyBy(getPickItems(list), formatPickKey);
-    const inverseEntries = entries.map((entry) =>
-      createPickEntry(entry, 0 - entry.qtyDelta, Boolean(itemsByKey[formatPickKey(entry)]?.shortAt)),
-    );
+    const inverseEntries = entries.map((entry) => createInverseEntry(list, entry));
     if (!(await recordPicks(entries))) return false;
     setUndoSteps((steps) => [...steps, { entries: inverseEntries, description }]);
     return true;
@@ -68,7 +77,7 @@ export function usePickFlow(list: PickList): PickFlow {
     if (!isAssignee)
       return { outcome: 'mismatch', message: `Not counted. ${list.assigneeName} has this list.` };
 
-    const match = createProductMatcher(list.lines.map((line) => line.product))(scan);
+    const match = matchProduct(scan);
     const { result, entries } = resolvePickScan(list, match);
     if (!match || entries.length === 0) return result;
     if (!(await recordUndoableStep(entries, `${result.title} (${result.message})`)))
@@ -90,6 +99,7 @@ export function usePickFlow(list: PickList): PickFlow {
       status === 'packed' && lastStep?.entries.some((entry) => entry.orderId === orderId),
   );
   return {
+    list,
     isAssignee,
     remainingLines,
     notice,

@@ -2,11 +2,17 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { pickingApi } from '@/apis/picking';
+import { useIsScreenActive } from '@/context/ScreenActivityProvider';
 import type { PickableOrders, PickEntry, Picker, PickList } from '@/domain/picking/schemas';
 import type { ScanMatch } from '@/domain/scans/schemas';
-import { applyQueuedPicks, cachePickList, pickingCommands } from '@/store/commands/picking';
+import type { OutboxItem } from '@/lib/outbox/outboxItem';
+import {
+  applyQueuedPicks,
+  cachePickList,
+  findCachedPickList,
+  pickingCommands,
+} from '@/store/commands/picking';
 import { useOutboxStore } from '@/store/outboxState';
-import { apiCache } from '@/store/queryCache';
 
 import { useApiMutation, type ApiMutation } from '../useApiMutation';
 import { useAllItemsQuery, useApiQuery } from '../useApiQuery';
@@ -15,6 +21,14 @@ import { useOutboxCommand, usePendingCommands } from '../useOutbox';
 import { useCurrentUser, usePermission } from '../useSession';
 
 type QueryState<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused' | 'refetch'>;
+
+/** Does not subscribe while the screen is covered, so that a pick renders only the screen in use. */
+function useQueuedItems(): OutboxItem[] {
+  const isScreenActive = useIsScreenActive();
+  return (
+    useOutboxStore((state) => isScreenActive && state.queuedItems) || useOutboxStore.getState().queuedItems
+  );
+}
 
 function useOpenPickListQuery(
   locationId: string | undefined,
@@ -33,7 +47,7 @@ export function usePickingWorkingSet(): UseQueryResult<PickList[]> {
 /** The open lists of `locationId`, or of every location, with the queued picks applied. */
 export function useOpenPickLists(locationId: string | undefined): QueryState<PickList[]> {
   const { data, error, isPaused, refetch } = useOpenPickListQuery(locationId);
-  const queuedItems = useOutboxStore((state) => state.queuedItems);
+  const queuedItems = useQueuedItems();
   const lists = useMemo(
     () => data?.map((list) => applyQueuedPicks(list, queuedItems)).filter((list) => list.isOpen),
     [data, queuedItems],
@@ -58,8 +72,8 @@ export function usePickList(id: string | null): QueryState<PickList> {
   const cachedList =
     newerLists?.find((list) => list.id === id) ??
     data ??
-    apiCache.getListItems(pickingApi.listPickLists).find((list) => list.id === id);
-  const queuedItems = useOutboxStore((state) => state.queuedItems);
+    (id ? findCachedPickList((list) => list.id === id) : undefined);
+  const queuedItems = useQueuedItems();
   const list = useMemo(
     () => cachedList && applyQueuedPicks(cachedList, queuedItems),
     [cachedList, queuedItems],
@@ -88,10 +102,7 @@ export function useOrderPickList(orderId: string): PickList | null | undefined {
 }
 
 export function findCachedPickLists(code: string): ScanMatch[] {
-  const list = [
-    ...apiCache.getReplies(pickingApi.getPickList),
-    ...apiCache.getListItems(pickingApi.listPickLists),
-  ].find((item) => item.number === code);
+  const list = findCachedPickList(({ number }) => number === code);
   return list
     ? [{ entityType: 'pick_list', id: list.id, code, name: list.assigneeName, status: list.status }]
     : [];

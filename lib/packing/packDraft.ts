@@ -1,4 +1,4 @@
-import { omit, sum } from 'es-toolkit';
+import { omit, range, sum } from 'es-toolkit';
 import { z } from 'zod';
 
 import { getBoxContents, getOrderedItems, type ContentLine } from '@/domain/orders/boxContents';
@@ -38,6 +38,15 @@ export function getPackingCount({ events }: Pick<Order, 'events'>): number {
   return events.filter((event) => event.type === 'pack').length;
 }
 
+/** Returns who made the order's current boxes, unless that is the user `userName`. */
+export function findOtherPacker(
+  { events, boxes }: Pick<Order, 'events' | 'boxes'>,
+  userName: string,
+): string | null {
+  const packerName = events.findLast((event) => event.type === 'pack')?.actorName ?? null;
+  return boxes.length > 0 && packerName !== userName ? packerName : null;
+}
+
 export function createPackDraft(order: Pick<Order, 'events'>): PackDraft {
   return {
     packingCount: getPackingCount(order),
@@ -50,20 +59,40 @@ export function createPackDraft(order: Pick<Order, 'events'>): PackDraft {
 }
 
 function getQuantities({ boxCount, itemsByProductId }: PackDraft, productId: string): number[] {
-  return Array.from({ length: boxCount }, (_, index) => itemsByProductId[productId]?.quantities[index] ?? 0);
+  return range(boxCount).map((index) => itemsByProductId[productId]?.quantities[index] ?? 0);
+}
+
+const orderedItemsByLines = new WeakMap<Order['lines'], Map<string, ContentLine>>();
+
+/** Cached, because each scan reads the items several times. */
+function getOrderedItemsById(lines: Order['lines']): Map<string, ContentLine> {
+  const itemsById =
+    orderedItemsByLines.get(lines) ?? new Map(getOrderedItems(lines).map((item) => [item.productId, item]));
+  orderedItemsByLines.set(lines, itemsById);
+  return itemsById;
+}
+
+/** Returns the products that are packed beyond their ordered quantity, which is 0 once they are removed. */
+export function getSurplusItems({ lines }: Pick<Order, 'lines'>, draft: PackDraft): ContentLine[] {
+  return Object.entries(draft.itemsByProductId).flatMap(([productId, { sku, name, quantities }]) => {
+    const qty = getOrderedItemsById(lines).get(productId)?.qty ?? 0;
+    return sum(quantities) > qty ? { productId, sku, name, qty } : [];
+  });
 }
 
 /** Lists the packed products that the order no longer has, and then the order's products. */
+export function getPackItems(order: Pick<Order, 'lines'>, draft: PackDraft): ContentLine[] {
+  const removedItems = getSurplusItems(order, draft).filter((item) => item.qty === 0);
+  return [...removedItems, ...getOrderedItemsById(order.lines).values()];
+}
+
+export function getPackLine({ productId, sku, name, qty }: ContentLine, draft: PackDraft): PackLine {
+  const quantities = getQuantities(draft, productId);
+  return { productId, sku, name, qtyOrdered: qty, qtyPacked: sum(quantities), quantities };
+}
+
 export function getPackLines(order: Pick<Order, 'lines'>, draft: PackDraft): PackLine[] {
-  const orderedItems = getOrderedItems(order.lines);
-  const orderedIds = new Set(orderedItems.map((item) => item.productId));
-  const removedItems = Object.entries(draft.itemsByProductId).flatMap(([productId, { sku, name }]) =>
-    orderedIds.has(productId) ? [] : { productId, sku, name, qty: 0 },
-  );
-  return [...removedItems, ...orderedItems].map(({ qty, ...product }) => {
-    const quantities = getQuantities(draft, product.productId);
-    return { ...product, qtyOrdered: qty, qtyPacked: sum(quantities), quantities };
-  });
+  return getPackItems(order, draft).map((item) => getPackLine(item, draft));
 }
 
 export function isPackComplete(lines: readonly PackLine[]): boolean {

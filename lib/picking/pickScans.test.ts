@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { applyPickEntries, releaseOrders } from '@/domain/picking/changes';
@@ -24,6 +25,13 @@ function createList(quantitiesByProductId: Record<string, number[]>) {
   return derivePickList({ orders, lines });
 }
 
+function applyEntries(list, entries) {
+  return applyPickEntries(
+    list,
+    entries.map((entry) => ({ ...entry, occurredAt: OCCURRED_AT })),
+  );
+}
+
 function scanProduct(list, id: string, qty = 1) {
   return resolvePickScan(list, { product: { id }, qty });
 }
@@ -48,11 +56,9 @@ test('a wrong item and a pack that exceeds the line are refused', () => {
 
 test('a unit that was reported missing is accepted, unless its order has left the list', () => {
   const entry = { orderId: 'order1', productId: 'mug', qtyDelta: 0, isShort: true };
-  const list = applyPickEntries(createList({ mug: [1] }), [entry], OCCURRED_AT);
+  const list = applyEntries(createList({ mug: [1] }), [entry]);
   expect(list.orders[0].status).toBe('short');
-  expect(applyPickEntries(list, scanProduct(list, 'mug').entries, OCCURRED_AT).orders[0].status).toBe(
-    'picked',
-  );
+  expect(applyEntries(list, scanProduct(list, 'mug').entries).orders[0].status).toBe('picked');
 
   const releasedList = releaseOrders(list, new Map([['order1', 'cancelled']]), OCCURRED_AT);
   expect(scanProduct(releasedList, 'mug').entries).toEqual([]);
@@ -61,4 +67,21 @@ test('a unit that was reported missing is accepted, unless its order has left th
 test('the walk continues after a finished line, and returns to skipped lines last', () => {
   const list = createList({ mug: [1], jug: [0], pot: [1] });
   expect(getRemainingLines(list, 'jug').map((line) => line.productId)).toEqual(['pot', 'mug']);
+});
+
+test('queued entries give the same list in one pass as when the server applies each', () => {
+  const entryArbitrary = fc.record({
+    orderId: fc.constantFrom('order1', 'order2'),
+    productId: fc.constantFrom('mug', 'jug'),
+    qtyDelta: fc.integer({ min: -2, max: 2 }),
+    isShort: fc.constantFrom(undefined, true, false),
+  });
+  const list = createList({ mug: [1, 2], jug: [2, 3] });
+  fc.assert(
+    fc.property(fc.array(entryArbitrary, { minLength: 30, maxLength: 30 }), (entries) => {
+      const expectedList = entries.reduce((current, entry) => applyEntries(current, [entry]), list);
+      expect(applyEntries(list, entries)).toEqual(expectedList);
+    }),
+    { seed: 1 },
+  );
 });

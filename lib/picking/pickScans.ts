@@ -61,7 +61,7 @@ export function resolvePickScan(list: PickList, match: ProductMatch<ProductRefer
   const { name } = line.product;
   const items = [
     ...line.items.filter((item) => item.qtyToPick > 0),
-    ...getShortItems(list).filter((item) => item.productId === line.productId),
+    ...getShortItems({ ...list, lines: [line] }),
   ];
   const acceptedQty = sumBy(items, getAcceptedQty);
   if (acceptedQty === 0) return refusePick(`Too many. No more ${name} needed.`);
@@ -74,7 +74,7 @@ export function resolvePickScan(list: PickList, match: ProductMatch<ProductRefer
   const allocations = allocateUnits(items, match.qty);
   const destinations = allocations.map(({ item, qty }) => `${formatNumber(qty)} in tote ${item.toteNumber}`);
   return {
-    result: { outcome: 'match', title: `Put ${destinations.join(', ')}`, message: name },
+    result: { outcome: 'match', title: `Put ${destinations.join(', ')}`, isTitleLarge: true, message: name },
     entries: allocations.map(({ item, qty }) => createPickEntry(item, qty)),
   };
 }

@@ -8,6 +8,8 @@ export interface ScanResult {
   outcome: ScanOutcome;
   /** A heading above `message`, such as the running count. */
   title?: string;
+  /** For an instruction that is read at arm's length. */
+  isTitleLarge?: boolean;
   message: string;
   /** Offered beside the message, such as "Link barcode". */
   action?: { label: string; onPress: () => void };

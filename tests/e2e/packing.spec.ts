@@ -1,4 +1,5 @@
 import { getBoxContents } from '@/domain/orders/boxContents';
+import { createTestPickList } from '@/tests/helpers/picking';
 import { createTestOrder, createTestProduct } from '@/tests/helpers/records';
 import { enterCode, sendHardwareScan } from '@/tests/helpers/scanner';
 
@@ -145,4 +146,29 @@ test("a carrier's order is followed by the next tote after its label, or after t
     { status: 'packed', labelStatus: 'pending' },
     { status: 'confirmed' },
   ]);
+});
+
+test('a scan waits for the next tote after a packing here, and is refused after one elsewhere', async ({
+  company,
+  openApp,
+}) => {
+  const createLines = await createProducts(company);
+  const orders = [];
+  for (const quantities of [{ Spoon: 1 }, { Mug: 2 }, { Mug: 1 }])
+    orders.push(await createTestOrder(company, { status: 'confirmed', lines: createLines(quantities) }));
+  const pickList = await createTestPickList(company, orders);
+  const page = await openApp(company.warehouse, `/pack/${orders[0].id}?pickListId=${pickList.id}`);
+  await expect(page.getByText('0 of 3 packed')).toBeVisible();
+
+  await page.route(`**/api/orders/${orders[0].id}/pack`, async (route) => {
+    await sendHardwareScan(page, MUG_BARCODE);
+    await route.continue();
+  });
+  await clickButton(page, 'Pack one Spoon');
+  await expect(page.getByText('1 of 2 items')).toBeVisible();
+
+  await company.manager.post(`/orders/${orders[1].id}/pack`, {});
+  await expect(getSection(page, 'Packing result')).toContainText(`Packed by ${company.manager.user.name}`);
+  await expectScanResult(page, MUG_BARCODE, `Not counted: ${orders[1].number} is already packed`);
+  expect(await company.manager.get(`/orders/${orders[2].id}`)).toMatchObject({ status: 'confirmed' });
 });

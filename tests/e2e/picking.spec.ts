@@ -27,7 +27,7 @@ test('a batch is picked by scan and by hand, and the office resolves its short p
   const { mug } = await createOrders(company);
   const page = await openApp(company.warehouse, '/warehouse');
   await startPicking(page, 2);
-  await expect(getCurrentPick(page)).toContainText(/A-2.*Speckled mug.*Pick 2.*Tote 1/);
+  await expect(getCurrentPick(page)).toContainText(/A-2.*Pick 3.*for totes 1, 2.*Speckled mug/);
 
   await scanPick(page, '5012345678900', 'Wrong item');
   await sendHardwareScan(page, mug.sku);
@@ -35,7 +35,7 @@ test('a batch is picked by scan and by hand, and the office resolves its short p
   await scanPick(page, mug.sku, 'Put 1 in tote 2');
   await scanPick(page, mug.sku, 'Too many');
   await clickButton(page, 'Undo');
-  await expect(getCurrentPick(page)).toContainText(/A-2.*Pick 1.*Tote 2/);
+  await expect(getCurrentPick(page)).toContainText(/A-2.*Pick 1.*for tote 2/);
   await clickButton(page, 'Skip');
 
   await clickButton(page, 'Pick by hand');
@@ -102,5 +102,7 @@ test('a list made from selected orders is taken over and cancelled', async ({ co
   await expect(page.getByText('List cancelled')).toBeVisible();
   await page.goto(`/order/${orders[1].id}`);
   await page.getByText('Pick this order').click();
-  await expect(getCurrentPick(page)).toContainText(/Pick 1.*Tote 1/);
+  await expect(getCurrentPick(page)).toContainText(/Pick 1.*for tote 1/);
+  await chooseMenuAction(page, 'Pick list actions', 'Go to packing');
+  await expect(page.getByText('0 of 1 packed')).toBeVisible();
 });

@@ -21,7 +21,8 @@ export function createTestPickList({ warehouse, location }: TestCompany, orders,
   return warehouse.post('/pick-lists', { locationId: location.id, orderIds, ...fields });
 }
 
-export function recordPick(
+/** Returns the whole list. */
+export async function recordPick(
   client,
   list,
   order,
@@ -30,14 +31,16 @@ export function recordPick(
   { isShort, occurredAt, ...options } = {},
 ) {
   const entries = [{ orderId: order.id, productId: product.id, qtyDelta, isShort }];
-  return client.post(`/pick-lists/${list.id}/picks`, { entries, occurredAt }, options);
+  await client.post(`/pick-lists/${list.id}/picks`, { entries, occurredAt }, options);
+  return client.get(`/pick-lists/${list.id}`);
 }
 
-export function pickRemainingUnits({ warehouse }: TestCompany, list) {
+export async function pickRemainingUnits({ warehouse }: TestCompany, list) {
   const entries = list.lines
     .flatMap((line) => line.items)
     .map(({ orderId, productId, qtyToPick }) => ({ orderId, productId, qtyDelta: qtyToPick }));
-  return warehouse.post(`/pick-lists/${list.id}/picks`, { entries });
+  await warehouse.post(`/pick-lists/${list.id}/picks`, { entries });
+  return warehouse.get(`/pick-lists/${list.id}`);
 }
 
 export function getPickItem(list, order, product) {

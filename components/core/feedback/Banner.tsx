@@ -12,6 +12,7 @@ import { toneIcons } from './toneIcons';
 interface BannerProps {
   message: string;
   title?: string;
+  isTitleLarge?: boolean;
   tone?: Tone;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
@@ -21,6 +22,7 @@ interface BannerProps {
 export function Banner({
   message,
   title,
+  isTitleLarge,
   tone = 'info',
   icon = toneIcons[tone],
   action,
@@ -37,7 +39,7 @@ export function Banner({
         <Icon name={icon} size={20} color={tone} />
         <View style={styles.text}>
           {title ? (
-            <Text variant="titleSmall" color={tone}>
+            <Text variant={isTitleLarge ? 'headlineSmall' : 'titleSmall'} color={tone}>
               {title}
             </Text>
           ) : null}

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, type ReactNode } from 'react';
 
 import { Icon, ListRow, Row, StatusChip } from '@/components/core';
 import { ProductImage } from '@/components/inventory/ProductImage';
@@ -11,10 +12,15 @@ import { formatBin, toteStatuses } from '../pickingAppearance';
 interface PickLineRowProps {
   line: PickLine;
   isCurrent: boolean;
-  onPress?: () => void;
+  onPress?: (line: PickLine) => void;
 }
 
-export function PickLineRow({ line, isCurrent, onPress }: PickLineRowProps): ReactNode {
+/** Compared by value, because a pick derives every line again. */
+export const PickLineRow = memo(function PickLineRow({
+  line,
+  isCurrent,
+  onPress,
+}: PickLineRowProps): ReactNode {
   const { product, qty, qtyPicked } = line;
   const missingQty = qty - qtyPicked - getQtyToPick(line);
   return (
@@ -26,7 +32,7 @@ export function PickLineRow({ line, isCurrent, onPress }: PickLineRowProps): Rea
       subtitle={product.name}
       value={`${formatNumber(qtyPicked)} of ${formatNumber(qty)}`}
       trailing={qtyPicked === qty ? <Icon name="check-circle" color="success" /> : null}
-      onPress={onPress}
+      onPress={onPress && (() => onPress(line))}
     >
       {missingQty > 0 && (
         <Row>
@@ -35,4 +41,4 @@ export function PickLineRow({ line, isCurrent, onPress }: PickLineRowProps): Rea
       )}
     </ListRow>
   );
-}
+}, isEqual);

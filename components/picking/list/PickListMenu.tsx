@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { ActionMenu, ConfirmDialog } from '@/components/core';
@@ -7,6 +8,7 @@ import type { PickList } from '@/domain/picking/schemas';
 import { useCancelPickList } from '@/hooks/picking/usePickLists';
 import { usePrintDocument } from '@/hooks/usePrintDocument';
 
+import { getPackHref } from '../pickingAppearance';
 import { HandOverSheet } from './HandOverSheet';
 
 export function PickListMenu({ list }: { list: PickList }): ReactNode {
@@ -14,6 +16,7 @@ export function PickListMenu({ list }: { list: PickList }): ReactNode {
   const printout = usePrintDocument('renderPickList');
   const cancelPickList = useCancelPickList();
   const [dialog, setDialog] = useState<'hand_over' | 'cancel' | null>(null);
+  const firstOrder = list.orders.find((order) => order.status === 'picking');
   const params = { id: list.id };
 
   function closeDialog(): void {
@@ -26,6 +29,13 @@ export function PickListMenu({ list }: { list: PickList }): ReactNode {
         label="Pick list actions"
         actions={[
           { label: 'Print pick list', icon: 'print', onPress: () => printout.print({ params }) },
+          firstOrder &&
+            list.lines.every((line) => line.qtyPicked === 0) && {
+              label: 'Go to packing',
+              description: 'For a list that was picked from paper',
+              icon: 'inventory-2',
+              onPress: () => router.push(getPackHref(list, firstOrder)),
+            },
           cameraAction,
           !validateAssign(list) && {
             label: 'Hand over',

@@ -1,13 +1,24 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { isEqual } from 'es-toolkit';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 
 import { QueryFallback, SegmentedControl, VirtualList } from '@/components/core';
 import { ScannerViewfinder } from '@/components/scanner';
 import { ScreenLayout } from '@/components/shell';
 import { getActiveOrderIds } from '@/domain/picking/pickList';
 import type { PickLine, PickList, PickListOrder } from '@/domain/picking/schemas';
-import { usePickFlow } from '@/hooks/picking/usePickFlow';
+import { usePickFlow, type PickFlow } from '@/hooks/picking/usePickFlow';
 import { usePickList } from '@/hooks/picking/usePickLists';
+import { useLatestRef } from '@/hooks/scanner/useLatestRef';
 import { formatCount } from '@/lib/format';
 import { getQtyToPick } from '@/lib/picking/pickScans';
 import { useSettingsStore } from '@/store/settings';
@@ -23,14 +34,28 @@ import { PutBackSection } from './PutBackSection';
 import { ToteQuantitySheet } from './ToteQuantitySheet';
 import { ToteRow } from './ToteRow';
 
+/** Short, because a scan measures every drawn row again. */
+const DRAW_DISTANCE = 80;
+
 type ListEntry = PickLine | PickListOrder;
 
 function getEntryKey(entry: ListEntry): string {
   return 'orderId' in entry ? entry.orderId : entry.productId;
 }
 
-function LoadedPickListScreen({ list, isPane }: { list: PickList; isPane?: boolean }): ReactNode {
-  const flow = usePickFlow(list);
+interface PickListViewProps {
+  /** Can lag behind a scan, which must therefore use `latestFlowRef`. */
+  flow: PickFlow;
+  latestFlowRef: RefObject<PickFlow>;
+  isPane?: boolean;
+}
+
+const PickListView = memo(function PickListView({
+  flow,
+  latestFlowRef,
+  isPane,
+}: PickListViewProps): ReactNode {
+  const { list } = flow;
   const isCameraHidden = useSettingsStore((settings) => settings.isCameraHidden);
   const [chosenView, setChosenView] = useState<'lines' | 'totes' | null>(null);
   const [editedLine, setEditedLine] = useState<PickLine | null>(null);
@@ -47,11 +72,12 @@ function LoadedPickListScreen({ list, isPane }: { list: PickList; isPane?: boole
     setEditedLine({ ...line, items: line.items.filter((item) => activeOrderIds.has(item.orderId)) });
   }
 
-  function openLine(line: PickLine): void {
+  const openLineRef = useLatestRef((line: PickLine) => {
     if (getQtyToPick(line) === 0) return editLine(line);
     flow.selectLine(line.productId);
     scrollToTop();
-  }
+  });
+  const openLine = useCallback((line: PickLine) => openLineRef.current(line), [openLineRef]);
 
   function renderEntry(entry: ListEntry): ReactElement {
     if ('orderId' in entry) return <ToteRow list={list} order={entry} flow={flow} />;
@@ -60,21 +86,13 @@ function LoadedPickListScreen({ list, isPane }: { list: PickList; isPane?: boole
       <PickLineRow
         line={entry}
         isCurrent={entry === currentLine}
-        onPress={isEditable ? () => openLine(entry) : undefined}
+        onPress={isEditable ? openLine : undefined}
       />
     );
   }
 
   const header = (
     <>
-      {currentLine ? (
-        <CurrentPickCard
-          line={currentLine}
-          onSkip={nextLine && (() => flow.selectLine(nextLine.productId))}
-        />
-      ) : (
-        <PickOutcomeCard list={list} />
-      )}
       {activeOrderIds.size > 0 && (
         <ScannerViewfinder
           size={isCameraHidden ? 'hidden' : 'compact'}
@@ -85,10 +103,18 @@ function LoadedPickListScreen({ list, isPane }: { list: PickList; isPane?: boole
           isPaused={editedLine !== null}
           onScan={(scan) => {
             scrollToTop();
-            return flow.handleScan(scan);
+            return latestFlowRef.current.handleScan(scan);
           }}
-          onBinScan={flow.selectBin}
+          onBinScan={(binCode) => latestFlowRef.current.selectBin(binCode)}
         />
+      )}
+      {currentLine ? (
+        <CurrentPickCard
+          line={currentLine}
+          onSkip={nextLine && (() => flow.selectLine(nextLine.productId))}
+        />
+      ) : (
+        <PickOutcomeCard list={list} />
       )}
       <PutBackSection list={list} flow={flow} />
       <SegmentedControl
@@ -116,6 +142,7 @@ function LoadedPickListScreen({ list, isPane }: { list: PickList; isPane?: boole
     >
       <VirtualList<ListEntry>
         listRef={listRef}
+        drawDistance={DRAW_DISTANCE}
         items={view === 'lines' ? list.lines.filter((line) => line.qty > 0) : list.orders}
         getItemKey={getEntryKey}
         renderItem={renderEntry}
@@ -124,7 +151,16 @@ function LoadedPickListScreen({ list, isPane }: { list: PickList; isPane?: boole
       {editedLine && <ToteQuantitySheet line={editedLine} flow={flow} onClose={() => setEditedLine(null)} />}
     </ScreenLayout>
   );
-}
+});
+
+/**
+ * Defers the view, so that a scan's result is painted before the list renders. Compared by value, because each
+ * pick's reply and refetches deliver equal copies of `list`.
+ */
+const LoadedPickListScreen = memo(function LoadedPickListScreen({ list, isPane }: { list: PickList; isPane?: boolean }): ReactNode {
+  const flow = usePickFlow(list);
+  return <PickListView flow={useDeferredValue(flow)} latestFlowRef={useLatestRef(flow)} isPane={isPane} />;
+}, isEqual);
 
 export function PickListScreen({ id, isPane }: { id: string; isPane?: boolean }): ReactNode {
   const query = usePickList(id);

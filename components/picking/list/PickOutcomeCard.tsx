@@ -17,7 +17,7 @@ function describeOutcome(list: PickList): StatusAppearance & { message: string }
   const message = compact([
     counts.picked && `${formatCount(counts.picked, 'order')} ready to pack.`,
     counts.packed && `${formatCount(counts.packed, 'order')} packed.`,
-    counts.short && `${formatCount(counts.short, 'order')} short, for the office to decide.`,
+    counts.short && `${formatCount(counts.short, 'order')} short: leave it to the office, or see Totes.`,
     counts.on_hold && `${formatCount(counts.on_hold, 'order')} on hold for stock or a review.`,
   ]).join(' ');
   if (list.status === 'completed')

@@ -40,7 +40,7 @@ export function ToteRow({ list, order, flow }: ToteRowProps): ReactNode {
         <ActionMenu
           label={`Tote ${toteNumber} actions`}
           actions={[
-            status === 'picked' && {
+            (status === 'picked' || status === 'picking') && {
               label: 'Pack',
               icon: 'inventory-2',
               onPress: () => router.push(getPackHref(list, order)),

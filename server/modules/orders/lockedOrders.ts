@@ -81,73 +81,47 @@ export function recordOrderChange(tx: Transaction, order: LockedOrder, nextStatu
   if (order.status === 'labelled' || nextStatus === 'labelled') tx.recordChange('labelled_order', order.id);
 }
 
-async function writeOrder(
+/** Stores the same `changes` in any number of orders, in one statement. */
+async function writeOrders(
   tx: Transaction,
-  order: LockedOrder,
+  lockedOrders: readonly LockedOrder[],
   changes: OrderChanges & Partial<Pick<OrderRow, 'status'>>,
 ): Promise<void> {
-  const values = {
-    ...omitBy(changes, isUndefined),
-    version: order.version + 1,
-    updatedAt: new Date().toISOString(),
-  };
-  await tx.db.update(orders).set(values).where(eq(orders.id, order.id));
-  trackOrderChange(tx, order);
-  recordOrderChange(tx, order, changes.status);
-  Object.assign(order, values);
+  const values = { ...omitBy(changes, isUndefined), updatedAt: new Date().toISOString() };
+  const ids = lockedOrders.map((order) => order.id);
+  await tx.db
+    .update(orders)
+    .set({ ...values, version: sql`${orders.version} + 1` })
+    .where(matchAny(orders.id, ids));
+  for (const order of lockedOrders) {
+    trackOrderChange(tx, order);
+    recordOrderChange(tx, order, changes.status);
+    Object.assign(order, values, { version: order.version + 1 });
+  }
 }
 
-async function writeOrderWithEvent(
+async function writeOrdersWithEvent(
   tx: Transaction,
-  order: LockedOrder,
-  event: Pick<typeof orderEvents.$inferInsert, 'type' | 'toStatus'>,
+  lockedOrders: readonly LockedOrder[],
+  { type, toStatus }: Pick<typeof orderEvents.$inferInsert, 'type' | 'toStatus'>,
   { changes, note }: OrderUpdate,
 ): Promise<void> {
-  await insertRows(tx.db, orderEvents, [
-    {
-      ...event,
-      orderId: order.id,
-      fromStatus: order.status,
-      note,
-      actorId: tx.actor?.id,
-      occurredAt: tx.occurredAt,
-    },
-  ]);
-  await writeOrder(tx, order, { ...changes, status: event.toStatus });
+  if (lockedOrders.length === 0) return;
+  const event = { type, toStatus, note, actorId: tx.actor?.id, occurredAt: tx.occurredAt };
+  await insertRows(
+    tx.db,
+    orderEvents,
+    lockedOrders.map((order) => ({ ...event, orderId: order.id, fromStatus: order.status })),
+  );
+  await writeOrders(tx, lockedOrders, { ...changes, status: toStatus });
 }
 
 /** Stores derived fields, which have no entry in the order's history. */
 export function updateOrder(tx: Transaction, order: LockedOrder, changes: OrderChanges): Promise<void> {
-  return writeOrder(tx, order, changes);
+  return writeOrders(tx, [order], changes);
 }
 
-/** Stores a change that keeps the order's status, and appends it to the history. */
-export function recordOrderEvent(
-  tx: Transaction,
-  order: LockedOrder,
-  type: Exclude<OrderEventType, OrderTransition>,
-  update: OrderUpdate = {},
-): Promise<void> {
-  return writeOrderWithEvent(tx, order, { type, toStatus: order.status }, update);
-}
-
-/** With `transitionOrders`, the only way to change an order's status. */
-export async function transitionOrder(
-  tx: Transaction,
-  order: LockedOrder,
-  transition: OrderTransition,
-  update: OrderUpdate = {},
-): Promise<void> {
-  assertNoViolation(validateTransition(order, transition));
-  await writeOrderWithEvent(
-    tx,
-    order,
-    { type: transition, toStatus: orderTransitions[transition].to },
-    update,
-  );
-}
-
-/** `recordOrderEvent` for orders that all have the same status. */
+/** Stores a change that keeps the status, which all `lockedOrders` must share, and appends it to their histories. */
 export async function recordOrderEvents(
   tx: Transaction,
   lockedOrders: readonly LockedOrder[],
@@ -158,6 +132,16 @@ export async function recordOrderEvents(
   if (firstOrder) await writeOrdersWithEvent(tx, lockedOrders, { type, toStatus: firstOrder.status }, update);
 }
 
+export function recordOrderEvent(
+  tx: Transaction,
+  order: LockedOrder,
+  type: Exclude<OrderEventType, OrderTransition>,
+  update?: OrderUpdate,
+): Promise<void> {
+  return recordOrderEvents(tx, [order], type, update);
+}
+
+/** The only way to change an order's status. */
 export async function transitionOrders(
   tx: Transaction,
   lockedOrders: readonly LockedOrder[],
@@ -168,32 +152,11 @@ export async function transitionOrders(
   await writeOrdersWithEvent(tx, lockedOrders, { type, toStatus: orderTransitions[type].to }, update);
 }
 
-/** Appends one event to any number of orders and stores the same `changes`, in two statements. */
-async function writeOrdersWithEvent(
+export function transitionOrder(
   tx: Transaction,
-  lockedOrders: readonly LockedOrder[],
-  { type, toStatus: status }: Pick<typeof orderEvents.$inferInsert, 'type' | 'toStatus'>,
-  { changes, note }: OrderUpdate,
+  order: LockedOrder,
+  type: OrderTransition,
+  update?: OrderUpdate,
 ): Promise<void> {
-  if (lockedOrders.length === 0) return;
-  const event = { type, toStatus: status, note, actorId: tx.actor?.id, occurredAt: tx.occurredAt };
-  await insertRows(
-    tx.db,
-    orderEvents,
-    lockedOrders.map((order) => ({ ...event, orderId: order.id, fromStatus: order.status })),
-  );
-  await tx.db
-    .update(orders)
-    .set({ ...changes, status, version: sql`${orders.version} + 1`, updatedAt: sql`now()` })
-    .where(
-      matchAny(
-        orders.id,
-        lockedOrders.map((order) => order.id),
-      ),
-    );
-  for (const order of lockedOrders) {
-    trackOrderChange(tx, order);
-    recordOrderChange(tx, order, status);
-    Object.assign(order, changes, { status, version: order.version + 1 });
-  }
+  return transitionOrders(tx, [order], type, update);
 }

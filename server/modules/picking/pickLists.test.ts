@@ -136,6 +136,21 @@ test('concurrent picks add up, a resent pick counts once, and an undo never goes
   });
 });
 
+test("a pick's reply has only the lines of its entries", async () => {
+  const products = [await createTestProduct(company), await createTestProduct(company)];
+  const order = await createConfirmedOrder(
+    company,
+    products.map((product) => [product, 2]),
+  );
+  const { id } = await createTestPickList(company, [order]);
+  const productId = products[0].id;
+  const reply = await warehouse.post(`/pick-lists/${id}/picks`, {
+    entries: [{ orderId: order.id, productId, qtyDelta: 1 }],
+  });
+  const { lines } = await warehouse.get(`/pick-lists/${id}`);
+  expect(reply).toEqual({ id, lines: lines.filter((line) => line.productId === productId) });
+});
+
 test("after a hand-over, the former picker's queued picks are kept as units to put back", async () => {
   const { list, order, product } = await createSingleOrderList();
   const path = `/pick-lists/${list.id}/assign`;

@@ -4,7 +4,7 @@ import type { Violation } from '@/domain/api/problems';
 import { applyPickEntries, formatPickKey, releaseOrders } from '@/domain/picking/changes';
 import { getPickItems } from '@/domain/picking/pickList';
 import { validateAssign, validateCancel, validatePickable } from '@/domain/picking/rules';
-import type { CreatePickList, PickEntry, PickList } from '@/domain/picking/schemas';
+import type { CreatePickList, PickedLines, PickEntry, PickList } from '@/domain/picking/schemas';
 import { getOnlyRow, insertRows } from '@/server/db/statements';
 import type { Transaction, UserTransaction } from '@/server/db/transaction';
 import { assertNoViolation, createUnknownReferenceError, requireRecord } from '@/server/http/problems';
@@ -68,13 +68,16 @@ export async function recordPicks(
   tx: UserTransaction,
   id: string,
   entries: readonly PickEntry[],
-): Promise<PickList> {
+): Promise<PickedLines> {
   const list = await lockPickList(tx, id);
   const previousItems = keyBy(getPickItems(list), formatPickKey);
   for (const [index, key] of entries.map(formatPickKey).entries()) {
     if (!previousItems[key]) throw createUnknownReferenceError(`entries.${index}`, key);
   }
-  const updatedList = applyPickEntries(list, entries, tx.occurredAt);
+  const updatedList = applyPickEntries(
+    list,
+    entries.map((entry) => ({ ...entry, occurredAt: tx.occurredAt })),
+  );
   const events = getPickItems(updatedList).flatMap((item) => {
     const { orderId, productId } = item;
     const qtyDelta = item.qtyPicked - (previousItems[formatPickKey(item)]?.qtyPicked ?? 0);
@@ -83,7 +86,9 @@ export async function recordPicks(
   });
   await insertRows(tx.db, pickEvents, events);
   await requestLatePickRecounts(tx, list, events);
-  return savePickList(tx, list, updatedList);
+  await savePickList(tx, list, updatedList);
+  const productIds = new Set(entries.map((entry) => entry.productId));
+  return { id, lines: updatedList.lines.filter((line) => productIds.has(line.productId)) };
 }
 
 export async function assignPickList(tx: Transaction, id: string, assigneeId: string): Promise<PickList> {
