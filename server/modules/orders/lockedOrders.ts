@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { groupBy, isUndefined, omitBy, uniq } from 'es-toolkit';
 
 import type { OrderEventType } from '@/domain/orders/schemas';
