@@ -17,7 +17,7 @@ export type SessionSummary = z.infer<typeof sessionSummarySchema>;
 
 export const accountSecuritySchema = z.object({
   /** Set while the password is temporary. */
-  passwordExpiresAt: z.string().nullable(),
+  passwordExpiresAt: z.string().nullable().default(null),
   hasAuthenticator: z.boolean(),
   isCodeRequired: z.boolean(),
   recoveryCodeCount: z.int(),

@@ -31,12 +31,14 @@ const sourceOrderLineSchema = z.object({
 });
 export type SourceOrderLine = z.infer<typeof sourceOrderLineSchema>;
 
+export const MAX_SOURCE_NUMBER_LENGTH = 100;
+
 const shippableOrderSchema = z.object({
   outcome: z.literal('ship'),
   /** Unique and stable within one shop. */
-  sourceId: createRequiredTextSchema(100),
+  sourceId: createRequiredTextSchema(MAX_SOURCE_NUMBER_LENGTH),
   /** The number that the shop displays. */
-  sourceNumber: createRequiredTextSchema(100),
+  sourceNumber: createRequiredTextSchema(MAX_SOURCE_NUMBER_LENGTH),
   createdAt: dateTimeSchema.nullable(),
   customer: z.object({ name: nameSchema, email: z.string().nullable(), phone: phoneSchema }),
   shipName: nameSchema,

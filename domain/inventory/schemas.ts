@@ -131,7 +131,7 @@ export const inventoryItemSchema = productSchema
   .extend({
     ...stockQuantitiesSchema.shape,
     lowStockLocationIds: z.array(z.string()),
-    binCodes: z.array(z.string()),
+    binCodes: z.array(z.string()).default([]),
   });
 export type InventoryItem = z.infer<typeof inventoryItemSchema>;
 

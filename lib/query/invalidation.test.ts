@@ -20,7 +20,7 @@ async function observeOrderQueries() {
     return queryFn;
   });
 
-  async function receiveEvent(id: string) {
+  async function receiveEvent(id: string | null) {
     invalidateEntities([{ entityType: 'order', id }], REFETCH_GAP_MS);
     await vi.advanceTimersByTimeAsync(1_000);
   }
@@ -48,4 +48,10 @@ it("ignores refetchGapMs for the changed record's own query and for the user's o
 
   await invalidateEntityTypes(['order']);
   expect(getFetchCounts()).toEqual([3, 4]);
+});
+
+it('ignores refetchGapMs for an open record when a bulk change lists no ids', async () => {
+  const { receiveEvent, getFetchCounts } = await observeOrderQueries();
+  await receiveEvent(null);
+  expect(getFetchCounts()).toEqual([2, 3]);
 });

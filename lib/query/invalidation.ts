@@ -21,6 +21,12 @@ interface Invalidation {
   cancelRefetches: (entityTypes: Iterable<EntityType>) => void;
 }
 
+/** Whether the request of `query` names the changed record. A null `id` stands for any record of its type. */
+function isRecordQuery(query: Query, { entityType, id }: EntityChange): boolean {
+  if (id) return query.queryHash.includes(id);
+  return query.queryHash.includes('"params":') && isQueryAffected(query, new Set([entityType]));
+}
+
 export function createInvalidation(queryClient: QueryClient): Invalidation {
   const changedQueries = new Set<Query>();
   const nextRefetchTimesMs = new WeakMap<Query, number>();
@@ -63,7 +69,7 @@ export function createInvalidation(queryClient: QueryClient): Invalidation {
       const predicate = (query: Query): boolean => isQueryAffected(query, entityTypeSet);
       for (const query of queryClient.getQueryCache().findAll({ predicate })) {
         changedQueries.add(query);
-        if (!refetchGapMs || events.some(({ id }) => id && query.queryHash.includes(id)))
+        if (!refetchGapMs || events.some((event) => isRecordQuery(query, event)))
           nextRefetchTimesMs.delete(query);
       }
       if (!isProcessingEvents) void processEvents();

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import pg from 'pg';
@@ -28,6 +29,12 @@ test('a database of the first release migrates with every value intact, and its 
   await client.connect();
   onTestFinished(() => client.end());
   await client.query(await readFile('tests/fixtures/release-0.1.0.sql', 'utf8'));
+  // That release stored a refused order's number up to the size limit of an index entry.
+  await client.query(
+    `update public.source_orders set source_id = $1, source_number = $1
+    where ctid = (select ctid from public.source_orders order by order_id nulls first limit 1)`,
+    [randomBytes(1_950).toString('base64')],
+  );
   const storedRows = await readAllRows(client);
 
   const instance = await startApiInstance(database.url);

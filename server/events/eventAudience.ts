@@ -53,7 +53,7 @@ async function loadRecords<Row extends { id: string }>(
 export async function loadMessageBuilder(
   db: Database,
   events: readonly ChangeEvent[],
-): Promise<(user: User) => SocketMessage[]> {
+): Promise<(user: User, refetchGapMs: number) => SocketMessage[]> {
   const [routesById, incidentsById, notificationsById] = await Promise.all([
     loadRecords(events, 'route', (ids) =>
       db
@@ -74,6 +74,12 @@ export async function loadMessageBuilder(
     (row) => row.userId,
   );
 
+  /** A former driver's device must learn that the route is no longer theirs. */
+  function isOwnRoute(user: User, id: ChangeEvent['id']): boolean {
+    const route = routesById.get(id);
+    return route !== undefined && (route.driverId === user.id || route.formerDriverIds.includes(user.id));
+  }
+
   function canReadEvent(user: User, { entityType, id }: ChangeEvent): boolean {
     const permission = readPermissions[entityType];
     if (permission && hasPermission(user.role, permission)) return true;
@@ -87,20 +93,19 @@ export async function loadMessageBuilder(
         const incident = incidentsById.get(id);
         return incident !== undefined && canReadIncident(user.role, incident.type);
       }
-      case 'route': {
-        // A former driver's device must learn that the route is no longer theirs.
-        const route = routesById.get(id);
-        return route !== undefined && (route.driverId === user.id || route.formerDriverIds.includes(user.id));
-      }
+      case 'route':
+        return isOwnRoute(user, id);
       default:
         return false;
     }
   }
 
-  return (user) => {
+  return (user, refetchGapMs) => {
     const messages: SocketMessage[] = [];
     const readableEvents = events.filter((event) => canReadEvent(user, event));
-    if (readableEvents.length > 0) messages.push({ type: 'changes', events: readableEvents });
+    const hasOwnRoute = readableEvents.some(({ id }) => isOwnRoute(user, id));
+    if (readableEvents.length > 0)
+      messages.push({ type: 'changes', events: readableEvents, ...(!hasOwnRoute && { refetchGapMs }) });
     const unread = unreadByUserId[user.id]?.map(({ userId, ...notification }) => notification);
     if (unread) messages.push({ type: 'notifications', notifications: unread });
     return messages;

@@ -87,6 +87,22 @@ test('a socket carries only what its user may read', async () => {
   ]).toEqual([]);
 });
 
+test("a change of a driver's own route carries no refetchGapMs, unlike the same change for a planner", async () => {
+  const connections = await Promise.all([driver, manager].map((client) => connectClient(client)));
+  const [driverGapTypes, managerGapTypes] = connections.map(({ socket }) => {
+    const gapTypes = new Set();
+    socket.on('message', (data) => {
+      const { events, refetchGapMs } = JSON.parse(String(data));
+      if (events?.some(({ entityType }) => entityType === 'route')) gapTypes.add(typeof refetchGapMs);
+    });
+    return gapTypes;
+  });
+  await createTestRoute(company);
+  await waitForPublishedEvents(...connections);
+  expect([...driverGapTypes]).toEqual(['undefined']);
+  expect([...managerGapTypes]).toEqual(['number']);
+});
+
 test('a reconnected socket is told which entity types changed while it was disconnected', async () => {
   const getRealTimeMs = performance.now.bind(performance);
   const clock = vi.spyOn(performance, 'now').mockImplementation(() => getRealTimeMs() + 3_600_000);

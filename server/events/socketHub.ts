@@ -83,8 +83,7 @@ export async function startSocketHub(context: ServerContext): Promise<SocketHub>
     const buildMessages = await loadMessageBuilder(db, events);
     const refetchGapMs = subscribers.size * REFETCH_GAP_PER_SOCKET_MS;
     for (const [socket, { user }] of subscribers) {
-      for (const message of buildMessages(user))
-        sendMessage(socket, message.type === 'changes' ? { ...message, refetchGapMs } : message);
+      for (const message of buildMessages(user, refetchGapMs)) sendMessage(socket, message);
     }
   }
 

@@ -189,7 +189,7 @@ DROP INDEX "stock_movements_product_id_occurred_at_id_index";--> statement-break
 DROP INDEX "user_notifications_notification_id_index";--> statement-breakpoint
 DROP INDEX "source_orders_outcome_index";--> statement-breakpoint
 ALTER TABLE "sku_mappings" ADD COLUMN "search_text" text GENERATED ALWAYS AS (normalize_text(coalesce(source_sku, '') || ' ' || source_title)) STORED NOT NULL;--> statement-breakpoint
-ALTER TABLE "source_orders" ADD COLUMN "search_text" text GENERATED ALWAYS AS (normalize_text(source_number)) STORED NOT NULL;--> statement-breakpoint
+ALTER TABLE "source_orders" ADD COLUMN "search_text" text GENERATED ALWAYS AS (normalize_text(case when length(source_number) <= 100 then source_number else '' end)) STORED NOT NULL;--> statement-breakpoint
 ALTER TABLE "incidents" ADD COLUMN "search_text" text GENERATED ALWAYS AS (normalize_text(coalesce(content #>> '{orderNumber}', '') || ' ' || coalesce(content #>> '{productName}', '') || ' ' || coalesce(content #>> '{connectionName}', '') || ' ' || coalesce(content #>> '{userName}', '') || ' ' || coalesce(content #>> '{subject,number}', ''))) STORED NOT NULL;--> statement-breakpoint
 ALTER TABLE "notifications" ADD COLUMN "search_text" text GENERATED ALWAYS AS (normalize_text(coalesce(content->>'orderNumber', '') || ' ' || coalesce(content->>'productName', ''))) STORED NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "password_expires_at" timestamp(3) with time zone;--> statement-breakpoint

@@ -1,6 +1,7 @@
 import {
   createSourceOrder,
   formatAddress,
+  MAX_SOURCE_NUMBER_LENGTH,
   type SourceOrder,
   type SourceOrderDraft,
   type SourceOrderLine,
@@ -92,9 +93,10 @@ function readDraft<Extra extends string>(
 function readOrder<Extra extends string>(format: OrderFormat<Extra>, order: OrderRows<Extra>): SourceOrder {
   let sourceNumber: string | null = null;
   try {
-    sourceNumber = normalizeOrderNumber(
-      order.readIdentifier('orderNumber') ?? order.firstRow.throwMissingValue('orderNumber'),
-    );
+    const numberText = order.readIdentifier('orderNumber') ?? order.firstRow.throwMissingValue('orderNumber');
+    if (numberText.length > MAX_SOURCE_NUMBER_LENGTH)
+      throw order.firstRow.createError('orderNumber', 'too_long');
+    sourceNumber = normalizeOrderNumber(numberText);
     // The status is read first, so that a bad cell cannot hide a cancellation.
     const skipReason = format.getSkipReason(order);
     if (skipReason) return { outcome: 'skip', sourceId: getSourceId(sourceNumber), sourceNumber, skipReason };

@@ -82,3 +82,14 @@ test("a manager's password ends every session but the current one", async () => 
     { action: 'all_sessions_ended', actorName: manager.user.name },
   ]);
 });
+
+test("after everyone is signed out, a deactivated user's device is still told to erase its cache", async () => {
+  const client = await company.createUserClient('driver', 'leaver');
+  const userPath = `/users/${client.user.id}`;
+  await manager.patch(userPath, { active: false });
+  await manager.post('/users/end-sessions', { password });
+  await expect(client.get('/auth/me')).rejects.toMatchObject({ code: 'deactivated' });
+
+  await manager.patch(userPath, { active: true });
+  await expect(client.get('/auth/me')).rejects.toMatchObject({ code: 'unauthenticated' });
+});

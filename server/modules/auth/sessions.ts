@@ -1,6 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 
-import { and, eq, lt, ne, notExists, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, ne, notExists, sql } from 'drizzle-orm';
 
 import type { User } from '@/domain/users/schemas';
 import { matchFilter } from '@/server/db/conditions';
@@ -132,9 +132,11 @@ export async function deleteUserSessions(
 
 /** Devices stay known, so that the sign-ins that follow keep their own failure limits. */
 export async function deleteAllSessions(tx: Transaction, exceptSessionId: string): Promise<void> {
+  // A deactivated user's sessions stay, because only the `deactivated` reply erases a device's cache.
+  const activeUserIds = tx.db.select({ id: users.id }).from(users).where(eq(users.active, true));
   const rows = await tx.db
     .delete(sessions)
-    .where(ne(sessions.id, exceptSessionId))
+    .where(and(ne(sessions.id, exceptSessionId), inArray(sessions.userId, activeUserIds)))
     .returning({ userId: sessions.userId });
   for (const userId of new Set(rows.map((row) => row.userId))) tx.recordChange('user', userId);
 }

@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import { range, sumBy } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
 
@@ -183,3 +185,23 @@ test('an order whose number lost its leading zeros or letter case is not importe
   });
   expect(await getOrder('00123')).toMatchObject({ sourceNumber: '00123' });
 });
+
+test.each([
+  ['JSON', (numbers) => buildJsonFile(numbers.map((number) => ({ number })))],
+  [
+    'CSV',
+    (numbers) =>
+      ['Order number,Customer name,Address,SKU,Quantity']
+        .concat(numbers.map((number) => `${number},Ada Byrne,2 Mill Lane,MUG,1`))
+        .join('\n'),
+  ],
+])(
+  'an order number that is too long for an index fails only its own order in %s',
+  async (_format, buildFile) => {
+    const { uploadFile } = await createTestConnection(company);
+    expect(await uploadFile(buildFile([randomBytes(3_000).toString('base64'), 'B2']))).toMatchObject({
+      importedCount: 1,
+      errors: [{ data: { code: 'too_long' } }],
+    });
+  },
+);

@@ -94,7 +94,8 @@ export const sourceOrders = pgTable(
     writeBackProblem: jsonb().$type<ImportProblem>(),
     /** When the import that found the latest state began to read its source. */
     updatedAt: dateTime().notNull(),
-    searchText: defineSearchColumn('source_number'),
+    /** Version 0.1.0 stored longer numbers for refused orders, which would exceed the size of an index entry. */
+    searchText: defineSearchColumn(`case when length(source_number) <= 100 then source_number else '' end`),
   },
   (table) => [
     primaryKey({ columns: [table.sourceId, table.connectionId] }),

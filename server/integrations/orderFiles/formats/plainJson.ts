@@ -3,7 +3,12 @@ import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
 
 import { createRequiredTextSchema, moneySchema, nonNegativeQtySchema } from '@/domain/common/schemas';
-import { convertZodError, createSourceOrder, type SourceOrder } from '@/domain/imports/sourceOrder';
+import {
+  convertZodError,
+  createSourceOrder,
+  MAX_SOURCE_NUMBER_LENGTH,
+  type SourceOrder,
+} from '@/domain/imports/sourceOrder';
 import { cleanCell, createDateParser, createInstantConverter, FileError } from '@/server/integrations/tables';
 
 import { getSourceId } from '../orderRows';
@@ -22,7 +27,9 @@ const documentSchema = z.union([
   z.object({ orders: z.array(z.unknown()) }).transform(({ orders }) => orders),
 ]);
 
-const identitySchema = z.object({ number: textSchema.pipe(createRequiredTextSchema(100)) });
+const identitySchema = z.object({
+  number: textSchema.pipe(createRequiredTextSchema(MAX_SOURCE_NUMBER_LENGTH)),
+});
 
 const statusSchema = z.object({
   status: z
