@@ -2,7 +2,7 @@ import { countBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Banner, Button, ButtonGroup, Card, ChoiceChips, IconBox, Row, Stack, Text } from '@/components/core';
+import { Banner, Button, ButtonGroup, Card, ChoiceChips, OutcomeRow } from '@/components/core';
 import { statuses, type StatusAppearance } from '@/constants';
 import { isAwaitingCarrierLabel } from '@/domain/orders/rules';
 import type { Order } from '@/domain/orders/schemas';
@@ -88,20 +88,11 @@ export function PackOutcome({
   const requestLabel = useRequestLabel();
   const packingSlips = usePrintDocument('renderPackingSlips');
   const isPacked = PACKED_STATUSES.includes(status);
-  const { icon, tone, label, message } = describeOutcome(order, useCurrentUser().name);
   return (
     <>
       <BatchBanner batch={batch} />
       <Card aria-label="Packing result">
-        <Row gap="lg" role="status" aria-live="polite">
-          <IconBox icon={icon} tone={tone} size="large" />
-          <Stack gap="xs" isFlexible>
-            <Text variant="titleLarge" color={tone}>
-              {label}
-            </Text>
-            <Text color="subtle">{message}</Text>
-          </Stack>
-        </Row>
+        <OutcomeRow {...describeOutcome(order, useCurrentUser().name)} />
         {isAwaitingCarrierLabel(order) && carrierChoice && <ChoiceChips label="Carrier" {...carrierChoice} />}
         <ButtonGroup>
           {isPacked ? (

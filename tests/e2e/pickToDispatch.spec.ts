@@ -3,8 +3,9 @@ import { readFile } from 'node:fs/promises';
 import { range } from 'es-toolkit';
 
 import { createSeedBarcode } from '@/dev/seed/companyData';
+import { createBinnedProduct } from '@/tests/helpers/inventory';
 import { extractPdfPageTexts } from '@/tests/helpers/pdf';
-import { createBinnedProduct, createConfirmedOrder } from '@/tests/helpers/picking';
+import { createConfirmedOrder } from '@/tests/helpers/picking';
 import { getStockLevel } from '@/tests/helpers/records';
 import { sendHardwareScan } from '@/tests/helpers/scanner';
 
@@ -35,7 +36,11 @@ test('a batch of 10 orders goes from pick to dispatch by scanner, at no more tha
 }) => {
   const [mug, jug, lid, wrongProduct] = await Promise.all(
     ['Mug', 'Jug', 'Lid', 'Teapot'].map((name, index) =>
-      createBinnedProduct(company, `A-${index + 1}`, { name, barcode: createSeedBarcode(index + 1) }),
+      createBinnedProduct(company, {
+        binCode: `A-${index + 1}`,
+        name,
+        barcode: createSeedBarcode(index + 1),
+      }),
     ),
   );
   const orders = [];

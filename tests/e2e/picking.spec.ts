@@ -1,4 +1,5 @@
-import { createBinnedProduct, createConfirmedOrder, createTestPickList } from '@/tests/helpers/picking';
+import { createBinnedProduct } from '@/tests/helpers/inventory';
+import { createConfirmedOrder, createTestPickList } from '@/tests/helpers/picking';
 import { advanceOrder } from '@/tests/helpers/records';
 import { enterCode, sendHardwareScan } from '@/tests/helpers/scanner';
 
@@ -8,8 +9,8 @@ import { chooseMenuAction, clickButton, getButton, getField, getSection } from '
 import { waitForCachedReplies } from './storedOutbox';
 
 async function createOrders(company) {
-  const mug = await createBinnedProduct(company, 'A-2', { name: 'Speckled mug' });
-  const teapot = await createBinnedProduct(company, 'A-10', { name: 'Teapot' });
+  const mug = await createBinnedProduct(company, { binCode: 'A-2', name: 'Speckled mug' });
+  const teapot = await createBinnedProduct(company, { binCode: 'A-10', name: 'Teapot' });
   const orders = [
     await createConfirmedOrder(company, [
       [teapot, 30],

@@ -1,8 +1,8 @@
 import { formatBinBarcode } from '@/domain/barcodes/binBarcodes';
+import { createBinnedProduct } from '@/tests/helpers/inventory';
 import { createTestPurchaseOrder } from '@/tests/helpers/purchasing';
 import { getStockLevel } from '@/tests/helpers/records';
 import { sendHardwareScan } from '@/tests/helpers/scanner';
-import { createBinnedProduct } from '@/tests/helpers/stocktakes';
 
 import { expect, test } from './fixtures';
 import { MUG, printPdf } from './inventorySteps';

@@ -1,11 +1,5 @@
 import type { TestCompany } from './company';
-import { createTestOrder, createTestProduct } from './records';
-
-export async function createBinnedProduct(company: TestCompany, binCode: string, fields = {}) {
-  const product = await createTestProduct(company, fields);
-  await company.manager.put(`/products/${product.id}/locations/${company.location.id}`, { binCode });
-  return product;
-}
+import { createTestOrder } from './records';
 
 /** `lines` are `[product, qty]` pairs. */
 export function createConfirmedOrder(company: TestCompany, lines, fields = {}) {

@@ -1,8 +1,8 @@
 import { delay } from 'es-toolkit';
 
 import type { TestCompany } from './company';
-import { createTestStore } from './inventory';
-import { createTestProduct, getStockLevel } from './records';
+import { createBinnedProduct, createTestStore } from './inventory';
+import { getStockLevel } from './records';
 
 let storeCount = 0;
 
@@ -12,12 +12,6 @@ export async function captureInstant() {
   const instant = new Date().toISOString();
   await delay(2);
   return instant;
-}
-
-export async function createBinnedProduct(company: TestCompany, { binCode = null, ...fields }) {
-  const product = await createTestProduct(company, fields);
-  const path = `/products/${product.id}/locations/${fields.locationId ?? company.location.id}`;
-  return company.manager.put(path, { binCode });
 }
 
 /** Starts a stocktake at a new location that holds one product per item of `productFields`. */

@@ -1,7 +1,7 @@
 import { compact, countBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import { Card, IconBox, Row, Stack, Text } from '@/components/core';
+import { Card, OutcomeRow } from '@/components/core';
 import type { StatusAppearance } from '@/constants';
 import type { PickList } from '@/domain/picking/schemas';
 import { formatCount } from '@/lib/format';
@@ -28,18 +28,9 @@ function describeOutcome(list: PickList): StatusAppearance & { message: string }
 }
 
 export function PickOutcomeCard({ list }: { list: PickList }): ReactNode {
-  const { icon, tone, label, message } = describeOutcome(list);
   return (
     <Card aria-label="Picking result">
-      <Row gap="lg" role="status" aria-live="polite">
-        <IconBox icon={icon} tone={tone} size="large" />
-        <Stack gap="xs" isFlexible>
-          <Text variant="titleLarge" color={tone}>
-            {label}
-          </Text>
-          <Text color="subtle">{message}</Text>
-        </Stack>
-      </Row>
+      <OutcomeRow {...describeOutcome(list)} />
     </Card>
   );
 }

@@ -23,7 +23,7 @@ export function ToteRow({ list, order, flow }: ToteRowProps): ReactNode {
   const removeOrder = useRemovePickListOrder();
   const params = { id: list.id, orderId };
 
-  function pickAgain(): void {
+  function reopenShortPicks(): void {
     const entries = getShortItems(list)
       .filter((item) => item.orderId === orderId)
       .map((item) => createPickEntry(item, 0, false));
@@ -45,7 +45,7 @@ export function ToteRow({ list, order, flow }: ToteRowProps): ReactNode {
               icon: 'inventory-2',
               onPress: () => router.push(getPackHref(list, order)),
             },
-            status === 'short' && { label: 'Pick again', icon: 'replay', onPress: pickAgain },
+            status === 'short' && { label: 'Pick again', icon: 'replay', onPress: reopenShortPicks },
             status === 'short' &&
               canSplitShortOrder(list, orderId) && {
                 label: 'Ship what was found',

@@ -1,12 +1,11 @@
 import { expect, test } from 'vitest';
 
 import { formatBinBarcode } from '@/domain/barcodes/binBarcodes';
-import { createTestStore } from '@/tests/helpers/inventory';
+import { createBinnedProduct, createTestStore } from '@/tests/helpers/inventory';
 import { createTestPurchaseOrder } from '@/tests/helpers/purchasing';
 import { createTestProduct, getStockLevel } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
 import { importFile, listErrors } from '@/tests/helpers/spreadsheets';
-import { createBinnedProduct } from '@/tests/helpers/stocktakes';
 
 const company = await setUpTestCompany();
 const { warehouse, office } = company;

@@ -2,10 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
-import { subtractHours } from '@/tests/helpers/inventory';
+import { createBinnedProduct, subtractHours } from '@/tests/helpers/inventory';
 import { createBackorder, createTestStore } from '@/tests/helpers/orders';
 import {
-  createBinnedProduct,
   createConfirmedOrder,
   createTestPickList,
   getPickItem,
@@ -26,8 +25,8 @@ async function createSingleOrderList(qty = 2) {
 
 test('lines are merged per product in natural bin order, and totes are numbered oldest due first', async () => {
   const unbinned = await createTestProduct(company);
-  const tenth = await createBinnedProduct(company, 'A-10');
-  const second = await createBinnedProduct(company, 'A-2');
+  const tenth = await createBinnedProduct(company, { binCode: 'A-10' });
+  const second = await createBinnedProduct(company, { binCode: 'A-2' });
   const laterOrder = await createConfirmedOrder(
     company,
     [

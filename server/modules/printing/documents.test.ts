@@ -4,16 +4,22 @@ import { describe, expect, test } from 'vitest';
 
 import { createTestRoute, deliverStop, getTestDate } from '@/tests/helpers/deliveries';
 import { createDispatchBody } from '@/tests/helpers/dispatch';
+import { createBinnedProduct } from '@/tests/helpers/inventory';
 import { createBackorder, createTestStore } from '@/tests/helpers/orders';
 import { extractPdfPageTexts } from '@/tests/helpers/pdf';
-import { createBinnedProduct, createTestPickList } from '@/tests/helpers/picking';
+import { createTestPickList } from '@/tests/helpers/picking';
 import { createTestOrder, createTestProduct } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
 
 const company = await setUpTestCompany();
 const { driver, manager, warehouse } = company;
-const mug = await createBinnedProduct(company, 'A-10', { name: 'Mug', sku: 'MUG', unitPrice: '73.19' });
-const pen = await createBinnedProduct(company, 'A-2', { name: 'Pen', sku: 'PEN' });
+const mug = await createBinnedProduct(company, {
+  binCode: 'A-10',
+  name: 'Mug',
+  sku: 'MUG',
+  unitPrice: '73.19',
+});
+const pen = await createBinnedProduct(company, { binCode: 'A-2', name: 'Pen', sku: 'PEN' });
 
 function createLine(product, qty) {
   return { productId: product.id, qty };

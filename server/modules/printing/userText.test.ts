@@ -3,9 +3,10 @@ import { expect, test } from 'vitest';
 import { formatBinBarcode, parseBinBarcode } from '@/domain/barcodes/binBarcodes';
 import { createTestRoute, deliverStop, getTestDate } from '@/tests/helpers/deliveries';
 import { createDispatchBody } from '@/tests/helpers/dispatch';
+import { createBinnedProduct } from '@/tests/helpers/inventory';
 import { createTestStore } from '@/tests/helpers/orders';
 import { decodePdfPageBarcodes, extractPdfPageTexts } from '@/tests/helpers/pdf';
-import { createBinnedProduct, createTestPickList } from '@/tests/helpers/picking';
+import { createTestPickList } from '@/tests/helpers/picking';
 import { createTestPurchaseOrder } from '@/tests/helpers/purchasing';
 import { createTestCustomer, createTestOrder } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
@@ -33,7 +34,11 @@ await manager.patch(`/locations/${location.id}`, {
 });
 await manager.patch(`/users/${driver.user.id}`, { name: createText('driver') });
 await manager.patch(`/users/${warehouse.user.id}`, { name: createText('picker') });
-const product = await createBinnedProduct(company, BIN_CODE, { name: createText('product'), sku: SKU });
+const product = await createBinnedProduct(company, {
+  binCode: BIN_CODE,
+  name: createText('product'),
+  sku: SKU,
+});
 const lines = [{ productId: product.id, qty: 1 }];
 const orderFields = {
   customerId: (await createTestCustomer(company, { name: createText('customer') })).id,
