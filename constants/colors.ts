@@ -46,7 +46,7 @@ export const darkColors = {
   primary: '#B3C5FF',
   onPrimary: '#002B75',
   primaryContainer: '#0066FF',
-  onPrimaryContainer: '#F8F7FF',
+  onPrimaryContainer: '#FFFFFF',
   secondary: '#FFE399',
   onSecondary: '#3D2F00',
   secondaryContainer: '#353433',
@@ -70,7 +70,7 @@ export const darkColors = {
   selection: '#262629',
   mapBackground: '#111A2C',
   mapSelection: '#F4C300',
-  hover: 'rgba(255, 255, 255, 0.05)',
+  hover: 'rgba(255, 255, 255, 0.04)',
   ripple: 'rgba(255, 255, 255, 0.16)',
   elevation: {
     level0: 'transparent',

@@ -7,6 +7,8 @@ export interface AppTheme extends MD3Theme {
   colors: ThemeColors;
   tones: ToneColors;
   borderWidth: number;
+  /** `useBreakpoints`'s value, for style sheets. */
+  hasLargeText: boolean;
 }
 
 const fonts: MD3Theme['fonts'] = {
@@ -23,6 +25,7 @@ export const darkTheme: AppTheme = {
   colors: darkColors,
   tones: darkTones,
   borderWidth: 1,
+  hasLargeText: false,
 };
 
 /** "Sunlight mode": higher contrast and heavier borders, for use outdoors. */
@@ -32,4 +35,5 @@ export const lightTheme: AppTheme = {
   colors: lightColors,
   tones: lightTones,
   borderWidth: 1.5,
+  hasLargeText: false,
 };

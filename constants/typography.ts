@@ -43,3 +43,9 @@ export const typeScale = {
   labelSmall: createFontStyle(12, 16, 'bold', 1.2),
 };
 export type TextVariant = keyof typeof typeScale;
+
+/** Limits on the system's font scale. Fixed bars grow less, so that the content between them keeps its space. */
+export const maxFontScales = { content: 2, fixedBar: 1.3, screenTitle: 1.2, navigation: 1.1 };
+
+/** Text is scaled up to this size and no further. */
+export const MAX_SCALED_FONT_SIZE = 32;

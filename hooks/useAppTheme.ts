@@ -11,9 +11,10 @@ export function useAppTheme(): AppTheme {
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (theme: AppTheme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const styleSheets: { dark?: Styles; light?: Styles } = {};
+  const styleSheets: (Styles | undefined)[] = [];
   return function useStyles(): Styles {
     const theme = useAppTheme();
-    return (styleSheets[theme.dark ? 'dark' : 'light'] ??= StyleSheet.create(createStyles(theme)));
+    const themeIndex = Number(theme.dark) + 2 * Number(theme.hasLargeText);
+    return (styleSheets[themeIndex] ??= StyleSheet.create(createStyles(theme)));
   };
 }

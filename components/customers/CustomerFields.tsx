@@ -72,16 +72,14 @@ export function CustomerFields(props: CustomerFieldsProps): ReactNode {
       <FormTextField
         {...fieldProps}
         name="phone"
-        label={customerFieldLabels.phone}
-        placeholder="Optional"
+        label={`${customerFieldLabels.phone} (optional)`}
         inputMode="tel"
         {...getNextFieldProps('email')}
       />
       <FormTextField
         {...fieldProps}
         name="email"
-        label={customerFieldLabels.email}
-        placeholder="Optional"
+        label={`${customerFieldLabels.email} (optional)`}
         inputMode="email"
         autoCapitalize="none"
         {...getNextFieldProps('defaultAddress')}
@@ -90,7 +88,7 @@ export function CustomerFields(props: CustomerFieldsProps): ReactNode {
       <FormTextField
         {...fieldProps}
         name="defaultAddress"
-        label={customerFieldLabels.defaultAddress}
+        label={`${customerFieldLabels.defaultAddress} (optional)`}
         hint="Filled in on new orders. Leave it empty if they always collect."
         autoCapitalize="words"
         multiline

@@ -58,7 +58,6 @@ export function CustomerProfile({ customer, onEdit }: { customer: Customer; onEd
           return value ? (
             <ListRow
               key={field}
-              aria-label={`${actionLabel} ${value}`}
               icon={icon}
               title={value}
               subtitle={actionLabel}

@@ -47,7 +47,6 @@ export function TodayOrdersCard({ dashboard, updatedAt }: DashboardCardProps): R
             return (
               <Touchable
                 key={status}
-                aria-label={`${label}: ${formatNumber(counts[status])}`}
                 onPress={() => openOrders(getTodayFilters(dashboard, status))}
                 style={[styles.status, !hasLargeText && (isPhone ? styles.phoneStatus : styles.wideStatus)]}
               >

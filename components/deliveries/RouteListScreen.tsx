@@ -21,6 +21,7 @@ import { ScreenLayout } from '@/components/shell';
 import { statuses } from '@/constants';
 import { dateSchema } from '@/domain/common/schemas';
 import type { RouteSummary } from '@/domain/deliveries/schemas';
+import { useAppTheme } from '@/hooks/useAppTheme';
 import { useBusinessClock } from '@/hooks/useBusinessClock';
 import { useRouteList } from '@/hooks/deliveries/useDeliveries';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
@@ -43,13 +44,14 @@ const RouteCard = memo(function RouteCard({
   isSelected,
   onSelect,
 }: RouteCardProps): ReactNode {
+  const { hasLargeText } = useAppTheme();
   const driverName = route.driverName ?? 'No driver';
   const departure = route.startedAt ? `Started ${formatTime(route.startedAt)}` : `Leaves ${route.startTime}`;
   return (
     <Card isCompact isSelected={isSelected} onPress={() => onSelect(route.id)}>
-      <Row gap="md">
+      <Row gap="md" canWrap={hasLargeText}>
         <Avatar name={driverName} size={40} tone={route.driverName ? 'info' : 'neutral'} />
-        <Stack gap="none" isFlexible>
+        <Stack gap="none" isFlexible hasMinWidth={hasLargeText}>
           <Text variant="titleMedium">{driverName}</Text>
           <Text color={isOverdue ? 'warning' : 'muted'}>
             {isOverdue ? `Was due ${formatWeekdayDate(route.date)}` : departure}

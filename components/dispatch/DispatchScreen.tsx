@@ -2,7 +2,15 @@ import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ActionBar, ActionMenu, Banner, Button, ListRow, QueryFallback, Section } from '@/components/core';
+import {
+  ActionBar,
+  ActionMenu,
+  Button,
+  ListRow,
+  NoteBanner,
+  QueryFallback,
+  Section,
+} from '@/components/core';
 import { ScannerViewfinder } from '@/components/scanner';
 import { ScreenLayout } from '@/components/shell';
 import { validateDispatch, type Packaging } from '@/domain/dispatch/scanCheck';
@@ -95,9 +103,7 @@ function OrderDispatch({
         <NextOrderSection previousOrder={order} onSelect={openOrder} />
       ) : (
         <>
-          {order.note ? (
-            <Banner tone="warning" icon="sticky-note-2" title="Note" message={order.note} />
-          ) : null}
+          {order.note ? <NoteBanner note={order.note} /> : null}
           <PackagingChecklist task="dispatch" order={order} />
           <Section>
             <ListRow icon={handover.icon} tone="transit" title="Handover" subtitle={handover.text} />

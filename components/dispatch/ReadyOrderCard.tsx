@@ -32,8 +32,8 @@ export const ReadyOrderCard = memo(function ReadyOrderCard({
 
   return (
     <Card isCompact isSelected={isSelected} onPress={() => onSelect(order.id)}>
-      <Row align="start" gap="md">
-        <Stack gap="xs" isFlexible>
+      <Row align="start" gap="md" canWrap>
+        <Stack gap="xs" isFlexible hasMinWidth>
           <Text variant="titleMedium" numberOfLines={2}>
             {order.customerName}
           </Text>

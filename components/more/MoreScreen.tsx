@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { SignOutRow } from '@/components/auth';
-import { Avatar, Card, Icon, ListRow, Row, Section, Stack, Text } from '@/components/core';
+import { Avatar, Card, Icon, ListRow, Row, Section, Stack, Text, TileGrid } from '@/components/core';
 import { ScreenLayout } from '@/components/shell';
 import { hasPermission } from '@/domain/auth/permissions';
 import { useCompany } from '@/hooks/useCompany';
@@ -11,6 +12,9 @@ import { useCurrentUser } from '@/hooks/useSession';
 import { formatEnumLabel } from '@/lib/format';
 
 import { menuSections } from './menuSections';
+
+/** The window width at which four sections fit side by side. */
+const MIN_COLUMN_LAYOUT_WIDTH = 1240;
 
 function UserCard(): ReactNode {
   const user = useCurrentUser();
@@ -40,30 +44,31 @@ export function MoreScreen(): ReactNode {
       entries: entries.filter((entry) => hasPermission(role, entry.permission)),
     }))
     .filter(({ entries }) => entries.length > 0);
+  const hasColumns = useWindowDimensions().width >= MIN_COLUMN_LAYOUT_WIDTH && sections.length > 1;
 
   return (
-    <ScreenLayout title="More">
+    <ScreenLayout title="More" width={hasColumns ? 'wide' : 'content'}>
       <UserCard />
-      {sections.map((section) => (
-        <Section key={section.title} title={section.title}>
-          {section.entries.map(({ title, icon, href, Status }) => (
-            <ListRow
-              key={title}
-              title={title}
-              icon={icon}
-              trailing={
-                Status && (
+      <TileGrid phoneColumnCount={1} columnCount={hasColumns ? sections.length : 1}>
+        {sections.map((section) => (
+          <Section key={section.title} title={section.title}>
+            {section.entries.map(({ title, icon, href, Status }) => (
+              <ListRow
+                key={title}
+                title={title}
+                icon={icon}
+                trailing={
                   <>
-                    <Status />
-                    <Icon name="chevron-right" size={20} color="muted" />
+                    {Status && <Status />}
+                    {!hasColumns && <Icon name="chevron-right" size={20} color="muted" />}
                   </>
-                )
-              }
-              onPress={() => router.push(href)}
-            />
-          ))}
-        </Section>
-      ))}
+                }
+                onPress={() => router.push(href)}
+              />
+            ))}
+          </Section>
+        ))}
+      </TileGrid>
       <Section>
         <SignOutRow />
       </Section>

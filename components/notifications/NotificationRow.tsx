@@ -27,7 +27,6 @@ export function NotificationRow({ notification, nowMs, onOpen }: NotificationRow
   return (
     <ListRow
       isCard
-      aria-label={`${readAt ? '' : 'Unread: '}${title}. ${body} ${time}`}
       icon={icon}
       tone={readAt ? 'neutral' : tone}
       title={title}
@@ -37,7 +36,7 @@ export function NotificationRow({ notification, nowMs, onOpen }: NotificationRow
           <Text variant="labelMedium" color={readAt ? 'muted' : 'accent'} isTabular>
             {time}
           </Text>
-          {!readAt && <View style={styles.unreadDot} />}
+          {!readAt && <View role="img" aria-label="Unread" style={styles.unreadDot} />}
         </Stack>
       }
       onPress={() => onOpen(target)}

@@ -43,7 +43,6 @@ export const OrderCard = memo(function OrderCard({
   }
   const customerName = isCustomerHidden ? null : order.customerName;
   const title = customerName ?? numbers;
-  const accessibleName = compact([numbers, customerName, ...chips.map((chip) => chip.label)]).join(', ');
   const details = compact([!isCustomerHidden && numbers, formatDate(order.createdAt)]).join(' · ');
   const statusRow = (
     <Row gap="xs" canWrap>
@@ -61,7 +60,7 @@ export const OrderCard = memo(function OrderCard({
     return (
       <CheckboxRow
         isCard
-        aria-label={accessibleName}
+        testID={order.number}
         title={title}
         subtitle={details}
         isChecked={isChecked}
@@ -75,15 +74,15 @@ export const OrderCard = memo(function OrderCard({
   return (
     <Card
       isCompact
-      aria-label={accessibleName}
+      testID={order.number}
       isSelected={isSelected}
       onPress={() => onPress(order.id)}
       onPressIn={() => prefetchOrder(order.id)}
       onLongPress={onLongPress && (() => onLongPress(order.id))}
     >
       <Stack gap="none">
-        <Row gap="md" align="baseline">
-          <Stack isFlexible>
+        <Row gap="md" align="baseline" canWrap>
+          <Stack isFlexible hasMinWidth>
             <Text variant="titleMedium" numberOfLines={2}>
               {title}
             </Text>

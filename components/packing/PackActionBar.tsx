@@ -28,7 +28,6 @@ export function PackActionBar({ order, flow }: { order: Order; flow: PackFlow })
     >
       <Button
         variant="secondary"
-        icon="undo"
         label="Undo"
         aria-label="Undo last scan"
         isDisabled={!canUndo || flow.isSubmitting}

@@ -3,7 +3,7 @@ import { keyBy, range } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useEffect, useMemo, useRef, type ReactNode, type RefObject } from 'react';
 
-import { Banner, ChoiceChips, VirtualList } from '@/components/core';
+import { Banner, ChoiceChips, NoteBanner, VirtualList } from '@/components/core';
 import type { ProductReference } from '@/domain/inventory/schemas';
 import type { ContentLine } from '@/domain/orders/boxContents';
 import type { Order } from '@/domain/orders/schemas';
@@ -99,9 +99,7 @@ export function PackItemList({
         }}
       />
     ),
-    order.note ? (
-      <Banner key="note" tone="warning" icon="sticky-note-2" title="Note" message={order.note} />
-    ) : null,
+    order.note ? <NoteBanner key="note" note={order.note} /> : null,
     boxCount > 1 && (
       <ChoiceChips
         key="boxes"

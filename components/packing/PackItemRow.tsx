@@ -39,9 +39,14 @@ function getLineChips({ qtyOrdered, qtyPacked, quantities }: PackLine): StatusAp
 
 function LineCount({ line: { qtyOrdered, qtyPacked } }: { line: PackLine }): ReactNode {
   if (qtyPacked === qtyOrdered)
-    return <StatusChip icon="check" tone="success" label={formatNumber(qtyPacked)} />;
+    return <StatusChip icon="check" tone="success" label={`All ${formatNumber(qtyPacked)}`} />;
   return (
-    <Text variant="titleLarge" color={qtyPacked > qtyOrdered ? 'danger' : 'default'} isTabular>
+    <Text
+      aria-label={`${qtyPacked} of ${qtyOrdered} packed`}
+      variant="titleLarge"
+      color={qtyPacked > qtyOrdered ? 'danger' : 'default'}
+      isTabular
+    >
       {formatNumber(qtyPacked)}
       <Text variant="titleSmall" color="muted">{`/${formatNumber(qtyOrdered)}`}</Text>
     </Text>
@@ -65,15 +70,14 @@ export const PackItemRow = memo(function PackItemRow({
   const { name, sku, qtyOrdered, qtyPacked } = line;
   const hasNoBarcode = product?.barcodes.length === 0;
   const chips = getLineChips(line);
+  const subtitle = compact([sku, hasNoBarcode && 'No\u00a0barcode']).join(' · ');
   return (
     <ListRow
       isCard
-      aria-label={[name, `${qtyPacked} of ${qtyOrdered} packed`, ...chips.map((chip) => chip.label)].join(
-        ', ',
-      )}
+      testID={name}
       leading={<ProductImage imageUrl={product?.imageUrl ?? null} />}
       title={name}
-      subtitle={compact([sku, hasNoBarcode && 'No\u00a0barcode']).join(' · ')}
+      subtitle={subtitle}
       trailing={<LineCount line={line} />}
       action={
         hasNoBarcode &&

@@ -24,7 +24,7 @@ export function PackProgress({ order, tote }: { order: Order; tote: Tote | undef
           ) : null}
         </Text>
         <Text variant="titleMedium" color={qtyPacked === qtyOrdered ? 'success' : 'default'} isTabular>
-          {`${formatNumber(qtyPacked)} of ${formatCount(qtyOrdered, 'item')}`}
+          {`${formatNumber(qtyPacked)} of ${formatCount(qtyOrdered, 'unit')}`}
         </Text>
       </Row>
       <ProgressBar label="Packing progress" value={qtyPacked} max={qtyOrdered} />

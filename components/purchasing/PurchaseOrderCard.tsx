@@ -43,8 +43,8 @@ export const PurchaseOrderCard = memo(function PurchaseOrderCard({
       style={isOverdue && !isSelected && styles.overdue}
     >
       <Stack gap="xs">
-        <Row align="start" gap="md">
-          <Stack isFlexible>
+        <Row align="start" gap="md" canWrap>
+          <Stack isFlexible hasMinWidth>
             <Text variant="titleMedium">{order.supplier}</Text>
           </Stack>
           <Stack gap="xs" align="end">

@@ -47,8 +47,8 @@ function TableRow({
   const label = compact([row.title, row.subtitle, ...figureTexts]).join(', ');
   const content = (
     <Stack gap="xs" justify="center" style={styles.row}>
-      <Row>
-        <Stack gap="none" style={styles.titleCell}>
+      <Row canWrap={isStacked} justify="end">
+        <Stack gap="none" hasMinWidth={isStacked} style={styles.titleCell}>
           <Text variant="titleSmall">{row.title}</Text>
           {row.subtitle ? (
             <Text variant="bodySmall" color="muted">
@@ -59,6 +59,7 @@ function TableRow({
         {texts.slice(0, isStacked ? 1 : undefined).map((text, index) => (
           <Text
             key={headers[index]}
+            aria-label={row.onPress && figureTexts[index]}
             align="right"
             isTabular
             weight={index === 0 ? 'bold' : undefined}
@@ -86,9 +87,7 @@ function TableRow({
     </Stack>
   );
   return row.onPress ? (
-    <Touchable aria-label={label} onPress={row.onPress}>
-      {content}
-    </Touchable>
+    <Touchable onPress={row.onPress}>{content}</Touchable>
   ) : (
     <View accessible role="group" aria-label={label}>
       {content}

@@ -22,14 +22,9 @@ export const ReturnCard = memo(function ReturnCard({
   const { id, number, orderNumber, customerName, reason, lines, createdAt } = customerReturn;
   const status = getReturnStatus(customerReturn, isQueued);
   return (
-    <Card
-      isCompact
-      aria-label={`${number}, ${customerName}, ${status.label}`}
-      isSelected={isSelected}
-      onPress={() => onPress(id)}
-    >
-      <Row align="start">
-        <Stack isFlexible gap="none">
+    <Card isCompact isSelected={isSelected} onPress={() => onPress(id)}>
+      <Row align="start" canWrap>
+        <Stack isFlexible hasMinWidth gap="none">
           <Text variant="titleMedium" numberOfLines={2}>
             {customerName}
           </Text>

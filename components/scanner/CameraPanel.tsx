@@ -91,10 +91,10 @@ export const CameraPanel = memo(function CameraPanel({
         )}
       </View>
       {hasCameraFailed(status) && size === 'compact' && (
-        <Row padding="xs" style={[styles.notice, styles.compactNotice]}>
-          <Stack isFlexible>
-            <Text variant="titleSmall">{failureTitle}</Text>
-          </Stack>
+        <Row canWrap padding="xs" justify="end" style={[styles.notice, styles.compactNotice]}>
+          <Text variant="titleSmall" style={styles.compactNoticeText}>
+            {failureTitle}
+          </Text>
           {settingsButton}
         </Row>
       )}
@@ -114,7 +114,7 @@ export const CameraPanel = memo(function CameraPanel({
   );
 });
 
-const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
+const useStyles = createThemedStyles(({ colors, borderWidth, hasLargeText }) => ({
   full: { height: 240, backgroundColor: fixedColors.ink },
   compact: { height: 148, backgroundColor: fixedColors.ink },
   hidden: { display: 'none' },
@@ -125,6 +125,7 @@ const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
     backgroundColor: colors.elevation.level1,
   },
   compactNotice: { paddingLeft: spacing.lg },
+  compactNoticeText: { flex: 1, minWidth: hasLargeText ? '60%' : 80 },
   noticeText: { flexGrow: 100, flexShrink: 1, flexBasis: 240 },
   noticeAction: { flexGrow: 1 },
 }));

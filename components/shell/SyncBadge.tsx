@@ -4,17 +4,28 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, StatusChip, Touchable } from '@/components/core';
 import { radius, sizes, type StatusAppearance } from '@/constants';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { formatCount, formatNumber } from '@/lib/format';
 import { useOutboxStore } from '@/store/outboxState';
 
-function useSyncStatus(): StatusAppearance {
+function useSyncStatus(): StatusAppearance & { itemCount: number } {
   const problemCount = useOutboxStore((state) => state.rejectedItems.length + state.unreadableCount);
   const queuedCount = useOutboxStore((state) => state.queuedItems.length);
   if (problemCount > 0)
-    return { label: formatCount(problemCount, 'problem'), tone: 'danger', icon: 'sync-problem' };
+    return {
+      label: formatCount(problemCount, 'problem'),
+      tone: 'danger',
+      icon: 'sync-problem',
+      itemCount: problemCount,
+    };
   if (queuedCount > 0)
-    return { label: `${formatNumber(queuedCount)} queued`, tone: 'warning', icon: 'cloud-upload' };
-  return { label: 'Synced', tone: 'success', icon: 'cloud-done' };
+    return {
+      label: `${formatNumber(queuedCount)} queued`,
+      tone: 'warning',
+      icon: 'cloud-upload',
+      itemCount: queuedCount,
+    };
+  return { label: 'Synced', tone: 'success', icon: 'cloud-done', itemCount: 0 };
 }
 
 /** Shows nothing while everything is synced. */
@@ -23,9 +34,10 @@ export function SyncStatusChip(): ReactNode {
   return status.tone === 'success' ? null : <StatusChip {...status} />;
 }
 
-/** With `isCompact`, "Synced" is an icon alone, which leaves room for a long title. */
+/** `isCompact` leaves room for the title: "Synced" is an icon alone, and a narrow window shows only a count. */
 export function SyncBadge({ isCompact }: { isCompact: boolean }): ReactNode {
   const status = useSyncStatus();
+  const isCountOnly = useBreakpoints().isNarrow && isCompact;
   return (
     <Touchable
       aria-label={`Sync status: ${status.label}`}
@@ -35,7 +47,7 @@ export function SyncBadge({ isCompact }: { isCompact: boolean }): ReactNode {
       {isCompact && status.tone === 'success' ? (
         <Icon name={status.icon} size={20} color="success" />
       ) : (
-        <StatusChip {...status} />
+        <StatusChip {...status} label={isCountOnly ? formatNumber(status.itemCount) : status.label} />
       )}
     </Touchable>
   );

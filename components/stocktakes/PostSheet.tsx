@@ -84,8 +84,8 @@ export function PostSheet({
         title="Differences"
         variant="padded"
         action={{
-          label: 'See them',
-          'aria-label': 'See the differences',
+          label: 'View',
+          'aria-label': 'View the differences',
           onPress: () => onShowLines('variances'),
         }}
       >
@@ -96,8 +96,8 @@ export function PostSheet({
           title={`${formatNumber(uncountedLineCount)} not counted`}
           variant="plain"
           action={{
-            label: 'See them',
-            'aria-label': 'See the products not counted',
+            label: 'View',
+            'aria-label': 'View the products not counted',
             onPress: () => onShowLines('uncounted'),
           }}
           caption={

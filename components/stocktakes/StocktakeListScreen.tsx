@@ -31,7 +31,7 @@ import { StocktakeProgress } from './StocktakeSummary';
 import { formatScope } from './stocktakeTexts';
 
 const viewOptions: { value: StocktakeView; label: string }[] = [
-  { value: 'open', label: 'Under way' },
+  { value: 'open', label: 'Open' },
   { value: 'finished', label: 'Finished' },
 ];
 
@@ -91,7 +91,7 @@ export function StocktakeListScreen(): ReactNode {
   ) : (
     <EmptyState
       icon="checklist"
-      title={view === 'open' ? 'No stocktake under way' : 'No finished stocktakes'}
+      title={view === 'open' ? 'No open stocktakes' : 'No finished stocktakes'}
       message="Count a location together, then check the differences before stock changes."
     />
   );

@@ -42,8 +42,8 @@ test('a customer is found by phone number, contacted, and given a new order', as
 
   // Chromium blocks pointer input while it offers to open an external application.
   const openedUrls = await collectOpenedUrls(page);
-  await page.getByRole('button', { name: 'Call 020 7946 0958' }).dispatchEvent('click');
-  await page.getByRole('button', { name: 'Email zoe@example.com' }).dispatchEvent('click');
+  await page.getByRole('button', { name: '020 7946 0958 Call' }).dispatchEvent('click');
+  await page.getByRole('button', { name: 'zoe@example.com Email' }).dispatchEvent('click');
   await expect.poll(() => openedUrls).toEqual(['tel:02079460958', 'mailto:zoe@example.com']);
 });
 
@@ -56,18 +56,18 @@ test('a new customer is validated and checked for duplicates, and a stale edit k
   await getField(page, 'Search customers').fill('Ada Byrne');
   await page.getByRole('button', { name: 'Add as a new customer' }).click();
   await expect(getField(page, 'Name')).toHaveValue('Ada Byrne');
-  await getField(page, 'Phone').fill('0117 4960555');
+  await getField(page, 'Phone (optional)').fill('0117 4960555');
   await expect(page.getByRole('status').filter({ hasText: 'already has this phone number' })).toContainText(
     'Harbour Café',
   );
-  await getField(page, 'Email').fill('ada.example.com');
+  await getField(page, 'Email (optional)').fill('ada.example.com');
   await page.getByRole('button', { name: 'Save customer' }).click();
   await expect(page.getByText('Enter a valid email address')).toBeVisible();
-  await getField(page, 'Email').fill('ada@example.com');
+  await getField(page, 'Email (optional)').fill('ada@example.com');
   await page.getByRole('button', { name: 'Save customer' }).click();
 
   await page.getByRole('button', { name: 'Add an address' }).click();
-  await getField(page, 'Address').fill('2 King Street, Bristol');
+  await getField(page, 'Address (optional)').fill('2 King Street, Bristol');
   const [{ id, version }] = (await company.office.get('/customers?search=byrne')).items;
   await company.manager.patch(`/customers/${id}`, {
     version,
@@ -76,10 +76,10 @@ test('a new customer is validated and checked for duplicates, and a stale edit k
   });
   await page.getByRole('button', { name: 'Save changes' }).click();
   await expect(page.getByText('Address is now: 9 Park Row')).toBeVisible();
-  await expect(getField(page, 'Address')).toHaveValue('2 King Street, Bristol');
+  await expect(getField(page, 'Address (optional)')).toHaveValue('2 King Street, Bristol');
   await page.getByRole('button', { name: 'Save changes' }).click();
 
-  await expect(page.getByRole('button', { name: 'Copy 2 King Street, Bristol' })).toBeVisible();
+  await expect(page.getByRole('button', { name: '2 King Street, Bristol Copy' })).toBeVisible();
   expect(await company.office.get(`/customers/${id}`)).toMatchObject({
     email: 'accounts@example.com',
     version: 3,
@@ -97,7 +97,7 @@ test('order entry creates a customer in place, or takes the likely duplicate', a
   await getField(dialog, 'Search customers').fill('07700 900123');
   await dialog.getByRole('button', { name: 'Add as a new customer' }).click();
   await getField(dialog, 'Name').fill('Ada Byrne');
-  await getField(dialog, 'Address').fill('2 King Street, Bristol');
+  await getField(dialog, 'Address (optional)').fill('2 King Street, Bristol');
   await dialog.getByRole('button', { name: 'Save customer' }).click();
   await expect(dialog).toBeHidden();
   await expect(customerField).toContainText('Ada Byrne');

@@ -70,7 +70,7 @@ test('cards update live, and each opens a list of as many orders as it shows', a
     [/^In transit 2 /, 2],
     [/^Pending labels 1 /, 1],
     ['4 orders received', 4],
-    ['Dispatched: 2', 2],
+    ['2 Dispatched', 2],
     ['To confirm 1', 1],
   ]) {
     await page.getByRole('button', { name }).click();

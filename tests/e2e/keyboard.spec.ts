@@ -27,7 +27,7 @@ test('the office searches, opens, selects and confirms orders without the mouse'
   );
   const { items: orders } = await company.office.get('/orders');
   const page = await openApp(company.office, '/', { viewport: DESKTOP_VIEWPORT });
-  const getRow = ({ number }) => page.getByLabel(`${number},`);
+  const getRow = ({ number }) => page.getByTestId(number);
   const details = page.getByRole('region', { name: 'Details' });
   await expect(getScreenHeading(page, 'Dashboard')).toBeVisible();
 
@@ -76,7 +76,7 @@ test('the office searches, opens, selects and confirms orders without the mouse'
   await test.step('typing runs no shortcut, and Enter submits a form', async () => {
     await pressKeys(page, '/', ...'junk');
     await expect(getField(page, 'Search orders')).toHaveValue('junk');
-    await expect(page.getByLabel(/^SO-\d+,/)).toHaveCount(1);
+    await expect(page.getByTestId(/^SO-/)).toHaveCount(1);
     await pressKeys(page, 'ArrowDown', 'Enter');
     await expect(details.getByRole('heading', { name: oldestOrder.number })).toBeVisible();
     await pressKeys(page, '.');

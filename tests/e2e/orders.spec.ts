@@ -12,7 +12,7 @@ import { waitForOrderStep } from './orderSteps';
 import { chooseMenuAction, getButton, getSection } from './steps';
 
 function getOrderCard(page, { number }, role = 'button') {
-  return page.getByRole(role, { name: `${number},` });
+  return page.getByRole(role, { name: `${number} ` });
 }
 
 test('the list starts empty, then searches, filters and scrolls to its last page', async ({
@@ -37,7 +37,7 @@ test('the list starts empty, then searches, filters and scrolls to its last page
     ),
   );
   await page.reload();
-  const cards = page.getByRole('button', { name: /^SO-\d+,/ });
+  const cards = page.getByRole('button', { name: /SO-\d+ / });
   await cards.first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 3_000);

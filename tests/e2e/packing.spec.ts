@@ -48,11 +48,11 @@ test('an order is scanned into two boxes, refuses wrong items, and is reopened t
   await expectScanResult(page, MUG_CASE_BARCODE, 'That pack holds 6, and the order needs only 2 more');
   await clickButton(page, 'Add box');
   await camera.showBarcode(MUG_BARCODE);
-  await expect(page.getByText('7 of 9 items')).toBeVisible();
+  await expect(page.getByText('7 of 9 units')).toBeVisible();
   await expectScanResult(page, MUG_BARCODE, '8 of 8');
   await expectScanResult(page, MUG_BARCODE, 'Too many');
   await clickButton(page, 'Undo last scan');
-  await expect(page.getByText('7 of 9 items')).toBeVisible();
+  await expect(page.getByText('7 of 9 units')).toBeVisible();
   await enterCode(page, MUG_BARCODE);
   await clickButton(page, 'Pack one Spoon');
 
@@ -83,7 +83,7 @@ test('scans survive a restart, an edit of the order and a lost connection', asyn
   await clickButton(page, 'Pack 40 in box 1');
   await expectScanResult(page, JUG_BARCODE, '1 of 1');
   await page.reload();
-  await expect(page.getByText('41 of 43 items')).toBeVisible();
+  await expect(page.getByText('41 of 43 units')).toBeVisible();
 
   await company.office.patch(`/orders/${order.id}`, {
     version: order.version,
@@ -113,7 +113,7 @@ test('a lost reply to the last scan packs the order once and still requests its 
     await route.fetch();
     await route.abort();
   });
-  await expect(page.getByText('0 of 1 item')).toBeVisible();
+  await expect(page.getByText('0 of 1 unit')).toBeVisible();
   await sendHardwareScan(page, MUG_BARCODE);
   await expect(getSection(page, 'Packing result')).toContainText(/Label LB\d{10}/);
   expect(await getStoredContents(company, order)).toEqual([{ Mug: 1 }]);
@@ -165,7 +165,7 @@ test('a scan waits for the next tote after a packing here, and is refused after 
     await route.continue();
   });
   await clickButton(page, 'Pack one Spoon');
-  await expect(page.getByText('1 of 2 items')).toBeVisible();
+  await expect(page.getByText('1 of 2 units')).toBeVisible();
 
   await company.manager.post(`/orders/${orders[1].id}/pack`, {});
   await expect(getSection(page, 'Packing result')).toContainText(`Packed by ${company.manager.user.name}`);

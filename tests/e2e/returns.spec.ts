@@ -180,16 +180,16 @@ test('check-in corrections survive selecting another return and a restart', asyn
   const order = await createReturnableOrder(company, [{ name: 'Mug', qty: 5 }]);
   for (const qty of [3, 2]) await createTestReturn(company, order, [qty]);
   const page = await openApp(company.warehouse, '/returns', { viewport: DESKTOP_VIEWPORT });
-  await clickButton(page, /^RT-1001/);
+  await clickButton(page, /RT-1001/);
   await page.getByRole('radio', { name: 'Some damaged' }).click();
-  await clickButton(page, /^RT-1002/);
+  await clickButton(page, /RT-1002/);
   await expect(getQtyField(page, 'Mug')).toHaveValue('2');
   await getQtyField(page, 'Mug').fill('1');
   await clickButton(page, 'Reset');
   await expect(getQtyField(page, 'Mug')).toHaveValue('2');
 
   await page.reload();
-  await clickButton(page, /^RT-1001/);
+  await clickButton(page, /RT-1001/);
   await expect(page.getByText('2 back into stock, 1 damaged')).toBeVisible();
   await clickButton(page, 'Check in');
   await expect.poll(() => getOnHand(company, order)).toBe(12);

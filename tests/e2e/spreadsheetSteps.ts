@@ -16,7 +16,7 @@ export async function chooseSpreadsheet(page: Page, file: string | string[], but
   );
 }
 
-export async function downloadFile(page: Page, buttonName: string) {
+export async function downloadFile(page: Page, buttonName: string | RegExp) {
   const downloadPromise = page.waitForEvent('download');
   await clickButton(page, buttonName);
   return readFile(await (await downloadPromise).path());

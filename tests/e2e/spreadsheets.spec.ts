@@ -42,7 +42,7 @@ test('a manager corrects a column and a notation, and imports products with thei
   await clickButton(page, 'Done');
   await expect(page.getByText('Electric kiln')).toBeVisible();
   await clickButton(page, 'More actions');
-  expect(parseCsv(await downloadFile(page, 'Export stock by location'))).toMatchObject([
+  expect(parseCsv(await downloadFile(page, /^Export stock by location/))).toMatchObject([
     { SKU: 'KILN-01', 'On hand': '2' },
     { SKU: 'MUG-01', 'On hand': '40' },
   ]);
@@ -58,13 +58,13 @@ test('the office exports the filtered orders and their addresses, and imports tr
     fulfillmentMethod: 'carrier',
   });
   const page = await openApp(company.office, '/orders?status=packed');
-  for (const buttonName of ['Export this list', 'Export addresses']) {
+  for (const buttonName of [/^Export this list/, /^Export addresses/]) {
     await clickButton(page, 'Import and export');
     expect(parseCsv(await downloadFile(page, buttonName))).toMatchObject([{ 'Order number': number }]);
   }
 
   await clickButton(page, 'Import and export');
-  await clickButton(page, 'Export for invoicing');
+  await clickButton(page, /^Export for invoicing/);
   expect(parseCsv(await downloadFile(page, 'Export'))).toMatchObject([
     { 'Order number': dispatchedOrder.number },
   ]);

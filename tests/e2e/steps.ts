@@ -22,7 +22,11 @@ export function getSection(scope, name: string) {
 
 export async function chooseMenuAction(page, menuName: string, actionName: string) {
   await clickButton(page, menuName);
-  await clickButton(page.getByRole('dialog', { name: menuName }), actionName);
+  await page
+    .getByRole('dialog', { name: menuName })
+    .getByRole('button')
+    .getByText(actionName, { exact: true })
+    .click();
 }
 
 export async function expectScanResult(page, code: string, expectedText: string | RegExp) {

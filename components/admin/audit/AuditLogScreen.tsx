@@ -88,6 +88,7 @@ export function AuditLogScreen(): ReactNode {
   return (
     <ScreenLayout title="Audit log" backHref="/admin" toolbar={toolbar} isScrollable={false}>
       <PagedList
+        isFocusable
         query={query}
         getItemKey={getEntryKey}
         renderItem={renderEntry}

@@ -32,7 +32,6 @@ export function SegmentedControl<Value extends string>({
           <Touchable
             key={option.value}
             role="tab"
-            aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}

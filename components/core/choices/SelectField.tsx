@@ -119,7 +119,6 @@ export function SelectField<Value extends string>({
       <PickerField
         {...pickerProps}
         valueText={options.find((option) => option.value === value)?.label}
-        isExpanded={isOpen}
         onPress={() => setIsOpen(true)}
       />
       <OptionSheet

@@ -23,7 +23,7 @@ interface PagedQueryState<Item> extends QueryState<{ pages: Page<Item>[] }> {
 
 interface PagedListProps<Item> extends Pick<
   VirtualListProps<Item>,
-  'getItemKey' | 'renderItem' | 'header' | 'listRef' | 'selection'
+  'getItemKey' | 'renderItem' | 'header' | 'listRef' | 'selection' | 'isFocusable'
 > {
   query: PagedQueryState<Item>;
   empty: ReactElement;
@@ -55,6 +55,7 @@ export function PagedList<Item>({
   skeleton,
   listRef: externalListRef,
   selection,
+  isFocusable,
 }: PagedListProps<Item>): ReactNode {
   const { hasNextPage, isFetching, isFetchNextPageError, isPlaceholderData, fetchNextPage } = query;
   const isOnline = useIsOnline();
@@ -91,6 +92,7 @@ export function PagedList<Item>({
       listRef={listRef}
       items={items}
       selection={selection}
+      isFocusable={isFocusable}
       getItemKey={getItemKey}
       renderItem={renderItem}
       header={

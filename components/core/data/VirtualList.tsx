@@ -53,6 +53,8 @@ export interface VirtualListProps<Item> {
   listRef?: RefObject<FlashListRef<Item> | null>;
   /** Lets the keyboard select a row, a range or all rows. */
   selection?: ListSelection;
+  /** For rows without a control. The list itself then takes the focus, so that the keyboard can scroll it. */
+  isFocusable?: boolean;
 }
 
 /** A virtualised list with the screen's margins, for a Screen or Sheet that has `isScrollable={false}`. */
@@ -68,6 +70,7 @@ export function VirtualList<Item>({
   drawDistance = DEFAULT_DRAW_DISTANCE,
   listRef: externalListRef,
   selection,
+  isFocusable,
 }: VirtualListProps<Item>): ReactNode {
   const internalListRef = useRef<FlashListRef<Item>>(null);
   const listRef = externalListRef ?? internalListRef;
@@ -84,6 +87,7 @@ export function VirtualList<Item>({
       <FreezableFlashList
         isScreenActive={isScreenActive}
         ref={listRef}
+        tabIndex={isFocusable ? 0 : undefined}
         data={items}
         keyExtractor={getItemKey}
         renderItem={renderCell}

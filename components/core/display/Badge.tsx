@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
-import { Badge as PaperBadge } from 'react-native-paper';
 
-import { fontFamilies } from '@/constants';
+import { maxFontScales, radius } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
+
+import { Text } from './Text';
 
 const MAX_DISPLAYED_COUNT = 99;
 
@@ -17,19 +18,28 @@ export function Badge({ count, style }: BadgeProps): ReactNode {
   const styles = useStyles();
   if (count <= 0) return null;
   return (
-    <PaperBadge size={18} style={[styles.badge, style]}>
+    <Text
+      variant="labelMedium"
+      weight="bold"
+      align="center"
+      numberOfLines={1}
+      maxFontSizeMultiplier={maxFontScales.navigation}
+      style={[styles.badge, style]}
+    >
       {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
-    </PaperBadge>
+    </Text>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   badge: {
     alignSelf: 'center',
+    minWidth: 18,
     paddingHorizontal: 5,
+    overflow: 'hidden',
+    borderRadius: radius.pill,
     backgroundColor: colors.secondary,
     color: colors.onSecondary,
-    fontFamily: fontFamilies.bold,
-    fontSize: 12,
+    lineHeight: 18,
   },
 }));

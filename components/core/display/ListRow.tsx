@@ -107,8 +107,15 @@ export function ListRow({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+const useStyles = createThemedStyles(({ colors, borderWidth, hasLargeText }) => ({
+  // With large text, a wide trailing element moves under the title instead of breaking its words.
+  summary: {
+    flexDirection: 'row',
+    flexWrap: hasLargeText ? 'wrap' : 'nowrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.md,
+  },
   row: {
     justifyContent: 'center',
     gap: 10,
@@ -127,6 +134,6 @@ const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
   disabled: { opacity: DISABLED_OPACITY },
   actionRow: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
   fill: { flex: 1 },
-  text: { flex: 1, gap: 2 },
-  value: { maxWidth: '45%' },
+  text: { flex: 1, gap: 2, minWidth: hasLargeText ? '60%' : 0 },
+  value: { maxWidth: hasLargeText ? '100%' : '45%' },
 }));

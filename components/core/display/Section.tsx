@@ -61,7 +61,7 @@ const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
     zIndex: 1,
   },
   title: { flex: 1 },
-  action: { marginVertical: -10, marginRight: -spacing.sm, paddingHorizontal: spacing.md },
+  action: { flexShrink: 1, marginVertical: -10, marginRight: -spacing.sm, paddingHorizontal: spacing.md },
   panel: {
     borderRadius: radius.panel,
     borderWidth,

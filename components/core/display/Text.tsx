@@ -1,9 +1,18 @@
 import { mapValues } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
-import { fontFamilies, type FontWeight, type TextVariant, type Tone, typeScale } from '@/constants';
+import {
+  fontFamilies,
+  type FontWeight,
+  MAX_SCALED_FONT_SIZE,
+  type TextVariant,
+  type Tone,
+  typeScale,
+} from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
+
+import { MaxFontScaleContext } from './MaxFontScaleContext';
 
 /** `accent` is the gold of selection and totals. */
 export type ContentColor = 'default' | 'subtle' | 'muted' | 'link' | 'accent' | Tone;
@@ -30,6 +39,7 @@ export function Text({
   const colorStyles = useContentColorStyles();
   return (
     <NativeText
+      maxFontSizeMultiplier={Math.min(use(MaxFontScaleContext), maxScalesByVariant[variant])}
       {...textProps}
       style={[
         variantStyles[variant],
@@ -51,6 +61,10 @@ export const useContentColorStyles = createThemedStyles(({ colors, tones }) => (
   accent: { color: colors.secondary },
   ...mapValues(tones, (tone) => ({ color: tone.text })),
 }));
+
+const maxScalesByVariant = mapValues(typeScale, ({ fontSize }) =>
+  Math.max(1, MAX_SCALED_FONT_SIZE / fontSize),
+);
 
 const variantStyles = StyleSheet.create({
   ...typeScale,

@@ -1,6 +1,7 @@
 export * from './Banner';
 export * from './EmptyState';
 export * from './NotFoundState';
+export * from './NoteBanner';
 export * from './ProgressBar';
 export * from './SegmentBar';
 export * from './ProgressSteps';

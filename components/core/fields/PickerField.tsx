@@ -15,7 +15,6 @@ export interface PickerFieldProps extends FieldProps {
   onPress: () => void;
   placeholder?: string;
   icon?: IconName;
-  isExpanded?: boolean;
   /** Shows a clear button while there is a value. */
   onClear?: () => void;
 }
@@ -26,7 +25,6 @@ export function PickerField({
   onPress,
   placeholder = 'Choose',
   icon = 'expand-more',
-  isExpanded = false,
   onClear,
   ...fieldProps
 }: PickerFieldProps): ReactNode {
@@ -45,14 +43,21 @@ export function PickerField({
         <Touchable
           role="combobox"
           aria-label={label}
-          aria-expanded={isExpanded}
+          aria-haspopup="dialog"
+          // The dialog is modal, so assistive technology reaches this field only while it is closed.
+          aria-expanded={false}
           // Browsers read a combobox's value from its content.
           aria-valuetext={Platform.OS === 'web' ? undefined : (valueText ?? placeholder)}
           isDisabled={isDisabled}
           onPress={onPress}
           style={styles.button}
         >
-          <Text variant="bodyLarge" color={valueText ? 'default' : 'muted'} style={styles.text}>
+          <Text
+            variant="bodyLarge"
+            color={valueText ? 'default' : 'muted'}
+            numberOfLines={2}
+            style={styles.text}
+          >
             {valueText || placeholder}
           </Text>
           {!canClear && <Icon name={icon} size={22} color="muted" />}

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, use, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { type IconName, spacing } from '@/constants';
@@ -6,6 +6,7 @@ import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { IconButton } from '../actions/IconButton';
 import { Icon } from '../display/Icon';
+import { MaxFontScaleContext } from '../display/MaxFontScaleContext';
 import { Text } from '../display/Text';
 import { useControlStyles } from './controlStyles';
 import { Field, type FieldProps } from './Field';
@@ -55,6 +56,7 @@ export function TextField({
           aria-label={label}
           aria-invalid={isInvalid}
           aria-disabled={isDisabled}
+          maxFontSizeMultiplier={use(MaxFontScaleContext)}
           readOnly={isDisabled}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.onSurfaceMuted}

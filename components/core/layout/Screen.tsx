@@ -3,10 +3,11 @@ import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type ContentWidth, contentWidths, glowGradient, sizes, spacing } from '@/constants';
+import { type ContentWidth, contentWidths, glowGradient, maxFontScales, sizes, spacing } from '@/constants';
 import { createThemedStyles, useAppTheme } from '@/hooks/useAppTheme';
 import { getMarkerProps } from '@/lib/keyboard/markers';
 
+import { MaxFontScaleContext } from '../display/MaxFontScaleContext';
 import { ContentWidthContext } from './ContentWidthContext';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -64,10 +65,12 @@ export function Screen({
           <LinearGradient {...glowGradient} style={[styles.glow, { height: GLOW_HEIGHT + insets.top }]} />
         )}
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <View style={columnStyle}>
-            {header}
-            {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-          </View>
+          <MaxFontScaleContext value={maxFontScales.fixedBar}>
+            <View style={columnStyle}>
+              {header}
+              {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+            </View>
+          </MaxFontScaleContext>
           {isScrollable ? (
             <ScrollView
               ref={scrollRef}
@@ -80,7 +83,7 @@ export function Screen({
           ) : (
             <View style={[columnStyle, styles.fill]}>{children}</View>
           )}
-          {footer}
+          <MaxFontScaleContext value={maxFontScales.fixedBar}>{footer}</MaxFontScaleContext>
         </KeyboardAvoidingView>
       </View>
     </ContentWidthContext>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '@/constants';
+import { maxFontScales, sizes, spacing } from '@/constants';
 import { useBreakpoints } from '@/hooks/useBreakpoints';
 
 import { IconButton } from '../actions/IconButton';
@@ -47,6 +47,7 @@ export function ScreenHeader({
             role="heading"
             variant={isDetail ? 'titleLarge' : rootVariant}
             numberOfLines={3}
+            maxFontSizeMultiplier={maxFontScales.screenTitle}
             style={styles.title}
           >
             {title}
@@ -57,7 +58,7 @@ export function ScreenHeader({
           <Row canWrap style={onBack && styles.indented}>
             {status}
             {subtitle ? (
-              <Text color="subtle" style={styles.subtitle}>
+              <Text color="subtle" numberOfLines={2} style={styles.subtitle}>
                 {subtitle}
               </Text>
             ) : null}
@@ -78,7 +79,7 @@ const styles = StyleSheet.create({
   },
   titleRow: { minHeight: sizes.touchTarget },
   back: { marginLeft: -spacing.md },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   subtitle: { flexShrink: 1 },
   indented: { paddingLeft: sizes.touchTarget - spacing.md + spacing.xs },
 });

@@ -11,6 +11,8 @@ interface StackProps extends ViewProps {
   justify?: keyof typeof justifyStyles;
   /** Takes the parent's remaining space. Inside a Row this also lets long text wrap. */
   isFlexible?: boolean;
+  /** Keeps over half of a wrapping Row's width, so that a wide sibling moves to the next line. */
+  hasMinWidth?: boolean;
 }
 
 export function Stack({
@@ -19,6 +21,7 @@ export function Stack({
   align,
   justify,
   isFlexible,
+  hasMinWidth,
   style,
   ...viewProps
 }: StackProps): ReactNode {
@@ -31,6 +34,7 @@ export function Stack({
         align && alignStyles[align],
         justify && justifyStyles[justify],
         isFlexible && styles.flexible,
+        hasMinWidth && styles.minWidth,
         style,
       ]}
     />
@@ -68,6 +72,7 @@ const justifyStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
+  minWidth: { minWidth: '55%' },
   row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
 });

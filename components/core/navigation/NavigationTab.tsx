@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { type IconName, radius } from '@/constants';
+import { type IconName, maxFontScales, radius } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
 
 import { Touchable } from '../actions/Touchable';
@@ -33,20 +33,19 @@ export function NavigationTab({ item, isActive, onPress, style }: NavigationTabP
   const styles = useStyles();
   const color = isActive ? 'accent' : 'subtle';
   return (
-    <Touchable
-      role="tab"
-      aria-label={item.label}
-      aria-selected={isActive}
-      onPress={onPress}
-      style={[styles.tab, style]}
-    >
+    <Touchable role="tab" aria-selected={isActive} onPress={onPress} style={[styles.tab, style]}>
       <View collapsable={false} style={[styles.indicator, isActive && styles.activeIndicator]}>
         <Icon name={item.icon} color={color} />
-        <Badge count={item.badgeCount ?? 0} style={styles.badge} />
       </View>
-      <Text variant="labelMedium" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="labelMedium"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScales.navigation}
+      >
         {item.label}
       </Text>
+      <Badge count={item.badgeCount ?? 0} style={styles.badge} />
     </Touchable>
   );
 }
@@ -55,5 +54,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   tab: { alignItems: 'center', justifyContent: 'center', gap: 2, borderRadius: radius.banner },
   indicator: { alignItems: 'center', justifyContent: 'center', width: 56, height: 30, borderRadius: 15 },
   activeIndicator: { backgroundColor: colors.secondaryContainer },
-  badge: { position: 'absolute', top: -4, left: 34 },
+  badge: { position: 'absolute', top: 3, left: '50%', marginLeft: 6 },
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type IconName, radius, sizes, spacing } from '@/constants';
+import { type IconName, maxFontScales, radius, sizes, spacing } from '@/constants';
 
 import { Touchable } from '../actions/Touchable';
 import { Icon } from '../display/Icon';
@@ -18,7 +18,12 @@ export function RailButton({ icon, label, onPress }: RailButtonProps): ReactNode
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>
       <Icon name={icon} color="subtle" />
-      <Text variant="labelMedium" color="subtle" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text
+        variant="labelMedium"
+        color="subtle"
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScales.navigation}
+      >
         {label}
       </Text>
     </Touchable>

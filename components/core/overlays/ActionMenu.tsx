@@ -58,7 +58,6 @@ export function ActionMenu({
           {availableActions.map((action) => (
             <ListRow
               key={action.label}
-              aria-label={action.label}
               title={action.label}
               subtitle={action.description}
               icon={action.icon}

@@ -3,10 +3,11 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, sizes } from '@/constants';
+import { maxFontScales, radius, sizes } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
 
 import type { OverlayProps } from './ModalLayer';
+import { MaxFontScaleContext } from '../display/MaxFontScaleContext';
 import { OverlayContext } from './OverlayContext';
 import { OverlayLayer } from './OverlayLayer';
 import { useFocusRestore } from './useFocusRestore';
@@ -28,7 +29,10 @@ export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
         />
         <KeyboardAvoidingView behavior="padding" style={styles.layer}>
           <View style={styles.layer}>
-            <OverlayContext value>{children}</OverlayContext>
+            <OverlayContext value>
+              {/* An overlay that a fixed bar renders must not inherit the bar's limit. */}
+              <MaxFontScaleContext value={maxFontScales.content}>{children}</MaxFontScaleContext>
+            </OverlayContext>
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

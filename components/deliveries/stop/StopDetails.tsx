@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Banner, Button, ButtonGroup, Card, ListRow, Section, Stack, Text } from '@/components/core';
+import { Button, ButtonGroup, Card, ListRow, NoteBanner, Section, Stack, Text } from '@/components/core';
 import { BoxContents } from '@/components/packing/BoxContents';
 import { getRefusedQty, isStopOpen } from '@/domain/deliveries/rules';
 import type { Stop } from '@/domain/deliveries/schemas';
@@ -37,7 +37,7 @@ export function StopAddressCard({ route, stop }: RouteStop): ReactNode {
             </Text>
           ) : null}
         </Stack>
-        {note ? <Banner icon="sticky-note-2" message={note} /> : null}
+        {note ? <NoteBanner note={note} /> : null}
         {(isPending || phone !== null) && (
           <ButtonGroup>
             {isPending && <NavigateButton stop={stop} isCompact />}

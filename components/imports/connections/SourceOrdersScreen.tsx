@@ -68,6 +68,7 @@ export function SourceOrdersScreen({ id }: { id: string }): ReactNode {
       }
     >
       <PagedList
+        isFocusable
         query={query}
         getItemKey={(order) => order.sourceId}
         renderItem={renderSourceOrder}

@@ -27,7 +27,7 @@ import { formatCount, formatElapsedTime } from '@/lib/format';
 import { TransferScreen } from './TransferScreen';
 
 const viewOptions: { value: TransferView; label: string }[] = [
-  { value: 'open', label: 'Under way' },
+  { value: 'open', label: 'Open' },
   { value: 'finished', label: 'Finished' },
 ];
 
@@ -82,7 +82,7 @@ export function TransferListScreen(): ReactNode {
   ) : (
     <EmptyState
       icon="swap-horiz"
-      title={view === 'open' ? 'No transfers under way' : 'No finished transfers'}
+      title={view === 'open' ? 'No open transfers' : 'No finished transfers'}
       message="A transfer moves stock from one store or warehouse to another."
     />
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Banner, ProgressSteps } from '@/components/core';
+import { Banner, NoteBanner, ProgressSteps } from '@/components/core';
 import { statuses } from '@/constants';
 import type { Order } from '@/domain/orders/schemas';
 import type { OrderStatus } from '@/domain/orders/transitions';
@@ -54,7 +54,7 @@ export function OrderProgress({ order }: { order: Order }): ReactNode {
           message="The carrier's usual delivery time has passed. Nobody has confirmed that it arrived."
         />
       )}
-      {order.note ? <Banner icon="sticky-note-2" title="Note" message={order.note} /> : null}
+      {order.note ? <NoteBanner note={order.note} /> : null}
     </>
   );
 }

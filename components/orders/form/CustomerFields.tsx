@@ -47,7 +47,6 @@ export function CustomerFields({
         valueText={customerName}
         errorMessage={fieldState.error?.message}
         isDisabled={!canEditCustomer}
-        isExpanded={isPickerOpen}
         onPress={() => setIsPickerOpen(true)}
       />
       {canEditChannel && (

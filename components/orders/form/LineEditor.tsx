@@ -80,7 +80,7 @@ export const LineEditor = memo(function LineEditor(props: LineEditorProps): Reac
             {stockStatus && <StatusChip {...stockStatus} />}
           </Row>
         </Stack>
-        <IconButton icon="delete-outline" label={`Remove ${name}`} onPress={() => onRemove(index)} />
+        <IconButton icon="close" label={`Remove ${name}`} onPress={() => onRemove(index)} />
       </Row>
       <Row align="start" justify="between" canWrap>
         <View style={styles.quantity}>

@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import { Avatar, Banner, DetailRow, ListRow, Section } from '@/components/core';
+import { Avatar, Banner, DetailRow, ListRow, NoteBanner, Section } from '@/components/core';
 import { sumLineValues } from '@/domain/common/money';
 import { formatEnumLabel, formatMoney, formatNumber } from '@/lib/format';
 
@@ -65,7 +65,7 @@ export function OrderReview({ form, currency, onOpenStep }: OrderReviewProps): R
         ) : null}
       </Section>
       <DestinationSection order={order} onEdit={() => onOpenStep('delivery')} />
-      {order.note ? <Banner icon="sticky-note-2" title="Note" message={order.note} /> : null}
+      {order.note ? <NoteBanner note={order.note} /> : null}
     </>
   );
 }

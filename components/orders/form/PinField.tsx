@@ -38,7 +38,6 @@ export function PinField({ form: { control } }: { form: OrderForm }): ReactNode 
         placeholder="Set on the map"
         hint={getHint()}
         valueText={position && formatCoordinates(position)}
-        isExpanded={isPickerOpen}
         onPress={() => setIsPickerOpen(true)}
         onClear={() => field.onChange(null)}
       />

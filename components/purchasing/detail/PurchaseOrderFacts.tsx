@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import { Banner, Card, DetailRow, Stack, Text } from '@/components/core';
+import { Banner, Card, DetailRow, NoteBanner, Stack, Text } from '@/components/core';
 import { DeliveryProgress } from '@/components/purchasing/DeliveryProgress';
 import type { PurchaseOrder } from '@/domain/purchasing/schemas';
 import { useBusinessClock } from '@/hooks/useBusinessClock';
@@ -50,7 +50,7 @@ export function PurchaseOrderFacts({ order }: { order: PurchaseOrder }): ReactNo
         <Text variant="titleLarge">{order.supplier}</Text>
         <DeliveryProgress order={order} today={today} />
       </Card>
-      {order.note ? <Banner tone="neutral" icon="sticky-note-2" message={order.note} /> : null}
+      {order.note ? <NoteBanner note={order.note} /> : null}
     </>
   );
 }

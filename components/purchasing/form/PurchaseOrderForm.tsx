@@ -142,15 +142,15 @@ export function PurchaseOrderForm({
             <FormTextField
               control={control}
               name="reference"
-              label={LABELS.reference}
-              hint="Optional. The supplier's quote or order number."
+              label={`${LABELS.reference} (optional)`}
+              hint="The supplier's quote or order number."
             />
             <FormTextField
               control={control}
               name="note"
-              label={LABELS.note}
+              label={`${LABELS.note} (optional)`}
               multiline
-              hint="Optional. Printed on the order, and shown when receiving."
+              hint="Printed on the order, and shown when receiving."
             />
           </>
         }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Banner, Button, Row, Stack } from '@/components/core';
+import { Button, NoteBanner, Row, Stack } from '@/components/core';
 import { LocationField } from '@/components/locations';
 import { spacing } from '@/constants';
 import type { ReceivingOrder } from '@/domain/purchasing/schemas';
@@ -32,7 +32,7 @@ export function ReceiptOptions({ order }: { order: ReceivingOrder }): ReactNode 
           />
         )}
       </Row>
-      {order.note ? <Banner tone="neutral" icon="sticky-note-2" message={order.note} /> : null}
+      {order.note ? <NoteBanner note={order.note} /> : null}
     </>
   );
 }

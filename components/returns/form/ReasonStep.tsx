@@ -56,7 +56,7 @@ export function ReasonStep({ order, lines, submission, onBack }: ReasonStepProps
       <ListRow
         isCard
         icon="inventory-2"
-        title={formatCount(sumQty(lines), 'item')}
+        title={formatCount(sumQty(lines), 'unit')}
         subtitle={summarizeConditions(lines)}
         onPress={onBack}
       />

@@ -6,12 +6,17 @@ import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
 import { darkTheme, lightTheme } from '@/constants';
 import { useDocumentColorScheme } from '@/hooks/useBrowserPage';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { logError } from '@/lib/logError';
 import { useSettingsStore } from '@/store/settings';
 
 export function AppThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const isDark = useSettingsStore((settings) => settings.theme === 'dark');
-  const theme = isDark ? darkTheme : lightTheme;
+  const { hasLargeText } = useBreakpoints();
+  const theme = useMemo(
+    () => ({ ...(isDark ? darkTheme : lightTheme), hasLargeText }),
+    [isDark, hasLargeText],
+  );
   const { background } = theme.colors;
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
