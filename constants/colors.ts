@@ -4,7 +4,6 @@ export type ToneColors = Record<Tone, { text: string; fill: string }>;
 /** Colours that are the same in both themes. */
 export const fixedColors = {
   cobalt: '#0066FF',
-  deepCobalt: '#003CA0',
   navy: '#0F131C',
   gold: '#F4C300',
   paleGold: '#FFE399',

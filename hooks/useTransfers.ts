@@ -23,7 +23,7 @@ const statusesByView = {
   open: OPEN_TRANSFER_STATUSES,
   finished: transferStatusSchema.options.filter((status) => !OPEN_TRANSFER_STATUSES.includes(status)),
 };
-export type TransferView = keyof typeof statusesByView;
+type TransferView = keyof typeof statusesByView;
 
 type TransferQuery = Pick<UseQueryResult<Transfer>, 'data' | 'error' | 'isPaused' | 'refetch'> & {
   /** `data` includes a receipt that is still in the outbox. */

@@ -3,12 +3,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button, Card, LastUpdated } from '@/components/core';
-import { getRouteHref, joinDetails } from '@/components/deliveries/formatting';
+import { getRouteHref } from '@/components/deliveries/formatting';
 import { RouteBar } from '@/components/deliveries/route/RouteBar';
 import { statuses } from '@/constants';
 import { useRouteList } from '@/hooks/deliveries/useDeliveries';
 import { useBusinessClock } from '@/hooks/useBusinessClock';
 import { useOpenTab } from '@/hooks/useOpenTab';
+import { joinDetails } from '@/lib/format';
 
 import { CardRow } from './CardRow';
 

@@ -13,14 +13,14 @@ import {
   StatusChip,
   Text,
 } from '@/components/core';
-import { getRouteHref, getStopHref, joinDetails } from '@/components/deliveries/formatting';
+import { getRouteHref, getStopHref } from '@/components/deliveries/formatting';
 import { RouteBar } from '@/components/deliveries/route/RouteBar';
 import { radius, statuses } from '@/constants';
 import { findCurrentRoute, findNextStop, getRouteProgress, isStopOpen } from '@/domain/deliveries/rules';
 import type { DeliveryRoute } from '@/domain/deliveries/schemas';
 import { useAssignedRoutes, useStopEtas } from '@/hooks/deliveries/useDeliveries';
 import { useBusinessClock } from '@/hooks/useBusinessClock';
-import { formatWeekdayDate } from '@/lib/format';
+import { formatWeekdayDate, joinDetails } from '@/lib/format';
 
 import { CardRow } from './CardRow';
 import { HeroFigure } from './HeroFigure';

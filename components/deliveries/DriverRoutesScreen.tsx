@@ -9,9 +9,9 @@ import { findCurrentRoute } from '@/domain/deliveries/rules';
 import { useBusinessClock } from '@/hooks/useBusinessClock';
 import { useAssignedRoutes } from '@/hooks/deliveries/useDeliveries';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
-import { formatCount, formatWeekdayDate } from '@/lib/format';
+import { formatCount, formatWeekdayDate, joinDetails } from '@/lib/format';
 
-import { getStopHref, joinDetails } from './formatting';
+import { getStopHref } from './formatting';
 import { DriverActionBar } from './route/DriverActionBar';
 import { RouteStopList } from './route/RouteStopList';
 import { StopScreen } from './stop/StopScreen';

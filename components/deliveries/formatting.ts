@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import type { Href } from 'expo-router';
 
 import { statuses, type StatusAppearance } from '@/constants';
@@ -6,7 +5,7 @@ import { checkInFlagLabels } from '@/domain/deliveries/labels';
 import type { CheckInFlag, RouteSummary, Stop, StopOrder } from '@/domain/deliveries/schemas';
 import type { DeliveryWindow } from '@/domain/orders/schemas';
 import { useCompany } from '@/hooks/useCompany';
-import { formatDistance, formatDuration, formatMoney } from '@/lib/format';
+import { formatDistance, formatDuration, formatMoney, joinDetails } from '@/lib/format';
 
 export type DistanceFormatter = (distanceM: number) => string;
 
@@ -22,10 +21,6 @@ export function getRouteHref(id: string): Href {
 export function useDistanceFormatter(): DistanceFormatter {
   const unitSystem = useCompany().data?.unitSystem ?? 'metric';
   return (distanceM) => formatDistance(distanceM, unitSystem);
-}
-
-export function joinDetails(details: readonly (string | null | undefined | false)[]): string {
-  return compact(details).join(' · ');
 }
 
 export function formatWindow({ start, end }: DeliveryWindow): string {

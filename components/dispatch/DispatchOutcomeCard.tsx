@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -6,7 +5,7 @@ import { Button, Card, OutcomeRow, Text } from '@/components/core';
 import { statuses, type IconName, type Tone } from '@/constants';
 import type { DispatchOrder } from '@/domain/dispatch/schemas';
 import type { DispatchOutcome } from '@/hooks/dispatch/useDispatchFlow';
-import { formatDateTime } from '@/lib/format';
+import { formatDateTime, joinDetails } from '@/lib/format';
 
 import { describeHandover, formatBoxCount } from './orderTexts';
 
@@ -87,7 +86,7 @@ export function DispatchOutcomeCard({
       >
         {outcome.state === 'dispatched' && order.dispatchedAt ? (
           <Text variant="bodySmall" color="muted">
-            {compact([order.dispatchedByName, formatDateTime(order.dispatchedAt)]).join(' · ')}
+            {joinDetails([order.dispatchedByName, formatDateTime(order.dispatchedAt)])}
           </Text>
         ) : null}
       </OutcomeRow>

@@ -1,15 +1,13 @@
-import { compact } from 'es-toolkit';
-
 import type { IconName } from '@/constants';
 import type { DispatchOrder } from '@/domain/dispatch/schemas';
-import { formatCount } from '@/lib/format';
+import { formatCount, joinDetails } from '@/lib/format';
 
 export function formatBoxCount(boxCount: number): string {
   return formatCount(boxCount, 'box', 'boxes');
 }
 
 export function formatOrderNumbers({ number, sourceNumber }: DispatchOrder): string {
-  return compact([number, sourceNumber]).join(' · ');
+  return joinDetails([number, sourceNumber]);
 }
 
 /** Says who takes the boxes from the loading bay. */

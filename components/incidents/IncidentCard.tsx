@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Banner, Card, ListRow, Stack, Text } from '@/components/core';
-import { joinDetails, useDistanceFormatter } from '@/components/deliveries/formatting';
+import { useDistanceFormatter } from '@/components/deliveries/formatting';
 import { spacing } from '@/constants';
 import type { Incident } from '@/domain/incidents/schemas';
 import { useCurrentUser } from '@/hooks/useSession';
-import { formatDateTime, formatElapsedTime } from '@/lib/format';
+import { formatDateTime, formatElapsedTime, joinDetails } from '@/lib/format';
 
 import { IncidentActions } from './IncidentActions';
 import { getRecordPath } from './incidentLinks';

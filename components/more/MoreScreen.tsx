@@ -9,7 +9,7 @@ import { hasPermission } from '@/domain/auth/permissions';
 import { useCompany } from '@/hooks/useCompany';
 import { useLocation } from '@/hooks/useLocations';
 import { useCurrentUser } from '@/hooks/useSession';
-import { formatEnumLabel } from '@/lib/format';
+import { formatEnumLabel, joinDetails } from '@/lib/format';
 
 import { menuSections } from './menuSections';
 
@@ -26,9 +26,7 @@ function UserCard(): ReactNode {
         <Avatar name={user.name} size={56} />
         <Stack gap="xs" isFlexible>
           <Text variant="titleLarge">{user.name}</Text>
-          <Text color="subtle">
-            {[formatEnumLabel(user.role), homeLocation?.name].filter(Boolean).join(' · ')}
-          </Text>
+          <Text color="subtle">{joinDetails([formatEnumLabel(user.role), homeLocation?.name])}</Text>
           {companyName ? <Text color="muted">{companyName}</Text> : null}
         </Stack>
       </Row>

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,7 +6,7 @@ import { statuses } from '@/constants';
 import { isOrderOpen } from '@/domain/orders/editRules';
 import type { OrderSummary } from '@/domain/orders/schemas';
 import { prefetchOrder } from '@/hooks/useOrders';
-import { formatDate, formatEnumLabel, formatMoney, formatWeekdayDate } from '@/lib/format';
+import { formatDate, formatEnumLabel, formatMoney, formatWeekdayDate, joinDetails } from '@/lib/format';
 
 import { getOrderFlags, methodAppearances, queuedDispatchFlag } from './orderAppearance';
 
@@ -33,7 +32,7 @@ export const OrderCard = memo(function OrderCard({
   isDispatchQueued,
   isCustomerHidden,
 }: OrderCardProps): ReactNode {
-  const numbers = compact([order.number, order.sourceNumber]).join(' · ');
+  const numbers = joinDetails([order.number, order.sourceNumber]);
   const chips = [
     statuses.order[order.status],
     ...(isDispatchQueued ? [queuedDispatchFlag] : getOrderFlags(order)),
@@ -43,7 +42,7 @@ export const OrderCard = memo(function OrderCard({
   }
   const customerName = isCustomerHidden ? null : order.customerName;
   const title = customerName ?? numbers;
-  const details = compact([!isCustomerHidden && numbers, formatDate(order.createdAt)]).join(' · ');
+  const details = joinDetails([!isCustomerHidden && numbers, formatDate(order.createdAt)]);
   const statusRow = (
     <Row gap="xs" canWrap>
       {/* Keyed by index, so that a recycled card reuses its chips. */}

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { memo, type ReactNode, type RefObject } from 'react';
 
 import { IconButton, ListRow, Row, StatusChip, Text } from '@/components/core';
@@ -8,7 +7,7 @@ import type { ProductReference } from '@/domain/inventory/schemas';
 import type { ContentLine } from '@/domain/orders/boxContents';
 import type { Order } from '@/domain/orders/schemas';
 import { getPackDraft, usePackDraftFields } from '@/hooks/packing/usePackDraft';
-import { formatNumber } from '@/lib/format';
+import { formatNumber, joinDetails } from '@/lib/format';
 import { getPackLine, type PackLine } from '@/lib/packing/packDraft';
 
 export interface PackItemActions {
@@ -70,7 +69,7 @@ export const PackItemRow = memo(function PackItemRow({
   const { name, sku, qtyOrdered, qtyPacked } = line;
   const hasNoBarcode = product?.barcodes.length === 0;
   const chips = getLineChips(line);
-  const subtitle = compact([sku, hasNoBarcode && 'No\u00a0barcode']).join(' · ');
+  const subtitle = joinDetails([sku, hasNoBarcode && 'No\u00a0barcode']);
   return (
     <ListRow
       isCard

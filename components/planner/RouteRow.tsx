@@ -2,10 +2,10 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, ListRow, StatusChip, Text } from '@/components/core';
-import { formatRouteLength, joinDetails, useDistanceFormatter } from '@/components/deliveries/formatting';
+import { formatRouteLength, useDistanceFormatter } from '@/components/deliveries/formatting';
 import { getRouteColor, radius, statuses } from '@/constants';
 import type { RouteSummary } from '@/domain/deliveries/schemas';
-import { formatCount } from '@/lib/format';
+import { formatCount, joinDetails } from '@/lib/format';
 
 interface RouteRowProps {
   route: RouteSummary;

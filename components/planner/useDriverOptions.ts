@@ -1,9 +1,8 @@
 import { sortBy } from 'es-toolkit';
 
 import type { Option } from '@/components/core';
-import { joinDetails } from '@/components/deliveries/formatting';
 import { useDayRoutes, useDrivers } from '@/hooks/planning/usePlanning';
-import { formatCount } from '@/lib/format';
+import { formatCount, joinDetails } from '@/lib/format';
 
 /** Drivers before managers, each with the routes that they have on `date`. */
 export function useDriverOptions(date: string): Option[] {

@@ -20,10 +20,6 @@ interface PurchaseOrderCardProps {
   onSelect: (id: string) => void;
 }
 
-export function getRecordKey({ id }: { id: string }): string {
-  return id;
-}
-
 export const PurchaseOrderCard = memo(function PurchaseOrderCard({
   order: savedOrder,
   today,

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -6,7 +5,7 @@ import { ListRow, Section } from '@/components/core';
 import type { IconName } from '@/constants';
 import type { ScanMatch } from '@/domain/scans/schemas';
 import { useMatchHref } from '@/hooks/scans/useScanOpener';
-import { formatEnumLabel } from '@/lib/format';
+import { formatEnumLabel, joinDetails } from '@/lib/format';
 
 const iconsByEntityType: Record<ScanMatch['entityType'], IconName> = {
   order: 'receipt-long',
@@ -35,7 +34,7 @@ export function ScanMatchList({ matches }: { matches: readonly ScanMatch[] }): R
           key={match.id}
           icon={iconsByEntityType[match.entityType]}
           title={`${formatEnumLabel(match.entityType)} ${match.code}`}
-          subtitle={compact([match.name, match.status && formatEnumLabel(match.status)]).join(' · ')}
+          subtitle={joinDetails([match.name, match.status && formatEnumLabel(match.status)])}
           onPress={() => router.replace(getMatchHref(match))}
         />
       ))}

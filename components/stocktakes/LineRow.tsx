@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 
 import { ListRow, Row, Stack, StatusChip, Text } from '@/components/core';
@@ -9,7 +8,7 @@ import { sumCounts } from '@/domain/stocktakes/rules';
 import type { StocktakeCount, StocktakeLine } from '@/domain/stocktakes/schemas';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { useCurrentUser } from '@/hooks/useSession';
-import { formatNumber } from '@/lib/format';
+import { formatNumber, joinDetails } from '@/lib/format';
 
 import { formatCounters } from './stocktakeTexts';
 
@@ -24,10 +23,10 @@ export function LineChips({ line, counts }: LineProps): ReactNode {
   const { status, qtyVariance, varianceValue, hasMoved, isOutOfRange } = line;
   if (counts !== line.counts) return <StatusChip {...statuses.flag.queued} />;
   const appearance = statuses.stocktakeLine[status];
-  const label = compact([
+  const label = joinDetails([
     status === 'variance' ? formatDifference(qtyVariance) : appearance.label,
     qtyVariance !== 0 && varianceValue && formatMoney(varianceValue.replace('-', '')),
-  ]).join(' · ');
+  ]);
   return (
     <>
       <StatusChip {...appearance} label={label} />
@@ -52,7 +51,7 @@ export const LineRow = memo(function LineRow({
       isCard
       leading={<ProductImage imageUrl={product.imageUrl} />}
       title={product.name}
-      subtitle={compact([binCode && `Bin ${binCode}`, product.sku]).join(' · ')}
+      subtitle={joinDetails([binCode && `Bin ${binCode}`, product.sku])}
       trailing={
         qtyShelf === null ? undefined : (
           <Stack gap="none" align="end">

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
 import { Banner, DetailRow, Row, Section, Sheet } from '@/components/core';
@@ -6,7 +5,7 @@ import { sumCounts } from '@/domain/stocktakes/rules';
 import type { Stocktake, StocktakeLine } from '@/domain/stocktakes/schemas';
 import { usePendingCounts } from '@/hooks/stocktakes/useCounting';
 import { useStocktakeLine } from '@/hooks/stocktakes/useStocktakes';
-import { formatDateTime, formatNumber } from '@/lib/format';
+import { formatDateTime, formatNumber, joinDetails } from '@/lib/format';
 
 import { CountEntrySheet, type CountMode } from './CountEntrySheet';
 import { LineActions } from './LineActions';
@@ -35,7 +34,7 @@ export function LineSheet({ stocktake, listedLine, canWork, onClose }: LineSheet
     <Sheet
       isOpen
       title={product.name}
-      subtitle={compact([binCode && `Bin ${binCode}`, product.sku]).join(' · ')}
+      subtitle={joinDetails([binCode && `Bin ${binCode}`, product.sku])}
       onClose={onClose}
     >
       <Row canWrap>

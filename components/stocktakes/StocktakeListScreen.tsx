@@ -1,4 +1,3 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import {
@@ -6,23 +5,24 @@ import {
   Button,
   Card,
   EmptyState,
+  getRecordKey,
   PagedList,
   Row,
-  SearchBar,
-  SegmentedControl,
   SplitView,
   StatusChip,
   Text,
 } from '@/components/core';
+import { DocumentFilterBar, useDocumentFilters } from '@/components/inventory/DocumentFilterBar';
 import { ScreenLayout } from '@/components/shell';
 import { statuses } from '@/constants';
 import type { Stocktake } from '@/domain/stocktakes/schemas';
 import { useCountDrafts } from '@/hooks/stocktakes/useCounting';
-import { useStocktakeList, type StocktakeView } from '@/hooks/stocktakes/useStocktakes';
+import { useStocktakeList } from '@/hooks/stocktakes/useStocktakes';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
 import { usePermission } from '@/hooks/useSession';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
 import { formatElapsedTime } from '@/lib/format';
+import { setSearchParam } from '@/lib/navigation';
 
 import { CountDraftBanner } from './CountDraftBanner';
 import { NewStocktakeSheet } from './NewStocktakeSheet';
@@ -30,27 +30,13 @@ import { StocktakeScreen } from './StocktakeScreen';
 import { StocktakeProgress } from './StocktakeSummary';
 import { formatScope } from './stocktakeTexts';
 
-const viewOptions: { value: StocktakeView; label: string }[] = [
-  { value: 'open', label: 'Open' },
-  { value: 'finished', label: 'Finished' },
-];
-
 function getStocktakeHref(id: string): string {
   return `/stocktake/${id}`;
 }
 
-function getStocktakeKey(stocktake: Stocktake): string {
-  return stocktake.id;
-}
-
-function setSearch(search: string): void {
-  router.setParams({ search: search || undefined });
-}
-
 export function StocktakeListScreen(): ReactNode {
   const canOperate = usePermission('warehouse.operate');
-  const { search = '', ...params } = useLocalSearchParams<{ search?: string; view?: string }>();
-  const view = params.view === 'finished' ? 'finished' : 'open';
+  const { view, search } = useDocumentFilters();
   const query = useStocktakeList(view, search);
   const drafts = useCountDrafts();
   const formatMoney = useMoneyFormatter();
@@ -86,7 +72,7 @@ export function StocktakeListScreen(): ReactNode {
     <EmptyState
       icon="search-off"
       title="No matching stocktakes"
-      action={{ label: 'Clear search', variant: 'secondary', onPress: () => setSearch('') }}
+      action={{ label: 'Clear search', variant: 'secondary', onPress: () => setSearchParam('') }}
     />
   ) : (
     <EmptyState
@@ -114,26 +100,11 @@ export function StocktakeListScreen(): ReactNode {
           </ActionBar>
         )
       }
-      toolbar={
-        <>
-          <SegmentedControl
-            label="Stocktakes"
-            options={viewOptions}
-            value={view}
-            onChange={(value) => router.setParams({ view: value })}
-          />
-          <SearchBar
-            label="Search stocktakes"
-            placeholder="Number or note"
-            value={search}
-            onChange={setSearch}
-          />
-        </>
-      }
+      toolbar={<DocumentFilterBar label="Stocktakes" />}
     >
       <PagedList
         query={query}
-        getItemKey={getStocktakeKey}
+        getItemKey={getRecordKey}
         renderItem={renderStocktake}
         empty={empty}
         header={

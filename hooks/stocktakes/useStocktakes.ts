@@ -18,7 +18,7 @@ const statusesByView = {
   open: ['open'],
   finished: ['posted', 'cancelled'],
 } satisfies Record<string, StocktakeStatus[]>;
-export type StocktakeView = keyof typeof statusesByView;
+type StocktakeView = keyof typeof statusesByView;
 
 export type LineFilters = Pick<LineListQuery, 'status' | 'sort' | 'search'>;
 

@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit';
+import { compact, upperFirst } from 'es-toolkit';
 
 /** Returns a snake_case value in sentence case. */
 export function formatEnumLabel(value: string): string {
@@ -16,4 +16,8 @@ export function createEnumOptions<Value extends string>(
 export function formatInitials(name: string): string {
   const [first = '', ...others] = name.split(/\s+/).flatMap((word) => /[\p{L}\p{N}]/u.exec(word)?.[0] ?? []);
   return `${first}${others.pop() ?? ''}`.toUpperCase();
+}
+
+export function joinDetails(details: readonly (string | null | undefined | false | 0)[]): string {
+  return compact(details).join(' · ');
 }

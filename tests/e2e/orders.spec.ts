@@ -1,4 +1,5 @@
-import { createSingleLineOrder, createTestStore, setOnHand } from '@/tests/helpers/orders';
+import { createTestStore } from '@/tests/helpers/inventory';
+import { createSingleLineOrder, setOnHand } from '@/tests/helpers/orders';
 import {
   advanceOrder,
   createTestCustomer,
@@ -115,15 +116,15 @@ test('a shortage is explained, and solved by a backorder, a split or another loc
   }
 
   await confirmOrder(orders[0]);
-  await expect(sheet).toContainText('5 needed, 3 available. 9 at Clifton store.');
+  await expect(sheet).toContainText('5 needed, 3 available. 9 at Clifton shop.');
   await getButton(sheet, /^Split the order/).click();
   await expect(getSection(page, 'Other parts of this order')).toContainText('Backordered');
   await expect(getButton(page, 'Mark packed')).toBeEnabled();
 
   await confirmOrder(orders[1]);
-  await getButton(sheet, /^Send from Clifton store/).click();
+  await getButton(sheet, /^Send from Clifton shop/).click();
   await expect(getSection(page, 'Items')).toContainText('Reserved');
-  await expect(getSection(page, 'Address')).toContainText('Clifton store');
+  await expect(getSection(page, 'Address')).toContainText('Clifton shop');
 
   await confirmOrder(orders[2]);
   await getButton(sheet, /^Confirm as backorder/).click();

@@ -1,9 +1,5 @@
-import { TEST_WAREHOUSE, type TestCompany } from './company';
+import type { TestCompany } from './company';
 import { createTestOrder } from './records';
-
-export function createTestStore({ manager }: TestCompany, name = 'Clifton store') {
-  return manager.post('/locations', { ...TEST_WAREHOUSE, name, type: 'store' });
-}
 
 export function setOnHand(
   { manager, location }: TestCompany,

@@ -5,6 +5,7 @@ import {
   ChipRow,
   EmptyState,
   FilterChip,
+  getRecordKey,
   ListRow,
   PagedList,
   SearchBar,
@@ -16,7 +17,8 @@ import { auditCategorySchema, type AuditEntry } from '@/domain/audit/schemas';
 import type { Location } from '@/domain/locations/schemas';
 import { useAuditLog } from '@/hooks/useAuditLog';
 import { useLocations } from '@/hooks/useLocations';
-import { formatDateTime } from '@/lib/format';
+import { formatDateTime, joinDetails } from '@/lib/format';
+import { setSearchParam } from '@/lib/navigation';
 
 import { categoryAppearances, describeChange, getActionLabel, getActionTone } from './auditTexts';
 
@@ -44,16 +46,12 @@ const AuditRow = memo(function AuditRow({
           </Text>
         ))}
         <Text variant="bodySmall" color="muted">
-          {[formatDateTime(createdAt), origin].filter(Boolean).join(' · ')}
+          {joinDetails([formatDateTime(createdAt), origin])}
         </Text>
       </Stack>
     </ListRow>
   );
 });
-
-function getEntryKey(entry: AuditEntry): string {
-  return entry.id;
-}
 
 export function AuditLogScreen(): ReactNode {
   const { search = '', ...params } = useLocalSearchParams<{ search?: string; category?: string }>();
@@ -71,7 +69,7 @@ export function AuditLogScreen(): ReactNode {
         label="Search the audit log"
         placeholder="Name or IP address"
         value={search}
-        onChange={(value) => router.setParams({ search: value || undefined })}
+        onChange={setSearchParam}
       />
       <ChipRow>
         {auditCategorySchema.options.map((option) => (
@@ -90,7 +88,7 @@ export function AuditLogScreen(): ReactNode {
       <PagedList
         isFocusable
         query={query}
-        getItemKey={getEntryKey}
+        getItemKey={getRecordKey}
         renderItem={renderEntry}
         empty={
           <EmptyState

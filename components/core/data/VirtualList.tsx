@@ -27,7 +27,7 @@ function ActiveFlashList<Item>({
   isScreenActive,
   ...props
 }: FlashListProps<Item> & { isScreenActive: boolean; ref: RefObject<FlashListRef<Item> | null> }): ReactNode {
-  return <FlashList {...props} />;
+  return <FlashList {...props} keyboardShouldPersistTaps="handled" />;
 }
 
 /** FlashList measures its rows on every render, so it is not rendered again while its screen is hidden. */
@@ -99,7 +99,6 @@ export function VirtualList<Item>({
         drawDistance={hasShownRows ? drawDistance : 0}
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={scrollAnchoring}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
     </ListNavigation>

@@ -6,13 +6,11 @@ import { sizes, spacing } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
 
 import { Logo } from '../display/Logo';
-import { type NavigationProps, NavigationTab } from './NavigationTab';
+import { type NavigationProps, NavigationTabs } from './NavigationTab';
 
 export function NavigationRail<Key extends string>({
-  items,
-  activeKey,
-  onSelect,
   footer,
+  ...props
 }: NavigationProps<Key> & { footer?: ReactNode }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -20,15 +18,7 @@ export function NavigationRail<Key extends string>({
     <View style={[styles.rail, { paddingTop: insets.top + spacing.lg }]}>
       <Logo size={40} />
       <View role="tablist" aria-label="Main" aria-orientation="vertical" style={styles.tabs}>
-        {items.map((item) => (
-          <NavigationTab
-            key={item.key}
-            item={item}
-            isActive={item.key === activeKey}
-            onPress={() => onSelect(item.key)}
-            style={styles.tab}
-          />
-        ))}
+        <NavigationTabs {...props} tabStyle={styles.tab} />
       </View>
       <View style={styles.footer}>{footer}</View>
     </View>

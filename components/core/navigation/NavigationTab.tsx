@@ -29,7 +29,7 @@ interface NavigationTabProps {
   style: StyleProp<ViewStyle>;
 }
 
-export function NavigationTab({ item, isActive, onPress, style }: NavigationTabProps): ReactNode {
+function NavigationTab({ item, isActive, onPress, style }: NavigationTabProps): ReactNode {
   const styles = useStyles();
   const color = isActive ? 'accent' : 'subtle';
   return (
@@ -48,6 +48,23 @@ export function NavigationTab({ item, isActive, onPress, style }: NavigationTabP
       <Badge count={item.badgeCount ?? 0} style={styles.badge} />
     </Touchable>
   );
+}
+
+export function NavigationTabs<Key extends string>({
+  items,
+  activeKey,
+  onSelect,
+  tabStyle,
+}: NavigationProps<Key> & { tabStyle: StyleProp<ViewStyle> }): ReactNode {
+  return items.map((item) => (
+    <NavigationTab
+      key={item.key}
+      item={item}
+      isActive={item.key === activeKey}
+      onPress={() => onSelect(item.key)}
+      style={tabStyle}
+    />
+  ));
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

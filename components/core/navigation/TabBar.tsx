@@ -5,22 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
 
-import { type NavigationProps, NavigationTab } from './NavigationTab';
+import { type NavigationProps, NavigationTabs } from './NavigationTab';
 
-export function TabBar<Key extends string>({ items, activeKey, onSelect }: NavigationProps<Key>): ReactNode {
+export function TabBar<Key extends string>(props: NavigationProps<Key>): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {items.map((item) => (
-        <NavigationTab
-          key={item.key}
-          item={item}
-          isActive={item.key === activeKey}
-          onPress={() => onSelect(item.key)}
-          style={styles.tab}
-        />
-      ))}
+      <NavigationTabs {...props} tabStyle={styles.tab} />
     </View>
   );
 }

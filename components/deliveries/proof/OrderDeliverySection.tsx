@@ -10,9 +10,9 @@ import type { StopDetail } from '@/domain/deliveries/schemas';
 import type { Order } from '@/domain/orders/schemas';
 import { useOrderStops } from '@/hooks/deliveries/useDeliveries';
 import { usePermission } from '@/hooks/useSession';
-import { formatWeekdayDate } from '@/lib/format';
+import { formatWeekdayDate, joinDetails } from '@/lib/format';
 
-import { getStopHref, joinDetails } from '../formatting';
+import { getStopHref } from '../formatting';
 import { ProofSection } from './ProofSection';
 
 function AttemptRow({ stop }: { stop: StopDetail }): ReactNode {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Card, Row, Stack, Text } from '@/components/core';
-import { formatCount } from '@/lib/format';
+import { formatCount, joinDetails } from '@/lib/format';
 
-import { joinDetails, useDistanceFormatter } from '../formatting';
+import { useDistanceFormatter } from '../formatting';
 import { StopChips } from './StopChips';
 import type { StopRowProps } from './StopRow';
 

@@ -7,9 +7,9 @@ import { ScreenLayout } from '@/components/shell';
 import { statuses } from '@/constants';
 import { useRoute } from '@/hooks/deliveries/useDeliveries';
 import { useCurrentUser, usePermission } from '@/hooks/useSession';
-import { formatWeekdayDate } from '@/lib/format';
+import { formatWeekdayDate, joinDetails } from '@/lib/format';
 
-import { getStopHref, joinDetails } from '../formatting';
+import { getStopHref } from '../formatting';
 import { RecordFallback } from '../RecordFallback';
 import { DriverActionBar } from './DriverActionBar';
 import { RouteStopList } from './RouteStopList';

@@ -4,9 +4,9 @@ import { ListRow, Stack, Text } from '@/components/core';
 import type { StopEta } from '@/domain/deliveries/etas';
 import { failReasonLabels } from '@/domain/deliveries/labels';
 import type { DisplayedStop } from '@/domain/deliveries/queuedCommands';
-import { formatTime } from '@/lib/format';
+import { formatTime, joinDetails } from '@/lib/format';
 
-import { formatCheckInPosition, joinDetails, useDistanceFormatter } from '../formatting';
+import { formatCheckInPosition, useDistanceFormatter } from '../formatting';
 import { StopChips } from './StopChips';
 import { StopNumber } from './StopNumber';
 

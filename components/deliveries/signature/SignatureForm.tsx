@@ -7,9 +7,10 @@ import { validateRefusedLines } from '@/domain/deliveries/rules';
 import { MAX_SVG_PATH_LENGTH, parseSignature } from '@/domain/deliveries/signature';
 import type { RouteStop } from '@/hooks/deliveries/useDeliveries';
 import { useVisitCommands, type SignatureDraft } from '@/hooks/deliveries/useVisitCommands';
+import { joinDetails } from '@/lib/format';
 import { getProblemMessage } from '@/lib/messages';
 
-import { getStopHref, joinDetails } from '../formatting';
+import { getStopHref } from '../formatting';
 import { CashDueRow } from '../stop/CashDueRow';
 import { StopNotices } from '../stop/StopNotices';
 import { PhotoRow } from './PhotoRow';

@@ -8,10 +8,10 @@ import type { Stop } from '@/domain/deliveries/schemas';
 import { getBoxContents } from '@/domain/orders/boxContents';
 import { useStopEtas, type RouteStop } from '@/hooks/deliveries/useDeliveries';
 import { usePermission } from '@/hooks/useSession';
-import { formatCount, formatNumber } from '@/lib/format';
+import { formatCount, formatNumber, joinDetails } from '@/lib/format';
 import { callPhoneNumber } from '@/lib/links';
 
-import { formatWindow, joinDetails } from '../formatting';
+import { formatWindow } from '../formatting';
 import { CashDueRow } from './CashDueRow';
 import { NavigateButton } from './NavigateButton';
 

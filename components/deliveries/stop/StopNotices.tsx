@@ -7,10 +7,8 @@ import { isStopOpen, validateDispatched } from '@/domain/deliveries/rules';
 import type { RouteStop } from '@/hooks/deliveries/useDeliveries';
 import { useCurrentUser } from '@/hooks/useSession';
 import { useRejectedVisitItem } from '@/hooks/deliveries/useVisitCommands';
-import { formatTime } from '@/lib/format';
+import { formatTime, joinDetails } from '@/lib/format';
 import { getRejectionMessage } from '@/lib/messages';
-
-import { joinDetails } from '../formatting';
 
 export function StopNotices({ route, stop }: RouteStop): ReactNode {
   const user = useCurrentUser();

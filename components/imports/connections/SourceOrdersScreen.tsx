@@ -6,7 +6,7 @@ import { getOrderHref } from '@/components/orders/orderLinks';
 import { ScreenLayout } from '@/components/shell';
 import { sourceOutcomeSchema, type SourceOrderRecord } from '@/domain/imports/connections';
 import { useConnection, useSourceOrders } from '@/hooks/useConnections';
-import { createEnumOptions, formatDateTime } from '@/lib/format';
+import { createEnumOptions, formatDateTime, joinDetails } from '@/lib/format';
 import { getProblemMessage } from '@/lib/messages';
 
 import { formatSkipReason } from '../summaryText';
@@ -29,9 +29,7 @@ function renderSourceOrder({
     <ListRow
       isCard
       title={sourceNumber}
-      subtitle={[skipReason && formatSkipReason(skipReason), formatDateTime(updatedAt)]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails([skipReason && formatSkipReason(skipReason), formatDateTime(updatedAt)])}
       onPress={orderId ? () => router.push(getOrderHref(orderId)) : undefined}
     >
       {failure ? <Text color="danger">{failure}</Text> : null}

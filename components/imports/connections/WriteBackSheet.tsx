@@ -4,7 +4,7 @@ import { ActionBar, Button, ListRow, Section, Sheet, Text } from '@/components/c
 import type { Connection } from '@/domain/imports/connections';
 import type { OrderWriteBack, WriteBackPreview } from '@/domain/imports/shopSync';
 import { useUpdateConnection } from '@/hooks/useConnections';
-import { formatCount, formatNumber, formatRemainder } from '@/lib/format';
+import { formatCount, formatNumber, formatRemainder, joinDetails } from '@/lib/format';
 import { getErrorMessage } from '@/lib/messages';
 
 interface WriteBackSheetProps {
@@ -14,9 +14,10 @@ interface WriteBackSheetProps {
 }
 
 function formatOrderChange({ trackings, isComplete }: OrderWriteBack): string {
-  return [isComplete && 'Completed', ...trackings.map(({ trackingNo }) => `Tracking ${trackingNo}`)]
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails([
+    isComplete && 'Completed',
+    ...trackings.map(({ trackingNo }) => `Tracking ${trackingNo}`),
+  ]);
 }
 
 export function WriteBackSheet({ connection, preview, onClose }: WriteBackSheetProps): ReactNode {

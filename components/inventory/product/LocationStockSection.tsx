@@ -1,4 +1,4 @@
-import { compact, sortBy, uniqBy } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
 import { ListRow, OptionSheet, Section, StatusChip } from '@/components/core';
@@ -7,6 +7,7 @@ import { statuses } from '@/constants';
 import type { IncomingStock, Product } from '@/domain/inventory/schemas';
 import { findStockLevel, sumIncomingQty } from '@/domain/inventory/stockChanges';
 import { useBinResolver } from '@/hooks/inventory/useBins';
+import { joinDetails } from '@/lib/format';
 
 import { StockFigures } from './StockFigures';
 import { StockSettingsSheet } from './StockSettingsSheet';
@@ -57,7 +58,7 @@ export function LocationStockSection({
             <ListRow
               key={locationId}
               title={locationName}
-              subtitle={compact([binCode && `Bin ${binCode}`, `Reorder point ${reorderPoint}`]).join(' · ')}
+              subtitle={joinDetails([binCode && `Bin ${binCode}`, `Reorder point ${reorderPoint}`])}
               onPress={() => setEditedLocationId(locationId)}
             >
               <StockFigures

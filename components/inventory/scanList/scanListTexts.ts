@@ -1,7 +1,7 @@
-import { compact, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
 import { cleanScanText } from '@/domain/barcodes/scan';
-import { formatCount } from '@/lib/format';
+import { formatCount, joinDetails } from '@/lib/format';
 import { isCodeLine, isProductLine, type ScanList, type ScanListLine } from '@/lib/inventory/scanList';
 
 export function getLineName(line: ScanListLine): string {
@@ -11,7 +11,7 @@ export function getLineName(line: ScanListLine): string {
 export function formatListSize({ lines }: ScanList): string {
   const productLines = lines.filter(isProductLine);
   const codeCount = lines.length - productLines.length;
-  return compact([
+  return joinDetails([
     productLines.length > 0 && formatCount(productLines.length, 'product'),
     productLines.length > 0 &&
       formatCount(
@@ -19,7 +19,7 @@ export function formatListSize({ lines }: ScanList): string {
         'unit',
       ),
     codeCount > 0 && formatCount(codeCount, 'code'),
-  ]).join(' · ');
+  ]);
 }
 
 /** Says which line must be corrected before the list can be submitted. */

@@ -1,4 +1,3 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
 import {
@@ -6,14 +5,14 @@ import {
   Button,
   Card,
   EmptyState,
+  getRecordKey,
   PagedList,
   Row,
-  SearchBar,
-  SegmentedControl,
   SplitView,
   StatusChip,
   Text,
 } from '@/components/core';
+import { DocumentFilterBar, useDocumentFilters } from '@/components/inventory/DocumentFilterBar';
 import { openStockTask } from '@/components/inventory/stockTasks';
 import { ScreenLayout } from '@/components/shell';
 import { statuses } from '@/constants';
@@ -21,32 +20,19 @@ import { applyReceiptToSummary } from '@/domain/inventory/transfers';
 import type { TransferSummary } from '@/domain/inventory/transferSchemas';
 import { usePermission } from '@/hooks/useSession';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
-import { usePendingTransferReceipts, useTransferList, type TransferView } from '@/hooks/useTransfers';
+import { usePendingTransferReceipts, useTransferList } from '@/hooks/useTransfers';
 import { formatCount, formatElapsedTime } from '@/lib/format';
+import { setSearchParam } from '@/lib/navigation';
 
 import { TransferScreen } from './TransferScreen';
-
-const viewOptions: { value: TransferView; label: string }[] = [
-  { value: 'open', label: 'Open' },
-  { value: 'finished', label: 'Finished' },
-];
 
 function getTransferHref(id: string): string {
   return `/transfer/${id}`;
 }
 
-function getTransferKey(transfer: TransferSummary): string {
-  return transfer.id;
-}
-
-function setSearch(search: string): void {
-  router.setParams({ search: search || undefined });
-}
-
 export function TransferListScreen(): ReactNode {
   const canSend = usePermission('warehouse.operate');
-  const { search = '', ...params } = useLocalSearchParams<{ search?: string; view?: string }>();
-  const view = params.view === 'finished' ? 'finished' : 'open';
+  const { view, search } = useDocumentFilters();
   const query = useTransferList(view, search);
   const getPendingReceipts = usePendingTransferReceipts();
   const { selectedId, selectItem } = useSplitSelection(getTransferHref);
@@ -77,7 +63,7 @@ export function TransferListScreen(): ReactNode {
     <EmptyState
       icon="search-off"
       title="No matching transfers"
-      action={{ label: 'Clear search', variant: 'secondary', onPress: () => setSearch('') }}
+      action={{ label: 'Clear search', variant: 'secondary', onPress: () => setSearchParam('') }}
     />
   ) : (
     <EmptyState
@@ -107,24 +93,9 @@ export function TransferListScreen(): ReactNode {
               </ActionBar>
             )
           }
-          toolbar={
-            <>
-              <SegmentedControl
-                label="Transfers"
-                options={viewOptions}
-                value={view}
-                onChange={(value) => router.setParams({ view: value })}
-              />
-              <SearchBar
-                label="Search transfers"
-                placeholder="Number or note"
-                value={search}
-                onChange={setSearch}
-              />
-            </>
-          }
+          toolbar={<DocumentFilterBar label="Transfers" />}
         >
-          <PagedList query={query} getItemKey={getTransferKey} renderItem={renderTransfer} empty={empty} />
+          <PagedList query={query} getItemKey={getRecordKey} renderItem={renderTransfer} empty={empty} />
         </ScreenLayout>
       }
       detail={selectedId && <TransferScreen key={selectedId} id={selectedId} isPane />}

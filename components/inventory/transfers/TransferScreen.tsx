@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
@@ -21,7 +20,7 @@ import { getOutstandingQty, isTransferOpen } from '@/domain/inventory/transfers'
 import type { Transfer, TransferLine, TransferStatus } from '@/domain/inventory/transferSchemas';
 import { usePermission } from '@/hooks/useSession';
 import { useTransfer } from '@/hooks/useTransfers';
-import { formatCount, formatDateTime, formatNumber } from '@/lib/format';
+import { formatCount, formatDateTime, formatNumber, joinDetails } from '@/lib/format';
 
 import { TransferMenu } from './TransferMenu';
 
@@ -59,7 +58,7 @@ function renderLine(line: TransferLine, status: TransferStatus): ReactElement {
 }
 
 function formatEvent(instant: string, userName: string | null): string {
-  return compact([formatDateTime(instant), userName]).join(' · ');
+  return joinDetails([formatDateTime(instant), userName]);
 }
 
 function TransferFacts({ transfer }: { transfer: Transfer }): ReactNode {

@@ -1,11 +1,10 @@
-import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Avatar, DetailRow, ListRow, Section } from '@/components/core';
 import type { Order } from '@/domain/orders/schemas';
 import { usePermission } from '@/hooks/useSession';
-import { formatDateTime, formatEnumLabel } from '@/lib/format';
+import { formatDateTime, formatEnumLabel, joinDetails } from '@/lib/format';
 import { callPhoneNumber } from '@/lib/links';
 
 export function CustomerSection({ order }: { order: Order }): ReactNode {
@@ -29,10 +28,7 @@ export function CustomerSection({ order }: { order: Order }): ReactNode {
           onPress={() => callPhoneNumber(phone)}
         />
       ) : null}
-      <DetailRow
-        label="Channel"
-        value={compact([formatEnumLabel(order.channel), order.sourceNumber]).join(' · ')}
-      />
+      <DetailRow label="Channel" value={joinDetails([formatEnumLabel(order.channel), order.sourceNumber])} />
       <DetailRow label="Ordered" value={formatDateTime(order.createdAt)} />
       {order.customerReference ? <DetailRow label="Their reference" value={order.customerReference} /> : null}
     </Section>

@@ -1,9 +1,8 @@
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { Avatar, Banner, DetailRow, ListRow, NoteBanner, Section } from '@/components/core';
 import { sumLineValues } from '@/domain/common/money';
-import { formatEnumLabel, formatMoney, formatNumber } from '@/lib/format';
+import { formatEnumLabel, formatMoney, formatNumber, joinDetails } from '@/lib/format';
 
 import { DestinationSection } from '../detail/DestinationSection';
 import { orderFormSchema, type OrderForm } from './orderFormValues';
@@ -44,7 +43,7 @@ export function OrderReview({ form, currency, onOpenStep }: OrderReviewProps): R
         <ListRow
           leading={<Avatar name={order.customerName} />}
           title={order.customerName}
-          subtitle={compact([`${formatEnumLabel(order.channel)} order`, order.customerReference]).join(' · ')}
+          subtitle={joinDetails([`${formatEnumLabel(order.channel)} order`, order.customerReference])}
         />
       </Section>
       <Section

@@ -13,7 +13,6 @@ import {
   FormSwitchRow,
   SegmentedControl,
 } from '@/components/core';
-import { joinDetails } from '@/components/deliveries/formatting';
 import { FormLocationField } from '@/components/locations';
 import { RouteMap } from '@/components/map';
 import { sizes, spacing } from '@/constants';
@@ -34,7 +33,7 @@ import { useBusinessClock } from '@/hooks/useBusinessClock';
 import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { useLocation } from '@/hooks/useLocations';
 import { useZodForm } from '@/hooks/useZodForm';
-import { formatCount, formatWeekdayDate } from '@/lib/format';
+import { formatCount, formatWeekdayDate, joinDetails } from '@/lib/format';
 
 import { UnplannedOrderList } from '../orders/UnplannedOrderList';
 import { useColumnCount, Workspace } from '../Workspace';

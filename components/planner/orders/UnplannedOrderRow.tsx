@@ -2,10 +2,10 @@ import { compact } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 
 import { CheckboxRow, IconButton, Row, StatusChip, Text } from '@/components/core';
-import { formatWindow, joinDetails } from '@/components/deliveries/formatting';
+import { formatWindow } from '@/components/deliveries/formatting';
 import type { StatusAppearance } from '@/constants';
 import type { UnplannedOrder } from '@/domain/planning/schemas';
-import { formatCount, formatWeekdayDate } from '@/lib/format';
+import { formatCount, formatWeekdayDate, joinDetails } from '@/lib/format';
 
 import { getPositionChip } from '../positionChips';
 

@@ -4,12 +4,11 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { EmptyState, Section } from '@/components/core';
-import { joinDetails } from '@/components/deliveries/formatting';
 import { sizes, spacing } from '@/constants';
 import type { DeliveryRoute, Stop } from '@/domain/deliveries/schemas';
 import { useMoveStops } from '@/hooks/planning/usePlanning';
 import { useStopOrder } from '@/hooks/planning/useStopOrder';
-import { formatCount } from '@/lib/format';
+import { formatCount, joinDetails } from '@/lib/format';
 import { showToast } from '@/lib/toast';
 
 import { OrderPinSheet } from '../OrderPinSheet';

@@ -11,17 +11,12 @@ import {
   StatusChip,
   Text,
 } from '@/components/core';
-import {
-  formatRouteLength,
-  getRouteHref,
-  joinDetails,
-  useDistanceFormatter,
-} from '@/components/deliveries/formatting';
+import { formatRouteLength, getRouteHref, useDistanceFormatter } from '@/components/deliveries/formatting';
 import { statuses } from '@/constants';
 import type { DeliveryRoute } from '@/domain/deliveries/schemas';
 import { useDiscardRoute, useUpdateRoute } from '@/hooks/planning/usePlanning';
 import { usePrintDocument } from '@/hooks/usePrintDocument';
-import { formatTime } from '@/lib/format';
+import { formatTime, joinDetails } from '@/lib/format';
 import { showToast } from '@/lib/toast';
 
 import { EditRouteSheet } from '../RouteFormSheets';

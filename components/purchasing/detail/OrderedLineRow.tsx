@@ -1,11 +1,10 @@
-import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 
 import { ListRow, Stack, Text } from '@/components/core';
 import type { PurchaseOrderLine } from '@/domain/purchasing/schemas';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
-import { formatNumber } from '@/lib/format';
+import { formatNumber, joinDetails } from '@/lib/format';
 
 function describeDifference({ qtyOrdered, qtyReceived }: PurchaseOrderLine): {
   text: string;
@@ -24,7 +23,7 @@ export const OrderedLineRow = memo(function OrderedLineRow({ line }: { line: Pur
     <ListRow
       isCard
       title={line.name}
-      subtitle={compact([line.sku, line.unitCost && formatAmount(line.unitCost)]).join(' · ')}
+      subtitle={joinDetails([line.sku, line.unitCost && formatAmount(line.unitCost)])}
       trailing={
         <Stack gap="none" align="end">
           <Text

@@ -1,11 +1,11 @@
-import { compact, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { Button, Card, IconBox, Row, Stack, StatusChip, Text } from '@/components/core';
 import { getReversibleLines, matchReceiptLines } from '@/domain/purchasing/receipts';
 import type { PurchaseOrder, Receipt } from '@/domain/purchasing/schemas';
 import { usePermission } from '@/hooks/useSession';
-import { formatCount, formatDateTime, formatNumber } from '@/lib/format';
+import { formatCount, formatDateTime, formatNumber, joinDetails } from '@/lib/format';
 
 const MAX_LISTED_LINE_COUNT = 20;
 
@@ -32,7 +32,7 @@ export function ReceiptCard({ order, receipt, onReverse }: ReceiptCardProps): Re
             {title}
           </Text>
           <Text color="muted">
-            {compact([formatDateTime(receipt.occurredAt), receipt.createdByName]).join(' · ')}
+            {joinDetails([formatDateTime(receipt.occurredAt), receipt.createdByName])}
           </Text>
         </Stack>
       </Row>

@@ -3,11 +3,18 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useFieldArray, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { ActionBar, Button, FormDateField, FormTextField, Text, VirtualList } from '@/components/core';
+import {
+  ActionBar,
+  Button,
+  FormDateField,
+  FormTextField,
+  getRecordKey,
+  Text,
+  VirtualList,
+} from '@/components/core';
 import { createActiveProductHandler, ProductPicker } from '@/components/inventory';
 import { FormLocationField } from '@/components/locations';
 import { FormSupplierField } from '@/components/purchasing/FormSupplierField';
-import { getRecordKey } from '@/components/purchasing/PurchaseOrderCard';
 import { ScreenLayout, UnsavedChangesGuard } from '@/components/shell';
 import type { InventoryItem, Product } from '@/domain/inventory/schemas';
 import { getMinimumQtyOrdered, sumLineCosts } from '@/domain/purchasing/purchaseOrders';
@@ -19,7 +26,7 @@ import {
 import type { PurchaseOrderLine } from '@/domain/purchasing/schemas';
 import { useToastScanner } from '@/hooks/scanner/useToastScanner';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
-import { formatCount } from '@/lib/format';
+import { formatCount, joinDetails } from '@/lib/format';
 
 import { FormLineCard } from './FormLineCard';
 import { createFormLine, type FormControl, type formSchema, type FormValues } from './formValues';
@@ -60,7 +67,7 @@ function TotalsBar({ control, children }: { control: FormControl; children: Reac
     <ActionBar
       hint={
         lines.length > 0
-          ? compact([formatCount(lines.length, 'product'), totalCost && formatAmount(totalCost)]).join(' · ')
+          ? joinDetails([formatCount(lines.length, 'product'), totalCost && formatAmount(totalCost)])
           : null
       }
       errorMessage={errors.root?.message ?? (invalidFieldName ? `Check “${invalidFieldName}”` : linesMessage)}

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { Button, Card, Checkbox, QuantityStepper, Row, Stack, StatusChip, Text } from '@/components/core';
@@ -6,7 +5,7 @@ import { statuses, type StatusAppearance } from '@/constants';
 import { SALES_PERIOD_DAYS } from '@/domain/purchasing/reorder';
 import type { ReorderReason } from '@/domain/purchasing/schemas';
 import type { PlannedLine, UpdatePlannedLines } from '@/hooks/purchasing/useReorderPlan';
-import { formatNumber } from '@/lib/format';
+import { formatNumber, joinDetails } from '@/lib/format';
 
 interface SuggestionRowProps {
   line: PlannedLine;
@@ -33,11 +32,11 @@ function describeReasons({ qtyBackordered, qtySold }: PlannedLine): Record<Reord
 export function SuggestionRow({ line, onChange, onChooseSupplier }: SuggestionRowProps): ReactNode {
   const { name, supplier, isSelected, qtyOrdered } = line;
   const appearancesByReason = describeReasons(line);
-  const stockText = compact([
+  const stockText = joinDetails([
     `${formatNumber(line.available)} available`,
     `reorder at ${formatNumber(line.reorderPoint)}`,
     line.qtyIncoming > 0 && `${formatNumber(line.qtyIncoming)} incoming`,
-  ]).join(' · ');
+  ]);
 
   return (
     <Card isCompact aria-label={name}>

@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -8,7 +7,7 @@ import { sumLineCosts } from '@/domain/purchasing/purchaseOrders';
 import type { SupplierGroup } from '@/domain/purchasing/reorder';
 import type { PlannedLine, UpdatePlannedLines } from '@/hooks/purchasing/useReorderPlan';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
-import { formatNumber } from '@/lib/format';
+import { formatNumber, joinDetails } from '@/lib/format';
 
 interface SupplierHeadingProps extends SupplierGroup<PlannedLine> {
   onChange: UpdatePlannedLines;
@@ -31,10 +30,10 @@ export function SupplierHeading({
           {supplier ?? 'No supplier yet'}
         </Text>
         <Text color="muted" isTabular>
-          {compact([
+          {joinDetails([
             `${formatNumber(selectedLines.length)} of ${formatNumber(lines.length)} selected`,
             totalCost && formatAmount(totalCost),
-          ]).join(' · ')}
+          ])}
         </Text>
       </Stack>
       {supplier !== null && (

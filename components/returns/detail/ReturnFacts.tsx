@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import { ListRow, Section, Timeline } from '@/components/core';
 import { statuses } from '@/constants';
 import type { CustomerReturn } from '@/domain/returns/schemas';
-import { formatDateTime } from '@/lib/format';
+import { formatDateTime, joinDetails } from '@/lib/format';
 
 function formatCaption(instant: string, userName: string | null): string {
-  return compact([formatDateTime(instant), userName]).join(' · ');
+  return joinDetails([formatDateTime(instant), userName]);
 }
 
 export function ReturnFacts({ customerReturn }: { customerReturn: CustomerReturn }): ReactNode {

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 
 import { createTestRoute } from '@/tests/helpers/deliveries';
+import { createTestStore } from '@/tests/helpers/inventory';
 import {
   createBackorder,
   createSingleLineOrder,
-  createTestStore,
   getReservedQuantities,
   setOnHand,
 } from '@/tests/helpers/orders';

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
-import { createSingleLineOrder, createTestStore, setOnHand } from '@/tests/helpers/orders';
+import { createTestStore } from '@/tests/helpers/inventory';
+import { createSingleLineOrder, setOnHand } from '@/tests/helpers/orders';
 import { createTestOrder, createTestProduct, getStockLevel } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
 

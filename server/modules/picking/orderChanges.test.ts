@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { subtractHours } from '@/tests/helpers/inventory';
-import { createTestStore, setOnHand } from '@/tests/helpers/orders';
+import { createTestStore, subtractHours } from '@/tests/helpers/inventory';
+import { setOnHand } from '@/tests/helpers/orders';
 import {
   createConfirmedOrder,
   createTestPickList,

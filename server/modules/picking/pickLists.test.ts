@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
-import { createBinnedProduct, subtractHours } from '@/tests/helpers/inventory';
-import { createBackorder, createTestStore } from '@/tests/helpers/orders';
+import { createBinnedProduct, createTestStore, subtractHours } from '@/tests/helpers/inventory';
+import { createBackorder } from '@/tests/helpers/orders';
 import {
   createConfirmedOrder,
   createTestPickList,

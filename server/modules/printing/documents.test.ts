@@ -4,8 +4,8 @@ import { describe, expect, test } from 'vitest';
 
 import { createTestRoute, deliverStop, getTestDate } from '@/tests/helpers/deliveries';
 import { createDispatchBody } from '@/tests/helpers/dispatch';
-import { createBinnedProduct } from '@/tests/helpers/inventory';
-import { createBackorder, createTestStore } from '@/tests/helpers/orders';
+import { createBinnedProduct, createTestStore } from '@/tests/helpers/inventory';
+import { createBackorder } from '@/tests/helpers/orders';
 import { extractPdfPageTexts } from '@/tests/helpers/pdf';
 import { createTestPickList } from '@/tests/helpers/picking';
 import { createTestOrder, createTestProduct } from '@/tests/helpers/records';
