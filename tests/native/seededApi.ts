@@ -1,31 +1,34 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+
 import pg from 'pg';
 
-import { startDevServer } from '@/dev/server';
-import { TEST_LOGIN_PASSWORD } from '@/dev/testLogins';
-import { signInClient } from '@/tests/helpers/company';
+import { TEST_LOGIN_PASSWORD as password } from '@/dev/testLogins';
 import { createTestDatabase } from '@/tests/helpers/database';
+import { createHttpClient } from '@/tests/helpers/httpClient';
 
-/** Starts the real API on a temporary database that holds the development seed. */
+/** Starts the real API, in a process of its own, on a temporary database that holds the development seed. */
 export async function startSeededApi() {
   const database = await createTestDatabase();
-  const server = await startDevServer({
-    databaseUrl: database.url,
-    host: '127.0.0.1',
-    apiPort: 0,
-    marketplacePort: 0,
-    webOrigins: ['http://localhost:3000'],
+  const server = fork('tests/native/seededServer.ts', {
+    execArgv: ['--import', 'tsx'],
+    env: { ...process.env, DATABASE_URL: database.url },
   });
+  const serverExit = once(server, 'exit').finally(database.dropDatabase);
+  const [apiUrl] = await Promise.race([once(server, 'message'), serverExit]);
+  if (typeof apiUrl !== 'string') throw new Error(`seededServer.ts exited with code ${server.exitCode}`);
+
+  const { token } = await createHttpClient({ apiUrl }).post('/auth/login', { username: 'manager', password });
   const pool = new pg.Pool({ connectionString: database.url });
-  const apiUrl = `${server.origin}/api`;
   return {
     apiUrl,
     pool,
-    password: TEST_LOGIN_PASSWORD,
-    manager: await signInClient({ apiUrl }, 'manager', TEST_LOGIN_PASSWORD),
+    password,
+    manager: createHttpClient({ apiUrl }, token),
     async close() {
       await pool.end();
-      await server.close();
-      await database.dropDatabase();
+      server.disconnect();
+      await serverExit;
     },
   };
 }
