@@ -51,6 +51,7 @@ export const accountRoutes = [
         orderCounts: {
           ...mapValues(orderFigureSchema.enum, () => 0),
           inTransit: countOrders('dispatched', 'out_for_delivery'),
+          pendingLabel: orders.filter(({ labelStatus }) => labelStatus === 'pending' || labelStatus === 'failed').length,
           toConfirm: countOrders('new'),
           toDispatch: countOrders('labelled'),
         },
