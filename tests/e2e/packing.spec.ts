@@ -61,7 +61,7 @@ test('an order is scanned into two boxes, refuses wrong items, and is reopened t
 
   await clickButton(page, 'Undo packing');
   await clickButton(page, 'Reopen');
-  await clickButton(page, /^Spoon, 1 of 1/);
+  await clickButton(page, /^Spoon .* All 1/);
   await clickButton(page, 'Increase Quantity in box 1');
   await clickButton(page, 'Save');
   await clickButton(page, 'Finish packing');
@@ -79,7 +79,7 @@ test('scans survive a restart, an edit of the order and a lost connection', asyn
   const page = await openApp(company.warehouse, '/warehouse');
   await expect(getButton(page, 'Scan a code')).toBeVisible();
   await sendHardwareScan(page, order.number);
-  await clickButton(page, /^Spoon, 0 of 40/);
+  await clickButton(page, /^Spoon .* 0 of 40 packed/);
   await clickButton(page, 'Pack 40 in box 1');
   await expectScanResult(page, JUG_BARCODE, '1 of 1');
   await page.reload();

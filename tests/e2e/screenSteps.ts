@@ -1,6 +1,8 @@
 /** Follows a link to `path` inside the loaded app, as the browser's Back and Forward buttons do. */
 export function navigateInApp(page, path: string) {
-  return page.evaluate((url) => {
+  return page.evaluate(async (url) => {
+    // The Content Security Policy allows `eval` during the synchronous part of this call, and zod caches that.
+    await new Promise((resolve) => setTimeout(resolve));
     history.replaceState(history.state, '', url);
     dispatchEvent(new PopStateEvent('popstate'));
   }, path);
