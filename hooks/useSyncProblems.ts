@@ -80,7 +80,16 @@ export function useAppliedItemCleanup(): void {
 
 export function useApplyRejectedCommand(): ApiMutation<typeof syncApi.applyRejectedCommand> {
   return useApiMutation(syncApi.applyRejectedCommand, {
-    entityTypes: ['incident', 'order', 'labelled_order', 'route', 'purchase_order', 'product', 'return', 'stocktake'],
+    entityTypes: [
+      'incident',
+      'order',
+      'labelled_order',
+      'route',
+      'purchase_order',
+      'product',
+      'return',
+      'stocktake',
+    ],
   });
 }
 

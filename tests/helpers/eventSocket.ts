@@ -20,6 +20,7 @@ export async function openTestSocket({ apiUrl }: ApiTarget, firstMessage: object
   socket.send(typeof firstMessage === 'string' ? firstMessage : JSON.stringify(firstMessage));
   // A change event can precede `ready`.
   const closePromise = once(socket, 'close');
-  while (!connection.isReady && connection.closeCode === null) await Promise.race([once(socket, 'message'), closePromise]);
+  while (!connection.isReady && connection.closeCode === null)
+    await Promise.race([once(socket, 'message'), closePromise]);
   return connection;
 }

@@ -15,7 +15,10 @@ export async function startQueryCounter(context: ServerContext) {
       return sendQuery(query, ...parameters);
     };
   });
-  const router = createApiRouter({ ...context, pool, db: createDatabase(pool), jobHandlers: new Map() }, routes);
+  const router = createApiRouter(
+    { ...context, pool, db: createDatabase(pool), jobHandlers: new Map() },
+    routes,
+  );
   const listener = await startListener(router, '127.0.0.1', 0);
 
   return {

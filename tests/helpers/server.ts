@@ -19,12 +19,17 @@ import { dropDatabaseAfterRun, getWorkerUrl } from './runResources';
 
 /** Sorted so that a literal path segment matches before a parameter does. */
 const routePatterns = sortBy(routes, [({ endpoint }) => endpoint.path.split('{').length]).map(
-  ({ endpoint }) => ({ endpoint, pattern: new RegExp(`^${endpoint.path.replace(/\{\w+\}/g, '[^/?]+')}(\\?|$)`) }),
+  ({ endpoint }) => ({
+    endpoint,
+    pattern: new RegExp(`^${endpoint.path.replace(/\{\w+\}/g, '[^/?]+')}(\\?|$)`),
+  }),
 );
 
 /** Fails when a reply lacks a field of its endpoint's schema, or has one that the schema does not declare. */
 function assertReply(method: string, path: string, body: unknown) {
-  const route = routePatterns.find(({ endpoint, pattern }) => endpoint.method === method && pattern.test(path));
+  const route = routePatterns.find(
+    ({ endpoint, pattern }) => endpoint.method === method && pattern.test(path),
+  );
   if (route) assert.deepEqual(body, route.endpoint.response.parse(body));
 }
 

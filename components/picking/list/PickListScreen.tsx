@@ -157,7 +157,13 @@ const PickListView = memo(function PickListView({
  * Defers the view, so that a scan's result is painted before the list renders. Compared by value, because each
  * pick's reply and refetches deliver equal copies of `list`.
  */
-const LoadedPickListScreen = memo(function LoadedPickListScreen({ list, isPane }: { list: PickList; isPane?: boolean }): ReactNode {
+const LoadedPickListScreen = memo(function LoadedPickListScreen({
+  list,
+  isPane,
+}: {
+  list: PickList;
+  isPane?: boolean;
+}): ReactNode {
   const flow = usePickFlow(list);
   return <PickListView flow={useDeferredValue(flow)} latestFlowRef={useLatestRef(flow)} isPane={isPane} />;
 }, isEqual);
