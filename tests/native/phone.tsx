@@ -34,7 +34,10 @@ export const routePatterns = routeContext
 /** Opens `path`, waits for its requests, and fails if the screen crashes. */
 export async function openRoute(path: string) {
   await act(async () => router.replace(path));
-  await waitFor(() => expect({ path, requestCount: queryClient.isFetching() }).toEqual({ path, requestCount: 0 }), { timeout: 90_000 });
+  await waitFor(
+    () => expect({ path, requestCount: queryClient.isFetching() }).toEqual({ path, requestCount: 0 }),
+    { timeout: 90_000 },
+  );
   assertNoBareStrings();
   const hasCrashed = screen.queryByText(/queued work are still on this device/) !== null;
   expect({ path, hasCrashed }).toEqual({ path, hasCrashed: false });

@@ -51,7 +51,9 @@ export const accountRoutes = [
         orderCounts: {
           ...mapValues(orderFigureSchema.enum, () => 0),
           inTransit: countOrders('dispatched', 'out_for_delivery'),
-          pendingLabel: orders.filter(({ labelStatus }) => labelStatus === 'pending' || labelStatus === 'failed').length,
+          pendingLabel: orders.filter(
+            ({ labelStatus }) => labelStatus === 'pending' || labelStatus === 'failed',
+          ).length,
           toConfirm: countOrders('new'),
           toDispatch: countOrders('labelled'),
         },
