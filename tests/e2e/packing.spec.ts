@@ -89,7 +89,7 @@ test('scans survive a restart, an edit of the order and a lost connection', asyn
     version: order.version,
     lines: createLines({ Mug: 2, Spoon: 40 }),
   });
-  await clickButton(page, /^Jug, .*Take out 1/);
+  await clickButton(page, /^Jug .*Take out 1/);
   await getField(page, 'Quantity in box 1').fill('0');
   await clickButton(page, 'Save');
 
