@@ -16,6 +16,7 @@ import type { ListSelection } from '@/lib/keyboard/listCursor';
 
 import { useRefreshControl } from '../layout/useRefreshControl';
 import { ListCell, ListNavigation } from './ListNavigation';
+import { ListLayoutContext, VirtualListCell } from './VirtualListCell';
 
 /** FlashList's own defaults. */
 const DEFAULT_DRAW_DISTANCE = Platform.OS === 'web' ? 500 : 250;
@@ -27,7 +28,11 @@ function ActiveFlashList<Item>({
   isScreenActive,
   ...props
 }: FlashListProps<Item> & { isScreenActive: boolean; ref: RefObject<FlashListRef<Item> | null> }): ReactNode {
-  return <FlashList {...props} keyboardShouldPersistTaps="handled" />;
+  return (
+    <ListLayoutContext value={props.ref}>
+      <FlashList {...props} CellRendererComponent={VirtualListCell} keyboardShouldPersistTaps="handled" />
+    </ListLayoutContext>
+  );
 }
 
 /** FlashList measures its rows on every render, so it is not rendered again while its screen is hidden. */
