@@ -40,7 +40,7 @@ test('each type goes to the roles and the location that act on it', async () => 
   expect(await listRecipients('new_order', order.id)).toEqual(['office']);
 
   await office.post(`/orders/${order.id}/label`);
-  expect(await listRecipients('pending_label', order.id)).toEqual(['manager', 'office', 'warehouse']);
+  expect(await listRecipients('pending_label', order.id)).toEqual(['manager', 'warehouse']);
 
   const product = await createTestProduct(company, { onHand: 6, reorderPoint: 5, locationId: store.id });
   await office.post('/stock/counter-sales', {

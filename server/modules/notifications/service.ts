@@ -29,12 +29,19 @@ const insertForRecipients = defineSqlStatement<{ id: string }>(
     returning id`,
 );
 
+/** True when `content` only repeats the action of the user who caused it. */
+function isKnownToActor(content: NotificationContent): boolean {
+  return (
+    content.type === 'new_order' || (content.type === 'pending_label' && content.labelStatus === 'pending')
+  );
+}
+
 async function storeNotifications(tx: Transaction, contents: readonly NotificationContent[]): Promise<void> {
   const rows = mergeNotifications(contents).map(({ content, recordCount }) => ({
     content,
     recordCount,
     scopes: recipientScopes[content.type],
-    excludedUserId: content.type === 'new_order' ? tx.actor?.id : null,
+    excludedUserId: isKnownToActor(content) ? tx.actor?.id : null,
   }));
   const storedRows = await insertForRecipients(tx.db, { rows: JSON.stringify(rows) });
   for (const { id } of storedRows) tx.recordChange('notification', id);
