@@ -18,8 +18,10 @@ export function CameraPreview({ isTorchOn, onFrame, onStatusChange }: CameraPrev
     function handleFailure(error: unknown): void {
       if (controller.signal.aborted) return;
       controller.abort();
-      logError(error);
-      const isDenied = error instanceof DOMException && error.name === 'NotAllowedError';
+      const errorName = error instanceof DOMException ? error.name : null;
+      const isDenied = errorName === 'NotAllowedError';
+      // A denied permission and a computer without a camera are expected states, which the panel shows.
+      if (!isDenied && errorName !== 'NotFoundError') logError(error);
       onStatusChange({ state: isDenied ? 'denied' : 'unavailable' });
     }
 
