@@ -6,6 +6,9 @@ import { notificationContentSchema, type NotificationContent } from '@/domain/no
 import { createId } from '@/lib/createId';
 import type { PushHandler, PushService } from '@/lib/push/pushService';
 
+/** Evaluating the development bundle can block the thread for longer than the default timeout of 4 s. */
+const CONNECTION_TIMEOUT_MS = 60_000;
+
 interface FakePushService extends PushService {
   emitNotification: (content: NotificationContent) => Promise<void>;
 }
@@ -35,7 +38,8 @@ export function createFakePushService(): FakePushService {
 
 /** Emits whatever the dev console's push buttons send. */
 export function forwardConsolePushes(apiBaseUrl: string, service: FakePushService): void {
-  const socket = new ReconnectingWebSocket(apiBaseUrl.replace(/^http/, 'ws').replace(/\/api$/, '/dev/push'));
+  const url = apiBaseUrl.replace(/^http/, 'ws').replace(/\/api$/, '/dev/push');
+  const socket = new ReconnectingWebSocket(url, [], { connectionTimeout: CONNECTION_TIMEOUT_MS });
   socket.onmessage = ({ data }: MessageEvent<string>) =>
     void service.emitNotification(notificationContentSchema.parse(JSON.parse(data)));
 }

@@ -16,6 +16,7 @@ const WOOCOMMERCE_PORT = 3003;
 await runProgram(async () => {
   const databaseUrl = getDevDatabaseUrl();
   await ensureDatabase(databaseUrl);
+  console.log('Migrating and seeding the database…');
 
   const host = process.env.HOST || LOOPBACK_HOST;
   const isLoopback = host === LOOPBACK_HOST;
@@ -50,13 +51,15 @@ await runProgram(async () => {
         ...(!isLoopback && { REACT_NATIVE_PACKAGER_HOSTNAME: host }),
         API_URL: `${server.origin}/api`,
         BROWSER: 'none',
+        // EXPO_UNSTABLE_HEADLESS would skip the check of the web dependencies, and log a warning.
+        EXPO_NO_WEB_SETUP: '0',
       },
     },
   );
   process.on('exit', () => expoProcess.kill());
 
   console.log(`
-  Web app       ${webUrl}  (the first load compiles for about a minute)
+  Web app       ${webUrl}  (once Expo prints "Waiting on"; the first load takes about a minute)
   Test logins   ${server.origin}/dev  (the dev console)
   Phone         ${isLoopback ? "set HOST to this computer's network address" : `${hostWebUrl}  (in a development build)`}
   Ctrl-C stops everything.

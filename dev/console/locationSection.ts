@@ -25,10 +25,11 @@ interface PendingStop {
 
 async function listPendingStops(pool: Pool): Promise<PendingStop[]> {
   const { rows } = await pool.query<PendingStop>(`
-    select stops.id, 'Stop ' || seq || ': ' || ship_address as label, orders.lat, orders.lng
+    select stops.id, username || ', stop ' || seq || ': ' || ship_address as label, orders.lat, orders.lng
     from stops join orders on orders.id = order_id join routes on routes.id = route_id
+      join users on users.id = routes.driver_id
     where stops.status = 'pending' and removed_at is null and routes.status = 'active' and orders.lat is not null
-    order by date desc, route_id, seq`);
+    order by date desc, username, route_id, seq`);
   return rows;
 }
 

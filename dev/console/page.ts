@@ -47,6 +47,7 @@ export function createConsoleRouter(webUrl: string, sections: readonly ConsoleSe
           <html lang="en">
             <meta name="viewport" content="width=device-width, initial-scale=1" />
             <title>Loadbay dev console</title>
+            <link rel="icon" href="data:," />
             <style>
               ${raw(STYLE_SHEET)}
             </style>

@@ -1,3 +1,4 @@
+import { seedAddressPositions } from './addressPositions';
 import { seedRoutes } from './deliveries';
 import { seedConnections, seedFeedOrders } from './imports';
 import { seedStockHistory, seedTransfer } from './inventory';
@@ -14,6 +15,7 @@ export type SeedStep = (seed: SeedContext) => Promise<void>;
 
 /** Run once, after the company is created. */
 export const initialSteps: SeedStep[] = [
+  seedAddressPositions,
   seedReportHistory,
   seedStockHistory,
   seedPurchasingHistory,
