@@ -61,7 +61,7 @@ export function PagedList<Item>({
   const isOnline = useIsOnline();
   const internalListRef = useRef<FlashListRef<Item>>(null);
   const listRef = externalListRef ?? internalListRef;
-  const isEndReachedRef = useRef(false);
+  const requestedCursorRef = useRef<string | null>(null);
   // While offline, the previous search's rows would pass for the results of this one.
   const data = isPlaceholderData && query.isPaused ? undefined : query.data;
   // A row whose sort key changes between two requests can appear on both pages.
@@ -70,12 +70,12 @@ export function PagedList<Item>({
     [data, getItemKey],
   );
 
-  // fetchNextPage would cancel a refetch in flight, so the request is deferred until the query is idle.
+  // fetchNextPage and a refetch cancel each other, so the page is requested whenever the query is idle without it.
+  const nextCursor = data?.pages.at(-1)?.nextCursor ?? null;
   const fetchPendingPage = useCallback(() => {
-    if (!isEndReachedRef.current || isFetching) return;
-    isEndReachedRef.current = false;
+    if (requestedCursorRef.current !== nextCursor || isFetching) return;
     if (hasNextPage && !isFetchNextPageError) void fetchNextPage();
-  }, [isFetching, hasNextPage, isFetchNextPageError, fetchNextPage]);
+  }, [nextCursor, isFetching, hasNextPage, isFetchNextPageError, fetchNextPage]);
   useEffect(fetchPendingPage, [fetchPendingPage]);
 
   // Placeholder data means that the search or filters changed.
@@ -108,7 +108,7 @@ export function PagedList<Item>({
       empty={data && !isPlaceholderData ? empty : <QueryFallback query={query} skeleton={skeleton} />}
       onRefresh={() => query.refetch()}
       onEndReached={() => {
-        isEndReachedRef.current = true;
+        requestedCursorRef.current = nextCursor;
         fetchPendingPage();
       }}
     />
