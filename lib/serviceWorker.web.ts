@@ -1,9 +1,12 @@
+import { delay } from 'es-toolkit';
 import { Workbox } from 'workbox-window';
 
 import { logError } from './logError';
 import { showToastWhenIdle } from './toast';
 
 const TAB_LOCK_NAME = 'open-tab';
+/** The lock of a closed tab, or of this tab before its reload, is released asynchronously. */
+const LOCK_RELEASE_DELAY_MS = 1_500;
 const UPDATE_CHECK_INTERVAL_MS = 60 * 60_000;
 
 async function isOnlyTab(): Promise<boolean> {
@@ -16,7 +19,7 @@ async function isOnlyTab(): Promise<boolean> {
  * that has just loaded, and is the only one, activates it.
  */
 async function handleWaitingRelease(workbox: Workbox, hasJustLoaded: boolean): Promise<void> {
-  const canActivate = await isOnlyTab();
+  const canActivate = (await isOnlyTab()) || (await delay(LOCK_RELEASE_DELAY_MS).then(isOnlyTab));
   if (canActivate && hasJustLoaded) {
     workbox.addEventListener('controlling', () => window.location.reload());
     return workbox.messageSkipWaiting();
