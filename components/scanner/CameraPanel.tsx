@@ -1,6 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { memo, type ReactNode, useCallback, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon, Row, Stack, Text } from '@/components/core';
 import { fixedColors, radius, spacing } from '@/constants';
@@ -56,7 +56,9 @@ export const CameraPanel = memo(function CameraPanel({
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [attemptCount, setAttemptCount] = useState(0);
   // Outlives the preview, so that a code still in view when the camera restarts is not counted again.
-  const [filterNewScans] = useState(createCameraScanFilter);
+  const [filterNewScans] = useState(() =>
+    createCameraScanFilter({ isSingleCodeDecoder: Platform.OS === 'android' }),
+  );
   const onScanRef = useLatestRef(onScan);
 
   const handleFrame = useCallback(

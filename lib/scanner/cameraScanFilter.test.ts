@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 
 import { createCameraScanFilter } from './cameraScanFilter';
 
-function createTestCamera() {
-  const filterNewScans = createCameraScanFilter();
+function createTestCamera(options?) {
+  const filterNewScans = createCameraScanFilter(options);
   const countedTexts = [];
   let timeMs = 0;
 
@@ -46,6 +46,18 @@ test('counts a code again that left while another stayed in view', () => {
   showFrames(['A1', 'B2']);
   showFrames(['B2'], { frameCount: 10 });
   showFrames(['A1', 'B2']);
+  expect(countedTexts).toEqual(['A1', 'B2', 'A1']);
+});
+
+test('with a single-code decoder, does not count a code again that another one masked', () => {
+  const { showFrames, countedTexts } = createTestCamera({ isSingleCodeDecoder: true });
+  for (const text of ['A1', 'B2', 'B2', 'B2', 'B2', 'A1']) {
+    showFrames([text], { frameCount: 10 });
+    showFrames([]);
+  }
+  expect(countedTexts).toEqual(['A1', 'B2']);
+  showFrames([], { frameCount: 10 });
+  showFrames(['A1']);
   expect(countedTexts).toEqual(['A1', 'B2', 'A1']);
 });
 
