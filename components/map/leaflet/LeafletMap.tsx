@@ -45,8 +45,10 @@ export function LeafletMap(props: MapCanvasProps): ReactNode {
         propsRef.current.onPressMap?.({ lat: latlng.lat, lng: latlng.wrap().lng }),
       );
       const observer = new ResizeObserver(() => {
-        if (container.clientHeight === 0) return;
-        const isFirstLayout = newMap.getSize().y === 0;
+        // On a hidden screen, the container can have a height and no width.
+        if (container.clientWidth === 0 || container.clientHeight === 0) return;
+        const previousSize = newMap.getSize();
+        const isFirstLayout = previousSize.x === 0 || previousSize.y === 0;
         newMap.invalidateSize();
         if (isFirstLayout) framePositions(newMap, propsRef.current.framedPositions);
       });
