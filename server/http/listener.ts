@@ -3,6 +3,7 @@ import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { serve } from '@hono/node-server';
+import { delay } from 'es-toolkit';
 import { WebSocketServer } from 'ws';
 
 import { closeCodes } from '@/domain/api/eventSocket';
@@ -25,8 +26,16 @@ interface Listener {
 
 export async function startListener(router: Router, hostname: string, port: number): Promise<Listener> {
   const socketServer = new WebSocketServer({ noServer: true, maxPayload: MAX_SOCKET_MESSAGE_BYTES });
+  let runningHandlerCount = 0;
   const server = serve({
-    fetch: router.fetch,
+    fetch: async (request, bindings) => {
+      runningHandlerCount += 1;
+      try {
+        return await router.fetch(request, bindings);
+      } finally {
+        runningHandlerCount -= 1;
+      }
+    },
     hostname,
     port,
     websocket: { server: socketServer },
@@ -36,6 +45,7 @@ export async function startListener(router: Router, hostname: string, port: numb
   return {
     port: (server.address() as AddressInfo).port,
     close: async () => {
+      const deadlineMs = performance.now() + SHUTDOWN_TIMEOUT_MS;
       const closed = once(server.close(), 'close');
       socketServer.close();
       for (const socket of socketServer.clients) {
@@ -50,6 +60,9 @@ export async function startListener(router: Router, hostname: string, port: numb
       await closed;
       clearInterval(idleTimer);
       clearTimeout(deadlineTimer);
+      // A handler outlives its connection when the client disconnects.
+      while (runningHandlerCount > 0 && performance.now() < deadlineMs)
+        await delay(SHUTDOWN_POLL_INTERVAL_MS);
     },
   };
 }
