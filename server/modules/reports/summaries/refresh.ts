@@ -4,7 +4,7 @@ import { asyncNoop, Mutex } from 'es-toolkit';
 import type { Company } from '@/domain/company/schemas';
 import type { ServerContext } from '@/server/context';
 import type { Database } from '@/server/db/pool';
-import { runTransaction } from '@/server/db/transaction';
+import { runTransaction, type Transaction } from '@/server/db/transaction';
 import { getCompany } from '@/server/modules/company/queries';
 
 import { reportChanges, reportState } from '../tables';
@@ -17,12 +17,14 @@ const summaries = [orderSummary, dispatchSummary, deliverySummary, stockSummary,
 /** Queues callers before they take a connection, so that a long rebuild cannot exhaust the pool. */
 const connectionMutex = new Mutex();
 
-async function rebuildSummaries(db: Database, timeZone: string): Promise<void> {
+async function rebuildSummaries({ db, runAfterCommit }: Transaction, timeZone: string): Promise<void> {
   await db.delete(reportChanges);
   for (const { table, allRows } of summaries) {
     await db.delete(table);
     await db.execute(sql`insert into ${table} ${allRows}`);
     await db.execute(sql`analyze ${table}`);
+    // Otherwise the next report would prune the deleted rows and rewrite every page.
+    runAfterCommit(async (context) => void (await context.db.execute(sql`vacuum ${table}`)));
   }
   await db
     .insert(reportState)
@@ -30,9 +32,10 @@ async function rebuildSummaries(db: Database, timeZone: string): Promise<void> {
     .onConflictDoUpdate({ target: reportState.isSingleton, set: { timeZone } });
 }
 
-async function refreshSummaries(db: Database, timeZone: string): Promise<void> {
+async function refreshSummaries(tx: Transaction, timeZone: string): Promise<void> {
+  const { db } = tx;
   const [state] = await db.select().from(reportState);
-  if (state?.timeZone !== timeZone) return rebuildSummaries(db, timeZone);
+  if (state?.timeZone !== timeZone) return rebuildSummaries(tx, timeZone);
   for (const summary of summaries) await summary.applyChanges(db);
 }
 
@@ -46,16 +49,19 @@ export async function runWithSummaries<Result>(
 ): Promise<Result> {
   await connectionMutex.acquire();
   try {
-    return await runTransaction(context, { actor: null }, async ({ db }) => {
+    return await runTransaction(context, { actor: null }, async (tx) => {
+      const { db } = tx;
+      // With the default `random_page_cost`, one location's histories are found by reading those of all.
       // `lock table` takes no snapshot, so the snapshot includes what the previous holder committed.
       await db.execute(sql`
         set transaction isolation level repeatable read;
         set local work_mem = '64MB';
+        set local random_page_cost = 1.1;
         set local lock_timeout = 0;
         lock table report_state in exclusive mode`);
       const company = await getCompany(db);
       await db.execute(sql`select set_config('timezone', ${company.timeZone}, true)`);
-      await refreshSummaries(db, company.timeZone);
+      await refreshSummaries(tx, company.timeZone);
       return readData(db, company);
     });
   } finally {
