@@ -33,8 +33,15 @@ function assertReply(method: string, path: string, body: unknown) {
   if (route) assert.deepEqual(body, route.endpoint.response.parse(body));
 }
 
-/** Starts one API instance in this process. `environment` overrides configuration variables. */
-export async function startApiInstance(databaseUrl: string, environment: Record<string, string> = {}) {
+/**
+ * Starts one API instance in this process. `environment` overrides configuration variables.
+ * `workerUrl` is required outside vitest.
+ */
+export async function startApiInstance(
+  databaseUrl: string,
+  environment: Record<string, string> = {},
+  workerUrl?: URL,
+) {
   const config = serverConfigSchema.parse({
     DATABASE_URL: databaseUrl,
     SECRET_KEY: 'k'.repeat(32),
@@ -42,7 +49,7 @@ export async function startApiInstance(databaseUrl: string, environment: Record<
     ...environment,
   });
   const logger = createLogger(config.LOG_LEVEL);
-  const adapters = createAdapters(config, await getWorkerUrl());
+  const adapters = createAdapters(config, workerUrl ?? (await getWorkerUrl()));
   const app = await createApp({ config, logger, pool: createPool(config, logger), adapters });
   const listener = await startListener(app.router, '127.0.0.1', 0);
   return {
