@@ -66,8 +66,8 @@ export function createInvalidation(queryClient: QueryClient): Invalidation {
     invalidateEntities(events, refetchGapMs) {
       latestRefetchGapMs = refetchGapMs ?? latestRefetchGapMs;
       const entityTypeSet = new Set(events.map((event) => event.entityType));
-      const predicate = (query: Query): boolean => isQueryAffected(query, entityTypeSet);
-      for (const query of queryClient.getQueryCache().findAll({ predicate })) {
+      const isAffected = (query: Query): boolean => isQueryAffected(query, entityTypeSet);
+      for (const query of queryClient.getQueryCache().findAll({ predicate: isAffected })) {
         changedQueries.add(query);
         if (!refetchGapMs || events.some((event) => isRecordQuery(query, event)))
           nextRefetchTimesMs.delete(query);
