@@ -16,26 +16,13 @@ export async function getSetupProgress(db: Database): Promise<SetupProgress> {
   return getOnlyRow(rows);
 }
 
-type TimeZones = CompanyOptions['timeZones'];
-
-const TIME_ZONE_CACHE_MS = 15 * 60_000;
-let timeZoneCache: { timeZones: TimeZones; expiresAtMs: number } | undefined;
-
-/** Cached, because `pg_timezone_names` reads every time zone file. */
-async function listTimeZones(db: Database): Promise<TimeZones> {
-  if (timeZoneCache && Date.now() < timeZoneCache.expiresAtMs) return timeZoneCache.timeZones;
-  const { rows: timeZones } = await db.execute<TimeZones[number]>(sql`
+/** The server supplies these lists because Hermes has no `Intl.supportedValuesOf`. */
+export async function getCompanyOptions(db: Database): Promise<CompanyOptions> {
+  const { rows: timeZones } = await db.execute<CompanyOptions['timeZones'][number]>(sql`
     select name, (extract(epoch from utc_offset) / 60)::int as "offsetMinutes"
     from pg_timezone_names
     where name = 'UTC' or name ~ '^(Africa|America|Antarctica|Asia|Atlantic|Australia|Europe|Indian|Pacific)/'
     order by name`);
-  timeZoneCache = { timeZones, expiresAtMs: Date.now() + TIME_ZONE_CACHE_MS };
-  return timeZones;
-}
-
-/** The server supplies these lists because Hermes has no `Intl.supportedValuesOf`. */
-export async function getCompanyOptions(db: Database): Promise<CompanyOptions> {
-  const timeZones = await listTimeZones(db);
   const currencyNames = new Intl.DisplayNames('en-GB', { type: 'currency' });
   const currencies = Intl.supportedValuesOf('currency').map((code) => ({
     code,
