@@ -4,6 +4,7 @@ import {
   customType,
   index,
   integer,
+  type PgSequence,
   text,
   uuid,
   type AnyPgColumn,
@@ -26,6 +27,14 @@ export const binaryData = customType<{ data: Uint8Array }>({ dataType: () => 'by
 
 export function defineIdColumn() {
   return uuid().primaryKey().defaultRandom();
+}
+
+/** A unique code that users read, such as `SO-1001`: `prefix` and the next value of `sequence`. */
+export function defineNumberColumn(prefix: string, sequence: PgSequence) {
+  return text()
+    .notNull()
+    .unique()
+    .default(sql.raw(`'${prefix}' || nextval('${sequence.seqName}')`));
 }
 
 /** A required foreign key. */

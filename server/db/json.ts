@@ -24,7 +24,7 @@ export function selectJsonObject<Fields extends JsonFields>(fields: Fields): SQL
   const columns = Object.entries(fields).map(
     ([key, field]) => sql`${formatJsonValue(field)} as ${sql.identifier(key)}`,
   );
-  return renderSql(sql`(select to_json(fields) from (select ${sql.join(columns, sql`, `)}) as fields)`);
+  return renderSql(selectJsonRow(sql`select ${sql.join(columns, sql`, `)}`));
 }
 
 /** Selects the rows of `source`, the part of a query that follows `from`, as one JSON array. */

@@ -7,7 +7,7 @@ const getCurrencyFormat = memoize(
   (currency: string) => new Intl.NumberFormat('en-GB', { style: 'currency', currency }),
 );
 
-const getInstantFormat = memoize(
+const getDateTimeFormat = memoize(
   (timeZone: string) =>
     new Intl.DateTimeFormat('en-GB', { timeZone, dateStyle: 'medium', timeStyle: 'short' }),
 );
@@ -22,8 +22,8 @@ export function formatDate(date: string): string {
   return dayjs(date).format('ddd D MMM YYYY');
 }
 
-export function formatInstant(instant: string | null, { timeZone }: Company): string | null {
-  return instant && getInstantFormat(timeZone).format(new Date(instant));
+export function formatDateTime(instant: string | null, { timeZone }: Company): string | null {
+  return instant && getDateTimeFormat(timeZone).format(new Date(instant));
 }
 
 export function formatInlineAddress(address: string): string {
@@ -32,5 +32,5 @@ export function formatInlineAddress(address: string): string {
 
 /** The footer of a document whose record can change, which tells two printouts apart. */
 export function formatPrintTime(company: Company): string {
-  return `Printed ${formatInstant(new Date().toISOString(), company)}`;
+  return `Printed ${formatDateTime(new Date().toISOString(), company)}`;
 }

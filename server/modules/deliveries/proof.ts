@@ -16,7 +16,7 @@ import type {
   FactsBlock,
   TableBlock,
 } from '@/server/printing/documents/types';
-import { formatInstant } from '@/server/printing/formatting';
+import { formatDateTime } from '@/server/printing/formatting';
 
 import { findDeliveryPhoto, listOrderStops } from './stopQueries';
 
@@ -41,7 +41,7 @@ function buildCheckInBlock(stop: StopDetail, company: Company): FactsBlock {
     type: 'facts',
     heading: 'Check-in',
     facts: [
-      { label: 'Arrived', value: formatInstant(stop.checkInAt, company) },
+      { label: 'Arrived', value: formatDateTime(stop.checkInAt, company) },
       { label: 'Position', value: compact([checkInLat?.toFixed(5), checkInLng?.toFixed(5)]).join(', ') },
       { label: 'Distance from the address', value: distanceM === null ? null : `${distanceM} m` },
       { label: 'GPS accuracy', value: checkInAccuracyM === null ? null : `${checkInAccuracyM} m` },
@@ -57,7 +57,7 @@ function buildProofDocument(
   photo: Uint8Array | undefined,
 ): BusinessDocument {
   const { order, signature, isClosedByManager } = stop;
-  const deliveredAt = formatInstant(stop.closedAt, company);
+  const deliveredAt = formatDateTime(stop.closedAt, company);
   const blocks: (DocumentBlock | undefined)[] = [
     {
       type: 'facts',

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import type { LineHintQuery } from '@/domain/orders/requests';
 import type { LineHint } from '@/domain/orders/schemas';
+import { formatInstant } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import { defineSqlStatement } from '@/server/db/statements';
 import { getCompany } from '@/server/modules/company/queries';
@@ -18,7 +19,7 @@ const selectLineHints = defineSqlStatement<LineHint>(
       select distinct on (product_id) product_id,
         json_build_object(
           'unitPrice', unit_price::text,
-          'orderedAt', to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')) as sale
+          'orderedAt', ${formatInstant(sql`created_at`)}) as sale
       from (
         select id, created_at from orders
         where customer_id = ${sql.placeholder('customerId')} and status <> 'cancelled'
