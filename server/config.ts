@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 
+import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
 
 const portSchema = z.coerce.number().int().min(0).max(65_535);
@@ -38,7 +39,7 @@ export type ServerConfig = z.infer<typeof serverConfigSchema>;
 /** Reads `schema`'s variables from the environment and `.env`. An empty variable counts as unset. */
 export function readConfig<Config>(schema: z.ZodType<Config>, defaults: Record<string, string> = {}): Config {
   if (existsSync('.env')) process.loadEnvFile('.env');
-  const variables = Object.fromEntries(Object.entries(process.env).filter(([, value]) => value));
+  const variables = pickBy(process.env, Boolean);
   const result = schema.safeParse({ ...defaults, ...variables });
   if (result.success) return result.data;
   const causes = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);

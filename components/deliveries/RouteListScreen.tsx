@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { router, useLocalSearchParams } from 'expo-router';
 import { memo, useCallback, type ReactNode } from 'react';
 
@@ -19,6 +18,7 @@ import {
 } from '@/components/core';
 import { ScreenLayout } from '@/components/shell';
 import { statuses } from '@/constants';
+import { addDays } from '@/domain/common/dates';
 import { dateSchema } from '@/domain/common/schemas';
 import type { RouteSummary } from '@/domain/deliveries/schemas';
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -77,7 +77,7 @@ export function RouteListScreen(): ReactNode {
   }
 
   function shiftDate(dayCount: number): void {
-    selectDate(dayjs(date).add(dayCount, 'day').format('YYYY-MM-DD'));
+    selectDate(addDays(date, dayCount));
   }
 
   const renderRoute = useCallback(

@@ -6,7 +6,7 @@ import { checkInFlagLabels, failReasonLabels } from '@/domain/deliveries/labels'
 import { canRestockOrder } from '@/domain/dispatch/scanCheck';
 import type { IncidentContent } from '@/domain/incidents/schemas';
 import { SHIPPED_STATUSES, type OrderStatus } from '@/domain/orders/transitions';
-import { formatNumber } from '@/lib/format';
+import { formatNumber, formatPartOfWhole } from '@/lib/format';
 import { getProblemMessage } from '@/lib/messages';
 
 import { describeRejectedCommand, getCommandText } from './rejectedCommandTexts';
@@ -102,7 +102,7 @@ export function describeIncident(content: IncidentContent, formatLength: Distanc
       return [
         ...content.lines.map(({ productName, binCode, qty, qtyPicked }) => {
           const binText = binCode ? ` in bin ${binCode}` : '';
-          return `${productName}: found ${formatNumber(qtyPicked)} of ${formatNumber(qty)}${binText}.`;
+          return `${productName}: found ${formatPartOfWhole(qtyPicked, qty)}${binText}.`;
         }),
         `The order waits in its tote on ${content.pickListNumber}.`,
       ];

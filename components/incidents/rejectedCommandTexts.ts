@@ -1,6 +1,6 @@
-import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
+import { sumQty } from '@/domain/common/quantities';
 import type { RejectedCommand } from '@/domain/incidents/schemas';
 import { formatCount, formatDateTime } from '@/lib/format';
 import { getProblemMessage } from '@/lib/messages';
@@ -24,11 +24,7 @@ const unknownCommandText: CommandText = { name: 'Work', describeWork: () => 'rec
 
 const receiptText: CommandText = {
   name: 'Receipt',
-  describeWork: ({ lines = [] }) =>
-    `received ${formatCount(
-      sumBy(lines, (line) => line.qty),
-      'unit',
-    )}`,
+  describeWork: ({ lines = [] }) => `received ${formatCount(sumQty(lines), 'unit')}`,
 };
 
 const textsByEndpointName: Record<string, CommandText> = {

@@ -1,7 +1,7 @@
-import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { ListRow, Section } from '@/components/core';
+import { sumQty } from '@/domain/common/quantities';
 import { getBoxContents } from '@/domain/orders/boxContents';
 import type { Order } from '@/domain/orders/schemas';
 import { usePackDraft } from '@/hooks/packing/usePackDraft';
@@ -20,14 +20,7 @@ export function DraftBoxSection({ order }: { order: Order }): ReactNode {
           icon="inventory-2"
           tone={boxIndex === draft.boxIndex ? 'warning' : 'neutral'}
           title={`Box ${boxIndex + 1}`}
-          value={
-            items.length > 0
-              ? formatCount(
-                  sumBy(items, (item) => item.qty),
-                  'item',
-                )
-              : 'Empty'
-          }
+          value={items.length > 0 ? formatCount(sumQty(items), 'item') : 'Empty'}
         >
           <BoxContents items={items} />
         </ListRow>

@@ -6,7 +6,7 @@ import { MAX_BOX_COUNT } from '@/domain/orders/requests';
 import type { Order } from '@/domain/orders/schemas';
 import { getPackDraft } from '@/hooks/packing/usePackDraft';
 import type { PackFlow } from '@/hooks/packing/usePackFlow';
-import { formatNumber } from '@/lib/format';
+import { formatNumber, formatPartOfWhole } from '@/lib/format';
 import { distributeUnits, type PackLine } from '@/lib/packing/packDraft';
 
 interface ItemQuantitySheetProps {
@@ -48,7 +48,7 @@ export function ItemQuantitySheet({ order, line, onSave, onClose }: ItemQuantity
     <Sheet
       isOpen
       title={name}
-      subtitle={`${sku} · ${formatNumber(sum(quantities))} of ${formatNumber(qtyOrdered)} packed`}
+      subtitle={`${sku} · ${formatPartOfWhole(sum(quantities), qtyOrdered)} packed`}
       hasUnsavedChanges={isChanged}
       footer={footer}
       onClose={onClose}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Icon, ProgressBar, Row, Stack, Text } from '@/components/core';
 import { getOverdueDayCount, isAwaitingGoods } from '@/domain/purchasing/purchaseOrders';
 import type { PurchaseOrderSummary } from '@/domain/purchasing/schemas';
-import { formatCount, formatNumber, formatWeekdayDate } from '@/lib/format';
+import { formatCount, formatPartOfWhole, formatWeekdayDate } from '@/lib/format';
 
 interface DeliveryProgressProps {
   order: PurchaseOrderSummary;
@@ -34,10 +34,7 @@ export function DeliveryProgress({ order, today }: DeliveryProgressProps): React
   return (
     <Stack gap="sm">
       <Row justify="between" canWrap>
-        <Text
-          color="subtle"
-          isTabular
-        >{`${formatNumber(qtyReceived)} of ${formatNumber(qtyOrdered)} received`}</Text>
+        <Text color="subtle" isTabular>{`${formatPartOfWhole(qtyReceived, qtyOrdered)} received`}</Text>
         {isAwaitingGoods(order) && <DueDate order={order} today={today} />}
       </Row>
       <ProgressBar

@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Icon, Row, Section, Stack, Text, Touchable } from '@/components/core';
 import { sizes, spacing } from '@/constants';
-import { formatNumber } from '@/lib/format';
+import { formatNumber, formatPartOfWhole } from '@/lib/format';
 
-import { formatPartOfWhole } from './formatting';
 import { useIsCompact } from './useIsCompact';
 
 const INITIAL_ROW_COUNT = 10;

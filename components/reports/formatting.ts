@@ -13,10 +13,6 @@ export function formatShare(part: number, whole: number): string {
   return formatPercent(share < 1 ? Math.min(share, 0.999) : share);
 }
 
-export function formatPartOfWhole(part: number, whole: number): string {
-  return `${formatNumber(part)} of ${formatNumber(whole)}`;
-}
-
 export function formatPeriod({ from, to }: Period): string {
   if (from === to) return formatDate(to);
   return `${dayjs(from).isSame(to, 'year') ? dayjs(from).format('D MMM') : formatDate(from)} – ${formatDate(to)}`;

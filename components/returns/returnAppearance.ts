@@ -1,7 +1,8 @@
 import { compact, uniqBy } from 'es-toolkit';
 
 import { statuses, type StatusAppearance } from '@/constants';
-import { sumConditionQty, sumQty } from '@/domain/returns/rules';
+import { sumQty } from '@/domain/common/quantities';
+import { sumConditionQty } from '@/domain/returns/rules';
 import type { CustomerReturn, ReturnLine, ReturnLineInput } from '@/domain/returns/schemas';
 import { formatCount, formatNumber } from '@/lib/format';
 

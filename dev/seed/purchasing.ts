@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import { addDays } from '@/domain/common/dates';
 import { purchasingEndpoints } from '@/domain/purchasing/endpoints';
 import type { PurchaseOrder } from '@/domain/purchasing/schemas';
 
@@ -39,7 +40,7 @@ export async function createSeedPurchaseOrder(
     body: {
       ...fields,
       locationId: seed.locationIds.warehouse,
-      expectedDate: dayjs(seed.today).add(dueInDays, 'day').format('YYYY-MM-DD'),
+      expectedDate: addDays(seed.today, dueInDays),
       lines: lines.map(([sku, qtyOrdered]) => ({ productId: seed.getProductId(sku), qtyOrdered })),
     },
   });

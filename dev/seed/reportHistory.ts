@@ -1,13 +1,13 @@
 import dayjs from 'dayjs';
 import { limitAsync, range } from 'es-toolkit';
 
+import { addDays } from '@/domain/common/dates';
 import { deliveryEndpoints } from '@/domain/deliveries/endpoints';
 import type { FailReason } from '@/domain/deliveries/schemas';
 import { dispatchEndpoints } from '@/domain/dispatch/endpoints';
 import { inventoryEndpoints } from '@/domain/inventory/endpoints';
 import { orderEndpoints } from '@/domain/orders/endpoints';
 import type { Channel, Order } from '@/domain/orders/schemas';
-import { addDays } from '@/domain/reports/periods';
 import { returnEndpoints } from '@/domain/returns/endpoints';
 import { SELECTABLE_RETURN_REASONS } from '@/domain/returns/reasons';
 

@@ -1,6 +1,7 @@
-import { groupBy, sortBy, sumBy } from 'es-toolkit';
+import { sortBy, sumBy } from 'es-toolkit';
 
 import type { Violation } from '@/domain/api/problems';
+import { sumQty, sumQtyByKey } from '@/domain/common/quantities';
 import { canRestockOrder } from '@/domain/dispatch/scanCheck';
 import type { Order } from '@/domain/orders/schemas';
 import { SHIPPED_STATUSES, type OrderStatus } from '@/domain/orders/transitions';
@@ -91,12 +92,11 @@ export function validateRefusedLines(
   lines: readonly { productId: string | null; qty: number }[],
   refusedLines: readonly RefusedLine[],
 ): Violation | null {
-  const sumQty = (items: readonly { qty: number }[] = []): number => sumBy(items, (item) => item.qty);
-  const linesByProductId = groupBy(lines, (line) => line.productId ?? '');
-  for (const [productId, items] of Object.entries(groupBy(refusedLines, (line) => line.productId))) {
-    const maxQty = sumQty(linesByProductId[productId]);
-    if (sumQty(items) <= maxQty) continue;
-    const detail = `refusedLines has qty ${sumQty(items)} of product ${productId}; the order has ${maxQty}`;
+  const orderedQuantities = sumQtyByKey(lines, 'productId');
+  for (const [productId, qty] of sumQtyByKey(refusedLines, 'productId')) {
+    const maxQty = orderedQuantities.get(productId) ?? 0;
+    if (qty <= maxQty) continue;
+    const detail = `refusedLines has qty ${qty} of product ${productId}; the order has ${maxQty}`;
     return {
       code: 'refused_qty_exceeded',
       detail,

@@ -1,8 +1,8 @@
-import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { booleanParamSchema, listQuerySchema } from '@/domain/api/pagination';
 import { parseBinBarcode } from '@/domain/barcodes/binBarcodes';
+import { sumQty } from '@/domain/common/quantities';
 import {
   createClearableSchema,
   createRequiredTextSchema,
@@ -199,7 +199,7 @@ export const productLabelsSchema = z.object({
     .array(productLabelLineSchema)
     .min(1)
     .max(MAX_LINE_COUNT)
-    .refine((lines) => sumBy(lines, (line) => line.qty) <= MAX_LABEL_COUNT, {
+    .refine((lines) => sumQty(lines) <= MAX_LABEL_COUNT, {
       error: `the sum of qty exceeds ${MAX_LABEL_COUNT}`,
     }),
   format: labelFormatSchema.default('pdf'),

@@ -1,6 +1,5 @@
-import { sumBy } from 'es-toolkit';
-
 import type { Violation } from '@/domain/api/problems';
+import { sumQty } from '@/domain/common/quantities';
 
 import type { ReceiveTransfer, Transfer, TransferStatus, TransferSummary } from './transferSchemas';
 
@@ -55,7 +54,7 @@ export function applyReceiptToSummary<Summary extends TransferSummary>(
   transfer: Summary,
   { lines, closeShort }: ReceiveTransfer,
 ): Summary {
-  const qtyReceived = transfer.qtyReceived + sumBy(lines, (line) => line.qty);
+  const qtyReceived = transfer.qtyReceived + sumQty(lines);
   const shortStatus = closeShort ? 'closed_short' : 'partial';
   return { ...transfer, qtyReceived, status: qtyReceived >= transfer.qtySent ? 'received' : shortStatus };
 }

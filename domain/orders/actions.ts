@@ -1,6 +1,5 @@
-import { sumBy } from 'es-toolkit';
-
 import { hasPermission, type Permission, type Role } from '@/domain/auth/permissions';
+import { sumQty } from '@/domain/common/quantities';
 import { canRestockOrder } from '@/domain/dispatch/scanCheck';
 import { hasPackingSlip } from '@/domain/printing/rules';
 
@@ -97,7 +96,7 @@ const actionRules = {
   edit: { ...secondaryAction, permission: 'orders.manage', isAvailable: isOrderOpen },
   split: {
     permission: 'orders.pack',
-    isAvailable: (order) => isBeforePacking(order) && sumBy(order.lines, (line) => line.qty) > 1,
+    isAvailable: (order) => isBeforePacking(order) && sumQty(order.lines) > 1,
     isNextStep: (order) =>
       order.isBackordered && !order.needsReview && order.lines.some((line) => line.qtyReserved > 0),
   },

@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 import type { Violation } from '@/domain/api/problems';
+import { sumQtyByKey } from '@/domain/common/quantities';
 
 import type { BoxItem, FilledBox, OrderLine } from './schemas';
 
@@ -35,10 +36,6 @@ export function getOrderedItems(lines: readonly ContentSource[]): ContentLine[] 
   );
 }
 
-function getQuantitiesByProductId(items: readonly BoxItem[]): Map<string, number> {
-  return new Map(mergeItems(items).map(({ productId, qty }) => [productId, qty]));
-}
-
 /**
  * Returns each box's contents in the order of `lines`. An only box holds the whole order. Several boxes that
  * were packed without scans have unknown contents, which is an empty list.
@@ -50,7 +47,7 @@ export function getBoxContents(order: {
   const orderedItems = getOrderedItems(order.lines);
   if (order.boxes.length === 1) return [orderedItems];
   return order.boxes.map((box) => {
-    const quantities = getQuantitiesByProductId(box.items);
+    const quantities = sumQtyByKey(box.items, 'productId');
     return orderedItems.flatMap((item) => {
       const qty = quantities.get(item.productId);
       return qty ? { ...item, qty } : [];
@@ -62,8 +59,11 @@ function getContentDifferences(
   orderedItems: readonly BoxItem[],
   boxes: readonly FilledBox[],
 ): ContentDifference[] {
-  const orderedQuantities = getQuantitiesByProductId(orderedItems);
-  const packedQuantities = getQuantitiesByProductId(boxes.flatMap((box) => box.items));
+  const orderedQuantities = sumQtyByKey(orderedItems, 'productId');
+  const packedQuantities = sumQtyByKey(
+    boxes.flatMap((box) => box.items),
+    'productId',
+  );
   return uniq([...orderedQuantities.keys(), ...packedQuantities.keys()])
     .map((productId) => ({
       productId,

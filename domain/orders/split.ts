@@ -1,8 +1,8 @@
 import Big from 'big.js';
-import { sumBy } from 'es-toolkit';
 
 import type { FieldError, Violation } from '@/domain/api/problems';
 import { sumLineValues } from '@/domain/common/money';
+import { sumQty } from '@/domain/common/quantities';
 
 import { isBeforePacking } from './editRules';
 import type { SplitOrder } from './requests';
@@ -35,8 +35,8 @@ function findQuantityErrors(lines: readonly SplitLine[], moves: MovedQuantities)
   });
   if (errors.length > 0) return errors;
 
-  const movedQty = sumBy(moves, (move) => move.qty);
-  if (movedQty > 0 && movedQty < sumBy(lines, (line) => line.qty)) return [];
+  const movedQty = sumQty(moves);
+  if (movedQty > 0 && movedQty < sumQty(lines)) return [];
   return [
     { field: 'lines', code: 'empty_order_part', detail: `moving qty ${movedQty} leaves one order empty` },
   ];

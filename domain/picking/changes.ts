@@ -1,4 +1,4 @@
-import { groupBy, keyBy } from 'es-toolkit';
+import { clamp, groupBy, keyBy } from 'es-toolkit';
 
 import { MAX_QTY } from '@/domain/common/schemas';
 
@@ -25,7 +25,7 @@ export function applyPickEntries(list: PickList, entries: readonly TimedPickEntr
     const isLatestPick = qtyDelta > 0 && occurredAt > (item.lastPickedAt ?? '');
     // A surplus unit does not change when the tote became complete.
     const isRequiredPick = item.qtyPicked < item.qty;
-    const qtyPicked = Math.min(Math.max(minQty, item.qtyPicked + qtyDelta), item.qty + MAX_QTY);
+    const qtyPicked = clamp(item.qtyPicked + qtyDelta, minQty, item.qty + MAX_QTY);
     return {
       ...item,
       qtyPicked,

@@ -1,12 +1,11 @@
 import { keyBy } from 'es-toolkit';
 
 import type { Violation } from '@/domain/api/problems';
+import { getDayDifference } from '@/domain/common/dates';
 import { sumLineValues } from '@/domain/common/money';
 
 import type { OrderedLine } from './requests';
 import type { PurchaseOrderLine, PurchaseOrderStatus, PurchaseOrderSummary, ReceivingOrder } from './schemas';
-
-const DAY_MS = 86_400_000;
 
 export const AWAITED_STATUSES: readonly PurchaseOrderStatus[] = ['open', 'partial'];
 
@@ -36,7 +35,7 @@ export function getOverdueDayCount(
   today: string,
 ): number {
   if (!isAwaitingGoods(order)) return 0;
-  return Math.max(0, (Date.parse(today) - Date.parse(order.expectedDate)) / DAY_MS);
+  return Math.max(0, getDayDifference(order.expectedDate, today));
 }
 
 /** Returns the value of the lines that have a `unitCost`, or null when none has. */

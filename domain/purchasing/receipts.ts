@@ -1,6 +1,7 @@
 import { partition, sumBy } from 'es-toolkit';
 
 import type { Violation } from '@/domain/api/problems';
+import { sumQtyByKey } from '@/domain/common/quantities';
 
 import { deriveStatus, getAllLines, getOutstandingQty, validateIsNotClosed } from './purchaseOrders';
 import type { CreateReceipt, ReceiptLine } from './requests';
@@ -8,18 +9,12 @@ import type { PurchaseOrder, PurchaseOrderLine, ReceivingOrder } from './schemas
 
 export type LineWithQty = PurchaseOrderLine & { qty: number };
 
-function sumQuantities(lines: readonly ReceiptLine[]): Map<string, number> {
-  const quantities = new Map<string, number>();
-  for (const { poLineId, qty } of lines) quantities.set(poLineId, (quantities.get(poLineId) ?? 0) + qty);
-  return quantities;
-}
-
 /** Returns the lines of `order` for which `receiptLines` sum to a quantity other than 0, with that sum. */
 export function matchReceiptLines(
   order: ReceivingOrder,
   receiptLines: readonly ReceiptLine[],
 ): LineWithQty[] {
-  const quantities = sumQuantities(receiptLines);
+  const quantities = sumQtyByKey(receiptLines, 'poLineId');
   return getAllLines(order).flatMap((line) => {
     const qty = quantities.get(line.id);
     return qty ? { ...line, qty } : [];
@@ -73,7 +68,7 @@ export function applyReceipt<Order extends ReceivingOrder>(
   order: Order,
   receiptLines: readonly ReceiptLine[],
 ): Order {
-  const quantities = sumQuantities(receiptLines);
+  const quantities = sumQtyByKey(receiptLines, 'poLineId');
   const [lines, removedLines] = partition(
     getAllLines(order).map((line) => {
       const qty = quantities.get(line.id);
@@ -111,7 +106,7 @@ export function validateReversal(
   if (reversibleLines.length === 0)
     return { code, detail: 'the receipt has no reversible units', data: { maxQty: 0 } };
   const maxQuantities = new Map(reversibleLines.map((line) => [line.id, line.qty]));
-  for (const [poLineId, qty] of sumQuantities(lines)) {
+  for (const [poLineId, qty] of sumQtyByKey(lines, 'poLineId')) {
     const maxQty = maxQuantities.get(poLineId) ?? 0;
     if (qty <= maxQty) continue;
     const detail = `qty ${qty} of poLineId ${poLineId} exceeds the reversible quantity ${maxQty}`;

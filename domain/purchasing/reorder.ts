@@ -1,5 +1,4 @@
-import dayjs from 'dayjs';
-
+import { addDays } from '@/domain/common/dates';
 import { MAX_QTY } from '@/domain/common/schemas';
 
 import {
@@ -16,7 +15,7 @@ export const SALES_PERIOD_DAYS = 28;
 export const LEAD_TIME_DAYS = 7;
 
 export function getDefaultExpectedDate(today: string): string {
-  return dayjs(today).add(LEAD_TIME_DAYS, 'day').format('YYYY-MM-DD');
+  return addDays(today, LEAD_TIME_DAYS);
 }
 
 /**

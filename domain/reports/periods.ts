@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-const DAY_MS = 86_400_000;
+import { addDays, getDayDifference } from '@/domain/common/dates';
 
 /** Two business dates (`YYYY-MM-DD`), both inclusive. */
 export interface Period {
@@ -8,12 +8,8 @@ export interface Period {
   to: string;
 }
 
-export function addDays(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
-}
-
 export function countDays({ from, to }: Period): number {
-  return Math.max(0, (Date.parse(to) - Date.parse(from)) / DAY_MS + 1);
+  return Math.max(0, getDayDifference(from, to) + 1);
 }
 
 export function listDates(period: Period): string[] {

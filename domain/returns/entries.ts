@@ -1,8 +1,9 @@
 import { groupBy, uniqBy } from 'es-toolkit';
 
+import { sumQty } from '@/domain/common/quantities';
 import type { OrderLine } from '@/domain/orders/schemas';
 
-import { getReturnableQty, getReturnBalance, sumConditionQty, sumQty } from './rules';
+import { getReturnableQty, getReturnBalance, sumConditionQty } from './rules';
 import type { CustomerReturn, ReturnCondition, ReturnLineInput } from './schemas';
 
 /** What a user enters for one product. A quantity is NaN while its text is not a whole number. */

@@ -1,6 +1,7 @@
-import { groupBy, keyBy, sumBy } from 'es-toolkit';
+import { groupBy, keyBy } from 'es-toolkit';
 
 import type { Violation } from '@/domain/api/problems';
+import { sumQty, sumQtyByKey } from '@/domain/common/quantities';
 import { createInvalidTransition, type OrderStatus } from '@/domain/orders/transitions';
 
 import type {
@@ -27,18 +28,8 @@ interface ReturnBalance {
   qtyReturnedByProductId: ReadonlyMap<string | null, number>;
 }
 
-export function sumQty(lines: readonly { qty: number }[]): number {
-  return sumBy(lines, (line) => line.qty);
-}
-
 export function sumConditionQty(lines: readonly ReturnLineInput[], condition: ReturnCondition): number {
   return sumQty(lines.filter((line) => line.condition === condition));
-}
-
-function sumQtyByProductId(lines: readonly ProductQty[]): Map<string | null, number> {
-  const sums = new Map<string | null, number>();
-  for (const { productId, qty } of lines) sums.set(productId, (sums.get(productId) ?? 0) + qty);
-  return sums;
 }
 
 /** An open return counts as returned, so that two returns cannot claim the same unit. */
@@ -48,8 +39,8 @@ export function getReturnBalance(
 ): ReturnBalance {
   const returnedLines = returns.flatMap(({ status, lines }) => (status === 'cancelled' ? [] : lines));
   return {
-    qtyDeliveredByProductId: sumQtyByProductId(orderLines),
-    qtyReturnedByProductId: sumQtyByProductId(returnedLines),
+    qtyDeliveredByProductId: sumQtyByKey(orderLines, 'productId'),
+    qtyReturnedByProductId: sumQtyByKey(returnedLines, 'productId'),
   };
 }
 
@@ -71,7 +62,7 @@ export function validateReturnQty(qty: number, maxQty: number): Violation | null
 
 /** Limits the sum of each product's lines, and reports an excess at the product's first line. */
 function validateLines(lines: readonly ReturnLineInput[], balance: ReturnBalance): Violation | null {
-  for (const [productId, qty] of sumQtyByProductId(lines)) {
+  for (const [productId, qty] of sumQtyByKey(lines, 'productId')) {
     const violation = validateReturnQty(qty, getReturnableQty(balance, productId));
     if (!violation) continue;
     const field = `lines.${lines.findIndex((line) => line.productId === productId)}.qty`;

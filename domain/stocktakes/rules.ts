@@ -1,6 +1,5 @@
-import { sumBy } from 'es-toolkit';
-
 import type { Violation } from '@/domain/api/problems';
+import { sumQty } from '@/domain/common/quantities';
 import { isBinInRange } from '@/domain/inventory/binCodes';
 
 import type { LineStatus, Stocktake, StocktakeCount } from './schemas';
@@ -47,7 +46,7 @@ export function validateStocktakeIsOpen({
 /** Sums the unvoided counts, of `userId` or of everyone. Null when there are none. */
 export function sumCounts(counts: readonly StocktakeCount[], userId?: string): number | null {
   const activeCounts = counts.filter((count) => !count.isVoided && (!userId || count.userId === userId));
-  return activeCounts.length > 0 ? sumBy(activeCounts, (count) => count.qty) : null;
+  return activeCounts.length > 0 ? sumQty(activeCounts) : null;
 }
 
 /** Returns `counts` as they will be once a queued correction by `userId` is accepted. */

@@ -1,7 +1,7 @@
-import { sumBy } from 'es-toolkit';
 import { useState } from 'react';
 
 import type { Violation } from '@/domain/api/problems';
+import { sumQty } from '@/domain/common/quantities';
 import { validateReceipt } from '@/domain/purchasing/receipts';
 import { createReceiptSchema, type CreateReceipt } from '@/domain/purchasing/requests';
 import type { ReceivingOrder } from '@/domain/purchasing/schemas';
@@ -49,7 +49,7 @@ export function useReceiptSubmission(order: ReceivingOrder, onCompleted: () => v
       return form.setError('confirmOverReceipt', { message: getProblemMessage(violation) });
     if (violation) return showReceiptError(violation);
 
-    const unitCount = sumBy(body.lines, (line) => line.qty);
+    const unitCount = sumQty(body.lines);
     const item = await enqueueReceipt(
       { body },
       {

@@ -26,6 +26,10 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+export function formatPartOfWhole(part: number, whole: number): string {
+  return `${formatNumber(part)} of ${formatNumber(whole)}`;
+}
+
 /** The caption of a list that omits `count` items. */
 export function formatRemainder(count: number): string | undefined {
   return count > 0 ? `And ${formatNumber(count)} more.` : undefined;

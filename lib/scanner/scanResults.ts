@@ -1,6 +1,6 @@
 import { getOwnCodeType } from '@/domain/barcodes/ownCodes';
 import type { Scan } from '@/domain/barcodes/scan';
-import { formatNumber } from '@/lib/format';
+import { formatNumber, formatPartOfWhole } from '@/lib/format';
 
 import type { ScanResult } from './types';
 
@@ -20,7 +20,7 @@ export function createInvalidQtyResult(productName: string): ScanResult {
 function formatProgress(qty: number, expectedQty: number | undefined): string {
   if (expectedQty === undefined) return `${formatNumber(qty)} so far`;
   if (qty > expectedQty) return `${formatNumber(qty - expectedQty)} more than ordered`;
-  return `${formatNumber(qty)} of ${formatNumber(expectedQty)}`;
+  return formatPartOfWhole(qty, expectedQty);
 }
 
 /** `lineQty` includes `addedQty`. */

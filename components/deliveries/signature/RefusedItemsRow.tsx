@@ -1,7 +1,7 @@
-import { sumBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 
 import { ActionBar, Banner, Button, ListRow, QuantityStepper, Sheet, Stack, Text } from '@/components/core';
+import { sumQty } from '@/domain/common/quantities';
 import { getRefusedQty, validateRefusedLines } from '@/domain/deliveries/rules';
 import type { RefusedLine, StopOrder } from '@/domain/deliveries/schemas';
 import { formatCount } from '@/lib/format';
@@ -17,7 +17,7 @@ interface RefusedItemsRowProps {
 
 export function RefusedItemsRow({ order, refusedLines, onChange }: RefusedItemsRowProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const refusedCount = sumBy(refusedLines, (line) => line.qty);
+  const refusedCount = sumQty(refusedLines);
   const violation = validateRefusedLines(order.lines, refusedLines);
 
   function setRefusedQty(productId: string, qty: number): void {

@@ -1,6 +1,5 @@
-import { sumBy } from 'es-toolkit';
-
 import { cleanScanText } from '@/domain/barcodes/scan';
+import { sumQty } from '@/domain/common/quantities';
 import { formatCount, joinDetails } from '@/lib/format';
 import { isCodeLine, isProductLine, type ScanList, type ScanListLine } from '@/lib/inventory/scanList';
 
@@ -13,11 +12,7 @@ export function formatListSize({ lines }: ScanList): string {
   const codeCount = lines.length - productLines.length;
   return joinDetails([
     productLines.length > 0 && formatCount(productLines.length, 'product'),
-    productLines.length > 0 &&
-      formatCount(
-        sumBy(productLines, (line) => line.qty),
-        'unit',
-      ),
+    productLines.length > 0 && formatCount(sumQty(productLines), 'unit'),
     codeCount > 0 && formatCount(codeCount, 'code'),
   ]);
 }

@@ -1,7 +1,7 @@
-import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { StockEntryScreen } from '@/components/inventory/scanList';
+import { sumQty } from '@/domain/common/quantities';
 import { MAX_LABEL_COUNT } from '@/domain/inventory/schemas';
 import { useStockEntry } from '@/hooks/inventory/useStockEntry';
 import { usePrintProductLabels } from '@/hooks/usePrintLabels';
@@ -13,7 +13,7 @@ export function LabelListScreen(): ReactNode {
   const entry = useStockEntry('labels');
   const { printProductLabels, isPrinting } = usePrintProductLabels();
   const lines = getQtyLines(entry.draft.value);
-  const labelCount = sumBy(lines, (line) => line.qty);
+  const labelCount = sumQty(lines);
   return (
     <StockEntryScreen
       title="Print barcodes"

@@ -1,4 +1,4 @@
-import { keyBy, sumBy } from 'es-toolkit';
+import { keyBy } from 'es-toolkit';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import { EmptyState, QueryFallback } from '@/components/core';
@@ -8,6 +8,7 @@ import { ScreenLayout } from '@/components/shell';
 import { statuses } from '@/constants';
 import { createProductMatcher } from '@/domain/barcodes/productMatcher';
 import type { Scan } from '@/domain/barcodes/scan';
+import { sumQty } from '@/domain/common/quantities';
 import { getOutstandingQty, isTransferOpen, validateTransferReceipt } from '@/domain/inventory/transfers';
 import type { Transfer } from '@/domain/inventory/transferSchemas';
 import { useScanList } from '@/hooks/inventory/useScanList';
@@ -52,7 +53,7 @@ function TransferReceipt({ transfer }: { transfer: Transfer }): ReactNode {
 
   const sentLines = keyBy(transfer.lines, (line) => line.productId);
   const lines = getQtyLines(draft.value);
-  const qtyScanned = sumBy(lines, (line) => line.qty);
+  const qtyScanned = sumQty(lines);
   const qtyMissing = getOutstandingQty(transfer) - qtyScanned;
   const violation = validateTransferReceipt(transfer, { lines });
 

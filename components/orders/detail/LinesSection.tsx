@@ -1,10 +1,11 @@
-import { compact, pick, sumBy } from 'es-toolkit';
+import { compact, pick } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { Button, DetailRow, ListRow, Row, Section, StatusChip, Text } from '@/components/core';
 import type { StatusAppearance } from '@/constants';
 import { sumLineValues } from '@/domain/common/money';
+import { sumQty } from '@/domain/common/quantities';
 import type { Order, OrderLine } from '@/domain/orders/schemas';
 import { formatCount, formatMoney, formatNumber } from '@/lib/format';
 
@@ -71,10 +72,7 @@ export function LinesSection({ order, controls }: { order: Order; controls: Orde
       )}
       <DetailRow
         isTotal
-        label={`Total, ${formatCount(
-          sumBy(lines, (line) => line.qty),
-          'unit',
-        )}`}
+        label={`Total, ${formatCount(sumQty(lines), 'unit')}`}
         value={formatMoney(total, currency)}
       />
       {amountDue && Number(amountDue) > 0 ? (

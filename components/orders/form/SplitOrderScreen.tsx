@@ -1,9 +1,10 @@
-import { compact, sumBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { ActionBar, Button, ListRow, QuantityStepper, Section, Text } from '@/components/core';
 import { ScreenLayout } from '@/components/shell';
 import { sumLineValues } from '@/domain/common/money';
+import { sumQty } from '@/domain/common/quantities';
 import { splitOrderSchema } from '@/domain/orders/requests';
 import type { Order, OrderLine } from '@/domain/orders/schemas';
 import { divideOrder, getUnreservedMoves, validateSplit, type OrderPart } from '@/domain/orders/split';
@@ -29,10 +30,7 @@ function PartSummary({
 }): ReactNode {
   const isReserved = part.lines.every((line) => line.qtyReserved === line.qty);
   const details = compact([
-    formatCount(
-      sumBy(part.lines, (line) => line.qty),
-      'unit',
-    ),
+    formatCount(sumQty(part.lines), 'unit'),
     order.status === 'confirmed' && (isReserved ? 'ready to pack' : 'backordered'),
     part.amountDue && `collect ${formatMoney(part.amountDue, order.currency)}`,
   ]);

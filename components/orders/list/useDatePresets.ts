@@ -1,5 +1,4 @@
-import dayjs from 'dayjs';
-
+import { addDays } from '@/domain/common/dates';
 import { useBusinessClock } from '@/hooks/useBusinessClock';
 
 import type { OrderFilters } from './useOrderFilters';
@@ -19,10 +18,10 @@ interface DatePreset {
 
 /** Date ranges relative to the company's business day, each compared with `filters`. */
 export function useDatePresets(filters: OrderFilters): DatePreset[] {
-  const today = dayjs(useBusinessClock().today);
+  const { today } = useBusinessClock();
   return DAY_OFFSETS.map(({ label, from, to }) => {
-    const createdFrom = today.add(from, 'day').format('YYYY-MM-DD');
-    const createdTo = today.add(to, 'day').format('YYYY-MM-DD');
+    const createdFrom = addDays(today, from);
+    const createdTo = addDays(today, to);
     const isSelected = filters.createdFrom === createdFrom && filters.createdTo === createdTo;
     return { label, range: { createdFrom, createdTo }, isSelected };
   });

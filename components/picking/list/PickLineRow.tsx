@@ -4,7 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { Icon, ListRow, Row, StatusChip } from '@/components/core';
 import { ProductImage } from '@/components/inventory/ProductImage';
 import type { PickLine } from '@/domain/picking/schemas';
-import { formatNumber } from '@/lib/format';
+import { formatNumber, formatPartOfWhole } from '@/lib/format';
 import { getQtyToPick } from '@/lib/picking/pickScans';
 
 import { formatBin, toteStatuses } from '../pickingAppearance';
@@ -30,7 +30,7 @@ export const PickLineRow = memo(function PickLineRow({
       leading={<ProductImage imageUrl={product.imageUrl} />}
       title={formatBin(line.binCode)}
       subtitle={product.name}
-      value={`${formatNumber(qtyPicked)} of ${formatNumber(qty)}`}
+      value={formatPartOfWhole(qtyPicked, qty)}
       trailing={qtyPicked === qty ? <Icon name="check-circle" color="success" /> : null}
       onPress={onPress && (() => onPress(line))}
     >

@@ -4,7 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { ListRow, Stack, Text } from '@/components/core';
 import type { PurchaseOrderLine } from '@/domain/purchasing/schemas';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
-import { formatNumber, joinDetails } from '@/lib/format';
+import { formatNumber, formatPartOfWhole, joinDetails } from '@/lib/format';
 
 function describeDifference({ qtyOrdered, qtyReceived }: PurchaseOrderLine): {
   text: string;
@@ -26,10 +26,9 @@ export const OrderedLineRow = memo(function OrderedLineRow({ line }: { line: Pur
       subtitle={joinDetails([line.sku, line.unitCost && formatAmount(line.unitCost)])}
       trailing={
         <Stack gap="none" align="end">
-          <Text
-            variant="titleSmall"
-            isTabular
-          >{`${formatNumber(line.qtyReceived)} of ${formatNumber(line.qtyOrdered)}`}</Text>
+          <Text variant="titleSmall" isTabular>
+            {formatPartOfWhole(line.qtyReceived, line.qtyOrdered)}
+          </Text>
           <Text variant="bodySmall" color={color}>
             {text}
           </Text>

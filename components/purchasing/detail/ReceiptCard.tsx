@@ -1,7 +1,7 @@
-import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { Button, Card, IconBox, Row, Stack, StatusChip, Text } from '@/components/core';
+import { sumQty } from '@/domain/common/quantities';
 import { getReversibleLines, matchReceiptLines } from '@/domain/purchasing/receipts';
 import type { PurchaseOrder, Receipt } from '@/domain/purchasing/schemas';
 import { usePermission } from '@/hooks/useSession';
@@ -20,7 +20,7 @@ export function ReceiptCard({ order, receipt, onReverse }: ReceiptCardProps): Re
   const isReversal = receipt.reversedReceiptId !== null;
   const hasReversibleUnits = getReversibleLines(order, receipt.id).length > 0;
   const lines = matchReceiptLines(order, receipt.lines);
-  const units = formatCount(Math.abs(sumBy(lines, (line) => line.qty)), 'unit');
+  const units = formatCount(Math.abs(sumQty(lines)), 'unit');
   const title = isReversal ? `${units} reversed` : `${units} into ${receipt.locationName}`;
 
   return (

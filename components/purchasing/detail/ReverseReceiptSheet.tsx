@@ -1,9 +1,9 @@
-import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormQuantityStepper, FormSelectField, FormSheet, FormTextField, Text } from '@/components/core';
+import { sumQty } from '@/domain/common/quantities';
 import { qtySchema, reasonSchema } from '@/domain/common/schemas';
 import { getReversibleLines, validateReversal } from '@/domain/purchasing/receipts';
 import type { PurchaseOrder, Receipt } from '@/domain/purchasing/schemas';
@@ -36,7 +36,7 @@ export function ReverseReceiptSheet({ order, receipt, onClose }: ReverseReceiptS
   const wholeReceipt = {
     id: WHOLE_RECEIPT,
     name: 'The whole receipt',
-    qty: sumBy(reversibleLines, (line) => line.qty),
+    qty: sumQty(reversibleLines),
   };
   const options = [wholeReceipt, ...reversibleLines].map(({ id, name, qty }) => ({
     value: id,

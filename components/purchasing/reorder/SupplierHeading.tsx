@@ -7,7 +7,7 @@ import { sumLineCosts } from '@/domain/purchasing/purchaseOrders';
 import type { SupplierGroup } from '@/domain/purchasing/reorder';
 import type { PlannedLine, UpdatePlannedLines } from '@/hooks/purchasing/useReorderPlan';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
-import { formatNumber, joinDetails } from '@/lib/format';
+import { formatPartOfWhole, joinDetails } from '@/lib/format';
 
 interface SupplierHeadingProps extends SupplierGroup<PlannedLine> {
   onChange: UpdatePlannedLines;
@@ -31,7 +31,7 @@ export function SupplierHeading({
         </Text>
         <Text color="muted" isTabular>
           {joinDetails([
-            `${formatNumber(selectedLines.length)} of ${formatNumber(lines.length)} selected`,
+            `${formatPartOfWhole(selectedLines.length, lines.length)} selected`,
             totalCost && formatAmount(totalCost),
           ])}
         </Text>

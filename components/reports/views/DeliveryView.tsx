@@ -6,13 +6,13 @@ import { failReasonLabels } from '@/domain/deliveries/labels';
 import type { DeliveryFigures } from '@/domain/reports/schemas';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useReport } from '@/hooks/useReports';
-import { formatNumber } from '@/lib/format';
+import { formatNumber, formatPartOfWhole } from '@/lib/format';
 
 import { ReportChart } from '../chart/ReportChart';
 import { createTimeBars, getBarInterval } from '../chart/timeBars';
 import { useChartColors } from '../chart/useChartColors';
 import { EmptyReport } from '../EmptyReport';
-import { formatDay, formatPartOfWhole, formatShare } from '../formatting';
+import { formatDay, formatShare } from '../formatting';
 import { ReportContent } from '../ReportContent';
 import { ReportTable } from '../ReportTable';
 import { ReportTiles } from '../ReportTiles';

@@ -5,12 +5,12 @@ import { StatTile } from '@/components/core';
 import { useListOpener } from '@/components/dashboard/useListOpener';
 import { orderTransitions } from '@/domain/orders/transitions';
 import { useReport } from '@/hooks/useReports';
-import { formatDuration } from '@/lib/format';
+import { formatDuration, formatPartOfWhole } from '@/lib/format';
 
 import { ReportChart } from '../chart/ReportChart';
 import { useChartColors } from '../chart/useChartColors';
 import { EmptyReport } from '../EmptyReport';
-import { formatDay, formatPartOfWhole, formatShare, NO_VALUE } from '../formatting';
+import { formatDay, formatShare, NO_VALUE } from '../formatting';
 import { ReportContent } from '../ReportContent';
 import { ReportTable } from '../ReportTable';
 import { ReportTiles } from '../ReportTiles';

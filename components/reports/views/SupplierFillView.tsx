@@ -4,12 +4,12 @@ import type { ReactNode } from 'react';
 
 import { Banner, StatTile } from '@/components/core';
 import { useReport } from '@/hooks/useReports';
-import { formatCount, formatDate, formatNumber, formatPercent } from '@/lib/format';
+import { formatCount, formatDate, formatNumber, formatPartOfWhole, formatPercent } from '@/lib/format';
 
 import { ReportChart } from '../chart/ReportChart';
 import { useChartColors } from '../chart/useChartColors';
 import { EmptyReport } from '../EmptyReport';
-import { formatPartOfWhole, formatShare } from '../formatting';
+import { formatShare } from '../formatting';
 import { ReportContent } from '../ReportContent';
 import { ReportTable } from '../ReportTable';
 import { ReportTiles } from '../ReportTiles';

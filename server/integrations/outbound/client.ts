@@ -1,4 +1,5 @@
 import axios, { isAxiosError, isCancel } from 'axios';
+import { mapValues } from 'es-toolkit';
 import {
   RequestFilteringHttpAgent,
   RequestFilteringHttpsAgent,
@@ -130,9 +131,7 @@ export function createOutboundClient({ allowedHosts }: { allowedHosts: readonly 
         throw new OutboundError(getTransportProblem(error, url.host, request));
       });
 
-    const headers = Object.fromEntries(
-      Object.entries(response.headers).map(([name, value]) => [name, String(value)]),
-    );
+    const headers = mapValues(response.headers, String);
     const reply = { status: response.status, headers, body: response.data };
     const problem = getReplyProblem(reply, url);
     if (problem) throw new OutboundError(problem);

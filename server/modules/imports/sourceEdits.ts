@@ -1,7 +1,8 @@
 import { eq, or } from 'drizzle-orm';
-import { groupBy, isEqual, mapValues, pick, sumBy } from 'es-toolkit';
+import { groupBy, isEqual, mapValues, pick } from 'es-toolkit';
 
 import { sumLineValues } from '@/domain/common/money';
+import { sumQty } from '@/domain/common/quantities';
 import {
   getEditBlocker,
   sourceFieldSchema,
@@ -56,7 +57,7 @@ export async function lockOrderParts(tx: Transaction, rootOrderId: string): Prom
 
 function sumLinesByProduct(lines: readonly NewOrderLine[]): Record<string, [number, string]> {
   const linesByProduct = groupBy(lines, (line) => line.productId ?? getSourceItemKey(line));
-  return mapValues(linesByProduct, (group) => [sumBy(group, (line) => line.qty), sumLineValues(group)]);
+  return mapValues(linesByProduct, (group) => [sumQty(group), sumLineValues(group)]);
 }
 
 /** Compares two states of the source, so that a local edit of a field that the source did not change is kept. */

@@ -3,6 +3,7 @@ import { difference, keyBy, sumBy } from 'es-toolkit';
 import { v7 as createId } from 'uuid';
 
 import { sumLineValues } from '@/domain/common/money';
+import { sumQty } from '@/domain/common/quantities';
 import { allocateStock } from '@/domain/orders/allocation';
 import type { ConfirmOrder, EditedLine } from '@/domain/orders/requests';
 import { hasUnmappedLine } from '@/domain/orders/rules';
@@ -117,7 +118,7 @@ export async function reallocateReservation(
       (line) => line.productId === productId && line.locationId === locationId,
     );
     const heldQty = sumBy(ownLines, (line) => line.qtyReserved);
-    const shortfall = sumBy(ownLines, (line) => line.qty) - heldQty;
+    const shortfall = sumQty(ownLines) - heldQty;
     previousShortfalls.set(productId, shortfall);
     supplyByProductId.set(productId, heldQty + Math.max(0, unclaimedQty + shortfall));
   }

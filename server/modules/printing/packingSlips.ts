@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { compact, keyBy, sumBy, uniq } from 'es-toolkit';
 
+import { sumQty } from '@/domain/common/quantities';
 import { getBusinessDate } from '@/domain/company/businessDay';
 import type { Company } from '@/domain/company/schemas';
 import { type ContentLine, getBoxContents, getOrderedItems } from '@/domain/orders/boxContents';
@@ -78,7 +79,7 @@ function buildItemTable(heading: string, items: readonly ContentLine[]): TableBl
       { header: 'Quantity', weight: 1.3, align: 'right' },
     ],
     rows: items.map(({ name, sku, qty }) => [name, sku, { text: String(qty), isBold: true }]),
-    totalRow: items.length > 1 ? ['Total', '', String(sumBy(items, (item) => item.qty))] : undefined,
+    totalRow: items.length > 1 ? ['Total', '', String(sumQty(items))] : undefined,
   };
 }
 

@@ -1,5 +1,6 @@
 import { compact, groupBy, sumBy } from 'es-toolkit';
 
+import { sumQty } from '@/domain/common/quantities';
 import type { PickItem, PickLine, PickListOrder } from '@/domain/picking/schemas';
 import type { ServerContext } from '@/server/context';
 import type { FileReply } from '@/server/http/route';
@@ -9,10 +10,6 @@ import type { TableBlock } from '@/server/printing/documents/types';
 import { formatDate, formatPrintTime } from '@/server/printing/formatting';
 
 import { renderDocumentFile } from './documentFile';
-
-function sumQty(items: readonly PickItem[]): number {
-  return sumBy(items, (item) => item.qty);
-}
 
 function buildLineTable(lines: readonly PickLine[]): TableBlock {
   return {

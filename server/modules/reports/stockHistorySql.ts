@@ -1,6 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 
-import { addDays } from '@/domain/reports/periods';
+import { addDays } from '@/domain/common/dates';
 
 import type { ReportScope } from './scope';
 import { ALL_LOCATIONS_ID, getTotalOnDate } from './summaries/stockHistories';

@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 
-import { addDays, sampleDates } from '@/domain/reports/periods';
+import { addDays } from '@/domain/common/dates';
+import { sampleDates } from '@/domain/reports/periods';
 import { MAX_REPORT_ROW_COUNT, type StockValueReport } from '@/domain/reports/schemas';
 import { selectJsonRow, selectJsonRows } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import pg from 'pg';
 import { expect, test } from 'vitest';
 
-import { addDays } from '@/domain/reports/periods';
+import { addDays } from '@/domain/common/dates';
 import { createRandomOperations } from '@/tests/api/randomOperations';
 import { createTestCompany, TEST_WAREHOUSE } from '@/tests/helpers/company';
 import { createTestDatabase } from '@/tests/helpers/database';
