@@ -1,4 +1,0 @@
-export * from './Button';
-export * from './ButtonGroup';
-export * from './IconButton';
-export * from './Touchable';

@@ -1,4 +1,0 @@
-export * from './FormChoices';
-export * from './FormInputs';
-export * from './FormSheet';
-export * from './useFormField';

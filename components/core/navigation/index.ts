@@ -1,4 +1,0 @@
-export * from './NavigationRail';
-export * from './RailButton';
-export * from './TabBar';
-export type { NavigationItem } from './NavigationTab';

@@ -1,4 +1,0 @@
-export * from './ActionMenu';
-export * from './ConfirmDialog';
-export * from './FilterSheet';
-export * from './Sheet';
