@@ -1,23 +1,13 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
-import {
-  ActionBar,
-  Button,
-  EmptyState,
-  FormNumberField,
-  FormSheet,
-  FormSwitchRow,
-  FormTextField,
-  ListRow,
-  QueryView,
-  Section,
-} from '@/components/core';
-import { ScreenLayout } from '@/components/shell';
+import { FormNumberField, FormSheet, FormSwitchRow, FormTextField } from '@/components/core';
 import { createCarrierSchema, type Carrier } from '@/domain/company/schemas';
 import { useCarriers, useCreateCarrier, useUpdateCarrier } from '@/hooks/useCarriers';
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatCount } from '@/lib/format';
 import { showToast } from '@/lib/toast';
+
+import { EditableListScreen } from './EditableListScreen';
 
 function CarrierSheet({ carrier, onClose }: { carrier?: Carrier; onClose: () => void }): ReactNode {
   const createCarrier = useCreateCarrier();
@@ -72,41 +62,23 @@ function describeCarrier({ active, autoDeliverAfterDays }: Carrier): string {
 
 export function CarriersScreen(): ReactNode {
   const query = useCarriers();
-  const [editor, setEditor] = useState<{ carrier?: Carrier } | null>(null);
-  const addAction = { label: 'Add a carrier', icon: 'add', onPress: (): void => setEditor({}) } as const;
-  const footer = (
-    <ActionBar>
-      <Button {...addAction} />
-    </ActionBar>
-  );
   return (
-    <ScreenLayout title="Carriers" backHref="/admin" footer={query.data?.length ? footer : undefined}>
-      <QueryView query={query}>
-        {(carriers) =>
-          carriers.length === 0 ? (
-            <EmptyState
-              icon="local-shipping"
-              title="No carriers yet"
-              message="Add the parcel services that you use besides your own drivers."
-              action={addAction}
-            />
-          ) : (
-            <Section>
-              {carriers.map((carrier) => (
-                <ListRow
-                  key={carrier.id}
-                  icon={carrier.active ? 'local-shipping' : 'block'}
-                  tone={carrier.active ? undefined : 'neutral'}
-                  title={carrier.name}
-                  subtitle={describeCarrier(carrier)}
-                  onPress={() => setEditor({ carrier })}
-                />
-              ))}
-            </Section>
-          )
-        }
-      </QueryView>
-      {editor && <CarrierSheet {...editor} onClose={() => setEditor(null)} />}
-    </ScreenLayout>
+    <EditableListScreen
+      title="Carriers"
+      query={query}
+      addLabel="Add a carrier"
+      empty={{
+        icon: 'local-shipping',
+        title: 'No carriers yet',
+        message: 'Add the parcel services that you use besides your own drivers.',
+      }}
+      getRowProps={(carrier) => ({
+        icon: carrier.active ? 'local-shipping' : 'block',
+        tone: carrier.active ? undefined : 'neutral',
+        title: carrier.name,
+        subtitle: describeCarrier(carrier),
+      })}
+      renderSheet={(carrier, onClose) => <CarrierSheet carrier={carrier} onClose={onClose} />}
+    />
   );
 }

@@ -13,9 +13,9 @@ export { OptionSheet, type SelectFieldProps, SelectField } from './choices/Selec
 export { SwitchRow } from './choices/SwitchRow';
 
 export { getRecordKey } from './data/getRecordKey';
-export { ListSummary } from './data/ListSummary';
-export { PagedList } from './data/PagedList';
-export { QueryFallback } from './data/QueryFallback';
+export { type PagedListProps, PagedList } from './data/PagedList';
+export { type QueryState, QueryFallback } from './data/QueryFallback';
+export { QueryList } from './data/QueryList';
 export { QueryView } from './data/QueryView';
 export { VirtualList } from './data/VirtualList';
 
@@ -28,7 +28,7 @@ export { Icon } from './display/Icon';
 export { IconBox } from './display/IconBox';
 export { KeyCap } from './display/KeyCap';
 export { LastUpdated } from './display/LastUpdated';
-export { ListRow } from './display/ListRow';
+export { type ListRowProps, ListRow } from './display/ListRow';
 export { Logo } from './display/Logo';
 export { OutcomeRow } from './display/OutcomeRow';
 export { Section } from './display/Section';
@@ -39,6 +39,7 @@ export { type TimelineItem, Timeline } from './display/Timeline';
 
 export { Banner } from './feedback/Banner';
 export { type EmptyStateProps, EmptyState } from './feedback/EmptyState';
+export { NoMatchesState } from './feedback/NoMatchesState';
 export { NoteBanner } from './feedback/NoteBanner';
 export { NotFoundState } from './feedback/NotFoundState';
 export { ProgressBar } from './feedback/ProgressBar';

@@ -1,25 +1,16 @@
 import { partition, sumBy } from 'es-toolkit';
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 
-import { EmptyState, getRecordKey, ListSummary, QueryFallback, VirtualList } from '@/components/core';
+import { EmptyState, getRecordKey, NoMatchesState, QueryList } from '@/components/core';
+import type { WarehouseListProps } from '@/components/warehouse/WarehouseListProps';
 import type { DispatchOrder } from '@/domain/dispatch/schemas';
 import { useQueuedDispatchIds, useReadyOrders } from '@/hooks/useDispatch';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { filterBySearch } from '@/lib/filterBySearch';
 import { formatCount } from '@/lib/format';
 
 import { describeHandover, formatBoxCount, formatOrderNumbers } from './orderTexts';
 import { ReadyOrderCard } from './ReadyOrderCard';
-
-interface ReadyOrderListProps {
-  search: string;
-  /** Undefined lists every location. */
-  locationId: string | undefined;
-  selectedId: string | undefined;
-  onSelect: (id: string) => void;
-  onClearSearch: () => void;
-}
 
 function getSearchFields(order: DispatchOrder): (string | null)[] {
   return [
@@ -37,11 +28,10 @@ export function ReadyOrderList({
   selectedId,
   onSelect,
   onClearSearch,
-}: ReadyOrderListProps): ReactNode {
+}: WarehouseListProps): ReactNode {
   const query = useReadyOrders(locationId);
   const queuedIds = useQueuedDispatchIds();
   const openTab = useOpenTab();
-  const isOutdated = !useIsOnline() || query.isError;
   const [unreadyOrders, readyOrders] = useMemo(
     () =>
       partition(
@@ -64,41 +54,30 @@ export function ReadyOrderList({
     [queuedIds, selectedId, onSelect],
   );
 
-  function renderEmptyState(): ReactElement {
-    if (!query.data) return <QueryFallback query={query} />;
-    return search ? (
-      <EmptyState
-        icon="search-off"
-        title="No matching orders"
-        message="Only orders that are packed and labelled are listed here."
-        action={{ label: 'Clear search', variant: 'secondary', onPress: onClearSearch }}
-      />
-    ) : (
-      <EmptyState
-        icon="outbox"
-        title="Nothing to dispatch"
-        message="Orders appear here once they are packed and labelled."
-        action={{ label: 'See orders to pack', onPress: () => openTab('/orders?status=confirmed,packed') }}
-      />
-    );
-  }
-
-  const boxCount = sumBy(readyOrders, (order) => order.boxMarks.length);
-  const header = query.data && (items.length > 0 || isOutdated) && (
-    <ListSummary
-      text={`${formatCount(readyOrders.length, 'order')} ready · ${formatBoxCount(boxCount)}`}
-      updatedAt={query.dataUpdatedAt}
-      isOutdated={isOutdated}
+  const emptyState = search ? (
+    <NoMatchesState
+      title="No matching orders"
+      message="Only orders that are packed and labelled are listed here."
+      onClearSearch={onClearSearch}
+    />
+  ) : (
+    <EmptyState
+      icon="outbox"
+      title="Nothing to dispatch"
+      message="Orders appear here once they are packed and labelled."
+      action={{ label: 'See orders to pack', onPress: () => openTab('/orders?status=confirmed,packed') }}
     />
   );
+
+  const boxCount = sumBy(readyOrders, (order) => order.boxMarks.length);
   return (
-    <VirtualList
+    <QueryList
+      query={query}
       items={items}
       getItemKey={getRecordKey}
       renderItem={renderOrder}
-      header={header}
-      empty={renderEmptyState()}
-      onRefresh={() => query.refetch()}
+      summary={`${formatCount(readyOrders.length, 'order')} ready · ${formatBoxCount(boxCount)}`}
+      empty={emptyState}
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { EmptyState, PagedList, Text, VirtualList } from '@/components/core';
+import { EmptyState, NoMatchesState, PagedList, Text, VirtualList } from '@/components/core';
 import type { Stocktake, StocktakeLine } from '@/domain/stocktakes/schemas';
 import { usePendingCounts } from '@/hooks/stocktakes/useCounting';
 import { useCountSheet, useStocktakeLines } from '@/hooks/stocktakes/useStocktakes';
@@ -49,11 +49,7 @@ export function LineList({
   }
 
   const empty = search ? (
-    <EmptyState
-      icon="search-off"
-      title="No matching products"
-      action={{ label: 'Clear search', variant: 'secondary', onPress: onClearSearch }}
-    />
+    <NoMatchesState title="No matching products" onClearSearch={onClearSearch} />
   ) : (
     <EmptyState {...view.empty} />
   );

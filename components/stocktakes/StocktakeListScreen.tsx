@@ -1,28 +1,14 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import {
-  ActionBar,
-  Button,
-  Card,
-  EmptyState,
-  getRecordKey,
-  PagedList,
-  Row,
-  SplitView,
-  StatusChip,
-  Text,
-} from '@/components/core';
-import { DocumentFilterBar, useDocumentFilters } from '@/components/inventory/DocumentFilterBar';
-import { ScreenLayout } from '@/components/shell';
+import { Card, Row, SplitView, StatusChip, Text } from '@/components/core';
+import { DocumentList, useDocumentFilters } from '@/components/inventory/DocumentList';
 import { statuses } from '@/constants';
 import type { Stocktake } from '@/domain/stocktakes/schemas';
 import { useCountDrafts } from '@/hooks/stocktakes/useCounting';
 import { useStocktakeList } from '@/hooks/stocktakes/useStocktakes';
 import { useMoneyFormatter } from '@/hooks/useMoneyFormatter';
-import { usePermission } from '@/hooks/useSession';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
 import { formatElapsedTime } from '@/lib/format';
-import { setSearchParam } from '@/lib/navigation';
 
 import { CountDraftBanner } from './CountDraftBanner';
 import { NewStocktakeSheet } from './NewStocktakeSheet';
@@ -35,7 +21,6 @@ function getStocktakeHref(id: string): string {
 }
 
 export function StocktakeListScreen(): ReactNode {
-  const canOperate = usePermission('warehouse.operate');
   const { view, search } = useDocumentFilters();
   const query = useStocktakeList(view, search);
   const drafts = useCountDrafts();
@@ -68,51 +53,23 @@ export function StocktakeListScreen(): ReactNode {
     );
   }
 
-  const empty = search ? (
-    <EmptyState
-      icon="search-off"
-      title="No matching stocktakes"
-      action={{ label: 'Clear search', variant: 'secondary', onPress: () => setSearchParam('') }}
-    />
-  ) : (
-    <EmptyState
-      icon="checklist"
-      title={view === 'open' ? 'No open stocktakes' : 'No finished stocktakes'}
-      message="Count a location together, then check the differences before stock changes."
-    />
-  );
-
   const list = (
-    <ScreenLayout
-      title="Stocktakes"
-      backHref="/more"
-      isScrollable={false}
-      footer={
-        canOperate && (
-          <ActionBar>
-            <Button
-              label="New stocktake"
-              icon="add"
-              shortcut="create"
-              variant={selectedId ? 'secondary' : 'primary'}
-              onPress={() => setIsCreating(true)}
-            />
-          </ActionBar>
-        )
+    <DocumentList
+      documentType="stocktake"
+      query={query}
+      renderItem={renderStocktake}
+      header={
+        drafts.length > 0 && drafts.map((draft) => <CountDraftBanner key={draft.stocktakeId} {...draft} />)
       }
-      toolbar={<DocumentFilterBar label="Stocktakes" />}
+      empty={{
+        icon: 'checklist',
+        message: 'Count a location together, then check the differences before stock changes.',
+      }}
+      hasSelection={Boolean(selectedId)}
+      onCreate={() => setIsCreating(true)}
     >
-      <PagedList
-        query={query}
-        getItemKey={getRecordKey}
-        renderItem={renderStocktake}
-        empty={empty}
-        header={
-          drafts.length > 0 && drafts.map((draft) => <CountDraftBanner key={draft.stocktakeId} {...draft} />)
-        }
-      />
       {isCreating && <NewStocktakeSheet onCreated={selectItem} onClose={() => setIsCreating(false)} />}
-    </ScreenLayout>
+    </DocumentList>
   );
 
   return (

@@ -21,7 +21,7 @@ interface PagedQueryState<Item> extends QueryState<{ pages: Page<Item>[] }> {
   fetchNextPage: () => Promise<unknown>;
 }
 
-interface PagedListProps<Item> extends Pick<
+export interface PagedListProps<Item> extends Pick<
   VirtualListProps<Item>,
   'getItemKey' | 'renderItem' | 'header' | 'listRef' | 'selection' | 'isFocusable'
 > {

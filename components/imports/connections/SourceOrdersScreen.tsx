@@ -8,6 +8,7 @@ import { sourceOutcomeSchema, type SourceOrderRecord } from '@/domain/imports/co
 import { useConnection, useSourceOrders } from '@/hooks/useConnections';
 import { createEnumOptions, formatDateTime, joinDetails } from '@/lib/format';
 import { getProblemMessage } from '@/lib/messages';
+import { setSearchParam } from '@/lib/navigation';
 
 import { formatSkipReason } from '../summaryText';
 import { getConnectionHref } from './connectionAppearance';
@@ -60,7 +61,7 @@ export function SourceOrdersScreen({ id }: { id: string }): ReactNode {
             label="Search the log"
             placeholder="The shop's order number"
             value={search}
-            onChange={(value) => router.setParams({ search: value })}
+            onChange={setSearchParam}
           />
         </>
       }

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { SearchBar, SegmentedControl } from '@/components/core';
+import { setSearchParam } from '@/lib/navigation';
 
 import { SavedMappingsView } from './SavedMappingsView';
 import { UnmappedItemsView } from './UnmappedItemsView';
@@ -25,12 +26,7 @@ export function SkuMappingScreen(): ReactNode {
         value={view}
         onChange={(value) => router.setParams({ view: value })}
       />
-      <SearchBar
-        label="Search items"
-        placeholder="Title or SKU"
-        value={search}
-        onChange={(value) => router.setParams({ search: value })}
-      />
+      <SearchBar label="Search items" placeholder="Title or SKU" value={search} onChange={setSearchParam} />
     </>
   );
   return view === 'mapped' ? (

@@ -6,6 +6,7 @@ import {
   Button,
   EmptyState,
   ListRow,
+  NoMatchesState,
   QueryFallback,
   SearchBar,
   VirtualList,
@@ -64,11 +65,7 @@ export function BinListScreen(): ReactNode {
     if (!locationId) return <EmptyState icon="place" title="Choose a location" />;
     if (!query.data) return <QueryFallback query={query} />;
     return search ? (
-      <EmptyState
-        icon="search-off"
-        title="No matching bins"
-        action={{ label: 'Clear search', variant: 'secondary', onPress: () => setSearch('') }}
-      />
+      <NoMatchesState title="No matching bins" onClearSearch={() => setSearch('')} />
     ) : (
       <EmptyState
         icon="shelves"

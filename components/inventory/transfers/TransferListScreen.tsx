@@ -1,28 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import {
-  ActionBar,
-  Button,
-  Card,
-  EmptyState,
-  getRecordKey,
-  PagedList,
-  Row,
-  SplitView,
-  StatusChip,
-  Text,
-} from '@/components/core';
-import { DocumentFilterBar, useDocumentFilters } from '@/components/inventory/DocumentFilterBar';
+import { Card, Row, SplitView, StatusChip, Text } from '@/components/core';
+import { DocumentList, useDocumentFilters } from '@/components/inventory/DocumentList';
 import { openStockTask } from '@/components/inventory/stockTasks';
-import { ScreenLayout } from '@/components/shell';
 import { statuses } from '@/constants';
 import { applyReceiptToSummary } from '@/domain/inventory/transfers';
 import type { TransferSummary } from '@/domain/inventory/transferSchemas';
-import { usePermission } from '@/hooks/useSession';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
 import { usePendingTransferReceipts, useTransferList } from '@/hooks/useTransfers';
 import { formatCount, formatElapsedTime } from '@/lib/format';
-import { setSearchParam } from '@/lib/navigation';
 
 import { TransferScreen } from './TransferScreen';
 
@@ -31,7 +17,6 @@ function getTransferHref(id: string): string {
 }
 
 export function TransferListScreen(): ReactNode {
-  const canSend = usePermission('warehouse.operate');
   const { view, search } = useDocumentFilters();
   const query = useTransferList(view, search);
   const getPendingReceipts = usePendingTransferReceipts();
@@ -59,44 +44,20 @@ export function TransferListScreen(): ReactNode {
     );
   }
 
-  const empty = search ? (
-    <EmptyState
-      icon="search-off"
-      title="No matching transfers"
-      action={{ label: 'Clear search', variant: 'secondary', onPress: () => setSearchParam('') }}
-    />
-  ) : (
-    <EmptyState
-      icon="swap-horiz"
-      title={view === 'open' ? 'No open transfers' : 'No finished transfers'}
-      message="A transfer moves stock from one store or warehouse to another."
-    />
-  );
-
   return (
     <SplitView
       list={
-        <ScreenLayout
-          title="Transfers"
-          backHref="/more"
-          isScrollable={false}
-          footer={
-            canSend && (
-              <ActionBar>
-                <Button
-                  label="New transfer"
-                  icon="add"
-                  shortcut="create"
-                  variant={selectedId ? 'secondary' : 'primary'}
-                  onPress={() => openStockTask('transfer')}
-                />
-              </ActionBar>
-            )
-          }
-          toolbar={<DocumentFilterBar label="Transfers" />}
-        >
-          <PagedList query={query} getItemKey={getRecordKey} renderItem={renderTransfer} empty={empty} />
-        </ScreenLayout>
+        <DocumentList
+          documentType="transfer"
+          query={query}
+          renderItem={renderTransfer}
+          empty={{
+            icon: 'swap-horiz',
+            message: 'A transfer moves stock from one store or warehouse to another.',
+          }}
+          hasSelection={Boolean(selectedId)}
+          onCreate={() => openStockTask('transfer')}
+        />
       }
       detail={selectedId && <TransferScreen key={selectedId} id={selectedId} isPane />}
       placeholder={{

@@ -1,7 +1,17 @@
 import { sortBy, xor } from 'es-toolkit';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
-import { ActionBar, Button, EmptyState, QueryFallback, Section, Text, VirtualList } from '@/components/core';
+import {
+  ActionBar,
+  Button,
+  EmptyState,
+  NoMatchesState,
+  QueryFallback,
+  Section,
+  Text,
+  VirtualList,
+} from '@/components/core';
+import type { WarehouseListProps } from '@/components/warehouse/WarehouseListProps';
 import type { PickList } from '@/domain/picking/schemas';
 import { useOpenPickLists, usePickableOrders } from '@/hooks/picking/usePickLists';
 import { useStartPicking } from '@/hooks/picking/useStartPicking';
@@ -19,15 +29,6 @@ import { PickListCard } from './PickListCard';
 
 const BATCH_ORDER_COUNT = 10;
 
-interface PickingQueueProps {
-  search: string;
-  /** Undefined shows the lists of every location, and the waiting orders of the user's own. */
-  locationId: string | undefined;
-  selectedId: string | undefined;
-  onSelect: (id: string) => void;
-  onClearSearch: () => void;
-}
-
 function getOrderSearchFields(order: { orderNumber: string; customerName: string }): string[] {
   return [order.orderNumber, order.customerName];
 }
@@ -43,13 +44,14 @@ export function PickingQueue({
   selectedId,
   onSelect,
   onClearSearch,
-}: PickingQueueProps): ReactNode {
+}: WarehouseListProps): ReactNode {
   const user = useCurrentUser();
   const isOnline = useIsOnline();
   const openTab = useOpenTab();
   const { today } = useBusinessClock();
   const { defaultLocationId } = useDefaultLocation();
   const firstLocationId = useLocations().data?.[0]?.id;
+  // A new list has one location, also while the open lists of every location are shown.
   const orderLocationId = locationId ?? defaultLocationId ?? firstLocationId ?? null;
   const orderLocation = useLocation(orderLocationId);
   const listQuery = useOpenPickLists(locationId);
@@ -75,11 +77,10 @@ export function PickingQueue({
       return lists.length > 0 && !isOnline ? undefined : <QueryFallback query={orderQuery} />;
     if (lists.length > 0) return undefined;
     return search ? (
-      <EmptyState
-        icon="search-off"
+      <NoMatchesState
         title="No matching orders"
         message="Only open pick lists and the next orders to pick are listed here."
-        action={{ label: 'Clear search', variant: 'secondary', onPress: onClearSearch }}
+        onClearSearch={onClearSearch}
       />
     ) : (
       <EmptyState

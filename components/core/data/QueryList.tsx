@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { LastUpdated } from '../display/LastUpdated';
+import { Text } from '../display/Text';
+import { Row } from '../layout/Stack';
+import { QueryFallback, type QueryState } from './QueryFallback';
+import { VirtualList, type VirtualListProps } from './VirtualList';
+
+interface QueryListProps<Item> extends Pick<VirtualListProps<Item>, 'items' | 'getItemKey' | 'renderItem'> {
+  /** The source of `items`. */
+  query: QueryState<unknown> & { dataUpdatedAt: number; isError: boolean };
+  /** Shown above the rows, such as their count. */
+  summary: string;
+  empty: ReactElement;
+}
+
+/** A VirtualList over a query that loads every item at once. It shows the age of data that may be outdated. */
+export function QueryList<Item>({ query, summary, empty, ...listProps }: QueryListProps<Item>): ReactNode {
+  const isOutdated = !useIsOnline() || query.isError;
+  const hasData = query.data !== undefined;
+  const header = hasData && (listProps.items.length > 0 || isOutdated) && (
+    <Row justify="between" canWrap>
+      <Text variant="labelSmall" color="muted" isTabular>
+        {summary}
+      </Text>
+      {isOutdated && <LastUpdated at={query.dataUpdatedAt} />}
+    </Row>
+  );
+  return (
+    <VirtualList
+      {...listProps}
+      header={header}
+      empty={hasData ? empty : <QueryFallback query={query} />}
+      onRefresh={() => query.refetch()}
+    />
+  );
+}
