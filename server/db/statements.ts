@@ -1,11 +1,10 @@
-import { getTableColumns, getTableName, sql, type InferInsertModel, type SQL } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
-import { PgDialect, type PgTable } from 'drizzle-orm/pg-core';
+import { sql, type SQL } from 'drizzle-orm';
+import { PgDialect } from 'drizzle-orm/pg-core';
 import type { QueryResult, QueryResultRow } from 'pg';
 
 import type { Database } from './pool';
 
-const dialect = new PgDialect({ casing: 'snake_case' });
+export const dialect = new PgDialect({ casing: 'snake_case' });
 
 /** Renders a `fragment` without parameters once, instead of in each query that contains it. */
 export function renderSql<Value>(fragment: SQL): SQL<Value> {
@@ -37,12 +36,16 @@ export function defineSqlStatement<Row extends QueryResultRow>(
   statement: SQL,
 ): (db: Database, placeholderValues: Record<string, unknown>) => Promise<Row[]> {
   const query = dialect.sqlToQuery(statement);
-  return async (db, placeholderValues) => {
-    const result = await db._.session
-      .prepareQuery<{ execute: QueryResult<Row>; all: never; values: never }>(query, undefined, name, false)
-      .execute(placeholderValues);
-    return result.rows;
-  };
+  const getStatement = defineStatement(name, ({ _: { session } }) => ({
+    prepare: () =>
+      session.prepareQuery<{ execute: QueryResult<Row>; all: never; values: never }>(
+        query,
+        undefined,
+        name,
+        false,
+      ),
+  }));
+  return async (db, placeholderValues) => (await getStatement(db).execute(placeholderValues)).rows;
 }
 
 /**
@@ -52,47 +55,6 @@ export function defineSqlStatement<Row extends QueryResultRow>(
 export function createArrayPlaceholder(name: string, elementType: 'uuid' | 'text' | 'timestamptz'): SQL {
   const arrayType = sql.raw(`${elementType}[]`);
   return sql`(select ${sql.placeholder(name)}::${arrayType})::${arrayType}`;
-}
-
-const insertsBySignature = new Map<string, ReturnType<typeof defineSqlStatement>>();
-
-/**
- * Inserts any number of rows as one JSON parameter, which avoids the 65,535-parameter limit and the cost
- * of building a `VALUES` list. A column that no row sets gets its default; one that only some rows set
- * is null in the others.
- */
-export async function insertRows<Table extends PgTable>(
-  db: Database,
-  table: Table,
-  rows: readonly InferInsertModel<Table>[],
-  conflictClause?: SQL,
-): Promise<void> {
-  if (rows.length === 0) return;
-  const records: readonly Record<string, unknown>[] = rows;
-  const columns = Object.entries(getTableColumns<PgTable>(table)).filter(([key]) =>
-    records.some((record) => record[key] !== undefined),
-  );
-  const rowsJson = JSON.stringify(rows);
-
-  function buildInsert(rowsParameter: unknown): SQL {
-    const targetList = columns.map(([key]) => `"${toSnakeCase(key)}"`).join(', ');
-    const recordType = columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join(', ');
-    return sql`
-      insert into ${sql.identifier(getTableName(table))} (${sql.raw(targetList)})
-      select * from json_to_recordset(${rowsParameter}) as input (${sql.raw(recordType)})
-      ${conflictClause}`;
-  }
-
-  if (conflictClause) {
-    await db.execute(buildInsert(rowsJson));
-    return;
-  }
-  const signature = [getTableName(table), ...columns.map(([key]) => key)].join();
-  const runInsert =
-    insertsBySignature.get(signature) ??
-    defineSqlStatement(`insert_rows_${insertsBySignature.size}`, buildInsert(sql.placeholder('rowsJson')));
-  insertsBySignature.set(signature, runInsert);
-  await runInsert(db, { rowsJson });
 }
 
 /** Returns the row of a statement that always yields one, such as `INSERT … RETURNING`. */

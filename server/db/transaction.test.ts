@@ -1,53 +1,149 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, test } from 'vitest';
+import { sql } from 'drizzle-orm';
+import { noop } from 'es-toolkit';
+import { afterAll, afterEach, expect, test, vi } from 'vitest';
 
+import { runOnce } from '@/server/http/idempotency';
 import { customers } from '@/server/modules/customers/tables';
+import { createCount } from '@/server/modules/inventory/counts';
+import { locations } from '@/server/modules/locations/tables';
+import { createTestStore } from '@/tests/helpers/inventory';
+import { createTestProduct } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
 
-import { insertRows } from './statements';
+import { insertRows } from './insertRows';
+import { createPool } from './pool';
+import { defineQueuedRead } from './queuedStatements';
 import { runTransaction } from './transaction';
 
-const { context, pool } = await setUpTestCompany();
+const company = await setUpTestCompany();
+const { config, logger } = company.context;
+// With one connection, each test also shows that the previous one left it usable.
+const context = { ...company.context, pool: createPool({ ...config, DATABASE_POOL_SIZE: 1 }, logger) };
+const origin = { actor: company.warehouse.user };
 
-function pipelineCustomer(tx, id, name: unknown = 'Ada') {
-  tx.pipelineStatement(() => insertRows(tx.db, customers, [{ id, name, defaultAddress: '1 High Street' }]));
+afterEach(() => vi.restoreAllMocks());
+afterAll(() => context.pool.end());
+
+const selectCustomer = defineQueuedRead(sql`select id from customers where id = ${sql.placeholder('id')}`);
+
+function insertCustomer(tx, id, name: unknown = 'Ada') {
+  insertRows(tx, customers, [{ id, name, defaultAddress: '1 High Street' }]);
 }
 
 async function isCustomerStored(id) {
-  return (await pool.query('select from customers where id = $1', [id])).rowCount === 1;
+  return (await company.pool.query('select from customers where id = $1', [id])).rowCount === 1;
 }
 
-test('a pipelined statement is visible to the next one, and is committed', async () => {
+async function getIdleClient() {
+  const client = await context.pool.connect();
+  client.release();
+  return client;
+}
+
+async function failNextBegin() {
+  const client = await getIdleClient();
+  vi.spyOn(client, 'query').mockImplementationOnce(() => client.query('select 1 / 0'));
+}
+
+function sendCount(key, locationId, productId) {
+  return runOnce(context, origin, { key, requestHash: '' }, (tx) =>
+    createCount(tx, { locationId, lines: [{ productId, qtyCounted: 500 }] }),
+  );
+}
+
+test.each([
+  ['a query', (tx) => tx.db.select({ id: customers.id }).from(customers)],
+  ['a queued read', (tx, id) => selectCustomer(tx, { id })],
+])('a queued write is visible to %s, and is committed', async (_, selectRows) => {
   const id = randomUUID();
-  const rows = await runTransaction(context, { actor: null }, (tx) => {
-    pipelineCustomer(tx, id);
-    return tx.db.select({ id: customers.id }).from(customers);
+  const rows = await runTransaction(context, origin, (tx) => {
+    insertCustomer(tx, id);
+    return selectRows(tx, id);
   });
   expect(rows).toContainEqual({ id });
   expect(await isCustomerStored(id)).toBe(true);
 });
 
-test.each([
-  ['last', async () => {}],
-  ['followed by a query', (tx) => tx.db.select().from(customers)],
-])('a pipelined statement that fails, %s, rolls back with its own error', async (_, runNextStatement) => {
+test('a queued write sees an earlier one to its table', async () => {
   const id = randomUUID();
-  const result = runTransaction(context, { actor: null }, (tx) => {
-    pipelineCustomer(tx, id);
-    pipelineCustomer(tx, id);
-    return runNextStatement(tx);
+  await runTransaction(context, origin, (tx) => {
+    insertCustomer(tx, id);
+    const rows = [{ id, name: 'Grace', defaultAddress: '' }];
+    insertRows(tx, customers, rows, 'on conflict (id) do update set name = excluded.name');
+  });
+  expect(await company.office.get(`/customers/${id}`)).toMatchObject({ name: 'Grace' });
+});
+
+test.each([
+  ['the commit', noop],
+  ['a query', (tx) => tx.db.select().from(customers)],
+  ['a queued read', (tx) => selectCustomer(tx, { id: randomUUID() })],
+  ['a write that also fails', (tx) => insertRows(tx, locations, [company.location])],
+  ['an exception', () => Promise.reject(new Error('refused'))],
+])('a queued write that fails, followed by %s, rolls back with its own error', async (_, runNextStep) => {
+  const id = randomUUID();
+  const handleCommit = vi.fn();
+  const result = runTransaction(context, origin, (tx) => {
+    tx.runAfterCommit(handleCommit);
+    insertCustomer(tx, id);
+    insertCustomer(tx, id);
+    return runNextStep(tx);
   });
   await expect(result).rejects.toMatchObject({ cause: { constraint: 'customers_pkey' } });
   expect(await isCustomerStored(id)).toBe(false);
+  expect(handleCommit).not.toHaveBeenCalled();
 });
 
-test('a pipelined statement that fails before it is sent also rolls back', async () => {
-  const id = randomUUID();
-  const result = runTransaction(context, { actor: null }, async (tx) => {
-    pipelineCustomer(tx, id);
-    pipelineCustomer(tx, randomUUID(), 1n);
+test.each([
+  ['a write that cannot be encoded', (tx) => insertCustomer(tx, randomUUID(), 1n), 'BigInt'],
+  ['a caught database error', (tx) => tx.db.execute(sql`select 1 / 0`).catch(noop), 'rolled back'],
+  [
+    'a lost connection',
+    (tx) => tx.db.execute(sql`select pg_terminate_backend(pg_backend_pid())`).catch(noop),
+    'Failed query',
+  ],
+])('%s rolls back the writes before and after it', async (_, runFailingStep, expectedMessage) => {
+  const ids = [randomUUID(), randomUUID()];
+  const result = runTransaction(context, origin, async (tx) => {
+    insertCustomer(tx, ids[0]);
+    await runFailingStep(tx);
+    insertCustomer(tx, ids[1]);
   });
-  await expect(result).rejects.toThrow('BigInt');
+  await expect(result).rejects.toThrow(expectedMessage);
+  expect(await Promise.all(ids.map(isCustomerStored))).toEqual([false, false]);
+});
+
+test.each([
+  ['queued write', insertCustomer],
+  ['query', (tx, id) => tx.db.insert(customers).values({ id, name: 'Ada', defaultAddress: '' })],
+])('no %s runs behind a `begin` that failed', async (_, runInsert) => {
+  const id = randomUUID();
+  await failNextBegin();
+  await expect(runTransaction(context, origin, (tx) => runInsert(tx, id))).rejects.toThrow(
+    'division by zero',
+  );
   expect(await isCustomerStored(id)).toBe(false);
+});
+
+test('the locks behind a `begin` that failed store no idempotency key or stock level', async () => {
+  const [key, store, product] = [
+    randomUUID(),
+    await createTestStore(company),
+    await createTestProduct(company),
+  ];
+  await failNextBegin();
+  await expect(sendCount(key, store.id, product.id)).rejects.toThrow('division by zero');
+  const levels = await company.pool.query('select from stock_levels where location_id = $1', [store.id]);
+  expect(levels.rowCount).toBe(0);
+  expect(await sendCount(key, store.id, product.id)).toMatchObject({ lines: [{ onHandDelta: 500 }] });
+});
+
+test('a stock count takes two round trips', async () => {
+  const product = await createTestProduct(company);
+  const { stream } = (await getIdleClient()).connection;
+  const socketWrites = [vi.spyOn(stream, '_write'), vi.spyOn(stream, '_writev')];
+  await sendCount(randomUUID(), company.location.id, product.id);
+  expect(socketWrites.flatMap((spy) => spy.mock.calls)).toHaveLength(2);
 });

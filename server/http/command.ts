@@ -55,19 +55,16 @@ export function defineCommand<E extends Endpoint>(
         return runCommand(tx, input, context.config);
       }
 
-      if (!idempotency || !findRejectionSubject) {
-        return runTransaction(context, origin, (tx) => runOnce(tx, idempotency, () => runAuditedCommand(tx)));
-      }
+      if (!idempotency || !findRejectionSubject)
+        return runOnce(context, origin, idempotency, runAuditedCommand);
 
       const commandKey = { userId: actor.id, idempotencyKey: idempotency.key };
       try {
-        return await runTransaction(context, origin, (tx) =>
-          runOnce(tx, idempotency, async () => {
-            const reply = await runAuditedCommand(tx);
-            tx.pipelineStatement(() => resolveRejectedCommand(tx, commandKey));
-            return reply;
-          }),
-        );
+        return await runOnce(context, origin, idempotency, async (tx) => {
+          const reply = await runAuditedCommand(tx);
+          resolveRejectedCommand(tx, commandKey);
+          return reply;
+        });
       } catch (error) {
         if (!(error instanceof ProblemError) || error.problem.status !== 409) throw error;
         const subject = await findRejectionSubject(context.db, input, error.problem);

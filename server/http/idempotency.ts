@@ -1,7 +1,12 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, DrizzleQueryError, eq, sql } from 'drizzle-orm';
+import pg from 'pg';
 
+import type { User } from '@/domain/users/schemas';
+import type { ServerContext } from '@/server/context';
+import { isInTransaction } from '@/server/db/pipeline';
+import { defineQueuedLock, defineQueuedWrite } from '@/server/db/queuedStatements';
 import { defineSqlStatement, getOnlyRow } from '@/server/db/statements';
-import type { UserTransaction } from '@/server/db/transaction';
+import { runTransaction, type UserTransaction } from '@/server/db/transaction';
 import { idempotencyKeys } from '@/server/modules/system/tables';
 
 import { ProblemError } from './problems';
@@ -12,19 +17,23 @@ export interface IdempotencyClaim {
   requestHash: string;
 }
 
-const insertKey = defineSqlStatement<{ key: string }>(
+const keyInsert = sql`
+  insert into idempotency_keys (user_id, key, request_hash)
+  select ${sql.placeholder('userId')}::uuid, ${sql.placeholder('key')}, ${sql.placeholder('requestHash')}
+  where ${isInTransaction}`;
+
+const insertKey = defineQueuedLock(keyInsert);
+
+const insertKeyIfUnused = defineSqlStatement<{ key: string }>(
   'insert_idempotency_key',
-  sql`
-    insert into idempotency_keys (user_id, key, request_hash)
-    values (${sql.placeholder('userId')}, ${sql.placeholder('key')}, ${sql.placeholder('requestHash')})
-    on conflict do nothing returning key`,
+  sql`${keyInsert} on conflict do nothing returning key`,
 );
 
-const storeReply = defineSqlStatement(
-  'store_idempotent_reply',
+const storeReply = defineQueuedWrite(
+  [idempotencyKeys],
   sql`
     update idempotency_keys set reply = ${sql.placeholder('reply')}
-    where user_id = ${sql.placeholder('userId')} and key = ${sql.placeholder('key')}`,
+    where user_id = ${sql.placeholder('userId')} and key = ${sql.placeholder('key')} returning 1`,
 );
 
 /**
@@ -35,42 +44,57 @@ export async function claimIdempotencyKey(
   { db, actor }: UserTransaction,
   claim: IdempotencyClaim,
 ): Promise<boolean> {
-  return (await insertKey(db, { userId: actor.id, ...claim })).length > 0;
+  return (await insertKeyIfUnused(db, { userId: actor.id, ...claim })).length > 0;
 }
 
-export async function storeIdempotentReply(
-  { db, actor }: UserTransaction,
-  key: string,
-  reply: unknown,
-): Promise<void> {
-  await storeReply(db, { userId: actor.id, key, reply: JSON.stringify(reply) });
+export function storeIdempotentReply(tx: UserTransaction, key: string, reply: unknown): void {
+  storeReply(tx, { userId: tx.actor.id, key, reply: JSON.stringify(reply) });
 }
 
-/** Runs `runCommand` unless the actor already committed this key, in which case it returns the stored reply. */
-export async function runOnce(
-  tx: UserTransaction,
-  claim: IdempotencyClaim | null,
-  runCommand: () => Promise<unknown>,
+function isUsedKeyError(error: unknown): boolean {
+  const cause = error instanceof DrizzleQueryError ? error.cause : undefined;
+  return cause instanceof pg.DatabaseError && cause.code === '23505' && cause.table === 'idempotency_keys';
+}
+
+async function getStoredReply(
+  { db }: ServerContext,
+  userId: string,
+  { key, requestHash }: IdempotencyClaim,
 ): Promise<unknown> {
-  if (!claim) return runCommand();
-  const { db, actor } = tx;
-  const { key, requestHash } = claim;
-
-  if (await claimIdempotencyKey(tx, claim)) {
-    const reply = await runCommand();
-    tx.pipelineStatement(() => storeIdempotentReply(tx, key, reply));
-    return reply;
-  }
-
   const stored = getOnlyRow(
     await db
       .select()
       .from(idempotencyKeys)
-      .where(and(eq(idempotencyKeys.userId, actor.id), eq(idempotencyKeys.key, key))),
+      .where(and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key))),
   );
   if (stored.requestHash === requestHash) return stored.reply;
   throw new ProblemError({
     code: 'idempotency_key_reused',
     detail: `Idempotency-Key ${key} was already used with a different method, path or body`,
   });
+}
+
+/**
+ * Runs `runCommand` in a transaction, or returns the stored reply if the actor already committed this key.
+ * Nothing waits for the claim: a used key aborts the transaction, so PostgreSQL runs no statement behind it.
+ */
+export async function runOnce(
+  context: ServerContext,
+  origin: { actor: User; occurredAt?: string },
+  claim: IdempotencyClaim | null,
+  runCommand: (tx: UserTransaction) => Promise<unknown>,
+): Promise<unknown> {
+  if (!claim) return runTransaction(context, origin, runCommand);
+  const userId = origin.actor.id;
+  try {
+    return await runTransaction(context, origin, async (tx) => {
+      insertKey(tx, { userId, ...claim });
+      const reply = await runCommand(tx);
+      storeIdempotentReply(tx, claim.key, reply);
+      return reply;
+    });
+  } catch (error) {
+    if (isUsedKeyError(error)) return getStoredReply(context, userId, claim);
+    throw error;
+  }
 }

@@ -1,7 +1,9 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
 
 import type { ServerContext } from '@/server/context';
+import { defineQueuedWrite, type PlaceholderValues } from '@/server/db/queuedStatements';
 import type { Transaction } from '@/server/db/transaction';
 
 /** The name and payload of a job. A module can enqueue a job that a module above it handles. */
@@ -41,15 +43,42 @@ export function handleJob<Payload>(
   };
 }
 
+function runJobAfterCommit(tx: Transaction, name: string, payload: unknown): void {
+  tx.runAfterCommit(async (context) => context.jobHandlers.get(name)?.run(context, payload));
+}
+
+const addJob = defineQueuedWrite(
+  [],
+  sql`select graphile_worker.add_job(
+    ${sql.placeholder('name')}, ${sql.placeholder('payload')}, job_key => ${sql.placeholder('jobKey')})`,
+);
+
 /** Adds a job that exists only if `tx` commits. */
-export async function enqueueJob<Payload>(
+export function enqueueJob<Payload>(
   tx: Transaction,
   { name }: JobType<Payload>,
   payload: Payload,
   { jobKey, isImmediate }: EnqueueOptions = {},
-): Promise<void> {
-  await tx.db.execute(
-    sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}, job_key => ${jobKey ?? null})`,
+): void {
+  addJob(tx, { name, payload: JSON.stringify(payload), jobKey });
+  if (isImmediate) runJobAfterCommit(tx, name, payload);
+}
+
+/**
+ * Defines a write that adds an immediate job for each row of `payloadQuery`, which reads `tables`. Unlike a
+ * query followed by `enqueueJob`, it costs no round trip.
+ */
+export function defineConditionalJob<Payload>(
+  { name }: JobType<Payload>,
+  tables: readonly PgTable[],
+  payloadQuery: SQL,
+): (tx: Transaction, values: PlaceholderValues) => void {
+  const addJobs = defineQueuedWrite<{ payload: Payload }>(
+    tables,
+    sql`select payload, (graphile_worker.add_job(${name}, to_json(payload))).id from (${payloadQuery}) as payload`,
   );
-  if (isImmediate) tx.runAfterCommit(async (context) => context.jobHandlers.get(name)?.run(context, payload));
+  return (tx, values) =>
+    addJobs(tx, values, (rows) => {
+      for (const { payload } of rows) runJobAfterCommit(tx, name, payload);
+    });
 }

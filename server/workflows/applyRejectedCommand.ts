@@ -51,13 +51,9 @@ function claimCommand({ authorTx, command }: StoredCommand): Promise<boolean> {
 }
 
 /** Stores the reply that a resend from the author's device gets, and closes the incident. */
-async function completeCommand(
-  tx: Transaction,
-  { authorTx, command }: StoredCommand,
-  reply: unknown,
-): Promise<void> {
-  await storeIdempotentReply(authorTx, command.idempotencyKey, reply);
-  await resolveRejectedCommand(tx, command);
+function completeCommand(tx: Transaction, { authorTx, command }: StoredCommand, reply: unknown): void {
+  storeIdempotentReply(authorTx, command.idempotencyKey, reply);
+  resolveRejectedCommand(tx, command);
 }
 
 async function runVisitCommand(
@@ -78,7 +74,7 @@ async function runVisitCommand(
   } else if (request.endpointName === 'failStop') {
     await failStop(authorTx, stop, request.body);
   }
-  await completeCommand(tx, storedCommand, await getStop(tx.db, stop.id));
+  completeCommand(tx, storedCommand, await getStop(tx.db, stop.id));
 }
 
 /** `commands` are one user's at `stopId`. Their visit is a check-in, and a signature or else a failure. */
@@ -104,22 +100,22 @@ async function applyStockCommand(tx: Transaction, storedCommand: StoredCommand):
   if (!(await claimCommand(storedCommand))) return;
   if (request.endpointName === 'confirmDispatch') {
     await confirmDispatch(authorTx, request.body, { isApproved: true });
-    await completeCommand(tx, storedCommand, await getOrder(tx.db, request.body.orderId));
+    completeCommand(tx, storedCommand, await getOrder(tx.db, request.body.orderId));
   } else if (request.endpointName === 'createReceipt') {
-    await completeCommand(tx, storedCommand, await postReceipt(authorTx, request.body, { isApproved: true }));
+    completeCommand(tx, storedCommand, await postReceipt(authorTx, request.body, { isApproved: true }));
   } else if (request.endpointName === 'receiveTransfer') {
     const transfer = await receiveApprovedLines(authorTx, request.params.id, request.body.lines);
-    await completeCommand(tx, storedCommand, transfer);
+    completeCommand(tx, storedCommand, transfer);
   } else if (request.endpointName === 'checkInReturn') {
     const customerReturn = await checkInReturn(authorTx, request.params.id, request.body, {
       isApproved: true,
     });
-    await completeCommand(tx, storedCommand, customerReturn);
+    completeCommand(tx, storedCommand, customerReturn);
   } else if (
     request.endpointName === 'addStocktakeCounts' ||
     request.endpointName === 'correctStocktakeCount'
   ) {
-    await completeCommand(tx, storedCommand, await applyLateCounts(tx, authorTx, request));
+    completeCommand(tx, storedCommand, await applyLateCounts(tx, authorTx, request));
   }
 }
 

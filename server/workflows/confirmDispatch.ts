@@ -15,5 +15,5 @@ export async function confirmDispatch(
   await dispatchOrder(tx, order, command, options);
   await deriveDeliveryStatus(tx, order);
   if (order.openStop?.status === 'arrived')
-    await enqueueJob(tx, applyEarlySignatureJob, { orderId: order.id }, { isImmediate: true });
+    enqueueJob(tx, applyEarlySignatureJob, { orderId: order.id }, { isImmediate: true });
 }

@@ -15,7 +15,7 @@ import { cancelLockedOrder } from './cancelOrder';
 /** Applies a cancellation that arrived after the dispatch, so that the order is not packed and sent again. */
 async function applySourceCancellation(tx: Transaction, order: RoutedOrder): Promise<void> {
   await cancelLockedOrder(tx, order, 'Cancelled in the shop after dispatch.');
-  await resolveIncidents(tx, 'source_cancelled', [order.id]);
+  resolveIncidents(tx, 'source_cancelled', [order.id]);
 }
 
 export async function restockOrder(

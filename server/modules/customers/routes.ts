@@ -15,7 +15,7 @@ export const customerRoutes = [
   defineRoute(customerEndpoints.getCustomer, ({ db }, { params }) => getCustomer(db, params.id)),
   defineCommand(customerEndpoints.createCustomer, async (tx, { body }) => {
     const id = createId();
-    await insertCustomers(tx, [{ ...body, id }]);
+    insertCustomers(tx, [{ ...body, id }]);
     return getCustomer(tx.db, id);
   }),
   defineCommand(customerEndpoints.updateCustomer, (tx, { params, body }) =>

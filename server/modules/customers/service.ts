@@ -2,7 +2,8 @@ import { eq } from 'drizzle-orm';
 
 import { validateVersion } from '@/domain/api/problems';
 import type { CreateCustomer, Customer } from '@/domain/customers/schemas';
-import { getOnlyRow, insertRows } from '@/server/db/statements';
+import { insertRows } from '@/server/db/insertRows';
+import { getOnlyRow } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { updateRows, type RowUpdate } from '@/server/db/updateRows';
 import { assertNoViolation, requireRecord } from '@/server/http/problems';
@@ -10,11 +11,11 @@ import { assertNoViolation, requireRecord } from '@/server/http/problems';
 import { customerColumns } from './queries';
 import { customers } from './tables';
 
-export async function insertCustomers(
+export function insertCustomers(
   tx: Transaction,
   newCustomers: readonly (CreateCustomer & { id: string })[],
-): Promise<void> {
-  await insertRows(tx.db, customers, newCustomers);
+): void {
+  insertRows(tx, customers, newCustomers);
   for (const { id } of newCustomers) tx.recordChange('customer', id);
 }
 

@@ -8,8 +8,8 @@ import { refreshWeather } from './weather';
 
 const refreshWeatherJob = defineJob('refresh_weather', z.unknown());
 
-export function enqueueWeatherRefresh(tx: Transaction): Promise<void> {
-  return enqueueJob(tx, refreshWeatherJob, {});
+export function enqueueWeatherRefresh(tx: Transaction): void {
+  enqueueJob(tx, refreshWeatherJob, {});
 }
 
 export const dashboardJobHandlers = [

@@ -82,7 +82,7 @@ export async function appendStops(
     recordOrderChange(tx, order);
   }
   await deriveDeliveryStatuses(tx, orders);
-  await resolveIncidents(tx, 'failed_delivery', [...stopsByOrderId.keys()]);
+  resolveIncidents(tx, 'failed_delivery', [...stopsByOrderId.keys()]);
   await refreshRoute(tx, route);
 }
 
@@ -94,5 +94,5 @@ export async function removeOpenStop(tx: Transaction, order: RoutedOrder): Promi
   if (order.fulfillmentMethod !== 'own_delivery' && !order.openStop) return;
   await detachStops(tx, [order]);
   await deriveDeliveryStatuses(tx, [order]);
-  await resolveIncidents(tx, 'failed_delivery', [order.id]);
+  resolveIncidents(tx, 'failed_delivery', [order.id]);
 }

@@ -94,8 +94,8 @@ export async function refreshRoute(tx: Transaction, route: LockedRoute): Promise
     polyline: encodePath(path),
   });
 
-  if (positions.length < routeStops.length) await enqueueGeocoding(tx);
+  if (positions.length < routeStops.length) enqueueGeocoding(tx);
   if (legs.some((leg) => leg.isEstimate)) {
-    await enqueueJob(tx, fetchRoadLegsJob, { routeId: route.id }, { jobKey: `road_legs:${route.id}` });
+    enqueueJob(tx, fetchRoadLegsJob, { routeId: route.id }, { jobKey: `road_legs:${route.id}` });
   }
 }

@@ -56,6 +56,6 @@ export async function reopenStop(
   await tx.db.update(stops).set(changes).where(eq(stops.id, stop.id));
   order.openStop = Object.assign(stop, changes);
   await deriveDeliveryStatuses(tx, [order]);
-  await resolveIncidents(tx, 'failed_delivery', [order.id]);
+  resolveIncidents(tx, 'failed_delivery', [order.id]);
   await refreshRoute(tx, stop.route);
 }

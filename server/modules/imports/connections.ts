@@ -100,7 +100,7 @@ export async function updateConnection(
     await tx.db.update(connections).set(changes).where(eq(connections.id, id)).returning(),
   );
   await recordFieldChanges(tx, 'connection_updated', { before: connection, after, fields: AUDITED_FIELDS });
-  if (fields.isPaused) await resolveImportIncidents(tx, id);
+  if (fields.isPaused) resolveImportIncidents(tx, id);
   tx.recordChange('connection', id);
 }
 

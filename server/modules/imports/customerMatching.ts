@@ -48,6 +48,6 @@ export async function attachCustomers(
     for (const key of keys) if (key) newIdsByKey.set(key, id);
     return { order, customerId: id };
   });
-  await insertCustomers(tx, newCustomers);
+  insertCustomers(tx, newCustomers);
   return matchedOrders;
 }

@@ -23,8 +23,8 @@ export async function setImportIncident(
   });
 }
 
-export function resolveImportIncidents(tx: Transaction, connectionId: string): Promise<void> {
-  return resolveIncidents(
+export function resolveImportIncidents(tx: Transaction, connectionId: string): void {
+  resolveIncidents(
     tx,
     'import_failed',
     INCIDENT_CAUSES.map((cause) => `${connectionId}:${cause}`),

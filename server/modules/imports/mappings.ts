@@ -1,10 +1,10 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { uniq, uniqBy } from 'es-toolkit';
 import { v7 as createId } from 'uuid';
 
 import type { MappingRequest } from '@/domain/imports/skuMapping';
 import type { CreateProduct } from '@/domain/inventory/schemas';
-import { insertRows } from '@/server/db/statements';
+import { insertRows } from '@/server/db/insertRows';
 import type { Transaction, UserTransaction } from '@/server/db/transaction';
 import { requireRecord } from '@/server/http/problems';
 import { enqueueJob } from '@/server/jobs/job';
@@ -37,20 +37,20 @@ export async function saveSkuMappings(
     ({ newProduct }, index) => [`mappings.${index}.newProduct.sku`, newProduct?.sku] as const,
   );
   await assertUnusedCodes(tx.db, createId(), Object.fromEntries(skusByField));
-  await insertProducts(tx, [...newProductsBySku.values()]);
+  insertProducts(tx, [...newProductsBySku.values()]);
   await attachActiveProducts(tx.db, mappings);
 
   const rows = uniqBy(mappings, (mapping) => mapping.connectionId + mapping.itemHash);
-  await insertRows(
-    tx.db,
+  insertRows(
+    tx,
     skuMappings,
     rows,
-    sql`on conflict (item_hash, connection_id) do update
+    `on conflict (item_hash, connection_id) do update
       set product_id = excluded.product_id, quantity_multiplier = excluded.quantity_multiplier, created_at = now()`,
   );
   for (const connectionId of uniq(rows.map((row) => row.connectionId))) {
     tx.recordChange('connection', connectionId);
-    await enqueueJob(tx, mapWaitingOrdersJob, { connectionId, actorId: tx.actor.id }, { isImmediate: true });
+    enqueueJob(tx, mapWaitingOrdersJob, { connectionId, actorId: tx.actor.id }, { isImmediate: true });
   }
   return { mappingCount: rows.length, createdProductCount: newProductsBySku.size };
 }

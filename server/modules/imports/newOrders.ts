@@ -1,10 +1,9 @@
-import { sql } from 'drizzle-orm';
 import { v7 as createId } from 'uuid';
 
 import type { ShippableSourceOrder } from '@/domain/imports/sourceOrder';
 import type { OrderResult } from '@/domain/imports/summary';
 import { hasUnmappedLine } from '@/domain/orders/rules';
-import { insertRows } from '@/server/db/statements';
+import { insertRows } from '@/server/db/insertRows';
 import type { Transaction } from '@/server/db/transaction';
 import { getCompany } from '@/server/modules/company/queries';
 import { insertOrders, type NewOrder } from '@/server/modules/orders/creation';
@@ -16,15 +15,12 @@ import { getFulfillmentMethod, getStateColumns, type SourceRead } from './source
 import { sourceOrders } from './tables';
 
 /** Stores the state of source orders that had no order before this transaction. */
-export function saveSourceStates(
-  tx: Transaction,
-  rows: readonly (typeof sourceOrders.$inferInsert)[],
-): Promise<void> {
-  return insertRows(
-    tx.db,
+export function saveSourceStates(tx: Transaction, rows: readonly (typeof sourceOrders.$inferInsert)[]): void {
+  insertRows(
+    tx,
     sourceOrders,
     rows,
-    sql`
+    `
       on conflict (source_id, connection_id) do update set source_number = excluded.source_number,
         order_id = excluded.order_id, skip_reason = excluded.skip_reason, problem = excluded.problem,
         state_hash = excluded.state_hash, content = excluded.content, review_reason = excluded.review_reason,
@@ -79,8 +75,8 @@ export async function createOrders(
       lines,
     } satisfies NewOrder;
   });
-  await insertOrders(tx, newOrders, { type: 'import', note: `From ${connection.name}.` });
-  await saveSourceStates(
+  insertOrders(tx, newOrders, { type: 'import', note: `From ${connection.name}.` });
+  saveSourceStates(
     tx,
     entries.map(({ id, order, content }) => ({
       connectionId: connection.id,

@@ -86,7 +86,7 @@ async function storeOrderBatch(
     if (hasNewState) stateRows.push({ ...state, connectionId: connection.id, sourceId: order.sourceId });
     results.push(getUnchangedResult(connection, order));
   }
-  await saveSourceStates(tx, stateRows);
+  saveSourceStates(tx, stateRows);
 
   // An upload can be older than the file that reported the order as closed.
   const closedRows = storedRows.filter(

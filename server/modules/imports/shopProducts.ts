@@ -62,7 +62,7 @@ async function createMissingProducts(
       .add(normalizeProductCode(product.sku))
       .add(normalizeProductCode(product.barcode ?? product.sku));
   }
-  await insertProducts(tx, newProducts);
+  insertProducts(tx, newProducts);
   summary.createdCount += newProducts.length;
 }
 

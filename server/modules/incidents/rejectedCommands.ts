@@ -16,8 +16,8 @@ export const applyEarlySignatureJob = defineJob('apply_early_signature', z.objec
 export function resolveRejectedCommand(
   tx: Transaction,
   { userId, idempotencyKey }: Pick<RejectedCommand, 'userId' | 'idempotencyKey'>,
-): Promise<void> {
-  return resolveIncidents(tx, 'rejected_command', [getCommandIncidentKey(userId, idempotencyKey)]);
+): void {
+  resolveIncidents(tx, 'rejected_command', [getCommandIncidentKey(userId, idempotencyKey)]);
 }
 
 export async function storeRejectedCommand(tx: Transaction, command: RejectedCommand): Promise<void> {
@@ -25,7 +25,7 @@ export async function storeRejectedCommand(tx: Transaction, command: RejectedCom
   await openIncident(tx, getCommandIncidentKey(userId, idempotencyKey), command);
   // A manager may have applied the command between its rollback and this transaction.
   const appliedKeys = await listAppliedKeys(tx.db, userId, [idempotencyKey]);
-  if (appliedKeys.length > 0) await resolveRejectedCommand(tx, command);
+  if (appliedKeys.length > 0) resolveRejectedCommand(tx, command);
   else if (problem.code === 'order_not_dispatched')
-    await enqueueJob(tx, applyEarlySignatureJob, { orderId: subject.id });
+    enqueueJob(tx, applyEarlySignatureJob, { orderId: subject.id });
 }

@@ -1,7 +1,8 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Incident, IncidentContent, IncidentType } from '@/domain/incidents/schemas';
-import { defineSqlStatement, getOnlyRow } from '@/server/db/statements';
+import { defineQueuedWrite } from '@/server/db/queuedStatements';
+import { createArrayPlaceholder, getOnlyRow } from '@/server/db/statements';
 import type { Transaction, UserTransaction } from '@/server/db/transaction';
 
 import { getIncident, matchReadableIncidents } from './queries';
@@ -25,23 +26,21 @@ export async function openIncident(tx: Transaction, key: string, content: Incide
   tx.recordChange('incident', getOnlyRow(rows).id);
 }
 
-const closeOpenIncidents = defineSqlStatement<{ id: string }>(
-  'close_open_incidents',
+const closeOpenIncidents = defineQueuedWrite<{ id: string }>(
+  [incidents],
   sql`
     update incidents set closed_at = now(), closed_by = ${sql.placeholder('closedBy')}
-    where type = ${sql.placeholder('type')} and key = any(${sql.placeholder('keys')}) and closed_at is null
+    where type = ${sql.placeholder('type')} and key = any(${createArrayPlaceholder('keys', 'text')})
+      and closed_at is null
     returning id`,
 );
 
 /** Closes the open incidents whose cause the current transaction removes. */
-export async function resolveIncidents(
-  tx: Transaction,
-  type: IncidentType,
-  keys: readonly string[],
-): Promise<void> {
+export function resolveIncidents(tx: Transaction, type: IncidentType, keys: readonly string[]): void {
   if (keys.length === 0) return;
-  const closedIncidents = await closeOpenIncidents(tx.db, { type, keys, closedBy: tx.actor?.id });
-  for (const { id } of closedIncidents) tx.recordChange('incident', id);
+  closeOpenIncidents(tx, { type, keys, closedBy: tx.actor?.id }, (closedIncidents) => {
+    for (const { id } of closedIncidents) tx.recordChange('incident', id);
+  });
 }
 
 /** An incident that closed in the meantime keeps its closing time and user, and gains `note`. */

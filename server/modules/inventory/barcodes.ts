@@ -2,8 +2,8 @@ import { and, eq, type SQL } from 'drizzle-orm';
 
 import { normalizeProductCode } from '@/domain/barcodes/normalize';
 import type { LinkBarcode, Product } from '@/domain/inventory/schemas';
+import { insertRows } from '@/server/db/insertRows';
 import type { Database } from '@/server/db/pool';
-import { insertRows } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { ProblemError } from '@/server/http/problems';
 
@@ -37,9 +37,9 @@ export async function assertUnusedCodes(
   }
 }
 
-export function insertBarcodes({ db }: Transaction, newBarcodes: readonly NewBarcode[]): Promise<void> {
+export function insertBarcodes(tx: Transaction, newBarcodes: readonly NewBarcode[]): void {
   const rows = newBarcodes.map((fields) => ({ ...fields, barcode: normalizeProductCode(fields.code) }));
-  return insertRows(db, productBarcodes, rows);
+  insertRows(tx, productBarcodes, rows);
 }
 
 function matchBarcode(productId: string, code: string): SQL | undefined {

@@ -2,11 +2,12 @@ import { sql } from 'drizzle-orm';
 import { groupBy, sumBy } from 'es-toolkit';
 
 import type { CreateCount, StockDocument } from '@/domain/inventory/documentSchemas';
-import { createArrayPlaceholder, defineSqlStatement } from '@/server/db/statements';
+import { defineQueuedRead } from '@/server/db/queuedStatements';
+import { createArrayPlaceholder } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { resolveIncidents } from '@/server/modules/incidents/service';
 
-import { postStockDocument } from './documents';
+import { describePostedDocument, postStockDocument, type PostedStockDocument } from './documents';
 import { getPastPackedStock } from './packedQueries';
 import { formatStockKey, type StockKey } from './stockKeys';
 import { getLockedStockLevel, lockStockLevels } from './stockLevels';
@@ -19,8 +20,7 @@ interface CountedLine extends StockKey {
   occurredAt: string;
 }
 
-const sumLaterMovements = defineSqlStatement<{ productId: string; onHandDelta: number }>(
-  'sum_later_movements',
+const sumLaterMovements = defineQueuedRead<{ productId: string; onHandDelta: number }>(
   sql`
     select input.product_id as "productId", (
       select coalesce(sum(on_hand_delta), 0)::int from stock_movements
@@ -51,13 +51,15 @@ async function getCountedLines(tx: Transaction, count: CreateCount): Promise<Cou
 }
 
 /** Posts each line's difference from the ledger balance at the time when that line was counted. */
-export async function postCount(tx: Transaction, count: CreateCount): Promise<Pick<StockDocument, 'id'>> {
-  const { locationId, reason } = count;
-  const lines = await getCountedLines(tx, count);
+async function postCountedLines(
+  tx: Transaction,
+  { locationId, reason }: CreateCount,
+  lines: readonly CountedLine[],
+): Promise<PostedStockDocument> {
   // The sums are sent behind the lock, so they include what its previous holder committed.
   const [, laterMovementSums] = await Promise.all([
     lockStockLevels(tx, lines),
-    sumLaterMovements(tx.db, {
+    sumLaterMovements(tx, {
       locationId,
       productIds: lines.map((line) => line.productId),
       occurredAts: lines.map((line) => line.occurredAt),
@@ -71,7 +73,7 @@ export async function postCount(tx: Transaction, count: CreateCount): Promise<Pi
   const latestLines = lines.filter(
     (line) => line.occurredAt > (getLockedStockLevel(tx, line).lastCountedAt ?? ''),
   );
-  tx.pipelineStatement(() => resolveIncidents(tx, 'recount_required', latestLines.map(formatStockKey)));
+  resolveIncidents(tx, 'recount_required', latestLines.map(formatStockKey));
 
   return postStockDocument(tx, {
     type: 'count',
@@ -84,4 +86,18 @@ export async function postCount(tx: Transaction, count: CreateCount): Promise<Pi
       return { productId, occurredAt, qtyCounted, onHandDelta: qtyCounted - balance };
     }),
   });
+}
+
+export async function postCount(tx: Transaction, count: CreateCount): Promise<Pick<StockDocument, 'id'>> {
+  return postCountedLines(tx, count, await getCountedLines(tx, count));
+}
+
+/** The same as `postCount`, and returns the whole document. */
+export async function createCount(tx: Transaction, count: CreateCount): Promise<StockDocument> {
+  const lines = await getCountedLines(tx, count);
+  return describePostedDocument(
+    tx,
+    { locationId: count.locationId, lines },
+    postCountedLines(tx, count, lines),
+  );
 }

@@ -4,7 +4,9 @@ import { pick } from 'es-toolkit';
 import type { StockDocument } from '@/domain/inventory/documentSchemas';
 import { selectJsonArray, selectJsonObject } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
-import { defineStatement } from '@/server/db/statements';
+import { defineQueuedRead } from '@/server/db/queuedStatements';
+import { createArrayPlaceholder, defineStatement, getOnlyRow } from '@/server/db/statements';
+import type { Transaction } from '@/server/db/transaction';
 import { requireRecord } from '@/server/http/problems';
 
 import { selectBalanceColumns } from './sqlFragments';
@@ -35,4 +37,28 @@ const prepareDocumentLookup = defineStatement('select_stock_document', (db) =>
 export async function getStockDocument(db: Database, id: string): Promise<StockDocument> {
   const [row] = await prepareDocumentLookup(db).execute({ id });
   return requireRecord(row, 'stock document', id).document;
+}
+
+interface LineDetails {
+  locationName: string;
+  /** In the order of `productIds`. `otherOnHand` is the stock at all other locations. */
+  products: { sku: string; name: string; otherOnHand: number }[];
+}
+
+const selectLineDetails = defineQueuedRead<LineDetails>(sql`
+  select (select name from locations where id = ${sql.placeholder('locationId')}) as "locationName", array(
+    select (
+      select json_build_object('sku', sku, 'name', name, 'otherOnHand', (
+        select coalesce(sum(on_hand), 0) from stock_levels
+        where product_id = products.id and location_id <> ${sql.placeholder('locationId')}))
+      from products where products.id = input.id)
+    from unnest(${createArrayPlaceholder('productIds', 'uuid')}) as input (id)
+  ) as products`);
+
+export async function getLineDetails(
+  tx: Transaction,
+  locationId: string,
+  productIds: readonly string[],
+): Promise<LineDetails> {
+  return getOnlyRow(await selectLineDetails(tx, { locationId, productIds }));
 }

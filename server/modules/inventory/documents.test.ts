@@ -20,6 +20,17 @@ test('a counter sale that is sent three times at once removes its units once', a
   expect(sales[0]).toMatchObject({ createdByName: 'Omar Farouk', lines: [{ onHandDelta: -3, onHand: 7 }] });
 });
 
+test.each([
+  ['counts', { reason: 'Monthly' }, { qtyCounted: 4 }],
+  ['adjustments', { direction: 'add', reason: 'Found' }, { qty: 4 }],
+])('the reply of /stock/%s equals the stored document', async (path, fields, lineFields) => {
+  const products = await Promise.all([10, 20, 30].map((onHand) => createTestProduct(company, { onHand })));
+  const lines = products.map(({ id }) => ({ productId: id, ...lineFields }));
+  const document = await warehouse.post(`/stock/${path}`, { locationId: store.id, ...fields, lines });
+  expect(document).toEqual(await warehouse.get(`/stock/documents/${document.id}`));
+  expect(document.lines).toMatchObject([14, 24, 34].map((totalOnHand) => ({ onHand: 4, totalOnHand })));
+});
+
 test('concurrent sales of the same products in opposite orders all post', async () => {
   const products = [await createTestProduct(company), await createTestProduct(company)];
   const lines = products.map(({ id }) => ({ productId: id, qty: 1 }));

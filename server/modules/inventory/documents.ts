@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from 'es-toolkit';
+import { groupBy, sumBy, zipWith } from 'es-toolkit';
 import { v7 as createId } from 'uuid';
 
 import type {
@@ -9,11 +9,12 @@ import type {
   StockDocumentType,
 } from '@/domain/inventory/documentSchemas';
 import { getAdjustmentDelta } from '@/domain/inventory/stock';
-import { insertRows } from '@/server/db/statements';
+import { insertRows } from '@/server/db/insertRows';
 import type { Transaction } from '@/server/db/transaction';
 
-import { getStockDocument } from './documentQueries';
+import { getLineDetails } from './documentQueries';
 import { postStockMovements } from './ledger';
+import { getLockedStockLevel, lockStockLevels } from './stockLevels';
 import { stockDocumentLines, stockDocuments } from './tables';
 import { resolveScannedLines } from './unresolvedScans';
 
@@ -24,21 +25,54 @@ interface NewStockDocument {
   lines: readonly { productId: string; onHandDelta: number; qtyCounted?: number; occurredAt?: string }[];
 }
 
+export type PostedStockDocument = NewStockDocument & { id: string };
+
 /** Stores the document and posts one movement per line. */
 export async function postStockDocument(
   tx: Transaction,
   { type, locationId, reason, lines }: NewStockDocument,
-): Promise<Pick<StockDocument, 'id'>> {
+): Promise<PostedStockDocument> {
+  await lockStockLevels(
+    tx,
+    lines.map(({ productId }) => ({ productId, locationId })),
+  );
   const id = createId();
   const document = { id, type, locationId, reason, occurredAt: tx.occurredAt, createdBy: tx.actor?.id };
-  tx.pipelineStatement(() => insertRows(tx.db, stockDocuments, [document]));
+  insertRows(tx, stockDocuments, [document]);
   await postStockMovements(
     tx,
     lines.map((line) => ({ ...line, type, locationId, sourceType: 'stock_document', sourceId: id })),
   );
   const lineRows = lines.map((line, seq) => ({ ...line, documentId: id, seq }));
-  tx.pipelineStatement(() => insertRows(tx.db, stockDocumentLines, lineRows));
-  return { id };
+  insertRows(tx, stockDocumentLines, lineRows);
+  return { id, type, locationId, reason, lines };
+}
+
+/**
+ * Returns what `getStockDocument` would after `posting`, which has just been started with `lines`. The names are
+ * read in the same statement as the locked levels, so that nothing has to be read between the writes and the commit.
+ */
+export async function describePostedDocument(
+  tx: Transaction,
+  { locationId, lines }: { locationId: string; lines: readonly { productId: string }[] },
+  posting: Promise<PostedStockDocument>,
+): Promise<StockDocument> {
+  const productIds = lines.map((line) => line.productId);
+  const [document, details] = await Promise.all([posting, getLineDetails(tx, locationId, productIds)]);
+  return {
+    id: document.id,
+    type: document.type,
+    locationId,
+    reason: document.reason ?? null,
+    occurredAt: tx.occurredAt,
+    locationName: details.locationName,
+    createdByName: tx.actor?.name ?? null,
+    lines: zipWith(document.lines, details.products, (line, { sku, name, otherOnHand }) => {
+      const { productId, qtyCounted = null, onHandDelta } = line;
+      const { onHand } = getLockedStockLevel(tx, { productId, locationId });
+      return { productId, qtyCounted, onHandDelta, sku, name, onHand, totalOnHand: onHand + otherOnHand };
+    }),
+  };
 }
 
 async function postQuantities(
@@ -56,8 +90,8 @@ async function postQuantities(
       ),
     }),
   );
-  const { id } = await postStockDocument(tx, { ...command, type, lines });
-  return getStockDocument(tx.db, id);
+  const document = { ...command, type, lines };
+  return describePostedDocument(tx, document, postStockDocument(tx, document));
 }
 
 export function postAdjustment(tx: Transaction, adjustment: CreateAdjustment): Promise<StockDocument> {

@@ -4,11 +4,13 @@ import { v7 as createId } from 'uuid';
 import { z } from 'zod';
 
 import { getAvailableQty, type MovementSourceType, type MovementType } from '@/domain/inventory/stock';
+import { insertRows } from '@/server/db/insertRows';
 import { formatInstant } from '@/server/db/json';
-import { defineSqlStatement, insertRows } from '@/server/db/statements';
+import { defineSqlStatement } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
-import { defineJob, enqueueJob } from '@/server/jobs/job';
-import { getBackorderedQuantities } from '@/server/modules/orders/demandQueries';
+import { defineConditionalJob, defineJob } from '@/server/jobs/job';
+import { backorderedQtyQuery } from '@/server/modules/orders/demandQueries';
+import { orderLines, orders } from '@/server/modules/orders/tables';
 
 import { requestRecounts } from './stockAlerts';
 import { formatStockKey, type StockKey, type StockLevel, type StockLevelChange } from './stockKeys';
@@ -33,6 +35,14 @@ type Movement = Required<NewMovement>;
 export const fillBackordersJob = defineJob(
   'fill_backorders',
   z.object({ locationId: z.string(), productIds: z.array(z.string()) }),
+);
+
+const enqueueBackorderFill = defineConditionalJob(
+  fillBackordersJob,
+  [orders, orderLines],
+  sql`
+    select ${sql.placeholder('locationId')}::uuid as "locationId", array_agg("productId") as "productIds"
+    from (${backorderedQtyQuery}) as backorders having count(*) > 0`,
 );
 
 const selectNextCounts = defineSqlStatement<{ movementIndex: number; sourceId: string; occurredAt: string }>(
@@ -100,15 +110,12 @@ function applyMovement(level: StockLevel, movement: Movement): StockLevel {
   };
 }
 
-async function enqueueBackorderFills(tx: Transaction, changes: readonly StockLevelChange[]): Promise<void> {
+function enqueueBackorderFills(tx: Transaction, changes: readonly StockLevelChange[]): void {
   const increasedLevels = changes.flatMap(({ before, after }) =>
     getAvailableQty(after) > Math.max(0, getAvailableQty(before)) ? after : [],
   );
   for (const [locationId, levels] of Object.entries(groupBy(increasedLevels, (level) => level.locationId))) {
-    const increasedProductIds = levels.map((level) => level.productId);
-    const productIds = [...(await getBackorderedQuantities(tx.db, locationId, increasedProductIds)).keys()];
-    if (productIds.length === 0) continue;
-    await enqueueJob(tx, fillBackordersJob, { locationId, productIds }, { isImmediate: true });
+    enqueueBackorderFill(tx, { locationId, productIds: levels.map((level) => level.productId) });
   }
 }
 
@@ -136,7 +143,7 @@ export async function postStockMovements(
   await lockStockLevels(tx, requestedMovements);
   const movements = [...requestedMovements, ...(await createCountCorrections(tx, requestedMovements))];
   const movementRows = movements.map((movement) => ({ ...movement, id: createId(), actorId: tx.actor?.id }));
-  tx.pipelineStatement(() => insertRows(tx.db, stockMovements, movementRows));
+  insertRows(tx, stockMovements, movementRows);
 
   const levels = new Map<string, StockLevel>();
   for (const movement of movements) {

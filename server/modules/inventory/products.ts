@@ -2,7 +2,7 @@ import { v7 as createId } from 'uuid';
 
 import { validateVersion } from '@/domain/api/problems';
 import type { CreateProduct, Product, UpdateProduct } from '@/domain/inventory/schemas';
-import { insertRows } from '@/server/db/statements';
+import { insertRows } from '@/server/db/insertRows';
 import type { Transaction } from '@/server/db/transaction';
 import { updateRows, type RowUpdate } from '@/server/db/updateRows';
 import { assertNoViolation } from '@/server/http/problems';
@@ -13,16 +13,16 @@ import { getProduct } from './queries';
 import { applyInheritedReorderPoints } from './stockSettings';
 import { products } from './tables';
 
-export async function insertProducts(
+export function insertProducts(
   tx: Transaction,
   newProducts: readonly (CreateProduct & { id: string })[],
-): Promise<void> {
-  await insertRows(
-    tx.db,
+): void {
+  insertRows(
+    tx,
     products,
     newProducts.map((product) => ({ ...product, description: product.description ?? '' })),
   );
-  await insertBarcodes(
+  insertBarcodes(
     tx,
     newProducts.flatMap(({ id, barcode }) => (barcode ? { productId: id, code: barcode } : [])),
   );
@@ -38,7 +38,7 @@ export async function updateProducts(tx: Transaction, updates: readonly RowUpdat
 export async function createProduct(tx: Transaction, input: CreateProduct): Promise<Product> {
   const id = createId();
   await assertUnusedCodes(tx.db, id, { sku: input.sku, barcode: input.barcode });
-  await insertProducts(tx, [{ ...input, id }]);
+  insertProducts(tx, [{ ...input, id }]);
   return getProduct(tx.db, id);
 }
 

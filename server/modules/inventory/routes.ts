@@ -7,7 +7,7 @@ import { defineRoute } from '@/server/http/route';
 
 import { linkBarcode, unlinkBarcode } from './barcodes';
 import { assignBin, listBins } from './bins';
-import { postCount } from './counts';
+import { createCount } from './counts';
 import { getStockDocument } from './documentQueries';
 import { postAdjustment, postCounterSale } from './documents';
 import { getProductImage, setProductImage } from './images';
@@ -73,9 +73,7 @@ const stockRoutes = [
     items: await listBins(db, query.locationId),
   })),
   defineCommand(binEndpoints.assignBin, (tx, { body }) => assignBin(tx, body)),
-  defineCommand(inventoryEndpoints.createCount, async (tx, { body }) =>
-    getStockDocument(tx.db, (await postCount(tx, body)).id),
-  ),
+  defineCommand(inventoryEndpoints.createCount, (tx, { body }) => createCount(tx, body)),
   defineCommand(inventoryEndpoints.createAdjustment, (tx, { body }) => postAdjustment(tx, body)),
   defineCommand(inventoryEndpoints.createCounterSale, (tx, { body }) => postCounterSale(tx, body)),
   defineRoute(inventoryEndpoints.getStockDocument, ({ db }, { params }) => getStockDocument(db, params.id)),

@@ -82,7 +82,7 @@ export async function reportStockAlerts(
   const recoveredLevels = changes.flatMap(({ before, after }) =>
     before.onHand < 0 && after.onHand >= 0 ? after : [],
   );
-  await resolveIncidents(tx, 'negative_stock', recoveredLevels.map(formatStockKey));
+  resolveIncidents(tx, 'negative_stock', recoveredLevels.map(formatStockKey));
 }
 
 export async function requestRecounts(tx: Transaction, keys: readonly StockKey[]): Promise<void> {

@@ -3,30 +3,31 @@ import { uniqBy } from 'es-toolkit';
 
 import { isLowStock } from '@/domain/inventory/stock';
 import { formatInstant } from '@/server/db/json';
-import { createArrayPlaceholder, defineSqlStatement } from '@/server/db/statements';
+import { isInTransaction } from '@/server/db/pipeline';
+import { defineQueuedLock, defineQueuedRead, defineQueuedWrite } from '@/server/db/queuedStatements';
+import { createArrayPlaceholder } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 
 import { reportStockAlerts } from './stockAlerts';
 import { formatStockKey, type StockKey, type StockLevel, type StockLevelChange } from './stockKeys';
+import { stockLevels } from './tables';
 
 const inputKeys = sql`
   unnest(${createArrayPlaceholder('productIds', 'uuid')}, ${createArrayPlaceholder('locationIds', 'uuid')})
     as input (product_id, location_id)`;
 
 // A missing row is inserted. `DO UPDATE … WHERE false` locks an existing row without rewriting it.
-const lockLevelRows = defineSqlStatement(
-  'lock_stock_levels',
+const lockLevelRows = defineQueuedLock(
   sql`
     insert into stock_levels (product_id, location_id, reorder_point)
     select product_id, location_id, coalesce((select reorder_point from products where id = product_id), 0)
-    from ${inputKeys}
+    from ${inputKeys} where ${isInTransaction}
     order by product_id, location_id
     on conflict (product_id, location_id) do update set on_hand = stock_levels.on_hand where false`,
 );
 
 // An inherited reorder point is read again, because an edit of the product cannot see an uncommitted level.
-const selectLevelRows = defineSqlStatement<StockLevel>(
-  'select_stock_levels',
+const selectLevelRows = defineQueuedRead<StockLevel>(
   sql`
     select product_id as "productId", location_id as "locationId", on_hand as "onHand", reserved,
       case when has_own_reorder_point then reorder_point
@@ -39,8 +40,8 @@ const selectLevelRows = defineSqlStatement<StockLevel>(
 );
 
 // Every row exists. Unlike a join, an upsert needs no planning and always uses the primary key.
-const updateLevelRows = defineSqlStatement(
-  'update_stock_levels',
+const updateLevelRows = defineQueuedWrite(
+  [stockLevels],
   sql`
     insert into stock_levels (product_id, location_id, on_hand, reserved, reorder_point,
       has_own_reorder_point, is_low_stock, bin_code, last_counted_at)
@@ -50,7 +51,8 @@ const updateLevelRows = defineSqlStatement(
     on conflict (product_id, location_id) do update
     set on_hand = excluded.on_hand, reserved = excluded.reserved, reorder_point = excluded.reorder_point,
       has_own_reorder_point = excluded.has_own_reorder_point, is_low_stock = excluded.is_low_stock,
-      bin_code = excluded.bin_code, last_counted_at = excluded.last_counted_at, updated_at = now()`,
+      bin_code = excluded.bin_code, last_counted_at = excluded.last_counted_at, updated_at = now()
+    returning 1`,
 );
 
 /** The rows that each transaction has locked, with its own writes applied. */
@@ -74,8 +76,8 @@ export async function lockStockLevels(tx: Transaction, keys: readonly StockKey[]
     productIds: newKeys.map((key) => key.productId),
     locationIds: newKeys.map((key) => key.locationId),
   };
-  tx.pipelineStatement(() => lockLevelRows(tx.db, placeholderValues));
-  for (const level of await selectLevelRows(tx.db, placeholderValues)) {
+  lockLevelRows(tx, placeholderValues);
+  for (const level of await selectLevelRows(tx, placeholderValues)) {
     lockedLevels.set(formatStockKey(level), level);
   }
 }
@@ -98,9 +100,7 @@ export async function saveStockLevels(
     before: getLockedStockLevel(tx, level),
     after: { ...level, isLowStock: isLowStock(level) },
   }));
-  tx.pipelineStatement(() =>
-    updateLevelRows(tx.db, { levels: JSON.stringify(changes.map((change) => change.after)) }),
-  );
+  updateLevelRows(tx, { levels: JSON.stringify(changes.map((change) => change.after)) });
   for (const { after } of changes) {
     getLockedLevels(tx).set(formatStockKey(after), after);
     tx.recordChange('product', after.productId);

@@ -15,7 +15,8 @@ import type {
   Transfer,
   TransferStatus,
 } from '@/domain/inventory/transferSchemas';
-import { defineSqlStatement, insertRows } from '@/server/db/statements';
+import { insertRows } from '@/server/db/insertRows';
+import { defineSqlStatement } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { assertNoViolation } from '@/server/http/problems';
 
@@ -91,8 +92,8 @@ async function saveTransferStatus(
 export async function sendTransfer(tx: Transaction, { lines, ...transfer }: SendTransfer): Promise<Transfer> {
   const id = createId();
   await tx.db.insert(transfers).values({ ...transfer, id, sentAt: tx.occurredAt, sentBy: tx.actor?.id });
-  await insertRows(
-    tx.db,
+  insertRows(
+    tx,
     transferLines,
     lines.map(({ productId, qty }, seq) => ({ transferId: id, productId, seq, qtySent: qty })),
   );

@@ -9,11 +9,11 @@ import { createLocation, updateLocation } from './service';
 export const locationRoutes = [
   defineRoute(locationEndpoints.listLocations, ({ db }, { query }) => listLocations(db, query)),
   defineCommand(locationEndpoints.createLocation, async (tx, { body }) => {
-    await enqueueWeatherRefresh(tx);
+    enqueueWeatherRefresh(tx);
     return createLocation(tx, body);
   }),
   defineCommand(locationEndpoints.updateLocation, async (tx, { params, body }) => {
-    await enqueueWeatherRefresh(tx);
+    enqueueWeatherRefresh(tx);
     return updateLocation(tx, params.id, body);
   }),
 ];

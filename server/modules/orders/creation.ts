@@ -4,7 +4,7 @@ import { v7 as createId } from 'uuid';
 import { sumLineValues } from '@/domain/common/money';
 import type { CreateOrder } from '@/domain/orders/requests';
 import { matchAny } from '@/server/db/conditions';
-import { insertRows } from '@/server/db/statements';
+import { insertRows } from '@/server/db/insertRows';
 import type { Transaction } from '@/server/db/transaction';
 import { getCompany } from '@/server/modules/company/queries';
 import { attachActiveProducts } from '@/server/modules/inventory/queries';
@@ -15,12 +15,12 @@ import { orderEvents, orderLines, orders } from './tables';
 export type NewOrderLine = Omit<typeof orderLines.$inferInsert, 'id' | 'orderId' | 'seq'>;
 export type NewOrder = Omit<typeof orders.$inferInsert, 'total'> & { id: string; lines: NewOrderLine[] };
 
-export async function insertOrderLines(
+export function insertOrderLines(
   tx: Transaction,
   parentOrders: readonly Pick<NewOrder, 'id' | 'lines'>[],
-): Promise<void> {
-  await insertRows(
-    tx.db,
+): void {
+  insertRows(
+    tx,
     orderLines,
     parentOrders.flatMap((order) =>
       order.lines.map((line, seq) => ({ qtyReserved: 0, ...line, id: createId(), orderId: order.id, seq })),
@@ -28,20 +28,20 @@ export async function insertOrderLines(
   );
 }
 
-/** Inserts any number of orders, with their lines and first history entries, in three statements. */
-export async function insertOrders(
+/** Inserts any number of orders, with their lines and first history entries, in one statement. */
+export function insertOrders(
   tx: Transaction,
   newOrders: readonly NewOrder[],
   event: { type: 'create' | 'import' | 'split'; note?: string },
-): Promise<void> {
-  await insertRows(
-    tx.db,
+): void {
+  insertRows(
+    tx,
     orders,
     newOrders.map(({ lines, ...order }) => ({ ...order, total: sumLineValues(lines) })),
   );
-  await insertOrderLines(tx, newOrders);
-  await insertRows(
-    tx.db,
+  insertOrderLines(tx, newOrders);
+  insertRows(
+    tx,
     orderEvents,
     newOrders.map((order) => ({
       ...event,
@@ -76,7 +76,7 @@ export async function createOrder(tx: Transaction, input: CreateOrder): Promise<
     ...line,
     unitPrice: line.unitPrice ?? product.unitPrice,
   }));
-  await insertOrders(tx, [{ ...input, id, currency, lines }], { type: 'create' });
+  insertOrders(tx, [{ ...input, id, currency, lines }], { type: 'create' });
   await notifyNewOrders(tx, [id]);
   return id;
 }

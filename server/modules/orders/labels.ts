@@ -7,8 +7,8 @@ import type { RequestLabel } from '@/domain/orders/requests';
 import { isAwaitingOwnLabel } from '@/domain/orders/rules';
 import { validateTransition } from '@/domain/orders/transitions';
 import { matchAny } from '@/server/db/conditions';
+import { insertRows } from '@/server/db/insertRows';
 import type { Database } from '@/server/db/pool';
-import { insertRows } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { createInputError, type ProblemError } from '@/server/http/problems';
 import { defineJob, enqueueJob } from '@/server/jobs/job';
@@ -43,8 +43,8 @@ export async function allocateTrackingNos(db: Database, count: number): Promise<
 export async function storeLabels(tx: Transaction, labels: readonly OrderLabel[]): Promise<void> {
   const orders = labels.map((label) => label.order);
   await transitionOrders(tx, orders, 'store_label', { changes: READY_LABEL });
-  await insertRows(
-    tx.db,
+  insertRows(
+    tx,
     shipments,
     labels.map(({ order, carrierId, trackingNo }) => ({ orderId: order.id, carrierId, trackingNo })),
   );
@@ -79,9 +79,9 @@ function notifyPendingLabel(
   return raiseNotifications(tx, [{ type: 'pending_label', orderId, orderNumber, locationId, labelStatus }]);
 }
 
-async function enqueueOwnLabels(tx: Transaction, orders: readonly LockedOrder[]): Promise<void> {
+function enqueueOwnLabels(tx: Transaction, orders: readonly LockedOrder[]): void {
   const orderIds = orders.filter(isAwaitingOwnLabel).map((order) => order.id);
-  if (orderIds.length > 0) await enqueueJob(tx, createLabelsJob, { orderIds });
+  if (orderIds.length > 0) enqueueJob(tx, createLabelsJob, { orderIds });
 }
 
 /** Leaves each label pending: a carrier's label waits for a person, and any other for a job. */
@@ -96,7 +96,7 @@ export async function requestLabels(tx: Transaction, orders: readonly LockedOrde
   for (const order of requestedOrders) {
     if (order.fulfillmentMethod === 'carrier') await notifyPendingLabel(tx, order, 'pending');
   }
-  await enqueueOwnLabels(tx, validOrders);
+  enqueueOwnLabels(tx, validOrders);
   return refusals;
 }
 

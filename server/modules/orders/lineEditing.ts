@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { difference, keyBy, sumBy } from 'es-toolkit';
 import { v7 as createId } from 'uuid';
 
@@ -8,8 +8,8 @@ import { allocateStock } from '@/domain/orders/allocation';
 import type { ConfirmOrder, EditedLine } from '@/domain/orders/requests';
 import { hasUnmappedLine } from '@/domain/orders/rules';
 import { matchAny } from '@/server/db/conditions';
+import { insertRows } from '@/server/db/insertRows';
 import type { Database } from '@/server/db/pool';
-import { insertRows } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { createInputError, createUnknownReferenceError, ProblemError } from '@/server/http/problems';
 import { postStockMovements, type NewMovement } from '@/server/modules/inventory/ledger';
@@ -158,11 +158,11 @@ export async function saveOrderLines(
     rows.map((row) => row.id),
   );
   await tx.db.delete(orderLines).where(matchAny(orderLines.id, removedIds));
-  await insertRows(
-    tx.db,
+  insertRows(
+    tx,
     orderLines,
     rows,
-    sql`on conflict (id) do update set seq = excluded.seq, product_id = excluded.product_id, qty = excluded.qty,
+    `on conflict (id) do update set seq = excluded.seq, product_id = excluded.product_id, qty = excluded.qty,
       qty_reserved = excluded.qty_reserved, unit_price = excluded.unit_price`,
   );
   order.lines = await tx.db

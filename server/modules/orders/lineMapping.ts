@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 
 import { sumLineValues } from '@/domain/common/money';
 import { matchAny } from '@/server/db/conditions';
-import { insertRows } from '@/server/db/statements';
+import { insertRows } from '@/server/db/insertRows';
 import type { Transaction } from '@/server/db/transaction';
 
 import { insertOrderLines, type NewOrderLine } from './creation';
@@ -18,7 +18,7 @@ interface MappedOrder {
 export async function saveMappedOrders(tx: Transaction, mappedOrders: readonly MappedOrder[]): Promise<void> {
   const ids = mappedOrders.map((order) => order.id);
   await tx.db.delete(orderLines).where(matchAny(orderLines.orderId, ids));
-  await insertOrderLines(tx, mappedOrders);
+  insertOrderLines(tx, mappedOrders);
 
   const changes = mappedOrders.map(({ id, lines, needsReview }) => ({
     id,
@@ -37,8 +37,8 @@ export async function saveMappedOrders(tx: Transaction, mappedOrders: readonly M
     actorId: tx.actor?.id,
     occurredAt: tx.occurredAt,
   } as const;
-  await insertRows(
-    tx.db,
+  insertRows(
+    tx,
     orderEvents,
     ids.map((orderId) => ({ ...event, orderId })),
   );

@@ -4,7 +4,8 @@ import { groupBy, isUndefined, omitBy, uniq } from 'es-toolkit';
 import type { OrderEventType } from '@/domain/orders/schemas';
 import { orderTransitions, validateTransition, type OrderTransition } from '@/domain/orders/transitions';
 import { matchAny } from '@/server/db/conditions';
-import { defineStatement, insertRows } from '@/server/db/statements';
+import { insertRows } from '@/server/db/insertRows';
+import { defineStatement } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { assertNoViolation, requireRecord } from '@/server/http/problems';
 import type { StockKey } from '@/server/modules/inventory/stockKeys';
@@ -108,8 +109,8 @@ async function writeOrdersWithEvent(
 ): Promise<void> {
   if (lockedOrders.length === 0) return;
   const event = { type, toStatus, note, actorId: tx.actor?.id, occurredAt: tx.occurredAt };
-  await insertRows(
-    tx.db,
+  insertRows(
+    tx,
     orderEvents,
     lockedOrders.map((order) => ({ ...event, orderId: order.id, fromStatus: order.status })),
   );

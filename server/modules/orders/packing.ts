@@ -6,7 +6,7 @@ import { allocateStock } from '@/domain/orders/allocation';
 import { mergeItems, validateBoxContents } from '@/domain/orders/boxContents';
 import type { PackOrder } from '@/domain/orders/requests';
 import { validatePack } from '@/domain/orders/rules';
-import { insertRows } from '@/server/db/statements';
+import { insertRows } from '@/server/db/insertRows';
 import type { Transaction } from '@/server/db/transaction';
 import { getLockedStockLevel, lockStockLevels } from '@/server/modules/inventory/stockLevels';
 
@@ -53,11 +53,7 @@ async function findPackingShortages(
   return shortagesByOrder;
 }
 
-async function insertBoxes(
-  tx: Transaction,
-  orders: readonly LockedOrder[],
-  request: PackOrder,
-): Promise<void> {
+function insertBoxes(tx: Transaction, orders: readonly LockedOrder[], request: PackOrder): void {
   const contents = request.boxes ?? range(request.boxCount ?? 1).map(() => ({ items: [] }));
   const newBoxes = orders.flatMap(({ id: orderId }) =>
     contents.map(({ items }, index) => ({
@@ -67,13 +63,13 @@ async function insertBoxes(
       items: mergeItems(items),
     })),
   );
-  await insertRows(
-    tx.db,
+  insertRows(
+    tx,
     boxes,
     newBoxes.map(({ items, ...box }) => box),
   );
-  await insertRows(
-    tx.db,
+  insertRows(
+    tx,
     boxItems,
     newBoxes.flatMap(({ id, items }) => items.map((item) => ({ ...item, boxId: id }))),
   );
@@ -92,7 +88,7 @@ export async function packOrders(
   );
   const shortagesByOrder = await findPackingShortages(tx, validOrders);
   const packedOrders = validOrders.filter((order) => !shortagesByOrder.has(order));
-  await insertBoxes(tx, packedOrders, request);
+  insertBoxes(tx, packedOrders, request);
   await transitionOrders(tx, packedOrders, 'pack');
   return new Map([...refusals, ...(await createShortageRefusals(tx.db, shortagesByOrder))]);
 }

@@ -30,7 +30,7 @@ export async function splitOrder(
     id: createId(),
     rootOrderId: order.rootOrderId ?? order.id,
   };
-  await insertOrders(tx, [newOrder], { type: 'split', note: `Split from ${order.number}.` });
+  insertOrders(tx, [newOrder], { type: 'split', note: `Split from ${order.number}.` });
   const part = await lockOrder(tx, newOrder.id);
 
   await recordOrderEvent(tx, order, 'split', {
@@ -46,7 +46,7 @@ export async function splitOrder(
   // A concurrent fill that selected its orders before this commit does not see the new part.
   if (part.isBackordered) {
     const productIds = getStockLines(part).map((line) => line.productId);
-    await enqueueJob(tx, fillBackordersJob, { locationId: part.fulfillmentLocationId, productIds });
+    enqueueJob(tx, fillBackordersJob, { locationId: part.fulfillmentLocationId, productIds });
   }
   return part;
 }

@@ -4,7 +4,8 @@ import { isEqual, keyBy } from 'es-toolkit';
 import { formatPickKey } from '@/domain/picking/changes';
 import { getPickItems } from '@/domain/picking/pickList';
 import type { PickList } from '@/domain/picking/schemas';
-import { defineStatement, insertRows } from '@/server/db/statements';
+import { insertRows } from '@/server/db/insertRows';
+import { defineStatement } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { requireRecord } from '@/server/http/problems';
 
@@ -41,21 +42,21 @@ function selectChangedRows<Row>(before: Row[], after: Row[], getKey: (row: Row) 
 export async function savePickList(tx: Transaction, before: PickList, after: PickList): Promise<PickList> {
   const { id: pickListId, status, isOpen, assigneeId } = after;
   const changedItems = selectChangedRows(getPickItems(before), getPickItems(after), formatPickKey);
-  await insertRows(
-    tx.db,
+  insertRows(
+    tx,
     pickItems,
     changedItems.map((item) => ({ ...item, pickListId })),
-    sql`on conflict (pick_list_id, order_id, product_id) do update set qty_picked = excluded.qty_picked,
+    `on conflict (pick_list_id, order_id, product_id) do update set qty_picked = excluded.qty_picked,
       qty_packed = excluded.qty_packed, short_at = excluded.short_at, last_picked_at = excluded.last_picked_at`,
   );
   const releasedOrders = selectChangedRows(before.orders, after.orders, (order) => order.orderId).filter(
     (order) => order.releaseReason,
   );
-  await insertRows(
-    tx.db,
+  insertRows(
+    tx,
     pickListOrders,
     releasedOrders.map((order) => ({ ...order, pickListId })),
-    sql`on conflict (pick_list_id, order_id) do update
+    `on conflict (pick_list_id, order_id) do update
       set release_reason = excluded.release_reason, released_at = excluded.released_at`,
   );
   if (status !== before.status || isOpen !== before.isOpen || assigneeId !== before.assigneeId) {

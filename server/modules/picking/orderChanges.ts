@@ -1,11 +1,11 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { groupBy, sumBy, uniq } from 'es-toolkit';
 
 import { releaseOrders } from '@/domain/picking/changes';
 import { findReleaseReason } from '@/domain/picking/rules';
 import type { PickList } from '@/domain/picking/schemas';
 import { matchAny } from '@/server/db/conditions';
-import { insertRows } from '@/server/db/statements';
+import { insertRows } from '@/server/db/insertRows';
 import type { Transaction } from '@/server/db/transaction';
 import type { orderLines, orders } from '@/server/modules/orders/tables';
 
@@ -23,7 +23,7 @@ export function upsertPickItems(
   tx: Transaction,
   pickListId: string,
   lockedOrders: readonly OrderWithLines[],
-): Promise<void> {
+): void {
   const rows = lockedOrders.flatMap((order) =>
     Object.entries(groupBy(order.lines, (line) => line.productId ?? ''))
       .filter(([productId]) => productId !== '')
@@ -34,8 +34,8 @@ export function upsertPickItems(
         qty: sumBy(lines, (line) => line.qtyReserved),
       })),
   );
-  const conflictClause = sql`on conflict (pick_list_id, order_id, product_id) do update set qty = excluded.qty`;
-  return insertRows(tx.db, pickItems, rows, conflictClause);
+  const conflictClause = `on conflict (pick_list_id, order_id, product_id) do update set qty = excluded.qty`;
+  insertRows(tx, pickItems, rows, conflictClause);
 }
 
 async function updatePickList(
@@ -56,7 +56,7 @@ async function updatePickList(
       .set({ qty: 0 })
       .where(and(eq(pickItems.pickListId, list.id), matchAny(pickItems.orderId, editedIds)));
     const editedOrders = changedOrders.filter((order) => editedIds.includes(order.id));
-    await upsertPickItems(tx, list.id, editedOrders);
+    upsertPickItems(tx, list.id, editedOrders);
     editedList = await getPickList(tx.db, list.id);
   }
   await savePickList(tx, list, releaseOrders(editedList, reasons, tx.occurredAt));

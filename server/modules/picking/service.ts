@@ -5,7 +5,8 @@ import { applyPickEntries, formatPickKey, releaseOrders } from '@/domain/picking
 import { getPickItems } from '@/domain/picking/pickList';
 import { validateAssign, validateCancel, validatePickable } from '@/domain/picking/rules';
 import type { CreatePickList, PickedLines, PickEntry, PickList } from '@/domain/picking/schemas';
-import { getOnlyRow, insertRows } from '@/server/db/statements';
+import { insertRows } from '@/server/db/insertRows';
+import { getOnlyRow } from '@/server/db/statements';
 import type { Transaction, UserTransaction } from '@/server/db/transaction';
 import { assertNoViolation, createUnknownReferenceError, requireRecord } from '@/server/http/problems';
 
@@ -57,8 +58,8 @@ export async function createPickList(
       .returning({ id: pickLists.id }),
   );
   const totes = orders.map((order, index) => ({ pickListId, orderId: order.id, toteNumber: index + 1 }));
-  await insertRows(tx.db, pickListOrders, totes);
-  await upsertPickItems(tx, pickListId, orders);
+  insertRows(tx, pickListOrders, totes);
+  upsertPickItems(tx, pickListId, orders);
   for (const order of orders) tx.recordChange('order', order.id);
   tx.recordChange('pick_list', pickListId);
   return getPickList(tx.db, pickListId);
@@ -84,7 +85,7 @@ export async function recordPicks(
     if (qtyDelta === 0) return [];
     return { pickListId: id, orderId, productId, qtyDelta, actorId: tx.actor.id, occurredAt: tx.occurredAt };
   });
-  await insertRows(tx.db, pickEvents, events);
+  insertRows(tx, pickEvents, events);
   await requestLatePickRecounts(tx, list, events);
   await savePickList(tx, list, updatedList);
   const productIds = new Set(entries.map((entry) => entry.productId));

@@ -63,6 +63,6 @@ export async function updateShortPickIncidents(
       if (releaseReason ? releaseReason !== 'packed' : isReduced) abandonedItems.push(previousItem);
     }
   }
-  await resolveIncidents(tx, 'short_pick', resolvedOrderIds);
+  resolveIncidents(tx, 'short_pick', resolvedOrderIds);
   await requestShortPickRecounts(tx, after, abandonedItems);
 }

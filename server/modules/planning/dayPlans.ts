@@ -49,7 +49,7 @@ export async function createDayPlan(tx: UserTransaction, request: CreateDayPlan)
       .values({ settings, orderIds, createdBy: tx.actor.id })
       .returning({ id: dayPlans.id }),
   );
-  await enqueueJob(tx, solveDayPlanJob, { id });
+  enqueueJob(tx, solveDayPlanJob, { id });
   return id;
 }
 

@@ -83,6 +83,6 @@ export async function geocodeAddresses(context: ServerContext): Promise<void> {
   if (results.length === 0) return;
   await runTransaction(context, { actor: null }, async (tx) => {
     await saveGeocoderResults(tx, results);
-    if (results.length === GEOCODING_BATCH_SIZE) await enqueueGeocoding(tx);
+    if (results.length === GEOCODING_BATCH_SIZE) enqueueGeocoding(tx);
   });
 }

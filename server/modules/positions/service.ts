@@ -20,12 +20,12 @@ export interface GeocoderResult {
   match: GeocodedAddress | null;
 }
 
-export function enqueueGeocoding(tx: Transaction): Promise<void> {
-  return enqueueJob(tx, geocodeAddressesJob, {}, { jobKey: geocodeAddressesJob.name });
+export function enqueueGeocoding(tx: Transaction): void {
+  enqueueJob(tx, geocodeAddressesJob, {}, { jobKey: geocodeAddressesJob.name });
 }
 
-function enqueuePositionUpdate(tx: Transaction, rows: readonly { addressKey: string }[]): Promise<void> {
-  return enqueueJob(
+function enqueuePositionUpdate(tx: Transaction, rows: readonly { addressKey: string }[]): void {
+  enqueueJob(
     tx,
     applyPositionsJob,
     { addressKeys: rows.map((row) => row.addressKey) },
@@ -45,7 +45,7 @@ export async function saveAddressPosition(
     .values({ addressKey: getAddressKey(address), ...fields })
     .onConflictDoUpdate({ target: addressPositions.addressKey, set: fields })
     .returning();
-  await enqueuePositionUpdate(tx, rows);
+  enqueuePositionUpdate(tx, rows);
 }
 
 /** Never replaces a saved position. An address without a match is saved too, so that it is not sent again. */
@@ -65,5 +65,5 @@ export async function saveGeocoderResults(
     )
     .onConflictDoNothing()
     .returning();
-  await enqueuePositionUpdate(tx, rows);
+  enqueuePositionUpdate(tx, rows);
 }

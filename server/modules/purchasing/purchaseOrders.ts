@@ -17,7 +17,8 @@ import type {
   UpdatePurchaseOrder,
 } from '@/domain/purchasing/requests';
 import type { PurchaseOrder, PurchaseOrderLine, PurchaseOrderSummary } from '@/domain/purchasing/schemas';
-import { defineSqlStatement, getOnlyRow, insertRows } from '@/server/db/statements';
+import { insertRows } from '@/server/db/insertRows';
+import { defineSqlStatement, getOnlyRow } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { assertNoViolation } from '@/server/http/problems';
 import { attachActiveProducts } from '@/server/modules/inventory/queries';
@@ -69,21 +70,18 @@ async function resolveLines<Line extends OrderedLine>(
 }
 
 /** Inserts `orders`, whose products the caller has checked, and returns their ids. */
-export async function insertPurchaseOrders(
-  tx: Transaction,
-  orders: readonly CreatePurchaseOrder[],
-): Promise<string[]> {
+export function insertPurchaseOrders(tx: Transaction, orders: readonly CreatePurchaseOrder[]): string[] {
   const newOrders = orders.map(({ lines, ...fields }) => ({
     row: { ...fields, id: createId(), createdBy: tx.actor?.id },
     lines,
   }));
-  await insertRows(
-    tx.db,
+  insertRows(
+    tx,
     purchaseOrders,
     newOrders.map(({ row }) => row),
   );
-  await insertRows(
-    tx.db,
+  insertRows(
+    tx,
     purchaseOrderLines,
     newOrders.flatMap(({ row, lines }) => createLineRows(row.id, lines)),
   );
@@ -108,13 +106,13 @@ export async function createPurchaseOrder(
   tx: Transaction,
   order: CreatePurchaseOrder,
 ): Promise<PurchaseOrder> {
-  const ids = await insertPurchaseOrders(tx, [{ ...order, lines: await resolveLines(tx, order.lines) }]);
+  const ids = insertPurchaseOrders(tx, [{ ...order, lines: await resolveLines(tx, order.lines) }]);
   return getPurchaseOrder(tx.db, getOnlyRow(ids));
 }
 
 export async function reorderProducts(tx: Transaction, reorder: Reorder): Promise<PurchaseOrderSummary[]> {
   const groups = groupBySupplier(await resolveLines(tx, reorder.lines));
-  const ids = await insertPurchaseOrders(
+  const ids = insertPurchaseOrders(
     tx,
     groups.map((group) => ({ ...reorder, ...group })),
   );
@@ -133,11 +131,11 @@ async function replaceLines(
     .update(purchaseOrderLines)
     .set({ qtyOrdered: 0, seq: lines.length })
     .where(eq(purchaseOrderLines.poId, order.id));
-  await insertRows(
-    tx.db,
+  insertRows(
+    tx,
     purchaseOrderLines,
     rows,
-    sql`on conflict (po_id, product_id) do update
+    `on conflict (po_id, product_id) do update
       set seq = excluded.seq, qty_ordered = excluded.qty_ordered, unit_cost = excluded.unit_cost`,
   );
 }

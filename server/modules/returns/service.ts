@@ -11,7 +11,7 @@ import {
   validateReturnIsOpen,
 } from '@/domain/returns/rules';
 import type { CheckInReturn, CreateReturn, CustomerReturn, ReturnLineInput } from '@/domain/returns/schemas';
-import { insertRows } from '@/server/db/statements';
+import { insertRows } from '@/server/db/insertRows';
 import type { UserTransaction } from '@/server/db/transaction';
 import { assertNoViolation, requireRecord } from '@/server/http/problems';
 import { resolveIncidents } from '@/server/modules/incidents/service';
@@ -26,13 +26,9 @@ import {
 import { getReturn, listOrderReturns } from './queries';
 import { returnLines, returns } from './tables';
 
-function insertLines(
-  { db }: UserTransaction,
-  returnId: string,
-  lines: readonly ReturnLineInput[],
-): Promise<void> {
-  return insertRows(
-    db,
+function insertLines(tx: UserTransaction, returnId: string, lines: readonly ReturnLineInput[]): void {
+  insertRows(
+    tx,
     returnLines,
     mergeReturnLines(lines).map((line, seq) => ({ ...line, returnId, seq })),
   );
@@ -79,14 +75,14 @@ export async function createReturn(
     createdBy: tx.actor.id,
     createdAt: tx.occurredAt,
   });
-  await insertLines(tx, id, lines);
+  insertLines(tx, id, lines);
   tx.recordChange('return', id);
 
   const customerReturn = await getReturn(tx.db, id);
   await recordOrderEvent(tx, order, 'open_return', { note: `${customerReturn.number}: ${reason}` });
   const balance = getReturnBalance(order.lines, [...earlierReturns, customerReturn]);
   if (order.lines.every((line) => getReturnableQty(balance, line.productId) === 0))
-    await resolveIncidents(tx, 'source_cancelled', [order.id]);
+    resolveIncidents(tx, 'source_cancelled', [order.id]);
   return customerReturn;
 }
 
@@ -106,7 +102,7 @@ export async function checkInReturn(
   const { locationId, lines: correctedLines } = checkIn;
   if (correctedLines) {
     await tx.db.delete(returnLines).where(eq(returnLines.returnId, id));
-    await insertLines(tx, id, correctedLines);
+    insertLines(tx, id, correctedLines);
   }
   const customerReturn = await closeReturn(tx, id, { status: 'checked_in', locationId });
 

@@ -102,7 +102,7 @@ export async function planCustomers(
   });
 
   return async () => {
-    await insertCustomers(tx, newCustomers);
+    insertCustomers(tx, newCustomers);
     await updateCustomers(tx, updates);
   };
 }

@@ -75,8 +75,8 @@ export async function planProducts(
   });
 
   return async () => {
-    await insertProducts(tx, newProducts);
+    insertProducts(tx, newProducts);
     await updateProducts(tx, updates);
-    await insertBarcodes(tx, newBarcodes);
+    insertBarcodes(tx, newBarcodes);
   };
 }

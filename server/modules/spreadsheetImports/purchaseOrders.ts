@@ -120,7 +120,7 @@ export async function planPurchaseOrders(
   });
 
   return async () => {
-    await insertPurchaseOrders(tx, newOrders);
+    insertPurchaseOrders(tx, newOrders);
     for (const [id, update] of updatesById) await updatePurchaseOrder(tx, id, update);
   };
 }

@@ -5,7 +5,7 @@ import type { AddCounts, CorrectCount, LineParams } from '@/domain/stocktakes/re
 import { isBinInScope } from '@/domain/stocktakes/rules';
 import type { StocktakeUpdate } from '@/domain/stocktakes/schemas';
 import { matchAny, matchFilter } from '@/server/db/conditions';
-import { insertRows } from '@/server/db/statements';
+import { insertRows } from '@/server/db/insertRows';
 import type { UserTransaction } from '@/server/db/transaction';
 import { createUnknownReferenceError, requireRecord } from '@/server/http/problems';
 import { products, stockLevels } from '@/server/modules/inventory/tables';
@@ -42,12 +42,12 @@ export async function voidCounts(
  * Stray units of a product that is stored outside the counted bins are not its whole stock, so its line is skipped.
  */
 async function appendLines(
-  { db }: UserTransaction,
+  tx: UserTransaction,
   stocktake: LockedStocktake,
   productIds: readonly string[],
 ): Promise<string[]> {
   if (productIds.length === 0) return [];
-  const rows = await db
+  const rows = await tx.db
     .select({ productId: products.id, binCode: stockLevels.binCode, onHand: stockLevels.onHand })
     .from(products)
     .leftJoin(
@@ -67,7 +67,7 @@ async function appendLines(
       isSkipped: isOutOfRange,
     };
   });
-  await insertRows(db, stocktakeLines, lines);
+  insertRows(tx, stocktakeLines, lines);
   return difference(
     productIds,
     rows.map((row) => row.productId),
@@ -108,7 +108,7 @@ async function insertCounts(
     const isVoided = occurredAt < (listedLines[productId]?.recountRequestedAt ?? '');
     return { stocktakeId, productId, userId: tx.actor.id, qty, occurredAt, isVoided };
   });
-  await insertRows(db, stocktakeCounts, counts);
+  insertRows(tx, stocktakeCounts, counts);
 
   // The decision to skip a line did not take a later count into account.
   const changedProductIds = counts.flatMap((count) => (count.isVoided ? [] : count.productId));
@@ -142,8 +142,7 @@ async function insertCorrection(
     .limit(1);
   const lastCount = requireRecord(row, "the user's count of product", productId);
   await voidCounts(tx, params, userId);
-  if (qty !== null)
-    await insertRows(tx.db, stocktakeCounts, [{ ...lastCount, stocktakeId, productId, userId, qty }]);
+  if (qty !== null) insertRows(tx, stocktakeCounts, [{ ...lastCount, stocktakeId, productId, userId, qty }]);
 }
 
 /** Stores the counts of `request`, and returns the ids of the products whose lines must be evaluated. */
@@ -160,6 +159,6 @@ export async function storeCounts(
 export async function recordCounts(tx: UserTransaction, request: CountRequest): Promise<StocktakeUpdate> {
   const stocktake = await lockOpenStocktake(tx, request.params.id);
   const productIds = await storeCounts(tx, stocktake, request);
-  await saveLineChanges(tx, stocktake.id, await evaluateLines(tx, stocktake, productIds));
+  saveLineChanges(tx, stocktake.id, await evaluateLines(tx, stocktake, productIds));
   return saveLineUpdate(tx, stocktake.id, productIds);
 }

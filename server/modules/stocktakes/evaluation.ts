@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { snakeCase } from 'es-toolkit';
 
+import { insertRows } from '@/server/db/insertRows';
 import { formatInstant } from '@/server/db/json';
-import { insertRows } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { getPackedStock, getPastPackedStock } from '@/server/modules/inventory/packedQueries';
 
@@ -39,9 +39,9 @@ type LineRow = Omit<LineChange, 'after'> & {
 };
 
 // An upsert finds each row through the primary key, whatever the planner estimates for a new stocktake.
-const updateFiguresClause = sql.raw(`
+const updateFiguresClause = `
   on conflict (stocktake_id, product_id) do update
-  set ${FIGURE_NAMES.map((name) => `${snakeCase(name)} = excluded.${snakeCase(name)}`).join(', ')}`);
+  set ${FIGURE_NAMES.map((name) => `${snakeCase(name)} = excluded.${snakeCase(name)}`).join(', ')}`;
 
 async function selectLineRows(
   { db }: Transaction,
@@ -141,11 +141,7 @@ export async function evaluateLines(
   });
 }
 
-export function saveLineChanges(
-  { db }: Transaction,
-  stocktakeId: string,
-  changes: readonly LineChange[],
-): Promise<void> {
+export function saveLineChanges(tx: Transaction, stocktakeId: string, changes: readonly LineChange[]): void {
   const rows = changes.map(({ productId, seq, after }) => ({ stocktakeId, productId, seq, ...after }));
-  return insertRows(db, stocktakeLines, rows, updateFiguresClause);
+  insertRows(tx, stocktakeLines, rows, updateFiguresClause);
 }

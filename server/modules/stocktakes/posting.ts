@@ -68,7 +68,7 @@ async function postLines(
 export async function reviewStocktake(tx: UserTransaction, id: string): Promise<Stocktake> {
   const changes = await evaluateLines(tx, await lockOpenStocktake(tx, id));
   if (changes.length === 0) return getStocktake(tx.db, id);
-  await saveLineChanges(tx, id, changes);
+  saveLineChanges(tx, id, changes);
   return saveStocktake(tx, id);
 }
 
@@ -103,7 +103,7 @@ export async function postStocktake(
       detail: `stocktake ${stocktake.number} differs from reviewed version ${version}; review it again`,
     });
   }
-  await saveLineChanges(tx, id, changes);
+  saveLineChanges(tx, id, changes);
   if (isZeroing)
     await tx.db
       .update(stocktakeLines)
@@ -144,7 +144,7 @@ export async function applyLateCounts(
       isSuperseded: after.isSuperseded && !POSTED_LINE_STATUSES.includes(change.status),
     },
   }));
-  await saveLineChanges(tx, id, changes);
+  saveLineChanges(tx, id, changes);
   await tx.db.update(stocktakeLines).set({ isZeroed: false }).where(lineCondition);
   const lateDocumentId = await postLines(tx, stocktake, productIds);
   await tx.db.update(stocktakeLines).set({ lateDocumentId }).where(and(lineCondition, postedCondition));

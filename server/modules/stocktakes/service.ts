@@ -6,7 +6,7 @@ import { compareBinCodes } from '@/domain/inventory/binCodes';
 import type { CreateStocktake, LineDecision, LineParams } from '@/domain/stocktakes/requests';
 import { isBinInScope, validateNoOverlap } from '@/domain/stocktakes/rules';
 import type { Stocktake, StocktakeUpdate } from '@/domain/stocktakes/schemas';
-import { insertRows } from '@/server/db/statements';
+import { insertRows } from '@/server/db/insertRows';
 import type { UserTransaction } from '@/server/db/transaction';
 import {
   assertNoViolation,
@@ -44,10 +44,10 @@ async function assertNoOverlap({ db }: UserTransaction, stocktake: NewStocktake)
 }
 
 /** Lists the products in scope by bin, then by name. An archived product is listed while it has stock. */
-async function insertInitialLines({ db }: UserTransaction, stocktake: NewStocktake): Promise<void> {
+async function insertInitialLines(tx: UserTransaction, stocktake: NewStocktake): Promise<void> {
   const { id: stocktakeId, locationId, fromBinCode, toBinCode } = stocktake;
   const { productId, binCode, onHand } = stockLevels;
-  const levels = await db
+  const levels = await tx.db
     .select({ productId, binCode, qtyExpected: onHand, unitCost: products.unitCost })
     .from(stockLevels)
     .innerJoin(products, eq(products.id, productId))
@@ -59,9 +59,9 @@ async function insertInitialLines({ db }: UserTransaction, stocktake: NewStockta
     const detail = `no product at location ${locationId} has a bin from ${fromBinCode} to ${toBinCode}`;
     throw new ProblemError({ code: 'stocktake_empty', detail });
   }
-  const packedStock = await getPackedStock(db, locationId);
-  await insertRows(
-    db,
+  const packedStock = await getPackedStock(tx.db, locationId);
+  insertRows(
+    tx,
     stocktakeLines,
     binCodes
       .sort(compareBinCodes)
@@ -106,7 +106,7 @@ export async function decideLine(
     .returning({ seq: stocktakeLines.seq });
   requireRecord(line, 'stocktake line of product', productId);
   if (decision === 'recount') await voidCounts(tx, params);
-  await saveLineChanges(tx, id, await evaluateLines(tx, stocktake, [productId]));
+  saveLineChanges(tx, id, await evaluateLines(tx, stocktake, [productId]));
   return saveLineUpdate(tx, id, [productId]);
 }
 
