@@ -5,8 +5,16 @@ import typescriptEslint from 'typescript-eslint';
 import { phoneLintConfig } from './scripts/phoneLintConfig.js';
 
 /** Each layer may import the layers after it, never those before it. */
-const appLayers = [['app'], ['components'], ['hooks', 'context'], ['apis', 'store', 'lib'], ['domain']];
+const appLayers = [
+  ['app'],
+  ['components'],
+  ['hooks', 'context'],
+  ['apis', 'store', 'lib'],
+  ['constants'],
+  ['domain'],
+];
 const serviceLayers = [
+  ['modules/dashboard', 'modules/scans', 'modules/sync', 'modules/system', 'modules/todos'],
   ['modules/spreadsheetImports', 'modules/reports'],
   ['modules/imports'],
   ['workflows'],
@@ -17,6 +25,10 @@ const serviceLayers = [
   ['modules/picking', 'modules/stocktakes'],
   ['modules/inventory'],
   ['modules/incidents', 'modules/notifications', 'modules/customers', 'modules/positions'],
+  ['modules/company', 'modules/locations', 'modules/printing', 'modules/csvExports'],
+  ['modules/users'],
+  ['modules/auth'],
+  ['modules/audit'],
 ].map((layer) => layer.map((directory) => `server/${directory}`));
 
 const appDirectories = ['app', 'components', 'hooks', 'context', 'apis', 'store', 'lib', 'constants'];
@@ -44,7 +56,7 @@ const importZones = [
   // Routes and jobs are entry points and may call any service. Any module may read any table.
   ...createLayerZones(serviceLayers, {
     targetSuffix: '/**/!(routes|*Routes|jobs|index).ts',
-    sourceSuffix: '/**/!(tables|queries|*Queries).ts',
+    sourceSuffix: '/**/!(tables|*Tables|queries|*Queries).ts',
   }),
   { target: [...appDirectories, 'domain'], from: 'server' },
   { target: ['server', 'domain'], from: appDirectories },

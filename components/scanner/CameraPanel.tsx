@@ -11,10 +11,10 @@ import { useLatestRef } from '@/hooks/scanner/useLatestRef';
 import { createThemedStyles } from '@/hooks/useAppTheme';
 import { createCameraScanFilter } from '@/lib/scanner/cameraScanFilter';
 import { createPriorityRegistry } from '@/lib/scanner/priorityRegistry';
-import type { CameraStatus } from '@/lib/scanner/types';
 
 import { CameraOverlay } from './CameraOverlay';
 import { CameraPreview } from './CameraPreview';
+import type { CameraStatus } from './CameraPreviewProps';
 import { CameraSettingsButton } from './CameraSettingsButton';
 import { HardwareScannerInput } from './HardwareScannerInput';
 

@@ -3,7 +3,8 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { logError } from '@/lib/logError';
-import type { CameraPreviewProps } from '@/lib/scanner/types';
+
+import type { CameraPreviewProps } from './CameraPreviewProps';
 
 const BARCODE_SETTINGS: BarcodeSettings = {
   barcodeTypes: [

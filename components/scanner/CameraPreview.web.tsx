@@ -2,7 +2,8 @@ import { type CSSProperties, type ReactNode, useEffect, useRef, useState } from 
 
 import { logError } from '@/lib/logError';
 import { decodeVideoFrames, hasTorch, openCameraTrack, setTorch } from '@/lib/scanner/browserCamera';
-import type { CameraPreviewProps } from '@/lib/scanner/types';
+
+import type { CameraPreviewProps } from './CameraPreviewProps';
 
 /**
  * Uses the browser's camera API directly. expo-camera's web view decodes on the UI thread, reports no

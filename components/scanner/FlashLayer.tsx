@@ -2,7 +2,8 @@ import { memo, type ReactNode, useImperativeHandle, useState } from 'react';
 import { Animated, Easing, StyleSheet } from 'react-native';
 
 import { durationsMs } from '@/constants';
-import type { FlashLayerProps } from '@/lib/scanner/types';
+
+import type { FlashLayerProps } from './FlashLayerProps';
 
 export const FlashLayer = memo(function FlashLayer({ color, testID, ref }: FlashLayerProps): ReactNode {
   const [opacity] = useState(() => new Animated.Value(0));

@@ -1,7 +1,8 @@
 import { memo, type ReactNode, useImperativeHandle, useRef } from 'react';
 
 import { durationsMs } from '@/constants';
-import type { FlashLayerProps } from '@/lib/scanner/types';
+
+import type { FlashLayerProps } from './FlashLayerProps';
 
 /** Uses a Web Animation, because `Animated` renders on the UI thread for every frame in a browser. */
 export const FlashLayer = memo(function FlashLayer({ color, testID, ref }: FlashLayerProps): ReactNode {

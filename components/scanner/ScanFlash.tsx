@@ -2,9 +2,9 @@ import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 
 import type { HandledScan } from '@/hooks/scanner/useScanQueue';
 import { useAppTheme } from '@/hooks/useAppTheme';
-import type { FlashLayerHandle } from '@/lib/scanner/types';
 
 import { FlashLayer } from './FlashLayer';
+import type { FlashLayerHandle } from './FlashLayerProps';
 
 const FLASH_OPACITY = 0.35;
 /** At most two flashes a second, for photosensitive users. */

@@ -6,9 +6,10 @@ import { radius } from '@/constants';
 import { useHardwareScanner } from '@/hooks/scanner/useHardwareScanner';
 import { useScanQueue } from '@/hooks/scanner/useScanQueue';
 import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
-import type { BinScanHandler, CameraStatus, ScanHandler, ScanResult } from '@/lib/scanner/types';
+import type { BinScanHandler, ScanHandler, ScanResult } from '@/lib/scanner/types';
 
 import { CameraPanel, hasCameraFailed, type CameraSize } from './CameraPanel';
+import type { CameraStatus } from './CameraPreviewProps';
 import { ManualCodeField } from './ManualCodeField';
 import { ScanFlash } from './ScanFlash';
 import { ScanResultBanner } from './ScanResultBanner';
