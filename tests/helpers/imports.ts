@@ -58,12 +58,3 @@ export async function createTestShop(company: TestCompany, standInOptions?: obje
   const shopFields = { type: 'woocommerce', channel: 'web', fulfillmentMethod: 'carrier', url, credentials };
   return { shop, ...(await createTestConnection(company, { ...shopFields, ...fields })) };
 }
-
-/** Returns the content of the open incidents whose key starts with `recordId`. */
-export async function getOpenIncidents({ pool }: TestCompany, recordId: string) {
-  const { rows } = await pool.query(
-    `select content from incidents where closed_at is null and key like $1 || '%'`,
-    [recordId],
-  );
-  return rows.map((row) => row.content);
-}

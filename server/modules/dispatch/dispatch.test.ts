@@ -9,6 +9,7 @@ import { confirmDispatch } from '@/server/workflows/confirmDispatch';
 import { TEST_WAREHOUSE } from '@/tests/helpers/company';
 import { createTestRoute } from '@/tests/helpers/deliveries';
 import { createDispatchBody } from '@/tests/helpers/dispatch';
+import { listOpenIncidentsBySubject } from '@/tests/helpers/incidents';
 import {
   advanceOrder,
   createTestCustomer,
@@ -27,14 +28,6 @@ function createLabelledOrder(fields = {}) {
 
 function getOrderStock(order) {
   return getStockLevel(company, order.lines[0].productId);
-}
-
-async function listOpenRejections(order) {
-  const { rows } = await company.pool.query(
-    `select content from incidents where closed_at is null and content #>> '{subject,id}' = $1`,
-    [order.id],
-  );
-  return rows.map((row) => row.content);
 }
 
 test('dispatch takes the stock, ships the label and records who scanned the boxes when', async () => {
@@ -108,7 +101,7 @@ test('a resend under the same key returns the first reply and moves stock once',
   );
   expect(replies).toEqual([replies[0], replies[0], replies[0]]);
   expect(await getOrderStock(order)).toMatchObject({ onHand: 98 });
-  expect(await listOpenRejections(order)).toEqual([]);
+  expect(await listOpenIncidentsBySubject(company, order.id)).toEqual([]);
 });
 
 test('offline scenario 4: of two concurrent dispatches one moves the stock, and the other is told who dispatched', async () => {
@@ -174,7 +167,9 @@ test('offline scenario 5: a queued dispatch of a cancelled order becomes one inc
     code: 'invalid_transition',
     data: { status: 'cancelled', packagingEvents: [{ type: 'cancel' }] },
   });
-  expect(await listOpenRejections(order)).toMatchObject([{ userId: warehouse.user.id, input: { body } }]);
+  expect(await listOpenIncidentsBySubject(company, order.id)).toMatchObject([
+    { userId: warehouse.user.id, input: { body } },
+  ]);
   expect(await getOrderStock(order)).toMatchObject({ onHand: 100, reserved: 0 });
 });
 

@@ -2,12 +2,8 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { startMarketplaceStandIn } from '@/dev/standIns/marketplace';
 import { signInClient } from '@/tests/helpers/company';
-import {
-  createTestConnection,
-  createTestFeed,
-  getOpenIncidents,
-  STAND_IN_ENVIRONMENT,
-} from '@/tests/helpers/imports';
+import { createTestConnection, createTestFeed, STAND_IN_ENVIRONMENT } from '@/tests/helpers/imports';
+import { listOpenIncidentsByKey } from '@/tests/helpers/incidents';
 import { waitUntil } from '@/tests/helpers/records';
 import { setUpTestCompany, startApiInstance } from '@/tests/helpers/server';
 
@@ -84,12 +80,12 @@ test('an unusable order in a feed opens an incident, which closes when the order
   const { connection, marketplace, fetchOrders } = await createFeed();
   marketplace.updateOrder('1', { lines: [{ sku: 'MUG', qty: 1.5 }] });
   await fetchOrders();
-  expect(await getOpenIncidents(company, connection.id)).toMatchObject([
+  expect(await listOpenIncidentsByKey(company, connection.id)).toMatchObject([
     { problem: { code: 'unusable_order' } },
   ]);
   marketplace.updateOrder('1', { lines: [{ sku: 'MUG' }] });
   await fetchOrders();
-  expect(await getOpenIncidents(company, connection.id)).toEqual([]);
+  expect(await listOpenIncidentsByKey(company, connection.id)).toEqual([]);
 });
 
 test('the schedule fetches a connection once per interval, and never a paused or unscheduled one', async () => {

@@ -5,6 +5,7 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { buildShopifyExport } from '@/dev/standIns/marketplaceExport';
 import { signInClient } from '@/tests/helpers/company';
+import { countRows } from '@/tests/helpers/database';
 import { createUploadForm } from '@/tests/helpers/httpClient';
 import { createTestConnection, createTestFeed, STAND_IN_ENVIRONMENT } from '@/tests/helpers/imports';
 import { createTestCustomer, createTestProduct } from '@/tests/helpers/records';
@@ -14,10 +15,6 @@ const company = await setUpTestCompany(STAND_IN_ENVIRONMENT);
 const { office, manager, pool } = company;
 const mug = await createTestProduct(company, { sku: 'MUG' });
 const lines = [{ sku: 'mug', qty: 2, unitPrice: '4.50' }];
-
-async function countRows(tableName: string) {
-  return (await pool.query(`select count(*)::int from ${tableName}`)).rows[0].count;
-}
 
 function buildJsonFile(orders: object[]) {
   const defaults = { customer: { name: 'Ada Byrne' }, shipAddress: '2 Mill Lane, Bath', lines };
@@ -29,7 +26,7 @@ test('a fetch imports paid and cash-on-delivery orders, and counts the others by
   onTestFinished(() => updateConnection({ isPaused: true }).then(marketplace.close));
   const statuses = ['paid', 'cash_on_delivery', 'unpaid', 'fulfilled', 'cancelled'];
   marketplace.addOrders(statuses.map((status) => ({ name: status, status, lines })));
-  const notificationCount = await countRows('notifications');
+  const notificationCount = await countRows(pool, 'notifications');
 
   expect(await office.post('/orders/import')).toMatchObject({
     importedCount: 2,
@@ -38,7 +35,7 @@ test('a fetch imports paid and cash-on-delivery orders, and counts the others by
     needsReviewCount: 0,
     errors: [],
   });
-  expect(await countRows('notifications')).toBe(notificationCount + 1);
+  expect(await countRows(pool, 'notifications')).toBe(notificationCount + 1);
   expect(await getOrder('cash_on_delivery')).toMatchObject({
     status: 'new',
     channel: 'marketplace',
@@ -67,7 +64,7 @@ test('concurrent imports on two instances give one order, one customer and one n
   await otherOffice.post('/orders/import');
   marketplace.addOrders([{ name: '1001', email: 'race@example.com', street: '9 Race Street', lines }]);
   const tableNames = ['orders', 'customers', 'notifications'];
-  const rowCounts = await Promise.all(tableNames.map(countRows));
+  const rowCounts = await Promise.all(tableNames.map((tableName) => countRows(pool, tableName)));
 
   const summaries = await Promise.all(
     [office, otherOffice, office, otherOffice].map((client) => client.post('/orders/import')),
@@ -75,7 +72,9 @@ test('concurrent imports on two instances give one order, one customer and one n
 
   expect(sumBy(summaries, (summary) => summary.importedCount)).toBe(1);
   expect(summaries.flatMap((summary) => summary.errors)).toEqual([]);
-  expect(await Promise.all(tableNames.map(countRows))).toEqual(rowCounts.map((rowCount) => rowCount + 1));
+  expect(await Promise.all(tableNames.map((tableName) => countRows(pool, tableName)))).toEqual(
+    rowCounts.map((rowCount) => rowCount + 1),
+  );
 });
 
 test('two shops can each have an order with the same number', async () => {
@@ -135,11 +134,11 @@ test('an order that the reader or the database refuses does not block the others
 
 test('a file of several batches raises one notification', async () => {
   const { uploadFile } = await createTestConnection(company);
-  const notificationCount = await countRows('notifications');
+  const notificationCount = await countRows(pool, 'notifications');
   expect(await uploadFile(buildJsonFile(range(1_100).map(() => ({}))))).toMatchObject({
     importedCount: 1_100,
   });
-  expect(await countRows('notifications')).toBe(notificationCount + 1);
+  expect(await countRows(pool, 'notifications')).toBe(notificationCount + 1);
 });
 
 test('an ambiguous date is reported, and imported once its notation is given', async () => {

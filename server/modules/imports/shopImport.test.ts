@@ -1,7 +1,8 @@
 import { range } from 'es-toolkit';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { createTestShop, getOpenIncidents, STAND_IN_ENVIRONMENT } from '@/tests/helpers/imports';
+import { createTestShop, STAND_IN_ENVIRONMENT } from '@/tests/helpers/imports';
+import { listOpenIncidentsByKey } from '@/tests/helpers/incidents';
 import { createTestProduct } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
 
@@ -74,14 +75,16 @@ test.each([
   ]);
   expect(firstSummary.importedCount).toBeGreaterThan(100);
   expect((await manager.get(working.path)).lastRunSummary).toMatchObject({ importedCount: 1, errors: [] });
-  expect(await getOpenIncidents(company, failing.connection.id)).toMatchObject([{ type: 'import_failed' }]);
+  expect(await listOpenIncidentsByKey(company, failing.connection.id)).toMatchObject([
+    { type: 'import_failed' },
+  ]);
 
   failing.shop.setFault(null);
   expect(await office.post('/orders/import')).toMatchObject({
     importedCount: 251 - firstSummary.importedCount,
     errors: [],
   });
-  expect(await getOpenIncidents(company, failing.connection.id)).toEqual([]);
+  expect(await listOpenIncidentsByKey(company, failing.connection.id)).toEqual([]);
 });
 
 test('a product import creates what is missing, completes waiting orders and changes nothing the second time', async () => {

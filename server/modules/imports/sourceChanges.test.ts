@@ -5,7 +5,8 @@ import { runTransaction } from '@/server/db/transaction';
 import { confirmDispatch } from '@/server/workflows/confirmDispatch';
 import { createTestRoute, deliverStop } from '@/tests/helpers/deliveries';
 import { createDispatchBody } from '@/tests/helpers/dispatch';
-import { createTestConnection, getOpenIncidents } from '@/tests/helpers/imports';
+import { createTestConnection } from '@/tests/helpers/imports';
+import { listOpenIncidentsByKey } from '@/tests/helpers/incidents';
 import { advanceOrder, createTestProduct, getStockLevel } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
 
@@ -43,7 +44,7 @@ test.each([
     expect(await uploadChange({ status: 'cancelled' })).toMatchObject({ cancelledCount: 0, skippedCount: 1 });
     expect((await office.get(path)).status).toBe(expectedStatus);
     expect((await getStockLevel(company, product.id)).reserved).toBe(0);
-    expect(await getOpenIncidents(company, order.id)).toHaveLength(incidentCount);
+    expect(await listOpenIncidentsByKey(company, order.id)).toHaveLength(incidentCount);
   },
 );
 
@@ -63,7 +64,7 @@ test.each([
       onHand: onHand + 2 - lostQty,
       reserved: 0,
     });
-    expect(await getOpenIncidents(company, order.id)).toEqual([]);
+    expect(await listOpenIncidentsByKey(company, order.id)).toEqual([]);
   },
 );
 

@@ -1,6 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest';
 
-import { createTestShop, getOpenIncidents, STAND_IN_ENVIRONMENT } from '@/tests/helpers/imports';
+import { createTestShop, STAND_IN_ENVIRONMENT } from '@/tests/helpers/imports';
+import { listOpenIncidentsByKey } from '@/tests/helpers/incidents';
 import { advanceOrder, createTestOrder, createTestProduct, waitUntil } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
 
@@ -72,12 +73,12 @@ test('a lost reply is retried after a delay, and the note is not posted twice', 
   await runWriteBack();
   await runWriteBack();
   expect(shopOrder.status).toBe('processing');
-  expect(await getOpenIncidents(company, connection.id)).toHaveLength(1);
+  expect(await listOpenIncidentsByKey(company, connection.id)).toHaveLength(1);
 
   await pool.query(`update source_orders set write_back_due_at = write_back_due_at - interval '61 seconds'`);
   await runWriteBack();
   expect([shopOrder.status, shopOrder.notes.length]).toEqual(['completed', 1]);
-  expect(await getOpenIncidents(company, connection.id)).toEqual([]);
+  expect(await listOpenIncidentsByKey(company, connection.id)).toEqual([]);
 });
 
 test('the stock sent is available less the lines of new orders, in packs, and only for stocked products', async () => {

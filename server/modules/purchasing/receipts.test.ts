@@ -3,13 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
+import { listOpenIncidentsBySubject } from '@/tests/helpers/incidents';
 import { createTestStore, subtractHours } from '@/tests/helpers/inventory';
 import { createReceiptBody, createTestPurchaseOrder } from '@/tests/helpers/purchasing';
 import { createTestOrder, createTestProduct, getStockLevel, waitUntil } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
 
 const company = await setUpTestCompany();
-const { warehouse, office, manager, location, pool } = company;
+const { warehouse, office, manager, location } = company;
 
 function postReceipt(order, quantities, fields?, options?) {
   return warehouse.post('/receipts', createReceiptBody(order, quantities, fields), options);
@@ -22,14 +23,6 @@ function postCount(order, qtyCounted, occurredAt?) {
 
 async function getOnHand(order, locationId?) {
   return (await getStockLevel(company, order.lines[0].productId, locationId)).onHand;
-}
-
-async function getOpenIncidents(order) {
-  const { rows } = await pool.query(
-    `select content from incidents where closed_at is null and content #>> '{subject,id}' = $1`,
-    [order.id],
-  );
-  return rows.map((row) => row.content);
 }
 
 /** The product's 12 units were counted in a day ago. */
@@ -86,7 +79,7 @@ test('of two phones that each receive 6 of 10, the second must confirm the over-
     data: { lines: [{ qtyOrdered: 10, qtyTotal: 12 }] },
   });
   expect(await getOnHand(order)).toBe(18);
-  expect(await getOpenIncidents(order)).toEqual([]);
+  expect(await listOpenIncidentsBySubject(company, order.id)).toEqual([]);
 
   const { client, idempotencyKey } = phones[rejectedIndex];
   expect(
@@ -125,14 +118,14 @@ test('a receipt for a closed order is kept as an incident, which its later succe
     status: 409,
     code: 'invalid_transition',
   });
-  expect(await getOpenIncidents(order)).toMatchObject([
+  expect(await listOpenIncidentsBySubject(company, order.id)).toMatchObject([
     { type: 'rejected_command', input: { body: { lines: [{ qty: 5 }] } } },
   ]);
   expect(await getOnHand(order)).toBe(12);
 
   await office.post(`/purchase-orders/${order.id}/reopen`);
   expect(await postReceipt(order, [5], {}, options)).toMatchObject({ status: 'partial' });
-  expect(await getOpenIncidents(order)).toEqual([]);
+  expect(await listOpenIncidentsBySubject(company, order.id)).toEqual([]);
 });
 
 test('a queued receipt for a line that was since removed is an over-receipt', async () => {

@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 
 import { TEST_WAREHOUSE } from '@/tests/helpers/company';
+import { countRows } from '@/tests/helpers/database';
 import { createTestConnection } from '@/tests/helpers/imports';
 import { createTestProduct, getStockLevel, waitUntil } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
@@ -17,10 +18,6 @@ function getProduct(code: string) {
   return manager.get(`/products/lookup?code=${encodeURIComponent(code)}`);
 }
 
-async function countRows(source: string) {
-  return (await pool.query(`select count(*)::int from ${source}`)).rows[0].count;
-}
-
 test('a dry run reports what the import then does, and a second import changes nothing', async () => {
   const lines = [
     'Price list',
@@ -31,7 +28,7 @@ test('a dry run reports what the import then does, and a second import changes n
   ];
   const preview = await importFile(company, 'products', lines, { dryRun: true });
   expect(await importFile(company, 'products?dryRun=true', lines)).toEqual(preview);
-  expect(await countRows('products')).toBe(0);
+  expect(await countRows(pool, 'products')).toBe(0);
   expect(await importFile(company, 'products', lines, { dryRun: false })).toEqual(preview);
   expect(preview).toMatchObject({ createdCount: 1, updatedCount: 0, errors: [] });
 
@@ -192,8 +189,8 @@ test('stock is counted in per location, with its reorder point and bin', async (
     binCode: 'A-1',
     isLowStock: false,
   });
-  expect(await countRows(`stock_movements where product_id = '${id}'`)).toBe(1);
-  expect(await countRows(`notifications where content->>'productId' = '${id}'`)).toBe(0);
+  expect(await countRows(pool, `stock_movements where product_id = '${id}'`)).toBe(1);
+  expect(await countRows(pool, `notifications where content->>'productId' = '${id}'`)).toBe(0);
 
   await importFile(company, 'stock', ['SKU,On hand', 'VASE,8'], { locationId: store.id });
   expect(await getStockLevel(company, id, store.id)).toMatchObject({
@@ -206,7 +203,7 @@ test('stock is counted in per location, with its reorder point and bin', async (
 test('an import of several batches reports its progress and raises one notification', async () => {
   const lines = ['SKU,Name,Reorder point,On hand', ...range(3_100).map((index) => `BULK-${index},Item,5,1`)];
   await importFile(company, 'products', lines);
-  const notificationCount = await countRows('notifications');
+  const notificationCount = await countRows(pool, 'notifications');
 
   const progressId = randomUUID();
   const lockHolder = await pool.connect();
@@ -217,8 +214,8 @@ test('an import of several batches reports its progress and raises one notificat
   ).finally(() => lockHolder.release(true));
   expect(progress).toEqual({ processedCount: 3_000, recordCount: 3_100 });
   expect((await resultPromise).createdCount).toBe(3_100);
-  expect(await countRows('notifications')).toBe(notificationCount + 1);
-  expect(await countRows('import_progress')).toBe(0);
+  expect(await countRows(pool, 'notifications')).toBe(notificationCount + 1);
+  expect(await countRows(pool, 'import_progress')).toBe(0);
 });
 
 test('without a name column, the description names a new product and renames no stored one', async () => {
