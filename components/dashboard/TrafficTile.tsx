@@ -8,7 +8,7 @@ import { formatNumber } from '@/lib/format';
 
 import type { DashboardCardProps } from './DashboardCardProps';
 
-const NOTABLE_DELAY_MIN = 5;
+const WARNING_DELAY_MINUTES = 5;
 
 export function TrafficTile({ dashboard, updatedAt }: DashboardCardProps): ReactNode {
   const { trafficDelayMin, trafficUpdatedAt, nextRouteId } = dashboard;
@@ -33,7 +33,7 @@ export function TrafficTile({ dashboard, updatedAt }: DashboardCardProps): React
   return (
     <StatTile
       {...tileProps}
-      tone={trafficDelayMin >= NOTABLE_DELAY_MIN ? 'warning' : 'success'}
+      tone={trafficDelayMin >= WARNING_DELAY_MINUTES ? 'warning' : 'success'}
       value={`${trafficDelayMin > 0 ? '+' : ''}${formatNumber(trafficDelayMin)} min`}
       caption="Next route's delay"
     />

@@ -33,7 +33,7 @@ async function publishRoute(
 interface SeedVisit {
   distanceM: number;
   note?: string;
-  /** Without it, nobody is in. */
+  /** Without it, the stop fails with reason `absent`. */
   recipientName?: string;
 }
 

@@ -41,7 +41,7 @@ export function parseStoredRequest({ endpointName, input }: RejectedCommand): St
   return storedRequestSchema.parse({ endpointName, ...input });
 }
 
-/** False when the rejection itself shows that the work is already recorded, or was called off. */
+/** False when the rejection itself shows that the work is already recorded, or was cancelled. */
 export function canApplyCommand({ problem: { data }, subject, input }: RejectedCommand): boolean {
   if (subject.entityType === 'return') return data?.status === 'cancelled';
   if (subject.entityType === 'stocktake')

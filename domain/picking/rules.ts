@@ -34,7 +34,7 @@ export function findReleaseReason(order: OrderState, locationId: string): Releas
   return order.fulfillmentLocationId === locationId ? null : 'removed';
 }
 
-function createInvalidTransition({ number, status }: PickList, action: string): Violation {
+function createStatusViolation({ number, status }: PickList, action: string): Violation {
   return {
     code: 'invalid_transition',
     detail: `action ${action} is not allowed for pick list ${number} in status ${status}`,
@@ -43,9 +43,9 @@ function createInvalidTransition({ number, status }: PickList, action: string): 
 }
 
 export function validateAssign(list: PickList): Violation | null {
-  return list.isOpen ? null : createInvalidTransition(list, 'assign');
+  return list.isOpen ? null : createStatusViolation(list, 'assign');
 }
 
 export function validateCancel(list: PickList): Violation | null {
-  return list.orders.some((order) => !order.releaseReason) ? null : createInvalidTransition(list, 'cancel');
+  return list.orders.some((order) => !order.releaseReason) ? null : createStatusViolation(list, 'cancel');
 }

@@ -3,7 +3,7 @@ import { getProblem, isSessionProblem, TransportError } from '@/lib/errors';
 const INITIAL_BACKOFF_MS = 1_000;
 const MAX_BACKOFF_MS = 60_000;
 
-/** Timeout, update required and throttled: none of them is a verdict on the command. */
+/** Timeout, update required and throttled: none of them rejects the command itself. */
 const RETRYABLE_CLIENT_STATUSES = [408, 426, 429];
 
 /** After this many failures while the server is healthy, an item stops blocking the queue. */

@@ -53,7 +53,7 @@ const LEFT_COLUMN = { x: LABEL_FRAME.x, width: LABEL_FRAME.width - QR_CELL_SIZE 
 const RIGHT_COLUMN = { x: LEFT_COLUMN.x + LEFT_COLUMN.width, width: QR_CELL_SIZE };
 
 /** Gives each part of a one-line address its own line, unless that makes too many lines. */
-function formatAddress(address: string): string {
+function formatMultilineAddress(address: string): string {
   const parts = compact(address.trim().split(address.trim().includes('\n') ? /\s*\n\s*/ : /,\s+/));
   return parts.join(parts.length > MAX_ADDRESS_LINE_COUNT ? ', ' : '\n');
 }
@@ -78,7 +78,12 @@ function drawNameAndAddress(
 function drawRecipient(canvas: Canvas, { recipient, isPickup }: PrintableOrder, top: number): void {
   const cell = { ...LABEL_FRAME, y: top, height: FIELDS_TOP - top };
   const contentArea = drawLabelCell(canvas, cell, isPickup ? 'For collection by' : 'Deliver to');
-  drawNameAndAddress(canvas, { ...recipient, address: formatAddress(recipient.address) }, contentArea, 18);
+  drawNameAndAddress(
+    canvas,
+    { ...recipient, address: formatMultilineAddress(recipient.address) },
+    contentArea,
+    18,
+  );
 }
 
 function drawQrCell(canvas: Canvas, code: string): void {

@@ -8,7 +8,7 @@ export type ProgressListener = (fraction: number) => void;
  * structured cloning. Each is imported on first use, so a thread loads only the libraries that it needs.
  */
 const taskLoaders = {
-  optimiseRoute: async () => (await import('@/server/solver/optimiseRoute')).optimiseRoute,
+  solveRoute: async () => (await import('@/server/solver/solveRoute')).solveRoute,
   planFleet: async () => (await import('@/server/solver/planFleet')).planFleet,
   ...printingTaskLoaders,
   readOrderFile: async () => (await import('@/server/integrations/orderFiles/task')).runOrderFileTask,

@@ -20,8 +20,8 @@ import { startApiInstance } from '@/tests/helpers/server';
 
 import { listOperations } from './operations';
 
-const FEW_ROW_COUNT = 2;
-const MANY_ROW_COUNT = 5;
+const SMALL_ROW_COUNT = 2;
+const LARGE_ROW_COUNT = 5;
 
 const database = await createTestDatabase();
 // The load alters every table, so no instance runs meanwhile.
@@ -32,7 +32,7 @@ await loadDataset(
 );
 const { context, stopInstance, ...target } = await startApiInstance(database.url, STAND_IN_ENVIRONMENT);
 const company = await signInTestCompany(target, context.pool);
-const fixtures = await createFixtures(company, MANY_ROW_COUNT);
+const fixtures = await createFixtures(company, LARGE_ROW_COUNT);
 await company.pool.query('update incidents set closed_at = null');
 await company.manager.get(`/reports/orders?from=${getTestDate()}&to=${getTestDate()}`);
 const counter = await startQueryCounter(context);
@@ -48,10 +48,10 @@ function countRows(reply: object): number {
 }
 
 /** The expected counts are in the snapshot file. After an intended change, run this file with `--update`. */
-function expectConstantCount(fewStatements, manyStatements) {
-  const listing = manyStatements.map(({ text }) => text.trim().slice(0, 80)).join('\n');
-  expect(manyStatements.length, listing).toBe(fewStatements.length);
-  expect(manyStatements.length).toMatchSnapshot();
+function expectConstantCount(smallCaseStatements, largeCaseStatements) {
+  const listing = largeCaseStatements.map(({ text }) => text.trim().slice(0, 80)).join('\n');
+  expect(largeCaseStatements.length, listing).toBe(smallCaseStatements.length);
+  expect(largeCaseStatements.length).toMatchSnapshot();
 }
 
 async function recordRead(endpoint, rowCount: number) {
@@ -84,10 +84,11 @@ describe('list', () => {
       hasArrayField(response, 'output') || response.contentType === 'text/csv' || hasArrayField(query),
   );
   test.for(listEndpoints.map((endpoint) => [endpoint.name, endpoint]))('%s', async ([, endpoint]) => {
-    const few = await recordRead(endpoint, 1);
-    const many = await recordRead(endpoint, 20);
-    if (endpoint.query?.shape.cursor) expect(countRows(many.reply)).toBeGreaterThan(countRows(few.reply));
-    expectConstantCount(few.statements, many.statements);
+    const smallCase = await recordRead(endpoint, 1);
+    const largeCase = await recordRead(endpoint, 20);
+    if (endpoint.query?.shape.cursor)
+      expect(countRows(largeCase.reply)).toBeGreaterThan(countRows(smallCase.reply));
+    expectConstantCount(smallCase.statements, largeCase.statements);
   });
 });
 
@@ -104,6 +105,6 @@ describe('bulk', () => {
   beforeAll(async () => void (await recordWrite('importOrderFileByFormat', 1)));
 
   test.for(writeEndpoints.filter(isBulkWrite).map(({ name }) => name))('%s', async (name) => {
-    expectConstantCount(await recordWrite(name, FEW_ROW_COUNT), await recordWrite(name, MANY_ROW_COUNT));
+    expectConstantCount(await recordWrite(name, SMALL_ROW_COUNT), await recordWrite(name, LARGE_ROW_COUNT));
   });
 });

@@ -8,7 +8,7 @@ import { useRetryStop } from '@/hooks/deliveries/useDeliveries';
 import { usePermission } from '@/hooks/useSession';
 import { showToast } from '@/lib/toast';
 
-/** The ways forward from a failed stop that the user's role allows. */
+/** The actions on a failed stop that the user's role allows. */
 export function FailedStopOptions({ stop }: { stop: DisplayedStop }): ReactNode {
   const retryStop = useRetryStop();
   const canPlan = usePermission('routes.plan');

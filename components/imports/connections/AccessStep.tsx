@@ -66,11 +66,11 @@ export function AccessStep({ form, connection }: StepProps): ReactNode {
       },
     );
     if (!reply) return;
-    const finding =
+    const resultText =
       reply.orderCount === null
         ? 'The shop accepted the keys.'
         : `The feed has ${formatCount(reply.orderCount, 'order')}.`;
-    setResult({ testedValues, tone: 'success', message: `Connected. ${finding}` });
+    setResult({ testedValues, tone: 'success', message: `Connected. ${resultText}` });
   }
 
   return (

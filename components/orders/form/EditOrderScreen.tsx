@@ -12,9 +12,9 @@ import { formatMoney } from '@/lib/format';
 
 import { OrderActionGate } from '../OrderActionGate';
 import { getOrderHref } from '../orderLinks';
-import { CustomerFields } from './CustomerFields';
 import { DeliveryFields } from './DeliveryFields';
 import { LineFields } from './LineFields';
+import { OrderCustomerFields } from './OrderCustomerFields';
 import { sumValidLines, type OrderForm } from './orderFormValues';
 import { useOrderEditor } from './useOrderEditor';
 
@@ -83,7 +83,7 @@ function EditOrderForm({ order, isDeliveryOnly }: { order: Order; isDeliveryOnly
       {!isDeliveryOnly && (
         <>
           <FormHeading title="Customer" />
-          <CustomerFields
+          <OrderCustomerFields
             form={form}
             canEditCustomer={canEditOrderField(order, 'customerId')}
             canEditChannel={canEditOrderField(order, 'channel')}

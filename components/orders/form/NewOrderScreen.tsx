@@ -18,9 +18,9 @@ import { useOrder } from '@/hooks/useOrders';
 import { formatCount, formatEnumLabel } from '@/lib/format';
 import { goBack } from '@/lib/navigation';
 
-import { CustomerFields } from './CustomerFields';
 import { DeliveryFields } from './DeliveryFields';
 import { LineFields } from './LineFields';
+import { OrderCustomerFields } from './OrderCustomerFields';
 import { createBlankValues, getCopyValues, type OrderValues } from './orderFormValues';
 import { OrderReview } from './OrderReview';
 import { useLineSupply } from './useLineSupply';
@@ -106,7 +106,7 @@ function OrderEntryForm({ draftKey, initialValues, currency, subtitle }: OrderEn
     >
       <ProgressSteps steps={STEPS.map(formatEnumLabel)} currentIndex={stepIndex} />
       {entry.isRestored && <RestoredDraftBanner entry={entry} />}
-      {step === 'customer' && <CustomerFields form={form} />}
+      {step === 'customer' && <OrderCustomerFields form={form} />}
       {step === 'items' && <LineFields form={form} currency={currency} />}
       {step === 'delivery' && <DeliveryFields form={form} currency={currency} />}
       {step === 'review' && <OrderReview form={form} currency={currency} onOpenStep={openStep} />}

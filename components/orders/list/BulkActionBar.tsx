@@ -76,7 +76,7 @@ export function BulkActionBar({ orders, onOpenOrder }: BulkActionBarProps): Reac
   const stepChoices = [
     ...bulkActions.map(({ action, icon, label }) => {
       const eligibleOrders = orders.filter((order) => getBulkOrderActions(order, role).includes(action));
-      // Blocked orders at the same stage are sent too, so that the reply explains why they stay behind.
+      // Blocked orders at the same stage are sent too, so that the reply explains why they are refused.
       const orderIds = orders
         .filter((order) => order.status === eligibleOrders[0]?.status)
         .map((order) => order.id);

@@ -34,7 +34,7 @@ export function createOAuthMiddleware({ consumerKey, consumerSecret }: ShopCrede
 
     const { origin, pathname } = new URL(context.req.url);
     const parameterText = Object.entries(parameters)
-      .sort(([a], [b]) => (a < b ? -1 : 1))
+      .sort(([leftName], [rightName]) => (leftName < rightName ? -1 : 1))
       .map((pair) => pair.map(encodeRfc3986).join('='))
       .join('&');
     const baseText = [context.req.method, origin + pathname, parameterText].map(encodeRfc3986).join('&');

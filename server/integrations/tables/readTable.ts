@@ -13,7 +13,7 @@ import { TableRow, type RowContext, type WidthProblem } from './tableRow';
 
 const TOTAL_LABEL_PATTERN = /^\s*(?:(?:grand |sub)?totals?|sum):?\s*$/i;
 /** An empty cell, or a divider such as `-----`. */
-const FILLER_PATTERN = /^[-=_*`~ ]*$/;
+const BLANK_OR_DIVIDER_PATTERN = /^[-=_*`~ ]*$/;
 
 export interface TableLayout<Key extends string> {
   /** The accepted header names of each column, in order of preference. Messages use the first. */
@@ -99,7 +99,7 @@ function collectRecords<Key extends string>(header: Header<Key>, layout: TableLa
   header.grid.visitRows((sourceCells, rowNumber) => {
     if (rowNumber <= header.rowNumber) return;
     const cells = indexes.map((index, cellIndex) => internCell(cleanCell(sourceCells[index]), cellIndex));
-    const isEmpty = cells.every((cell) => FILLER_PATTERN.test(String(cell)));
+    const isEmpty = cells.every((cell) => BLANK_OR_DIVIDER_PATTERN.test(String(cell)));
     if (isEmpty || cells.every((cell, index) => cell === headerCells[index]) || isFooter(sourceCells)) return;
     const hasContentBeyondHeader = sourceCells.slice(header.names.length).some(hasContent);
     records.push({ rowNumber, cells, sourceCellCount: sourceCells.length, hasContentBeyondHeader });

@@ -5,7 +5,7 @@ import type { Database } from '@/server/db/pool';
 import { createInputError } from '@/server/http/problems';
 import { getCompany } from '@/server/modules/company/queries';
 
-/** What a guesser tries around a context word: up to four digits or symbols, as in `loadbay2030`. */
+/** The affixes that an attacker adds to a context word: up to four digits or symbols, as in `loadbay2030`. */
 const PREDICTABLE_AFFIX = /^\P{L}{0,4}$/u;
 
 const loadCommonPasswords = once(async () => {

@@ -17,7 +17,7 @@ const LEASE_END = sql`now() + interval '15 minutes'`;
 const MAX_RETRY_DELAY_MINUTES = 60;
 const IS_DUE = sql`coalesce(write_back_due_at <= now(), true)`;
 
-/** Returns the orders that are open in the shop and have a dispatched part that it has not been told about. */
+/** Returns the orders that are open in the shop and have a dispatched part that was not sent to it. */
 export async function getOrderWriteBacks(
   db: Database,
   connectionId: string,

@@ -47,7 +47,7 @@ async function findBestOrder(context: RequestContext, route: DeliveryRoute): Pro
 
   const { timeZone } = await getCompany(context.db);
   const { departureS, notBeforeS } = getDepartureTiming(route, Date.now(), timeZone);
-  const { visits } = await context.adapters.workerPool.runTask('optimiseRoute', {
+  const { visits } = await context.adapters.workerPool.runTask('solveRoute', {
     matrix,
     shift: {
       startNode: START_NODE,

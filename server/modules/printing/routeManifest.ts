@@ -15,7 +15,7 @@ import { formatDate, formatInlineAddress, formatMoney, formatPrintTime } from '@
 import { renderDocumentFile } from './documentFile';
 
 /** Returns one line per currency, or an empty string if no cash is due. */
-function formatCashDue(stops: readonly Stop[]): string {
+function formatCashTotals(stops: readonly Stop[]): string {
   const cashOrders = stops.map(({ order }) => order).filter(({ amountDue }) => Number(amountDue) > 0);
   return Object.entries(groupBy(cashOrders, (order) => order.currency))
     .map(([currency, orders]) => {
@@ -50,7 +50,7 @@ function buildStopTable({ stops, startTime, serviceMinutes }: DeliveryRoute): Ta
     ],
     rows: stops.map((stop, index) => {
       const { number, customerName, address, phone, note, deliveryWindow, boxMarks } = stop.order;
-      const cashDue = formatCashDue([stop]);
+      const cashDue = formatCashTotals([stop]);
       const instructions = compact([
         deliveryWindow && `Deliver ${deliveryWindow.start}–${deliveryWindow.end}`,
         cashDue && `Collect ${cashDue}`,
@@ -83,7 +83,7 @@ export async function renderRouteManifest(context: RequestContext, id: string): 
   );
   const company = await getCompany(db);
   const { stops, location } = route;
-  const cashDue = formatCashDue(stops.filter(({ status }) => status !== 'failed'));
+  const cashDue = formatCashTotals(stops.filter(({ status }) => status !== 'failed'));
   return renderDocumentFile(context, `route-manifest-${route.date}`, [
     {
       title: route.status === 'draft' ? 'Draft route manifest' : 'Route manifest',

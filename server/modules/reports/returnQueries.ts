@@ -25,13 +25,13 @@ function selectReturnedLines(scope: ReportScope): SQL {
       and ${matchLocation(scope, sql`(select fulfillment_location_id from orders where id = order_id)`)}`;
 }
 
-function sumQty(condition: SQL): SQL {
+function selectQtySum(condition: SQL): SQL {
   return sql`coalesce(sum(qty) filter (where ${condition}), 0)::float8`;
 }
 
 const figures = sql`
-  ${sumQty(sql`true`)} as "qtyReturned", ${sumQty(sql`condition = 'damaged'`)} as "qtyDamaged",
-  ${buildJsonRecord(returnReasonGroupSchema.options, (reason) => sumQty(sql`reason = ${reason}`))} as "qtyByReason"`;
+  ${selectQtySum(sql`true`)} as "qtyReturned", ${selectQtySum(sql`condition = 'damaged'`)} as "qtyDamaged",
+  ${buildJsonRecord(returnReasonGroupSchema.options, (reason) => selectQtySum(sql`reason = ${reason}`))} as "qtyByReason"`;
 
 function selectReturnedProducts(scope: ReportScope, limit: number | null): SQL {
   return sql`

@@ -14,7 +14,7 @@ import { allocateBudget, createSearchContext, type SearchContext } from './searc
 import { searchTour } from './tour/searchTour';
 
 /** Reorders one route. The result visits every stop, and is never worse than the given order. */
-export function optimiseRoute(problem: RouteProblem & SearchOptions): Schedule {
+export function solveRoute(problem: RouteProblem & SearchOptions): Schedule {
   const { matrix, shift, stops } = problem;
   const waitWeight = problem.isWaitingFree ? 0 : WAIT_WEIGHT;
   const context = createSearchContext(problem);

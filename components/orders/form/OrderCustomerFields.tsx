@@ -11,17 +11,17 @@ import { getCustomerValues, type OrderForm } from './orderFormValues';
 
 const channelOptions = createEnumOptions<Channel>(['phone', 'store', 'web', 'marketplace']);
 
-interface CustomerFieldsProps {
+interface OrderCustomerFieldsProps {
   form: OrderForm;
   canEditCustomer?: boolean;
   canEditChannel?: boolean;
 }
 
-export function CustomerFields({
+export function OrderCustomerFields({
   form,
   canEditCustomer = true,
   canEditChannel = true,
-}: CustomerFieldsProps): ReactNode {
+}: OrderCustomerFieldsProps): ReactNode {
   const { control } = form;
   const { field, fieldState } = useController({ control, name: 'customerId' });
   const customerName = useWatch({ control, name: 'customerName' });

@@ -13,7 +13,7 @@ import {
   listPermutations,
 } from '@/tests/helpers/routingProblems';
 
-import { optimiseRoute } from './optimiseRoute';
+import { solveRoute } from './solveRoute';
 
 const limit = { iterationCount: 3_000 };
 
@@ -28,7 +28,7 @@ function computeCost(matrix, shift, stops) {
 }
 
 function optimiseStops({ matrix, vehicles: [shift], stops, seed }, iterationCount) {
-  const nodes = getNodes(optimiseRoute({ matrix, shift, stops, seed, limit: { iterationCount } }));
+  const nodes = getNodes(solveRoute({ matrix, shift, stops, seed, limit: { iterationCount } }));
   return nodes.map((node) => stops.find((stop) => stop.node === node));
 }
 
@@ -78,15 +78,15 @@ test('finds the shortest tour of a 12 by 12 grid, and repeats it for the same se
     limit,
     seed: 3,
   };
-  const schedule = optimiseRoute(problem);
+  const schedule = solveRoute(problem);
   expect(schedule.travelS).toBe(14_400);
-  expect(optimiseRoute(problem)).toEqual(schedule);
+  expect(solveRoute(problem)).toEqual(schedule);
 });
 
 test('continues from the last visited stop to the depot', () => {
   const matrix = createLineMatrix([0, 10, 20, 30, 40]);
   const stops = [2, 1, 3].map((node) => createStop(node));
-  expect(getNodes(optimiseRoute({ matrix, shift: { ...DEPOT_SHIFT, startNode: 4 }, stops, limit }))).toEqual([
+  expect(getNodes(solveRoute({ matrix, shift: { ...DEPOT_SHIFT, startNode: 4 }, stops, limit }))).toEqual([
     3, 2, 1,
   ]);
 });
@@ -94,7 +94,7 @@ test('continues from the last visited stop to the depot', () => {
 test.each([[[]], [[2]], [[3, 1, 4, 2]]])('keeps the order %j of stops at one position', (nodes) => {
   const matrix = createLineMatrix([0, 50, 50, 50, 50]);
   const stops = nodes.map((node) => createStop(node));
-  expect(getNodes(optimiseRoute({ matrix, shift: DEPOT_SHIFT, stops, limit }))).toEqual(nodes);
+  expect(getNodes(solveRoute({ matrix, shift: DEPOT_SHIFT, stops, limit }))).toEqual(nodes);
 });
 
 test('serves other stops instead of waiting for a late window', () => {
@@ -104,13 +104,13 @@ test('serves other stops instead of waiting for a late window', () => {
     createStop(2, { serviceS: 300 }),
     createStop(3, { serviceS: 300 }),
   ];
-  expect(getNodes(optimiseRoute({ matrix, shift: DEPOT_SHIFT, stops, limit }))).toEqual([3, 2, 1]);
+  expect(getNodes(solveRoute({ matrix, shift: DEPOT_SHIFT, stops, limit }))).toEqual([3, 2, 1]);
 });
 
 test('keeps a stop with an impossible window without making another stop late', () => {
   const matrix = createLineMatrix([0, -100, 100]);
   const stops = [createStop(1, { windowEndS: 50 }), createStop(2, { windowEndS: 100 })];
-  const { visits } = optimiseRoute({ matrix, shift: DEPOT_SHIFT, stops, limit });
+  const { visits } = solveRoute({ matrix, shift: DEPOT_SHIFT, stops, limit });
   expect(visits).toMatchObject([
     { node: 2, latenessS: 0 },
     { node: 1, latenessS: 250 },
@@ -120,7 +120,7 @@ test('keeps a stop with an impossible window without making another stop late', 
 test('counts the drive past an unreachable stop', () => {
   const matrix = createLineMatrix([0, 100, 200, 300, Infinity]);
   const stops = [3, 4, 1, 2].map((node) => createStop(node));
-  expect(optimiseRoute({ matrix, shift: DEPOT_SHIFT, stops, limit })).toMatchObject({
+  expect(solveRoute({ matrix, shift: DEPOT_SHIFT, stops, limit })).toMatchObject({
     travelS: 600,
     unreachableLegCount: 1,
   });
@@ -136,5 +136,5 @@ test.each([
   [{ limit: { timeLimitMs: Infinity } }, 'limit must be finite'],
 ])('rejects invalid input %#', (overrides, message) => {
   const problem = { matrix: createLineMatrix([0, 1]), shift: DEPOT_SHIFT, stops: [], limit, ...overrides };
-  expect(() => optimiseRoute(problem)).toThrow(message);
+  expect(() => solveRoute(problem)).toThrow(message);
 });
