@@ -6,7 +6,7 @@ import interMedium from '@/assets/fonts/Inter-Medium.ttf';
 import interRegular from '@/assets/fonts/Inter-Regular.ttf';
 import interSemiBold from '@/assets/fonts/Inter-SemiBold.ttf';
 
-/** The argument of `useFonts`: the text families and the icon font. */
+/** The text families and the icon font. */
 export const fontAssets: Record<string, FontSource> = {
   'Inter-Regular': interRegular,
   'Inter-Medium': interMedium,

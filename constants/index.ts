@@ -1,5 +1,4 @@
 export { chartColors, fixedColors, getRouteColor, glowGradient, type Tone } from './colors';
-export * from './fonts';
 export type * from './icons';
 export * from './statuses';
 export * from './themes';

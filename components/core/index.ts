@@ -67,6 +67,10 @@ export {
 export { FormSheet } from './forms/FormSheet';
 export { type FormFieldProps, useFormField } from './forms/useFormField';
 
+export { DragArea } from './gestures/DragArea';
+export type { DragListener, DragPoint } from './gestures/DragAreaProps';
+export { GestureRoot } from './gestures/GestureRoot';
+
 export { ActionBar } from './layout/ActionBar';
 export { Deferred } from './layout/Deferred';
 export { type ScreenProps, Screen } from './layout/Screen';

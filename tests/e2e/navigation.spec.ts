@@ -28,6 +28,33 @@ test('a link with a malformed or unknown id says so and leads back to Dashboard'
   await expect(getScreenHeading(page, 'Dashboard')).toBeVisible();
 });
 
+test('a long drag of its handle closes a sheet, unless it has unsaved changes', async ({
+  company,
+  openApp,
+}) => {
+  const page = await openApp(company.manager, '/admin/carriers');
+  const sheet = page.getByRole('dialog');
+  async function dragHandle(distance) {
+    const handle = sheet.getByTestId('sheet-handle');
+    await handle.hover();
+    const { x, y, height } = await handle.boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(x, y + height / 2 + distance, { steps: 2 });
+    await page.mouse.up();
+  }
+  const openButton = page.getByRole('button', { name: 'Add a carrier' });
+
+  await openButton.click();
+  await dragHandle(30);
+  await dragHandle(150);
+  await expect(sheet).toBeHidden();
+
+  await openButton.click();
+  await sheet.getByLabel('Name').fill('Night freight');
+  await dragHandle(150);
+  await expect(sheet.getByLabel('Name')).toHaveValue('Night freight');
+});
+
 test('the desktop rail stays on a detail screen and returns to the tabs', async ({ company, openApp }) => {
   const page = await openApp(company.manager, '/sync-problems', { viewport: DESKTOP_VIEWPORT });
   const rail = page.getByRole('tablist', { name: 'Main' });

@@ -3,27 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { durationsMs, radius, spacing } from '@/constants';
-import { createThemedStyles } from '@/hooks/useAppTheme';
+import { durationsMs, spacing } from '@/constants';
 
-const HANDLE_HEIGHT = 24;
-
-interface BottomPanelProps {
-  isFullHeight: boolean;
-  canDragToClose: boolean;
-  onClose: () => void;
-  children: ReactNode;
-}
-
-// The library's own handle and background expose slider roles that nothing can operate.
-function Handle(): ReactNode {
-  const styles = useStyles();
-  return (
-    <View style={styles.handle}>
-      <View style={styles.indicator} />
-    </View>
-  );
-}
+import { type BottomPanelProps, HANDLE_HEIGHT, PanelHandle, usePanelStyles } from './BottomPanelParts';
 
 export function BottomPanel({
   isFullHeight,
@@ -31,7 +13,7 @@ export function BottomPanel({
   onClose,
   children,
 }: BottomPanelProps): ReactNode {
-  const styles = useStyles();
+  const styles = usePanelStyles();
   const insets = useSafeAreaInsets();
   const animationConfigs = useBottomSheetTimingConfigs({ duration: durationsMs.sheet });
   // The container shrinks when the keyboard opens.
@@ -50,7 +32,8 @@ export function BottomPanel({
         enableContentPanningGesture={false}
         enableOverDrag={false}
         animationConfigs={animationConfigs}
-        handleComponent={Handle}
+        // The library's own handle and background expose slider roles that nothing can operate.
+        handleComponent={PanelHandle}
         backgroundComponent={null}
         style={styles.sheet}
         onClose={onClose}
@@ -71,15 +54,3 @@ export function BottomPanel({
     </View>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  container: { flex: 1, pointerEvents: 'box-none' },
-  sheet: {
-    borderTopLeftRadius: radius.panel,
-    borderTopRightRadius: radius.panel,
-    backgroundColor: colors.elevation.level2,
-  },
-  handle: { alignItems: 'center', justifyContent: 'center', height: HANDLE_HEIGHT },
-  indicator: { width: 40, height: 4, borderRadius: radius.pill, backgroundColor: colors.secondary },
-  content: { outlineStyle: 'solid', outlineWidth: 0 },
-}));

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { maxFontScales, radius, sizes } from '@/constants';
@@ -8,6 +7,7 @@ import { createThemedStyles } from '@/hooks/useAppTheme';
 
 import type { OverlayProps } from './ModalLayer';
 import { MaxFontScaleContext } from '../display/MaxFontScaleContext';
+import { GestureRoot } from '../gestures/GestureRoot';
 import { OverlayContext } from './OverlayContext';
 import { OverlayLayer } from './OverlayLayer';
 import { useFocusRestore } from './useFocusRestore';
@@ -19,7 +19,7 @@ export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
   useFocusRestore();
   return (
     <OverlayLayer title={title} onClose={onClose}>
-      <GestureHandlerRootView style={[styles.backdrop, { paddingTop: insets.top }]}>
+      <GestureRoot style={[styles.backdrop, { paddingTop: insets.top }]}>
         {/* A responder, because the focus trap would focus a Pressable and Enter would then close the overlay. */}
         <View
           aria-hidden
@@ -35,7 +35,7 @@ export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
             </OverlayContext>
           </View>
         </KeyboardAvoidingView>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </OverlayLayer>
   );
 }

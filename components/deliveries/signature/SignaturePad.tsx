@@ -1,10 +1,9 @@
 import { clamp } from 'es-toolkit';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 
-import { Text } from '@/components/core';
+import { DragArea, type DragListener, type DragPoint, Text } from '@/components/core';
 import { fixedColors, radius, spacing } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
 
@@ -25,15 +24,14 @@ interface SignaturePadProps {
   onStrokeEnd: (strokePath: string) => void;
 }
 
-function createDrawGesture(
+function createStrokeListener(
   padWidth: number,
   onStrokeChange: (strokePath: string) => void,
   onStrokeEnd: (strokePath: string) => void,
-): PanGesture {
-  // The worklets compiler copies captured variables into each callback, so they share an object instead.
+): DragListener {
   const stroke = { path: '', x: 0, y: 0 };
 
-  function extendStroke(pointer: { x: number; y: number }): void {
+  function extendStroke(pointer: DragPoint): void {
     const x = Math.round(clamp(pointer.x, 0, padWidth));
     const y = Math.round(clamp(pointer.y, 0, PAD_HEIGHT));
     if (stroke.path && Math.hypot(x - stroke.x, y - stroke.y) < MIN_SEGMENT_LENGTH) return;
@@ -50,28 +48,20 @@ function createDrawGesture(
     Keyboard.dismiss();
   }
 
-  // With no minimum distance the gesture activates before the scroll view can, which locks scrolling.
-  return Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(0)
-    .maxPointers(1)
-    .withTestId('signature-gesture')
-    .onBegin(extendStroke)
-    .onUpdate(extendStroke)
-    .onFinalize(finishStroke);
+  return { onStart: extendStroke, onMove: extendStroke, onEnd: finishStroke };
 }
 
 export function SignaturePad({ svgPath, onStrokeEnd }: SignaturePadProps): ReactNode {
   const styles = useStyles();
   const [padWidth, setPadWidth] = useState(Infinity);
   const [strokePath, setStrokePath] = useState('');
-  const gesture = useMemo(
-    () => createDrawGesture(padWidth, setStrokePath, onStrokeEnd),
+  const strokeListener = useMemo(
+    () => createStrokeListener(padWidth, setStrokePath, onStrokeEnd),
     [padWidth, onStrokeEnd],
   );
 
   return (
-    <GestureDetector gesture={gesture}>
+    <DragArea testID="signature-gesture" listener={strokeListener}>
       <View
         accessible
         role="img"
@@ -88,7 +78,7 @@ export function SignaturePad({ svgPath, onStrokeEnd }: SignaturePadProps): React
           <Path d={strokePath} {...inkProps} />
         </Svg>
       </View>
-    </GestureDetector>
+    </DragArea>
   );
 }
 

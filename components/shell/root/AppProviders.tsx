@@ -1,9 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet } from 'react-native';
 
-import { ToastHost } from '@/components/core';
+import { GestureRoot, ToastHost } from '@/components/core';
 import { useAppStartup } from '@/hooks/useAppStartup';
 import { logError } from '@/lib/logError';
 import { queryClient } from '@/store/queryCache';
@@ -20,13 +20,15 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
   if (!isReady) return null;
 
   return (
-    <GestureHandlerRootView>
+    <GestureRoot style={styles.root}>
       <QueryClientProvider client={queryClient}>
         <AppThemeProvider>
           {children}
           <ToastHost />
         </AppThemeProvider>
       </QueryClientProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
+
+const styles = StyleSheet.create({ root: { flex: 1 } });
