@@ -4,11 +4,14 @@ import { test as baseTest, expect, type BrowserContext, type Page } from '@playw
 import pg from 'pg';
 
 import { createFakeCamera, getCameraLaunchArguments, type FakeCamera } from '@/tests/helpers/camera';
-import { CHROMIUM_ARGUMENTS, findChromiumPath } from '@/tests/helpers/chromium';
+import { CHROMIUM_ARGUMENTS, CPU_SAVING_ARGUMENTS, findChromiumPath } from '@/tests/helpers/chromium';
 import { connectTestCompany, type TestCompany } from '@/tests/helpers/company';
 import { createCompanyTemplate, type CompanyTemplate } from '@/tests/helpers/companyTemplate';
 import { createTestDatabase } from '@/tests/helpers/database';
+import { startPortForwarder, type PortForwarder } from '@/tests/helpers/portForwarder';
 import { startInProcessServer } from '@/tests/helpers/productionServer';
+
+import { createDevicePool, type Device, type DevicePool } from './devicePool';
 
 export { expect };
 
@@ -19,7 +22,7 @@ interface TestFixtures {
   serverEnvironment: Record<string, string>;
   /** The production server on a database of this test's own, with one signed-in API client per role. */
   company: TestCompany & { origin: string; databaseUrl: string };
-  /** Opens `path` on a new device (a browser context) that holds the session of `client`. */
+  /** Opens `path` on a device (a browser context) whose storage holds only the session of `client`. */
   openApp: (
     client: { token?: string; user?: object },
     path?: string,
@@ -31,6 +34,8 @@ interface TestFixtures {
 interface WorkerFixtures {
   cameraFilePath: string;
   companyTemplate: CompanyTemplate;
+  devicePool: DevicePool;
+  portForwarder: PortForwarder;
 }
 
 /** Runs in the page. */
@@ -38,16 +43,21 @@ function storeSession(session: { token?: string; user?: object }) {
   if (session.token) localStorage.setItem('session', JSON.stringify(session));
 }
 
+/** Returns the function that stops collecting. */
 function collectFailures(context: BrowserContext, failures: string[]) {
-  context.on('weberror', (webError) => failures.push(`uncaught exception: ${webError.error().stack}`));
-  context.on('console', (message) => {
-    if (message.text().includes('Content Security Policy')) failures.push(message.text());
+  const listeners = Object.entries({
+    weberror: (webError) => failures.push(`uncaught exception: ${webError.error().stack}`),
+    console: (message) => {
+      if (message.text().includes('Content Security Policy')) failures.push(message.text());
+    },
+    request: (request) => {
+      const { protocol, hostname } = new URL(request.url());
+      if (protocol.startsWith('http') && hostname !== '127.0.0.1')
+        failures.push(`request off loopback: ${request.url()}`);
+    },
   });
-  context.on('request', (request) => {
-    const { protocol, hostname } = new URL(request.url());
-    if (protocol.startsWith('http') && hostname !== '127.0.0.1')
-      failures.push(`request off loopback: ${request.url()}`);
-  });
+  for (const [eventName, listener] of listeners) context.on(eventName, listener);
+  return () => listeners.forEach(([eventName, listener]) => context.off(eventName, listener));
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
@@ -61,7 +71,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
       createFakeCamera(cameraFilePath);
       return use({
         executablePath: findChromiumPath(),
-        args: [...CHROMIUM_ARGUMENTS, ...getCameraLaunchArguments(cameraFilePath)],
+        args: [...CHROMIUM_ARGUMENTS, ...CPU_SAVING_ARGUMENTS, ...getCameraLaunchArguments(cameraFilePath)],
       });
     },
     { scope: 'worker' },
@@ -96,27 +106,46 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     expect(server.errorLogLines, 'errors in the server log').toEqual([]);
   },
 
-  baseURL: ({ company }, use) => use(company.origin),
+  portForwarder: [
+    async ({}, use) => {
+      const forwarder = await startPortForwarder();
+      await use(forwarder);
+      await forwarder.stopForwarder();
+    },
+    { scope: 'worker' },
+  ],
 
-  openApp: async ({ browser }, use) => {
-    const contexts: BrowserContext[] = [];
+  // Chromium caches files and compiled code by URL, so a worker's tests share one origin.
+  baseURL: async ({ company, portForwarder }, use) => {
+    portForwarder.connectTarget(company.origin);
+    await use(portForwarder.origin);
+    portForwarder.disconnectTarget();
+  },
+
+  devicePool: [({ browser }, use) => use(createDevicePool(browser)), { scope: 'worker' }],
+
+  openApp: async ({ devicePool }, use) => {
+    const devices: (Device & { stopCollecting: () => void })[] = [];
     const failures: string[] = [];
     await use(async ({ token, user }, path = '/', contextOptions = {}) => {
-      const context = await browser.newContext({
+      const device = await devicePool.acquireDevice({
         ...contextOptions,
         // Without this permission, push notifications appear as toasts over the screen under test.
         permissions: ['notifications', ...(contextOptions.permissions ?? [])],
       });
-      contexts.push(context);
-      collectFailures(context, failures);
-      const page = await context.newPage();
+      const { page } = device;
+      devices.push({ ...device, stopCollecting: collectFailures(page.context(), failures) });
       // The `storageState` option would open a second page, with its own processes, to store the session.
       const sessionScript = await page.addInitScript(storeSession, { token, user });
       await page.goto(path);
       await sessionScript.dispose();
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    // In reverse order, so that the next test acquires the most used context.
+    for (const { stopCollecting, releaseDevice } of devices.toReversed()) {
+      stopCollecting();
+      await releaseDevice();
+    }
     expect(failures).toEqual([]);
   },
 });

@@ -34,6 +34,14 @@ export const CHROMIUM_ARGUMENTS = [
   `--disable-features=${[...PRELOADING_FEATURES, ...PLAYWRIGHT_DISABLED_FEATURES].join()}`,
 ];
 
+/** For tests only, because they change what a benchmark would measure. */
+export const CPU_SAVING_ARGUMENTS = [
+  // A test's page closes before optimised code has repaid its compilation. Bytecode is kept for the next page.
+  '--js-flags=--max-opt=1 --no-flush-bytecode --min-semi-space-size=32',
+  // Stops the animations of Chromium's own tab strip and toolbar.
+  '--force-prefers-reduced-motion',
+];
+
 export function findChromiumPath() {
   const searchPaths = (process.env.PATH ?? '')
     .split(delimiter)
