@@ -1,4 +1,5 @@
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { difference } from 'es-toolkit';
 
 import { transferApi } from '@/apis/inventory';
 import { applyTransferReceipt, OPEN_TRANSFER_STATUSES } from '@/domain/inventory/transfers';
@@ -21,7 +22,7 @@ import { usePermission } from './useSession';
 
 const statusesByView = {
   open: OPEN_TRANSFER_STATUSES,
-  finished: transferStatusSchema.options.filter((status) => !OPEN_TRANSFER_STATUSES.includes(status)),
+  finished: difference(transferStatusSchema.options, OPEN_TRANSFER_STATUSES),
 };
 type TransferView = keyof typeof statusesByView;
 

@@ -5,9 +5,9 @@ import { Button, Card, OutcomeRow, Text } from '@/components/core';
 import { statuses, type IconName, type Tone } from '@/constants';
 import type { DispatchOrder } from '@/domain/dispatch/schemas';
 import type { DispatchOutcome } from '@/hooks/dispatch/useDispatchFlow';
-import { formatDateTime, joinDetails } from '@/lib/format';
+import { formatBoxCount, formatDateTime, joinDetails } from '@/lib/format';
 
-import { describeHandover, formatBoxCount } from './orderTexts';
+import { describeHandover } from './orderTexts';
 
 interface OutcomeAppearance {
   icon: IconName;

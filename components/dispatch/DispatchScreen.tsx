@@ -19,10 +19,11 @@ import { useDispatchFlow } from '@/hooks/dispatch/useDispatchFlow';
 import { usePackagingScans } from '@/hooks/dispatch/usePackagingScans';
 import { useDispatchOrder } from '@/hooks/useDispatch';
 import { usePrintLabels } from '@/hooks/usePrintLabels';
+import { formatBoxCount } from '@/lib/format';
 
 import { DispatchOutcomeCard } from './DispatchOutcomeCard';
 import { NextOrderSection } from './NextOrderSection';
-import { describeHandover, formatBoxCount } from './orderTexts';
+import { describeHandover } from './orderTexts';
 import { PackagingChecklist } from './PackagingChecklist';
 
 const BACK_HREF = '/warehouse';

@@ -6,8 +6,7 @@ import type { IconName } from '@/constants';
 import type { DispatchOrder } from '@/domain/dispatch/schemas';
 import { getBoxContents } from '@/domain/orders/boxContents';
 import { usePackagingScans, type ScanTask } from '@/hooks/dispatch/usePackagingScans';
-
-import { formatBoxCount } from './orderTexts';
+import { formatBoxCount } from '@/lib/format';
 
 interface ChecklistRowProps {
   title: string;

@@ -4,9 +4,9 @@ import { Card, Icon, Row, Stack, StatusChip, Text } from '@/components/core';
 import { statuses, type StatusAppearance } from '@/constants';
 import type { DispatchOrder } from '@/domain/dispatch/schemas';
 import { usePackagingScans } from '@/hooks/dispatch/usePackagingScans';
-import { formatWeekdayDate } from '@/lib/format';
+import { formatBoxCount, formatWeekdayDate } from '@/lib/format';
 
-import { describeHandover, formatBoxCount, formatOrderNumbers } from './orderTexts';
+import { describeHandover, formatOrderNumbers } from './orderTexts';
 
 interface ReadyOrderCardProps {
   order: DispatchOrder;

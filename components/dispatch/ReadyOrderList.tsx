@@ -7,9 +7,9 @@ import type { DispatchOrder } from '@/domain/dispatch/schemas';
 import { useQueuedDispatchIds, useReadyOrders } from '@/hooks/useDispatch';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { filterBySearch } from '@/lib/filterBySearch';
-import { formatCount } from '@/lib/format';
+import { formatBoxCount, formatCount } from '@/lib/format';
 
-import { describeHandover, formatBoxCount, formatOrderNumbers } from './orderTexts';
+import { describeHandover, formatOrderNumbers } from './orderTexts';
 import { ReadyOrderCard } from './ReadyOrderCard';
 
 function getSearchFields(order: DispatchOrder): (string | null)[] {

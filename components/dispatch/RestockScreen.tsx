@@ -16,10 +16,10 @@ import {
 import { useDispatchOrder, useRestockOrder } from '@/hooks/useDispatch';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePermission } from '@/hooks/useSession';
+import { formatBoxCount } from '@/lib/format';
 import { showToast } from '@/lib/toast';
 
 import { LostParcelSheet } from './LostParcelSheet';
-import { formatBoxCount } from './orderTexts';
 import { PackagingChecklist } from './PackagingChecklist';
 
 function describeRestockedOrder({ status, isBackordered }: Order): string {

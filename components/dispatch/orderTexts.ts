@@ -1,10 +1,6 @@
 import type { IconName } from '@/constants';
 import type { DispatchOrder } from '@/domain/dispatch/schemas';
-import { formatCount, joinDetails } from '@/lib/format';
-
-export function formatBoxCount(boxCount: number): string {
-  return formatCount(boxCount, 'box', 'boxes');
-}
+import { joinDetails } from '@/lib/format';
 
 export function formatOrderNumbers({ number, sourceNumber }: DispatchOrder): string {
   return joinDetails([number, sourceNumber]);

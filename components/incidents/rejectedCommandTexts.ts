@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { sumQty } from '@/domain/common/quantities';
 import type { RejectedCommand } from '@/domain/incidents/schemas';
-import { formatCount, formatDateTime } from '@/lib/format';
+import { formatBoxCount, formatCount, formatDateTime } from '@/lib/format';
 import { getProblemMessage } from '@/lib/messages';
 
 /** The fields of a stored request body that say what was done. */
@@ -30,7 +30,7 @@ const receiptText: CommandText = {
 const textsByEndpointName: Record<string, CommandText> = {
   confirmDispatch: {
     name: 'Dispatch',
-    describeWork: ({ boxMarks = [] }) => `scanned out ${formatCount(boxMarks.length, 'box', 'boxes')}`,
+    describeWork: ({ boxMarks = [] }) => `scanned out ${formatBoxCount(boxMarks.length)}`,
   },
   createReceipt: receiptText,
   receiveTransfer: receiptText,

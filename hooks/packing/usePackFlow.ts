@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { isAwaitingCarrierLabel } from '@/domain/orders/rules';
 import type { Order } from '@/domain/orders/schemas';
-import { formatCount } from '@/lib/format';
+import { formatBoxCount } from '@/lib/format';
 import {
   addUnits,
   findOtherPacker,
@@ -96,7 +96,7 @@ export function usePackFlow(
           };
     }
     setLastPackedOrderId(order.id);
-    const title = `${order.number} packed in ${formatCount(outcome.order.boxes.length, 'box', 'boxes')}`;
+    const title = `${order.number} packed in ${formatBoxCount(outcome.order.boxes.length)}`;
     return isAwaitingCarrierLabel(outcome.order)
       ? { outcome: 'match', title, message: "Now scan the carrier's label" }
       : openNextTote(order, { outcome: 'match', title, message: 'Everything matches the order' });

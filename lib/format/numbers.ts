@@ -26,6 +26,10 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+export function formatBoxCount(boxCount: number): string {
+  return formatCount(boxCount, 'box', 'boxes');
+}
+
 export function formatPartOfWhole(part: number, whole: number): string {
   return `${formatNumber(part)} of ${formatNumber(whole)}`;
 }

@@ -27,7 +27,7 @@ import { useRoute } from '@/hooks/deliveries/useDeliveries';
 import { useBusinessClock } from '@/hooks/useBusinessClock';
 import { useDraft } from '@/hooks/useDraft';
 import { useStartRoute } from '@/hooks/deliveries/useVisitCommands';
-import { formatCount } from '@/lib/format';
+import { formatBoxCount } from '@/lib/format';
 import { goBack } from '@/lib/navigation';
 
 import { RecordFallback } from '../RecordFallback';
@@ -144,7 +144,7 @@ function LoadCheck({ route }: { route: DeliveryRoute }): ReactNode {
       <ScannerViewfinder onScan={handleScan} hint="Scan a box mark" isPaused={isConfirming} />
       <Stack gap="sm">
         <Text variant="titleLarge" isTabular>
-          {loadedCount} of {formatCount(boxCount, 'box', 'boxes')} loaded
+          {loadedCount} of {formatBoxCount(boxCount)} loaded
         </Text>
         <ProgressBar label="Boxes loaded" value={loadedCount} max={boxCount} />
       </Stack>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Card, Row, Stack, Text } from '@/components/core';
-import { formatCount, joinDetails } from '@/lib/format';
+import { formatBoxCount, joinDetails } from '@/lib/format';
 
 import { useDistanceFormatter } from '../formatting';
 import { StopChips } from './StopChips';
@@ -36,7 +36,7 @@ export function NextStopCard({ stop, eta, onSelect }: StopRowProps): ReactNode {
         <Text color="muted" isTabular>
           {joinDetails([
             `Stop ${stop.seq}`,
-            order.boxMarks.length > 0 && formatCount(order.boxMarks.length, 'box', 'boxes'),
+            order.boxMarks.length > 0 && formatBoxCount(order.boxMarks.length),
             eta && legDistanceM !== null && `${formatLength(legDistanceM)} drive`,
           ])}
         </Text>

@@ -8,7 +8,7 @@ import type { Stop } from '@/domain/deliveries/schemas';
 import { getBoxContents } from '@/domain/orders/boxContents';
 import { useStopEtas, type RouteStop } from '@/hooks/deliveries/useDeliveries';
 import { usePermission } from '@/hooks/useSession';
-import { formatCount, formatNumber, joinDetails } from '@/lib/format';
+import { formatBoxCount, formatNumber, joinDetails } from '@/lib/format';
 import { callPhoneNumber } from '@/lib/links';
 
 import { formatWindow } from '../formatting';
@@ -70,7 +70,7 @@ export function StopItems({ stop: { orderId, order, refusedLines } }: { stop: St
         {order.boxMarks.length > 0 && !isListedByBox && (
           <ListRow
             icon="inventory-2"
-            title={formatCount(order.boxMarks.length, 'box', 'boxes')}
+            title={formatBoxCount(order.boxMarks.length)}
             subtitle={order.boxMarks.join(', ')}
           />
         )}
@@ -87,7 +87,7 @@ export function StopItems({ stop: { orderId, order, refusedLines } }: { stop: St
         })}
       </Section>
       {isListedByBox && (
-        <Section title={formatCount(order.boxMarks.length, 'box', 'boxes')}>
+        <Section title={formatBoxCount(order.boxMarks.length)}>
           {order.boxMarks.map((mark, index) => (
             <ListRow key={mark} icon="inventory-2" title={`Box ${index + 1}`} subtitle={mark}>
               <BoxContents items={boxContents[index]} />

@@ -5,7 +5,7 @@ import { CheckboxRow, IconButton, Row, StatusChip, Text } from '@/components/cor
 import { formatWindow } from '@/components/deliveries/formatting';
 import type { StatusAppearance } from '@/constants';
 import type { UnplannedOrder } from '@/domain/planning/schemas';
-import { formatCount, formatWeekdayDate, joinDetails } from '@/lib/format';
+import { formatBoxCount, formatWeekdayDate, joinDetails } from '@/lib/format';
 
 import { getPositionChip } from '../positionChips';
 
@@ -59,10 +59,7 @@ export const UnplannedOrderRow = memo(function UnplannedOrderRow({
     >
       <Row canWrap>
         <Text color="subtle" isTabular>
-          {joinDetails([
-            order.number,
-            order.boxCount > 0 ? formatCount(order.boxCount, 'box', 'boxes') : 'Not packed',
-          ])}
+          {joinDetails([order.number, order.boxCount > 0 ? formatBoxCount(order.boxCount) : 'Not packed'])}
         </Text>
         {getOrderChips(order, date).map((chip) => (
           <StatusChip key={chip.label} {...chip} />

@@ -8,7 +8,7 @@ import { sizes, spacing } from '@/constants';
 import type { DeliveryRoute, Stop } from '@/domain/deliveries/schemas';
 import { useMoveStops } from '@/hooks/planning/usePlanning';
 import { useStopOrder } from '@/hooks/planning/useStopOrder';
-import { formatCount, joinDetails } from '@/lib/format';
+import { formatBoxCount, formatCount, joinDetails } from '@/lib/format';
 import { showToast } from '@/lib/toast';
 
 import { OrderPinSheet } from '../OrderPinSheet';
@@ -70,7 +70,7 @@ export function RouteEditor({ route, planner, map }: PaneProps & { route: Delive
             variant="plain"
             title={joinDetails([
               formatCount(route.stops.length, 'stop'),
-              boxCount > 0 && formatCount(boxCount, 'box', 'boxes'),
+              boxCount > 0 && formatBoxCount(boxCount),
             ])}
             action={addAction}
           >

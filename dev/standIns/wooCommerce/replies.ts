@@ -1,3 +1,4 @@
+import { orderBy } from 'es-toolkit';
 import type { Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 
@@ -20,7 +21,7 @@ export function sendPage<Item extends { id: number }>(
     throwRestError(400, 'rest_invalid_param', `invalid per_page ${per_page}`);
 
   const startIndex = offset === undefined ? (Number(page) - 1) * pageSize : Number(offset);
-  const sortedItems = [...items].sort((a, b) => (order === 'asc' ? a.id - b.id : b.id - a.id));
+  const sortedItems = orderBy(items, ['id'], [order === 'asc' ? 'asc' : 'desc']);
   return context.json(sortedItems.slice(startIndex, startIndex + pageSize).map(serializeItem), 200, {
     'X-WP-Total': String(items.length),
     'X-WP-TotalPages': String(Math.ceil(items.length / pageSize)),

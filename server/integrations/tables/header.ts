@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { orderBy, uniq } from 'es-toolkit';
 
 import { FileError } from './errors';
 import { cleanCell, hasContent, type Cell, type Grid } from './grid';
@@ -64,17 +64,16 @@ function matchColumns<Key extends string>(cells: Cell[], columnNames: ColumnName
  * `columnNames` holds normalised names.
  */
 export function findHeader<Key extends string>(file: TableFile, columnNames: ColumnNames<Key>): Header<Key> {
-  const candidates = file.grids
-    .flatMap((grid) =>
-      grid.leadingRows.map((cells, index) => ({
-        grid,
-        cells,
-        rowNumber: index + 1,
-        columnIndexes: matchColumns(cells, columnNames),
-        filledCellCount: cells.filter(hasContent).length,
-      })),
-    )
-    .sort((a, b) => b.columnIndexes.size - a.columnIndexes.size || b.filledCellCount - a.filledCellCount);
+  const rows = file.grids.flatMap((grid) =>
+    grid.leadingRows.map((cells, index) => ({
+      grid,
+      cells,
+      rowNumber: index + 1,
+      columnIndexes: matchColumns(cells, columnNames),
+      filledCellCount: cells.filter(hasContent).length,
+    })),
+  );
+  const candidates = orderBy(rows, [(row) => row.columnIndexes.size, 'filledCellCount'], ['desc', 'desc']);
   const [best] = candidates;
   if (!best?.filledCellCount) throw new FileError({ code: 'empty_file' });
   const { grid, cells, rowNumber, columnIndexes } = best;

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { difference, once } from 'es-toolkit';
 
 import type { Notation } from '@/domain/imports/sourceErrors';
 
@@ -64,7 +64,7 @@ function getColumnNames<Key extends string>(
     keys.map((key) => {
       const chosenHeader = chosenHeaders[key];
       if (chosenHeader !== undefined) return [key, chosenHeader ? [normalizeName(chosenHeader)] : []];
-      return [key, (columns[key] ?? []).map(normalizeName).filter((name) => !chosenNames.includes(name))];
+      return [key, difference((columns[key] ?? []).map(normalizeName), chosenNames)];
     }),
   );
 }

@@ -1,5 +1,5 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { keyBy, partition, xor } from 'es-toolkit';
+import { difference, keyBy, partition, xor } from 'es-toolkit';
 
 import {
   sortVisitedStops,
@@ -105,7 +105,7 @@ export async function reorderStops(
   const routeStops = await tx.db.select().from(stops).where(isOnRoute);
   const [pendingStops, visitedStops] = partition(routeStops, (stop) => stop.status === 'pending');
   const visitedIds = sortVisitedStops(visitedStops).map(({ id }) => id);
-  const pendingIds = stopIds.filter((id) => !visitedIds.includes(id));
+  const pendingIds = difference(stopIds, visitedIds);
 
   const differingIds = xor(
     pendingIds,
