@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { accountApi } from '@/apis/account';
 import type { AccountSecurity } from '@/domain/auth/accountSchemas';
-import { useAccountSetupStore } from '@/store/accountSetup';
+import { clearAccountSetup } from '@/store/accountSetup';
 import { outbox } from '@/store/outbox';
 import { useSessionStore } from '@/store/session';
 
@@ -12,7 +12,7 @@ import { replaceSession } from './useSignIn';
 
 /** Reopens the app, and restarts the outbox, which stops when the server asks for an enrollment. */
 export function resumeSession(): void {
-  useAccountSetupStore.setState({ restrictedToken: null, step: null });
+  clearAccountSetup();
   outbox.setUser(useSessionStore.getState().user);
 }
 

@@ -5,6 +5,7 @@ import { authApi } from '@/apis/auth';
 import { MAX_DEVICE_NAME_LENGTH, type Credentials, type Session } from '@/domain/auth/schemas';
 import { logError } from '@/lib/logError';
 import { describeDevice } from '@/lib/push/describeDevice';
+import { applySetupStep } from '@/store/accountSetup';
 import { revokeToken } from '@/store/revocations';
 import { endSession, startSession, updateSessionUser, useSessionStore } from '@/store/session';
 
@@ -22,9 +23,10 @@ export function useSignIn(): ApiMutation<typeof authApi.signIn> {
   const openTab = useOpenTab();
 
   /** A deep link, or a screen interrupted by the same user's expired session, opens instead of Dashboard. */
-  function handleSignedIn(session: Session): void {
+  function handleSignedIn(session: Session, { body }: { body: Credentials }): void {
     const { user: lastUser, endReason } = useSessionStore.getState();
     if (lastUser && (lastUser.id !== session.user.id || endReason === 'signed_out')) openTab('/');
+    applySetupStep(session, body.password);
     startSession(session);
   }
 
@@ -41,6 +43,7 @@ export function signOut(): void {
 /** Continues with the user's new token, and revokes the previous one. */
 export function replaceSession(session: Session): void {
   const { token } = useSessionStore.getState();
+  applySetupStep(session);
   startSession(session);
   if (token) void revokeToken(token);
 }

@@ -12,39 +12,53 @@ import { codeOrRecoveryCodeProps, currentPasswordProps, newPasswordProps } from 
 
 interface PasswordChangeForm {
   form: UseFormReturn<z.input<typeof changePasswordSchema>, unknown, z.output<typeof changePasswordSchema>>;
+  isPasswordKnown: boolean;
   onSubmit: () => void;
 }
 
-export function usePasswordChangeForm(onChanged?: () => void): PasswordChangeForm {
+interface PasswordChangeOptions {
+  /** The current password, if the user has just typed it. The form then has no field for it. */
+  password?: string;
+  onChanged?: () => void;
+}
+
+export function usePasswordChangeForm({
+  password = '',
+  onChanged,
+}: PasswordChangeOptions): PasswordChangeForm {
   const changePassword = useChangePassword();
-  const form = useZodForm(changePasswordSchema, { password: '', newPassword: '', code: '' });
+  const form = useZodForm(changePasswordSchema, { password, newPassword: '', code: '' });
   const handleSubmit = form.handleSubmit(async (body) => {
     if (!(await changePassword.submit({ body }, { form }))) return;
     showToast({ title: 'Password changed' });
     onChanged?.();
   });
-  return { form, onSubmit: () => void handleSubmit() };
+  return { form, isPasswordKnown: password !== '', onSubmit: () => void handleSubmit() };
 }
 
 export function PasswordChangeFields({
   form,
+  isPasswordKnown,
   onSubmit,
   currentPasswordLabel = currentPasswordProps.label,
 }: PasswordChangeForm & { currentPasswordLabel?: string }): ReactNode {
   const hasAuthenticator = useAccountSecurity().data?.hasAuthenticator;
   return (
     <>
-      <FormTextField
-        control={form.control}
-        name="password"
-        {...currentPasswordProps}
-        label={currentPasswordLabel}
-        onSubmitEditing={() => form.setFocus('newPassword')}
-      />
+      {!isPasswordKnown && (
+        <FormTextField
+          control={form.control}
+          name="password"
+          {...currentPasswordProps}
+          label={currentPasswordLabel}
+          onSubmitEditing={() => form.setFocus('newPassword')}
+        />
+      )}
       <FormTextField
         control={form.control}
         name="newPassword"
         {...newPasswordProps}
+        autoFocus={isPasswordKnown}
         onSubmitEditing={hasAuthenticator ? () => form.setFocus('code') : onSubmit}
       />
       {hasAuthenticator && (

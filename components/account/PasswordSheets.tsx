@@ -27,17 +27,17 @@ const textsByScope = {
 };
 
 export function ChangePasswordSheet({ onClose }: { onClose: () => void }): ReactNode {
-  const { form, onSubmit } = usePasswordChangeForm(onClose);
+  const passwordChange = usePasswordChangeForm({ onChanged: onClose });
   return (
     <FormSheet
       title="Change password"
       subtitle="Your other devices will be signed out."
-      control={form.control}
+      control={passwordChange.form.control}
       submitLabel="Change password"
-      onSubmit={onSubmit}
+      onSubmit={passwordChange.onSubmit}
       onClose={onClose}
     >
-      <PasswordChangeFields form={form} onSubmit={onSubmit} />
+      <PasswordChangeFields {...passwordChange} />
     </FormSheet>
   );
 }

@@ -50,17 +50,18 @@ function SetupLayout({ icon, title, message, children }: SetupLayoutProps): Reac
 
 /** The change replaces the restricted token, which reopens the app. */
 function PasswordStep(): ReactNode {
-  const { form, onSubmit } = usePasswordChangeForm();
-  const { errors, isSubmitting } = form.formState;
+  const password = useAccountSetupStore((state) => state.temporaryPassword ?? '');
+  const passwordChange = usePasswordChangeForm({ password });
+  const { errors, isSubmitting } = passwordChange.form.formState;
   return (
     <SetupLayout
       icon="lock-reset"
       title="Choose your own password"
       message="The one you were given is temporary. Pick one that only you know."
     >
-      <PasswordChangeFields form={form} onSubmit={onSubmit} currentPasswordLabel="Temporary password" />
+      <PasswordChangeFields {...passwordChange} currentPasswordLabel="Temporary password" />
       {errors.root?.message ? <Banner tone="danger" message={errors.root.message} /> : null}
-      <Button label="Save password" isLoading={isSubmitting} onPress={onSubmit} />
+      <Button label="Save password" isLoading={isSubmitting} onPress={passwordChange.onSubmit} />
     </SetupLayout>
   );
 }

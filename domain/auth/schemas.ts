@@ -18,5 +18,13 @@ export const credentialsSchema = z.object({
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 
-export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+const setupStepSchema = z.enum(['password_change_required', 'enrollment_required']);
+export type AccountSetupStep = z.infer<typeof setupStepSchema>;
+
+export const sessionSchema = z.object({
+  token: z.string(),
+  user: userSchema,
+  /** The problem code with which the server refuses `token` until the user has completed that step. */
+  setupStep: setupStepSchema.optional(),
+});
 export type Session = z.infer<typeof sessionSchema>;

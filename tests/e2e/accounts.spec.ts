@@ -111,9 +111,12 @@ test("after one password prompt, a manager's changes reach the user's open app a
   await getButton(page, 'Reset password').click();
   await submitField(page, 'Temporary password', NEW_PASSWORD);
   await expect(page.getByRole('dialog')).toBeHidden();
+  const forbiddenUrls = [];
+  userPage.on('response', (response) => response.status() === 403 && forbiddenUrls.push(response.url()));
   await signIn(userPage, 'office', NEW_PASSWORD);
-  await replaceTemporaryPassword(userPage, NEW_PASSWORD);
+  await replaceTemporaryPassword(userPage);
   await expect(getScreenHeading(userPage, 'Dashboard')).toBeVisible();
+  expect(forbiddenUrls).toEqual([]);
   await confirmAction(page, 'Sign out everywhere');
   await expect(userPage.getByText('Your session has expired')).toBeVisible();
 

@@ -96,6 +96,9 @@ test('a new installation is set up on screen, and takes an order to delivered an
     await publishRoute(page, order, 'Dana Petrova');
     const driverPage = await openApp({}, '/deliveries', createLocationOptions(TEST_WAREHOUSE));
     await signIn(driverPage, 'dana');
+    await expect(getField(driverPage, 'New password')).toBeFocused();
+    await driverPage.reload();
+    await getField(driverPage, 'Temporary password').fill(TEST_PASSWORD);
     await replaceTemporaryPassword(driverPage);
     await deliverOnlyStop(driverPage);
   });

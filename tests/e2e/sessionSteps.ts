@@ -8,8 +8,7 @@ export async function signIn(page: Page, username: string, password = TEST_PASSW
   await page.getByRole('button', { name: 'Sign in' }).click();
 }
 
-export async function replaceTemporaryPassword(page: Page, temporaryPassword = TEST_PASSWORD) {
-  await page.getByLabel('Temporary password').fill(temporaryPassword);
+export async function replaceTemporaryPassword(page: Page) {
   await page.getByLabel('New password').fill('heron copper meadow');
   await page.getByRole('button', { name: 'Save password' }).click();
   await page.getByText('Password changed').waitFor();

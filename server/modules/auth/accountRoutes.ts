@@ -13,7 +13,7 @@ import {
 import { assertPasswordAllowed, assertPasswordChanged } from './passwordPolicy';
 import { getAccountSecurity } from './queries';
 import { reauthenticateUser } from './reauthentication';
-import { createSuccessorSession, deleteUserSessions } from './sessions';
+import { createSuccessorSession, deleteUserSessions, describeSession } from './sessions';
 
 export const accountRoutes = [
   defineRoute(accountEndpoints.getAccountSecurity, (context) =>
@@ -24,10 +24,11 @@ export const accountRoutes = [
     await assertPasswordAllowed(context.db, body.newPassword, context.actor, 'newPassword');
     assertPasswordChanged(body.password, body.newPassword);
     await reauthenticateUser(context, body);
-    return runTransaction(context, context, async (tx) => {
+    const token = await runTransaction(context, context, async (tx) => {
       await changeOwnPassword(tx, body.newPassword, context.sessionId);
-      return { token: await createSuccessorSession(tx, context.sessionId), user: tx.actor };
+      return createSuccessorSession(tx, context.sessionId);
     });
+    return describeSession(context.db, token);
   }),
   defineRoute(accountEndpoints.reauthenticateSession, async (context, { body }) => {
     await reauthenticateUser(context, body);

@@ -12,7 +12,7 @@ import { users } from '@/server/modules/users/tables';
 import { consumeCode, incorrectCodeError } from './authenticators';
 import { isPasswordExpired, verifyPassword } from './passwords';
 import { findAccount, type Account } from './queries';
-import { createSession, hashToken } from './sessions';
+import { createSession, describeSession, hashToken } from './sessions';
 import { knownDevices } from './tables';
 import { throttleFailures, type FailureCounter } from './throttle';
 
@@ -93,7 +93,7 @@ export async function signIn(
     }
   }
 
-  return runTransaction(context, { actor: null }, async (tx) => {
+  const token = await runTransaction(context, { actor: null }, async (tx) => {
     // A password change during the checks above ended the user's sessions, and must not miss this one.
     const unchangedUsers = await tx.db
       .select({ id: users.id })
@@ -102,6 +102,7 @@ export async function signIn(
       .for('share');
     if (unchangedUsers.length === 0) throw credentialsError;
     await recordAuditEntry(tx, 'signed_in', user, { clientAddress });
-    return { token: await createSession(tx, user.id, { clientAddress, deviceToken, deviceName }), user };
+    return createSession(tx, user.id, { clientAddress, deviceToken, deviceName });
   });
+  return describeSession(db, token);
 }

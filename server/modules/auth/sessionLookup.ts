@@ -22,7 +22,7 @@ const sessionObject = selectJsonObject({
   passwordExpiresAt: users.passwordExpiresAt,
   user: selectJsonObject(userColumns),
 });
-type StoredSession = (typeof sessionObject)['_']['type'];
+export type StoredSession = (typeof sessionObject)['_']['type'];
 
 const prepareSessionLookup = defineStatement('select_sessions', (db) =>
   db

@@ -2,6 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 
 import { and, eq, inArray, lt, ne, notExists, sql } from 'drizzle-orm';
 
+import type { AccountSetupStep, Session } from '@/domain/auth/schemas';
 import type { User } from '@/domain/users/schemas';
 import { matchFilter } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
@@ -11,13 +12,18 @@ import type { AuditedTransaction } from '@/server/modules/audit/service';
 import { users } from '@/server/modules/users/tables';
 
 import { isPasswordExpired } from './passwords';
-import { findSession, isSessionExpired } from './sessionLookup';
+import { findSession, isSessionExpired, type StoredSession } from './sessionLookup';
 import { knownDevices, sessions } from './tables';
 
 export interface ActiveSession {
   id: string;
   user: User;
 }
+
+const setupStepDetails: Record<AccountSetupStep, string> = {
+  password_change_required: 'has a temporary password; replace it at /auth/password',
+  enrollment_required: 'has no authenticator, which the company requires',
+};
 
 export function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
@@ -74,6 +80,18 @@ export async function createSuccessorSession(tx: UserTransaction, sessionId: str
   return token;
 }
 
+function getSetupStep(session: StoredSession): AccountSetupStep | undefined {
+  if (session.passwordExpiresAt !== null) return 'password_change_required';
+  return session.isEnrollmentRequired ? 'enrollment_required' : undefined;
+}
+
+/** Returns the reply that hands a committed `token` to its client. */
+export async function describeSession(db: Database, token: string): Promise<Session> {
+  const session = await findSession(db, hashToken(token));
+  if (!session) throw createUnknownTokenError();
+  return { token, user: session.user, setupStep: getSetupStep(session) };
+}
+
 /** Reads the user on every call, so that a role change or a deactivation applies at once. */
 export async function authenticateToken(
   db: Database,
@@ -84,14 +102,9 @@ export async function authenticateToken(
   if (!session || isPasswordExpired(session)) throw createUnknownTokenError();
   const { id, user, isRenewalDue } = session;
   if (!user.active) throw new ProblemError({ code: 'deactivated', detail: `user ${user.id} is deactivated` });
-  if (session.passwordExpiresAt !== null && !isAccountSetup) {
-    const detail = `user ${user.id} has a temporary password; replace it at /auth/password`;
-    throw new ProblemError({ code: 'password_change_required', detail });
-  }
-  if (session.isEnrollmentRequired && !isAccountSetup) {
-    const detail = `the company requires an authenticator and user ${user.id} has none`;
-    throw new ProblemError({ code: 'enrollment_required', detail });
-  }
+  const setupStep = getSetupStep(session);
+  if (setupStep && !isAccountSetup)
+    throw new ProblemError({ code: setupStep, detail: `user ${user.id} ${setupStepDetails[setupStep]}` });
   if (isRenewalDue) {
     await db
       .update(sessions)

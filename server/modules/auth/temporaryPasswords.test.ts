@@ -51,3 +51,26 @@ test('isPasswordTemporary requires a password', async () => {
     manager.patch(`/users/${company.office.user.id}`, { isPasswordTemporary: true }),
   ).rejects.toMatchObject({ errors: [{ field: 'password' }] });
 });
+
+test('each reply with a new token names the next set-up step', async () => {
+  const credentials = { username: 'ravi', password };
+  await manager.post('/users', {
+    ...credentials,
+    name: 'Ravi Nair',
+    role: 'office',
+    isPasswordTemporary: true,
+  });
+  expect(await company.anonymous.post('/auth/login', { username: 'office', password })).toEqual({
+    token: expect.any(String),
+    user: company.office.user,
+  });
+  await manager.patch('/company', { isCodeRequired: true });
+
+  const { token, setupStep } = await company.anonymous.post('/auth/login', credentials);
+  expect(setupStep).toBe('password_change_required');
+  expect(
+    await createHttpClient(company, token).post('/auth/password', { password, newPassword }),
+  ).toMatchObject({
+    setupStep: 'enrollment_required',
+  });
+});
