@@ -9,9 +9,10 @@ export const orderMessages: ProblemMessages<OrderProblemCode> = {
     shortageDataSchema,
     ({ shortages }) => {
       const details = shortages.map(
-        ({ sku, qtyRequired, qtyAvailable }) => `${sku} (${qtyRequired} needed, ${qtyAvailable} available)`,
+        ({ name, sku, qtyRequired, qtyAvailable }) =>
+          `${name} (${sku}, ${qtyRequired} needed, ${qtyAvailable} available)`,
       );
-      return `Not enough stock: ${details.join(', ')}.`;
+      return `Not enough stock: ${details.join('; ')}.`;
     },
     'Not enough stock.',
   ),

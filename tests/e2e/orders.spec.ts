@@ -178,7 +178,7 @@ test('one selection is confirmed, packed and labelled, and refusals are explaine
   await getButton(page, 'Confirm (3)').click();
   const report = page.getByRole('dialog', { name: '2 orders confirmed' });
   await expect(report).toContainText(
-    `${shortOrder.number}Not enough stock: ${product.sku} (2 needed, 1 available)`,
+    `${shortOrder.number}Not enough stock: ${product.name} (${product.sku}, 2 needed, 1 available)`,
   );
   await getButton(report, 'Confirm as backorder (1)').click();
 
