@@ -2,7 +2,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { createShortcutListener } from './shortcutListener';
 
-const BINDINGS = ['/', 'J', 'X', 'G O', 'Mod+A', 'Enter', 'ArrowDown', 'Shift+ArrowDown'];
+const BINDINGS = ['/', 'J', 'K', 'N', 'X', 'G O', 'Mod+A', 'Enter', 'ArrowDown', 'Shift+ArrowDown'];
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -53,4 +53,22 @@ test.each([
   ['a wireless pause', [...'1G', 300, ...'OX', 'Enter']],
 ])('a scan with %s runs nothing', (_, keys) => {
   for (const intervalMs of [0, 5, 30]) expect(sendKeys(keys, intervalMs)).toEqual([]);
+});
+
+test.each([
+  ['N', []],
+  ['G', []],
+  ['X', ['X', 'X']],
+  ['J', ['J', 'K']],
+])('a scan that pauses after its first letter %s has no lasting effect', (letter, expectedBindings) => {
+  for (const pauseMs of [90, 300, 490]) {
+    for (const text of ['123', 'OXN', 'XNO'])
+      expect(sendKeys([letter, pauseMs, ...text, 'Enter'], 5)).toEqual(expectedBindings);
+  }
+});
+
+test('a delayed letter runs by itself or before the next shortcut, and a later scan undoes nothing', () => {
+  expect(sendKeys(['n'], 120)).toEqual(['N']);
+  expect(sendKeys(['n', 'Enter', 'n', 'g', 'o'], 120)).toEqual(['N', 'Enter', 'N', 'G O']);
+  expect(sendKeys(['x', 600, ...'123', 'Enter'], 5)).toEqual(['X']);
 });
