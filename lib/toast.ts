@@ -46,10 +46,15 @@ export function showToastWhenIdle(options: ToastOptions, signal: AbortSignal): v
   if (!visibleToast) showDeferredToast();
 }
 
+/** Shows the visible toast again, after its host was replaced. */
+export function restoreVisibleToast(): void {
+  if (visibleToast) showToast(visibleToast);
+}
+
 /** Returns a function to call after the host has unmounted, which moves its toast to the next host. */
 export function registerTemporaryToastHost(): () => void {
   const initialToast = visibleToast;
   return () => {
-    if (visibleToast && visibleToast !== initialToast) showToast(visibleToast);
+    if (visibleToast !== initialToast) restoreVisibleToast();
   };
 }

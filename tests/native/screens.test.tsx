@@ -3,6 +3,7 @@ import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { DeviceEventEmitter, Modal, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { reportNameSchema } from '@/domain/reports/requests';
 import { showToast } from '@/lib/toast';
@@ -114,6 +115,21 @@ test('a dialog over a sheet is no second modal on iOS, and Discard closes both',
 });
 
 if (isIos) {
+  test('a visible toast moves to a new window layer when a dialog opens over a sheet', async () => {
+    const getToastLayer = () =>
+      screen.UNSAFE_getAllByType(FullWindowOverlay).find((layer) => within(layer).queryByText('Not saved'));
+    await openApp('manager', '/admin');
+    await pressControl('Edit company details');
+    await fillField('Company name', 'Harbour Supplies');
+    act(() => showToast({ type: 'error', title: 'Not saved' }));
+    const initialLayer = getToastLayer();
+
+    await pressControl('Close');
+    await findButton('Discard');
+    expect([undefined, initialLayer].includes(getToastLayer())).toBe(false);
+    await pressControl('Dismiss message');
+  });
+
   test('the photo picker opens after its menu has closed', async () => {
     const modalCounts = [];
     jest.mocked(launchImageLibraryAsync).mockImplementation(async () => {

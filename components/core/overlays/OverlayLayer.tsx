@@ -7,6 +7,7 @@ import { create } from 'zustand';
 import { registerTemporaryToastHost } from '@/lib/toast';
 
 import { ToastHost } from '../feedback/Toast';
+import { raiseToastLayer } from '../feedback/ToastLayer';
 import { ModalLayer, type OverlayProps } from './ModalLayer';
 
 /** The kind of each open overlay, by its id. */
@@ -28,6 +29,10 @@ function IosLayer(props: OverlayProps): ReactNode {
     useLayerStore.setState({ [id]: isBottomLayer ? 'modal' : 'window' });
     return () => useLayerStore.setState((kindsById) => omit(kindsById, [id]), true);
   }, [id]);
+
+  useEffect(() => {
+    if (kind === 'window') raiseToastLayer();
+  }, [kind]);
 
   if (!kind) return null;
   return kind === 'modal' ? (
