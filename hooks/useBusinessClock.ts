@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { getBusinessDate } from '@/domain/company/businessDay';
+import { getBusinessDate, resolveTimeZone, type TimeZone } from '@/domain/company/businessDay';
 import { serverClock } from '@/store/serverClock';
 
 import { useCompany } from './useCompany';
@@ -9,14 +9,15 @@ const TICK_INTERVAL_MS = 30_000;
 
 interface BusinessClock {
   nowMs: number;
-  timeZone: string;
+  timeZone: TimeZone;
   /** The company's business date. */
   today: string;
 }
 
 /** The current time, corrected by the server's clock and updated twice a minute. */
 export function useBusinessClock(): BusinessClock {
-  const timeZone = useCompany().data?.timeZone ?? 'UTC';
+  const company = useCompany().data;
+  const timeZone = company ? resolveTimeZone(company) : 'UTC';
   const [nowMs, setNowMs] = useState(serverClock.getTimeMs);
   useEffect(() => {
     const timer = setInterval(() => setNowMs(serverClock.getTimeMs()), TICK_INTERVAL_MS);

@@ -1,14 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { companyApi } from '@/apis/company';
-import type { Company, CompanyOptions, SetupProgress } from '@/domain/company/schemas';
+import type { CompanyOptions, CompanyReply, SetupProgress } from '@/domain/company/schemas';
 import { apiCache } from '@/store/queryCache';
 import { addReauthentication } from '@/store/reauthentication';
 
 import { type ApiMutation, useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 
-export function useCompany(): UseQueryResult<Company> {
+export function useCompany(): UseQueryResult<CompanyReply> {
   return useApiQuery(companyApi.getCompany, {}, { staleTimeMs: 60_000 });
 }
 

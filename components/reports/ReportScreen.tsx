@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { IconButton, Section, Text } from '@/components/core';
 import { ScreenLayout } from '@/components/shell';
 import type { ReportName } from '@/domain/reports/requests';
-import { useBusinessClock } from '@/hooks/useBusinessClock';
+import { useCompany } from '@/hooks/useCompany';
 import { refreshReports, useReportExport, useReportFilters } from '@/hooks/useReports';
 
 import { formatPeriod } from './formatting';
@@ -13,7 +13,7 @@ import { ReportFilterBar } from './ReportFilterBar';
 export function ReportScreen({ name, isPane }: { name: ReportName; isPane?: boolean }): ReactNode {
   const { title, View, notes } = reportDefinitions[name];
   const filters = useReportFilters();
-  const { timeZone } = useBusinessClock();
+  const timeZone = useCompany().data?.timeZone ?? 'UTC';
   const csvFile = useReportExport();
   return (
     <ScreenLayout

@@ -5,7 +5,7 @@ import { idParamsSchema } from '@/domain/common/schemas';
 import {
   carrierSchema,
   companyOptionsSchema,
-  companySchema,
+  companyReplySchema,
   createCarrierSchema,
   setupProgressSchema,
   updateCompanySchema,
@@ -17,7 +17,7 @@ export const companyEndpoints = defineEndpoints({
     path: '/company',
     summary: 'Get the company settings',
     permission: 'account.use',
-    response: companySchema,
+    response: companyReplySchema,
     entityTypes: ['company'],
   },
   updateCompany: {
@@ -26,7 +26,7 @@ export const companyEndpoints = defineEndpoints({
     summary: 'Edit the company settings',
     permission: 'company.manage',
     body: updateCompanySchema.partial(),
-    response: companySchema,
+    response: companyReplySchema,
   },
   getCompanyOptions: {
     method: 'GET',

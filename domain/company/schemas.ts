@@ -1,12 +1,6 @@
-import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
 import { currencySchema, nameSchema } from '@/domain/common/schemas';
-
-function isTimeZone(timeZone: string): boolean {
-  const [error] = attempt(() => new Intl.DateTimeFormat('en', { timeZone }));
-  return error === null;
-}
 
 export const unitSystemSchema = z.enum(['metric', 'imperial']);
 
@@ -23,12 +17,15 @@ export const companySchema = z.object({
 });
 export type Company = z.infer<typeof companySchema>;
 
+export const companyReplySchema = companySchema.extend({
+  /** The current offset of `timeZone`, for a device that does not know that zone. */
+  utcOffsetMinutes: z.int().default(0),
+});
+export type CompanyReply = z.infer<typeof companyReplySchema>;
+
 export const updateCompanySchema = z.object({
   name: nameSchema,
-  timeZone: z
-    .string()
-    .regex(/^(UTC|\w+(\/[\w+-]+){1,2})$/)
-    .refine(isTimeZone),
+  timeZone: z.string().regex(/^(UTC|\w+(\/[\w+-]+){1,2})$/),
   currency: currencySchema,
   unitSystem: unitSystemSchema,
   isCodeRequired: z.boolean(),

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 
-import { getBusinessDate } from '@/domain/company/businessDay';
+import { getBusinessDate, getTimeOfDayS, type TimeZone } from '@/domain/company/businessDay';
 
 import { formatTimeOfDay, parseTimeOfDay, scheduleVisits } from './schedule';
 import type { DeliveryRoute } from './schemas';
@@ -10,20 +10,6 @@ export interface StopEta {
   time: string;
   /** After the end of the delivery window. */
   isLate: boolean;
-}
-
-export function getTimeOfDayS(instantMs: number, timeZone: string): number {
-  const format = new Intl.DateTimeFormat('en-GB', {
-    timeZone,
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-  });
-  // On iOS, the device's 12-hour clock setting can override `hourCycle`.
-  const [, hourText, minuteText, dayPeriod] =
-    /(\d+):(\d+)\s*([ap])?/.exec(format.format(instantMs).toLowerCase()) ?? [];
-  const hours = dayPeriod ? (Number(hourText) % 12) + (dayPeriod === 'p' ? 12 : 0) : Number(hourText);
-  return hours * 3_600 + Number(minuteText) * 60 + (Math.floor(instantMs / 1_000) % 60);
 }
 
 /** When the van left, or is expected to leave, the last place that it reached. */
@@ -39,7 +25,7 @@ function getLastDepartureMs({ startedAt, stops, serviceMinutes }: DeliveryRoute,
 export function getDepartureTiming(
   route: DeliveryRoute,
   nowMs: number,
-  timeZone: string,
+  timeZone: TimeZone,
 ): { departureS: number; notBeforeS: number } {
   const isUpcoming = !route.startedAt && route.date > getBusinessDate(nowMs, timeZone);
   const notBeforeS = isUpcoming ? 0 : getTimeOfDayS(nowMs, timeZone);
@@ -50,7 +36,7 @@ export function getDepartureTiming(
 }
 
 /** Returns the expected time of each pending stop, by stop id, from the route's progress so far. */
-export function getStopEtas(route: DeliveryRoute, nowMs: number, timeZone: string): Map<string, StopEta> {
+export function getStopEtas(route: DeliveryRoute, nowMs: number, timeZone: TimeZone): Map<string, StopEta> {
   const { departureS, notBeforeS } = getDepartureTiming(route, nowMs, timeZone);
   const visits = route.stops
     .filter((stop) => stop.status === 'pending')

@@ -16,7 +16,7 @@ import {
 import { FormLocationField } from '@/components/locations';
 import { RouteMap } from '@/components/map';
 import { sizes, spacing } from '@/constants';
-import { getTimeOfDayS } from '@/domain/deliveries/etas';
+import { getTimeOfDayS } from '@/domain/company/businessDay';
 import { parseTimeOfDay } from '@/domain/deliveries/schedule';
 import {
   dayPlanSettingsSchema,

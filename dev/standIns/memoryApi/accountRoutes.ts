@@ -3,7 +3,7 @@ import { mapValues, pull } from 'es-toolkit';
 import { authEndpoints } from '@/domain/auth/endpoints';
 import { hasPermission } from '@/domain/auth/permissions';
 import { companyEndpoints } from '@/domain/company/endpoints';
-import { companySchema } from '@/domain/company/schemas';
+import { companyReplySchema } from '@/domain/company/schemas';
 import { dashboardEndpoints } from '@/domain/dashboard/endpoints';
 import { dashboardSchema, orderFigureSchema } from '@/domain/dashboard/schemas';
 import { summarizeProduct } from '@/domain/inventory/stockChanges';
@@ -24,7 +24,7 @@ function listOwnTodos({ data, user }: MemoryContext): Todo[] {
 export const accountRoutes = [
   defineMemoryRoute(authEndpoints.getProfile, ({ user }) => user),
   defineMemoryRoute(companyEndpoints.getCompany, () =>
-    createRecord(companySchema, {
+    createRecord(companyReplySchema, {
       name: 'Harbour Goods',
       timeZone: 'UTC',
       currency: 'GBP',

@@ -1,5 +1,6 @@
+import { getUtcOffsetMinutes } from '@/domain/company/businessDay';
 import { companyEndpoints } from '@/domain/company/endpoints';
-import type { UpdateCompany } from '@/domain/company/schemas';
+import type { Company, CompanyReply, UpdateCompany } from '@/domain/company/schemas';
 import { defineCommand } from '@/server/http/command';
 import { defineRoute } from '@/server/http/route';
 import { requireRecentSignIn } from '@/server/modules/auth/reauthentication';
@@ -8,10 +9,16 @@ import { getCompany, listCarriers } from './queries';
 import { createCarrier, updateCarrier, updateCompany } from './service';
 import { getCompanyOptions, getSetupProgress } from './setupQueries';
 
+function addUtcOffset(company: Company): CompanyReply {
+  return { ...company, utcOffsetMinutes: getUtcOffsetMinutes(Date.now(), company.timeZone) };
+}
+
 export const companyRoutes = [
-  defineRoute(companyEndpoints.getCompany, ({ db }) => getCompany(db)),
+  defineRoute(companyEndpoints.getCompany, ({ db }) => getCompany(db).then(addUtcOffset)),
   requireRecentSignIn(
-    defineCommand(companyEndpoints.updateCompany, (tx, { body }) => updateCompany(tx, body)),
+    defineCommand(companyEndpoints.updateCompany, (tx, { body }) =>
+      updateCompany(tx, body).then(addUtcOffset),
+    ),
     ({ body }: { body: Partial<UpdateCompany> }) => body.isCodeRequired === false,
   ),
   defineRoute(companyEndpoints.getCompanyOptions, ({ db }) => getCompanyOptions(db)),

@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 
+import { isTimeZoneSupported } from '@/domain/company/businessDay';
 import {
   companySchema,
   createCarrierSchema,
@@ -17,18 +18,18 @@ import { getCompany } from './queries';
 import { carriers, companySettings } from './tables';
 
 /** Node and PostgreSQL ship separate time zone databases, and both must know the zone. */
-async function assertDatabaseTimeZone({ db }: Transaction, timeZone: string): Promise<void> {
+async function assertKnownTimeZone({ db }: Transaction, timeZone: string): Promise<void> {
   const { rows } = await db.execute(
     sql`select from pg_timezone_names where lower(name) = lower(${timeZone})`,
   );
-  if (rows.length > 0) return;
+  if (rows.length > 0 && isTimeZoneSupported(timeZone)) return;
   throw createInputError([
-    { field: 'timeZone', code: 'invalid_value', detail: `PostgreSQL has no time zone ${timeZone}` },
+    { field: 'timeZone', code: 'invalid_value', detail: `Node or PostgreSQL has no time zone ${timeZone}` },
   ]);
 }
 
 export async function updateCompany(tx: Transaction, changes: Partial<UpdateCompany>): Promise<Company> {
-  if (changes.timeZone) await assertDatabaseTimeZone(tx, changes.timeZone);
+  if (changes.timeZone) await assertKnownTimeZone(tx, changes.timeZone);
   const before = await getCompany(tx.db);
   await tx.db
     .insert(companySettings)

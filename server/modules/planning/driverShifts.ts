@@ -1,8 +1,7 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import { maxBy } from 'es-toolkit';
 
-import { getBusinessDate } from '@/domain/company/businessDay';
-import { getTimeOfDayS } from '@/domain/deliveries/etas';
+import { getBusinessDate, getTimeOfDayS } from '@/domain/company/businessDay';
 import { parseTimeOfDay } from '@/domain/deliveries/schedule';
 import type { CreateDayPlan } from '@/domain/planning/dayPlan';
 import { matchAny } from '@/server/db/conditions';
