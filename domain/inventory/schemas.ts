@@ -40,6 +40,8 @@ const stockQuantitiesSchema = z.object({
 export type StockQuantities = z.infer<typeof stockQuantitiesSchema>;
 
 const stockLevelSchema = stockQuantitiesSchema.extend({
+  /** Absent only from a reply that a device cached under version 0.2.0 or earlier. */
+  productId: z.string().optional(),
   locationId: z.string(),
   locationName: z.string(),
   /** The location's override, else the product's reorder point. */

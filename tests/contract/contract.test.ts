@@ -90,7 +90,12 @@ describe.each([
     });
     await expectProblem(confirmDispatch(), 409, 'invalid_transition');
     expect(await warehouse.get(`/dispatch/orders/${order.id}`)).toMatchObject({ status: 'dispatched' });
-    expect(await getStockLevel(order)).toMatchObject({ onHand: 10, reserved: 2, available: 8 });
+    expect(await getStockLevel(order)).toMatchObject({
+      productId: order.lines[0].productId,
+      onHand: 10,
+      reserved: 2,
+      available: 8,
+    });
   });
 
   test('lists, counts and announces a product that has become low on stock', async () => {

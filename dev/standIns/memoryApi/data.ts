@@ -87,7 +87,9 @@ function addProduct(
   name: string,
   { onHand = 12, reserved = 0, reorderPoint = 0 } = {},
 ): Product {
+  const id = randomUUID();
   const level = createRecord(productSchema.shape.stockLevels.element, {
+    productId: id,
     locationId: data.location.id,
     locationName: data.location.name,
     onHand,
@@ -96,6 +98,7 @@ function addProduct(
     reorderPoint,
   });
   const product = createRecord(productSchema, {
+    id,
     name,
     sku: name.toUpperCase(),
     unitPrice: '12.50',

@@ -27,9 +27,9 @@ function defineProductQuery(name: string, condition: SQL): ProductQuery {
         ${formatInstant(sql`archived_at`)} as "archivedAt", version, ${barcodesColumn} as barcodes,
         (
           select coalesce(json_agg(level order by "locationName"), '[]') from (
-            select location_id as "locationId", locations.name as "locationName", on_hand as "onHand", reserved,
-              on_hand - reserved as available, is_low_stock as "isLowStock", reorder_point as "reorderPoint",
-              has_own_reorder_point as "hasOwnReorderPoint", bin_code as "binCode",
+            select product_id as "productId", location_id as "locationId", locations.name as "locationName",
+              on_hand as "onHand", reserved, on_hand - reserved as available, is_low_stock as "isLowStock",
+              reorder_point as "reorderPoint", has_own_reorder_point as "hasOwnReorderPoint", bin_code as "binCode",
               ${formatInstant(sql`last_counted_at`)} as "lastCountedAt",
               ${formatInstant(sql`stock_levels.updated_at`)} as "updatedAt"
             from stock_levels join locations on locations.id = location_id where product_id = products.id
