@@ -6,10 +6,7 @@ import { getMarkerProps } from '@/lib/keyboard/markers';
 
 import type { TouchableProps } from './TouchableProps';
 
-/**
- * The base of every pressable: a role, press and hover feedback, and a keyboard focus ring. Paper's ripple
- * would parse colours on every render and force a layout on every press.
- */
+/** The base of every pressable: a role, press and hover feedback, and a keyboard focus ring. */
 export function Touchable({
   children,
   onPress,

@@ -13,7 +13,6 @@ interface AvatarProps {
   tone?: Tone;
 }
 
-/** Paper's Avatar would add a second icon set to the web build. */
 export function Avatar({ name, size = 40, tone = 'info' }: AvatarProps): ReactNode {
   const fillStyles = useToneFillStyles();
   return (

@@ -26,7 +26,6 @@ interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
-/** Uses precompiled styles, because Paper's Text builds inline styles on every render of a list row. */
 export function Text({
   variant = 'bodyMedium',
   color = 'default',
