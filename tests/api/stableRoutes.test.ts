@@ -79,3 +79,8 @@ test.each(Object.entries(fieldsByOperation))(
     expect(difference(requiredFields, fieldList.split(' '))).toEqual([]);
   },
 );
+
+test('no route deletes an operational record', () => {
+  const deletablePaths = operations.flatMap(({ method, path }) => (method === 'DELETE' ? path : []));
+  expect(deletablePaths.sort()).toEqual(['/products/{id}/image', '/sku-mappings/{id}', '/todos/{id}']);
+});

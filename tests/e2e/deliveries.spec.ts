@@ -37,6 +37,7 @@ test('acceptance check 5: 80 m from a stop, Check in records arrival, coordinate
 
   await getButton(page, 'Open stop 1').click();
   await expect(getButton(page, 'Call +44 117 496 0123')).toBeVisible();
+  await expectText(page, stops[0].order.address);
   await getButton(page, 'Check in').click();
   await expectText(page, /^Arrived$/);
   await expectText(page, '80 m from the stop');

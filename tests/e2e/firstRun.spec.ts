@@ -93,6 +93,7 @@ test('a new installation is set up on screen, and takes an order to delivered an
     await page.context().grantPermissions(['camera']);
     await dispatchOrder(page, camera, await packAndPrintLabel(page), order);
     await page.goto('/deliveries');
+    await expect(page.getByText('No routes today')).toBeVisible();
     await publishRoute(page, order, 'Dana Petrova');
     const driverPage = await openApp({}, '/deliveries', createLocationOptions(TEST_WAREHOUSE));
     await signIn(driverPage, 'dana');

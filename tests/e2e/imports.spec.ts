@@ -4,7 +4,7 @@ import { advanceOrder, createTestProduct } from '@/tests/helpers/records';
 
 import { test as baseTest, expect } from './fixtures';
 import { chooseExport } from './importSteps';
-import { clickButton } from './steps';
+import { clickButton, expectOfflineError } from './steps';
 
 const test = baseTest.extend({
   serverEnvironment: STAND_IN_ENVIRONMENT,
@@ -55,6 +55,8 @@ test('the office sees a failed fetch, then reviews and applies an edit from the 
   feed.marketplace.setFault({ kind: 'html', failureCount: 1 });
 
   const page = await openApp(company.office, '/orders');
+  await expectOfflineError(page, 'Fetch new orders');
+  await clickButton(page, 'Dismiss message');
   await clickButton(page, 'Fetch new orders');
   await expect(page.getByRole('dialog')).toContainText("Couldn't fetch from Market");
   await page.reload();
@@ -93,6 +95,7 @@ test('with no connection, the office uploads an export, answers the date questio
   await page.getByRole('radio', { name: 'Day first' }).click();
   await clickButton(page, 'Import');
   const summary = page.getByRole('dialog', { name: '2 new orders imported' });
+  await expect(summary).toContainText('2 orders need review');
   await expect(summary).toContainText('Skipped: not paid yet1');
   await expect(summary).not.toContainText('already imported');
 

@@ -10,7 +10,7 @@ import { enterCode, sendHardwareScan } from '@/tests/helpers/scanner';
 
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
 import { waitForOrderStep } from './orderSteps';
-import { chooseMenuAction, getButton, getSection } from './steps';
+import { chooseMenuAction, expectOfflineError, getButton, getSection } from './steps';
 
 function getOrderCard(page, { number }, role = 'button') {
   return page.getByRole(role, { name: `${number} ` });
@@ -22,6 +22,8 @@ test('the list starts empty, then searches, filters and scrolls to its last page
 }) => {
   const page = await openApp(company.office, '/orders');
   await expect(page.getByText('No orders yet')).toBeVisible();
+  for (const name of ['Create an order', 'Fetch new orders'])
+    await expect(getButton(page, name)).toBeEnabled();
 
   const product = await createTestProduct(company);
   const customers = await Promise.all(
@@ -76,6 +78,9 @@ test('an order is confirmed, packed, labelled, unpacked and cancelled', async ({
   await boxCountField.fill('2');
   await getButton(page, 'Mark packed').click();
   await expect(getSection(page, 'Label and boxes')).toContainText('Box 2 of 2');
+  await expect(getSection(page, 'Customer')).toContainText(order.customerName);
+  await expect(getSection(page, 'Address')).toContainText(order.shipAddress);
+  await expectOfflineError(page, 'Request label');
 
   await company.pool.query(`update orders set label_status = 'failed', label_error = 'Out of memory'`);
   await page.reload();

@@ -16,12 +16,13 @@ import { chooseMenuAction, clickButton, expectScanResult, getSection } from './s
 const ORDER_COUNT = 10;
 const MAX_TAPS_PER_ORDER = 2;
 
-/** Runs in the page. Counts the pointer presses that the browser delivers, and the red flashes. */
+/** Runs in the page. Counts the pointer presses that the browser delivers, and the scan flashes. */
 function installCounters() {
-  const counts = { tapCount: 0, redFlashCount: 0 };
+  const counts = { tapCount: 0, greenFlashCount: 0, redFlashCount: 0 };
   addEventListener('pointerdown', () => (counts.tapCount += 1), { capture: true });
   const { animate } = Element.prototype;
   Element.prototype.animate = function (...parameters) {
+    if (this.matches('[data-testid="scan-flash-match"]')) counts.greenFlashCount += 1;
     if (this.matches('[data-testid="scan-flash-mismatch"]')) counts.redFlashCount += 1;
     return animate.apply(this, parameters);
   };
@@ -99,10 +100,11 @@ test('a batch of 10 orders goes from pick to dispatch by scanner, at no more tha
     }
   });
 
-  const { tapCount, redFlashCount } = await counts.jsonValue();
+  const { tapCount, greenFlashCount, redFlashCount } = await counts.jsonValue();
   test.info().annotations.push({ type: 'tapCount', description: String(tapCount) });
   expect(tapCount).toBeGreaterThan(ORDER_COUNT);
   expect(tapCount).toBeLessThanOrEqual(ORDER_COUNT * MAX_TAPS_PER_ORDER);
+  expect(greenFlashCount).toBeGreaterThan(0);
   expect(redFlashCount).toBe(1);
   expect((await company.manager.get('/orders?status=dispatched')).items).toHaveLength(ORDER_COUNT);
   expect(

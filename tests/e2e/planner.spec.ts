@@ -3,7 +3,7 @@ import { createPlannableOrders, getStopNames } from '@/tests/helpers/planning';
 
 import { createLocationOptions, saveCheckInNote } from './deliverySteps';
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
-import { getButton } from './steps';
+import { expectOfflineError, getButton } from './steps';
 
 function pollStopNames({ manager }, { id }) {
   return expect.poll(async () => getStopNames(await manager.get(`/routes/${id}`)));
@@ -74,6 +74,8 @@ test('a manager builds a route on a phone, reorders, optimises, undoes and publi
   await getButton(page, 'Move up').click();
   await pollStopNames(company, route).toEqual(['Ben', 'Cleo', 'Ada', 'Dev']);
 
+  await expectOfflineError(page, 'Optimise');
+  await getButton(page, 'Dismiss message').click();
   await getButton(page, 'Optimise').click();
   await expect(page.getByText(/Before: 21\.6 km · 1 h 4 min\s+After: 13\.5 km · 47 min/)).toBeVisible();
   await getButton(page, 'Undo').click();

@@ -9,6 +9,13 @@ const expectedTabsByRole = {
   manager: ['Dashboard', 'Orders', 'Warehouse', 'Deliveries', 'More'],
 };
 
+const expectedMoreEntriesByRole = {
+  warehouse: [/Inventory/, /Returns/, /Settings/, /Sign out/],
+  driver: [/Settings/, /Sign out/],
+  office: [/Inventory/, /Customers/, /Settings/, /Sign out/],
+  manager: [/Inventory/, /Customers/, /Returns/, /Settings/, /Sign out/],
+};
+
 for (const [role, expectedTabs] of Object.entries(expectedTabsByRole)) {
   test(`acceptance check 1: valid credentials open Dashboard with the ${role} tabs`, async ({
     company,
@@ -20,6 +27,11 @@ for (const [role, expectedTabs] of Object.entries(expectedTabsByRole)) {
     await expect(page.getByRole('tablist', { name: 'Main' }).getByRole('tab')).toHaveText(
       expectedTabs.map((label) => new RegExp(label)),
     );
+
+    await page.getByRole('tab', { name: 'More' }).click();
+    await expect(
+      page.getByRole('button', { name: /^(Inventory|Customers|Returns|Settings|Sign out)$/ }),
+    ).toHaveText(expectedMoreEntriesByRole[role]);
   });
 }
 
@@ -64,6 +76,10 @@ test('a deep link survives sign-in, and Back works from it', async ({ company, o
   const page = await openApp(company.anonymous, '/sync-problems');
   await signIn(page, 'driver');
   await expect(page).toHaveTitle('Sync problems · Loadbay');
+  for (const family of ['Inter-Regular', 'Inter-Bold', 'material']) {
+    const loadFaces = async (name: string) => (await document.fonts.load(`16px ${name}`, 'a\ue5c4')).length;
+    expect(await page.evaluate(loadFaces, family), family).toBeGreaterThan(0);
+  }
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(getScreenHeading(page, 'More')).toBeVisible();
 });

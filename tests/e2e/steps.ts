@@ -20,6 +20,18 @@ export function getSection(scope, name: string) {
   return scope.getByRole('group', { name, exact: true });
 }
 
+/** Presses a button without a connection, and leaves the page online again. */
+export async function expectOfflineError(page, buttonName: string) {
+  const offlineBanner = page.getByText('Offline. Showing saved data.').filter({ visible: true });
+  await expect(getButton(page, buttonName)).toBeEnabled();
+  await page.context().setOffline(true);
+  await expect(offlineBanner).toBeVisible();
+  await clickButton(page, buttonName);
+  await expect(page.getByRole('alert')).toContainText("You're offline. This needs a connection.");
+  await page.context().setOffline(false);
+  await expect(offlineBanner).toBeHidden();
+}
+
 export async function chooseMenuAction(page, menuName: string, actionName: string) {
   await clickButton(page, menuName);
   await page

@@ -5,7 +5,7 @@ import { useCameraPermissions } from 'expo-camera';
 import { impactAsync } from 'expo-haptics';
 import { openSettings, openURL } from 'expo-linking';
 import { getItemAsync } from 'expo-secure-store';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, StatusBar } from 'react-native';
 
 import { loadTonePlayers } from '@/lib/scanner/scanFeedback';
 
@@ -66,4 +66,18 @@ test('a denied camera offers the system settings', async () => {
   );
 
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('the tab bar clears the home bar, and the status bar is light on the dark theme', async () => {
+  await openApp('driver');
+  await screen.findByText(/^No to-dos/);
+  const nativeEvent = {
+    insets: { top: 47, right: 0, bottom: 34, left: 0 },
+    frame: { x: 0, y: 0, width: 390, height: 844 },
+  };
+  for (const provider of screen.UNSAFE_getAllByType('RNCSafeAreaProvider'))
+    act(() => provider.props.onInsetsChange({ nativeEvent }));
+
+  expect(screen.getByLabelText('Main')).toHaveStyle({ paddingBottom: 34 });
+  expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('light-content');
 });

@@ -5,6 +5,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { DeviceEventEmitter, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
+import { decodePath } from '@/domain/planning/paths';
 import { reportNameSchema } from '@/domain/reports/requests';
 import { showToast } from '@/lib/toast';
 
@@ -115,6 +116,18 @@ test('a dialog over a sheet is no second modal on iOS, and Discard closes both',
 });
 
 if (isIos) {
+  test("the map has the route's line and a marker for each stop", async () => {
+    const { id } = await getFirstRow(`routes where status = 'active'`);
+    const { polyline, stops } = await api.manager.get(`/routes/${id}`);
+    await openApp('manager', `/route/${id}`);
+    const getMapProps = (name: string) =>
+      screen.UNSAFE_root.findAll((node) => name in node.props).map((node) => node.props[name]);
+
+    await waitFor(() => expect(getMapProps('coordinates')[0]).toHaveLength(decodePath(polyline).length));
+    for (const { lat, lng } of stops.filter((stop) => stop.lat !== null))
+      expect(getMapProps('coordinate')).toContainEqual({ latitude: lat, longitude: lng });
+  });
+
   test('a visible toast moves to a new window layer when a dialog opens over a sheet', async () => {
     const getToastLayer = () =>
       screen.UNSAFE_getAllByType(FullWindowOverlay).find((layer) => within(layer).queryByText('Not saved'));
