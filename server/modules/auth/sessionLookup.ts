@@ -1,10 +1,9 @@
-import DataLoader from 'dataloader';
-import { and, eq, not, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { keyBy, uniq } from 'es-toolkit';
 
+import { defineBatchedOperation } from '@/server/db/batching';
 import { selectJsonObject } from '@/server/db/json';
-import type { Database } from '@/server/db/pool';
-import { createArrayPlaceholder, defineStatement } from '@/server/db/statements';
+import { createArrayPlaceholder, defineSqlStatement } from '@/server/db/statements';
 import { userColumns } from '@/server/modules/users/queries';
 import { users } from '@/server/modules/users/tables';
 
@@ -24,35 +23,20 @@ const sessionObject = selectJsonObject({
 });
 export type StoredSession = (typeof sessionObject)['_']['type'];
 
-const prepareSessionLookup = defineStatement('select_sessions', (db) =>
-  db
-    .select({ tokenHash: sessions.tokenHash, session: sessionObject })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(
-      and(
-        sql`${sessions.tokenHash} = any(${createArrayPlaceholder('tokenHashes', 'text')})`,
-        not(isSessionExpired),
-      ),
-    ),
+// As a join, it would be planned as a scan of all sessions and users.
+const selectSessions = defineSqlStatement<{ hash: string; session: StoredSession | null }>(
+  'select_sessions',
+  sql`
+    select hash, (
+      select ${sessionObject} from ${sessions} join ${users} on ${users.id} = ${sessions.userId}
+      where ${sessions.tokenHash} = hash and not ${isSessionExpired}
+    ) as session
+    from unnest(${createArrayPlaceholder('tokenHashes', 'text')}) as hash`,
 );
 
-const loadersByDatabase = new WeakMap<Database, DataLoader<string, StoredSession | undefined>>();
-
-/**
- * Returns the unexpired session of `tokenHash`. The requests of one event loop iteration share a query.
- * It starts after all of them arrived and nothing is cached, so no result is stale.
- */
-export function findSession(db: Database, tokenHash: string): Promise<StoredSession | undefined> {
-  async function selectSessions(tokenHashes: readonly string[]): Promise<(StoredSession | undefined)[]> {
-    const rows = await prepareSessionLookup(db).execute({ tokenHashes: uniq(tokenHashes) });
-    const rowsByHash = keyBy(rows, (row) => row.tokenHash);
-    return tokenHashes.map((hash) => rowsByHash[hash]?.session);
-  }
-
-  const loader =
-    loadersByDatabase.get(db) ??
-    new DataLoader(selectSessions, { cache: false, batchScheduleFn: setImmediate });
-  loadersByDatabase.set(db, loader);
-  return loader.load(tokenHash);
-}
+/** Returns the unexpired session of a token's hash. */
+export const findSession = defineBatchedOperation(async (db, tokenHashes: readonly string[]) => {
+  const rows = await selectSessions(db, { tokenHashes: uniq(tokenHashes) });
+  const rowsByHash = keyBy(rows, (row) => row.hash);
+  return tokenHashes.map((hash) => rowsByHash[hash]?.session ?? undefined);
+});

@@ -125,6 +125,34 @@ test('each device catches up on what is unread, newer than the device and not ac
   expect(await client.post('/notifications/read', {})).toEqual({ unreadCount: 0 });
 });
 
+test("simultaneous acknowledgements each apply to their own device and their own user's notifications", async () => {
+  const client = await company.createUserClient('office', 'many-devices');
+  const recipients = await Promise.all(
+    [client, client, client, manager].map(async (user, index) => {
+      const { id } = await user.post('/devices', { token: `token-${index}`, platform: 'web' });
+      return {
+        listIds: async () => (await user.get(`/devices/${id}/notifications`)).items.map((item) => item.id),
+        acknowledgeIds: (ids, sender = user) =>
+          sender.sendRequest('POST', `/devices/${id}/acknowledgements`, { body: { ids } }),
+      };
+    }),
+  );
+  const [phone, tablet, browser, managerBrowser] = recipients;
+  await sellUnit(warehouse, (await createTestProduct(company, { onHand: 6, reorderPoint: 5 })).id);
+  const [ids, managerIds] = [await phone.listIds(), await managerBrowser.listIds()];
+  expect([ids.length, managerIds.length]).toEqual([1, 1]);
+
+  const replies = await Promise.all([
+    phone.acknowledgeIds([...ids, ...managerIds]),
+    tablet.acknowledgeIds(ids),
+    tablet.acknowledgeIds(ids),
+    browser.acknowledgeIds(ids, manager),
+    managerBrowser.acknowledgeIds(ids),
+  ]);
+  expect(replies.map(({ status }) => status)).toEqual([200, 200, 200, 404, 200]);
+  expect(await Promise.all(recipients.map(({ listIds }) => listIds()))).toEqual([[], [], ids, managerIds]);
+});
+
 test('notifications older than 30 days are pruned', async () => {
   const [oldOrder, newOrder] = [await createTestOrder(company), await createTestOrder(company)];
   await company.pool.query(

@@ -14,9 +14,8 @@ import { matchAny, matchFilter, matchSearchTerm } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
 import { searchPage } from '@/server/db/search';
 import { selectPage } from '@/server/http/pagination';
-import { requireRecord } from '@/server/http/problems';
 
-import { devices, notificationPrefs, notifications, userNotifications } from './tables';
+import { notificationPrefs, notifications, userNotifications } from './tables';
 
 /** Only this many of the newest unread notifications are counted or delivered late. */
 const MAX_UNREAD_COUNT = 100;
@@ -77,14 +76,6 @@ export async function listNotificationPrefs(db: Database, user: User): Promise<N
   return getNotificationTypes(user.role).map(
     (type) => storedPrefs.find((pref) => pref.type === type) ?? { userId: user.id, type, enabled: true },
   );
-}
-
-export async function getDevice(db: Database, userId: string, id: string): Promise<Device> {
-  const [device] = await db
-    .select()
-    .from(devices)
-    .where(and(eq(devices.id, id), eq(devices.userId, userId)));
-  return requireRecord(device, 'device', id);
 }
 
 export async function listUndeliveredNotifications(

@@ -1,11 +1,11 @@
 import { and, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { Device, NotificationPref, RegisterDevice } from '@/domain/notifications/schemas';
-import { matchAny, matchFilter } from '@/server/db/conditions';
+import { matchFilter } from '@/server/db/conditions';
 import { getOnlyRow } from '@/server/db/statements';
 import type { UserTransaction } from '@/server/db/transaction';
 
-import { getDevice, matchUnread } from './queries';
+import { matchUnread } from './queries';
 import { devices, notificationPrefs, userNotifications } from './tables';
 
 /** Locks the rows in key order, because a user's devices update the same notifications at the same time. */
@@ -56,19 +56,4 @@ export async function registerDevice(
     .onConflictDoUpdate({ target: [devices.userId, devices.token], set: { platform } })
     .returning();
   return getOnlyRow(rows);
-}
-
-export async function acknowledgeNotifications(
-  tx: UserTransaction,
-  deviceId: string,
-  ids: string[],
-): Promise<Device> {
-  const device = await getDevice(tx.db, tx.actor.id, deviceId);
-  await tx.db
-    .update(userNotifications)
-    .set({
-      deliveredDeviceIds: sql`array_remove(delivered_device_ids, ${deviceId}::uuid) || ${deviceId}::uuid`,
-    })
-    .where(matchLockedUnread(tx, matchAny(userNotifications.id, ids)));
-  return device;
 }

@@ -2,19 +2,14 @@ import { notificationEndpoints as endpoints } from '@/domain/notifications/endpo
 import { defineCommand } from '@/server/http/command';
 import { defineRoute } from '@/server/http/route';
 
+import { acknowledgeNotifications, getDevice } from './deviceDelivery';
 import {
   countUnread,
-  getDevice,
   listNotificationPrefs,
   listNotifications,
   listUndeliveredNotifications,
 } from './queries';
-import {
-  acknowledgeNotifications,
-  markNotificationsRead,
-  registerDevice,
-  setNotificationPref,
-} from './recipientState';
+import { markNotificationsRead, registerDevice, setNotificationPref } from './recipientState';
 
 export const notificationRoutes = [
   defineRoute(endpoints.listNotifications, ({ db, actor }, { query }) =>
@@ -33,7 +28,7 @@ export const notificationRoutes = [
   defineRoute(endpoints.listUndeliveredNotifications, async ({ db, actor }, { params }) => ({
     items: await listUndeliveredNotifications(db, await getDevice(db, actor.id, params.id)),
   })),
-  defineCommand(endpoints.acknowledgeNotifications, (tx, { params, body }) =>
-    acknowledgeNotifications(tx, params.id, body.ids),
+  defineRoute(endpoints.acknowledgeNotifications, async ({ db, actor }, { params, body }) =>
+    acknowledgeNotifications(db, { device: await getDevice(db, actor.id, params.id), ids: body.ids }),
   ),
 ];
