@@ -24,7 +24,8 @@ async function countTodayOrders(db: Database, scope: Scope): Promise<Record<Orde
   const rows = await db
     .select({ status: orders.status, orderCount: count() })
     .from(orders)
-    .where(matchOrderFilters(getTodayFilters(scope)))
+    // Listing the statuses lets an index with `status` before `created_at` skip the earlier days.
+    .where(matchOrderFilters({ ...getTodayFilters(scope), status: orderStatusSchema.options }))
     .groupBy(orders.status);
   return mapValues(
     orderStatusSchema.enum,
