@@ -1,4 +1,4 @@
-import { attempt } from 'es-toolkit';
+import { attempt, random } from 'es-toolkit';
 import type { WebSocket } from 'ws';
 
 import { entityTypeSchema, type ChangeEvent, type EntityType } from '@/domain/api/changeEvents';
@@ -113,6 +113,28 @@ export async function startSocketHub(context: ServerContext): Promise<SocketHub>
     if (subscribers.has(socket)) sendMessage(socket, { type: 'ready', entityTypes });
   }
 
+  /** The ping detects a dead or stalled client. Clients cannot observe pings, so they also get a message. */
+  function sendHeartbeat(socket: WebSocket): void {
+    const subscriber = subscribers.get(socket);
+    if (!subscriber) return;
+    if (!subscriber.hasAnsweredPing) return socket.terminate();
+    subscriber.hasAnsweredPing = false;
+    socket.ping();
+    sendMessage(socket, { type: 'heartbeat' });
+    if (Date.now() - subscriber.checkedAtMs > SESSION_CHECK_INTERVAL_MS)
+      void checkSession(socket, subscriber.token);
+  }
+
+  function scheduleHeartbeats(socket: WebSocket): void {
+    // A client answers a heartbeat with a request, so each socket gets its own phase.
+    let timer = setTimeout(runHeartbeat, HEARTBEAT_INTERVAL_MS * random(0.25, 1));
+    function runHeartbeat(): void {
+      timer = setTimeout(runHeartbeat, HEARTBEAT_INTERVAL_MS);
+      sendHeartbeat(socket);
+    }
+    socket.on('close', () => clearTimeout(timer));
+  }
+
   function acceptSocket(socket: WebSocket): void {
     const openedAtMs = performance.now();
     const timer = setTimeout(
@@ -131,21 +153,7 @@ export async function startSocketHub(context: ServerContext): Promise<SocketHub>
       clearTimeout(timer);
       subscribers.delete(socket);
     });
-  }
-
-  /** The ping detects a dead or stalled client. Clients cannot observe pings, so they also get a message. */
-  function sendHeartbeats(): void {
-    for (const [socket, subscriber] of subscribers) {
-      if (!subscriber.hasAnsweredPing) {
-        socket.terminate();
-        continue;
-      }
-      subscriber.hasAnsweredPing = false;
-      socket.ping();
-      sendMessage(socket, { type: 'heartbeat' });
-      if (Date.now() - subscriber.checkedAtMs > SESSION_CHECK_INTERVAL_MS)
-        void checkSession(socket, subscriber.token);
-    }
+    scheduleHeartbeats(socket);
   }
 
   const stopListener = await startChangeListener(context, {
@@ -156,12 +164,10 @@ export async function startSocketHub(context: ServerContext): Promise<SocketHub>
       if (!isConnected) closeSubscribers();
     },
   });
-  const heartbeatTimer = setInterval(sendHeartbeats, HEARTBEAT_INTERVAL_MS);
 
   return {
     acceptSocket,
     close: async () => {
-      clearInterval(heartbeatTimer);
       await stopListener();
       await forwarding;
     },
