@@ -29,6 +29,8 @@ export interface EndpointDefinition {
   response: z.ZodType | FileResponse;
   /** For a read: the entity types whose change events make the reply stale. */
   entityTypes?: readonly EntityType[];
+  /** For a read: no change event of a location other than the query's `locationId` makes the reply stale. */
+  isLocationScoped?: boolean;
   /** The request contains a secret, so its stored idempotency hash is an HMAC under `SECRET_KEY`. */
   hasSecret?: boolean;
   /** Only a few such requests of one user run at a time. Implied for an upload or a generated file. */

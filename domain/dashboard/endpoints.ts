@@ -14,5 +14,6 @@ export const dashboardEndpoints = defineEndpoints({
     query: z.object({ locationId: idSchema.optional() }),
     response: dashboardSchema,
     entityTypes: ['order', 'product', 'route', 'incident', 'weather', 'company', 'user'],
+    isLocationScoped: true,
   },
 });

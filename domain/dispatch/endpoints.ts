@@ -21,6 +21,7 @@ export const dispatchEndpoints = defineEndpoints({
     query: readyOrderListQuerySchema,
     response: createPageSchema(dispatchOrderSchema),
     entityTypes: ['labelled_order'],
+    isLocationScoped: true,
   },
   getDispatchOrder: {
     method: 'GET',

@@ -35,6 +35,7 @@ export const inventoryEndpoints = defineEndpoints({
     query: inventoryListQuerySchema,
     response: createPageSchema(inventoryItemSchema),
     entityTypes: ['product'],
+    isLocationScoped: true,
   },
   getProduct: {
     method: 'GET',

@@ -28,6 +28,7 @@ export const pickingEndpoints = defineEndpoints({
     query: pickListQuerySchema,
     response: createPageSchema(pickListSchema),
     entityTypes: ['pick_list'],
+    isLocationScoped: true,
   },
   getPickList: {
     method: 'GET',
@@ -46,6 +47,7 @@ export const pickingEndpoints = defineEndpoints({
     query: pickableOrderQuerySchema,
     response: pickableOrdersSchema,
     entityTypes: ['order'],
+    isLocationScoped: true,
   },
   listPickers: {
     method: 'GET',

@@ -116,6 +116,7 @@ export const purchasingEndpoints = defineEndpoints({
     query: listQuerySchema.extend({ locationId: idSchema.optional() }),
     response: createPageSchema(receivingOrderSchema),
     entityTypes: ['purchase_order'],
+    isLocationScoped: true,
   },
   createReceipt: {
     method: 'POST',

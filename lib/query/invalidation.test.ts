@@ -1,7 +1,11 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
+import { delay, range } from 'es-toolkit';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
+import { pickingEndpoints } from '@/domain/picking/endpoints';
+
 import { createInvalidation } from './invalidation';
+import { getQueryMeta } from './queryKeys';
 
 const REFETCH_GAP_MS = 10_000;
 
@@ -27,11 +31,12 @@ async function observeOrderQueries() {
 
   await vi.advanceTimersByTimeAsync(0);
   await receiveEvent('other-id');
+  await vi.advanceTimersByTimeAsync(1_000);
   const getFetchCounts = () => queryFunctions.map((queryFn) => queryFn.mock.calls.length);
   return { receiveEvent, getFetchCounts, invalidateEntityTypes };
 }
 
-it('refetches at once for the first event, and once for all the events within refetchGapMs', async () => {
+it('refetches promptly for the first event, and once for all the events within refetchGapMs', async () => {
   const { receiveEvent, getFetchCounts } = await observeOrderQueries();
   await receiveEvent('other-id');
   await receiveEvent('other-id');
@@ -54,4 +59,62 @@ it('ignores refetchGapMs for an open record when a bulk change lists no ids', as
   const { receiveEvent, getFetchCounts } = await observeOrderQueries();
   await receiveEvent(null);
   expect(getFetchCounts()).toEqual([2, 3]);
+});
+
+/** Observes a list that is already loaded, on a device of its own. */
+function observePickLists(locationId?: string, replyDelayMs = 0) {
+  const queryClient = new QueryClient();
+  const { invalidateEntities } = createInvalidation(queryClient);
+  const fetchTimesMs: number[] = [];
+  new QueryObserver(queryClient, {
+    queryKey: ['listPickLists'],
+    queryFn: () => {
+      fetchTimesMs.push(performance.now());
+      return delay(replyDelayMs).then(() => null);
+    },
+    meta: getQueryMeta(pickingEndpoints.listPickLists, { query: { locationId } }),
+    initialData: null,
+    refetchOnMount: false,
+  }).subscribe(vi.fn());
+  const receiveEvent = (eventLocationId?: string, refetchGapMs = REFETCH_GAP_MS) =>
+    invalidateEntities(
+      [{ entityType: 'pick_list', id: 'list-id', locationId: eventLocationId }],
+      refetchGapMs,
+    );
+  return { fetchTimesMs, receiveEvent };
+}
+
+it.each([
+  ['north', 'north', 1],
+  ['north', 'south', 0],
+  ['north', undefined, 1],
+  [undefined, 'south', 1],
+])(
+  'a list of location %s and an event of location %s give %i refetches',
+  async (listLocationId, eventLocationId, expectedCount) => {
+    const { fetchTimesMs, receiveEvent } = observePickLists(listLocationId);
+    receiveEvent(eventLocationId);
+    await vi.advanceTimersByTimeAsync(4 * REFETCH_GAP_MS);
+    expect(fetchTimesMs).toHaveLength(expectedCount);
+  },
+);
+
+it('spreads the refetches of the devices that receive one event over a fifth of refetchGapMs', async () => {
+  const devices = range(100).map(() => observePickLists());
+  for (const { receiveEvent } of devices) receiveEvent();
+  await vi.advanceTimersByTimeAsync(REFETCH_GAP_MS / 5);
+  const fetchTimesMs = devices.flatMap((device) => device.fetchTimesMs);
+  expect(fetchTimesMs).toHaveLength(devices.length);
+  expect(Math.max(...fetchTimesMs) - Math.min(...fetchTimesMs)).toBeGreaterThan(REFETCH_GAP_MS / 10);
+});
+
+it('lets a slow refetch finish, and then refetches once for the events that arrived during it', async () => {
+  const { fetchTimesMs, receiveEvent } = observePickLists('north', 5_000);
+  for (let eventCount = 0; eventCount < 4; eventCount++) {
+    receiveEvent('north', 0);
+    await vi.advanceTimersByTimeAsync(1_000);
+  }
+  expect(fetchTimesMs).toHaveLength(1);
+  await vi.advanceTimersByTimeAsync(4 * REFETCH_GAP_MS);
+  expect(fetchTimesMs).toHaveLength(2);
 });

@@ -1,20 +1,19 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
-import { delay, random } from 'es-toolkit';
 
-import type { ChangeEvent, EntityType } from '@/domain/api/changeEvents';
+import type { EntityType } from '@/domain/api/changeEvents';
 
-import { isQueryAffected } from './queryKeys';
+import { type EntityChange, isAffectedByChange, isQueryAffected } from './queryKeys';
+import { createRefetchScheduler, type RefetchScheduler } from './refetchScheduler';
 
-const MIN_REFETCH_GAP_MS = 500;
-
-type EntityChange = Pick<ChangeEvent, 'entityType'> & Partial<ChangeEvent>;
+/** A query of one location is refetched for fewer changes, so it can use a shorter gap. */
+const LOCATION_GAP_RATIO = 1 / 3;
 
 interface Invalidation {
   /** Refetches the affected queries of the focused screen, and marks the others stale. */
   invalidateEntityTypes: (entityTypes: Iterable<EntityType>) => Promise<void>;
   /**
-   * Invalidates for the server's change events. Events that arrive during a refetch share the next one. After
-   * a refetch, a query waits about `refetchGapMs` for the next, unless its request names a changed record.
+   * Invalidates for the server's change events. `refetchGapMs` throttles the refetches of each query, unless
+   * its request names a changed record.
    */
   invalidateEntities: (events: readonly EntityChange[], refetchGapMs?: number) => void;
   /** Cancels the affected refetches in flight. First loads continue. */
@@ -28,10 +27,7 @@ function isRecordQuery(query: Query, { entityType, id }: EntityChange): boolean 
 }
 
 export function createInvalidation(queryClient: QueryClient): Invalidation {
-  const changedQueries = new Set<Query>();
-  const nextRefetchTimesMs = new WeakMap<Query, number>();
-  let latestRefetchGapMs = 0;
-  let isProcessingEvents = false;
+  const schedulersByQuery = new WeakMap<Query, RefetchScheduler>();
 
   async function invalidateQueries(predicate: (query: Query) => boolean): Promise<void> {
     // `invalidateQueries` alone would let a first load that predates the change finish.
@@ -39,23 +35,12 @@ export function createInvalidation(queryClient: QueryClient): Invalidation {
     await queryClient.invalidateQueries({ predicate });
   }
 
-  function isInvalidationDue(query: Query): boolean {
-    return !query.isActive() || performance.now() >= (nextRefetchTimesMs.get(query) ?? 0);
-  }
-
-  async function processEvents(): Promise<void> {
-    isProcessingEvents = true;
-    do {
-      const dueQueries = new Set([...changedQueries].filter(isInvalidationDue));
-      // Every device receives an event at the same moment, so equal gaps would keep their refetches together.
-      const nextRefetchTimeMs = performance.now() + latestRefetchGapMs * random(0.5, 1.5);
-      for (const query of dueQueries) {
-        changedQueries.delete(query);
-        nextRefetchTimesMs.set(query, nextRefetchTimeMs);
-      }
-      await Promise.all([invalidateQueries((query) => dueQueries.has(query)), delay(MIN_REFETCH_GAP_MS)]);
-    } while (changedQueries.size > 0);
-    isProcessingEvents = false;
+  function scheduleRefetch(query: Query, refetchGapMs: number): void {
+    const scheduler =
+      schedulersByQuery.get(query) ??
+      createRefetchScheduler(() => invalidateQueries((candidate) => candidate === query));
+    schedulersByQuery.set(query, scheduler);
+    scheduler.requestRefetch(query.meta?.locationId ? refetchGapMs * LOCATION_GAP_RATIO : refetchGapMs);
   }
 
   return {
@@ -63,16 +48,11 @@ export function createInvalidation(queryClient: QueryClient): Invalidation {
       const entityTypeSet = new Set(entityTypes);
       return invalidateQueries((query) => isQueryAffected(query, entityTypeSet));
     },
-    invalidateEntities(events, refetchGapMs) {
-      latestRefetchGapMs = refetchGapMs ?? latestRefetchGapMs;
-      const entityTypeSet = new Set(events.map((event) => event.entityType));
-      const isAffected = (query: Query): boolean => isQueryAffected(query, entityTypeSet);
-      for (const query of queryClient.getQueryCache().findAll({ predicate: isAffected })) {
-        changedQueries.add(query);
-        if (!refetchGapMs || events.some((event) => isRecordQuery(query, event)))
-          nextRefetchTimesMs.delete(query);
-      }
-      if (!isProcessingEvents) void processEvents();
+    invalidateEntities(events, refetchGapMs = 0) {
+      const predicate = (query: Query): boolean => events.some((event) => isAffectedByChange(query, event));
+      void queryClient.invalidateQueries({ predicate, type: 'inactive', refetchType: 'none' });
+      for (const query of queryClient.getQueryCache().findAll({ predicate, type: 'active' }))
+        scheduleRefetch(query, events.some((event) => isRecordQuery(query, event)) ? 0 : refetchGapMs);
     },
     cancelRefetches(entityTypes) {
       const entityTypeSet = new Set(entityTypes);

@@ -1,4 +1,4 @@
-import type { InfiniteData, QueryFunctionContext } from '@tanstack/react-query';
+import type { InfiniteData, QueryFunctionContext, QueryMeta } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit';
 import type { z } from 'zod';
 
@@ -8,7 +8,7 @@ import type { Endpoint, EndpointReply } from '@/domain/api/endpoint';
 import { MAX_PAGE_SIZE, type Page } from '@/domain/api/pagination';
 
 import { assertOnline } from './assertOnline';
-import { type ApiQueryKey, getQueryKey, isQueryAffected, type QueryKind } from './queryKeys';
+import { type ApiQueryKey, getQueryKey, getQueryMeta, isQueryAffected, type QueryKind } from './queryKeys';
 import type { QueryPersistence } from './queryPersistence';
 
 export type ListEndpoint = Endpoint & { response: z.ZodType<Page<unknown>> };
@@ -19,7 +19,7 @@ type FetchContext = Pick<QueryFunctionContext, 'client' | 'queryKey' | 'signal' 
 
 interface BaseOptions<Data> {
   queryKey: ApiQueryKey;
-  meta: Pick<Endpoint, 'entityTypes'>;
+  meta: QueryMeta;
   initialData: () => Data | undefined;
   initialDataUpdatedAt: () => number | undefined;
 }
@@ -73,7 +73,7 @@ export function createQueryOptionsFactory(
     const queryKey = getQueryKey(endpoint, kind, request);
     return {
       queryKey,
-      meta: { entityTypes: endpoint.entityTypes },
+      meta: getQueryMeta(endpoint, request),
       initialData: () => persistence.readData(endpoint, queryKey) as Data | undefined,
       initialDataUpdatedAt: () => persistence.readUpdatedAtMs(queryKey),
     };

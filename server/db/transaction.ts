@@ -12,8 +12,8 @@ export interface Transaction<Actor extends User | null = User | null> extends Tr
   actor: Actor;
   /** When the user acted, which for a queued command is earlier than now. */
   occurredAt: string;
-  /** Publishes a change event after the commit. */
-  recordChange: (entityType: EntityType, id: string) => void;
+  /** Publishes a change event after the commit. Pass `locationId` if no other location's lists show the change. */
+  recordChange: (entityType: EntityType, id: string, locationId?: string) => void;
   /** Runs `callback` inside the transaction, after its other writes. */
   runBeforeCommit: (callback: () => Promise<void> | void) => void;
   /** Runs `callback` after the commit and before the reply. Its failure is logged and does not fail the write. */
@@ -41,7 +41,7 @@ export async function runTransaction<Actor extends User | null, Result>(
       queueStatement,
       actor: origin.actor,
       occurredAt: clampToNow(origin.occurredAt),
-      recordChange: (entityType, id) => changes.push({ entityType, id }),
+      recordChange: (entityType, id, locationId) => changes.push({ entityType, id, locationId }),
       runBeforeCommit: (callback) => finalWrites.push(callback),
       runAfterCommit: (callback) => commitCallbacks.push(callback),
     });

@@ -10,8 +10,9 @@ export const CHANGE_CHANNEL = 'loadbay_changes';
 
 const BATCH_DELAY_MS = 20;
 
-/** An event is at most 77 bytes of JSON, and a `NOTIFY` payload must stay under 8,000 bytes. */
-const MAX_BATCH_SIZE = 100;
+/** An event is at most 129 bytes of JSON, and a `NOTIFY` payload must stay under 8,000 bytes. */
+const MAX_BATCH_SIZE = 60;
+const MAX_SEPARATE_EVENT_COUNT = 100;
 
 interface ChangePublisher {
   publishChanges: (events: readonly ChangeEvent[]) => void;
@@ -21,7 +22,7 @@ interface ChangePublisher {
 /** Replaces the events of a bulk change with one event that has no `id`. */
 function mergeBulkEvents(events: readonly ChangeEvent[]): ChangeEvent[] {
   return Object.values(groupBy(events, (event) => event.entityType)).flatMap((group) => {
-    const entityType = group[MAX_BATCH_SIZE]?.entityType;
+    const entityType = group[MAX_SEPARATE_EVENT_COUNT]?.entityType;
     return entityType && !RECORD_SCOPED_TYPES.includes(entityType) ? [{ entityType, id: null }] : group;
   });
 }
@@ -45,7 +46,8 @@ export function createChangePublisher(pool: Pool, logger: Logger): ChangePublish
   }
 
   function publishChanges(events: readonly ChangeEvent[]): void {
-    for (const event of events) pendingEvents.set(`${event.entityType}:${event.id}`, event);
+    for (const event of events)
+      pendingEvents.set(`${event.entityType}:${event.id}:${event.locationId}`, event);
     timer ??= setTimeout(() => void flushChanges(), BATCH_DELAY_MS);
   }
 

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
 
-import { signInClient } from '@/tests/helpers/company';
-import { createTestRoute } from '@/tests/helpers/deliveries';
+import { signInClient, TEST_WAREHOUSE } from '@/tests/helpers/company';
+import { createTestRoute, getTestDate } from '@/tests/helpers/deliveries';
 import { createDispatchBody } from '@/tests/helpers/dispatch';
 import { openTestSocket } from '@/tests/helpers/eventSocket';
 import { createHttpClient } from '@/tests/helpers/httpClient';
@@ -173,4 +173,45 @@ test('labelled_order is published only for a change that the ready-to-dispatch l
 
   await office.post(`/orders/${id}/deliver`);
   expect(await takeLabelledIds()).toEqual([]);
+});
+
+test('an event names the location of the change, and a move names both locations', async () => {
+  const store = await manager.post('/locations', { ...TEST_WAREHOUSE, name: 'Store' });
+  const connection = await connectClient(office);
+  async function takeLocationIds(...entityTypes) {
+    await waitForPublishedEvents(connection);
+    const events = connection.eventBatches.splice(0).flat();
+    return entityTypes.map(
+      (type) => new Set(events.filter((event) => event.entityType === type).map((event) => event.locationId)),
+    );
+  }
+  const order = await createTestOrder(company);
+  const purchaseOrder = await office.post('/purchase-orders', {
+    supplier: 'Avon Supplies',
+    locationId: company.location.id,
+    expectedDate: getTestDate(),
+    lines: [{ productId: order.lines[0].productId, qtyOrdered: 1 }],
+  });
+  const warehouseIds = new Set([company.location.id]);
+  expect(await takeLocationIds('order', 'purchase_order')).toEqual([warehouseIds, warehouseIds]);
+
+  await office.patch(`/orders/${order.id}`, { version: order.version, fulfillmentLocationId: store.id });
+  await office.patch(`/purchase-orders/${purchaseOrder.id}`, {
+    version: purchaseOrder.version,
+    locationId: store.id,
+  });
+  const bothIds = new Set([company.location.id, store.id]);
+  expect(await takeLocationIds('order', 'purchase_order')).toEqual([bothIds, bothIds]);
+});
+
+test('the largest batch of separate events fits the payload limit of NOTIFY', async () => {
+  const connection = await connectClient(office);
+  const events = range(100).map(() => ({
+    entityType: 'purchase_order',
+    id: randomUUID(),
+    locationId: randomUUID(),
+  }));
+  company.context.publishChanges(events);
+  await waitForPublishedEvents(connection);
+  expect(getChangedIds(connection, 'purchase_order')).toEqual(events.map(({ id }) => id));
 });

@@ -37,16 +37,26 @@ function getIncidentSubject(
   return { stopId: stop.id, routeId: stop.routeId, orderId: order.id, orderNumber: order.number };
 }
 
-async function writeStop(tx: UserTransaction, stop: LockedStop, changes: StopChanges): Promise<void> {
+async function writeStop(
+  tx: UserTransaction,
+  stop: LockedStop,
+  order: LockedOrder,
+  changes: StopChanges,
+): Promise<void> {
   await tx.db.update(stops).set(changes).where(eq(stops.id, stop.id));
   Object.assign(stop, changes);
   tx.recordChange('route', stop.routeId);
-  tx.recordChange('order', stop.orderId);
+  tx.recordChange('order', order.id, order.fulfillmentLocationId);
 }
 
-async function closeStop(tx: UserTransaction, stop: LockedStop, changes: StopChanges): Promise<void> {
+async function closeStop(
+  tx: UserTransaction,
+  stop: LockedStop,
+  order: LockedOrder,
+  changes: StopChanges,
+): Promise<void> {
   const { route } = stop;
-  await writeStop(tx, stop, {
+  await writeStop(tx, stop, order, {
     ...changes,
     closedAt: tx.occurredAt,
     closedBy: tx.actor.id,
@@ -69,7 +79,7 @@ export async function checkInStop(tx: UserTransaction, stop: LockedStop, checkIn
   const result = evaluateCheckIn(destination, checkIn);
   assertNoViolation(validateCheckIn(result));
 
-  await writeStop(tx, stop, { ...result, status: 'arrived', checkInAt: tx.occurredAt });
+  await writeStop(tx, stop, order, { ...result, status: 'arrived', checkInAt: tx.occurredAt });
   const fix = checkIn.isAtAddress && getSavableFix(destination, checkIn);
   if (fix) await saveAddressPosition(tx, order.shipAddress, fix);
   const { flag, distanceM, note } = result;
@@ -95,7 +105,7 @@ export async function signStop(
   await tx.db
     .insert(signatures)
     .values({ stopId: stop.id, recipientName, svgPath, capturedAt: tx.occurredAt });
-  await closeStop(tx, stop, { status: 'delivered', refusedLines });
+  await closeStop(tx, stop, order, { status: 'delivered', refusedLines });
   await completeDelivery(tx, order);
   if (refusedLines.length === 0) return;
   await createReturn(tx, order, {
@@ -114,7 +124,7 @@ export async function failStop(
   );
   const order = { ...(await lockOrder(tx, stop.orderId)), openStop: null };
 
-  await closeStop(tx, stop, { status: 'failed', failReason: reason, failNote: note });
+  await closeStop(tx, stop, order, { status: 'failed', failReason: reason, failNote: note });
   await deriveDeliveryStatuses(tx, [order], failReasonLabels[reason]);
   if (order.status === 'dispatched') await updateShipment(tx, order, { status: 'failed' });
   await openIncident(tx, order.id, {

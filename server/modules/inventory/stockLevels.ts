@@ -103,7 +103,7 @@ export async function saveStockLevels(
   updateLevelRows(tx, { levels: JSON.stringify(changes.map((change) => change.after)) });
   for (const { after } of changes) {
     getLockedLevels(tx).set(formatStockKey(after), after);
-    tx.recordChange('product', after.productId);
+    tx.recordChange('product', after.productId, after.locationId);
   }
   await reportStockAlerts(tx, changes);
   return changes;

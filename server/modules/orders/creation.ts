@@ -51,7 +51,7 @@ export function insertOrders(
       occurredAt: tx.occurredAt,
     })),
   );
-  for (const { id } of newOrders) tx.recordChange('order', id);
+  for (const order of newOrders) tx.recordChange('order', order.id, order.fulfillmentLocationId);
 }
 
 /** Raises one `new_order` notification per fulfilment location, however many orders there are. */

@@ -76,10 +76,10 @@ export function getStockLines({ lines, fulfillmentLocationId }: LockedOrder): St
   );
 }
 
-/** Call it before `order` takes `nextStatus`. */
-export function recordOrderChange(tx: Transaction, order: LockedOrder, nextStatus = order.status): void {
-  tx.recordChange('order', order.id);
-  if (order.status === 'labelled' || nextStatus === 'labelled') tx.recordChange('labelled_order', order.id);
+/** Publishes a change for the lists that show the order in its current status and location. */
+export function recordOrderChange(tx: Transaction, { id, status, fulfillmentLocationId }: LockedOrder): void {
+  tx.recordChange('order', id, fulfillmentLocationId);
+  if (status === 'labelled') tx.recordChange('labelled_order', id, fulfillmentLocationId);
 }
 
 /** Stores the same `changes` in any number of orders, in one statement. */
@@ -96,8 +96,10 @@ async function writeOrders(
     .where(matchAny(orders.id, ids));
   for (const order of lockedOrders) {
     trackOrderChange(tx, order);
-    recordOrderChange(tx, order, changes.status);
+    // Before and after the change, because the order can leave one list and enter another.
+    recordOrderChange(tx, order);
     Object.assign(order, values, { version: order.version + 1 });
+    recordOrderChange(tx, order);
   }
 }
 

@@ -22,7 +22,7 @@ export async function updateShipments(
     .update(shipments)
     .set(changes)
     .where(and(matchAny(shipments.orderId, orderIds), isNull(shipments.voidedAt)));
-  for (const id of orderIds) tx.recordChange('order', id);
+  for (const order of orders) tx.recordChange('order', order.id, order.fulfillmentLocationId);
 }
 
 export function updateShipment(tx: Transaction, order: LockedOrder, changes: ShipmentChanges): Promise<void> {

@@ -63,7 +63,7 @@ export async function savePickList(tx: Transaction, before: PickList, after: Pic
     await tx.db.update(pickLists).set({ status, isOpen, assigneeId }).where(eq(pickLists.id, pickListId));
   }
   await updateShortPickIncidents(tx, before, after);
-  for (const { orderId } of releasedOrders) tx.recordChange('order', orderId);
-  tx.recordChange('pick_list', pickListId);
+  for (const { orderId } of releasedOrders) tx.recordChange('order', orderId, after.locationId);
+  tx.recordChange('pick_list', pickListId, after.locationId);
   return after;
 }

@@ -60,8 +60,8 @@ export async function createPickList(
   const totes = orders.map((order, index) => ({ pickListId, orderId: order.id, toteNumber: index + 1 }));
   insertRows(tx, pickListOrders, totes);
   upsertPickItems(tx, pickListId, orders);
-  for (const order of orders) tx.recordChange('order', order.id);
-  tx.recordChange('pick_list', pickListId);
+  for (const order of orders) tx.recordChange('order', order.id, request.locationId);
+  tx.recordChange('pick_list', pickListId, request.locationId);
   return getPickList(tx.db, pickListId);
 }
 

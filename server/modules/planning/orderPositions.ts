@@ -52,7 +52,7 @@ export async function applyAddressPositions(tx: Transaction, addressKeys: readon
     tx,
     rows.map((row) => row.id),
   );
-  for (const { id } of lockedOrders) tx.recordChange('order', id);
+  for (const order of lockedOrders) tx.recordChange('order', order.id, order.fulfillmentLocationId);
   for (const route of new Set(lockedOrders.flatMap((order) => order.openStop?.route ?? [])))
     await refreshRoute(tx, route);
 }

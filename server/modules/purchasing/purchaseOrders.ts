@@ -40,14 +40,15 @@ export async function lockPurchaseOrder({ db }: Transaction, id: string): Promis
 /** Stores `changes` to a locked purchase order, and makes earlier versions stale. */
 async function savePurchaseOrder(
   tx: Transaction,
-  { id, version }: PurchaseOrder,
+  { id, version, locationId }: PurchaseOrder,
   changes: Partial<typeof purchaseOrders.$inferInsert>,
 ): Promise<PurchaseOrder> {
   await tx.db
     .update(purchaseOrders)
     .set({ ...changes, version: version + 1 })
     .where(eq(purchaseOrders.id, id));
-  tx.recordChange('purchase_order', id);
+  tx.recordChange('purchase_order', id, locationId);
+  if (changes.locationId) tx.recordChange('purchase_order', id, changes.locationId);
   return getPurchaseOrder(tx.db, id);
 }
 
@@ -85,7 +86,7 @@ export function insertPurchaseOrders(tx: Transaction, orders: readonly CreatePur
     purchaseOrderLines,
     newOrders.flatMap(({ row, lines }) => createLineRows(row.id, lines)),
   );
-  for (const { row } of newOrders) tx.recordChange('purchase_order', row.id);
+  for (const { row } of newOrders) tx.recordChange('purchase_order', row.id, row.locationId);
   return newOrders.map(({ row }) => row.id);
 }
 

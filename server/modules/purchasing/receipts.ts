@@ -81,7 +81,7 @@ async function saveReceipt(
       occurredAt: reversedReceipt?.occurredAt,
     })),
   );
-  tx.recordChange('purchase_order', order.id);
+  tx.recordChange('purchase_order', order.id, order.locationId);
   return getPurchaseOrder(tx.db, order.id);
 }
 
