@@ -2,12 +2,7 @@ import { attempt, random } from 'es-toolkit';
 import type { WebSocket } from 'ws';
 
 import { entityTypeSchema, type ChangeEvent, type EntityType } from '@/domain/api/changeEvents';
-import {
-  closeCodes,
-  HEARTBEAT_INTERVAL_MS,
-  socketCredentialsSchema,
-  type SocketMessage,
-} from '@/domain/api/eventSocket';
+import { closeCodes, HEARTBEAT_INTERVAL_MS, socketCredentialsSchema } from '@/domain/api/eventSocket';
 import type { User } from '@/domain/users/schemas';
 import type { ServerContext } from '@/server/context';
 import { ProblemError } from '@/server/http/problems';
@@ -15,6 +10,7 @@ import { authenticateToken } from '@/server/modules/auth/sessions';
 
 import { startChangeListener } from './changeListener';
 import { loadMessageBuilder } from './eventAudience';
+import { createMessageSender, type MessageSender } from './messageSender';
 
 const CREDENTIALS_TIMEOUT_MS = 10_000;
 /** Covers the events that were in transit when a client received its last message. */
@@ -30,15 +26,12 @@ interface Subscriber {
   user: User;
   checkedAtMs: number;
   hasAnsweredPing: boolean;
+  sendMessage: MessageSender;
 }
 
 interface SocketHub {
   acceptSocket: (socket: WebSocket) => void;
   close: () => Promise<void>;
-}
-
-function sendMessage(socket: WebSocket, message: SocketMessage): void {
-  socket.send(JSON.stringify(message));
 }
 
 /**
@@ -67,8 +60,9 @@ export async function startSocketHub(context: ServerContext): Promise<SocketHub>
     try {
       const { user } = await authenticateToken(db, token);
       if (!isListening) return closeSocket(socket, closeCodes.tryAgainLater);
-      if (socket.readyState === socket.OPEN)
-        subscribers.set(socket, { token, user, checkedAtMs: Date.now(), hasAnsweredPing: true });
+      if (socket.readyState !== socket.OPEN) return;
+      const sendMessage = subscribers.get(socket)?.sendMessage ?? createMessageSender(socket);
+      subscribers.set(socket, { token, user, checkedAtMs: Date.now(), hasAnsweredPing: true, sendMessage });
     } catch (error) {
       if (error instanceof ProblemError) closeSocket(socket, closeCodes.unauthenticated, error.problem.code);
       else closeSocket(socket, closeCodes.tryAgainLater);
@@ -82,8 +76,8 @@ export async function startSocketHub(context: ServerContext): Promise<SocketHub>
     await Promise.all(changedSubscribers.map(([socket, { token }]) => checkSession(socket, token)));
     const buildMessages = await loadMessageBuilder(db, events);
     const refetchGapMs = subscribers.size * REFETCH_GAP_PER_SOCKET_MS;
-    for (const [socket, { user }] of subscribers) {
-      for (const message of buildMessages(user, refetchGapMs)) sendMessage(socket, message);
+    for (const { user, sendMessage } of subscribers.values()) {
+      for (const message of buildMessages(user, refetchGapMs)) sendMessage(message, user.homeLocationId);
     }
   }
 
@@ -110,7 +104,7 @@ export async function startSocketHub(context: ServerContext): Promise<SocketHub>
     const entityTypes = [...changeTimesMs].flatMap(([type, timeMs]) =>
       timeMs >= disconnectedAtMs ? type : [],
     );
-    if (subscribers.has(socket)) sendMessage(socket, { type: 'ready', entityTypes });
+    subscribers.get(socket)?.sendMessage({ type: 'ready', entityTypes });
   }
 
   /** The ping detects a dead or stalled client. Clients cannot observe pings, so they also get a message. */
@@ -120,7 +114,7 @@ export async function startSocketHub(context: ServerContext): Promise<SocketHub>
     if (!subscriber.hasAnsweredPing) return socket.terminate();
     subscriber.hasAnsweredPing = false;
     socket.ping();
-    sendMessage(socket, { type: 'heartbeat' });
+    subscriber.sendMessage({ type: 'heartbeat' });
     if (Date.now() - subscriber.checkedAtMs > SESSION_CHECK_INTERVAL_MS)
       void checkSession(socket, subscriber.token);
   }
