@@ -1,24 +1,26 @@
 import { sql } from 'drizzle-orm';
+import { v7 as createId } from 'uuid';
 
 import { mergeNotifications, recipientScopes } from '@/domain/notifications/rules';
 import type { NotificationContent } from '@/domain/notifications/schemas';
-import { defineSqlStatement } from '@/server/db/statements';
+import { insertRows } from '@/server/db/insertRows';
+import { defineQueuedWrite } from '@/server/db/queuedStatements';
 import type { Transaction } from '@/server/db/transaction';
+import { users } from '@/server/modules/users/tables';
+
+import { notificationPrefs, notifications, userNotifications } from './tables';
 
 const contentsByTransaction = new WeakMap<Transaction, NotificationContent[]>();
 
-const insertForRecipients = defineSqlStatement<{ id: string }>(
-  'insert_notifications',
+// Each id starts with the timestamp of its notification's id, so that the rows share an index page.
+const insertForRecipients = defineQueuedWrite<{ id: string }>(
+  [userNotifications, users, notificationPrefs],
   sql`
-    with input as (
-      select gen_random_uuid() as id, content->>'type' as type, *
-      from json_to_recordset(${sql.placeholder('rows')})
-        as fields (content jsonb, "recordCount" int, scopes jsonb, "excludedUserId" uuid)
-    ), inserted as (
-      insert into notifications (id, type, content, record_count) select id, type, content, "recordCount" from input
-    )
-    insert into user_notifications (notification_id, user_id, created_at)
-    select input.id, users.id, clock_timestamp() from input
+    insert into user_notifications (id, notification_id, user_id, created_at)
+    select overlay(gen_random_uuid()::text placing left(input.id::text, 15) from 1)::uuid,
+      input.id, users.id, clock_timestamp()
+    from json_to_recordset(${sql.placeholder('rows')})
+      as input (id uuid, type text, content jsonb, scopes jsonb, "excludedUserId" uuid)
     join users on case scopes->>users.role::text
       when 'company' then true
       when 'location' then home_location_id is null or home_location_id = (content->>'locationId')::uuid
@@ -36,15 +38,21 @@ function isKnownToActor(content: NotificationContent): boolean {
   );
 }
 
-async function storeNotifications(tx: Transaction, contents: readonly NotificationContent[]): Promise<void> {
-  const rows = mergeNotifications(contents).map(({ content, recordCount }) => ({
-    content,
-    recordCount,
-    scopes: recipientScopes[content.type],
-    excludedUserId: isKnownToActor(content) ? tx.actor?.id : null,
+function storeNotifications(tx: Transaction, contents: readonly NotificationContent[]): void {
+  const rows = mergeNotifications(contents).map((row) => ({
+    ...row,
+    id: createId(),
+    type: row.content.type,
   }));
-  const storedRows = await insertForRecipients(tx.db, { rows: JSON.stringify(rows) });
-  for (const { id } of storedRows) tx.recordChange('notification', id);
+  insertRows(tx, notifications, rows);
+  const addressedRows = rows.map((row) => ({
+    ...row,
+    scopes: recipientScopes[row.type],
+    excludedUserId: isKnownToActor(row.content) ? tx.actor?.id : null,
+  }));
+  insertForRecipients(tx, { rows: JSON.stringify(addressedRows) }, (storedRows) => {
+    for (const { id } of storedRows) tx.recordChange('notification', id);
+  });
 }
 
 /**
