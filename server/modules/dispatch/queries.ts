@@ -4,6 +4,7 @@ import { pick } from 'es-toolkit';
 import type { Page } from '@/domain/api/pagination';
 import { dispatchOrderSchema, type DispatchOrder, type ReadyOrderListQuery } from '@/domain/dispatch/schemas';
 import { matchFilter, matchSearchTerm } from '@/server/db/conditions';
+import { selectJsonObject } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import { defineStatement } from '@/server/db/statements';
 import { selectPage } from '@/server/http/pagination';
@@ -18,7 +19,7 @@ export const validShipmentCondition = and(eq(shipments.orderId, orders.id), isNu
 export const boxMarksColumn = sql<string[]>`
   array(select mark from boxes where order_id = orders.id and voided_at is null order by seq)`;
 
-const dispatchOrderColumns = {
+const dispatchOrderObject = selectJsonObject({
   ...pick(
     getTableColumns(orders),
     dispatchOrderSchema
@@ -50,11 +51,11 @@ const dispatchOrderColumns = {
   driverName: sql<string | null>`(
     select users.name from stops join routes on routes.id = route_id join users on users.id = routes.driver_id
     where order_id = orders.id and ${isOpenStopRow})`,
-};
+});
 
 const prepareDispatchOrderLookup = defineStatement('select_dispatch_order', (db) =>
   db
-    .select(dispatchOrderColumns)
+    .select({ order: dispatchOrderObject })
     .from(orders)
     .innerJoin(customers, eq(customers.id, orders.customerId))
     .leftJoin(shipments, validShipmentCondition)
@@ -62,15 +63,15 @@ const prepareDispatchOrderLookup = defineStatement('select_dispatch_order', (db)
 );
 
 export async function getDispatchOrder(db: Database, id: string): Promise<DispatchOrder> {
-  const [order] = await prepareDispatchOrderLookup(db).execute({ id });
-  return requireRecord(order, 'order', id);
+  const [row] = await prepareDispatchOrderLookup(db).execute({ id });
+  return requireRecord(row?.order, 'order', id);
 }
 
 export function listReadyOrders(db: Database, query: ReadyOrderListQuery): Promise<Page<DispatchOrder>> {
   const columns = { createdAt: orders.createdAt, id: orders.id };
-  return selectPage(query, { columns, direction: 'asc' }, (page) =>
-    db
-      .select(dispatchOrderColumns)
+  return selectPage(query, { columns, direction: 'asc' }, async (page) => {
+    const rows = await db
+      .select({ order: dispatchOrderObject })
       .from(orders)
       .innerJoin(customers, eq(customers.id, orders.customerId))
       .leftJoin(shipments, validShipmentCondition)
@@ -86,6 +87,7 @@ export function listReadyOrders(db: Database, query: ReadyOrderListQuery): Promi
         ),
       )
       .orderBy(...page.orderBy)
-      .limit(page.limit),
-  );
+      .limit(page.limit);
+    return rows.map((row) => row.order);
+  });
 }

@@ -11,7 +11,7 @@ import type { ScanMatch } from '@/domain/scans/schemas';
 import { matchAny, matchFilter } from '@/server/db/conditions';
 import { formatInstant } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
-import { defineSqlStatement, defineStatement } from '@/server/db/statements';
+import { createArrayPlaceholder, defineSqlStatement, defineStatement } from '@/server/db/statements';
 import { selectPage } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
 import { barcodesColumn } from '@/server/modules/inventory/sqlFragments';
@@ -54,7 +54,7 @@ const selectPickLists = defineSqlStatement<StoredPickList>(
       (select name from locations where locations.id = location_id) as "locationName",
       (select name from users where users.id = assignee_id) as "assigneeName",
       ${formatInstant(sql`created_at`)} as "createdAt", ${ordersColumn} as orders, ${linesColumn} as lines
-    from pick_lists where id = any(${sql.placeholder('ids')})
+    from pick_lists where id = any(${createArrayPlaceholder('ids', 'uuid')})
     order by created_at desc, id desc`,
 );
 
