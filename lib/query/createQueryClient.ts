@@ -1,4 +1,5 @@
 import { notifyManager, QueryClient } from '@tanstack/react-query';
+import { randomInt } from 'es-toolkit';
 
 import { TransportError } from '@/lib/errors';
 
@@ -13,7 +14,8 @@ export function createQueryClient(): QueryClient {
         // Offline, a fetch fails at once. A paused one would leave pull-to-refresh spinning.
         networkMode: 'always',
         refetchOnReconnect: true,
-        refetchInterval: 60_000,
+        // Devices that reconnect together after a server restart would otherwise keep polling together.
+        refetchInterval: randomInt(50_000, 60_000),
         gcTime: 30 * 60_000,
         retry: (failureCount, error) =>
           failureCount < 1 &&
