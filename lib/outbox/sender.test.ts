@@ -38,6 +38,9 @@ it('backs off from 1 to 60 seconds, never gives up during an outage, and restart
   expect(delaysMs.map((delayMs) => delayMs / 1_000)).toEqual([1, 2, 4, 8, 16, 32, 60, 60, 60, 60, 60, 60]);
   expect(outbox.findItem('a')).toMatchObject({
     status: 'queued',
+    action: 'createReceipt',
+    payload: { body: {} },
+    createdAt: expect.stringMatching(/^\d{4}-.*Z$/),
     attempts: 13,
     lastError: expect.stringContaining('unreachable'),
   });

@@ -81,3 +81,11 @@ test('the tab bar clears the home bar, and the status bar is light on the dark t
   expect(screen.getByLabelText('Main')).toHaveStyle({ paddingBottom: 34 });
   expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('light-content');
 });
+
+test('a stop warns the driver of an order that was cancelled in the shop', async () => {
+  const [stop] = data.routes[0].stops;
+  stop.order.isCancelledAtSource = true;
+  await openApp('driver', `/stop/${stop.id}`);
+
+  expect(await screen.findByText(/^Check with the office before you hand it over/)).toBeOnTheScreen();
+});
