@@ -80,8 +80,10 @@ test('the benchmark has a request for every operation of the OpenAPI document', 
 
 describe('list', () => {
   const listEndpoints = readEndpoints.filter(
-    ({ response, query }) =>
-      hasArrayField(response, 'output') || response.contentType === 'text/csv' || hasArrayField(query),
+    ({ name, response, query }) =>
+      // It lists no records, and only its first request in a quarter hour reads the time zones.
+      name !== 'getCompanyOptions' &&
+      (hasArrayField(response, 'output') || response.contentType === 'text/csv' || hasArrayField(query)),
   );
   test.for(listEndpoints.map((endpoint) => [endpoint.name, endpoint]))('%s', async ([, endpoint]) => {
     const smallCase = await recordRead(endpoint, 1);

@@ -16,13 +16,29 @@ export async function getSetupProgress(db: Database): Promise<SetupProgress> {
   return getOnlyRow(rows);
 }
 
-/** The server supplies these lists because Hermes has no `Intl.supportedValuesOf`. */
-export async function getCompanyOptions(db: Database): Promise<CompanyOptions> {
-  const { rows: timeZones } = await db.execute<CompanyOptions['timeZones'][number]>(sql`
+type TimeZone = CompanyOptions['timeZones'][number];
+
+/** Every zone changes its offset on a quarter hour of UTC, so the list is exact until the next one. */
+const OFFSET_PERIOD_MS = 15 * 60_000;
+
+let timeZoneCache: { periodIndex: number; timeZones: TimeZone[] } | undefined;
+
+/** Cached, because `pg_timezone_names` reads every time zone file. */
+async function listTimeZones(db: Database): Promise<TimeZone[]> {
+  const periodIndex = Math.floor(Date.now() / OFFSET_PERIOD_MS);
+  if (timeZoneCache?.periodIndex === periodIndex) return timeZoneCache.timeZones;
+  const { rows: timeZones } = await db.execute<TimeZone>(sql`
     select name, (extract(epoch from utc_offset) / 60)::int as "offsetMinutes"
     from pg_timezone_names
     where name = 'UTC' or name ~ '^(Africa|America|Antarctica|Asia|Atlantic|Australia|Europe|Indian|Pacific)/'
     order by name`);
+  timeZoneCache = { periodIndex, timeZones };
+  return timeZones;
+}
+
+/** The server supplies these lists because Hermes has no `Intl.supportedValuesOf`. */
+export async function getCompanyOptions(db: Database): Promise<CompanyOptions> {
+  const timeZones = await listTimeZones(db);
   const currencyNames = new Intl.DisplayNames('en-GB', { type: 'currency' });
   const currencies = Intl.supportedValuesOf('currency').map((code) => ({
     code,
