@@ -24,17 +24,6 @@ export function compareBinCodes(left: string | null, right: string | null): numb
   );
 }
 
-/** Sorts a copy of `items` as `compareBinCodes` does, computing each sort key only once. */
-export function sortByBinCode<Item extends { binCode: string }>(items: readonly Item[]): Item[] {
-  return items
-    .map((item) => ({ item, key: getBinSortKey(item.binCode) }))
-    .sort(
-      (left, right) =>
-        compareStrings(left.key, right.key) || compareBinCodes(left.item.binCode, right.item.binCode),
-    )
-    .map(({ item }) => item);
-}
-
 export interface BinRange {
   fromBinCode: string;
   toBinCode: string;

@@ -1,13 +1,22 @@
 import { z } from 'zod';
 
 import { defineEndpoints } from '@/domain/api/endpoint';
+import { createPageSchema, listQuerySchema } from '@/domain/api/pagination';
 import { commandSchema, idSchema } from '@/domain/common/schemas';
+import { MAX_BIN_LABEL_COUNT } from '@/domain/printing/schemas';
 
 import { binCodeSchema } from './binCodes';
 import { productSchema, scanSchema } from './schemas';
 
 const binSchema = z.object({ binCode: z.string(), productCount: z.int() });
 export type Bin = z.infer<typeof binSchema>;
+
+/** A page holds as many bins as one batch of labels. */
+const binListQuerySchema = listQuerySchema.extend({
+  locationId: idSchema,
+  pageSize: z.coerce.number<number>().int().min(1).max(MAX_BIN_LABEL_COUNT).default(MAX_BIN_LABEL_COUNT),
+});
+export type BinListQuery = z.infer<typeof binListQuerySchema>;
 
 const assignBinSchema = commandSchema
   .extend({
@@ -27,10 +36,11 @@ export const binEndpoints = defineEndpoints({
   listBins: {
     method: 'GET',
     path: '/bins',
-    summary: "Get a location's bins that hold active products, in natural order",
+    summary:
+      "List a location's bins that hold active products, in natural order. `search` matches the start of a code",
     permission: 'inventory.read',
-    query: z.object({ locationId: idSchema }),
-    response: z.object({ items: z.array(binSchema) }),
+    query: binListQuerySchema,
+    response: createPageSchema(binSchema),
     entityTypes: ['product'],
   },
   assignBin: {

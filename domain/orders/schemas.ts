@@ -14,6 +14,7 @@ export type FulfillmentMethod = z.infer<typeof fulfillmentMethodSchema>;
 export const labelStatusSchema = z.enum(['none', 'pending', 'ready', 'failed']);
 
 export const shipmentStatusSchema = z.enum(['ready', 'in_transit', 'delivered', 'failed']);
+export type ShipmentStatus = z.infer<typeof shipmentStatusSchema>;
 
 /** A transition, or a change that leaves the status as it is. */
 export type OrderEventType =

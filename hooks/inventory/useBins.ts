@@ -1,17 +1,16 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { Href } from 'expo-router';
 
 import { binApi } from '@/apis/inventory';
 import type { AssignBin, Bin } from '@/domain/inventory/binEndpoints';
-import { useApiQuery } from '@/hooks/useApiQuery';
+import { useListQuery, type ListQueryResult } from '@/hooks/useApiQuery';
 import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { useOutboxCommand, usePendingCommands } from '@/hooks/useOutbox';
 import { usePermission } from '@/hooks/useSession';
 import type { BinScanHandler } from '@/lib/scanner/types';
 import { binCommands } from '@/store/commands/bins';
 
-export function useBins(locationId: string | null): UseQueryResult<{ items: Bin[] }> {
-  return useApiQuery(binApi.listBins, locationId ? { query: { locationId } } : null);
+export function useBins(locationId: string | null, search: string): ListQueryResult<Bin> {
+  return useListQuery(binApi.listBins, locationId ? { query: { locationId, search } } : null);
 }
 
 /** Returns a function that queues an assignment, and resolves to whether it was stored. */

@@ -1,5 +1,5 @@
 /* eslint-disable @typescript-eslint/explicit-function-return-type -- Drizzle infers row types from these builders. */
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import {
   customType,
   index,
@@ -8,7 +8,6 @@ import {
   text,
   uuid,
   type AnyPgColumn,
-  type ExtraConfigColumn,
 } from 'drizzle-orm/pg-core';
 
 /** An instant as an ISO 8601 string. Millisecond precision makes it round-trip exactly in a cursor. */
@@ -59,8 +58,28 @@ export function defineSearchColumn(expression: string) {
     .generatedAlwaysAs(sql.raw(`normalize_text(${expression})`));
 }
 
-export function defineSearchIndex(column: ExtraConfigColumn) {
-  return index().using('gin', column.op('gin_trgm_ops')).with({ gin_pending_list_limit: 256 });
+/** The index that `matchIndexedText` reads, for a table whose search column is `search_text` or `columnName`. */
+export function defineSearchIndex(name: string, columnName = 'search_text') {
+  return index(name)
+    .using('gin', sql.raw(`extract_trigrams(${columnName})`))
+    .with({ gin_pending_list_limit: 256 });
+}
+
+/** Identifies a word of `search_text` whose order is roughly that of its list, such as a sequential number. */
+export type SortedWordNumber = 1 | 2;
+
+/** Bounds the size of an index entry. */
+export function truncatePrefix(word: SQL): SQL {
+  return sql`left(${word}, 16)`;
+}
+
+export function getSearchWord(wordNumber: SortedWordNumber): SQL {
+  return truncatePrefix(sql.raw(`split_part(search_text, ' ', ${wordNumber})`));
+}
+
+/** An index key for the prefix lookups of `matchIndexedText`. The list's first sort column must follow it. */
+export function definePrefixKey(wordNumber: SortedWordNumber): SQL {
+  return sql`${getSearchWord(wordNumber)} text_pattern_ops`;
 }
 
 /** Text that sorts alphabetically, whatever its case or accents and whatever the database's locale. */

@@ -12,12 +12,7 @@ import { authorizeRequest } from './authorization';
 import { convertToProblem } from './errorMapping';
 import { ProblemError } from './problems';
 import { readRequestInput } from './requestInput';
-import {
-  assertApiVersion,
-  assertBodySize,
-  isExpensiveEndpoint,
-  limitExpensiveRequest,
-} from './requestLimits';
+import { assertBodySize, isExpensiveEndpoint, limitExpensiveRequest, parseApiVersion } from './requestLimits';
 import { createProblemResponse, createSuccessResponse } from './responses';
 import type { Route } from './route';
 
@@ -40,7 +35,7 @@ async function handleRequest(context: ServerContext, route: Route, http: HttpCon
   let releaseSlot: (() => void) | undefined;
   let response: Response;
   try {
-    assertApiVersion(http.req.header(API_VERSION_HEADER));
+    const apiVersion = parseApiVersion(http.req.header(API_VERSION_HEADER));
     const session = await authorizeRequest(context.db, endpoint, http.req.header('authorization'));
     userId = session?.user.id;
     if (userId && isExpensiveEndpoint(endpoint))
@@ -54,6 +49,7 @@ async function handleRequest(context: ServerContext, route: Route, http: HttpCon
       input,
       idempotency,
       clientAddress,
+      apiVersion,
       onBehalfOfUserId,
     });
     response = createSuccessResponse(endpoint, reply, requestId, http.req.header('accept-encoding'));

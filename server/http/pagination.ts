@@ -4,16 +4,15 @@ import { z } from 'zod';
 
 import type { ListQuery, Page } from '@/domain/api/pagination';
 import { createTextSchema, dateSchema, dateTimeSchema, idSchema } from '@/domain/common/schemas';
+import type { SortedPage } from '@/server/db/search';
 
 import { createInputError } from './problems';
 
 type SortValue = string | number;
 
-export interface PageClauses {
+export interface PageClauses extends SortedPage {
   /** Selects the rows after the cursor. Combine it with the filters through `and`. */
   cursorCondition: SQL | undefined;
-  orderBy: SQL[];
-  limit: number;
 }
 
 interface SortOrder<Key extends string> {
@@ -51,12 +50,16 @@ export async function selectPage<Key extends string, Row extends Record<Key, Sor
   selectRows: (clauses: PageClauses) => Promise<Row[]>,
 ): Promise<Page<Row>> {
   const sortColumns = Object.values<Column>(columns);
+  const [sortColumn] = sortColumns;
+  if (!sortColumn) throw new Error('columns is empty');
   const operator = sql.raw(direction === 'asc' ? '>' : '<');
   const rows = await selectRows({
     cursorCondition: cursor
       ? sql`${sortColumns} ${operator} ${decodeCursor(cursor, sortColumns)}`
       : undefined,
     orderBy: sortColumns.map(direction === 'asc' ? asc : desc),
+    sortColumn,
+    direction,
     limit: pageSize + 1,
   });
   const items = rows.slice(0, pageSize);

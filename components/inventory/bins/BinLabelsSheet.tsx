@@ -23,6 +23,8 @@ const binFieldProps = {
 
 interface BinLabelsSheetProps {
   listedBinCodes: string[];
+  /** The list is longer than `listedBinCodes`, which fill one batch of labels. */
+  hasMoreListedBins: boolean;
   locationId: string | undefined;
   onClose: () => void;
 }
@@ -32,7 +34,12 @@ function formatPreview(binCodes: readonly string[]): string {
   return `${binCodes.slice(0, PREVIEW_CODE_COUNT - 2).join(', ')} … ${binCodes.slice(-2).join(', ')}`;
 }
 
-export function BinLabelsSheet({ listedBinCodes, locationId, onClose }: BinLabelsSheetProps): ReactNode {
+export function BinLabelsSheet({
+  listedBinCodes,
+  hasMoreListedBins,
+  locationId,
+  onClose,
+}: BinLabelsSheetProps): ReactNode {
   const { printBinLabels, isPrinting } = usePrintBinLabels();
   const [source, setSource] = useState<LabelSource>(listedBinCodes.length > 0 ? 'listed' : 'range');
   const [firstText, setFirstText] = useState('');
@@ -44,7 +51,7 @@ export function BinLabelsSheet({ listedBinCodes, locationId, onClose }: BinLabel
       : expandBinRange({ fromBinCode, toBinCode: lastText.trim() || fromBinCode }, MAX_BIN_LABEL_COUNT + 1);
 
   function getDisabledReason(): string | null {
-    if (binCodes.length > MAX_BIN_LABEL_COUNT)
+    if (source === 'listed' ? hasMoreListedBins : binCodes.length > MAX_BIN_LABEL_COUNT)
       return `Print at most ${formatCount(MAX_BIN_LABEL_COUNT, 'label')} at a time. Choose fewer bins.`;
     if (binCodes.length > 0) return null;
     if (source === 'listed') return 'No bins are listed';

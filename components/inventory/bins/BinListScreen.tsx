@@ -7,9 +7,8 @@ import {
   EmptyState,
   ListRow,
   NoMatchesState,
-  QueryFallback,
+  PagedList,
   SearchBar,
-  VirtualList,
 } from '@/components/core';
 import { LocationField } from '@/components/locations';
 import { ScreenLayout } from '@/components/shell';
@@ -36,11 +35,11 @@ export function BinListScreen(): ReactNode {
   const canOperate = usePermission('warehouse.operate');
   const { defaultLocationId } = useDefaultLocation();
   const locationId = useLocalSearchParams<{ locationId?: string }>().locationId ?? defaultLocationId;
-  const query = useBins(locationId);
   const importAction = useImportAction('stock');
   const [search, setSearch] = useState('');
   const [isPrinting, setIsPrinting] = useState(false);
-  const bins = query.data?.items.filter((bin) => bin.binCode.startsWith(search.toUpperCase())) ?? [];
+  const query = useBins(locationId, search);
+  const firstPage = query.isPlaceholderData ? undefined : query.data?.pages[0];
 
   function openBin(binCode: string): ScanResult {
     router.push(getBinHref(binCode, locationId));
@@ -62,8 +61,6 @@ export function BinListScreen(): ReactNode {
   }
 
   function renderEmptyState(): ReactElement {
-    if (!locationId) return <EmptyState icon="place" title="Choose a location" />;
-    if (!query.data) return <QueryFallback query={query} />;
     return search ? (
       <NoMatchesState title="No matching bins" onClearSearch={() => setSearch('')} />
     ) : (
@@ -109,16 +106,15 @@ export function BinListScreen(): ReactNode {
         </ActionBar>
       }
     >
-      <VirtualList
-        items={bins}
-        getItemKey={getBinCode}
-        renderItem={renderBin}
-        empty={renderEmptyState()}
-        onRefresh={query.refetch}
-      />
+      {locationId ? (
+        <PagedList query={query} getItemKey={getBinCode} renderItem={renderBin} empty={renderEmptyState()} />
+      ) : (
+        <EmptyState icon="place" title="Choose a location" />
+      )}
       {isPrinting && (
         <BinLabelsSheet
-          listedBinCodes={bins.map(getBinCode)}
+          listedBinCodes={firstPage?.items.map(getBinCode) ?? []}
+          hasMoreListedBins={Boolean(firstPage?.nextCursor)}
           locationId={locationId ?? undefined}
           onClose={() => setIsPrinting(false)}
         />

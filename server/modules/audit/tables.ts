@@ -23,5 +23,5 @@ export const auditEntries = pgTable(
       `subject_name || ' ' || coalesce(actor_name, '') || ' ' || coalesce(client_address, '')`,
     ),
   },
-  (table) => [index().on(table.category, table.sequence), defineSearchIndex(table.searchText)],
+  (table) => [index().on(table.category, table.sequence), defineSearchIndex('audit_entries_trigram_index')],
 );

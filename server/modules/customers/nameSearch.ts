@@ -1,41 +1,52 @@
-import { sql, type Column, type SQL } from 'drizzle-orm';
+import { sql, type Column } from 'drizzle-orm';
 
 import type { Database } from '@/server/db/pool';
-import { isIndexableTerm, matchTypeAheadTerm } from '@/server/db/search';
+import {
+  createSearchConditions,
+  joinIndexLookups,
+  NO_MATCH,
+  type SearchConditions,
+} from '@/server/db/search';
 import { getOnlyRow } from '@/server/db/statements';
+import { matchIndexedText } from '@/server/db/textSearch';
 
 import { customers } from './tables';
 
 /** From this many matches on, reading each scanned row's customer costs less than listing them. */
 export const MAX_LISTED_CUSTOMER_COUNT = 3_000;
 
-/**
- * Matches rows whose `customerIdColumn` refers to a customer with a matching name, in the two forms that
- * `searchPage` takes. Both are undefined if no customer matches.
- */
+/** A term that matches `BROAD_MATCH_COUNT` of `SAMPLE_SIZE` customers fills a page within a short scan. */
+const SAMPLE_SIZE = 1_000;
+const BROAD_MATCH_COUNT = 16;
+
+/** Matches the rows whose `customerIdColumn` refers to a customer with a matching name. */
 export async function matchCustomerName(
   db: Database,
   customerIdColumn: Column,
-  searchTerm: string,
-): Promise<{ rowCondition?: SQL; indexCondition?: SQL }> {
-  const nameCondition = matchTypeAheadTerm(customers.searchName, searchTerm);
-  const matchingIds = sql`select id from customers where ${nameCondition}`;
-  const joinConditions = {
-    rowCondition: sql`(select ${nameCondition} from customers where id = ${customerIdColumn})`,
-    indexCondition: sql`${customerIdColumn} in (${matchingIds})`,
-  };
-  if (!isIndexableTerm(searchTerm)) return joinConditions;
+  searchTerm: string | undefined,
+): Promise<SearchConditions> {
+  const nameConditions = matchIndexedText(customers.searchName, searchTerm, { isTypeAhead: true });
+  const { rowCondition } = nameConditions;
+  if (!rowCondition) return nameConditions;
+  const matchingIds = sql`select id from customers where ${joinIndexLookups(nameConditions)}`;
 
   // `materialized` keeps the limit from turning the index scan into a sequential one.
-  const { rows } = await db.execute<{ customerCount: number; idArray: string | null }>(sql`
+  const { rows } = await db.execute<{ idArray: string | null }>(sql`
     with matches as materialized (${matchingIds})
-    select count(*)::int as "customerCount",
-      case when count(*) < ${MAX_LISTED_CUSTOMER_COUNT} then array_agg(id)::text end as "idArray"
-    from (select id from matches limit ${MAX_LISTED_CUSTOMER_COUNT}) as listed`);
-  const { customerCount, idArray } = getOnlyRow(rows);
-  if (customerCount === 0) return {};
-  if (!idArray) return joinConditions;
+    select case when count(*) < ${BROAD_MATCH_COUNT} then (
+      select coalesce(array_agg(id), '{}')::text
+      from (select id from matches limit ${MAX_LISTED_CUSTOMER_COUNT}) as listed
+      having count(*) < ${MAX_LISTED_CUSTOMER_COUNT}
+    ) end as "idArray"
+    from (select search_name from customers order by id limit ${SAMPLE_SIZE}) as customers where ${rowCondition}`);
+  const { idArray } = getOnlyRow(rows);
+  if (idArray === '{}') return NO_MATCH;
+  if (idArray === null) {
+    return createSearchConditions(
+      sql`${customerIdColumn} in (${matchingIds})`,
+      sql`(select ${rowCondition} from customers where id = ${customerIdColumn})`,
+    );
+  }
   const condition = sql`${customerIdColumn} in (select unnest(${idArray}::uuid[]))`;
-  // `is true` makes the subquery a hash lookup per row instead of a join.
-  return { rowCondition: sql`(${condition}) is true`, indexCondition: condition };
+  return createSearchConditions(condition);
 }

@@ -10,7 +10,15 @@ import {
   type DuplicateQuery,
 } from '@/domain/customers/schemas';
 import type { Database } from '@/server/db/pool';
-import { matchTypeAheadTerm, searchPage } from '@/server/db/search';
+import {
+  createSearchConditions,
+  intersectSearchConditions,
+  joinIndexLookups,
+  searchPage,
+  uniteSearchConditions,
+  type SearchConditions,
+} from '@/server/db/search';
+import { matchIndexedText } from '@/server/db/textSearch';
 import { selectPage } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
 
@@ -20,16 +28,23 @@ const MAX_DUPLICATE_COUNT = 3;
 /** Fewer digits are an incomplete number, which many customers share. */
 const MIN_PHONE_DIGIT_COUNT = 7;
 
+/** A surname's initial has too many matches to sort, but they follow each first name in a block. */
+const SHORT_TERM_SCAN_FACTORS = [300];
+
 export const customerColumns = pick(getTableColumns(customers), customerSchema.keyof().options);
 
-function matchPhrase(phrase: string): SQL {
-  return sql`${customers.searchText} like build_search_pattern(${phrase})`;
+function matchPhrase(phrase: string): SearchConditions {
+  return intersectSearchConditions(
+    matchIndexedText(customers.searchText, phrase),
+    createSearchConditions(sql`${customers.searchText} like build_search_pattern(${phrase})`),
+  );
 }
 
 /** A term of digits is a phone number in any spelling, or else part of a name such as "24/7". */
-function matchCustomer(searchTerm: string): SQL | undefined {
-  if (!isPhoneLike(searchTerm)) return matchTypeAheadTerm(customers.searchText, searchTerm);
-  return or(
+function matchCustomer(searchTerm = ''): SearchConditions {
+  if (!isPhoneLike(searchTerm))
+    return matchIndexedText(customers.searchText, searchTerm, { isTypeAhead: true, sortedWordNumbers: [1] });
+  return uniteSearchConditions(
     matchPhrase(searchTerm),
     matchPhrase(getSignificantDigits(searchTerm) || searchTerm.replace(/\D/g, '')),
   );
@@ -38,10 +53,11 @@ function matchCustomer(searchTerm: string): SQL | undefined {
 export function listCustomers(db: Database, query: ListQuery): Promise<Page<Customer>> {
   const columns = { name: customers.name, id: customers.id };
   return selectPage(query, { columns, direction: 'asc' }, (page) =>
-    searchPage(page, {
+    searchPage(db, page, {
       idColumn: customers.id,
       filterCondition: page.cursorCondition,
-      indexConditions: query.search ? [matchCustomer(query.search)] : [],
+      ...matchCustomer(query.search),
+      scanFactors: (query.search ?? '').length < 3 ? SHORT_TERM_SCAN_FACTORS : undefined,
       selectRows: (condition) =>
         db
           .select(customerColumns)
@@ -59,16 +75,22 @@ export async function listDuplicateCustomers(
 ): Promise<DuplicateCustomer[]> {
   const phoneDigits = getSignificantDigits(phone);
   const emailCondition = email ? sql`lower(${customers.email}) = lower(${email})` : sql`false`;
-  const phoneCondition = phoneDigits.length >= MIN_PHONE_DIGIT_COUNT ? matchPhrase(phoneDigits) : sql`false`;
-  const nameCondition = name ? sql`${customers.searchName} = normalize_text(${name})` : sql`false`;
+  const phoneConditions =
+    phoneDigits.length >= MIN_PHONE_DIGIT_COUNT
+      ? matchPhrase(phoneDigits)
+      : createSearchConditions(sql`false`);
+  const nameCondition = and(
+    joinIndexLookups(matchIndexedText(customers.searchName, name)),
+    sql`${customers.searchName} = normalize_text(${name ?? ''})`,
+  );
   const matchedField = sql<DuplicateCustomer['matchedField']>`
-    case when ${emailCondition} then 'email' when ${phoneCondition} then 'phone' else 'name' end`;
+    case when ${emailCondition} then 'email' when ${phoneConditions.rowCondition} then 'phone' else 'name' end`;
   return db
     .select({ ...customerColumns, matchedField })
     .from(customers)
     .where(
       and(
-        or(emailCondition, phoneCondition, nameCondition),
+        or(emailCondition, joinIndexLookups(phoneConditions), nameCondition),
         excludedId ? ne(customers.id, excludedId) : undefined,
       ),
     )

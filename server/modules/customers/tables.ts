@@ -3,6 +3,7 @@ import { index, pgTable, text } from 'drizzle-orm/pg-core';
 import {
   defineIdColumn,
   defineNowColumn,
+  definePrefixKey,
   defineSearchColumn,
   defineSearchIndex,
   defineVersionColumn,
@@ -34,7 +35,8 @@ export const customers = pgTable(
     index('customers_email_index').on(customerMatchKeys.email),
     index('customers_phone_index').on(customerMatchKeys.phone),
     index('customers_name_and_address_index').on(customerMatchKeys.nameAndAddress),
-    defineSearchIndex(table.searchName),
-    defineSearchIndex(table.searchText),
+    index('customers_name_prefix_index').on(definePrefixKey(1), table.name, table.id, table.searchText),
+    defineSearchIndex('customers_name_trigram_index', 'search_name'),
+    defineSearchIndex('customers_trigram_index'),
   ],
 );

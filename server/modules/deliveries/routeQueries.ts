@@ -10,6 +10,7 @@ import type { DeliveryRoute, RouteSummary, Stop } from '@/domain/deliveries/sche
 import type { User } from '@/domain/users/schemas';
 import { matchAny, matchFilter, matchSearchTerm, normalizeText } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
+import { matchSelectedIds } from '@/server/db/search';
 import { defineStatement } from '@/server/db/statements';
 import { selectPage } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
@@ -100,6 +101,7 @@ export async function listRoutes(
   const { date, includeUnfinished } = query;
   const unfinishedCondition =
     date && includeUnfinished ? and(isActiveRouteRow, lt(routes.date, date)) : undefined;
+  const nameCondition = matchSearchTerm(normalizeText(users.name), query.search);
   const columns = { date: routes.date, createdAt: routes.createdAt, id: routes.id };
   const { items, nextCursor } = await selectPage(query, { columns, direction: 'desc' }, (page) =>
     db
@@ -123,7 +125,8 @@ export async function listRoutes(
           matchFilter(routes.driverId, query.driverId),
           matchFilter(routes.locationId, query.locationId),
           matchFilter(routes.status, query.status),
-          matchSearchTerm(normalizeText(users.name), query.search),
+          nameCondition &&
+            matchSelectedIds(routes.driverId, sql`select id from users where ${nameCondition}`),
         ),
       )
       .orderBy(...page.orderBy)

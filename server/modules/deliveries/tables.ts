@@ -104,6 +104,9 @@ export const stops = pgTable(
     index()
       .on(table.closedAt)
       .where(sql`closed_at is not null`),
+    index('stops_failed_index')
+      .on(table.orderId)
+      .where(sql`status = 'failed'`),
     uniqueIndex('stops_open_order_index')
       .on(table.orderId)
       .where(sql`removed_at is null and status in ('pending', 'arrived')`),

@@ -68,6 +68,7 @@ export async function getDispatchOrder(db: Database, id: string): Promise<Dispat
 }
 
 export function listReadyOrders(db: Database, query: ReadyOrderListQuery): Promise<Page<DispatchOrder>> {
+  const nameCondition = matchSearchTerm(customers.searchName, query.search);
   const columns = { createdAt: orders.createdAt, id: orders.id };
   return selectPage(query, { columns, direction: 'asc' }, async (page) => {
     const rows = await db
@@ -82,7 +83,8 @@ export function listReadyOrders(db: Database, query: ReadyOrderListQuery): Promi
           matchFilter(orders.fulfillmentLocationId, query.locationId),
           or(
             matchSearchTerm(orders.searchText, query.search),
-            matchSearchTerm(customers.searchName, query.search),
+            // Unlike the join, the subquery reads only an index.
+            nameCondition && sql`(select ${nameCondition} from customers where id = orders.customer_id)`,
           ),
         ),
       )

@@ -13,6 +13,7 @@ import {
 import { matchSearchTerm, normalizeText } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
 import { searchPage } from '@/server/db/search';
+import { matchIndexedText } from '@/server/db/textSearch';
 import { selectPage } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
 
@@ -58,14 +59,14 @@ export function listSourceOrders(
 ): Promise<Page<SourceOrderRecord>> {
   const columns = { updatedAt: sourceOrders.updatedAt, sourceId: sourceOrders.sourceId };
   return selectPage(query, { columns, direction: 'desc' }, (page) =>
-    searchPage(page, {
+    searchPage(db, page, {
       idColumn: sourceOrders.sourceId,
       filterCondition: and(
         eq(sourceOrders.connectionId, connectionId),
         eq(sourceOrders.outcome, query.outcome),
         page.cursorCondition,
       ),
-      indexConditions: [matchSearchTerm(sourceOrders.searchText, query.search)],
+      ...matchIndexedText(sourceOrders.searchText, query.search, { sortedWordNumbers: [1] }),
       selectRows: (condition) =>
         db
           .select(sourceOrderColumns)

@@ -13,7 +13,8 @@ import {
 } from '@/domain/imports/skuMapping';
 import { matchAny, matchFilter, matchSearchTerm } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
-import { searchPage, type SearchConditions } from '@/server/db/search';
+import { joinIndexLookups, NO_SEARCH, searchPage, type SearchConditions } from '@/server/db/search';
+import { matchIndexedText } from '@/server/db/textSearch';
 import { selectPage } from '@/server/http/pagination';
 import { getCompany } from '@/server/modules/company/queries';
 import { matchScannedProducts } from '@/server/modules/inventory/queries';
@@ -140,14 +141,15 @@ export async function getUnmappedItems(
 
 /** Each word can match the mapping or its product, so some word matches the mapping or all match the product. */
 function matchMappingSearch(searchTerm: string | undefined): SearchConditions {
-  if (!searchTerm) return { indexConditions: [] };
+  if (!searchTerm) return NO_SEARCH;
   const combinedText = sql`${skuMappings.searchText} || ' ' || ${products.searchText}`;
   const rowCondition = sql`(select ${matchSearchTerm(combinedText, searchTerm)} from products where id = product_id)`;
   const wordConditions = searchTerm.split(/\s+/).map((word) => matchSearchTerm(skuMappings.searchText, word));
+  const productCondition = joinIndexLookups(matchIndexedText(products.searchText, searchTerm));
   return {
-    indexConditions: [
-      and(or(...wordConditions), rowCondition),
-      sql`product_id in (select id from products where ${matchSearchTerm(products.searchText, searchTerm)})`,
+    indexLookups: [
+      { condition: sql`${or(...wordConditions)} and ${rowCondition}` },
+      { condition: sql`product_id in (select id from products where ${productCondition})` },
     ],
     rowCondition,
   };
@@ -156,8 +158,9 @@ function matchMappingSearch(searchTerm: string | undefined): SearchConditions {
 export function listSkuMappings(db: Database, query: ListQuery): Promise<Page<SkuMapping>> {
   const { id, connectionId, sourceSku, sourceTitle, quantityMultiplier, createdAt } = skuMappings;
   return selectPage(query, { columns: { createdAt, id }, direction: 'desc' }, (page) =>
-    searchPage(page, {
+    searchPage(db, page, {
       ...matchMappingSearch(query.search),
+      scanFactors: [10],
       idColumn: id,
       filterCondition: page.cursorCondition,
       selectRows: (condition) =>

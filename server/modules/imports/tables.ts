@@ -20,6 +20,7 @@ import {
   dateTime,
   defineIdColumn,
   defineNowColumn,
+  definePrefixKey,
   defineReferenceColumn,
   defineSearchColumn,
   defineSearchIndex,
@@ -107,7 +108,15 @@ export const sourceOrders = pgTable(
       table.sourceId,
       table.searchText,
     ),
-    defineSearchIndex(table.searchText),
+    index('source_orders_number_prefix_index').on(
+      table.outcome,
+      table.connectionId,
+      definePrefixKey(1),
+      table.updatedAt,
+      table.sourceId,
+      table.searchText,
+    ),
+    defineSearchIndex('source_orders_trigram_index'),
     index('source_orders_pending_index')
       .on(table.orderId)
       .where(sql`pending_content is not null`),

@@ -5,9 +5,10 @@ import type { Page } from '@/domain/api/pagination';
 import type { Incident, IncidentContent, IncidentListQuery } from '@/domain/incidents/schemas';
 import { getReadableIncidentTypes } from '@/domain/incidents/visibility';
 import type { User } from '@/domain/users/schemas';
-import { matchAny, matchFilter, matchSearchTerm } from '@/server/db/conditions';
+import { matchAny, matchFilter } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
 import { searchPage } from '@/server/db/search';
+import { matchIndexedText } from '@/server/db/textSearch';
 import { selectPage, type PageClauses } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
 import { users } from '@/server/modules/users/tables';
@@ -56,10 +57,10 @@ export function listIncidents(db: Database, reader: User, query: IncidentListQue
     matchFilter(incidents.type, query.type),
   );
   return selectPage(query, { columns, direction: 'desc' }, (page) =>
-    searchPage(page, {
+    searchPage(db, page, {
       idColumn: incidents.id,
       filterCondition: and(page.cursorCondition, condition),
-      indexConditions: [matchSearchTerm(incidents.searchText, query.search)],
+      ...matchIndexedText(incidents.searchText, query.search),
       selectRows: (pageCondition) => selectIncidents(db, pageCondition, page),
     }),
   );

@@ -34,7 +34,7 @@ export const incidents = pgTable(
       .on(table.type, table.key)
       .where(sql`closed_at is null`),
     index().on(table.createdAt, table.id),
-    defineSearchIndex(table.searchText),
+    defineSearchIndex('incidents_trigram_index'),
     index('incidents_open_index')
       .on(table.createdAt, table.id)
       .where(sql`closed_at is null`),

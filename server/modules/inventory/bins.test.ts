@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { API_VERSION_HEADER } from '@/domain/api/headers';
 import { formatBinBarcode } from '@/domain/barcodes/binBarcodes';
 import { createBinnedProduct, createTestStore } from '@/tests/helpers/inventory';
 import { createTestPurchaseOrder } from '@/tests/helpers/purchasing';
@@ -30,6 +31,29 @@ test('bins are listed in natural order, and a bin code lists its products', asyn
   expect((await office.get(`/inventory?search=k-2&locationId=${locationId}`)).items).toMatchObject([
     { name: 'Urn', binCodes: ['K-2'] },
   ]);
+});
+
+test('bins are paged and searched by prefix without archived products, and an older app gets them all', async () => {
+  const store = await createTestStore(company, 'Bath shop');
+  const products = [];
+  for (const binCode of ['A-9', 'A-10', 'A-2', 'A-2', 'BA-1', '%-1'])
+    products.push(await createBinnedProduct(company, { binCode, locationId: store.id }));
+  for (const { id } of [products[0], products[2]]) await office.post(`/products/${id}/archive`);
+  const getBins = (query, options?) =>
+    office.get(`/bins?locationId=${store.id}&${query}`, undefined, options);
+
+  const firstPage = await getBins('search=a&pageSize=1');
+  expect(firstPage.items).toEqual([{ binCode: 'A-2', productCount: 1 }]);
+  expect(await getBins(`search=a&pageSize=1&cursor=${firstPage.nextCursor}`)).toEqual({
+    items: [{ binCode: 'A-10', productCount: 1 }],
+    nextCursor: null,
+  });
+  expect((await getBins(`cursor=${firstPage.nextCursor}`)).items).toMatchObject([
+    { binCode: 'A-10' },
+    { binCode: 'BA-1' },
+  ]);
+  expect((await getBins('search=%25')).items).toMatchObject([{ binCode: '%-1' }]);
+  expect((await getBins('pageSize=1', { headers: { [API_VERSION_HEADER]: '2' } })).items).toHaveLength(4);
 });
 
 test('a bin is assigned by product id or by an unresolved scan, and appears on purchase order lines', async () => {

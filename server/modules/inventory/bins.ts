@@ -1,27 +1,39 @@
 import { sql } from 'drizzle-orm';
 
-import { sortByBinCode } from '@/domain/inventory/binCodes';
-import type { AssignBin, Bin } from '@/domain/inventory/binEndpoints';
+import type { Page } from '@/domain/api/pagination';
+import type { AssignBin, Bin, BinListQuery } from '@/domain/inventory/binEndpoints';
 import type { Product } from '@/domain/inventory/schemas';
 import type { Database } from '@/server/db/pool';
 import { getOnlyRow } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
+import { selectPage } from '@/server/http/pagination';
 
 import { updateStockSettings } from './stockSettings';
+import { naturalBinCode, stockLevels } from './tables';
 import { resolveScannedLines } from './unresolvedScans';
 
-/** Subtracts the archived products, so that the levels are counted from an index without a join. */
-export async function listBins(db: Database, locationId: string): Promise<Bin[]> {
-  const levels = sql`from stock_levels where location_id = ${locationId} and bin_code is not null`;
-  const { rows } = await db.execute<Bin>(sql`
-    select bin_code as "binCode", sum(product_count)::int as "productCount"
-    from (
-      select bin_code, count(*)::int as product_count ${levels} group by bin_code
-      union all
-      select bin_code, -1 ${levels} and product_id = any(array(select id from products where archived_at is not null))
-    ) as counts
-    group by bin_code having sum(product_count) > 0 order by bin_code`);
-  return sortByBinCode(rows);
+/** An older app ignores `nextCursor`, so it gets every bin in one page. */
+const FIRST_PAGED_API_VERSION = 3;
+const UNLIMITED_PAGE_SIZE = 2 ** 31;
+
+export function listBins(db: Database, query: BinListQuery, apiVersion: number): Promise<Page<Bin>> {
+  const paging = apiVersion < FIRST_PAGED_API_VERSION ? { pageSize: UNLIMITED_PAGE_SIZE } : query;
+  // With `offset 0`, a prefix is looked up in the index of bin codes, and not by a scan in natural order.
+  const searchClause = query.search
+    ? sql`and starts_with(bin_code, ${query.search.toUpperCase()}) offset 0`
+    : undefined;
+  return selectPage(paging, { columns: { binCode: stockLevels.binCode }, direction: 'asc' }, async (page) => {
+    const { rows } = await db.execute<Bin>(sql`
+      select bin_code as "binCode", count(*)::int as "productCount"
+      from (
+        select ${naturalBinCode} as bin_code, product_id from stock_levels
+        where location_id = ${query.locationId} and bin_code is not null ${searchClause}
+      ) as stock_levels
+      where ${page.cursorCondition ?? sql`true`}
+        and not exists (select from products where id = product_id and archived_at is not null)
+      group by bin_code order by bin_code limit ${page.limit}`);
+    return rows;
+  });
 }
 
 export async function assignBin(tx: Transaction, assignment: AssignBin): Promise<Product> {

@@ -34,4 +34,14 @@ export const inventoryInvariants: Invariant[] = [
       where receiver_delta <> qty_received
         or -sender_delta <> case when status = 'cancelled' then qty_received else qty_sent end`,
   },
+  {
+    description: "a product's stocked locations are those of its stock levels",
+    violationQuery: sql`
+      select sku as record from products
+      left join stocked_locations on product_id = id
+      left join (
+        select product_id as id, array_agg(location_id) as expected_ids from stock_levels group by product_id
+      ) as levels using (id)
+      where (location_ids @> coalesce(expected_ids, '{}') and location_ids <@ coalesce(expected_ids, '{}')) is not true`,
+  },
 ];

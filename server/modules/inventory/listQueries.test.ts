@@ -33,6 +33,9 @@ test.each([
   [{ isLowStock: true, locationId: location.id }, ['apron 100% linen']],
   [{ isLowStock: false, locationId: location.id }, ['Cafetière', 'Teapot']],
   [{ isStocked: true, locationId: store.id }, ['apron 100% linen', 'Cafetière']],
+  [{ isStocked: false }, ['Teapot']],
+  [{ isStocked: false, isLowStock: true }, []],
+  [{ isLowStock: true, locationId: store.id, search: 'cafe' }, ['Cafetière']],
   [{ isArchived: true }, ['Whisk']],
 ])('filters %# select the expected products', async (filters, expectedNames) => {
   expect(await listNames(filters)).toEqual(expectedNames);
@@ -67,4 +70,22 @@ test('quantities are summed over all locations, or are those of the queried one'
 test('the next page continues after the cursor', async () => {
   const { nextCursor } = await manager.get('/inventory?pageSize=2');
   expect(await listNames({ pageSize: 2, cursor: nextCursor })).toEqual(['Teapot']);
+});
+
+test('stock filters find their matches beyond the scanned products', async () => {
+  await company.pool.query(`
+    with inserted as (
+      insert into products (sku, name, unit_price, reorder_point)
+      select 'A' || n, 'A' || n, 1, 0 from generate_series(1, 70) as n returning id
+    )
+    insert into stock_levels (product_id, location_id, reorder_point)
+    select inserted.id, locations.id, -1 from inserted, locations`);
+  const vase = await createTestProduct(company, { name: 'Vase' });
+  const unstockedAtStore = { pageSize: 2, isStocked: false, locationId: store.id };
+  expect(await listNames({ pageSize: 2, isStocked: false })).toEqual(['Teapot']);
+  expect(await listNames(unstockedAtStore)).toEqual(['Teapot', 'Vase']);
+  expect(await listNames({ pageSize: 2, isLowStock: true, locationId: location.id })).toEqual([apron.name]);
+
+  await manager.put(`/products/${vase.id}/locations/${store.id}`, { binCode: 'V-1' });
+  expect(await listNames(unstockedAtStore)).toEqual(['Teapot']);
 });

@@ -1,16 +1,26 @@
-import { and, eq, isNotNull, isNull, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Page } from '@/domain/api/pagination';
 import { getProductCodeCandidates } from '@/domain/barcodes/candidates';
 import type { InventoryFilters, InventoryItem, InventoryListQuery } from '@/domain/inventory/schemas';
 import { getAvailableQty } from '@/domain/inventory/stock';
-import { matchAny, matchFilter, matchSearchTerm } from '@/server/db/conditions';
+import { matchAny, matchFilter } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
-import { matchSelectedIds, searchPage } from '@/server/db/search';
+import {
+  createSearchConditions,
+  intersectSearchConditions,
+  matchSelectedIds,
+  NO_MATCH,
+  NO_SEARCH,
+  searchPage,
+  uniteSearchConditions,
+  type SearchConditions,
+} from '@/server/db/search';
 import { getOnlyRow } from '@/server/db/statements';
+import { matchIndexedText } from '@/server/db/textSearch';
 import { selectPage, type PageClauses } from '@/server/http/pagination';
 
-import { productBarcodes, products, stockLevels } from './tables';
+import { productBarcodes, products, stockedLocations, stockLevels } from './tables';
 
 const sortOrder = { columns: { name: products.name, id: products.id }, direction: 'asc' } as const;
 
@@ -18,10 +28,12 @@ function matchQueriedLevels({ locationId }: InventoryFilters): SQL | undefined {
   return and(eq(stockLevels.productId, products.id), matchFilter(stockLevels.locationId, locationId));
 }
 
-function matchLevelExistence(isExpected: boolean | undefined, condition: SQL | undefined): SQL | undefined {
-  if (isExpected === undefined) return undefined;
-  const hasLevel = sql`exists (select from ${stockLevels} where ${condition})`;
-  return isExpected ? hasLevel : not(hasLevel);
+function matchLevelExistence(isExpected: boolean | undefined, condition: SQL | undefined): SearchConditions {
+  if (isExpected === undefined) return NO_SEARCH;
+  const operator = sql.raw(isExpected ? 'exists' : 'not exists');
+  const levels = sql`select from ${stockLevels} where ${condition}`;
+  // `offset 0` makes the subquery an index lookup per scanned product, instead of a hash of all levels.
+  return createSearchConditions(sql`${operator} (${levels})`, sql`${operator} (${levels} offset 0)`);
 }
 
 function selectBinProductIds(binCode: string, { locationId }: InventoryFilters): SQL {
@@ -29,25 +41,55 @@ function selectBinProductIds(binCode: string, { locationId }: InventoryFilters):
   return sql`array(select product_id from ${stockLevels} where ${condition})`;
 }
 
-function matchLevelFilters(filters: InventoryFilters): SQL | undefined {
-  return and(
-    filters.binCode ? sql`${products.id} = any(${selectBinProductIds(filters.binCode, filters)})` : undefined,
-    matchLevelExistence(filters.isStocked, matchQueriedLevels(filters)),
-    matchLevelExistence(filters.isLowStock, and(matchQueriedLevels(filters), sql`${stockLevels.isLowStock}`)),
+function matchLowStock(filters: InventoryFilters): SearchConditions {
+  // Few products are low at one location, so their ids are cheaper to list than to look up per product.
+  if (filters.isLowStock && filters.locationId) {
+    const lowStockIds = selectLowStockProductIds(filters.locationId);
+    return createSearchConditions(
+      matchSelectedIds(products.id, lowStockIds),
+      sql`${products.id} in (${lowStockIds})`,
+    );
+  }
+  return matchLevelExistence(
+    filters.isLowStock,
+    and(matchQueriedLevels(filters), sql`${stockLevels.isLowStock}`),
   );
 }
 
+function matchStocked(filters: InventoryFilters): SearchConditions {
+  const conditions = matchLevelExistence(filters.isStocked, matchQueriedLevels(filters));
+  if (filters.isStocked !== false) return conditions;
+  const isUnstocked = filters.locationId
+    ? sql`${filters.locationId} <> all(location_ids)`
+    : sql`location_ids = '{}'`;
+  return createSearchConditions(
+    matchSelectedIds(products.id, sql`select product_id from ${stockedLocations} where ${isUnstocked}`),
+    conditions.rowCondition,
+  );
+}
+
+function matchLevelFilters(filters: InventoryFilters): SearchConditions {
+  if (filters.isLowStock && filters.isStocked === false) return NO_MATCH;
+  return intersectSearchConditions(matchLowStock(filters), matchStocked(filters));
+}
+
 /** Matches words of the name or SKU, a whole barcode in any of its forms, or a whole bin code. */
-function matchProductSearch(db: Database, query: InventoryListQuery): SQL | undefined {
+function matchProductSearch(db: Database, query: InventoryListQuery): SearchConditions {
   const { search } = query;
-  if (!search) return undefined;
+  const textConditions = matchIndexedText(products.searchText, search, {
+    sortedWordNumbers: query.isArchived ? [] : [2],
+  });
+  if (!search) return textConditions;
   const codes = getProductCodeCandidates({ text: search }).map((candidate) => candidate.code);
   const barcodeOwnerIds = db
     .select({ id: productBarcodes.productId })
     .from(productBarcodes)
     .where(matchAny(productBarcodes.barcode, codes));
   const exactIds = sql`array${barcodeOwnerIds} || ${selectBinProductIds(search.toUpperCase(), query)}`;
-  return or(matchSearchTerm(products.searchText, search), sql`${products.id} = any(${exactIds})`);
+  return uniteSearchConditions(
+    textConditions,
+    createSearchConditions(sql`${products.id} = any(${exactIds})`),
+  );
 }
 
 function selectLowStockProductIds(locationId: string | undefined): SQL {
@@ -70,29 +112,18 @@ function selectInventoryPage<Row>(
   query: InventoryListQuery,
   selectRows: (condition: SQL | undefined) => Promise<Row[]>,
 ): Promise<Row[]> {
-  const { isLowStock, ...otherFilters } = query;
   const filterCondition = and(
     page.cursorCondition,
     (query.isArchived ? isNotNull : isNull)(products.archivedAt),
+    query.binCode ? sql`${products.id} = any(${selectBinProductIds(query.binCode, query)})` : undefined,
   );
-  const search = { idColumn: products.id, filterCondition, selectRows };
-  if (query.search) {
-    const condition = and(matchProductSearch(db, query), matchLevelFilters(query));
-    return searchPage(page, { ...search, indexConditions: [condition] });
-  }
-  // Few products are low at one location, so their ids are cheaper to list than to look up per product.
-  if (isLowStock && query.locationId) {
-    const lowStockIds = selectLowStockProductIds(query.locationId);
-    return searchPage(page, {
-      ...search,
-      indexConditions: [and(matchSelectedIds(products.id, lowStockIds), matchLevelFilters(otherFilters))],
-      rowCondition: and(sql`(${products.id} in (${lowStockIds})) is true`, matchLevelFilters(otherFilters)),
-    });
-  }
+  const conditions = intersectSearchConditions(matchProductSearch(db, query), matchLevelFilters(query));
+  if (conditions.rowCondition)
+    return searchPage(db, page, { ...conditions, idColumn: products.id, filterCondition, selectRows });
   const pageIds = db
     .select({ id: products.id })
     .from(products)
-    .where(and(filterCondition, matchLevelFilters(query)))
+    .where(filterCondition)
     .orderBy(...page.orderBy)
     .limit(page.limit);
   return selectRows(matchSelectedIds(products.id, pageIds.getSQL()));

@@ -15,7 +15,8 @@ export const packedStockQuery = sql`
   select product_id as "productId", sum(qty)::float8 as qty
   from (
     select product_id, qty_reserved as qty from orders join order_lines on order_id = orders.id
-    where status in ${packedStatuses} and fulfillment_location_id = ${sql.placeholder('locationId')}
+    where qty_reserved > 0 and status in ${packedStatuses}
+      and fulfillment_location_id = ${sql.placeholder('locationId')}
     union all
     select product_id, qty_picked - qty_packed from pick_items join pick_lists on pick_lists.id = pick_list_id
     where qty_picked > qty_packed and is_open and location_id = ${sql.placeholder('locationId')}

@@ -69,9 +69,7 @@ const stockRoutes = [
   defineRoute(inventoryEndpoints.getPackedStock, async ({ db }, { query }) => ({
     qtyByProductId: await getPackedStock(db, query.locationId),
   })),
-  defineRoute(binEndpoints.listBins, async ({ db }, { query }) => ({
-    items: await listBins(db, query.locationId),
-  })),
+  defineRoute(binEndpoints.listBins, ({ db }, { query }, apiVersion) => listBins(db, query, apiVersion)),
   defineCommand(binEndpoints.assignBin, (tx, { body }) => assignBin(tx, body)),
   defineCommand(inventoryEndpoints.createCount, (tx, { body }) => createCount(tx, body)),
   defineCommand(inventoryEndpoints.createAdjustment, (tx, { body }) => postAdjustment(tx, body)),

@@ -1,11 +1,12 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import type { Product } from '@/domain/inventory/schemas';
+import { selectJsonRows } from '@/server/db/json';
 
 /** Requires `products` in the query. */
-export const barcodesColumn = sql<Product['barcodes']>`(
-  select coalesce(json_agg(json_build_object('code', code, 'packQty', pack_qty) order by product_barcodes.seq), '[]')
-  from product_barcodes where product_barcodes.product_id = products.id)`;
+export const barcodesColumn = sql<Product['barcodes']>`${selectJsonRows(sql`
+  select code, pack_qty as "packQty" from product_barcodes
+  where product_barcodes.product_id = products.id order by product_barcodes.seq`)}`;
 
 /** The columns of a `StockBalance`. Requires `products` in the query. */
 export function selectBalanceColumns(

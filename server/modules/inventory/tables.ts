@@ -20,6 +20,7 @@ import {
   dateTime,
   defineIdColumn,
   defineNowColumn,
+  definePrefixKey,
   defineReferenceColumn,
   defineSearchColumn,
   defineSearchIndex,
@@ -59,13 +60,19 @@ export const products = pgTable(
     index('products_active_index')
       .on(table.name, table.id, table.searchText)
       .where(sql`archived_at is null`),
+    index('products_name_prefix_index')
+      .on(definePrefixKey(2), table.name, table.id, table.searchText)
+      .where(sql`archived_at is null`),
+    index('products_archived_id_index')
+      .on(table.id)
+      .where(sql`archived_at is not null`),
     index('products_archived_index')
       .on(table.name, table.id)
       .where(sql`archived_at is not null`),
     index()
       .on(table.supplier)
       .where(sql`archived_at is null`),
-    defineSearchIndex(table.searchText),
+    defineSearchIndex('products_trigram_index'),
   ],
 );
 
@@ -91,6 +98,11 @@ export const productImages = pgTable('product_images', {
   content: binaryData().notNull(),
 });
 
+/** A stock level is near its reorder point when at most this many available units exceed it. */
+export const REORDER_MARGIN_QTY = 3;
+
+export const naturalBinCode = sql`bin_code collate natural_order`;
+
 /** Written only by `stockLevels.ts`. */
 export const stockLevels = pgTable(
   'stock_levels',
@@ -103,23 +115,41 @@ export const stockLevels = pgTable(
     reorderPoint: integer().notNull(),
     hasOwnReorderPoint: boolean().notNull().default(false),
     isLowStock: boolean().notNull().default(false),
+    /** An index on a quantity would prevent heap-only updates. This flag rarely changes. */
+    isNearReorderPoint: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql.raw(`on_hand::bigint - reserved - reorder_point <= ${REORDER_MARGIN_QTY}`)),
     binCode: text(),
     lastCountedAt: dateTime(),
     updatedAt: defineNowColumn(),
   },
   (table) => [
     primaryKey({ columns: [table.productId, table.locationId] }),
-    index('stock_levels_low_stock_index')
-      .on(table.locationId, table.productId)
-      .where(sql`is_low_stock`),
+    index('stock_levels_reorder_index')
+      .on(table.locationId, table.isLowStock, table.productId)
+      .where(sql`is_low_stock or is_near_reorder_point`),
     index('stock_levels_low_stock_product_index')
       .on(table.productId)
       .where(sql`is_low_stock`),
-    index().on(table.locationId, table.binCode),
-    index('stock_levels_bin_index')
-      .on(table.binCode, table.locationId)
+    index('stock_levels_bin_order_index').on(table.locationId, naturalBinCode, table.productId),
+    index('stock_levels_bin_code_index')
+      .on(table.binCode.op('text_pattern_ops'), table.locationId, table.productId)
       .where(sql`bin_code is not null`),
     check('stock_levels_reserved_check', sql`reserved >= 0`),
+  ],
+);
+
+/**
+ * The locations at which each product has a stock level, since no index of `stock_levels` can find a missing row.
+ * Triggers on the inserts into `products` and `stock_levels` maintain it.
+ */
+export const stockedLocations = pgTable(
+  'stocked_locations',
+  { productId: uuid().primaryKey(), locationIds: uuid().array().notNull() },
+  (table) => [
+    index('stocked_locations_empty_index')
+      .on(table.productId)
+      .where(sql`location_ids = '{}'`),
   ],
 );
 

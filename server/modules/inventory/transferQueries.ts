@@ -3,8 +3,10 @@ import { alias } from 'drizzle-orm/pg-core';
 
 import type { Page } from '@/domain/api/pagination';
 import type { Transfer, TransferListQuery, TransferSummary } from '@/domain/inventory/transferSchemas';
-import { matchFilter, matchSearchTerm } from '@/server/db/conditions';
+import { matchFilter } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
+import { searchPage } from '@/server/db/search';
+import { matchIndexedText } from '@/server/db/textSearch';
 import { selectPage, type PageClauses } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
 import { locations } from '@/server/modules/locations/tables';
@@ -52,15 +54,18 @@ function selectSummaries(
 
 export function listTransfers(db: Database, query: TransferListQuery): Promise<Page<TransferSummary>> {
   const columns = { sentAt: transfers.sentAt, id: transfers.id };
-  return selectPage(query, { columns, direction: 'desc' }, (page) => {
-    const condition = and(
-      page.cursorCondition,
-      matchFilter(transfers.status, query.status),
-      matchFilter(transfers.toLocationId, query.toLocationId),
-      matchSearchTerm(transfers.searchText, query.search),
-    );
-    return selectSummaries(db, condition, page);
-  });
+  return selectPage(query, { columns, direction: 'desc' }, (page) =>
+    searchPage(db, page, {
+      ...matchIndexedText(transfers.searchText, query.search),
+      idColumn: transfers.id,
+      filterCondition: and(
+        page.cursorCondition,
+        matchFilter(transfers.status, query.status),
+        matchFilter(transfers.toLocationId, query.toLocationId),
+      ),
+      selectRows: (condition) => selectSummaries(db, condition, page),
+    }),
+  );
 }
 
 export async function getTransfer(db: Database, transferId: string): Promise<Transfer> {

@@ -48,7 +48,7 @@ export const transfers = pgTable(
   (table) => [
     index().on(table.sentAt, table.id),
     index().on(table.status, table.sentAt, table.id),
-    defineSearchIndex(table.searchText),
+    defineSearchIndex('transfers_trigram_index'),
   ],
 );
 

@@ -42,14 +42,15 @@ export function listNotifications(
       matchFilter(notifications.type, query.type),
       matchSearchTerm(notifications.searchText, query.search),
     );
-    return searchPage(page, {
+    return searchPage(db, page, {
       idColumn: userNotifications.id,
       filterCondition: and(page.cursorCondition, eq(userNotifications.userId, userId)),
-      indexConditions: [
-        contentCondition && sql`notification_id in (select id from notifications where ${contentCondition})`,
+      indexLookups: [
+        { condition: sql`notification_id in (select id from notifications where ${contentCondition})` },
       ],
       rowCondition:
         contentCondition && sql`(select ${contentCondition} from notifications where ${isSameNotification})`,
+      scanFactors: [4],
       selectRows: (condition) =>
         db
           .select(notificationColumns)

@@ -48,7 +48,7 @@ export const userNotifications = pgTable(
   },
   (table) => [
     index().on(table.notificationId, table.userId),
-    index().on(table.userId, table.createdAt, table.id),
+    index('user_notifications_list_index').on(table.userId, table.createdAt, table.id, table.notificationId),
     index('user_notifications_unread_index')
       .on(table.userId, table.createdAt)
       .where(sql`read_at is null`),

@@ -1,16 +1,18 @@
 import { sql } from 'drizzle-orm';
 
+import { shipmentStatusSchema } from '@/domain/orders/schemas';
 import { orderTransitions, RESERVING_STATUSES, SHIPPED_STATUSES } from '@/domain/orders/transitions';
 import type { Invariant } from '@/server/db/invariants';
 
-import { conditionsByShipmentStatus } from './listQueries';
+import { matchStatusFilters } from './listQueries';
 
 const permittedStatusPairs = Object.values(orderTransitions).flatMap(({ from, to }) =>
   from.map((status) => `${status}>${to}`),
 );
 
-const shipmentStatusMismatches = Object.entries(conditionsByShipmentStatus).map(
-  ([status, condition]) => sql`(shipments.status = ${status}) <> (${condition})`,
+const shipmentStatusMismatches = shipmentStatusSchema.options.map(
+  (shipmentStatus) =>
+    sql`(shipments.status = ${shipmentStatus}) <> (${matchStatusFilters({ shipmentStatus })})`,
 );
 
 export const orderInvariants: Invariant[] = [

@@ -35,6 +35,8 @@ test.each([
   [{}, () => true],
   [{ status: 'confirmed' }, (order) => order.status === 'confirmed'],
   [{ status: 'new,confirmed', channel: 'store' }, (order) => order === oldestOrder],
+  [{ status: 'new,confirmed', shipmentStatus: 'delivered' }, () => false],
+  [{ search: oldestOrder.number, channel: 'web' }, () => false],
   [{ search: 'so-' }, () => true],
   [{ search: 'so-100' }, (order) => order.number.startsWith('SO-100')],
   [{ search: 'CAFE', status: 'new' }, (order) => order !== oldestOrder && order.status === 'new'],
@@ -88,6 +90,14 @@ describe('with more orders than a search scans', () => {
       insert into order_events (order_id, type, to_status, occurred_at) select id, 'create', 'new', now() from new_orders`);
   });
 
+  test('filters find their few matches, or none, beyond the scanned orders', async () => {
+    await pool.query(`update orders set channel = 'marketplace' where number in ('SO-70010', 'SO-70020')`);
+    const filters = { channel: 'marketplace', fulfillmentMethod: allOrders[1].fulfillmentMethod };
+    expect(await listAllNumbers(filters)).toEqual(['SO-70020', 'SO-70010']);
+    expect(await listAllNumbers({ ...filters, search: '#501' })).toEqual(['SO-70010']);
+    expect(await listAllNumbers({ ...filters, labelStatus: 'ready,failed' })).toEqual([]);
+  });
+
   test.each([
     { search: 'so-701' },
     { search: 'so-779', channel: 'web' },
@@ -96,6 +106,9 @@ describe('with more orders than a search scans', () => {
     { search: 'buyer', channel: 'phone' },
     { search: 'buyer 6' },
     { search: '750' },
+    { search: '#5' },
+    { search: '-70' },
+    { search: 'so 701' },
   ])('%j finds the same orders as a sequential scan', async (query) => {
     const { rows } = await pool.query(
       `select number from orders join customers on customers.id = customer_id

@@ -31,6 +31,7 @@ import {
   dateTime,
   defineIdColumn,
   defineNowColumn,
+  definePrefixKey,
   defineReferenceColumn,
   defineSearchColumn,
   defineSearchIndex,
@@ -103,8 +104,17 @@ export const orders = pgTable(
     uniqueIndex().on(table.channel, table.externalRef),
     index().on(table.createdAt, table.id),
     index().on(table.status, table.createdAt, table.id),
-    index('orders_number_prefix_index').on(sql`number text_pattern_ops`, table.createdAt, table.id),
-    index().on(table.channel, table.createdAt, table.id),
+    index('orders_number_word_index').on(definePrefixKey(1), table.createdAt),
+    index('orders_source_word_index').on(definePrefixKey(2), table.createdAt),
+    index('orders_filter_index').on(
+      table.status,
+      table.labelStatus,
+      table.channel,
+      table.fulfillmentMethod,
+      table.fulfillmentLocationId,
+      table.createdAt,
+      table.id,
+    ),
     index('orders_location_status_index').on(
       table.fulfillmentLocationId,
       table.status,
@@ -130,7 +140,7 @@ export const orders = pgTable(
     index('orders_backordered_index')
       .on(table.fulfillmentLocationId)
       .where(sql`is_backordered`),
-    defineSearchIndex(table.searchText),
+    defineSearchIndex('orders_trigram_index'),
   ],
 );
 
@@ -152,6 +162,9 @@ export const orderLines = pgTable(
     index().on(table.orderId),
     index('order_lines_reserved_index')
       .on(table.productId)
+      .where(sql`qty_reserved > 0`),
+    index('order_lines_order_reservation_index')
+      .on(table.orderId, table.productId, table.qtyReserved)
       .where(sql`qty_reserved > 0`),
     check('order_lines_qty_check', sql`qty > 0 and qty_reserved between 0 and qty`),
   ],

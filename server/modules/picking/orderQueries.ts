@@ -7,6 +7,7 @@ import { defineSqlStatement } from '@/server/db/statements';
 import { packedStockQuery } from '@/server/modules/inventory/packedQueries';
 import { effectiveDueDate } from '@/server/modules/orders/tables';
 
+// An order that is not backordered has reserved all of its units.
 // `packed_stock` is computed only if a product has fewer units on hand than are reserved.
 const selectPickableOrders = defineSqlStatement<PickableOrder>(
   'select_pickable_orders',
@@ -33,7 +34,8 @@ const selectPickableOrders = defineSqlStatement<PickableOrder>(
             and content ->> 'locationId' = ${sql.placeholder('locationId')}::text)
       ) as "isStockMissing"
       from (
-        select product_id, sum(qty) as qty from order_lines where order_id = candidates.id group by product_id
+        select product_id, sum(qty_reserved) as qty from order_lines
+        where order_id = candidates.id and qty_reserved > 0 group by product_id
       ) as line
       join stock_levels using (product_id)
       where location_id = ${sql.placeholder('locationId')}

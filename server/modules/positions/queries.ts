@@ -14,8 +14,9 @@ export function getAddressKey(address: SQLWrapper | string): SQL<string> {
   return sql`md5(trim(regexp_replace(normalize_text(${address}), '[[:space:],.]+', ' ', 'g')))`;
 }
 
-export const isSavedPositionOfOrder = sql`${orders.lat} is null
-  and ${addressPositions.addressKey} = ${getAddressKey(orders.shipAddress)}`;
+/** `case` keeps a hash join from computing the key of an order that has its own coordinates. */
+export const isSavedPositionOfOrder = sql`
+  ${addressPositions.addressKey} = case when ${orders.lat} is null then ${getAddressKey(orders.shipAddress)} end`;
 
 /** Requires a left join of `orders` with `addressPositions` on `isSavedPositionOfOrder`. */
 export const orderPositionColumns = {

@@ -135,6 +135,12 @@ test('suppliers are suggested from orders and products, once each', async () => 
   expect(await office.get('/suppliers/suggestions?search=KILN')).toEqual({
     suppliers: ['Kiln Works', 'Kiln Glazes'],
   });
+
+  for (const supplier of ['Kiln Bricks', 'Kiln Yard', 'KILN GLAZES', 'Kiln Bricks'])
+    await createTestPurchaseOrder(company, { supplier });
+  expect(await office.get('/suppliers/suggestions?search=kiln')).toEqual({
+    suppliers: ['Kiln Bricks', 'KILN GLAZES', 'Kiln Yard', 'Kiln Works'],
+  });
 });
 
 test('the PDF has the lines, the total and a barcode of the number', async () => {

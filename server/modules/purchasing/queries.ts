@@ -1,4 +1,4 @@
-import { and, not, or, sql, type SQL } from 'drizzle-orm';
+import { and, not, sql, type SQL } from 'drizzle-orm';
 
 import type { Page } from '@/domain/api/pagination';
 import { normalizeCode } from '@/domain/barcodes/normalize';
@@ -8,8 +8,14 @@ import type { PurchaseOrderListQuery } from '@/domain/purchasing/requests';
 import type { PurchaseOrder, PurchaseOrderSummary, ReceivingOrder } from '@/domain/purchasing/schemas';
 import { matchAny, matchFilter, matchSearchTerm, normalizeText } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
-import { searchPage } from '@/server/db/search';
+import {
+  createSearchConditions,
+  searchPage,
+  uniteSearchConditions,
+  type SearchConditions,
+} from '@/server/db/search';
 import { defineSqlStatement } from '@/server/db/statements';
+import { matchIndexedText } from '@/server/db/textSearch';
 import { selectPage, type PageClauses } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
 import { getCompany } from '@/server/modules/company/queries';
@@ -39,14 +45,13 @@ export async function getPurchaseOrderSummaries(
   return rows;
 }
 
-function matchSearch(search: string | undefined): SQL | undefined {
-  if (!search) return undefined;
-  return or(
-    matchSearchTerm(purchaseOrders.searchText, search),
-    sql`id = any(array(
-      select po_id from purchase_order_lines
-      where product_id = (select id from products where upper(sku) = ${normalizeCode(search)})))`,
-  );
+function matchSearch(search: string | undefined): SearchConditions {
+  const textConditions = matchIndexedText(purchaseOrders.searchText, search);
+  if (!search) return textConditions;
+  const skuCondition = sql`id = any(array(
+    select po_id from purchase_order_lines
+    where product_id = (select id from products where upper(sku) = ${normalizeCode(search)})))`;
+  return uniteSearchConditions(textConditions, createSearchConditions(skuCondition));
 }
 
 async function matchOverdue(db: Database, isOverdue: boolean | undefined): Promise<SQL | undefined> {
@@ -70,10 +75,10 @@ async function selectOrderPage<Row extends PurchaseOrderSummary>(
 
   function selectRows(page: PageClauses): Promise<Row[]> {
     const sortOrder = sql.join(page.orderBy, sql`, `);
-    return searchPage(page, {
+    return searchPage(db, page, {
       idColumn: id,
       filterCondition: and(filterCondition, page.cursorCondition),
-      indexConditions: [matchSearch(query.search)],
+      ...matchSearch(query.search),
       async selectRows(condition = sql`true`) {
         const { rows } = await db.execute(sql`
           select ${selectedColumns} from (
@@ -107,29 +112,32 @@ export function listReceivingOrders(
   });
 }
 
-/** A loose index scan: one index lookup per distinct supplier of `source`, however many rows it has. */
-function selectDistinctSuppliers(source: SQL): SQL {
-  return sql`(
-    with recursive names (name) as (
-      select min(supplier) from ${source}
-      union all
-      select (select min(supplier) from ${source} where supplier > names.name) from names where name is not null
-    )
-    select name from names where name is not null) as names`;
-}
-
+/** Lists the suppliers of the latest purchase orders, then those that only products name. */
 export async function suggestSuppliers(db: Database, search: string | undefined): Promise<string[]> {
-  const activeProducts = sql`(select supplier from products where archived_at is null) as products`;
+  const condition = matchSearchTerm(normalizeText(sql`name`), search) ?? sql`true`;
+  // Both recursions are loose index scans: one lookup per supplier. The second runs only if the first gives too few.
   const { rows } = await db.execute<{ supplier: string }>(sql`
-    with suppliers as materialized (
-      select name as supplier, (select max(created_at) from purchase_orders where supplier = name) as ordered_at
-      from ${selectDistinctSuppliers(sql`purchase_orders`)}
+    with recursive order_suppliers (name, ordered_at) as (
+      (select supplier, created_at from purchase_orders order by supplier desc, created_at desc limit 1)
       union all
-      select name, null from ${selectDistinctSuppliers(activeProducts)}
+      select previous.* from order_suppliers, lateral (
+        select supplier, created_at from purchase_orders where supplier < name
+        order by supplier desc, created_at desc limit 1
+      ) as previous
+    ), product_suppliers (name) as (
+      select min(supplier) from products where archived_at is null
+      union all
+      select (select min(supplier) from products where archived_at is null and supplier > product_suppliers.name)
+      from product_suppliers where name is not null
     )
-    select min(supplier) as supplier from suppliers
-    where ${matchSearchTerm(normalizeText(sql`supplier`), search) ?? sql`true`}
-    group by lower(supplier)
-    order by max(ordered_at) desc nulls last, lower(supplier) limit ${MAX_SUGGESTED_SUPPLIER_COUNT}`);
+    (
+      select min(name) as supplier from order_suppliers where ${condition}
+      group by lower(name) order by max(ordered_at) desc, lower(name)
+    ) union all (
+      select min(name) from product_suppliers
+      where name is not null and ${condition} and lower(name) not in (select lower(name) from order_suppliers)
+      group by lower(name) order by lower(name)
+    )
+    limit ${MAX_SUGGESTED_SUPPLIER_COUNT}`);
   return rows.map((row) => row.supplier);
 }

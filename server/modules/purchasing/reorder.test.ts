@@ -71,3 +71,21 @@ test('a transfer on its way counts as incoming', async () => {
   });
   expect(await getSuggestions(store.id)).toEqual([]);
 });
+
+test.each([
+  { surplusQty: 3, qtySold: 8, isSuggested: false },
+  { surplusQty: 3, qtySold: 9, isSuggested: true },
+  { surplusQty: 4, qtySold: 12, isSuggested: false },
+  { surplusQty: 4, qtySold: 13, isSuggested: true },
+])(
+  '$surplusQty above the reorder point with $qtySold sold is suggested: $isSuggested',
+  async ({ surplusQty, qtySold, isSuggested }) => {
+    const { id: productId } = await createTestProduct(company, {
+      reorderPoint: 5,
+      onHand: 5 + surplusQty + qtySold,
+    });
+    await office.post('/stock/counter-sales', { locationId, lines: [{ productId, qty: qtySold }] });
+    const suggestions = (await getSuggestions()).filter((item) => item.productId === productId);
+    expect(suggestions).toMatchObject(isSuggested ? [{ qtySold, available: 5 + surplusQty }] : []);
+  },
+);

@@ -66,7 +66,7 @@ export const purchaseOrders = pgTable(
       .where(sql`status in ('open', 'partial')`),
     index().on(table.supplier, table.createdAt),
     index('purchase_orders_reference_index').on(purchaseOrderReferenceKey),
-    defineSearchIndex(table.searchText),
+    defineSearchIndex('purchase_orders_trigram_index'),
   ],
 );
 

@@ -8,8 +8,9 @@ import type { CustomerReturn, ReturnLine, ReturnListQuery } from '@/domain/retur
 import type { ScanMatch } from '@/domain/scans/schemas';
 import { matchFilter } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
-import { matchTypeAheadTerm, searchPage } from '@/server/db/search';
+import { searchPage, uniteSearchConditions } from '@/server/db/search';
 import { defineStatement } from '@/server/db/statements';
+import { matchIndexedText } from '@/server/db/textSearch';
 import { selectPage } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
 import { matchCustomerName } from '@/server/modules/customers/nameSearch';
@@ -83,14 +84,14 @@ export async function findScannedReturns(db: Database, scan: Scan): Promise<Scan
 export function listReturns(db: Database, query: ReturnListQuery): Promise<Page<CustomerReturn>> {
   const columns = { createdAt: returns.createdAt, id: returns.id };
   return selectPage(query, { columns, direction: 'desc' }, async (page) => {
-    const { search } = query;
-    const numberCondition = search ? matchTypeAheadTerm(returns.searchText, search) : undefined;
-    const nameMatch = search ? await matchCustomerName(db, returns.customerId, search) : {};
-    return searchPage(page, {
+    const searchConditions = uniteSearchConditions(
+      matchIndexedText(returns.searchText, query.search, { isTypeAhead: true }),
+      await matchCustomerName(db, returns.customerId, query.search),
+    );
+    return searchPage(db, page, {
       idColumn: returns.id,
       filterCondition: and(page.cursorCondition, matchFilter(returns.status, query.status)),
-      indexConditions: [numberCondition, nameMatch.indexCondition],
-      rowCondition: or(numberCondition, nameMatch.rowCondition),
+      ...searchConditions,
       selectRows: (condition) =>
         db
           .select(returnColumns)

@@ -56,7 +56,7 @@ export const returns = pgTable(
     index().on(table.status, table.createdAt, table.id),
     index().on(table.orderId),
     index().on(table.customerId),
-    defineSearchIndex(table.searchText),
+    defineSearchIndex('returns_trigram_index'),
     check('returns_location_check', sql`(status = 'checked_in') = (location_id is not null)`),
   ],
 );

@@ -1,18 +1,25 @@
-import { and, asc, eq, or, sql, type SQL } from 'drizzle-orm';
-import { omit } from 'es-toolkit';
+import { and, asc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { omit, pick } from 'es-toolkit';
 
 import type { Page } from '@/domain/api/pagination';
 import type { LineListQuery } from '@/domain/stocktakes/requests';
-import type { StocktakeLine } from '@/domain/stocktakes/schemas';
-import { matchFilter, matchSearchTerm } from '@/server/db/conditions';
-import { formatInstant } from '@/server/db/json';
+import { stocktakeLineSchema, type StocktakeLine } from '@/domain/stocktakes/schemas';
+import { matchFilter } from '@/server/db/conditions';
+import { selectJsonArray, selectJsonObject } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
-import { searchPage, type SearchConditions } from '@/server/db/search';
+import {
+  createSearchConditions,
+  joinIndexLookups,
+  searchPage,
+  uniteSearchConditions,
+  type SearchConditions,
+} from '@/server/db/search';
+import { matchIndexedText } from '@/server/db/textSearch';
 import { selectPage, type PageClauses } from '@/server/http/pagination';
 import { barcodesColumn } from '@/server/modules/inventory/sqlFragments';
 import { products } from '@/server/modules/inventory/tables';
 
-import { stocktakeLines } from './tables';
+import { stocktakeCounts, stocktakeLines } from './tables';
 
 type LineRow = StocktakeLine & { absoluteVarianceCents: number };
 
@@ -22,42 +29,49 @@ export function matchLines(stocktakeId: string, productIds?: string | readonly s
 }
 
 function matchLineSearch(searchTerm: string | undefined): SearchConditions {
-  if (!searchTerm) return { indexConditions: [] };
-  const binCondition = sql`starts_with(bin_code, ${searchTerm.toUpperCase()})`;
-  const productCondition = matchSearchTerm(products.searchText, searchTerm);
-  return {
-    indexConditions: [binCondition, sql`product_id in (select id from products where ${productCondition})`],
-    rowCondition: or(binCondition, sql`(select ${productCondition} from products where id = product_id)`),
-  };
+  const productConditions = matchIndexedText(products.searchText, searchTerm);
+  if (!searchTerm) return productConditions;
+  return uniteSearchConditions(
+    createSearchConditions(sql`starts_with(bin_code, ${searchTerm.toUpperCase()})`),
+    createSearchConditions(
+      sql`product_id in (select id from products where ${joinIndexLookups(productConditions)})`,
+      sql`(select ${productConditions.rowCondition} from products where id = product_id)`,
+    ),
+  );
 }
+
+const { id, sku, name, unitPrice, imageUrl } = products;
+const { userId, qty, occurredAt, isVoided } = stocktakeCounts;
+
+const lineObject = selectJsonObject({
+  ...pick(getTableColumns(stocktakeLines), [
+    ...stocktakeLineSchema.keyof().exclude(['product', 'counts', 'varianceValue']).options,
+    'absoluteVarianceCents',
+  ]),
+  varianceValue: sql<string | null>`(qty_variance * unit_cost)::text`,
+  product: sql<StocktakeLine['product']>`(
+    select ${selectJsonObject({ id, sku, name, unitPrice, imageUrl, barcodes: barcodesColumn })}
+    from products where id = stocktake_lines.product_id)`,
+  counts: selectJsonArray(
+    { userId, userName: sql<string>`(select name from users where id = user_id)`, qty, occurredAt, isVoided },
+    sql`stocktake_counts
+      where stocktake_id = stocktake_lines.stocktake_id and product_id = stocktake_lines.product_id
+      order by occurred_at, seq`,
+  ),
+});
 
 async function selectLines(
   db: Database,
   condition: SQL | undefined,
   { orderBy, limit }: Pick<PageClauses, 'orderBy' | 'limit'>,
 ): Promise<LineRow[]> {
-  const sortOrder = sql.join(orderBy, sql`, `);
-  const { rows } = await db.execute<LineRow>(sql`
-    select seq, bin_code as "binCode", status, qty_shelf as "qtyShelf", qty_packed as "qtyPacked",
-      qty_expected as "qtyExpected", qty_variance as "qtyVariance", qty_variance * unit_cost as "varianceValue",
-      has_moved as "hasMoved", is_out_of_range as "isOutOfRange",
-      absolute_variance_cents::float8 as "absoluteVarianceCents",
-      (
-        select json_build_object('id', id, 'sku', sku, 'name', name, 'unitPrice', unit_price::text,
-          'imageUrl', image_url, 'barcodes', ${barcodesColumn})
-        from products where id = stocktake_lines.product_id
-      ) as product,
-      (
-        select coalesce(json_agg(json_build_object(
-          'userId', user_id, 'userName', (select name from users where id = user_id), 'qty', qty,
-          'occurredAt', ${formatInstant(sql`occurred_at`)}, 'isVoided', is_voided
-        ) order by occurred_at, counts.seq), '[]')
-        from stocktake_counts as counts
-        where counts.stocktake_id = stocktake_lines.stocktake_id and counts.product_id = stocktake_lines.product_id
-      ) as counts
-    from (select * from stocktake_lines where ${condition} order by ${sortOrder} limit ${limit}) as stocktake_lines
-    order by ${sortOrder}`);
-  return rows;
+  const rows = await db
+    .select({ line: lineObject })
+    .from(stocktakeLines)
+    .where(condition)
+    .orderBy(...orderBy)
+    .limit(limit);
+  return rows.map((row) => row.line);
 }
 
 function omitSortKey(row: LineRow): StocktakeLine {
@@ -72,8 +86,9 @@ export async function listLines(
   const { seq, absoluteVarianceCents, status } = stocktakeLines;
   const condition = and(matchLines(stocktakeId, query.productId), matchFilter(status, query.status));
   function selectRows(page: PageClauses): Promise<LineRow[]> {
-    return searchPage(page, {
+    return searchPage(db, page, {
       ...matchLineSearch(query.search),
+      scanFactors: [10],
       idColumn: stocktakeLines.productId,
       filterCondition: and(condition, page.cursorCondition),
       selectRows: (pageCondition) => selectLines(db, pageCondition, page),
