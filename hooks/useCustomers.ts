@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { isEqual } from 'es-toolkit';
 import { useDebounce } from 'use-debounce';
 
@@ -9,6 +8,7 @@ import {
   type DuplicateCustomer,
   type DuplicateQuery,
 } from '@/domain/customers/schemas';
+import type { QueryState } from '@/lib/query/queryState';
 import { apiCache } from '@/store/queryCache';
 
 import { useApiMutation, type ApiMutation } from './useApiMutation';
@@ -16,14 +16,12 @@ import { useApiQuery, useListQuery, type ListQueryResult } from './useApiQuery';
 
 const DUPLICATE_CHECK_DELAY_MS = 300;
 
-type CustomerQuery = Pick<UseQueryResult<Customer>, 'data' | 'error' | 'isPaused' | 'refetch'>;
-
 export function useCustomers(search: string): ListQueryResult<Customer> {
   return useListQuery(customerApi.listCustomers, { query: { search } });
 }
 
 /** Falls back to a cached list, so that a listed customer opens at once, and offline. */
-export function useCustomer(id: string | null | undefined): CustomerQuery {
+export function useCustomer(id: string | null | undefined): QueryState<Customer> {
   const { data, error, isPaused, refetch } = useApiQuery(
     customerApi.getCustomer,
     id ? { params: { id } } : null,

@@ -5,6 +5,7 @@ import { dispatchApi } from '@/apis/dispatch';
 import { validateDispatch } from '@/domain/dispatch/scanCheck';
 import { confirmDispatchSchema, type DispatchOrder } from '@/domain/dispatch/schemas';
 import type { OutboxItem } from '@/lib/outbox/outboxItem';
+import { findNewestRecord, type QueryState } from '@/lib/query/queryState';
 import { cacheShippingChange, dispatchCommands } from '@/store/commands/dispatch';
 import { useOutboxStore } from '@/store/outboxState';
 import { apiCache } from '@/store/queryCache';
@@ -32,17 +33,13 @@ export function useDispatchWorkingSet(): UseQueryResult<DispatchOrder[]> {
 }
 
 /** Reads an order from its own query or from a ready list, so that it also opens offline for the first time. */
-export function useDispatchOrder(
-  id: string,
-): Pick<UseQueryResult<DispatchOrder>, 'data' | 'error' | 'isPaused' | 'refetch'> {
+export function useDispatchOrder(id: string): QueryState<DispatchOrder> {
   const { data, dataUpdatedAt, error, isPaused, refetch } = useApiQuery(dispatchApi.getDispatchOrder, {
     params: { id },
   });
   const workingSet = useDispatchWorkingSet();
-  const newerOrders = workingSet.dataUpdatedAt > dataUpdatedAt ? workingSet.data : undefined;
   const order =
-    newerOrders?.find((item) => item.id === id) ??
-    data ??
+    findNewestRecord(id, { data, dataUpdatedAt }, workingSet) ??
     apiCache.getListItems(dispatchApi.listReadyOrders).find((item) => item.id === id);
   return { data: order, error, isPaused, refetch };
 }

@@ -10,6 +10,7 @@ import type {
   ReceivingOrder,
   ReorderSuggestions,
 } from '@/domain/purchasing/schemas';
+import { findNewestRecord, type QueryState } from '@/lib/query/queryState';
 import { cachePurchaseOrder, findCachedPurchaseOrder, purchasingCommands } from '@/store/commands/purchasing';
 import { useOutboxStore } from '@/store/outboxState';
 
@@ -19,8 +20,6 @@ import { useAllItemsQuery, useApiQuery, useListQuery, type ListQueryResult } fro
 import { useDefaultLocation } from './useDefaultLocation';
 import { usePendingCommands } from './useOutbox';
 import { usePermission } from './useSession';
-
-type OrderQuery<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused' | 'refetch'>;
 
 export function useHasQueuedReceipt(poId: string): boolean {
   return usePendingCommands(purchasingCommands.createReceipt).some(
@@ -64,7 +63,7 @@ export function usePurchaseOrders(
   return useListQuery(purchasingApi.listPurchaseOrders, { query });
 }
 
-export function usePurchaseOrder(id: string | null): OrderQuery<PurchaseOrder> {
+export function usePurchaseOrder(id: string | null): QueryState<PurchaseOrder> {
   const { data, error, isPaused, refetch } = useApiQuery(
     purchasingApi.getPurchaseOrder,
     id ? { params: { id } } : null,
@@ -89,14 +88,13 @@ export function useReceivingWorkingSet(): UseQueryResult<ReceivingOrder[]> {
 }
 
 /** Reads an order from its own query or from a receiving list, so that it also opens offline for the first time. */
-export function useReceivingOrder(id: string): OrderQuery<ReceivingOrder> {
+export function useReceivingOrder(id: string): QueryState<ReceivingOrder> {
   const { data, dataUpdatedAt, error, isPaused, refetch } = useApiQuery(purchasingApi.getPurchaseOrder, {
     params: { id },
   });
   const workingSet = useReceivingWorkingSet();
   const applyQueuedReceipts = useQueuedReceipts();
-  const newerOrders = workingSet.dataUpdatedAt > dataUpdatedAt ? workingSet.data : undefined;
-  const newestOrder = newerOrders?.find((order) => order.id === id) ?? data;
+  const newestOrder = findNewestRecord(id, { data, dataUpdatedAt }, workingSet);
   const order = useMemo(() => {
     const cachedOrder = newestOrder ?? findCachedPurchaseOrder(id);
     return cachedOrder && applyQueuedReceipts(cachedOrder);

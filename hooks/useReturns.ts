@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { returnApi } from '@/apis/returns';
 import type { CheckInReturn, CustomerReturn, ReturnStatus } from '@/domain/returns/schemas';
 import type { ScanMatch } from '@/domain/scans/schemas';
+import type { QueryState } from '@/lib/query/queryState';
 import { cacheReturn, getListedReturns, returnCommands } from '@/store/commands/returns';
 
 import { useApiMutation, type ApiMutation } from './useApiMutation';
@@ -31,9 +32,7 @@ export function findCachedReturns(code: string): ScanMatch[] {
 }
 
 /** Falls back to a cached list, so that a listed return opens at once, and offline. */
-export function useReturn(
-  id: string,
-): Pick<UseQueryResult<CustomerReturn>, 'data' | 'error' | 'isPaused' | 'refetch'> {
+export function useReturn(id: string): QueryState<CustomerReturn> {
   const { data, error, isPaused, refetch } = useApiQuery(returnApi.getReturn, { params: { id } });
   return { data: data ?? getListedReturns().find((item) => item.id === id), error, isPaused, refetch };
 }

@@ -1,4 +1,4 @@
-import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
 import { difference } from 'es-toolkit';
 
 import { transferApi } from '@/apis/inventory';
@@ -9,6 +9,7 @@ import {
   type Transfer,
   type TransferSummary,
 } from '@/domain/inventory/transferSchemas';
+import type { QueryState } from '@/lib/query/queryState';
 import { announceOutcome } from '@/store/announceOutcome';
 import { cacheTransfer, inventoryCommands } from '@/store/commands/inventory';
 import { getReplyOptions } from '@/store/queryCache';
@@ -26,7 +27,7 @@ const statusesByView = {
 };
 type TransferView = keyof typeof statusesByView;
 
-type TransferQuery = Pick<UseQueryResult<Transfer>, 'data' | 'error' | 'isPaused' | 'refetch'> & {
+type TransferQuery = QueryState<Transfer> & {
   /** `data` includes a receipt that is still in the outbox. */
   isQueued: boolean;
 };

@@ -9,9 +9,9 @@ import {
   Section,
   type EmptyStateProps,
   type ListRowProps,
-  type QueryState,
 } from '@/components/core';
 import { ScreenLayout } from '@/components/shell';
+import type { QueryState } from '@/lib/query/queryState';
 
 interface EditableListScreenProps<Item> {
   title: string;

@@ -6,6 +6,7 @@ import { useIsScreenActive } from '@/context/ScreenActivityProvider';
 import type { PickableOrders, PickEntry, Picker, PickList } from '@/domain/picking/schemas';
 import type { ScanMatch } from '@/domain/scans/schemas';
 import type { OutboxItem } from '@/lib/outbox/outboxItem';
+import { findNewestRecord, type QueryState } from '@/lib/query/queryState';
 import {
   applyQueuedPicks,
   cachePickList,
@@ -19,8 +20,6 @@ import { useAllItemsQuery, useApiQuery } from '../useApiQuery';
 import { useDefaultLocation } from '../useDefaultLocation';
 import { useOutboxCommand, usePendingCommands } from '../useOutbox';
 import { useCurrentUser, usePermission } from '../useSession';
-
-type QueryState<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused' | 'refetch'>;
 
 /** Does not subscribe while the screen is covered, so that a pick renders only the screen in use. */
 function useQueuedItems(): OutboxItem[] {
@@ -68,10 +67,8 @@ export function usePickList(id: string | null): QueryState<PickList> {
     id ? { params: { id } } : null,
   );
   const workingSet = usePickingWorkingSet();
-  const newerLists = workingSet.dataUpdatedAt > dataUpdatedAt ? workingSet.data : undefined;
   const cachedList =
-    newerLists?.find((list) => list.id === id) ??
-    data ??
+    findNewestRecord(id, { data, dataUpdatedAt }, workingSet) ??
     (id ? findCachedPickList((list) => list.id === id) : undefined);
   const queuedItems = useQueuedItems();
   const list = useMemo(

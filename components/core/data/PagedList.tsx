@@ -5,11 +5,12 @@ import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, use
 import type { Page } from '@/domain/api/pagination';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/lib/messages';
+import type { QueryState } from '@/lib/query/queryState';
 
 import { LastUpdated } from '../display/LastUpdated';
 import { Banner } from '../feedback/Banner';
 import { Skeleton } from '../feedback/Skeleton';
-import { hasRefreshFailed, QueryFallback, type QueryState, RefreshErrorBanner } from './QueryFallback';
+import { hasRefreshFailed, QueryFallback, RefreshErrorBanner } from './QueryFallback';
 import { VirtualList, type VirtualListProps } from './VirtualList';
 
 interface PagedQueryState<Item> extends QueryState<{ pages: Page<Item>[] }> {

@@ -2,19 +2,12 @@ import type { ReactNode } from 'react';
 
 import { TransportError } from '@/lib/errors';
 import { getErrorMessage } from '@/lib/messages';
+import type { QueryState } from '@/lib/query/queryState';
 
 import { Banner } from '../feedback/Banner';
 import { EmptyState } from '../feedback/EmptyState';
 import { ErrorState } from '../feedback/ErrorState';
 import { Skeleton } from '../feedback/Skeleton';
-
-/** The part of a TanStack Query result that the data components read. */
-export interface QueryState<Data> {
-  data: Data | undefined;
-  error: unknown;
-  isPaused: boolean;
-  refetch: () => Promise<unknown>;
-}
 
 function isOffline({ isPaused, error }: QueryState<unknown>): boolean {
   return isPaused || (error instanceof TransportError && error.failure === 'offline');

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
+import type { QueryState } from '@/lib/query/queryState';
 
 import { LastUpdated } from '../display/LastUpdated';
 import { Text } from '../display/Text';
 import { Row } from '../layout/Stack';
-import { QueryFallback, type QueryState } from './QueryFallback';
+import { QueryFallback } from './QueryFallback';
 import { VirtualList, type VirtualListProps } from './VirtualList';
 
 interface QueryListProps<Item> extends Pick<VirtualListProps<Item>, 'items' | 'getItemKey' | 'renderItem'> {

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { hasRefreshFailed, QueryFallback, type QueryState, RefreshErrorBanner } from './QueryFallback';
+import type { QueryState } from '@/lib/query/queryState';
+
+import { hasRefreshFailed, QueryFallback, RefreshErrorBanner } from './QueryFallback';
 
 interface QueryViewProps<Data> {
   query: QueryState<Data>;
