@@ -33,7 +33,7 @@ import { useBusinessClock } from '@/hooks/useBusinessClock';
 import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { useLocation } from '@/hooks/useLocations';
 import { useZodForm } from '@/hooks/useZodForm';
-import { formatCount, formatWeekdayDate, joinDetails } from '@/lib/format';
+import { formatBoxCount, formatCount, formatWeekdayDate, joinDetails } from '@/lib/format';
 
 import { UnplannedOrderList } from '../orders/UnplannedOrderList';
 import { useColumnCount, Workspace } from '../Workspace';
@@ -66,7 +66,7 @@ function describeSelection(orders: readonly UnplannedOrder[], driverCount: numbe
   if (driverCount === 0) return 'Tick at least one driver.';
   return joinDetails([
     formatCount(orders.length, 'order'),
-    formatCount(sumBy(orders, getPlannedBoxCount), 'box', 'boxes'),
+    formatBoxCount(sumBy(orders, getPlannedBoxCount)),
     formatCount(driverCount, 'driver'),
   ]);
 }
