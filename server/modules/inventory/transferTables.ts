@@ -15,6 +15,7 @@ import { transferStatusSchema } from '@/domain/inventory/transferSchemas';
 import {
   dateTime,
   defineIdColumn,
+  defineNumberColumn,
   defineReferenceColumn,
   defineSearchColumn,
   defineSearchIndex,
@@ -31,10 +32,7 @@ export const transfers = pgTable(
   'transfers',
   {
     id: defineIdColumn(),
-    number: text()
-      .notNull()
-      .unique()
-      .default(sql`'TR-' || nextval('transfer_numbers')`),
+    number: defineNumberColumn('TR-', transferNumbers),
     status: transferStatus().notNull().default('in_transit'),
     fromLocationId: defineReferenceColumn(() => locations.id),
     toLocationId: defineReferenceColumn(() => locations.id),

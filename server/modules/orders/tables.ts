@@ -31,6 +31,7 @@ import {
   dateTime,
   defineIdColumn,
   defineNowColumn,
+  defineNumberColumn,
   definePrefixKey,
   defineReferenceColumn,
   defineSearchColumn,
@@ -61,10 +62,7 @@ export const orders = pgTable(
   'orders',
   {
     id: defineIdColumn(),
-    number: text()
-      .notNull()
-      .unique()
-      .default(sql`'SO-' || nextval('order_numbers')`),
+    number: defineNumberColumn('SO-', orderNumbers),
     channel: orderChannel().notNull(),
     /** `<connection code>:<source order id>`. */
     externalRef: text(),
@@ -194,10 +192,7 @@ export const boxes = pgTable(
     orderId: defineReferenceColumn(() => orders.id),
     /** 1 for the first box of a packing. */
     seq: integer().notNull(),
-    mark: text()
-      .notNull()
-      .unique()
-      .default(sql`'BX-' || nextval('box_marks')`),
+    mark: defineNumberColumn('BX-', boxMarks),
     scannedAt: dateTime(),
     voidedAt: dateTime(),
   },

@@ -10,13 +10,18 @@ import {
   pgSequence,
   pgTable,
   primaryKey,
-  text,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 
 import { pickListStatusSchema, releaseReasonSchema } from '@/domain/picking/schemas';
-import { dateTime, defineIdColumn, defineNowColumn, defineReferenceColumn } from '@/server/db/columns';
+import {
+  dateTime,
+  defineIdColumn,
+  defineNowColumn,
+  defineNumberColumn,
+  defineReferenceColumn,
+} from '@/server/db/columns';
 import { products } from '@/server/modules/inventory/tables';
 import { locations } from '@/server/modules/locations/tables';
 import { orders } from '@/server/modules/orders/tables';
@@ -31,10 +36,7 @@ export const pickLists = pgTable(
   'pick_lists',
   {
     id: defineIdColumn(),
-    number: text()
-      .notNull()
-      .unique()
-      .default(sql`'PL-' || nextval('pick_list_numbers')`),
+    number: defineNumberColumn('PL-', pickListNumbers),
     status: pickListStatus().notNull().default('picking'),
     isOpen: boolean().notNull().default(true),
     locationId: defineReferenceColumn(() => locations.id),

@@ -19,6 +19,7 @@ import {
   dateTime,
   defineIdColumn,
   defineNowColumn,
+  defineNumberColumn,
   defineReferenceColumn,
   defineSearchColumn,
   defineSearchIndex,
@@ -39,10 +40,7 @@ export const purchaseOrders = pgTable(
   'purchase_orders',
   {
     id: defineIdColumn(),
-    number: text()
-      .notNull()
-      .unique()
-      .default(sql`'PO-' || nextval('purchase_order_numbers')`),
+    number: defineNumberColumn('PO-', purchaseOrderNumbers),
     supplier: text().notNull(),
     reference: text(),
     locationId: defineReferenceColumn(() => locations.id),

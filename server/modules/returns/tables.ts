@@ -15,6 +15,7 @@ import { returnConditionSchema, returnStatusSchema } from '@/domain/returns/sche
 import {
   dateTime,
   defineIdColumn,
+  defineNumberColumn,
   defineReferenceColumn,
   defineSearchColumn,
   defineSearchIndex,
@@ -34,10 +35,7 @@ export const returns = pgTable(
   'returns',
   {
     id: defineIdColumn(),
-    number: text()
-      .notNull()
-      .unique()
-      .default(sql`'RT-' || nextval('return_numbers')`),
+    number: defineNumberColumn('RT-', returnNumbers),
     status: returnStatus().notNull().default('open'),
     orderId: defineReferenceColumn(() => orders.id),
     /** This and `orderSearchText` are final once an order is delivered. They are copied so that search needs no join. */

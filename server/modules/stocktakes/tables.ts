@@ -18,6 +18,7 @@ import { stocktakeStatusSchema, type LineStatus, type StocktakeTotals } from '@/
 import {
   dateTime,
   defineIdColumn,
+  defineNumberColumn,
   defineReferenceColumn,
   defineSearchColumn,
   defineVersionColumn,
@@ -34,10 +35,7 @@ export const stocktakes = pgTable(
   'stocktakes',
   {
     id: defineIdColumn(),
-    number: text()
-      .notNull()
-      .unique()
-      .default(sql`'ST-' || nextval('stocktake_numbers')`),
+    number: defineNumberColumn('ST-', stocktakeNumbers),
     status: stocktakeStatus().notNull().default('open'),
     locationId: defineReferenceColumn(() => locations.id),
     fromBinCode: text(),
