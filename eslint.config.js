@@ -105,6 +105,18 @@ export default defineConfig(
     ...phoneLintConfig,
   },
   {
+    files: ['components/**/index.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ExportAllDeclaration',
+          message: 'Name the exports: `export *` defeats inline requires.',
+        },
+      ],
+    },
+  },
+  {
     files: ['domain/**'],
     ignores: testFiles,
     rules: {

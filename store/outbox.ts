@@ -18,7 +18,7 @@ import { serverClock } from './serverClock';
 import { useSessionStore } from './session';
 
 export const commandRunner = createCommandRunner({
-  commands: outboxCommands,
+  getCommands: () => outboxCommands,
   send: apiClient.send,
   cancelRefetches,
   invalidateEntityTypes,

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { once, uniq } from 'es-toolkit';
 
 import type { RequestOptions, UntypedRequest } from '@/apis/client/types';
 import type { EntityType } from '@/domain/api/changeEvents';
@@ -10,7 +10,8 @@ import type { OutboxItem } from './outboxItem';
 import type { SenderOptions } from './sender';
 
 interface CommandRunnerOptions {
-  commands: readonly UntypedOutboxCommand[];
+  /** Called when the first item needs its command, so that an empty outbox loads no feature's schemas. */
+  getCommands: () => readonly UntypedOutboxCommand[];
   send: (endpoint: Endpoint, request: UntypedRequest, options: RequestOptions) => Promise<unknown>;
   cancelRefetches: (entityTypes: Iterable<EntityType>) => void;
   invalidateEntityTypes: (entityTypes: Iterable<EntityType>) => Promise<void>;
@@ -25,22 +26,28 @@ interface CommandRunner extends Required<Pick<SenderOptions, 'sendCommand' | 'on
 
 /** Connects the outbox to the API client and the query cache, through the commands' definitions. */
 export function createCommandRunner(options: CommandRunnerOptions): CommandRunner {
-  const { commands, send, cancelRefetches, invalidateEntityTypes, waitForCacheWrites } = options;
-  const commandsByAction = new Map(commands.map((command) => [command.endpoint.name, command]));
+  const { getCommands, send, cancelRefetches, invalidateEntityTypes, waitForCacheWrites } = options;
+  const getCommandsByAction = once(
+    () => new Map(getCommands().map((command) => [command.endpoint.name, command])),
+  );
+
+  function findCommand(action: string): UntypedOutboxCommand | undefined {
+    return getCommandsByAction().get(action);
+  }
 
   function getCommand({ action }: OutboxItem): UntypedOutboxCommand {
-    const command = commandsByAction.get(action);
+    const command = findCommand(action);
     if (!command) throw new Error(`action ${action} is not a registered outbox command`);
     return command;
   }
 
   function getEntityTypes(items: readonly OutboxItem[]): Set<EntityType> {
     const actions = uniq(items.map((item) => item.action));
-    return new Set(actions.flatMap((action) => commandsByAction.get(action)?.entityTypes ?? []));
+    return new Set(actions.flatMap((action) => findCommand(action)?.entityTypes ?? []));
   }
 
   return {
-    findCommand: (action) => commandsByAction.get(action),
+    findCommand,
     getEntityTypes,
     async sendCommand(item) {
       const { endpoint, entityTypes, fileStore } = getCommand(item);
@@ -58,8 +65,7 @@ export function createCommandRunner(options: CommandRunnerOptions): CommandRunne
     },
     onFlushed: (items) => void invalidateEntityTypes(getEntityTypes(items)),
     async onDeleted({ action, payload }) {
-      if (payload.fileId !== undefined)
-        await commandsByAction.get(action)?.fileStore?.deleteFile(payload.fileId);
+      if (payload.fileId !== undefined) await findCommand(action)?.fileStore?.deleteFile(payload.fileId);
     },
   };
 }

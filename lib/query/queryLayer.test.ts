@@ -150,7 +150,7 @@ describe('a queued command', () => {
       entityTypes: ['product'],
       cacheReply: (reply) => layer.apiCache.setReply(endpoint, {}, reply),
     };
-    const runner = createCommandRunner({ ...layer, commands: [command], send: server.sendReceipt });
+    const runner = createCommandRunner({ ...layer, getCommands: () => [command], send: server.sendReceipt });
     const { outbox, clock } = await startTestOutbox(runner);
     const observer = await layer.observeReply(endpoint);
 

@@ -47,7 +47,7 @@ export function startAppProcess({ clock, pendingWork, drawFault }: DeviceContext
   const send = addCrashPoints(apiClient.send);
   const outbox = createOutbox({
     ...createCommandRunner({
-      commands: device.commands,
+      getCommands: () => device.commands,
       send,
       cancelRefetches: noop,
       invalidateEntityTypes: () => Promise.resolve(),
