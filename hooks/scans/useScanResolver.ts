@@ -9,11 +9,12 @@ import { createScanQuery, type ScanMatch, type ScanQuery } from '@/domain/scans/
 import { TransportError } from '@/lib/errors';
 import { assertOnline } from '@/lib/query/assertOnline';
 import type { ScanResult } from '@/lib/scanner/types';
+import { useOutboxStore } from '@/store/outboxState';
 import { apiCache } from '@/store/queryCache';
 
 import { recordPackagingScan } from '../dispatch/usePackagingScans';
 import { useApiQuery } from '../useApiQuery';
-import { useDispatchWorkingSet, useQueuedDispatchIds } from '../useDispatch';
+import { useDefaultLocation } from '../useDefaultLocation';
 import { usePermission } from '../useSession';
 import { findCachedRecords, findCachedStops } from './cachedMatches';
 
@@ -45,31 +46,44 @@ export function useScanMatches(query: ScanQuery | null): UseQueryResult<{ matche
   return useApiQuery(scanApi.lookUpScan, query && { query });
 }
 
-/** Returns a function that resolves a scan made outside any unfinished task. */
+function isDispatchQueued(orderId: string): boolean {
+  const { queuedItems } = useOutboxStore.getState();
+  return queuedItems.some(
+    ({ action, payload }) => action === dispatchApi.confirmDispatch.name && payload.body?.orderId === orderId,
+  );
+}
+
+function countScan(order: DispatchOrder, { text }: Scan): ScanResult {
+  if (isDispatchQueued(order.id)) return createAlreadyDispatchedResult(order.number);
+  if (order.needsReview) {
+    return { outcome: 'mismatch', message: `${order.number} needs review. Don't load it.` };
+  }
+  return recordPackagingScan('dispatch', order, text);
+}
+
+function startDispatch(order: DispatchOrder, scan: Scan): ScanResolution {
+  return { kind: 'dispatch', orderId: order.id, result: countScan(order, scan) };
+}
+
+/**
+ * Returns a function that resolves a scan made outside any unfinished task. It reads the dispatch working set
+ * at the time of the scan, so that a screen neither loads it to render nor renders when it changes.
+ */
 export function useScanResolver(): (scan: Scan) => Promise<ScanResolution> {
   const canReadOrders = usePermission('orders.read');
   const canDispatch = usePermission('warehouse.operate');
-  const { data: workingSet = [] } = useDispatchWorkingSet();
-  const queuedOrderIds = useQueuedDispatchIds();
+  const locationId = useDefaultLocation().defaultLocationId ?? undefined;
 
-  function countScan(order: DispatchOrder, { text }: Scan): ScanResult {
-    if (queuedOrderIds.has(order.id)) return createAlreadyDispatchedResult(order.number);
-    if (order.needsReview) {
-      return { outcome: 'mismatch', message: `${order.number} needs review. Don't load it.` };
-    }
-    return recordPackagingScan('dispatch', order, text);
-  }
-
-  function startDispatch(order: DispatchOrder, scan: Scan): ScanResolution {
-    return { kind: 'dispatch', orderId: order.id, result: countScan(order, scan) };
+  function getReadyOrders(): DispatchOrder[] {
+    if (!canDispatch) return [];
+    // Another location's cached list is not kept current, so it is used only offline.
+    return onlineManager.isOnline()
+      ? apiCache.getAllItems(dispatchApi.listReadyOrders, { query: { locationId } })
+      : apiCache.getListItems(dispatchApi.listReadyOrders);
   }
 
   return async (scan) => {
-    // Another location's cached list is not kept current, so it is used only offline.
-    const readyOrders = onlineManager.isOnline()
-      ? workingSet
-      : apiCache.getListItems(dispatchApi.listReadyOrders);
-    const readyOrder = findOrderByPackaging(readyOrders, scan.text);
+    const readyOrder = findOrderByPackaging(getReadyOrders(), scan.text);
     if (readyOrder) return startDispatch(readyOrder, scan);
 
     const matches = await lookUpScan(scan, canReadOrders ? findCachedRecords : findCachedStops);

@@ -19,6 +19,8 @@ interface ApiCache {
     endpoint: E,
     updateReply: (reply: EndpointReply<E>, request: EndpointRequest<E>) => EndpointReply<E>,
   ) => void;
+  /** Returns the items that `useAllItemsQuery` has loaded for `request`. */
+  getAllItems: <E extends ListEndpoint>(endpoint: E, request: EndpointRequest<E>) => ListItem<E>[];
   /** Returns the items of every cached list of the endpoint. An item repeats if several lists hold it. */
   getListItems: <E extends ListEndpoint>(endpoint: E) => ListItem<E>[];
   /** Updates the loaded items of every cached list of the endpoint. */
@@ -89,6 +91,9 @@ export function createApiCache(queryClient: QueryClient, persistence: QueryPersi
         if (reply !== data) patchData(queryKey, reply);
       }
     },
+    getAllItems: (endpoint, request) =>
+      getData<Page<ListItem<typeof endpoint>>>(endpoint, getQueryKey(endpoint, 'allPages', request))?.items ??
+      [],
     getListItems: (endpoint) =>
       getEntries<ListData<ListItem<typeof endpoint>>>(endpoint).flatMap(({ data }) => getItems(data)),
     updateListItems(endpoint, updateItems) {
