@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 import { getBusinessDate, resolveTimeZone, type TimeZone } from '@/domain/company/businessDay';
 import { serverClock } from '@/store/serverClock';
@@ -14,10 +14,14 @@ interface BusinessClock {
   today: string;
 }
 
-/** The current time, corrected by the server's clock and updated twice a minute. */
-export function useBusinessClock(): BusinessClock {
+/**
+ * The current time, corrected by the server's clock and updated twice a minute. With `isZoneDeferred`, the first
+ * render uses the company's stored UTC offset, because the engine's first time zone lookup takes several frames.
+ */
+export function useBusinessClock({ isZoneDeferred = false } = {}): BusinessClock {
   const company = useCompany().data;
-  const timeZone = company ? resolveTimeZone(company) : 'UTC';
+  const isZoneResolved = useDeferredValue(true, isZoneDeferred ? false : undefined);
+  const timeZone = company && isZoneResolved ? resolveTimeZone(company) : (company?.utcOffsetMinutes ?? 0);
   const [nowMs, setNowMs] = useState(serverClock.getTimeMs);
   useEffect(() => {
     const timer = setInterval(() => setNowMs(serverClock.getTimeMs()), TICK_INTERVAL_MS);

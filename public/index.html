@@ -7,6 +7,9 @@
     <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/pwa-192.png" />
     <style>
+      html {
+        color-scheme: dark;
+      }
       html,
       body,
       #root {

@@ -38,7 +38,7 @@ function useLocationFilter(): string | undefined {
 
 export function DashboardScreen(): ReactNode {
   const user = useCurrentUser();
-  const { today } = useBusinessClock();
+  const { today } = useBusinessClock({ isZoneDeferred: true });
   const { isDesktop } = useBreakpoints();
   const canReadOrders = usePermission('orders.read');
   const canPlanRoutes = usePermission('routes.plan');
@@ -82,7 +82,7 @@ export function DashboardScreen(): ReactNode {
           <QueryView query={query} skeleton={<DashboardSkeleton hasOrderCards={canReadOrders} />}>
             {(dashboard) => (
               <>
-                <TodayOrdersCard dashboard={dashboard} updatedAt={updatedAt} />
+                <TodayOrdersCard today={today} dashboard={dashboard} updatedAt={updatedAt} />
                 <DashboardTiles dashboard={dashboard} updatedAt={updatedAt} />
                 <Deferred>
                   <WorkQueueCard dashboard={dashboard} updatedAt={updatedAt} />

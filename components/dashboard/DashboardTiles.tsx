@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
-import { StatTile, TileGrid } from '@/components/core';
+import { Deferred, StatTile, TileGrid } from '@/components/core';
 import { getFigureFilters, getLowStockFilters } from '@/domain/dashboard/listFilters';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 
 import type { DashboardCardProps } from './DashboardCardProps';
 import { TrafficTile } from './TrafficTile';
@@ -11,6 +12,8 @@ import { WeatherTile } from './WeatherTile';
 export function DashboardTiles({ dashboard, updatedAt }: DashboardCardProps): ReactNode {
   const { openOrders, openInventory } = useListOpener();
   const { orderCounts, lowStockCount } = dashboard;
+  // Under the order cards, only the first row of tiles is above a phone's fold.
+  const LaterTile = useBreakpoints().isPhone && orderCounts ? Deferred : Fragment;
   return (
     <TileGrid>
       {orderCounts && (
@@ -36,18 +39,24 @@ export function DashboardTiles({ dashboard, updatedAt }: DashboardCardProps): Re
         />
       )}
       {orderCounts && (
-        <StatTile
-          label="Pending labels"
-          value={orderCounts.pendingLabel}
-          caption={orderCounts.pendingLabel === 1 ? 'Order' : 'Orders'}
-          icon="label"
-          tone={orderCounts.pendingLabel > 0 ? 'warning' : 'neutral'}
-          updatedAt={updatedAt}
-          onPress={() => openOrders(getFigureFilters(dashboard, 'pendingLabel'))}
-        />
+        <LaterTile>
+          <StatTile
+            label="Pending labels"
+            value={orderCounts.pendingLabel}
+            caption={orderCounts.pendingLabel === 1 ? 'Order' : 'Orders'}
+            icon="label"
+            tone={orderCounts.pendingLabel > 0 ? 'warning' : 'neutral'}
+            updatedAt={updatedAt}
+            onPress={() => openOrders(getFigureFilters(dashboard, 'pendingLabel'))}
+          />
+        </LaterTile>
       )}
-      <TrafficTile dashboard={dashboard} updatedAt={updatedAt} />
-      <WeatherTile weather={dashboard.weather} />
+      <LaterTile>
+        <TrafficTile dashboard={dashboard} updatedAt={updatedAt} />
+      </LaterTile>
+      <LaterTile>
+        <WeatherTile weather={dashboard.weather} />
+      </LaterTile>
     </TileGrid>
   );
 }

@@ -6,7 +6,6 @@ import { Card, Icon, LastUpdated, Row, SegmentBar, Text, Touchable } from '@/com
 import { radius, spacing, statuses } from '@/constants';
 import { getTodayFilters } from '@/domain/dashboard/listFilters';
 import { orderStatusSchema } from '@/domain/orders/transitions';
-import { useBusinessClock } from '@/hooks/useBusinessClock';
 import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { usePermission } from '@/hooks/useSession';
 import { formatNumber, formatWeekdayDate } from '@/lib/format';
@@ -16,12 +15,16 @@ import type { DashboardCardProps } from './DashboardCardProps';
 import { HeroFigure } from './HeroFigure';
 import { useListOpener } from './useListOpener';
 
-export function TodayOrdersCard({ dashboard, updatedAt }: DashboardCardProps): ReactNode {
+export function TodayOrdersCard({
+  today,
+  dashboard,
+  updatedAt,
+}: DashboardCardProps & { today: string }): ReactNode {
   const { openOrders } = useListOpener();
   const { isPhone, hasLargeText } = useBreakpoints();
   const canManageOrders = usePermission('orders.manage');
   // Offline, the saved counts can be those of an earlier day.
-  const isToday = dashboard.date >= useBusinessClock().today;
+  const isToday = dashboard.date >= today;
   const counts = dashboard.todayOrderCounts;
   if (!counts) return null;
 

@@ -26,26 +26,26 @@ export function resolveTimeZone({ timeZone, utcOffsetMinutes }: CompanyReply): T
   return isTimeZoneSupported(timeZone) ? timeZone : utcOffsetMinutes;
 }
 
-function formatInstant(
-  instantMs: number,
-  timeZone: TimeZone,
-  getFormat: (name: string) => Intl.DateTimeFormat,
-): string {
-  return typeof timeZone === 'string'
-    ? getFormat(timeZone).format(instantMs)
-    : getFormat('UTC').format(instantMs + timeZone * MINUTE_MS);
+/** Returns `YYYY-MM-DDTHH:mm` at `offsetMinutes` from UTC. */
+function formatAtOffset(instantMs: number, offsetMinutes: number): string {
+  return new Date(instantMs + offsetMinutes * MINUTE_MS).toISOString().slice(0, 16);
 }
 
 /** Returns the calendar date (`YYYY-MM-DD`) of `instant` in the company's `timeZone`. */
 export function getBusinessDate(instant: Date | string | number, timeZone: TimeZone): string {
-  const [month, day, year] = formatInstant(new Date(instant).getTime(), timeZone, getDateFormat).split('/');
+  const instantMs = new Date(instant).getTime();
+  if (typeof timeZone === 'number') return formatAtOffset(instantMs, timeZone).slice(0, 10);
+  const [month, day, year] = getDateFormat(timeZone).format(instantMs).split('/');
   return `${year}-${month}-${day}`;
 }
 
 export function getTimeOfDayS(instantMs: number, timeZone: TimeZone): number {
+  const text =
+    typeof timeZone === 'number'
+      ? formatAtOffset(instantMs, timeZone)
+      : createTimeFormat(timeZone).format(instantMs);
   // On iOS, the device's 12-hour clock setting can override `hourCycle`.
-  const [, hourText, minuteText, dayPeriod] =
-    /(\d+):(\d+)\s*([ap])?/.exec(formatInstant(instantMs, timeZone, createTimeFormat).toLowerCase()) ?? [];
+  const [, hourText, minuteText, dayPeriod] = /(\d+):(\d+)\s*([ap])?/.exec(text.toLowerCase()) ?? [];
   const hours = dayPeriod ? (Number(hourText) % 12) + (dayPeriod === 'p' ? 12 : 0) : Number(hourText);
   return hours * 3_600 + Number(minuteText) * 60 + (Math.floor(instantMs / 1_000) % 60);
 }
