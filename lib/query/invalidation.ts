@@ -6,7 +6,7 @@ import { type EntityChange, isAffectedByChange, isQueryAffected } from './queryK
 import { createRefetchScheduler, type RefetchScheduler } from './refetchScheduler';
 
 /** A query of one location is refetched for fewer changes, so it can use a shorter gap. */
-const LOCATION_GAP_RATIO = 1 / 3;
+const LOCATION_GAP_RATIO = 0.5;
 
 interface Invalidation {
   /** Refetches the affected queries of the focused screen, and marks the others stale. */

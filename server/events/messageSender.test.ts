@@ -43,3 +43,16 @@ test('a user without a home location gets every change at once', () => {
   sendChange('north');
   expect(sentLocationIds).toEqual([['north']]);
 });
+
+test('notifications are batched with their change events', () => {
+  const messages = [];
+  const sendMessage = createMessageSender({ send: (text) => messages.push(JSON.parse(text)) });
+  const notifications = [{ id: 'first-id' }, { id: 'second-id' }];
+  for (const { id } of notifications) {
+    sendMessage({ type: 'changes', events: [{ entityType: 'notification', id }], refetchGapMs: 60_000 });
+    sendMessage({ type: 'notifications', notifications: [{ id }] });
+  }
+  expect(messages).toEqual([]);
+  vi.advanceTimersByTime(500);
+  expect(messages).toMatchObject([{ events: notifications }, { notifications }]);
+});
