@@ -3,6 +3,7 @@ import { createQueryClient } from '@/lib/query/createQueryClient';
 import { createInvalidation } from '@/lib/query/invalidation';
 import { createQueryOptionsFactory } from '@/lib/query/queryOptions';
 import { createQueryPersistence } from '@/lib/query/queryPersistence';
+import { createRefetchDebounce } from '@/lib/query/refetchDebounce';
 import { cacheStorage } from '@/lib/storage/deviceStorage';
 
 import { useOutboxStore, waitForReply } from './outboxState';
@@ -15,12 +16,17 @@ export const waitForCacheWrites = persistence.waitForWrites;
 
 export const apiCache = createApiCache(queryClient, persistence);
 
+const refetchDebounce = createRefetchDebounce();
+
+export const { debounceRefetches } = refetchDebounce;
+
 export const { getReplyOptions, getListOptions, getAllPagesOptions } = createQueryOptionsFactory(
   persistence,
   {
     getQueuedEntityTypes: () => useOutboxStore.getState().queuedEntityTypes,
     getUnansweredEntityTypes: () => useOutboxStore.getState().unansweredEntityTypes,
     waitForReply,
+    getRefetchDelayMs: refetchDebounce.getRefetchDelayMs,
   },
 );
 

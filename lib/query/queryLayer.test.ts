@@ -20,6 +20,7 @@ import { createQueryClient } from './createQueryClient';
 import { createInvalidation } from './invalidation';
 import { createQueryOptionsFactory } from './queryOptions';
 import { createQueryPersistence } from './queryPersistence';
+import { createRefetchDebounce } from './refetchDebounce';
 
 afterEach(() => onlineManager.setOnline(true));
 
@@ -50,6 +51,7 @@ async function createQueryLayer(disk = createMemoryStorage(), outboxView = {}) {
   const options = createQueryOptionsFactory(persistence, {
     getQueuedEntityTypes: () => new Set(),
     getUnansweredEntityTypes: () => new Set(),
+    getRefetchDelayMs: () => 0,
     ...outboxView,
   });
 
@@ -215,4 +217,25 @@ describe('a queued command', () => {
     await enqueueReceipt();
     expect(getDisplayedQty()).toBe(12);
   });
+});
+
+it('debounces the refetches of a series of commands, for at most 10 s', async () => {
+  const { debounceRefetches, getRefetchDelayMs } = createRefetchDebounce();
+  const layer = await createQueryLayer(undefined, { getRefetchDelayMs });
+  const endpoint = createStockEndpoint();
+  debounceRefetches('product');
+  await layer.observeReply(endpoint);
+  expect(endpoint.handleRequest, 'a first load').toHaveBeenCalledTimes(1);
+
+  vi.useFakeTimers();
+  onTestFinished(() => vi.useRealTimers());
+  await vi.advanceTimersByTimeAsync(3_600_000);
+  for (let commandCount = 0; commandCount < 30; commandCount += 1) {
+    debounceRefetches('product');
+    void layer.invalidateEntityTypes(['product']);
+    await vi.advanceTimersByTimeAsync(500);
+  }
+  expect(endpoint.handleRequest).toHaveBeenCalledTimes(2);
+  await vi.advanceTimersByTimeAsync(500);
+  expect(endpoint.handleRequest).toHaveBeenCalledTimes(3);
 });

@@ -1,5 +1,5 @@
 import type { InfiniteData, QueryFunctionContext, QueryMeta } from '@tanstack/react-query';
-import { isEqual } from 'es-toolkit';
+import { delay, isEqual } from 'es-toolkit';
 import type { z } from 'zod';
 
 import type { ApiReply, ApiRequest, BoundEndpoint, UntypedRequest } from '@/apis/client/types';
@@ -10,6 +10,7 @@ import { MAX_PAGE_SIZE, type Page } from '@/domain/api/pagination';
 import { assertOnline } from './assertOnline';
 import { type ApiQueryKey, getQueryKey, getQueryMeta, isQueryAffected, type QueryKind } from './queryKeys';
 import type { QueryPersistence } from './queryPersistence';
+import type { RefetchDebounce } from './refetchDebounce';
 
 export type ListEndpoint = Endpoint & { response: z.ZodType<Page<unknown>> };
 export type ListItem<E extends Endpoint> = EndpointReply<E> extends Page<infer Item> ? Item : never;
@@ -56,7 +57,12 @@ function shareUnchangedData(previousData: unknown, data: unknown): unknown {
   return isEqual(previousData, data) ? previousData : data;
 }
 
-interface OutboxView {
+function isRefetch({ client, queryKey }: FetchContext): boolean {
+  const state = client.getQueryState(queryKey);
+  return state?.data !== undefined && !state.fetchMeta?.fetchMore;
+}
+
+interface OutboxView extends Pick<RefetchDebounce, 'getRefetchDelayMs'> {
   /** Returns the entity types that queued commands will change. */
   getQueuedEntityTypes: () => ReadonlySet<EntityType>;
   /** Returns the entity types of the command that the server may have committed without the device knowing. */
@@ -67,7 +73,7 @@ interface OutboxView {
 
 export function createQueryOptionsFactory(
   persistence: QueryPersistence,
-  { getQueuedEntityTypes, getUnansweredEntityTypes, waitForReply }: OutboxView,
+  { getQueuedEntityTypes, getUnansweredEntityTypes, waitForReply, getRefetchDelayMs }: OutboxView,
 ): QueryOptionsFactory {
   function getBaseOptions<Data>(endpoint: Endpoint, kind: QueryKind, request: unknown): BaseOptions<Data> {
     const queryKey = getQueryKey(endpoint, kind, request);
@@ -85,9 +91,7 @@ export function createQueryOptionsFactory(
    */
   async function cancelRefetchWhileQueued(context: FetchContext): Promise<void> {
     const { client, queryKey } = context;
-    const state = client.getQueryState(queryKey);
-    const isRefetch = state?.data !== undefined && !state.fetchMeta?.fetchMore;
-    if (isRefetch && isQueryAffected(context, getQueuedEntityTypes())) {
+    if (isRefetch(context) && isQueryAffected(context, getQueuedEntityTypes())) {
       await client.cancelQueries({ queryKey, exact: true });
     }
   }
@@ -98,6 +102,8 @@ export function createQueryOptionsFactory(
     context: FetchContext,
   ): Promise<ApiReply<E>> {
     const { signal } = context;
+    const delayMs = getRefetchDelayMs(context);
+    if (delayMs > 0 && isRefetch(context)) await delay(delayMs, { signal });
     await cancelRefetchWhileQueued(context);
     assertOnline();
     const reply = await endpoint.send(request as ApiRequest<E>, { signal });

@@ -7,7 +7,7 @@ import type { PickedLines, PickList } from '@/domain/picking/schemas';
 import { defineOutboxCommand, type CommandRequest } from '@/lib/outbox/defineOutboxCommand';
 import type { OutboxItem } from '@/lib/outbox/outboxItem';
 
-import { apiCache } from '../queryCache';
+import { apiCache, debounceRefetches } from '../queryCache';
 
 export function cachePickList(list: PickList): void {
   apiCache.setReply(pickingApi.getPickList, { params: { id: list.id } }, list);
@@ -44,6 +44,7 @@ function cachePickedLines({ id, lines }: PickedLines): void {
   if (listedCopy) apiCache.setReply(pickingApi.getPickList, request, listedCopy);
   apiCache.updateReplies(pickingApi.getPickList, updateList);
   apiCache.updateListItems(pickingApi.listPickLists, (lists) => lists.map(updateList));
+  debounceRefetches('pick_list');
 }
 
 /** Returns `list` as it will be once the server has the picks among `queuedItems`. */
