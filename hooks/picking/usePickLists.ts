@@ -70,7 +70,8 @@ export function usePickList(id: string | null): QueryState<PickList> {
   const cachedList =
     findNewestRecord(id, { data, dataUpdatedAt }, workingSet) ??
     (id ? findCachedPickList((list) => list.id === id) : undefined);
-  const queuedItems = useQueuedItems();
+  // Always subscribed: a scan can precede `useIsScreenActive`, and its tote depends on the previous pick.
+  const queuedItems = useOutboxStore((state) => state.queuedItems);
   const list = useMemo(
     () => cachedList && applyQueuedPicks(cachedList, queuedItems),
     [cachedList, queuedItems],
