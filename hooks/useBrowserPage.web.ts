@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent } from 'react';
 
 /** The focused screens and panes, in the order in which they set a title. */
 const titleEntries = new Set<{ title: string }>();
@@ -10,7 +10,8 @@ function updateDocumentTitle(): void {
 }
 
 export function useDocumentTitle(title: string): void {
-  const isFocused = useIsFocused();
+  // Setting the title blocks the thread, so it follows the paint of a navigation.
+  const isFocused = useDeferredValue(useIsFocused(), false);
   useEffect(() => {
     if (!isFocused) return;
     const entry = { title };

@@ -1,4 +1,5 @@
 import { type Href, router, useNavigationContainerRef } from 'expo-router';
+import { useCallback } from 'react';
 
 interface NavigatorState {
   index?: number;
@@ -16,20 +17,26 @@ function isInsideTabs({ routes, index = -1 }: NavigatorState): boolean {
  */
 export function useOpenTab(): (href: Href) => void {
   const navigationRef = useNavigationContainerRef();
-  return (href) => {
-    const state = navigationRef.current?.getRootState();
-    if (!state || isInsideTabs(state)) router.navigate(href);
-    else router.dismissTo(href);
-  };
+  return useCallback(
+    (href) => {
+      const state = navigationRef.current?.getRootState();
+      if (!state || isInsideTabs(state)) router.navigate(href);
+      else router.dismissTo(href);
+    },
+    [navigationRef],
+  );
 }
 
 /** Opens a tab by its route's name. Unlike an href, that leaves absent parameters identical, so no screen renders. */
 export function useSwitchTab(): (name: string) => void {
   const navigationRef = useNavigationContainerRef();
   const openTab = useOpenTab();
-  return (name) => {
-    const state = navigationRef.current?.getRootState();
-    if (state && isInsideTabs(state)) navigationRef.dispatch({ type: 'JUMP_TO', payload: { name } });
-    else openTab(name === 'index' ? '/' : `/${name}`);
-  };
+  return useCallback(
+    (name) => {
+      const state = navigationRef.current?.getRootState();
+      if (state && isInsideTabs(state)) navigationRef.dispatch({ type: 'JUMP_TO', payload: { name } });
+      else openTab(name === 'index' ? '/' : `/${name}`);
+    },
+    [navigationRef, openTab],
+  );
 }

@@ -1,15 +1,22 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { IconButton } from '@/components/core';
+import type { Scan } from '@/domain/barcodes/scan';
 import { useBinOpener } from '@/hooks/inventory/useBins';
 import { useHardwareScanner } from '@/hooks/scanner/useHardwareScanner';
 import { useScanQueue } from '@/hooks/scanner/useScanQueue';
 import { useScanOpener } from '@/hooks/scans/useScanOpener';
 import { showErrorToast } from '@/lib/showErrorToast';
 
+/** A component of its own, so that a change of focus renders nothing else. */
+function FallbackScanListener({ onScan }: { onScan: (scan: Scan) => void }): ReactNode {
+  useHardwareScanner(onScan, { isFallback: true });
+  return null;
+}
+
 /** Opens the camera. While it is on screen, a hardware scan opens its record directly. */
-export function ScanButton(): ReactNode {
+export const ScanButton = memo(function ScanButton(): ReactNode {
   const openScan = useScanOpener({
     onOpen: (href) => router.navigate(href),
     onUnresolved: (query) => router.navigate({ pathname: '/scan', params: query }),
@@ -23,7 +30,11 @@ export function ScanButton(): ReactNode {
       }),
     openBin,
   );
-  useHardwareScanner(enqueueScan, { isFallback: true });
 
-  return <IconButton icon="qr-code-scanner" label="Scan a code" onPress={() => router.navigate('/scan')} />;
-}
+  return (
+    <>
+      <FallbackScanListener onScan={enqueueScan} />
+      <IconButton icon="qr-code-scanner" label="Scan a code" onPress={() => router.navigate('/scan')} />
+    </>
+  );
+});

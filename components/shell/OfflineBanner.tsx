@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/core';
+import { useHasBeenFocused } from '@/hooks/useHasBeenFocused';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useCompatibilityStore } from '@/store/compatibility';
 
 export function OfflineBanner(): ReactNode {
   const isOnline = useIsOnline();
   const isUpdateRequired = useCompatibilityStore((state) => state.isUpdateRequired);
+  if (!useHasBeenFocused()) return null;
   if (isUpdateRequired) {
     return (
       <Banner

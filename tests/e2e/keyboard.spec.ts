@@ -31,6 +31,14 @@ test('the office searches, opens, selects and confirms orders without the mouse'
   const details = page.getByRole('region', { name: 'Details' });
   await expect(getScreenHeading(page, 'Dashboard')).toBeVisible();
 
+  await test.step('the preloaded Orders tab is hidden and takes no keys', async () => {
+    await expect(getRow(orders[0])).toBeAttached();
+    await pressKeys(page, 'j');
+    await expect(getRow(orders[0])).toBeHidden();
+    await expect(page.getByTestId('list-cursor')).toHaveCount(0);
+    await expect(page).toHaveTitle(/^Dashboard/);
+  });
+
   await test.step('the cursor stays in view and loads the next page', async () => {
     await pressKeys(page, 'g', 'o');
     await expect(getRow(orders[0])).toBeVisible();

@@ -10,6 +10,7 @@ import type { TouchableProps } from './TouchableProps';
 export function Touchable({
   children,
   onPress,
+  onPressIn,
   isDisabled,
   role = 'button',
   shortcut,
@@ -32,6 +33,8 @@ export function Touchable({
       {...(role !== 'button' && { onKeyDown: handleKeyDown })}
       role={role}
       disabled={isDisabled}
+      // Pressable's own `onPressIn` is delayed by 50 ms.
+      onPointerDown={onPressIn}
       onPress={() => onPress()}
       style={[styles.touchable, style]}
     >

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { type IconName, maxFontScales, radius } from '@/constants';
@@ -22,18 +22,28 @@ export interface NavigationProps<Key extends string> {
   onSelect: (key: Key) => void;
 }
 
-interface NavigationTabProps {
-  item: NavigationItem;
+interface NavigationTabProps<Key extends string> {
+  item: NavigationItem<Key>;
   isActive: boolean;
-  onPress: () => void;
+  onSelect: (key: Key) => void;
   style: StyleProp<ViewStyle>;
 }
 
-function NavigationTab({ item, isActive, onPress, style }: NavigationTabProps): ReactNode {
+function UnmemoizedTab<Key extends string>({
+  item,
+  isActive,
+  onSelect,
+  style,
+}: NavigationTabProps<Key>): ReactNode {
   const styles = useStyles();
   const color = isActive ? 'accent' : 'subtle';
   return (
-    <Touchable role="tab" aria-selected={isActive} onPress={onPress} style={[styles.tab, style]}>
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      onPress={() => onSelect(item.key)}
+      style={[styles.tab, style]}
+    >
       <View collapsable={false} style={[styles.indicator, isActive && styles.activeIndicator]}>
         <Icon name={item.icon} color={color} />
       </View>
@@ -50,6 +60,8 @@ function NavigationTab({ item, isActive, onPress, style }: NavigationTabProps): 
   );
 }
 
+const NavigationTab = memo(UnmemoizedTab) as typeof UnmemoizedTab;
+
 export function NavigationTabs<Key extends string>({
   items,
   activeKey,
@@ -61,7 +73,7 @@ export function NavigationTabs<Key extends string>({
       key={item.key}
       item={item}
       isActive={item.key === activeKey}
-      onPress={() => onSelect(item.key)}
+      onSelect={onSelect}
       style={tabStyle}
     />
   ));

@@ -6,6 +6,7 @@ import { RouteMap } from '@/components/map';
 import type { DisplayedRoute, DisplayedStop } from '@/domain/deliveries/queuedCommands';
 import { findNextStop, getRouteProgress, isAwaitingRedelivery } from '@/domain/deliveries/rules';
 import { useStopEtas, type RecordQuery } from '@/hooks/deliveries/useDeliveries';
+import { useHasBeenFocused } from '@/hooks/useHasBeenFocused';
 import { useCurrentUser } from '@/hooks/useSession';
 import { formatCount } from '@/lib/format';
 
@@ -28,6 +29,11 @@ function RouteDoneBanner({ route }: { route: DisplayedRoute }): ReactNode {
       ? `${formatCount(orderCount, 'order')} to try again or take back to ${route.location.name}.`
       : 'Nothing is left to deliver.';
   return <Banner tone="success" title="Route finished" message={message} />;
+}
+
+/** A preloaded tab must not download map tiles. */
+function AfterFirstFocus({ children }: { children: ReactNode }): ReactNode {
+  return useHasBeenFocused() && children;
 }
 
 export function RouteStopList({
@@ -70,7 +76,14 @@ export function RouteStopList({
           )}
           {route.status === 'done' && <RouteDoneBanner route={route} />}
           {route.polyline !== '' && (
-            <RouteMap isEmbedded route={route} selectedStopId={selectedStopId} onSelectStop={onSelectStop} />
+            <AfterFirstFocus>
+              <RouteMap
+                isEmbedded
+                route={route}
+                selectedStopId={selectedStopId}
+                onSelectStop={onSelectStop}
+              />
+            </AfterFirstFocus>
           )}
           <Card isCompact>
             <RouteProgressView route={route} progress={getRouteProgress(route.stops)} />

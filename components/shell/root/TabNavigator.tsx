@@ -10,7 +10,11 @@ import { RequirePermission } from '../RequirePermission';
 import { TabRootContext } from '../TabRootContext';
 import { RequireSession } from './RequireSession';
 import { Scene } from './Scene';
+import { LazyTab, TabPreloader } from './TabPreloader';
 import { tabs, useTabNavigation } from './tabs';
+
+/** `LazyTab` decides when a tab mounts, since the navigator would mount it in a blocking render. */
+const screenOptions = { headerShown: false, lazy: false };
 
 interface TabScreenProps {
   route: { name: string };
@@ -26,11 +30,13 @@ function renderTabScreen({ route, children }: TabScreenProps): ReactElement {
   const tab = tabs.find(({ key }) => key === route.name);
   if (!tab) throw new Error(`route ${route.name} has no entry in tabs`);
   return (
-    <Scene>
-      <RequireSession>
-        <RequirePermission permission={tab.permission}>{children}</RequirePermission>
-      </RequireSession>
-    </Scene>
+    <LazyTab tab={tab}>
+      <Scene>
+        <RequireSession>
+          <RequirePermission permission={tab.permission}>{children}</RequirePermission>
+        </RequireSession>
+      </Scene>
+    </LazyTab>
   );
 }
 
@@ -38,12 +44,14 @@ export function TabNavigator(): ReactNode {
   const isSignedIn = useIsSignedIn();
   return (
     <TabRootContext value>
-      <Tabs
-        screenOptions={{ headerShown: false }}
-        backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
-        screenLayout={renderTabScreen}
-        tabBar={() => isSignedIn && <PhoneTabBar />}
-      />
+      <TabPreloader>
+        <Tabs
+          screenOptions={screenOptions}
+          backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
+          screenLayout={renderTabScreen}
+          tabBar={() => isSignedIn && <PhoneTabBar />}
+        />
+      </TabPreloader>
     </TabRootContext>
   );
 }

@@ -6,8 +6,12 @@ import { hasPermission, type Permission } from '@/domain/auth/permissions';
 import { useSwitchTab } from '@/hooks/useOpenTab';
 import { useCurrentUser } from '@/hooks/useSession';
 
+export interface Tab extends NavigationItem {
+  permission: Permission;
+}
+
 /** `key` is the name of the route file in `app/(tabs)`. */
-export const tabs: (NavigationItem & { permission: Permission })[] = [
+export const tabs: Tab[] = [
   { key: 'index', label: 'Dashboard', icon: 'dashboard', permission: 'account.use' },
   { key: 'orders', label: 'Orders', icon: 'receipt-long', permission: 'orders.read' },
   { key: 'warehouse', label: 'Warehouse', icon: 'warehouse', permission: 'warehouse.operate' },

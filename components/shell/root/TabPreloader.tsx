@@ -1,0 +1,60 @@
+import { delay } from 'es-toolkit';
+import { usePathname } from 'expo-router';
+import { createContext, type ReactNode, startTransition, use, useEffect, useState } from 'react';
+
+import { ScreenPreloadContext } from '@/context/ScreenActivityProvider';
+import { hasPermission } from '@/domain/auth/permissions';
+import { useHasBeenFocused } from '@/hooks/useHasBeenFocused';
+import { useIsSignedIn } from '@/hooks/useSession';
+import { waitForPaint } from '@/lib/waitForPaint';
+import { queryClient } from '@/store/queryCache';
+import { useSessionStore } from '@/store/session';
+
+import { type Tab, tabs } from './tabs';
+
+const POLL_INTERVAL_MS = 100;
+
+/** Step n mounts the first n of `tabs`. The final step ends their subscriptions. */
+const FINAL_STEP = tabs.length + 1;
+const StepContext = createContext(0);
+
+async function waitForQueries(): Promise<void> {
+  do await delay(POLL_INTERVAL_MS);
+  while (queryClient.isFetching() > 0);
+}
+
+/**
+ * Once the dashboard has loaded, mounts the other tabs one at a time in interruptible renders, so that a first
+ * visit costs no more than a later one. Each loads its data once, and is then inactive until it is visited.
+ */
+export function TabPreloader({ children }: { children: ReactNode }): ReactNode {
+  const isSignedIn = useIsSignedIn();
+  const isOnDashboard = usePathname() === '/';
+  const [step, setStep] = useState(0);
+  if (!isSignedIn && step > 0) setStep(0);
+
+  const hasNextStep = isSignedIn && (step === 0 ? isOnDashboard : step < FINAL_STEP);
+  useEffect(() => {
+    if (!hasNextStep) return undefined;
+    let isCancelled = false;
+    void (step === 0 || step === tabs.length ? waitForQueries() : waitForPaint()).then(() => {
+      if (!isCancelled) startTransition(() => setStep(step + 1));
+    });
+    return () => {
+      isCancelled = true;
+    };
+  }, [hasNextStep, step]);
+
+  return <StepContext value={step}>{children}</StepContext>;
+}
+
+/** Mounts `children` when `tab` is first visited or preloaded. */
+export function LazyTab({ tab, children }: { tab: Tab; children: ReactNode }): ReactNode {
+  const step = use(StepContext);
+  const hasBeenFocused = useHasBeenFocused();
+  const isPermitted = useSessionStore(
+    ({ user }) => user !== null && hasPermission(user.role, tab.permission),
+  );
+  if (!hasBeenFocused && !(isPermitted && tabs.indexOf(tab) < step)) return null;
+  return <ScreenPreloadContext value={!hasBeenFocused && step < FINAL_STEP}>{children}</ScreenPreloadContext>;
+}
