@@ -1,5 +1,5 @@
 import type { RefetchOptions, UseQueryResult } from '@tanstack/react-query';
-import { compact, noop, uniq } from 'es-toolkit';
+import { noop, uniq } from 'es-toolkit';
 import { useEffect, useMemo } from 'react';
 
 import { orderApi } from '@/apis/orders';
@@ -13,17 +13,21 @@ import { useApiQuery, useListQuery, type ListQueryResult } from './useApiQuery';
 
 const LABEL_POLL_INTERVAL_MS = 1_000;
 const MAX_LABEL_POLL_COUNT = 30;
+/** Keeps the order's screen from repeating the request of `prefetchOrder`. */
+const PREFETCH_STALE_TIME_MS = 500;
 
 type OrderListRequest = EndpointRequest<typeof orderApi.listOrders>['query'];
 
+function isLabelBeingCreated({ labelStatus, fulfillmentMethod }: OrderSummary): boolean {
+  return labelStatus === 'pending' && fulfillmentMethod !== 'carrier';
+}
+
 /** Refetches while a job creates a label: a packer waits for it, and a change event can be missed. */
 function useLabelPolling(
-  orders: readonly OrderSummary[],
+  isEnabled: boolean | undefined,
   refetch: (options: RefetchOptions) => unknown,
 ): void {
-  const isPolling =
-    useIsScreenActive() &&
-    orders.some((order) => order.labelStatus === 'pending' && order.fulfillmentMethod !== 'carrier');
+  const isPolling = useIsScreenActive() && isEnabled;
 
   useEffect(() => {
     if (!isPolling) return undefined;
@@ -40,13 +44,18 @@ function useLabelPolling(
 /** A null `query` disables the list. */
 export function useOrders(query: OrderListRequest | null): ListQueryResult<OrderSummary> {
   const result = useListQuery(orderApi.listOrders, query && { query });
-  useLabelPolling((query && result.data?.pages.flatMap((page) => page.items)) ?? [], result.refetch);
+  useLabelPolling(
+    query !== null && result.data?.pages.some((page) => page.items.some(isLabelBeingCreated)),
+    result.refetch,
+  );
   return result;
 }
 
 export function useOrder(id: string | null | undefined): UseQueryResult<Order> {
-  const result = useApiQuery(orderApi.getOrder, id ? { params: { id } } : null);
-  useLabelPolling(compact([result.data]), result.refetch);
+  const result = useApiQuery(orderApi.getOrder, id ? { params: { id } } : null, {
+    staleTimeMs: PREFETCH_STALE_TIME_MS,
+  });
+  useLabelPolling(result.data && isLabelBeingCreated(result.data), result.refetch);
   return result;
 }
 

@@ -18,6 +18,7 @@ export { QueryFallback } from './data/QueryFallback';
 export { QueryList } from './data/QueryList';
 export { QueryView } from './data/QueryView';
 export { VirtualList } from './data/VirtualList';
+export { type ListHandle, SCAN_DRAW_DISTANCE } from './data/VirtualListProps';
 
 export { Avatar } from './display/Avatar';
 export { Badge } from './display/Badge';

@@ -81,11 +81,9 @@ export const OrderCard = memo(function OrderCard({
     >
       <Stack gap="none">
         <Row gap="md" align="baseline" canWrap>
-          <Stack isFlexible hasMinWidth>
-            <Text variant="titleMedium" numberOfLines={2}>
-              {title}
-            </Text>
-          </Stack>
+          <Text variant="titleMedium" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
           <Text variant="titleSmall" isTabular>
             {formatMoney(order.total, order.currency)}
           </Text>
@@ -98,5 +96,6 @@ export const OrderCard = memo(function OrderCard({
 });
 
 const styles = StyleSheet.create({
+  title: { flex: 1, minWidth: '55%' },
   channel: { marginLeft: 'auto' },
 });

@@ -1,9 +1,15 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { keyBy, range } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useEffect, useMemo, useRef, type ReactNode, type RefObject } from 'react';
 
-import { Banner, ChoiceChips, NoteBanner, VirtualList } from '@/components/core';
+import {
+  Banner,
+  ChoiceChips,
+  NoteBanner,
+  SCAN_DRAW_DISTANCE,
+  VirtualList,
+  type ListHandle,
+} from '@/components/core';
 import type { ProductReference } from '@/domain/inventory/schemas';
 import type { ContentLine } from '@/domain/orders/boxContents';
 import type { Order } from '@/domain/orders/schemas';
@@ -16,13 +22,9 @@ import {
 } from '@/hooks/packing/usePackDraft';
 import type { PackFlow } from '@/hooks/packing/usePackFlow';
 import { useLatestRef } from '@/hooks/scanner/useLatestRef';
-import { useScrollIntoView } from '@/hooks/useScrollIntoView';
 import { getPackItems, getSurplusItems, type PackLine } from '@/lib/packing/packDraft';
 
 import { PackItemRow, type PackItemActions } from './PackItemRow';
-
-/** Short, because a scan of a distant item renders every drawn row. */
-const DRAW_DISTANCE = 80;
 
 interface PackItemListProps {
   order: Order;
@@ -33,7 +35,7 @@ interface PackItemListProps {
   onEditItem: (line: PackLine) => void;
 }
 
-type ItemListRef = RefObject<FlashListRef<ContentLine> | null>;
+type ItemListRef = RefObject<ListHandle | null>;
 
 function getItemKey(item: ContentLine): string {
   return item.productId;
@@ -48,12 +50,11 @@ function LastItemScroller({
   items: ContentLine[];
   listRef: ItemListRef;
 }): ReactNode {
-  const scrollIntoView = useScrollIntoView(listRef);
   const lastAddition = usePackDraft(order).additions.at(-1);
   const rowIndex = items.findIndex((item) => item.productId === lastAddition?.productId);
   useEffect(() => {
-    if (lastAddition) void scrollIntoView(rowIndex);
-  }, [lastAddition, rowIndex, scrollIntoView]);
+    if (lastAddition) void listRef.current?.scrollToRow(rowIndex);
+  }, [lastAddition, rowIndex, listRef]);
   return null;
 }
 
@@ -116,7 +117,7 @@ export function PackItemList({
     <>
       <VirtualList
         listRef={listRef}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={SCAN_DRAW_DISTANCE}
         items={items}
         getItemKey={getItemKey}
         renderItem={(item) => (

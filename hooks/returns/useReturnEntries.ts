@@ -1,4 +1,3 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type RefObject } from 'react';
 import { z } from 'zod';
 
@@ -6,6 +5,7 @@ import { convertEntriesToLines, type ReturnEntry, type ReturnEntryValues } from 
 import { validateReturnQty } from '@/domain/returns/rules';
 import { returnConditionSchema, type ReturnLineInput } from '@/domain/returns/schemas';
 import { formatNumber } from '@/lib/format';
+import type { ListHandle } from '@/lib/listHandle';
 import { getProblemMessage } from '@/lib/messages';
 
 import type { Draft } from '../useDraft';
@@ -35,7 +35,7 @@ export interface ValidatedEntry extends ReturnEntry {
   damagedQtyError?: string;
 }
 
-export type EntryListRef = RefObject<FlashListRef<ValidatedEntry> | null>;
+export type EntryListRef = RefObject<ListHandle | null>;
 
 export interface ReturnEntryEditor {
   entries: ValidatedEntry[];
@@ -101,7 +101,7 @@ export function useReturnEntries(
     updateEntry,
     validateEntries() {
       setIsSubmitAttempted(true);
-      if (invalidIndex >= 0) void listRef.current?.scrollToIndex({ index: invalidIndex, viewPosition: 0.5 });
+      if (invalidIndex >= 0) void listRef.current?.scrollToRow(invalidIndex);
       return isValid;
     },
   };

@@ -53,34 +53,24 @@ export function focusRow(row: HTMLElement): void {
 }
 
 /**
- * Returns the element that Tab leaves a row for, since recycled rows are not in document order. A list of
- * records is one tab stop, because it may be endless; a list of fields is traversed row by row.
+ * Returns the element that Tab leaves a list of records for. Such a list is one tab stop, because it may be
+ * endless; a list of fields is left to the browser, which traverses it row by row.
  */
 export function findTabTarget(listElement: HTMLElement, step: 1 | -1): HTMLElement | undefined {
   const focusedElement = getFocusedElement();
   const row = focusedElement.closest<HTMLElement>(ROW_SELECTOR);
-  if (!row) return undefined;
+  if (!row || !findRowControl(row) || row.querySelector(TEXT_FIELD_SELECTOR)) return undefined;
   const controls = findTabbableElements(row);
   if (controls[controls.indexOf(focusedElement) + step]) return undefined;
 
-  const nearestIndex = step === 1 ? 0 : -1;
-  if (!findRowControl(row) || row.querySelector(TEXT_FIELD_SELECTOR)) {
-    const getOffset = (element: Element): number => element.getBoundingClientRect().top;
-    const control = [...listElement.querySelectorAll(ROW_SELECTOR)]
-      .filter((otherRow) => (getOffset(otherRow) - getOffset(row)) * step > 0)
-      .sort((left, right) => getOffset(left) - getOffset(right))
-      .flatMap(findTabbableElements)
-      .at(nearestIndex);
-    if (control) return control;
-  }
   const position = step === 1 ? Node.DOCUMENT_POSITION_FOLLOWING : Node.DOCUMENT_POSITION_PRECEDING;
   return findTabbableElements(document)
     .filter((element) => row.compareDocumentPosition(element) === position)
     .filter((element) => !listElement.contains(element.closest(ROW_SELECTOR)))
-    .at(nearestIndex);
+    .at(step === 1 ? 0 : -1);
 }
 
-/** The cursor is an item's key rather than the focused element, which a virtualised list recycles. */
+/** The cursor is an item's key rather than the focused element, which a virtualised list unmounts. */
 export function createListCursor(): ListCursor {
   const store = createStore<CursorState>(() => ({ isShown: false }));
   let lastIndex = 0;

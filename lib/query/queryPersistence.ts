@@ -44,7 +44,9 @@ export function createQueryPersistence(queryClient: QueryClient, storage: CacheS
   queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated') return;
     const query = event.query as Query;
-    if (event.action.type === 'success') scheduleWrite(query);
+    // A next page leaves the stored first page as it is.
+    if (event.action.type === 'success' && (event.action.manual || !query.state.fetchMeta?.fetchMore))
+      scheduleWrite(query);
     if (event.action.type === 'error' && isAccessError(query.state.error)) {
       storage.remove(query.queryHash);
       query.setState({ data: undefined });

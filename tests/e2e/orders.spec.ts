@@ -46,6 +46,10 @@ test('the list starts empty, then searches, filters and scrolls to its last page
     await page.mouse.wheel(0, 3_000);
     await expect(getOrderCard(page, oldestOrder)).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [50] });
+  const { items: listedOrders } = await company.office.get('/orders?pageSize=100');
+  await expect(cards, 'the rows in document order').toContainText(
+    listedOrders.slice(-6).map((order) => order.number),
+  );
 
   await page.getByRole('textbox', { name: 'Search orders' }).fill('cafe zoe');
   await expect(cards).toHaveCount(1);

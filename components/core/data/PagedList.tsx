@@ -1,4 +1,3 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { uniqBy } from 'es-toolkit';
 import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 
@@ -11,7 +10,8 @@ import { LastUpdated } from '../display/LastUpdated';
 import { Banner } from '../feedback/Banner';
 import { Skeleton } from '../feedback/Skeleton';
 import { hasRefreshFailed, QueryFallback, RefreshErrorBanner } from './QueryFallback';
-import { VirtualList, type VirtualListProps } from './VirtualList';
+import { VirtualList } from './VirtualList';
+import type { ListHandle, VirtualListProps } from './VirtualListProps';
 
 interface PagedQueryState<Item> extends QueryState<{ pages: Page<Item>[] }> {
   dataUpdatedAt: number;
@@ -19,7 +19,7 @@ interface PagedQueryState<Item> extends QueryState<{ pages: Page<Item>[] }> {
   isFetching: boolean;
   isFetchNextPageError: boolean;
   isPlaceholderData: boolean;
-  fetchNextPage: () => Promise<unknown>;
+  fetchNextPage: (options?: { cancelRefetch: boolean }) => Promise<PagedQueryState<unknown>>;
 }
 
 export interface PagedListProps<Item> extends Pick<
@@ -46,6 +46,23 @@ function NextPageStatus({ query }: { query: PagedQueryState<unknown> }): ReactNo
   );
 }
 
+function getNextCursor(data: PagedQueryState<unknown>['data']): string | null {
+  return data?.pages.at(-1)?.nextCursor ?? null;
+}
+
+/**
+ * Repeats `fetchNextPage` until the page at `cursor` has loaded or failed, because a call can join a refetch or be
+ * cancelled by one. Waiting on `isFetching` instead would render the screen twice for every request.
+ */
+async function fetchPage(
+  fetchNextPage: PagedQueryState<unknown>['fetchNextPage'],
+  cursor: string,
+): Promise<void> {
+  const { data, hasNextPage, isFetchNextPageError } = await fetchNextPage({ cancelRefetch: false });
+  if (hasNextPage && !isFetchNextPageError && getNextCursor(data) === cursor)
+    await fetchPage(fetchNextPage, cursor);
+}
+
 /** A VirtualList over an infinite query, with its loading, empty, error and offline states. */
 export function PagedList<Item>({
   query,
@@ -58,9 +75,9 @@ export function PagedList<Item>({
   selection,
   isFocusable,
 }: PagedListProps<Item>): ReactNode {
-  const { hasNextPage, isFetching, isFetchNextPageError, isPlaceholderData, fetchNextPage } = query;
+  const { hasNextPage, isFetchNextPageError, isPlaceholderData, fetchNextPage } = query;
   const isOnline = useIsOnline();
-  const internalListRef = useRef<FlashListRef<Item>>(null);
+  const internalListRef = useRef<ListHandle>(null);
   const listRef = externalListRef ?? internalListRef;
   const requestedCursorRef = useRef<string | null>(null);
   // While offline, the previous search's rows would pass for the results of this one.
@@ -71,17 +88,16 @@ export function PagedList<Item>({
     [data, getItemKey],
   );
 
-  // fetchNextPage and a refetch cancel each other, so the page is requested whenever the query is idle without it.
-  const nextCursor = data?.pages.at(-1)?.nextCursor ?? null;
+  const nextCursor = getNextCursor(data);
   const fetchPendingPage = useCallback(() => {
-    if (requestedCursorRef.current !== nextCursor || isFetching) return;
-    if (hasNextPage && !isFetchNextPageError) void fetchNextPage();
-  }, [nextCursor, isFetching, hasNextPage, isFetchNextPageError, fetchNextPage]);
+    if (nextCursor && requestedCursorRef.current === nextCursor && hasNextPage && !isFetchNextPageError)
+      void fetchPage(fetchNextPage, nextCursor);
+  }, [nextCursor, hasNextPage, isFetchNextPageError, fetchNextPage]);
   useEffect(fetchPendingPage, [fetchPendingPage]);
 
   // Placeholder data means that the search or filters changed.
   useEffect(() => {
-    if (isPlaceholderData) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    if (isPlaceholderData) listRef.current?.scrollToTop();
   }, [isPlaceholderData, listRef]);
 
   const refreshError = hasRefreshFailed(query) && !isFetchNextPageError && (

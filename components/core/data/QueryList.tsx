@@ -7,7 +7,8 @@ import { LastUpdated } from '../display/LastUpdated';
 import { Text } from '../display/Text';
 import { Row } from '../layout/Stack';
 import { QueryFallback } from './QueryFallback';
-import { VirtualList, type VirtualListProps } from './VirtualList';
+import { VirtualList } from './VirtualList';
+import type { VirtualListProps } from './VirtualListProps';
 
 interface QueryListProps<Item> extends Pick<VirtualListProps<Item>, 'items' | 'getItemKey' | 'renderItem'> {
   /** The source of `items`. */

@@ -1,6 +1,6 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { memoize } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, Text, type TextStyle } from 'react-native';
 
 import type { IconName } from '@/constants';
@@ -24,11 +24,11 @@ const getGlyphStyle = memoize(
  * Decorative: the glyph is hidden from assistive technology, so its parent carries the name. The font loads
  * at start-up, so this skips the icon set's component, which checks for the font on every mount.
  */
-export function Icon({ name, size = 24, color = 'subtle', style }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 24, color = 'subtle', style }: IconProps): ReactNode {
   const colorStyles = useContentColorStyles();
   return (
     <Text aria-hidden allowFontScaling={false} style={[getGlyphStyle(size), colorStyles[color], style]}>
       {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
     </Text>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type IconName, radius, type Tone } from '@/constants';
@@ -14,14 +14,18 @@ interface IconBoxProps {
   size?: keyof typeof iconSizes;
 }
 
-export function IconBox({ icon, tone = 'info', size = 'medium' }: IconBoxProps): ReactNode {
+export const IconBox = memo(function IconBox({
+  icon,
+  tone = 'info',
+  size = 'medium',
+}: IconBoxProps): ReactNode {
   const fillStyles = useToneFillStyles();
   return (
     <View style={[styles.box, styles[size], fillStyles[tone]]}>
       <Icon name={icon} size={iconSizes[size]} color={tone} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { alignItems: 'center', justifyContent: 'center' },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, type StatusAppearance } from '@/constants';
@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { useToneFillStyles } from './toneStyles';
 
-export function StatusChip({ label, tone, icon }: StatusAppearance): ReactNode {
+export const StatusChip = memo(function StatusChip({ label, tone, icon }: StatusAppearance): ReactNode {
   const fillStyles = useToneFillStyles();
   return (
     <View style={styles.container}>
@@ -19,7 +19,7 @@ export function StatusChip({ label, tone, icon }: StatusAppearance): ReactNode {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The row container keeps the chip at its content width inside a stretching column.

@@ -1,5 +1,5 @@
 import { mapValues } from 'es-toolkit';
-import { type ReactNode, use } from 'react';
+import { memo, type ReactNode, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import {
@@ -26,7 +26,7 @@ interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'bodyMedium',
   color = 'default',
   weight,
@@ -50,7 +50,7 @@ export function Text({
       ]}
     />
   );
-}
+});
 
 export const useContentColorStyles = createThemedStyles(({ colors, tones }) => ({
   default: { color: colors.onSurface },

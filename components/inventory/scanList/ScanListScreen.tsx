@@ -1,4 +1,3 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -11,6 +10,7 @@ import {
   Text,
   VirtualList,
   type ButtonProps,
+  type ListHandle,
 } from '@/components/core';
 import {
   ScanDraftMenu,
@@ -63,7 +63,7 @@ export function ScanListScreen<Line extends ScanListLine>(props: ScanListScreenP
   const isCameraHidden = useSettingsStore((settings) => settings.isCameraHidden);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const [lastUndo, setLastUndo] = useState<{ list: ScanList; message: string } | null>(null);
-  const listRef = useRef<FlashListRef<Line>>(null);
+  const listRef = useRef<ListHandle>(null);
   const hint = getLineProblem(draft.value) ?? props.disabledReason;
 
   // The last scan's message no longer applies once that scan is undone, submitted or discarded.
@@ -80,7 +80,7 @@ export function ScanListScreen<Line extends ScanListLine>(props: ScanListScreenP
   }
 
   function handleScan(scan: Scan): ReturnType<ScanHandler> {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    listRef.current?.scrollToTop();
     return props.onScan(scan);
   }
 

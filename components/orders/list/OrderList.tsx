@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 
-import { EmptyState, getRecordKey, IconButton, PagedList, Row, SearchBar, Stack } from '@/components/core';
-import { ImportOrdersActions } from '@/components/imports';
+import { EmptyState, getRecordKey, IconButton, PagedList } from '@/components/core';
 import { ScreenLayout } from '@/components/shell';
 import { OrderFileMenu } from '@/components/spreadsheets';
 import type { OrderSummary } from '@/domain/orders/schemas';
@@ -13,7 +12,7 @@ import { usePermission } from '@/hooks/useSession';
 import { OrderCard } from '../OrderCard';
 import { ActiveOrderFilters } from './ActiveOrderFilters';
 import { BulkActionBar } from './BulkActionBar';
-import { OrderFilterSheet } from './OrderFilterSheet';
+import { OrderToolbar } from './OrderToolbar';
 import { SelectionToolbar } from './SelectionToolbar';
 import { useOrderFilters } from './useOrderFilters';
 import { useOrderSelection } from './useOrderSelection';
@@ -29,8 +28,8 @@ function openNewOrder(): void {
 
 export function OrderList({ selectedId, onOpenOrder }: OrderListProps): ReactNode {
   const canManage = usePermission('orders.manage');
-  const { search, filters, filterCount, setSearch, setFilters, clearSearchAndFilters } = useOrderFilters();
-  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const filterState = useOrderFilters();
+  const { search, filters, filterCount, setFilters, clearSearchAndFilters } = filterState;
   const query = useOrders({ ...filters, search });
   const orders = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
   const queuedDispatchIds = useQueuedDispatchIds();
@@ -51,9 +50,6 @@ export function OrderList({ selectedId, onOpenOrder }: OrderListProps): ReactNod
     [selectedId, checkedIds, queuedDispatchIds, toggleOrder, onOpenOrder],
   );
 
-  const fileMenu = (
-    <OrderFileMenu query={{ ...filters, search }} variant={canManage ? 'secondary' : undefined} />
-  );
   const emptyState =
     search || filterCount > 0 ? (
       <EmptyState
@@ -87,44 +83,22 @@ export function OrderList({ selectedId, onOpenOrder }: OrderListProps): ReactNod
         canManage ? (
           <IconButton icon="add" label="New order" shortcut="create" onPress={openNewOrder} />
         ) : (
-          fileMenu
+          <OrderFileMenu query={{ ...filters, search }} />
         )
       }
       toolbar={
         <>
-          <SearchBar
-            label="Search orders"
-            placeholder="Number or name"
-            value={search}
-            onChange={setSearch}
-            filterCount={filterCount}
-            onOpenFilters={() => setIsFilterSheetOpen(true)}
-            actions={
-              !checkedIds && (
-                <IconButton
-                  variant="secondary"
-                  icon="checklist"
-                  label="Select orders"
-                  isDisabled={orders.length === 0}
-                  onPress={selection.startSelection}
-                />
-              )
-            }
+          <OrderToolbar
+            filterState={filterState}
+            hasOrders={orders.length > 0}
+            isSelecting={checkedIds !== null}
+            onStartSelection={selection.startSelection}
           />
-          {checkedIds ? (
+          {checkedIds && (
             <SelectionToolbar
               selection={selection}
               loadedCount={query.hasNextPage ? orders.length : undefined}
             />
-          ) : (
-            canManage && (
-              <Row gap="sm" align="start">
-                <Stack isFlexible gap="sm">
-                  <ImportOrdersActions />
-                </Stack>
-                {fileMenu}
-              </Row>
-            )
           )}
         </>
       }
@@ -145,12 +119,6 @@ export function OrderList({ selectedId, onOpenOrder }: OrderListProps): ReactNod
             />
           )
         }
-      />
-      <OrderFilterSheet
-        isOpen={isFilterSheetOpen}
-        value={filters}
-        onApply={setFilters}
-        onClose={() => setIsFilterSheetOpen(false)}
       />
     </ScreenLayout>
   );

@@ -1,6 +1,8 @@
-import { mapValues } from 'es-toolkit';
+import { identity, mapValues } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
 import type { z } from 'zod';
+import { useShallow } from 'zustand/react/shallow';
 
 import { orderListQuerySchema } from '@/domain/orders/requests';
 import { setSearchParam } from '@/lib/navigation';
@@ -8,7 +10,7 @@ import { setSearchParam } from '@/lib/navigation';
 const filtersSchema = orderListQuerySchema.omit({ ids: true, search: true, cursor: true, pageSize: true });
 export type OrderFilters = z.infer<typeof filtersSchema>;
 
-interface OrderFilterState {
+export interface OrderFilterState {
   search: string;
   filters: OrderFilters;
   filterCount: number;
@@ -21,9 +23,7 @@ function formatFilterParams(filters: OrderFilters): Record<string, string | unde
   return mapValues(filtersSchema.shape, (_, name) => String(filters[name] ?? '') || undefined);
 }
 
-/** The list's search and filters, which are the URL's parameters. A malformed parameter is ignored. */
-export function useOrderFilters(): OrderFilterState {
-  const params = useLocalSearchParams<Record<string, string>>();
+function createFilterState(params: Record<string, string>): OrderFilterState {
   const validEntries = Object.entries(filtersSchema.shape).flatMap(([name, schema]) =>
     params[name] && schema.safeParse(params[name]).success ? [[name, params[name]]] : [],
   );
@@ -36,4 +36,10 @@ export function useOrderFilters(): OrderFilterState {
     setFilters: (nextFilters) => router.setParams(formatFilterParams(nextFilters)),
     clearSearchAndFilters: () => router.setParams({ ...formatFilterParams({}), search: undefined }),
   };
+}
+
+/** The list's search and filters, which are the URL's parameters. A malformed parameter is ignored. */
+export function useOrderFilters(): OrderFilterState {
+  const params = useShallow(identity<Record<string, string>>)(useLocalSearchParams<Record<string, string>>());
+  return useMemo(() => createFilterState(params), [params]);
 }

@@ -22,7 +22,9 @@ export interface OrderSelection {
 export function useOrderSelection(loadedOrders: readonly OrderSummary[]): OrderSelection {
   const [ids, setIds] = useState<string[] | null>(null);
   const checkedIds = useMemo(() => ids && new Set(ids), [ids]);
-  const loadedIds = loadedOrders.map((order) => order.id);
+  // Thousands of orders can be loaded, so they are searched only in selection mode.
+  const selectableOrders = ids ? loadedOrders : [];
+  const loadedIds = selectableOrders.map((order) => order.id);
   const unlistedIds = difference(ids ?? [], loadedIds);
   const unlistedQuery = useOrders(
     unlistedIds.length > 0 ? { ids: unlistedIds, pageSize: MAX_BULK_ORDER_COUNT } : null,
@@ -31,7 +33,7 @@ export function useOrderSelection(loadedOrders: readonly OrderSummary[]): OrderS
   // An order that has just left the list is in neither query until `unlistedQuery` has loaded.
   const [previousOrders, setPreviousOrders] = useState<OrderSummary[]>([]);
   const checkedOrders = uniqBy(
-    [...loadedOrders, ...unlistedOrders, ...previousOrders].filter((order) => checkedIds?.has(order.id)),
+    [...selectableOrders, ...unlistedOrders, ...previousOrders].filter((order) => checkedIds?.has(order.id)),
     (order) => order.id,
   );
   if (!isEqual(checkedOrders, previousOrders)) setPreviousOrders(checkedOrders);
@@ -43,7 +45,7 @@ export function useOrderSelection(loadedOrders: readonly OrderSummary[]): OrderS
       selectedKeys: ids ?? [],
       onChange: (keys) => setIds(keys.length > 0 ? keys.slice(0, MAX_BULK_ORDER_COUNT) : null),
     },
-    startSelection: () => setIds([]),
+    startSelection: useCallback(() => setIds([]), []),
     endSelection: () => setIds(null),
     toggleOrder: useCallback(
       (id) => setIds((current) => xor(current ?? [], [id]).slice(0, MAX_BULK_ORDER_COUNT)),

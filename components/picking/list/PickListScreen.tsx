@@ -1,4 +1,3 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { isEqual } from 'es-toolkit';
 import {
   memo,
@@ -11,7 +10,13 @@ import {
   type RefObject,
 } from 'react';
 
-import { QueryFallback, SegmentedControl, VirtualList } from '@/components/core';
+import {
+  QueryFallback,
+  SegmentedControl,
+  SCAN_DRAW_DISTANCE,
+  VirtualList,
+  type ListHandle,
+} from '@/components/core';
 import { ScannerViewfinder } from '@/components/scanner';
 import { ScreenLayout } from '@/components/shell';
 import { getActiveOrderIds } from '@/domain/picking/pickList';
@@ -33,9 +38,6 @@ import { PickOutcomeCard } from './PickOutcomeCard';
 import { PutBackSection } from './PutBackSection';
 import { ToteQuantitySheet } from './ToteQuantitySheet';
 import { ToteRow } from './ToteRow';
-
-/** Short, because a scan measures every drawn row again. */
-const DRAW_DISTANCE = 80;
 
 type ListEntry = PickLine | PickListOrder;
 
@@ -59,13 +61,13 @@ const PickListView = memo(function PickListView({
   const isCameraHidden = useSettingsStore((settings) => settings.isCameraHidden);
   const [chosenView, setChosenView] = useState<'lines' | 'totes' | null>(null);
   const [editedLine, setEditedLine] = useState<PickLine | null>(null);
-  const listRef = useRef<FlashListRef<ListEntry>>(null);
+  const listRef = useRef<ListHandle>(null);
   const [currentLine, nextLine] = flow.remainingLines;
   const activeOrderIds = getActiveOrderIds(list);
   const view = chosenView ?? (currentLine ? 'lines' : 'totes');
 
   function scrollToTop(): void {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    listRef.current?.scrollToTop();
   }
 
   function editLine(line: PickLine): void {
@@ -142,7 +144,7 @@ const PickListView = memo(function PickListView({
     >
       <VirtualList<ListEntry>
         listRef={listRef}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={SCAN_DRAW_DISTANCE}
         items={view === 'lines' ? list.lines.filter((line) => line.qty > 0) : list.orders}
         getItemKey={getEntryKey}
         renderItem={renderEntry}
@@ -165,7 +167,10 @@ const LoadedPickListScreen = memo(function LoadedPickListScreen({
   isPane?: boolean;
 }): ReactNode {
   const flow = usePickFlow(list);
-  return <PickListView flow={useDeferredValue(flow)} latestFlowRef={useLatestRef(flow)} isPane={isPane} />;
+  const deferredFlow = useDeferredValue(flow);
+  // A deferred notice would replace the result of a scan that came after it.
+  const shownFlow = deferredFlow.notice === flow.notice ? deferredFlow : flow;
+  return <PickListView flow={shownFlow} latestFlowRef={useLatestRef(flow)} isPane={isPane} />;
 }, isEqual);
 
 export function PickListScreen({ id, isPane }: { id: string; isPane?: boolean }): ReactNode {

@@ -1,4 +1,3 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import {
   memo,
   useImperativeHandle,
@@ -10,11 +9,17 @@ import {
   type Ref,
 } from 'react';
 
-import { EmptyState, getRecordKey, SearchBar, VirtualList } from '@/components/core';
+import {
+  EmptyState,
+  getRecordKey,
+  SearchBar,
+  SCAN_DRAW_DISTANCE,
+  VirtualList,
+  type ListHandle,
+} from '@/components/core';
 import type { PurchaseOrderLine, ReceivingOrder } from '@/domain/purchasing/schemas';
 import { useLineBins } from '@/hooks/purchasing/useReceiptBins';
 import { getReceiptDraft } from '@/hooks/purchasing/useReceiptDraft';
-import { useScrollIntoView } from '@/hooks/useScrollIntoView';
 import { filterBySearch } from '@/lib/filterBySearch';
 
 import { getLineSearchFields } from './lineSearch';
@@ -22,9 +27,6 @@ import { ReceiptLineRow } from './ReceiptLineRow';
 import { ReceiptOptions } from './ReceiptOptions';
 
 const MAX_LINE_COUNT_WITHOUT_SEARCH = 8;
-
-/** Short, because a scan of a distant line renders every row again. */
-const DRAW_DISTANCE = 80;
 
 export interface ReceiptLinesHandle {
   scrollToLine: (lineId: string) => void;
@@ -44,8 +46,7 @@ export const ReceiptLines = memo(function ReceiptLines({
   order: ReceivingOrder;
   ref: Ref<ReceiptLinesHandle>;
 }): ReactNode {
-  const listRef = useRef<FlashListRef<PurchaseOrderLine>>(null);
-  const scrollIntoView = useScrollIntoView(listRef);
+  const listRef = useRef<ListHandle>(null);
   const getLineBin = useLineBins(order);
   const [search, setSearch] = useState('');
   const lines = useMemo(() => getListedLines(order), [order]);
@@ -53,7 +54,7 @@ export const ReceiptLines = memo(function ReceiptLines({
   useImperativeHandle(ref, () => ({
     scrollToLine(lineId) {
       if (search) setSearch('');
-      void scrollIntoView(lines.findIndex((line) => line.id === lineId));
+      void listRef.current?.scrollToRow(lines.findIndex((line) => line.id === lineId));
     },
   }));
 
@@ -64,7 +65,7 @@ export const ReceiptLines = memo(function ReceiptLines({
   return (
     <VirtualList
       listRef={listRef}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={SCAN_DRAW_DISTANCE}
       items={filterBySearch(lines, search, getLineSearchFields)}
       getItemKey={getRecordKey}
       renderItem={renderLine}

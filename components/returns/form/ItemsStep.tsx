@@ -45,7 +45,7 @@ export function ItemsStep({ order, returns, editor, listRef, onBack, onNext }: I
     const violation = validateReturnQty(qty, entry.maxQty);
     if (violation) return { outcome: 'mismatch', message: getProblemMessage(violation) };
     updateEntry(entry.productId, { qty });
-    void listRef.current?.scrollToIndex({ index });
+    void listRef.current?.scrollToRow(index);
     return createAddedResult(entry.name, match.qty, qty, entry.maxQty);
   }
   useToastScanner(handleScan);

@@ -1,7 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useRef, type RefObject } from 'react';
+import { useImperativeHandle, useRef, type RefObject } from 'react';
 
 import { waitForPaint } from '@/lib/waitForPaint';
+
+import type { ListHandle } from './VirtualListProps';
 
 /** The first jump uses estimated row heights, and the later ones correct it. */
 const MAX_SCROLL_ATTEMPTS = 4;
@@ -16,23 +18,21 @@ function centerRowIfHidden<Item>(list: FlashListRef<Item>, rowIndex: number): vo
   list.scrollToOffset({ offset: Math.max(0, rowOffset - spareHeight / 2), animated: false });
 }
 
-/**
- * Returns a function that brings a row into view once the current frame has been painted. It jumps,
- * because FlashList's `scrollToIndex` also renders two screens of rows on the way.
- */
-export function useScrollIntoView<Item>(
-  listRef: RefObject<FlashListRef<Item> | null>,
-): (rowIndex: number) => Promise<void> {
+/** `scrollToRow` jumps, because FlashList's `scrollToIndex` also renders two screens of rows on the way. */
+export function useListHandle<Item>(
+  listRef: RefObject<ListHandle | null> | undefined,
+  flashListRef: RefObject<FlashListRef<Item> | null>,
+): void {
   const targetIndexRef = useRef(0);
-  return useCallback(
-    async (rowIndex) => {
-      targetIndexRef.current = rowIndex;
+  useImperativeHandle(listRef, () => ({
+    scrollToTop: () => flashListRef.current?.scrollToOffset({ offset: 0, animated: false }),
+    async scrollToRow(index) {
+      targetIndexRef.current = index;
       for (let attemptCount = 0; attemptCount < MAX_SCROLL_ATTEMPTS; attemptCount += 1) {
         await waitForPaint();
-        if (!listRef.current || targetIndexRef.current !== rowIndex) return;
-        centerRowIfHidden(listRef.current, rowIndex);
+        if (!flashListRef.current || targetIndexRef.current !== index) return;
+        centerRowIfHidden(flashListRef.current, index);
       }
     },
-    [listRef],
-  );
+  }));
 }
