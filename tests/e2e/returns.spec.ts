@@ -10,6 +10,7 @@ import { sendHardwareScan } from '@/tests/helpers/scanner';
 
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
 import { clickButton } from './steps';
+import { waitForCachedReplies } from './storedOutbox';
 
 function getQtyField(page, productName: string) {
   return page.getByRole('textbox', { name: `Quantity of ${productName}` });
@@ -133,7 +134,7 @@ test('a check-in with a corrected condition is queued offline and posted once', 
   const page = await openApp(company.warehouse, '/returns');
   const returnCard = page.getByRole('button', { name: 'RT-1001' });
   await expect(returnCard).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await waitForCachedReplies(page, 'listReturns', 'listLocations', 'getCompany');
 
   await page.context().setOffline(true);
   await returnCard.click();
