@@ -11,6 +11,8 @@ const getCurrencyFormat = memoize(
 );
 
 export function formatNumber(value: number, maximumFractionDigits = 1): string {
+  // Most values are small counts, and the first `Intl.NumberFormat` takes several frames to create.
+  if (Number.isInteger(value) && Math.abs(value) < 1_000) return String(value);
   return getDecimalFormat(maximumFractionDigits).format(value);
 }
 
