@@ -13,6 +13,8 @@ export default {
         { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
       ],
     },
+    // Reading a global is slow in Jest's sandbox, so modules receive the most used ones as arguments.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set', 'String', 'Symbol'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/tests/api/'],
     resolver: 'react-native-worklets/jest/resolver.js',

@@ -8,6 +8,7 @@ export default defineConfig({
   test: {
     // Each API test file has its own database, so files can share a worker's loaded modules.
     isolate: false,
+    experimental: { fsModuleCache: true },
     globalSetup: 'tests/globalSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,

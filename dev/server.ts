@@ -34,6 +34,7 @@ interface DevServerOptions {
   wooCommercePort?: number;
   /** The origins of Expo's web server. The console links to the first. */
   webOrigins: [string, ...string[]];
+  workerUrl?: URL;
 }
 
 interface DevServer {
@@ -56,7 +57,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const config = { ...readConfig(serverConfigSchema, defaults), DATABASE_URL: options.databaseUrl };
   const logger = createLogger(config.LOG_LEVEL);
   const pool = createPool(config, logger);
-  const app = await createApp({ config, logger, pool, adapters: createAdapters(config, sourceWorkerUrl) });
+  const adapters = createAdapters(config, options.workerUrl ?? sourceWorkerUrl);
+  const app = await createApp({ config, logger, pool, adapters });
 
   // The day's work cannot be added once the records that it uses were renamed or sold out.
   await seedDatabase(app.context, { marketplace }).catch((error: unknown) => {

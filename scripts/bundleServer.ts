@@ -25,13 +25,18 @@ function isBundledPackage(packageName: string): boolean {
   return BUNDLED_PACKAGES.includes(packageName) || existsSync(`server/node_modules/${packageName}`);
 }
 
-export async function bundleServer(outputDirectory: string, plugins: Plugin[] = []): Promise<void> {
+export async function bundleServer(
+  outputDirectory: string,
+  plugins: Plugin[] = [],
+  extraEntryPoints: Record<string, string> = {},
+): Promise<void> {
   await rm(outputDirectory, { recursive: true, force: true });
   await build({
     entryPoints: {
       main: 'server/main.ts',
       startServer: 'server/startServer.ts',
       worker: 'server/workers/worker.ts',
+      ...extraEntryPoints,
     },
     outdir: outputDirectory,
     tsconfig: 'server/tsconfig.json',

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 
 import type { Logger } from 'pino';
 
-import { createAdapters } from './adapters';
+import { createAdapters, type Adapters } from './adapters';
 import { createApp } from './app';
 import type { ServerConfig } from './config';
 import { createPool } from './db/pool';
@@ -16,8 +16,15 @@ interface RunningServer {
 }
 
 /** Serves the API and the web app. It runs only from the build, where `worker.js` and `../web` exist. */
-export async function startServer(config: ServerConfig, logger: Logger): Promise<RunningServer> {
-  const adapters = createAdapters(config, new URL('./worker.js', import.meta.url));
+export async function startServer(
+  config: ServerConfig,
+  logger: Logger,
+  adapterOverrides: Partial<Adapters> = {},
+): Promise<RunningServer> {
+  const adapters = {
+    ...createAdapters(config, new URL('./worker.js', import.meta.url)),
+    ...adapterOverrides,
+  };
   const app = await createApp({ config, logger, pool: createPool(config, logger), adapters });
   app.router.route('/', createWebAppRouter(join(import.meta.dirname, '../web')));
 

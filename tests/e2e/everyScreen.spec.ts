@@ -1,18 +1,17 @@
-import { execFile } from 'node:child_process';
 import { readdirSync } from 'node:fs';
-import { promisify } from 'node:util';
 
-import { AxeBuilder } from '@axe-core/playwright';
 import { test as baseTest } from '@playwright/test';
+import axe from 'axe-core';
 import { difference } from 'es-toolkit';
 import pg from 'pg';
 
 import { TEST_LOGIN_PASSWORD } from '@/dev/testLogins';
 import { signInClient } from '@/tests/helpers/company';
 import { createTestDatabase } from '@/tests/helpers/database';
-import { startProductionServer } from '@/tests/helpers/productionServer';
+import { forkBundledScript } from '@/tests/helpers/forkBundledScript';
+import { startInProcessServer } from '@/tests/helpers/productionServer';
 
-import { test as appTest, DESKTOP_VIEWPORT, expect } from './fixtures';
+import { test as appTest, DESKTOP_VIEWPORT, expect, storeSession } from './fixtures';
 import { resolveScreenPath, type ScreenCase, screenCasesByUsername } from './screenCases';
 import { checkInAtLastStop, navigateInApp } from './screenSteps';
 import { getButton } from './steps';
@@ -33,13 +32,9 @@ const variants = [
 const test = appTest.extend({
   company: async ({}, use) => {
     const database = await createTestDatabase();
-    await promisify(execFile)(process.execPath, [
-      '--import',
-      'tsx',
-      'tests/helpers/seedSampleCompany.ts',
-      database.url,
-    ]);
-    const server = await startProductionServer(database.url);
+    const { exitPromise } = await forkBundledScript('tests/helpers/seedSampleCompany.ts', database.url);
+    expect(await exitPromise, 'exit code and signal of the seed').toEqual([0, null]);
+    const server = await startInProcessServer(database.url);
     const pool = new pg.Pool({ connectionString: database.url, max: 1 });
     await use({ ...server, pool });
     await pool.end();
@@ -48,14 +43,14 @@ const test = appTest.extend({
     expect(server.errorLogLines, 'errors in the server log').toEqual([]);
   },
 
-  openApp: async ({ browser, company: { origin } }, use) => {
+  openApp: async ({ devicePool }, use) => {
     const messages: string[] = [];
+    let device;
     await use(async ({ token, user }, path) => {
-      const localStorage = token ? [{ name: 'session', value: JSON.stringify({ token, user }) }] : [];
-      const page = await browser.newPage({
-        storageState: { cookies: [], origins: [{ origin, localStorage }] },
-        permissions: ['notifications', 'camera'],
-      });
+      await device?.releaseDevice();
+      device = await devicePool.acquireDevice({ permissions: ['notifications', 'camera'] });
+      const { page } = device;
+      await page.addInitScript(storeSession, { token, user });
       // Playwright blocks service workers with a `register` that returns nothing, which makes Workbox throw.
       await page.addInitScript(() => delete Navigator.prototype.serviceWorker);
       page.on('pageerror', (error) => messages.push(`${page.url()}: ${error.stack}`));
@@ -64,8 +59,10 @@ const test = appTest.extend({
         if (['error', 'warning'].includes(message.type())) messages.push(`${page.url()}: ${message.text()}`);
       });
       await page.goto(path);
+      await page.evaluate(axe.source);
       return page;
     });
+    await device?.releaseDevice();
     expect(messages, 'console errors and warnings').toEqual([]);
   },
 });
@@ -79,11 +76,9 @@ async function expectNoViolations(page, description: string) {
         (element) => element.checkVisibility() && element.getBoundingClientRect().top < innerHeight,
       ),
   );
-  // Legacy mode omits the extra page that cross-origin frames need, and the app has none.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'], selectors: false })
-    .analyze();
+  const violations = await page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ['violations'], selectors: false })).violations,
+  );
   const failures = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes: [node] }) => `${id}: ${node.html} ${node.failureSummary}`);
@@ -133,7 +128,6 @@ test('every screen and main sheet passes axe and leaves the console empty', asyn
     }
     await navigateInApp(managerPage, '/settings');
   }
-  await managerPage.close();
 
   for (const [username, screenCases] of Object.entries(otherCasesByUsername)) {
     const client = username === 'anonymous' ? {} : await signInClient(company, username, TEST_LOGIN_PASSWORD);
@@ -141,6 +135,5 @@ test('every screen and main sheet passes axe and leaves the console empty', asyn
     const page = await openApp(client, '/sync-problems');
     await expect(page.getByRole('heading').first()).toBeVisible();
     for (const screenCase of screenCases) await checkScreen(page, company.pool, screenCase, username);
-    await page.close();
   }
 });

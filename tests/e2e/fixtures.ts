@@ -7,7 +7,7 @@ import { createFakeCamera, getCameraLaunchArguments, type FakeCamera } from '@/t
 import { CHROMIUM_ARGUMENTS, CPU_SAVING_ARGUMENTS, findChromiumPath } from '@/tests/helpers/chromium';
 import { connectTestCompany, type TestCompany } from '@/tests/helpers/company';
 import { createCompanyTemplate, type CompanyTemplate } from '@/tests/helpers/companyTemplate';
-import { createTestDatabase } from '@/tests/helpers/database';
+import { copyTestDatabase, createTestDatabase } from '@/tests/helpers/database';
 import { startPortForwarder, type PortForwarder } from '@/tests/helpers/portForwarder';
 import { startInProcessServer } from '@/tests/helpers/productionServer';
 
@@ -39,7 +39,7 @@ interface WorkerFixtures {
 }
 
 /** Runs in the page. */
-function storeSession(session: { token?: string; user?: object }) {
+export function storeSession(session: { token?: string; user?: object }) {
   if (session.token) localStorage.setItem('session', JSON.stringify(session));
 }
 
@@ -92,7 +92,7 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   ],
 
   company: async ({ companyTemplate, serverEnvironment }, use) => {
-    const database = await createTestDatabase(companyTemplate.databaseUrl);
+    const database = await copyTestDatabase(companyTemplate.databaseUrl);
     const server = await startInProcessServer(database.url, serverEnvironment);
     const pool = new pg.Pool({ connectionString: database.url, max: 2 });
     await use({

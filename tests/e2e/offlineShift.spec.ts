@@ -151,7 +151,8 @@ test('offline scenario 12: an update waits for other tabs, and then sends what w
   openApp,
 }) => {
   const buildDirectory = test.info().outputPath('build');
-  await cp('dist', buildDirectory, { recursive: true, filter: (path) => !/\.(br|gz)$|native$/.test(path) });
+  const copyOptions = { recursive: true, filter: (path) => !/\.(br|gz)$/.test(path) };
+  for (const name of ['server', 'web']) await cp(`dist/${name}`, `${buildDirectory}/${name}`, copyOptions);
   const server = await startProductionServer(company.databaseUrl, {}, buildDirectory);
   try {
     const page = await openApp(company.anonymous, server.origin, WITH_SERVICE_WORKER);

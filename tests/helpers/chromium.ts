@@ -36,8 +36,8 @@ export const CHROMIUM_ARGUMENTS = [
 
 /** For tests only, because they change what a benchmark would measure. */
 export const CPU_SAVING_ARGUMENTS = [
-  // A test's page closes before optimised code has repaid its compilation. Bytecode is kept for the next page.
-  '--js-flags=--max-opt=1 --no-flush-bytecode --min-semi-space-size=32',
+  // Most pages close before optimised code repays its compilation. Bytecode is kept for the next page.
+  '--js-flags=--max-opt=2 --invocation-count-for-maglev=5000 --no-flush-bytecode --min-semi-space-size=32',
   // Stops the animations of Chromium's own tab strip and toolbar.
   '--force-prefers-reduced-motion',
 ];

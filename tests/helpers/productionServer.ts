@@ -6,6 +6,8 @@ import { pathToFileURL } from 'node:url';
 import { serverConfigSchema } from '@/server/config';
 import { createLogger } from '@/server/logger';
 
+import { getSharedWorkerPool } from './sharedWorkerPool';
+
 const PINO_ERROR_LEVEL = 50;
 const BASE_ENVIRONMENT = { SECRET_KEY: 'k'.repeat(32), PORT: '0' };
 
@@ -58,6 +60,7 @@ export async function startInProcessServer(databaseUrl: string, environment: Rec
   const { port, close } = await startServer(
     serverConfigSchema.parse({ DATABASE_URL: databaseUrl, ...BASE_ENVIRONMENT, ...environment }),
     createLogger('error', { write: (line) => errorLogLines.push(line) }),
+    { workerPool: getSharedWorkerPool(pathToFileURL('dist/server/worker.js')) },
   );
   const origin = `http://127.0.0.1:${port}`;
   return { origin, apiUrl: `${origin}/api`, errorLogLines, stopServer: close };

@@ -14,8 +14,9 @@ import { invariants, routes } from '@/server/modules';
 
 import { connectTestCompany } from './company';
 import { createCompanyTemplate } from './companyTemplate';
-import { createTestDatabase } from './database';
+import { copyTestDatabase, createTestDatabase } from './database';
 import { dropDatabaseAfterRun, getWorkerUrl } from './runResources';
+import { getSharedWorkerPool } from './sharedWorkerPool';
 
 /** Sorted so that a literal path segment matches before a parameter does. */
 const routePatterns = sortBy(routes, [({ endpoint }) => endpoint.path.split('{').length]).map(
@@ -49,7 +50,8 @@ export async function startApiInstance(
     ...environment,
   });
   const logger = createLogger(config.LOG_LEVEL);
-  const adapters = createAdapters(config, workerUrl ?? (await getWorkerUrl()));
+  workerUrl ??= await getWorkerUrl();
+  const adapters = { ...createAdapters(config, workerUrl), workerPool: getSharedWorkerPool(workerUrl) };
   const app = await createApp({ config, logger, pool: createPool(config, logger), adapters });
   const listener = await startListener(app.router, '127.0.0.1', 0);
   return {
@@ -76,7 +78,7 @@ const getCompanyTemplate = once(async () => {
  */
 export async function setUpTestCompany(environment?: Record<string, string>) {
   const template = await getCompanyTemplate();
-  const database = await createTestDatabase(template.databaseUrl);
+  const database = await copyTestDatabase(template.databaseUrl);
   const instance = await startApiInstance(database.url, environment);
   const { context } = instance;
   afterAll(async () => {

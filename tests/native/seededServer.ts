@@ -8,6 +8,7 @@ const server = await startDevServer({
   apiPort: 0,
   marketplacePort: 0,
   webOrigins: ['http://localhost:3000'],
+  workerUrl: new URL('./worker.js', import.meta.url),
 });
 process.send(`${server.origin}/api`);
 await once(process, 'disconnect');
