@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, ne, or, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 
 import type { ListQuery, Page } from '@/domain/api/pagination';

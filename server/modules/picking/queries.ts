@@ -9,7 +9,7 @@ import { derivePickList, type StoredPickList } from '@/domain/picking/pickList';
 import type { Picker, PickList, PickListQuery } from '@/domain/picking/schemas';
 import type { ScanMatch } from '@/domain/scans/schemas';
 import { matchAny, matchFilter } from '@/server/db/conditions';
-import { formatInstant } from '@/server/db/json';
+import { formatInstant, selectJsonRow } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import { createArrayPlaceholder, defineSqlStatement, defineStatement } from '@/server/db/statements';
 import { selectPage } from '@/server/http/pagination';
@@ -20,32 +20,36 @@ import { users } from '@/server/modules/users/tables';
 import { pickListOrders, pickLists } from './tables';
 
 // Correlated subqueries keep every lookup on an index, whatever the planner estimates.
-const ordersColumn = sql`(
-  select json_agg((
-    select json_build_object('orderId', order_id, 'orderNumber', orders.number, 'dueDate', due_date,
-      'customerName', (select name from customers where customers.id = customer_id),
-      'isOnHold', needs_review or is_backordered, 'toteNumber', tote_number,
-      'releaseReason', release_reason, 'releasedAt', ${formatInstant(sql`released_at`)})
-    from orders where orders.id = order_id
-  ) order by tote_number)
-  from pick_list_orders where pick_list_id = pick_lists.id)`;
+const ordersColumn = sql`to_json(array(
+  select ${selectJsonRow(sql`
+    select order_id as "orderId", orders.number as "orderNumber", due_date as "dueDate",
+      (select name from customers where customers.id = customer_id) as "customerName",
+      needs_review or is_backordered as "isOnHold", tote_number as "toteNumber",
+      release_reason as "releaseReason", ${formatInstant(sql`released_at`)} as "releasedAt"
+    from orders where orders.id = order_id`)}
+  from pick_list_orders where pick_list_id = pick_lists.id order by tote_number))`;
 
-const linesColumn = sql`(
-  select json_agg((
-    select json_build_object('productId', products.id, 'items', line.items,
-      'product', json_build_object('id', products.id, 'sku', sku, 'name', products.name,
-        'unitPrice', unit_price::text, 'imageUrl', image_url, 'barcodes', ${barcodesColumn}),
-      'binCode', (
-        select bin_code from stock_levels
-        where stock_levels.product_id = products.id and stock_levels.location_id = pick_lists.location_id))
-    from products where products.id = line.product_id))
+const itemObject = selectJsonRow(sql`
+  select order_id as "orderId", product_id as "productId", tote_number as "toteNumber", qty,
+    qty_picked as "qtyPicked", ${formatInstant(sql`short_at`)} as "shortAt",
+    ${formatInstant(sql`last_picked_at`)} as "lastPickedAt"`);
+
+const productObject = selectJsonRow(sql`
+  select products.id, sku, products.name, unit_price::text as "unitPrice", image_url as "imageUrl",
+    ${barcodesColumn} as barcodes`);
+
+const linesColumn = sql`to_json(array(
+  select ${selectJsonRow(sql`
+    select products.id as "productId", line.items, ${productObject} as product, (
+      select bin_code from stock_levels
+      where stock_levels.product_id = products.id and stock_levels.location_id = pick_lists.location_id
+    ) as "binCode"
+    from products where products.id = line.product_id`)}
   from (
-    select product_id, json_agg(json_build_object('orderId', order_id, 'productId', product_id,
-      'toteNumber', tote_number, 'qty', qty, 'qtyPicked', qty_picked, 'shortAt', ${formatInstant(sql`short_at`)},
-      'lastPickedAt', ${formatInstant(sql`last_picked_at`)}) order by tote_number) as items
+    select product_id, json_agg(${itemObject} order by tote_number) as items
     from pick_items join pick_list_orders using (pick_list_id, order_id)
     where pick_list_id = pick_lists.id group by product_id
-  ) as line)`;
+  ) as line))`;
 
 const selectPickLists = defineSqlStatement<StoredPickList>(
   'select_pick_lists',

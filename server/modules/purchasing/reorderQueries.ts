@@ -33,12 +33,17 @@ async function selectCandidates(db: Database, locationId: string): Promise<Produ
       where is_backordered and fulfillment_location_id = ${locationId} and qty > qty_reserved
       group by product_id
     ), sold as (
-      select product_id, greatest(0, -sum(on_hand_delta)) as qty from stock_movements
-      where location_id = ${locationId} and type in ('dispatch', 'restock', 'counter_sale')
-        and occurred_at > now() - make_interval(days => ${SALES_PERIOD_DAYS})
+      select product_id, greatest(0, -sum(on_hand_delta)) as qty from (
+        select product_id, on_hand_delta, false as is_candidate from stock_movements
+        where location_id = ${locationId} and type in ('dispatch', 'restock', 'counter_sale')
+          and occurred_at > now() - make_interval(days => ${SALES_PERIOD_DAYS})
+        union all
+        select product_id, 0, true from near_levels
+        union all
+        select product_id, 0, true from backordered
+      ) as sales
       group by product_id
-      having -sum(on_hand_delta) > ${MAX_COVERED_SALES_QTY}
-        or product_id in (select product_id from near_levels union all select product_id from backordered)
+      having -sum(on_hand_delta) > case when bool_or(is_candidate) then 0 else ${MAX_COVERED_SALES_QTY} end
     ), incoming as (
       select product_id, sum(qty) as qty from (
         select product_id, qty_ordered - qty_received as qty
