@@ -3,7 +3,6 @@ import { mapValues } from 'es-toolkit';
 import type { MarketplaceStandIn } from '@/dev/standIns/marketplace';
 import { testLogins, type TestUsername } from '@/dev/testLogins';
 import type { Endpoint, EndpointReply, EndpointRequest } from '@/domain/api/endpoint';
-import { API_VERSION } from '@/domain/api/headers';
 import { getBusinessDate } from '@/domain/company/businessDay';
 import type { User } from '@/domain/users/schemas';
 import type { ServerContext } from '@/server/context';
@@ -52,7 +51,6 @@ export async function callEndpoint<E extends Endpoint>(
   const { params, query, body }: { params?: unknown; query?: unknown; body?: unknown } = request;
   const reply = await requireRecord(route, 'route', endpoint.name).execute(context, {
     session: { id: user.id, user },
-    apiVersion: API_VERSION,
     input: {
       params: endpoint.params?.parse(params),
       query: endpoint.query?.parse(query),

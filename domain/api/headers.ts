@@ -6,8 +6,6 @@ export const IDEMPOTENCY_KEY_HEADER = 'idempotency-key';
  */
 export const SERVER_TIME_HEADER = 'loadbay-time';
 
-/** Raise it with a change that older apps cannot follow. A route can then give those apps its former reply. */
+/** Raise it with a change that older apps cannot follow. The server then tells those apps to update. */
 export const API_VERSION = 3;
-/** The server tells an older app to update. */
-export const MIN_API_VERSION = 2;
 export const API_VERSION_HEADER = 'loadbay-api-version';

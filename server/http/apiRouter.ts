@@ -12,7 +12,12 @@ import { authorizeRequest } from './authorization';
 import { convertToProblem } from './errorMapping';
 import { ProblemError } from './problems';
 import { readRequestInput } from './requestInput';
-import { assertBodySize, isExpensiveEndpoint, limitExpensiveRequest, parseApiVersion } from './requestLimits';
+import {
+  assertApiVersion,
+  assertBodySize,
+  isExpensiveEndpoint,
+  limitExpensiveRequest,
+} from './requestLimits';
 import { createProblemResponse, createSuccessResponse } from './responses';
 import type { Route } from './route';
 
@@ -35,7 +40,7 @@ async function handleRequest(context: ServerContext, route: Route, http: HttpCon
   let releaseSlot: (() => void) | undefined;
   let response: Response;
   try {
-    const apiVersion = parseApiVersion(http.req.header(API_VERSION_HEADER));
+    assertApiVersion(http.req.header(API_VERSION_HEADER));
     const session = await authorizeRequest(context.db, endpoint, http.req.header('authorization'));
     userId = session?.user.id;
     if (userId && isExpensiveEndpoint(endpoint))
@@ -49,7 +54,6 @@ async function handleRequest(context: ServerContext, route: Route, http: HttpCon
       input,
       idempotency,
       clientAddress,
-      apiVersion,
       onBehalfOfUserId,
     });
     response = createSuccessResponse(endpoint, reply, requestId, http.req.header('accept-encoding'));

@@ -5,7 +5,7 @@ import type { Context, Env } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 
 import type { Endpoint } from '@/domain/api/endpoint';
-import { API_VERSION, API_VERSION_HEADER, MIN_API_VERSION } from '@/domain/api/headers';
+import { API_VERSION, API_VERSION_HEADER } from '@/domain/api/headers';
 import type { ServerContext } from '@/server/context';
 
 import { ProblemError } from './problems';
@@ -15,11 +15,9 @@ const MAX_JSON_BODY_BYTES = 1024 * 1024;
 const MAX_FILE_REQUESTS_PER_MINUTE = 600;
 
 /** A script that sends no version is served. */
-/** A script sends no version and gets the current API. */
-export function parseApiVersion(headerValue: string | undefined): number {
-  const apiVersion = Number(headerValue ?? API_VERSION);
-  if (apiVersion >= MIN_API_VERSION) return apiVersion;
-  const detail = `${API_VERSION_HEADER} ${headerValue} is older than the oldest supported version ${MIN_API_VERSION}`;
+export function assertApiVersion(clientVersion: string | undefined): void {
+  if (clientVersion === undefined || Number(clientVersion) >= API_VERSION) return;
+  const detail = `${API_VERSION_HEADER} ${clientVersion} is older than the server's version ${API_VERSION}`;
   throw new ProblemError({ code: 'update_required', detail });
 }
 

@@ -32,7 +32,6 @@ export interface RouteRequest {
   input: object;
   idempotency: IdempotencyClaim | null;
   clientAddress: string;
-  apiVersion: number;
   /** The unchecked `loadbay-on-behalf-of` header. */
   onBehalfOfUserId?: string;
 }
@@ -53,21 +52,13 @@ export function getSession({ session }: RouteRequest): ActiveSession {
  */
 export function defineRoute<E extends Endpoint>(
   endpoint: E,
-  handleRequest: (
-    context: RequestContext,
-    input: RouteInput<E>,
-    apiVersion: number,
-  ) => Promise<RouteReply<E>>,
+  handleRequest: (context: RequestContext, input: RouteInput<E>) => Promise<RouteReply<E>>,
 ): Route {
   return {
     endpoint,
     execute: (context, request) => {
       const { id: sessionId, user: actor } = getSession(request);
-      return handleRequest(
-        { ...context, actor, sessionId },
-        request.input as RouteInput<E>,
-        request.apiVersion,
-      );
+      return handleRequest({ ...context, actor, sessionId }, request.input as RouteInput<E>);
     },
   };
 }

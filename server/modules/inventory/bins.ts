@@ -12,17 +12,12 @@ import { updateStockSettings } from './stockSettings';
 import { naturalBinCode, stockLevels } from './tables';
 import { resolveScannedLines } from './unresolvedScans';
 
-/** An older app ignores `nextCursor`, so it gets every bin in one page. */
-const FIRST_PAGED_API_VERSION = 3;
-const UNLIMITED_PAGE_SIZE = 2 ** 31;
-
-export function listBins(db: Database, query: BinListQuery, apiVersion: number): Promise<Page<Bin>> {
-  const paging = apiVersion < FIRST_PAGED_API_VERSION ? { pageSize: UNLIMITED_PAGE_SIZE } : query;
+export function listBins(db: Database, query: BinListQuery): Promise<Page<Bin>> {
   // With `offset 0`, a prefix is looked up in the index of bin codes, and not by a scan in natural order.
   const searchClause = query.search
     ? sql`and starts_with(bin_code, ${query.search.toUpperCase()}) offset 0`
     : undefined;
-  return selectPage(paging, { columns: { binCode: stockLevels.binCode }, direction: 'asc' }, async (page) => {
+  return selectPage(query, { columns: { binCode: stockLevels.binCode }, direction: 'asc' }, async (page) => {
     const { rows } = await db.execute<Bin>(sql`
       select bin_code as "binCode", count(*)::int as "productCount"
       from (

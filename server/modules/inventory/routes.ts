@@ -69,7 +69,7 @@ const stockRoutes = [
   defineRoute(inventoryEndpoints.getPackedStock, async ({ db }, { query }) => ({
     qtyByProductId: await getPackedStock(db, query.locationId),
   })),
-  defineRoute(binEndpoints.listBins, ({ db }, { query }, apiVersion) => listBins(db, query, apiVersion)),
+  defineRoute(binEndpoints.listBins, ({ db }, { query }) => listBins(db, query)),
   defineCommand(binEndpoints.assignBin, (tx, { body }) => assignBin(tx, body)),
   defineCommand(inventoryEndpoints.createCount, (tx, { body }) => createCount(tx, body)),
   defineCommand(inventoryEndpoints.createAdjustment, (tx, { body }) => postAdjustment(tx, body)),
