@@ -125,8 +125,12 @@ export async function searchPage<Row>(
       from (select id from scanned where is_match limit ${page.limit}) as matches`);
     const { idArray, matchCount, isComplete } = getOnlyRow(rows);
     if (isComplete) {
+      if (matchCount === 0) return [];
       const idQuery = sql`select unnest(${idArray}::${sql.raw(idColumn.getSQLType())}[])`;
-      return matchCount === 0 ? [] : selectRows(and(filterCondition, matchSelectedIds(idColumn, idQuery)));
+      const pageRows = await selectRows(and(filterCondition, matchSelectedIds(idColumn, idQuery)));
+      if (pageRows.length === matchCount) return pageRows;
+      // A row has left the list since the scan, and a short page would pass for the last one.
+      break;
     }
     const projectedMatchCount = (matchCount * Math.max(...scanLimits)) / scanLimit;
     if (projectedMatchCount < page.limit) break;
