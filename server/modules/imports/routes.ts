@@ -13,13 +13,14 @@ import {
 } from './connectionQueries';
 import { createConnection, updateConnection } from './connections';
 import { matchFetchableConnections } from './importRuns';
-import { getUnmappedItems, listSkuMappings } from './mappingQueries';
+import { listSkuMappings } from './mappingQueries';
 import { deleteSkuMapping, saveSkuMappings } from './mappings';
 import { getOrderReview, settleOrderReview } from './review';
 import { importOrderFile, importOrderFileByFormat, previewWriteBack, syncConnections } from './service';
 import { importShopProducts } from './shopProducts';
 import { testConnection, throwSourceProblem } from './sources';
 import { connections } from './tables';
+import { getUnmappedItems } from './unmappedItemQueries';
 
 export const importRoutes = [
   defineRoute(importEndpoints.importOrders, async (context) =>

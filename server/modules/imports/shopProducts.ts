@@ -10,7 +10,7 @@ import { insertProducts } from '@/server/modules/inventory/products';
 import { matchScannedProducts } from '@/server/modules/inventory/queries';
 
 import { runImportTransaction, type ImportContext } from './importLock';
-import { convertTitleToName } from './mappingQueries';
+import { convertTitleToName } from './unmappedItemQueries';
 import { matchProducts } from './productMatching';
 import { createShopClient } from './sources';
 import type { ConnectionRow } from './tables';
