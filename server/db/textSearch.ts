@@ -15,6 +15,8 @@ interface TextSearchOptions {
   isTypeAhead?: boolean;
   /** The words of the search column that have an index on `definePrefixKey`. */
   sortedWordNumbers?: readonly SortedWordNumber[];
+  /** A shorter word is looked up only if the term has no other. Use 2 if no pair of characters is in most rows. */
+  minIndexedWordLength?: number;
 }
 
 function matchWordStarts(searchColumn: Column, words: readonly string[]): SQL | undefined {
@@ -28,7 +30,7 @@ function matchWordStarts(searchColumn: Column, words: readonly string[]): SQL | 
 export function matchIndexedText(
   searchColumn: Column,
   searchTerm: string | undefined = '',
-  { isTypeAhead = false, sortedWordNumbers = [] }: TextSearchOptions = {},
+  { isTypeAhead = false, sortedWordNumbers = [], minIndexedWordLength = 3 }: TextSearchOptions = {},
 ): SearchConditions {
   const words = searchTerm.match(/\S+/g);
   if (!words) return NO_SEARCH;
@@ -40,7 +42,7 @@ export function matchIndexedText(
   const recheckCondition = sql`coalesce(${rowCondition}, false)`;
 
   // A word shorter than a trigram is looked up by prefix, which cannot skip the rows that other words exclude.
-  const longWords = words.filter((word) => word.length >= 3);
+  const longWords = words.filter((word) => word.length >= minIndexedWordLength);
   const indexedWords = (longWords.length > 0 ? longWords : words).map((word) => sql`normalize_word(${word})`);
   const prefixWordNumbers = indexedWords.length === 1 ? sortedWordNumbers : [];
   const markers = TRIGRAM_MARKERS.filter((_, wordNumber) =>

@@ -25,7 +25,10 @@ export async function matchCustomerName(
   customerIdColumn: Column,
   searchTerm: string | undefined,
 ): Promise<SearchConditions> {
-  const nameConditions = matchIndexedText(customers.searchName, searchTerm, { isTypeAhead: true });
+  const nameConditions = matchIndexedText(customers.searchName, searchTerm, {
+    isTypeAhead: true,
+    minIndexedWordLength: 2,
+  });
   const { rowCondition } = nameConditions;
   if (!rowCondition) return nameConditions;
   const matchingIds = sql`select id from customers where ${joinIndexLookups(nameConditions)}`;

@@ -34,7 +34,7 @@ export function listSkuMappings(db: Database, query: ListQuery): Promise<Page<Sk
   return selectPage(query, { columns: { createdAt, id }, direction: 'desc' }, (page) =>
     searchPage(db, page, {
       ...matchMappingSearch(query.search),
-      scanFactors: [10],
+      scanFactors: [10, 30],
       idColumn: id,
       filterCondition: page.cursorCondition,
       selectRows: (condition) =>

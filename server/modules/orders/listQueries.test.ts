@@ -41,6 +41,7 @@ test.each([
   [{ search: 'so-100' }, (order) => order.number.startsWith('SO-100')],
   [{ search: 'CAFE', status: 'new' }, (order) => order !== oldestOrder && order.status === 'new'],
   [{ search: 'muller zoe' }, (order) => order === oldestOrder],
+  [{ search: 'zoe ll' }, (order) => order === oldestOrder],
   [{ search: 'mu z' }, (order) => order === oldestOrder],
   [{ search: oldestOrder.number }, (order) => order === oldestOrder],
   [{ search: '%' }, (order) => order === oldestOrder],

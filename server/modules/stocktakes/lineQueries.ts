@@ -88,7 +88,7 @@ export async function listLines(
   function selectRows(page: PageClauses): Promise<LineRow[]> {
     return searchPage(db, page, {
       ...matchLineSearch(query.search),
-      scanFactors: [10],
+      scanFactors: [10, 30],
       idColumn: stocktakeLines.productId,
       filterCondition: and(condition, page.cursorCondition),
       selectRows: (pageCondition) => selectLines(db, pageCondition, page),
