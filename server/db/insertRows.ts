@@ -1,14 +1,15 @@
 import { getTableColumns, getTableName, sql, type InferInsertModel, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { PgTable } from 'drizzle-orm/pg-core';
 
 import { defineQueuedWrite, type StatementQueue } from './queuedStatements';
 
 const insertsBySignature = new Map<string, ReturnType<typeof defineQueuedWrite>>();
 
-function buildInsert(table: PgTable, columns: [string, PgColumn][], conflictClause: string): SQL {
-  const targetList = columns.map(([key]) => `"${toSnakeCase(key)}"`).join(', ');
-  const recordType = columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join(', ');
+function buildInsert(table: PgTable, keys: readonly string[], conflictClause: string): SQL {
+  const columns = getTableColumns(table);
+  const targetList = keys.map((key) => `"${toSnakeCase(key)}"`).join(', ');
+  const recordType = keys.map((key) => `"${key}" ${columns[key]?.getSQLType()}`).join(', ');
   return sql`
     insert into ${table} (${sql.raw(targetList)})
     select * from json_to_recordset(${sql.placeholder('rows')}) as input (${sql.raw(recordType)})
@@ -28,13 +29,12 @@ export function insertRows<Table extends PgTable>(
 ): void {
   if (rows.length === 0) return;
   const records: readonly Record<string, unknown>[] = rows;
-  const columns = Object.entries(getTableColumns<PgTable>(table)).filter(([key]) =>
+  const keys = Object.keys(getTableColumns(table)).filter((key) =>
     records.some((record) => record[key] !== undefined),
   );
-  const signature = `${getTableName(table)} ${columns.map(([key]) => key).join()} ${conflictClause}`;
+  const signature = `${getTableName(table)} ${keys.join()} ${conflictClause}`;
   const queueInsert =
-    insertsBySignature.get(signature) ??
-    defineQueuedWrite([table], buildInsert(table, columns, conflictClause));
+    insertsBySignature.get(signature) ?? defineQueuedWrite([table], buildInsert(table, keys, conflictClause));
   insertsBySignature.set(signature, queueInsert);
   queueInsert(tx, { rows: JSON.stringify(rows) });
 }

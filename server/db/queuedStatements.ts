@@ -94,8 +94,10 @@ function combineStatements(batch: readonly QueuedStatement[]): SQL {
     const name = sql.identifier(`part_${index}`);
     return {
       declaration: sql`${name} as (${definition.statement})`,
-      // Reading every part makes PostgreSQL run them in this order, and so keeps the order of their locks.
-      result: handleRows ? sql`array(select ${name} from ${name})` : sql`(select count(*) from ${name})`,
+      // Reading each part to its end runs them in this order, and so keeps the order of their locks and errors.
+      result: handleRows
+        ? sql`array(select ${name} from ${name})`
+        : sql`exists (select from ${name} offset 1e15)`,
     };
   });
   const [declarations, results] = [parts.map((part) => part.declaration), parts.map((part) => part.result)];

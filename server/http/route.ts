@@ -58,7 +58,7 @@ export function defineRoute<E extends Endpoint>(
     endpoint,
     execute: (context, request) => {
       const { id: sessionId, user: actor } = getSession(request);
-      return handleRequest({ ...context, actor, sessionId }, request.input as RouteInput<E>);
+      return handleRequest({ actor, sessionId, ...context }, request.input as RouteInput<E>);
     },
   };
 }

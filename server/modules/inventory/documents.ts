@@ -41,9 +41,15 @@ export async function postStockDocument(
   insertRows(tx, stockDocuments, [document]);
   await postStockMovements(
     tx,
-    lines.map((line) => ({ ...line, type, locationId, sourceType: 'stock_document', sourceId: id })),
+    lines.map((line) => ({ type, locationId, sourceType: 'stock_document', sourceId: id, ...line })),
   );
-  const lineRows = lines.map((line, seq) => ({ ...line, documentId: id, seq }));
+  const lineRows = lines.map(({ productId, qtyCounted, onHandDelta }, seq) => ({
+    documentId: id,
+    seq,
+    productId,
+    qtyCounted,
+    onHandDelta,
+  }));
   insertRows(tx, stockDocumentLines, lineRows);
   return { id, type, locationId, reason, lines };
 }

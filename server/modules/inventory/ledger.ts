@@ -29,7 +29,7 @@ export interface NewMovement extends StockKey {
   /** In the form of `Date.toISOString`. Defaults to the transaction's `occurredAt`. */
   occurredAt?: string;
 }
-type Movement = Required<NewMovement>;
+type Movement = Required<NewMovement> & { id: string; actorId: string | null };
 
 /** Handled by the orders module, whose row locks must be taken before those of stock levels. */
 export const fillBackordersJob = defineJob(
@@ -62,6 +62,21 @@ const selectNextCounts = defineSqlStatement<{ movementIndex: number; sourceId: s
     ) as next_count`,
 );
 
+function createMovement(tx: Transaction, movement: NewMovement): Movement {
+  return {
+    id: createId(),
+    type: movement.type,
+    productId: movement.productId,
+    locationId: movement.locationId,
+    onHandDelta: movement.onHandDelta ?? 0,
+    reservedDelta: movement.reservedDelta ?? 0,
+    sourceType: movement.sourceType,
+    sourceId: movement.sourceId,
+    actorId: tx.actor?.id ?? null,
+    occurredAt: movement.occurredAt ?? tx.occurredAt,
+  };
+}
+
 /**
  * A movement that occurred before an already posted count is included in that count. Returns the
  * opposite movements, each dated at its count, that keep the counted quantity intact.
@@ -84,15 +99,17 @@ async function createCountCorrections(tx: Transaction, movements: readonly Movem
   for (const { movementIndex, sourceId, occurredAt } of nextCounts) {
     const movement = lateMovements[movementIndex];
     if (!movement) continue;
-    corrections.push({
-      ...movement,
-      type: 'count_correction',
-      onHandDelta: -movement.onHandDelta,
-      reservedDelta: 0,
-      sourceType: 'stock_document',
-      sourceId,
-      occurredAt,
-    });
+    corrections.push(
+      createMovement(tx, {
+        ...movement,
+        type: 'count_correction',
+        onHandDelta: -movement.onHandDelta,
+        reservedDelta: 0,
+        sourceType: 'stock_document',
+        sourceId,
+        occurredAt,
+      }),
+    );
     if (Date.parse(occurredAt) - Date.parse(movement.occurredAt) <= RECOUNT_WINDOW_MS)
       uncertainKeys.push(movement);
   }
@@ -128,12 +145,7 @@ export async function postStockMovements(
   newMovements: readonly NewMovement[],
 ): Promise<void> {
   const requestedMovements = newMovements
-    .map(({ onHandDelta = 0, reservedDelta = 0, occurredAt = tx.occurredAt, ...movement }) => ({
-      ...movement,
-      onHandDelta,
-      reservedDelta,
-      occurredAt,
-    }))
+    .map((movement) => createMovement(tx, movement))
     // A count without a difference is kept, because late movements are corrected against its time.
     .filter(
       (movement) => movement.onHandDelta !== 0 || movement.reservedDelta !== 0 || movement.type === 'count',
@@ -142,8 +154,7 @@ export async function postStockMovements(
 
   await lockStockLevels(tx, requestedMovements);
   const movements = [...requestedMovements, ...(await createCountCorrections(tx, requestedMovements))];
-  const movementRows = movements.map((movement) => ({ ...movement, id: createId(), actorId: tx.actor?.id }));
-  insertRows(tx, stockMovements, movementRows);
+  insertRows(tx, stockMovements, movements);
 
   const levels = new Map<string, StockLevel>();
   for (const movement of movements) {
