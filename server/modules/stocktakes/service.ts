@@ -1,12 +1,14 @@
-import { and, eq, isNull, ne, or } from 'drizzle-orm';
-import { groupBy, uniq } from 'es-toolkit';
+import { and, eq, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { compact, groupBy, uniq } from 'es-toolkit';
 import { v7 as createId } from 'uuid';
 
 import { compareBinCodes } from '@/domain/inventory/binCodes';
 import type { CreateStocktake, LineDecision, LineParams } from '@/domain/stocktakes/requests';
 import { isBinInScope, validateNoOverlap } from '@/domain/stocktakes/rules';
 import type { Stocktake, StocktakeUpdate } from '@/domain/stocktakes/schemas';
+import { matchAny } from '@/server/db/conditions';
 import { insertRows } from '@/server/db/insertRows';
+import { getOnlyRow } from '@/server/db/statements';
 import type { UserTransaction } from '@/server/db/transaction';
 import {
   assertNoViolation,
@@ -43,19 +45,37 @@ async function assertNoOverlap({ db }: UserTransaction, stocktake: NewStocktake)
   assertNoViolation(validateNoOverlap(stocktake, openStocktakes));
 }
 
+/** Bin codes have a natural order that no index has, so the range is applied to the location's distinct codes. */
+async function matchBinsInScope({ db }: UserTransaction, stocktake: NewStocktake): Promise<SQL | undefined> {
+  if (stocktake.fromBinCode === null) return undefined;
+  const { rows } = await db.execute<{ binCodes: (string | null)[] }>(sql`
+    select to_json(array(
+      select distinct bin_code from stock_levels where location_id = ${stocktake.locationId})) as "binCodes"`);
+  return matchAny(
+    stockLevels.binCode,
+    compact(getOnlyRow(rows).binCodes).filter((code) => isBinInScope(code, stocktake)),
+  );
+}
+
 /** Lists the products in scope by bin, then by name. An archived product is listed while it has stock. */
 async function insertInitialLines(tx: UserTransaction, stocktake: NewStocktake): Promise<void> {
   const { id: stocktakeId, locationId, fromBinCode, toBinCode } = stocktake;
   const { productId, binCode, onHand } = stockLevels;
+  const binCondition = await matchBinsInScope(tx, stocktake);
   const levels = await tx.db
     .select({ productId, binCode, qtyExpected: onHand, unitCost: products.unitCost })
     .from(stockLevels)
     .innerJoin(products, eq(products.id, productId))
-    .where(and(eq(stockLevels.locationId, locationId), or(isNull(products.archivedAt), ne(onHand, 0))))
+    .where(
+      and(
+        eq(stockLevels.locationId, locationId),
+        binCondition,
+        or(isNull(products.archivedAt), ne(onHand, 0)),
+      ),
+    )
     .orderBy(products.name, products.id);
   const levelsByBinCode = groupBy(levels, (level) => level.binCode ?? '');
-  const binCodes = uniq(levels.map((level) => level.binCode)).filter((code) => isBinInScope(code, stocktake));
-  if (fromBinCode !== null && binCodes.length === 0) {
+  if (fromBinCode !== null && levels.length === 0) {
     const detail = `no product at location ${locationId} has a bin from ${fromBinCode} to ${toBinCode}`;
     throw new ProblemError({ code: 'stocktake_empty', detail });
   }
@@ -63,10 +83,10 @@ async function insertInitialLines(tx: UserTransaction, stocktake: NewStocktake):
   insertRows(
     tx,
     stocktakeLines,
-    binCodes
+    uniq(levels.map((level) => level.binCode))
       .sort(compareBinCodes)
       .flatMap((code) => levelsByBinCode[code ?? ''] ?? [])
-      .map((level, seq) => ({ ...level, stocktakeId, seq, qtyPacked: packedStock[level.productId] ?? 0 })),
+      .map((level, seq) => ({ stocktakeId, seq, qtyPacked: packedStock[level.productId] ?? 0, ...level })),
   );
 }
 
