@@ -8,6 +8,8 @@ import { decodePdfPageBarcodes, extractPdfPageTexts } from '@/tests/helpers/pdf'
 import { createTestOrder, createTestProduct, getStockLevel } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
 
+import * as queries from './queries';
+
 const company = await setUpTestCompany();
 const { warehouse, office, manager, anonymous, location } = company;
 const store = await createTestStore(company);
@@ -19,6 +21,20 @@ function lookUpProduct(code: string) {
 describe('lookup', async () => {
   const product = await createTestProduct(company, { sku: 'Maße-10', barcode: '042563008123', onHand: 7 });
   await warehouse.post(`/products/${product.id}/barcodes`, { code: '10042563008120', packQty: 12 });
+
+  test('lookups that share a statement each get their own result', async () => {
+    const otherProduct = await createTestProduct(company);
+    const codes = ['10042563008120', 'unknown\u0000\ud800', '042563008123', otherProduct.sku];
+    const results = await Promise.allSettled(
+      codes.map((text) => queries.lookUpProduct(company.context.db, { text })),
+    );
+    expect(results).toMatchObject([
+      { value: { id: product.id, packQty: 12 } },
+      { reason: { problem: { code: 'not_found' } } },
+      { value: { id: product.id, packQty: 1 } },
+      { value: { id: otherProduct.id, packQty: 1 } },
+    ]);
+  });
 
   test.each([
     ['042563008123', 1],

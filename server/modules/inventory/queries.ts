@@ -1,12 +1,13 @@
-import { sql, type SQL } from 'drizzle-orm';
-import { keyBy, uniq } from 'es-toolkit';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { keyBy, omit, uniq } from 'es-toolkit';
 
 import { getProductCodeCandidates } from '@/domain/barcodes/candidates';
 import { createProductMatcher, type ProductMatch } from '@/domain/barcodes/productMatcher';
 import type { Scan } from '@/domain/barcodes/scan';
 import type { Product } from '@/domain/inventory/schemas';
+import { defineBatchedOperation } from '@/server/db/batching';
 import { matchAny } from '@/server/db/conditions';
-import { formatInstant } from '@/server/db/json';
+import { formatInstant, selectJsonObject, selectJsonRows } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import { createArrayPlaceholder, defineSqlStatement } from '@/server/db/statements';
 import { createUnknownReferenceError, ProblemError, requireRecord } from '@/server/http/problems';
@@ -18,30 +19,30 @@ const SHORT_GTIN_LENGTHS = [8, 12, 13];
 
 type ProductQuery = (db: Database, placeholderValues: Record<string, unknown>) => Promise<Product[]>;
 
+const productObject = selectJsonObject({
+  ...omit(getTableColumns(products), ['searchText']),
+  barcodes: barcodesColumn,
+  stockLevels: selectJsonRows(sql`
+    select product_id as "productId", location_id as "locationId", locations.name as "locationName",
+      on_hand as "onHand", reserved, on_hand - reserved as available, is_low_stock as "isLowStock",
+      reorder_point as "reorderPoint", has_own_reorder_point as "hasOwnReorderPoint", bin_code as "binCode",
+      ${formatInstant(sql`last_counted_at`)} as "lastCountedAt",
+      ${formatInstant(sql`stock_levels.updated_at`)} as "updatedAt"
+    from stock_levels join locations on locations.id = location_id where product_id = products.id
+    order by locations.name`),
+});
+
 function defineProductQuery(name: string, condition: SQL): ProductQuery {
-  const selectRows = defineSqlStatement<Omit<Product, 'barcode'>>(
+  const selectRows = defineSqlStatement<{ product: Omit<Product, 'barcode'> }>(
     name,
-    sql`
-      select id, sku, name, description, unit_price as "unitPrice", unit_cost as "unitCost", supplier,
-        reorder_point as "reorderPoint", image_url as "imageUrl",
-        ${formatInstant(sql`archived_at`)} as "archivedAt", version, ${barcodesColumn} as barcodes,
-        (
-          select coalesce(json_agg(level order by "locationName"), '[]') from (
-            select product_id as "productId", location_id as "locationId", locations.name as "locationName",
-              on_hand as "onHand", reserved, on_hand - reserved as available, is_low_stock as "isLowStock",
-              reorder_point as "reorderPoint", has_own_reorder_point as "hasOwnReorderPoint", bin_code as "binCode",
-              ${formatInstant(sql`last_counted_at`)} as "lastCountedAt",
-              ${formatInstant(sql`stock_levels.updated_at`)} as "updatedAt"
-            from stock_levels join locations on locations.id = location_id where product_id = products.id
-          ) as level
-        ) as "stockLevels"
-      from products where ${condition}`,
+    sql`select ${productObject} as product from products where ${condition}`,
   );
   return async (db, placeholderValues) =>
-    (await selectRows(db, placeholderValues)).map((row) => ({
-      ...row,
-      barcode: row.barcodes.find((barcode) => barcode.packQty === 1)?.code ?? null,
-    }));
+    (await selectRows(db, placeholderValues)).map(({ product }) =>
+      Object.assign(product, {
+        barcode: product.barcodes.find(({ packQty }) => packQty === 1)?.code ?? null,
+      }),
+    );
 }
 
 const selectProductById = defineProductQuery('select_product', sql`id = ${sql.placeholder('id')}`);
@@ -88,10 +89,12 @@ export async function matchScannedProducts(
   return scans.map(candidates.length > 0 ? createProductMatcher(candidates) : () => null);
 }
 
+const matchScannedProduct = defineBatchedOperation(matchScannedProducts);
+
 export async function lookUpProduct(db: Database, scan: Scan): Promise<Product & { packQty: number }> {
-  const [match] = await matchScannedProducts(db, [scan]);
+  const match = await matchScannedProduct(db, scan);
   const { product, qty } = requireRecord(match, 'product with code', JSON.stringify(scan.text));
-  return { ...product, packQty: qty };
+  return { packQty: qty, ...product };
 }
 
 /**
