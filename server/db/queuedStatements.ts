@@ -13,7 +13,7 @@ interface StatementDefinition {
 /** pg cannot fail to encode these, so a queued statement is either sent or lost with its connection. */
 export type PlaceholderValues = Record<
   string,
-  string | number | boolean | null | undefined | readonly string[]
+  string | number | boolean | null | undefined | readonly (string | number)[]
 >;
 
 export interface QueuedStatement {
@@ -44,7 +44,8 @@ function defineQueuedStatement(
 
 /**
  * Defines a statement that only takes row locks, and that nothing waits for. It can be sent before `begin` has
- * succeeded, so one that locks a row by inserting it needs the condition `isInTransaction`.
+ * succeeded, so one that locks a row by inserting it needs the condition `isInTransaction`. Consecutive locks
+ * are sent as one statement, so its parameters must name the rows. It must yield rows, as with `returning 1`.
  */
 export function defineQueuedLock(statement: SQL): (tx: StatementQueue, values: PlaceholderValues) => void {
   return defineQueuedStatement('lock', statement);
@@ -83,13 +84,11 @@ export function canJoinBatch(batch: readonly QueuedStatement[], { definition }: 
     ({ definition: other }) =>
       other !== definition &&
       other.kind === definition.kind &&
-      other.kind !== 'lock' &&
       !other.tables.some((table) => definition.tables.includes(table)),
   );
 }
 
 function combineStatements(batch: readonly QueuedStatement[]): SQL {
-  if (batch[0]?.definition.kind === 'lock') return batch[0].definition.statement;
   const parts = batch.map(({ definition, handleRows }, index) => {
     const name = sql.identifier(`part_${index}`);
     return {

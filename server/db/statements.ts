@@ -52,7 +52,10 @@ export function defineSqlStatement<Row extends QueryResultRow>(
  * An array parameter of a prepared statement. The subquery hides its length, so that PostgreSQL keeps one
  * plan instead of planning each call.
  */
-export function createArrayPlaceholder(name: string, elementType: 'uuid' | 'text' | 'timestamptz'): SQL {
+export function createArrayPlaceholder(
+  name: string,
+  elementType: 'uuid' | 'int' | 'text' | 'timestamptz',
+): SQL {
   const arrayType = sql.raw(`${elementType}[]`);
   return sql`(select ${sql.placeholder(name)}::${arrayType})::${arrayType}`;
 }

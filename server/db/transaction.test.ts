@@ -7,6 +7,7 @@ import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { runOnce } from '@/server/http/idempotency';
 import { customers } from '@/server/modules/customers/tables';
 import { createCount } from '@/server/modules/inventory/counts';
+import { lockStockLevels } from '@/server/modules/inventory/stockLevels';
 import { locations } from '@/server/modules/locations/tables';
 import { createTestStore } from '@/tests/helpers/inventory';
 import { createTestProduct } from '@/tests/helpers/records';
@@ -138,6 +139,15 @@ test('the locks behind a `begin` that failed store no idempotency key or stock l
   const levels = await company.pool.query('select from stock_levels where location_id = $1', [store.id]);
   expect(levels.rowCount).toBe(0);
   expect(await sendCount(key, store.id, product.id)).toMatchObject({ lines: [{ onHandDelta: 500 }] });
+});
+
+test('a used idempotency key is refused before the lock that shares its statement', async () => {
+  const [key, { id: productId }] = [randomUUID(), await createTestProduct(company)];
+  const reply = await sendCount(key, company.location.id, productId);
+  await runTransaction(company.context, origin, async (tx) => {
+    await lockStockLevels(tx, [{ productId, locationId: company.location.id }]);
+    expect(await sendCount(key, company.location.id, productId)).toEqual(reply);
+  });
 });
 
 test('a stock count takes two round trips', async () => {

@@ -22,7 +22,7 @@ const keyInsert = sql`
   select ${sql.placeholder('userId')}::uuid, ${sql.placeholder('key')}, ${sql.placeholder('requestHash')}
   where ${isInTransaction}`;
 
-const insertKey = defineQueuedLock(keyInsert);
+const insertKey = defineQueuedLock(sql`${keyInsert} returning 1`);
 
 const insertKeyIfUnused = defineSqlStatement<{ key: string }>(
   'insert_idempotency_key',

@@ -23,7 +23,8 @@ const lockLevelRows = defineQueuedLock(
     select product_id, location_id, coalesce((select reorder_point from products where id = product_id), 0)
     from ${inputKeys} where ${isInTransaction}
     order by product_id, location_id
-    on conflict (product_id, location_id) do update set on_hand = stock_levels.on_hand where false`,
+    on conflict (product_id, location_id) do update set on_hand = stock_levels.on_hand where false
+    returning 1`,
 );
 
 // An inherited reorder point is read again, because an edit of the product cannot see an uncommitted level.

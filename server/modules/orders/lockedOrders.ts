@@ -46,9 +46,12 @@ const prepareLineLookup = defineStatement('select_order_lines', (db) =>
 
 /** Locks orders in id order; unknown ids are omitted. Call it once, after route locks and before stock locks. */
 export async function lockOrders({ db }: Transaction, ids: readonly string[]): Promise<LockedOrder[]> {
-  const rows = await prepareOrderLock(db).execute({ ids });
-  // A separate statement, so that it sees what the previous holder of the lock committed.
-  const linesByOrderId = groupBy(await prepareLineLookup(db).execute({ ids }), (line) => line.orderId);
+  // The lines are a separate statement, so that it sees what the previous holder of the lock committed.
+  const [rows, lines] = await Promise.all([
+    prepareOrderLock(db).execute({ ids }),
+    prepareLineLookup(db).execute({ ids }),
+  ]);
+  const linesByOrderId = groupBy(lines, (line) => line.orderId);
   return rows.map((row) => ({ ...row, lines: linesByOrderId[row.id] ?? [] }));
 }
 

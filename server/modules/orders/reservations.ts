@@ -4,7 +4,8 @@ import { sortBy } from 'es-toolkit';
 import { getAvailableQty, type MovementType } from '@/domain/inventory/stock';
 import { allocateStock, type Shortage } from '@/domain/orders/allocation';
 import { matchAny } from '@/server/db/conditions';
-import { defineSqlStatement } from '@/server/db/statements';
+import { defineQueuedWrite } from '@/server/db/queuedStatements';
+import { createArrayPlaceholder } from '@/server/db/statements';
 import type { Transaction } from '@/server/db/transaction';
 import { postStockMovements } from '@/server/modules/inventory/ledger';
 import {
@@ -26,12 +27,13 @@ import { orderLines, orders } from './tables';
 type LineMovement = StockLine & { onHandDelta?: number; reservedDelta: number };
 export type AllocatedLine = StockLine & { qtyAllocated: number };
 
-const addToReservedQuantities = defineSqlStatement(
-  'add_to_qty_reserved',
+const addToReservedQuantities = defineQueuedWrite(
+  [orderLines],
   sql`
     update order_lines set qty_reserved = qty_reserved + input.delta
-    from unnest(${sql.placeholder('lineIds')}::uuid[], ${sql.placeholder('deltas')}::int[]) as input (id, delta)
-    where order_lines.id = input.id`,
+    from unnest(${createArrayPlaceholder('lineIds', 'uuid')}, ${createArrayPlaceholder('deltas', 'int')})
+      as input (id, delta)
+    where order_lines.id = input.id returning 1`,
 );
 
 /** Posts one movement per line and changes each line's `qtyReserved` by the same amount. */
@@ -43,7 +45,7 @@ export async function postLineMovements(
 ): Promise<void> {
   if (lineMovements.length === 0) return;
   const deltasByLineId = new Map(lineMovements.map((line) => [line.id, line.reservedDelta]));
-  await addToReservedQuantities(tx.db, {
+  addToReservedQuantities(tx, {
     lineIds: [...deltasByLineId.keys()],
     deltas: [...deltasByLineId.values()],
   });
@@ -82,8 +84,11 @@ export async function getUnclaimedQuantities(
   productIds: readonly string[],
 ): Promise<Map<string, number>> {
   const keys = productIds.map((productId) => ({ productId, locationId }));
-  await lockStockLevels(tx, keys);
-  const backorderedQuantities = await getBackorderedQuantities(tx.db, locationId, productIds);
+  // The sums are sent behind the lock, so they include what its previous holder committed.
+  const [, backorderedQuantities] = await Promise.all([
+    lockStockLevels(tx, keys),
+    getBackorderedQuantities(tx.db, locationId, productIds),
+  ]);
   return new Map(
     keys.map((key) => [
       key.productId,
