@@ -26,6 +26,7 @@ class Pipeline implements TransactionConnection {
   private pendingBegin: Promise<unknown> | undefined;
   private hasHeldQuery = false;
   private isCorked = false;
+  private isOpen = false;
 
   constructor(private readonly client: PoolClient) {
     // Drizzle calls no other method of its client.
@@ -33,7 +34,7 @@ class Pipeline implements TransactionConnection {
   }
 
   beginTransaction(): void {
-    this.firstError = undefined;
+    this.isOpen = true;
     this.hasHeldQuery = false;
     this.pendingBegin = this.sendQuery(BEGIN_STATEMENT);
     this.pendingBegin.then(
@@ -43,6 +44,7 @@ class Pipeline implements TransactionConnection {
   }
 
   readonly queueStatement = (statement: QueuedStatement): void => {
+    this.assertOpenTransaction();
     if (!canJoinBatch(this.batch, statement)) this.sendBatch();
     this.batch.push(statement);
     this.corkUntilNextTick();
@@ -50,12 +52,19 @@ class Pipeline implements TransactionConnection {
 
   /** Returns the command that ran, which is `ROLLBACK` for the `commit` of an aborted transaction. */
   async endTransaction(statement: 'commit' | 'rollback'): Promise<string> {
+    this.isOpen = false;
+    this.sendBatch();
     try {
-      const { command } = await this.runQuery(statement);
+      const { command } = await this.sendQuery(statement);
       return command;
     } finally {
       await this.lastBatchResult;
     }
+  }
+
+  /** When one branch of a `Promise.all` fails, the others continue, and their writes would commit by themselves. */
+  private assertOpenTransaction(): void {
+    if (!this.isOpen) throw new Error('statement was issued after its transaction ended');
   }
 
   private corkUntilNextTick(): void {
@@ -85,6 +94,7 @@ class Pipeline implements TransactionConnection {
   }
 
   private runQuery(query: string | QueryConfig, parameters?: unknown[]): Promise<QueryResult> {
+    this.assertOpenTransaction();
     this.sendBatch();
     return this.sendQuery(query, parameters);
   }
@@ -130,6 +140,8 @@ export async function commitOrRollBack<Result>(
     if (endCommand !== 'COMMIT') throw new Error('transaction was rolled back after a caught database error');
     return result;
   } catch (error) {
+    // Code that is still running must not reach the connection's next transaction through this pipeline.
+    pipelinesByClient.delete(client);
     endCommand ??= await pipeline.endTransaction('rollback').catch(noop);
     throw pipeline.firstError ?? error;
   } finally {

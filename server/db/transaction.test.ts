@@ -116,10 +116,31 @@ test.each([
   expect(await Promise.all(ids.map(isCustomerStored))).toEqual([false, false]);
 });
 
-test.each([
+const insertCases = [
   ['queued write', insertCustomer],
   ['query', (tx, id) => tx.db.insert(customers).values({ id, name: 'Ada', defaultAddress: '' })],
-])('no %s runs behind a `begin` that failed', async (_, runInsert) => {
+];
+
+test.each(insertCases)('no %s runs after a concurrent step caused the rollback', async (_, runInsert) => {
+  const id = randomUUID();
+  const result = runTransaction(context, origin, (tx) =>
+    Promise.all([
+      selectCustomer(tx, { id }).then(() => runInsert(tx, id)),
+      Promise.reject(new Error('refused')),
+    ]),
+  );
+  await expect(result).rejects.toThrow('refused');
+  expect(await runTransaction(context, origin, (tx) => selectCustomer(tx, { id }))).toEqual([]);
+});
+
+test.each(insertCases)("a failed transaction's %s does not run in the next one", async (_, runInsert) => {
+  const failedTx = await runTransaction(context, origin, (tx) =>
+    Promise.reject(new Error('refused', { cause: tx })),
+  ).catch(({ cause }) => cause);
+  await expect(runTransaction(context, origin, () => runInsert(failedTx, randomUUID()))).rejects.toThrow();
+});
+
+test.each(insertCases)('no %s runs behind a `begin` that failed', async (_, runInsert) => {
   const id = randomUUID();
   await failNextBegin();
   await expect(runTransaction(context, origin, (tx) => runInsert(tx, id))).rejects.toThrow(
