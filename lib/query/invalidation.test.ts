@@ -118,3 +118,14 @@ it('lets a slow refetch finish, and then refetches once for the events that arri
   await vi.advanceTimersByTimeAsync(4 * REFETCH_GAP_MS);
   expect(fetchTimesMs).toHaveLength(2);
 });
+
+it('refetches a record that changed during its prefetch', async () => {
+  const queryClient = new QueryClient();
+  const queryFn = vi.fn(() => delay(100).then(() => null));
+  const options = { queryKey: ['getOrder'], queryFn, meta: { entityTypes: ['order'] }, staleTime: 500 };
+  void queryClient.query(options);
+  createInvalidation(queryClient).invalidateEntities([{ entityType: 'order', id: 'id' }], REFETCH_GAP_MS);
+  new QueryObserver(queryClient, options).subscribe(vi.fn());
+  await vi.advanceTimersByTimeAsync(1_000);
+  expect(queryFn).toHaveBeenCalledTimes(2);
+});

@@ -1,4 +1,5 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 
 import type { EntityType } from '@/domain/api/changeEvents';
 
@@ -51,8 +52,14 @@ export function createInvalidation(queryClient: QueryClient): Invalidation {
     invalidateEntities(events, refetchGapMs = 0) {
       const predicate = (query: Query): boolean => events.some((event) => isAffectedByChange(query, event));
       void queryClient.invalidateQueries({ predicate, type: 'inactive', refetchType: 'none' });
-      for (const query of queryClient.getQueryCache().findAll({ predicate, type: 'active' }))
-        scheduleRefetch(query, events.some((event) => isRecordQuery(query, event)) ? 0 : refetchGapMs);
+      for (const query of queryClient.getQueryCache().findAll({ predicate })) {
+        if (query.isActive()) {
+          scheduleRefetch(query, events.some((event) => isRecordQuery(query, event)) ? 0 : refetchGapMs);
+        } else if (query.state.fetchStatus === 'fetching') {
+          // The reply to a prefetch can predate the change, and its arrival clears the invalidation.
+          query.promise?.then(() => scheduleRefetch(query, 0), noop);
+        }
+      }
     },
     cancelRefetches(entityTypes) {
       const entityTypeSet = new Set(entityTypes);
