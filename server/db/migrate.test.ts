@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomInt } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import pg from 'pg';
@@ -20,6 +20,11 @@ async function readAllRows(client: pg.Client) {
   return rowsByTable;
 }
 
+/** Three bytes per character, which an index entry cannot compress. */
+function createWideText(length: number) {
+  return String.fromCharCode(...Array.from({ length }, () => randomInt(0x4e00, 0x9fa5)));
+}
+
 test('a database of the first release migrates with every value intact, and its work can continue', async ({
   onTestFinished,
 }) => {
@@ -35,6 +40,12 @@ test('a database of the first release migrates with every value intact, and its 
     where ctid = (select ctid from public.source_orders order by order_id nulls first limit 1)`,
     [randomBytes(1_950).toString('base64')],
   );
+  const longestName = createWideText(200);
+  await client.query(
+    `with customer as (insert into public.customers (name, email, phone, default_address) values ($1, $2, $3, ''))
+    insert into public.products (sku, name, unit_price, reorder_point) values ($4, $1, 1, 0)`,
+    [longestName, `${createWideText(249)}@a.cn`, '7'.repeat(40), createWideText(100)],
+  );
   const storedRows = await readAllRows(client);
 
   const instance = await startApiInstance(database.url);
@@ -47,6 +58,10 @@ test('a database of the first release migrates with every value intact, and its 
   }
 
   const company = await createTestCompany(instance, instance.context.pool);
+  for (const path of ['/customers?', '/inventory?isStocked=false&']) {
+    const { items } = await company.office.get(`${path}search=${encodeURIComponent(longestName.slice(-5))}`);
+    expect(items, path).toMatchObject([{ name: longestName }]);
+  }
   const orders = await Promise.all(storedRows.orders.map(({ id }) => company.office.get(`/orders/${id}`)));
   const labelledOrder = orders.find((order) => order.status === 'labelled');
   expect(await advanceOrder(company, labelledOrder, 'dispatched')).toMatchObject({
