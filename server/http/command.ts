@@ -39,6 +39,7 @@ export function defineCommand<E extends Endpoint>(
 ): Route {
   return {
     endpoint,
+    isCommand: true,
     execute: async (context, request) => {
       const { idempotency } = request;
       const input = request.input as RouteInput<E>;

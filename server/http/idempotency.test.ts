@@ -4,6 +4,7 @@ import { sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
 
+import { listOperations } from '@/tests/api/operations';
 import { TEST_PASSWORD } from '@/tests/helpers/company';
 import { createTestOrder, createTestProduct } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
@@ -93,4 +94,18 @@ test('a request that holds a password is replayed, and its stored hash cannot co
   expect(rows[0].request_hash).not.toBe(
     hash('sha256', `POST /api/users\n${JSON.stringify(body)}`, 'base64url'),
   );
+});
+
+test('the OpenAPI document lists the header only for the writes that store their reply', async () => {
+  const entries = (await listOperations(company)).map(({ operationId, parameters = [] }) => [
+    operationId,
+    parameters.some(({ name }) => name === 'Idempotency-Key'),
+  ]);
+  expect(Object.fromEntries(entries)).toMatchObject({
+    createCount: true,
+    createUser: true,
+    acknowledgeNotifications: false,
+    importStock: false,
+    listOrders: false,
+  });
 });

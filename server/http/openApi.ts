@@ -19,7 +19,7 @@ function describeRequestBody({ body, upload }: Endpoint): NonNullable<RouteConfi
   return { required: true, content: { 'multipart/form-data': { schema } } };
 }
 
-function describeEndpoint(endpoint: Endpoint): RouteConfig {
+function describeRoute({ endpoint, isCommand }: Route): RouteConfig {
   const { method, permission, response } = endpoint;
   const isPublic = permission === 'public';
   return {
@@ -33,7 +33,7 @@ function describeEndpoint(endpoint: Endpoint): RouteConfig {
     request: {
       params: endpoint.params,
       query: endpoint.query,
-      headers: method === 'GET' || endpoint.path.startsWith('/auth/') ? undefined : idempotencyHeaderSchema,
+      headers: isCommand ? idempotencyHeaderSchema : undefined,
       body: describeRequestBody(endpoint),
     },
     responses: {
@@ -54,7 +54,7 @@ export function createOpenApiRoute(routes: readonly Route[]): Route {
   const getDocument = once(() => {
     const registry = new OpenAPIRegistry();
     registry.registerComponent('securitySchemes', 'bearerAuth', { type: 'http', scheme: 'bearer' });
-    for (const { endpoint } of routes) registry.registerPath(describeEndpoint(endpoint));
+    for (const route of routes) registry.registerPath(describeRoute(route));
     return new OpenApiGeneratorV31(registry.definitions).generateDocument({
       openapi: '3.1.0',
       info: { title: 'Loadbay API', version },

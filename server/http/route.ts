@@ -38,6 +38,8 @@ export interface RouteRequest {
 
 export interface Route {
   endpoint: Endpoint;
+  /** Set by `defineCommand`. Any other route ignores `Idempotency-Key`. */
+  isCommand?: boolean;
   execute: (context: ServerContext, request: RouteRequest) => Promise<unknown>;
 }
 

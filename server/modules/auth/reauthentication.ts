@@ -21,7 +21,7 @@ export function requireRecentSignIn<Input extends object>(
   isSensitive: (input: Input) => boolean = () => true,
 ): Route {
   return {
-    endpoint: route.endpoint,
+    ...route,
     execute: async (context, request) => {
       const isRecentSession = and(
         eq(sessions.id, getSession(request).id),
