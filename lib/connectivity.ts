@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { throttle } from 'es-toolkit';
+import { noop, throttle } from 'es-toolkit';
 import { AppState } from 'react-native';
 
 import { SERVER_TIME_HEADER } from '@/domain/api/headers';
@@ -16,7 +16,11 @@ export function watchConnectivity(): void {
     useNativeReachability: false,
     reachabilityUrl: `${apiBaseUrl}${systemEndpoints.getHealth.path}`,
     reachabilityMethod: 'GET',
-    reachabilityTest: (response) => Promise.resolve(response.ok && response.headers.has(SERVER_TIME_HEADER)),
+    reachabilityTest(response) {
+      // Chromium keeps a `no-store` request open until its body is read or garbage-collected.
+      response.text().catch(noop);
+      return Promise.resolve(response.ok && response.headers.has(SERVER_TIME_HEADER));
+    },
     reachabilityShortTimeout: 3_000,
   });
   NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
