@@ -101,9 +101,11 @@ export function createQueryOptionsFactory(
     request: unknown,
     context: FetchContext,
   ): Promise<ApiReply<E>> {
-    const { signal } = context;
+    const { client, queryKey, signal } = context;
     const delayMs = getRefetchDelayMs(context);
-    if (delayMs > 0 && isRefetch(context)) await delay(delayMs, { signal });
+    // Even a timer of 0 ms lets data from storage be painted before its request is built.
+    const isRestored = client.getQueryState(queryKey)?.dataUpdateCount === 0;
+    if ((delayMs > 0 || isRestored) && isRefetch(context)) await delay(delayMs, { signal });
     await cancelRefetchWhileQueued(context);
     assertOnline();
     const reply = await endpoint.send(request as ApiRequest<E>, { signal });
