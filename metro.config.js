@@ -5,9 +5,9 @@ import { createAppConfig } from './app.config.js';
 export function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.resolver.assetExts.push('wasm');
-  // In a browser, a module is evaluated at its first use. A phone defines its background task on import.
-  config.transformer.getTransformOptions = async (_entryFiles, { platform }) => ({
-    transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+  // In the web build, a module is evaluated at its first use. A phone defines its background task on import.
+  config.transformer.getTransformOptions = async (_entryFiles, { dev, platform }) => ({
+    transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' && !dev },
   });
   // A stack trace that includes the bundle's top level makes V8 parse all of it again, despite its code cache.
   config.serializer.getRunModuleStatement = (moduleId) => {
