@@ -34,7 +34,7 @@ export const ReadyOrderCard = memo(function ReadyOrderCard({
     <Card isCompact isSelected={isSelected} onPress={() => onSelect(order.id)}>
       <Row align="start" gap="md" canWrap>
         <Stack gap="xs" isFlexible hasMinWidth>
-          <Text variant="titleMedium" numberOfLines={2}>
+          <Text variant="titleMedium" numberOfLines={4}>
             {order.customerName}
           </Text>
           <Text color="subtle">{formatOrderNumbers(order)}</Text>

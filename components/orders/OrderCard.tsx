@@ -81,7 +81,7 @@ export const OrderCard = memo(function OrderCard({
     >
       <Stack gap="none">
         <Row gap="md" align="baseline" canWrap>
-          <Text variant="titleMedium" numberOfLines={2} style={styles.title}>
+          <Text variant="titleMedium" numberOfLines={4} style={styles.title}>
             {title}
           </Text>
           <Text variant="titleSmall" isTabular>

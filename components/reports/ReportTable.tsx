@@ -46,27 +46,29 @@ function TableRow({
   const label = compact([row.title, row.subtitle, ...figureTexts]).join(', ');
   const content = (
     <Stack gap="xs" justify="center" style={styles.row}>
-      <Row canWrap={isStacked} justify="end">
-        <Stack gap="none" hasMinWidth={isStacked} style={styles.titleCell}>
-          <Text variant="titleSmall">{row.title}</Text>
-          {row.subtitle ? (
-            <Text variant="bodySmall" color="muted">
-              {row.subtitle}
+      <Row>
+        <Row canWrap={isStacked} justify="end" isFlexible>
+          <Stack gap="none" hasMinWidth={isStacked} style={styles.titleCell}>
+            <Text variant="titleSmall">{row.title}</Text>
+            {row.subtitle ? (
+              <Text variant="bodySmall" color="muted">
+                {row.subtitle}
+              </Text>
+            ) : null}
+          </Stack>
+          {texts.slice(0, isStacked ? 1 : undefined).map((text, index) => (
+            <Text
+              key={headers[index]}
+              aria-label={row.onPress && figureTexts[index]}
+              align="right"
+              isTabular
+              weight={index === 0 ? 'bold' : undefined}
+              style={!isStacked && styles.cell}
+            >
+              {text}
             </Text>
-          ) : null}
-        </Stack>
-        {texts.slice(0, isStacked ? 1 : undefined).map((text, index) => (
-          <Text
-            key={headers[index]}
-            aria-label={row.onPress && figureTexts[index]}
-            align="right"
-            isTabular
-            weight={index === 0 ? 'bold' : undefined}
-            style={!isStacked && styles.cell}
-          >
-            {text}
-          </Text>
-        ))}
+          ))}
+        </Row>
         <View style={styles.chevron}>
           {row.onPress && <Icon name="chevron-right" size={CHEVRON_SIZE} color="muted" />}
         </View>

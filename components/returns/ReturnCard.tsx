@@ -25,7 +25,7 @@ export const ReturnCard = memo(function ReturnCard({
     <Card isCompact isSelected={isSelected} onPress={() => onPress(id)}>
       <Row align="start" canWrap>
         <Stack isFlexible hasMinWidth gap="none">
-          <Text variant="titleMedium" numberOfLines={2}>
+          <Text variant="titleMedium" numberOfLines={4}>
             {customerName}
           </Text>
           <Text color="subtle" isTabular>{`${number} · ${orderNumber}`}</Text>

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { formatCount, formatMoney, formatPercent, parseNumberText } from './numbers';
+import { formatCount, formatMoney, formatPercent, getCurrencySymbol, parseNumberText } from './numbers';
 
 test.each([
   ['1234.5', 'GBP', '£1,234.50'],
@@ -11,6 +11,10 @@ test.each([
   ['999999999999.99', 'USD', '$999,999,999,999.99'],
 ])('formatMoney(%s, %s) returns %s', (amount, currency, expected) => {
   expect(formatMoney(amount, currency)).toBe(expected);
+});
+
+test('getCurrencySymbol returns the symbol or code, with any number of decimal places', () => {
+  expect(['GBP', 'JPY', 'CAD', 'KWD'].map(getCurrencySymbol)).toEqual(['£', '¥', 'CA$', 'KWD']);
 });
 
 test('formatCount uses the singular for 1 only', () => {

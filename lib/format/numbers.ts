@@ -20,6 +20,11 @@ export function formatMoney(amount: string | number, currency: string): string {
   return getCurrencyFormat(currency).format(Number(amount));
 }
 
+/** Returns what `formatMoney` puts before the digits, such as "£" or "SEK". */
+export function getCurrencySymbol(currency: string): string {
+  return formatMoney(0, currency).replace(/\s*[0.]+$/, '');
+}
+
 export function formatPercent(fraction: number): string {
   return `${formatNumber(fraction * 100)}%`;
 }

@@ -13,6 +13,8 @@ import { Field, type FieldProps } from './Field';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'editable'> {
   icon?: IconName;
+  /** A unit shown before the text, such as "£". */
+  prefix?: string;
   /** A unit shown after the text, such as "kg". */
   suffix?: string;
   /** An IconButton inside the frame. */
@@ -28,6 +30,7 @@ export function TextField({
   errorMessage,
   isDisabled,
   icon,
+  prefix,
   suffix,
   trailing,
   secureTextEntry,
@@ -51,7 +54,12 @@ export function TextField({
           isDisabled && controlStyles.disabled,
         ]}
       >
-        {icon && <Icon name={icon} size={20} color={isFocused ? 'accent' : 'muted'} style={styles.icon} />}
+        {icon && <Icon name={icon} size={20} color={isFocused ? 'accent' : 'muted'} style={styles.leading} />}
+        {prefix ? (
+          <Text variant="bodyLarge" color="muted" style={styles.leading}>
+            {prefix}
+          </Text>
+        ) : null}
         <TextInput
           aria-label={label}
           aria-invalid={isInvalid}
@@ -75,6 +83,7 @@ export function TextField({
           style={[
             controlStyles.input,
             icon && styles.inputAfterIcon,
+            Boolean(prefix) && styles.inputAfterPrefix,
             inputProps.multiline && styles.multiline,
           ]}
         />
@@ -97,8 +106,9 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  icon: { marginLeft: 14 },
+  leading: { marginLeft: 14 },
   inputAfterIcon: { paddingLeft: 10, paddingRight: spacing.sm },
+  inputAfterPrefix: { paddingLeft: spacing.xs, paddingRight: spacing.xs },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
   suffix: { marginRight: spacing.lg },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
+import { getCurrencySymbol } from '@/lib/format';
 import { getMarkerProps } from '@/lib/keyboard/markers';
 
 import { DateField, type DateFieldProps, TimeField, type TimeFieldProps } from '../fields/DateField';
@@ -51,7 +52,7 @@ export function FormMoneyField<Values extends FieldValues, Output>({
       inputMode="decimal"
       autoComplete="off"
       placeholder="0.00"
-      suffix={currency}
+      prefix={currency && getCurrencySymbol(currency)}
       {...props}
       transformText={(text) => text.trim().replace(',', '.')}
     />

@@ -8,6 +8,9 @@ import { IconButton } from '../actions/IconButton';
 import { Text } from '../display/Text';
 import { Row } from './Stack';
 
+/** A longer title takes more than two lines on a phone, where it gets smaller type. */
+const MAX_LARGE_TITLE_LENGTH = 30;
+
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string | null;
@@ -32,8 +35,10 @@ export function ScreenHeader({
   actions,
   banner,
 }: ScreenHeaderProps): ReactNode {
-  const { isNarrow } = useBreakpoints();
+  const { isNarrow, isPhone } = useBreakpoints();
   const rootVariant = isNarrow ? 'headlineSmall' : 'headlineMedium';
+  const isTitleLong = isPhone && title.length > MAX_LARGE_TITLE_LENGTH;
+  const detailVariant = isTitleLong ? 'titleMedium' : 'titleLarge';
   return (
     <View style={styles.header}>
       <View>
@@ -45,8 +50,8 @@ export function ScreenHeader({
           )}
           <Text
             role="heading"
-            variant={isDetail ? 'titleLarge' : rootVariant}
-            numberOfLines={3}
+            variant={isDetail ? detailVariant : rootVariant}
+            numberOfLines={isTitleLong ? 4 : 3}
             maxFontSizeMultiplier={maxFontScales.screenTitle}
             style={styles.title}
           >

@@ -7,7 +7,7 @@ import { statuses } from '@/constants';
 import type { IncomingStock, Product } from '@/domain/inventory/schemas';
 import { findStockLevel, sumIncomingQty } from '@/domain/inventory/stockChanges';
 import { useBinResolver } from '@/hooks/inventory/useBins';
-import { joinDetails } from '@/lib/format';
+import { formatNumber, joinDetails } from '@/lib/format';
 
 import { StockFigures } from './StockFigures';
 import { StockSettingsSheet } from './StockSettingsSheet';
@@ -58,7 +58,10 @@ export function LocationStockSection({
             <ListRow
               key={locationId}
               title={locationName}
-              subtitle={joinDetails([binCode && `Bin ${binCode}`, `Reorder point ${reorderPoint}`])}
+              subtitle={joinDetails([
+                binCode && `Bin ${binCode}`,
+                `Reorder point ${formatNumber(reorderPoint)}`,
+              ])}
               onPress={() => setEditedLocationId(locationId)}
             >
               <StockFigures

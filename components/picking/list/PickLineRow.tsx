@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 
-import { Icon, ListRow, Row, StatusChip } from '@/components/core';
+import { Icon, ListRow, Row, Stack, StatusChip, Text } from '@/components/core';
 import { ProductImage } from '@/components/inventory/ProductImage';
 import type { PickLine } from '@/domain/picking/schemas';
 import { formatNumber, formatPartOfWhole } from '@/lib/format';
@@ -30,8 +30,14 @@ export const PickLineRow = memo(function PickLineRow({
       leading={<ProductImage imageUrl={product.imageUrl} />}
       title={formatBin(line.binCode)}
       subtitle={product.name}
-      value={formatPartOfWhole(qtyPicked, qty)}
-      trailing={qtyPicked === qty ? <Icon name="check-circle" color="success" /> : null}
+      trailing={
+        <Stack gap="none" align="end">
+          <Text variant="titleSmall" color="subtle" isTabular>
+            {formatPartOfWhole(qtyPicked, qty)}
+          </Text>
+          {qtyPicked === qty && <Icon name="check-circle" color="success" />}
+        </Stack>
+      }
       onPress={onPress && (() => onPress(line))}
     >
       {missingQty > 0 && (

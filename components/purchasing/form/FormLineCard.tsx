@@ -61,6 +61,6 @@ export const FormLineCard = memo(function FormLineCard({
 });
 
 const styles = StyleSheet.create({
-  quantity: { flexGrow: 1, flexBasis: 152 },
+  quantity: { maxWidth: '100%' },
   cost: { flexGrow: 1, flexBasis: 120, maxWidth: 200 },
 });
