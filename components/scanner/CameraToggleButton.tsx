@@ -6,13 +6,20 @@ interface CameraToggleButtonProps {
   /** The accessible name while the camera is closed. */
   label: string;
   isOpen: boolean;
+  /** `text` in a ScreenHeader. */
+  variant?: 'secondary' | 'text';
   onChange: (isOpen: boolean) => void;
 }
 
-export function CameraToggleButton({ label, isOpen, onChange }: CameraToggleButtonProps): ReactNode {
+export function CameraToggleButton({
+  label,
+  isOpen,
+  variant = 'secondary',
+  onChange,
+}: CameraToggleButtonProps): ReactNode {
   return (
     <IconButton
-      variant="secondary"
+      variant={variant}
       icon={isOpen ? 'videocam-off' : 'qr-code-scanner'}
       label={isOpen ? 'Close camera' : label}
       onPress={() => onChange(!isOpen)}

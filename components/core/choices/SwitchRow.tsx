@@ -25,7 +25,10 @@ export function SwitchRow({
   onChange,
   ...rowProps
 }: SwitchRowProps): ReactNode {
-  const { colors } = useAppTheme();
+  const { colors, dark: isDark } = useAppTheme();
+  // A white thumb has no contrast with the light theme's cards.
+  const checkedThumbColor = isDark ? fixedColors.white : colors.primaryContainer;
+  const checkedTrackColor = isDark ? colors.primaryContainer : colors.inversePrimary;
   return (
     <ListRow
       {...rowProps}
@@ -39,9 +42,9 @@ export function SwitchRow({
         <View aria-hidden {...{ inert: true }} style={styles.indicator}>
           <Switch
             value={isChecked}
-            color={fixedColors.white}
-            thumbColor={isChecked ? fixedColors.white : colors.outline}
-            trackColor={{ false: colors.surfaceVariant, true: colors.primaryContainer }}
+            color={checkedThumbColor}
+            thumbColor={isChecked ? checkedThumbColor : colors.outline}
+            trackColor={{ false: colors.surfaceVariant, true: checkedTrackColor }}
             ios_backgroundColor={colors.surfaceVariant}
           />
         </View>

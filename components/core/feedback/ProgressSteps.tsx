@@ -105,7 +105,7 @@ export function ProgressSteps(props: ProgressStepsProps): ReactNode {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, tones }) => ({
+const useStyles = createThemedStyles(({ colors, tones, dark: isDark }) => ({
   tile: { gap: 10, paddingVertical: 14, paddingHorizontal: spacing.lg, borderRadius: radius.tile },
   segment: { flex: 1, height: 6, borderRadius: radius.pill },
   step: { flex: 1, gap: 6 },
@@ -120,7 +120,10 @@ const useStyles = createThemedStyles(({ colors, tones }) => ({
   },
   doneNode: { borderColor: colors.tertiary, backgroundColor: tones.success.fill },
   currentNode: { borderColor: colors.secondary, backgroundColor: colors.secondaryContainer },
-  futureNode: { borderColor: colors.surfaceVariant, backgroundColor: colors.elevation.level3 },
+  futureNode: {
+    borderColor: isDark ? colors.surfaceVariant : colors.outlineVariant,
+    backgroundColor: colors.elevation.level3,
+  },
   doneLine: { backgroundColor: colors.tertiary },
   currentLine: { backgroundColor: colors.secondary },
   futureLine: { backgroundColor: colors.surfaceVariant },

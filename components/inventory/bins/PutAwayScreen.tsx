@@ -74,6 +74,7 @@ export function PutAwayScreen(): ReactNode {
       backHref="/bins"
       actions={
         <CameraToggleButton
+          variant="text"
           label="Show camera"
           isOpen={!isCameraHidden}
           onChange={(isOpen) => updateSettings({ isCameraHidden: !isOpen })}

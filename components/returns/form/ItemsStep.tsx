@@ -78,7 +78,14 @@ export function ItemsStep({ order, returns, editor, listRef, onBack, onNext }: I
     <ScreenLayout
       {...getStepLayoutProps(order)}
       isScrollable={false}
-      actions={<CameraToggleButton label="Scan items" isOpen={isCameraOpen} onChange={setIsCameraOpen} />}
+      actions={
+        <CameraToggleButton
+          variant="text"
+          label="Scan items"
+          isOpen={isCameraOpen}
+          onChange={setIsCameraOpen}
+        />
+      }
       toolbar={
         isCameraOpen && (
           <ScannerViewfinder
