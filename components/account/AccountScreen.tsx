@@ -37,7 +37,7 @@ export function AccountScreen(): ReactNode {
           onPress={() => setSheet({ type: 'password' })}
         />
       </Section>
-      <QueryView query={query}>
+      <QueryView query={query} sectionTitle="Sign-in code and devices">
         {({ hasAuthenticator, isCodeRequired, recoveryCodeCount, sessions }) => (
           <>
             {hasAuthenticator ? (

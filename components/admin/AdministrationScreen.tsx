@@ -27,7 +27,7 @@ export function AdministrationScreen(): ReactNode {
           <ListRow key={href} {...rowProps} onPress={() => router.push(href)} />
         ))}
       </Section>
-      <QueryView query={companyQuery}>
+      <QueryView query={companyQuery} sectionTitle="Company and security">
         {(company) => (
           <>
             <Section

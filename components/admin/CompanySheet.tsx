@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { Banner, FormChoiceChips, FormSelectField, FormSheet, FormTextField } from '@/components/core';
+import { FormChoiceChips, FormSelectField, FormSheet, FormTextField } from '@/components/core';
 import { updateCompanySchema, type Company } from '@/domain/company/schemas';
 import { useCompanyOptions, useUpdateCompany } from '@/hooks/useCompany';
 import { useZodForm } from '@/hooks/useZodForm';
 import { formatEnumLabel } from '@/lib/format';
-import { getErrorMessage } from '@/lib/messages';
 import { showToast } from '@/lib/toast';
 
 const formSchema = updateCompanySchema.pick({ name: true, timeZone: true, currency: true, unitSystem: true });
@@ -21,7 +20,7 @@ function formatUtcOffset(offsetMinutes: number): string {
 }
 
 export function CompanySheet({ company, onClose }: { company: Company; onClose: () => void }): ReactNode {
-  const { data: options, error, refetch } = useCompanyOptions();
+  const optionsQuery = useCompanyOptions();
   const updateCompany = useUpdateCompany();
   const isFirstRun = company.name === null;
   const form = useZodForm(formSchema, {
@@ -46,13 +45,6 @@ export function CompanySheet({ company, onClose }: { company: Company; onClose: 
       onSubmit={handleSubmit}
       onClose={onClose}
     >
-      {error && !options && (
-        <Banner
-          tone="danger"
-          message={getErrorMessage(error)}
-          action={{ label: 'Retry', onPress: () => void refetch() }}
-        />
-      )}
       <FormTextField
         control={control}
         name="name"
@@ -66,8 +58,8 @@ export function CompanySheet({ company, onClose }: { company: Company; onClose: 
         label="Time zone"
         placeholder="Choose a time zone"
         hint="Decides when “today” starts for orders and routes."
-        isDisabled={!options}
-        options={(options?.timeZones ?? []).map(({ name, offsetMinutes }) => ({
+        query={optionsQuery}
+        options={(optionsQuery.data?.timeZones ?? []).map(({ name, offsetMinutes }) => ({
           value: name,
           label: formatEnumLabel(name),
           description: formatUtcOffset(offsetMinutes),
@@ -79,8 +71,8 @@ export function CompanySheet({ company, onClose }: { company: Company; onClose: 
         label="Currency"
         placeholder="Choose a currency"
         hint={isFirstRun ? undefined : "Changing it doesn't convert your prices."}
-        isDisabled={!options}
-        options={(options?.currencies ?? []).map(({ code, name }) => ({
+        query={optionsQuery}
+        options={(optionsQuery.data?.currencies ?? []).map(({ code, name }) => ({
           value: code,
           label: `${name} (${code})`,
         }))}

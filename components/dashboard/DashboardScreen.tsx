@@ -79,7 +79,11 @@ export function DashboardScreen(): ReactNode {
           {!isDesktop && <AttentionRow incidentCount={incidentCount} />}
           <SetupChecklist />
           {!canReadOrders && <OwnRouteCard />}
-          <QueryView query={query} skeleton={<DashboardSkeleton hasOrderCards={canReadOrders} />}>
+          <QueryView
+            query={query}
+            sectionTitle={canReadOrders ? undefined : 'Traffic and weather'}
+            skeleton={<DashboardSkeleton hasOrderCards={canReadOrders} />}
+          >
             {(dashboard) => (
               <>
                 <TodayOrdersCard today={today} dashboard={dashboard} updatedAt={updatedAt} />

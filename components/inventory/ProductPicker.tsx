@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { EmptyState, SearchBar, Sheet } from '@/components/core';
+import { EmptyState, NoMatchesState, SearchBar, Sheet } from '@/components/core';
 import { CameraToggleButton, ScannerViewfinder } from '@/components/scanner';
 import type { InventoryItem } from '@/domain/inventory/schemas';
 import { summarizeProduct } from '@/domain/inventory/stockChanges';
@@ -83,10 +83,10 @@ function OpenProductPicker({
         onSelect={selectItem}
         empty={
           search ? (
-            <EmptyState
-              icon="search-off"
+            <NoMatchesState
               title="No matching products"
               message="Check the spelling, or try fewer letters."
+              onClearSearch={() => setSearch('')}
             />
           ) : (
             <EmptyState

@@ -35,10 +35,10 @@ export function LocationField({
   ...props
 }: LocationFieldProps): ReactNode {
   const options = useLocationOptions().filter((option) => option.value !== excludedLocationId);
-  const isLoaded = useLocations().data !== undefined;
+  const query = useLocations();
   const canCreate = usePermission('company.manage');
   const [isCreating, setIsCreating] = useState(false);
-  if (isCreating || (canCreate && isLoaded && options.length === 0)) {
+  if (isCreating || (canCreate && query.data && options.length === 0)) {
     const { value, onChange, ...fieldProps } = props;
     return (
       <>
@@ -61,6 +61,7 @@ export function LocationField({
       {...props}
       label={label}
       options={options}
+      query={query}
     />
   );
 }

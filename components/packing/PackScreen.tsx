@@ -70,6 +70,16 @@ export function PackScreen({ orderId, pickListId, onOpenOrder }: PackScreenProps
     setDialog({ type: 'reopen', orderId: id });
   }
 
+  const backHref = pickListId ? (`/pick-list/${pickListId}` as const) : (`/order/${orderId}` as const);
+  // In a batch the scanner stays, since it opens the other totes.
+  if (!order && orderQuery.error && !batch.pickList) {
+    return (
+      <ScreenLayout title="Pack" backHref={backHref}>
+        <QueryFallback query={orderQuery} />
+      </ScreenLayout>
+    );
+  }
+
   const sideSections = (
     <>
       {order &&
@@ -84,7 +94,7 @@ export function PackScreen({ orderId, pickListId, onOpenOrder }: PackScreenProps
     <ScreenLayout
       title={order?.number ?? 'Pack'}
       subtitle={order && `Pack · ${order.shipName ?? order.customerName}`}
-      backHref={pickListId ? `/pick-list/${pickListId}` : `/order/${orderId}`}
+      backHref={backHref}
       actions={
         order && (
           <PackMenu

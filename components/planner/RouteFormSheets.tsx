@@ -8,7 +8,7 @@ import { FormLocationField } from '@/components/locations';
 import { createRouteSchema } from '@/domain/deliveries/requests';
 import type { DeliveryRoute } from '@/domain/deliveries/schemas';
 import { DEFAULT_SERVICE_MINUTES, DEFAULT_START_TIME } from '@/domain/planning/defaults';
-import { useCreateRoute, useUpdateRoute } from '@/hooks/planning/usePlanning';
+import { useCreateRoute, useDrivers, useUpdateRoute } from '@/hooks/planning/usePlanning';
 import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { useZodForm } from '@/hooks/useZodForm';
 import { getErrorMessage } from '@/lib/messages';
@@ -39,6 +39,7 @@ function RouteFormSheet({
 }: RouteFormSheetProps): ReactNode {
   const form = useZodForm(routeFormSchema, initialValues);
   const { control } = form;
+  const driversQuery = useDrivers();
   const driverOptions = useDriverOptions(useWatch({ control, name: 'date' }) || initialValues.date);
 
   const handleSubmit = form.handleSubmit(async (values) => {
@@ -59,6 +60,7 @@ function RouteFormSheet({
         label="Driver"
         placeholder="Choose later"
         options={driverOptions}
+        query={driversQuery}
       />
       <FormDateField control={control} name="date" label="Date" />
       <FormLocationField control={control} name="locationId" label="Starts and ends at" />

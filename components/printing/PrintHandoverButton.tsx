@@ -23,7 +23,7 @@ interface HandoverProps {
 
 function HandoverSheet({ locationId, onClose }: HandoverProps & { onClose: () => void }): ReactNode {
   const { today } = useBusinessClock();
-  const { data: carriers = [] } = useCarriers();
+  const carriersQuery = useCarriers();
   const form = useZodForm(handoverQuerySchema, { locationId, date: today });
   const { print, isPending } = usePrintDocument('renderHandoverLists');
   const handlePrint = form.handleSubmit((query) => print({ query }));
@@ -44,7 +44,9 @@ function HandoverSheet({ locationId, onClose }: HandoverProps & { onClose: () =>
         name="carrierId"
         label="Carrier"
         placeholder="Every carrier, one list each"
-        options={carriers.map(({ id, name }) => ({ value: id, label: name }))}
+        options={(carriersQuery.data ?? []).map(({ id, name }) => ({ value: id, label: name }))}
+        query={carriersQuery}
+        emptyMessage="A manager can add carriers in Administration."
         isClearable
       />
       <FormLocationField control={form.control} name="locationId" />

@@ -1,6 +1,6 @@
 import { startTransition, useOptimistic, type ReactNode } from 'react';
 
-import { Banner, QueryView, Section, SwitchRow } from '@/components/core';
+import { QueryView, Section, SwitchRow } from '@/components/core';
 import { AlertPermissionBanner, notificationAppearances } from '@/components/notifications';
 import type { NotificationPref } from '@/domain/notifications/schemas';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -39,10 +39,8 @@ function NotificationSwitch({
 export function NotificationSettings(): ReactNode {
   const query = useNotificationPrefs();
   const isOnline = useIsOnline();
-  if (!isOnline && !query.data)
-    return <Banner tone="neutral" icon="notifications" message="Notification settings need a connection." />;
   return (
-    <QueryView query={query}>
+    <QueryView query={query} sectionTitle="Notifications">
       {({ items }) => (
         <>
           <Section

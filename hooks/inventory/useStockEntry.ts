@@ -16,6 +16,8 @@ import {
   type ScanList,
 } from '@/lib/inventory/scanList';
 import { logError } from '@/lib/logError';
+import { getErrorMessage } from '@/lib/messages';
+import { showToast } from '@/lib/toast';
 import { saveDraft } from '@/store/drafts';
 import { lookUpProduct } from '@/store/productLookup';
 
@@ -55,7 +57,7 @@ export function useCodeResolution({ value, update }: ScanListDraft): void {
 
 /** Adds the URL's product. Leaving without any input removes it, so that it cannot join a later list. */
 function useInitialProduct(draft: ScanListDraft, productId: string | undefined, qty: number): void {
-  const product = useProduct(productId ?? null).data;
+  const { data: product, error } = useProduct(productId ?? null);
   const initialListRef = useRef<ScanList>(null);
 
   const addProduct = useEffectEvent((initialProduct: Product) => {
@@ -64,13 +66,18 @@ function useInitialProduct(draft: ScanListDraft, productId: string | undefined, 
     draft.actions.addProduct(initialProduct, qty);
     initialListRef.current = draft.getValue();
   });
+  const reportFailure = useEffectEvent(() => {
+    router.setParams({ productId: undefined });
+    showToast({ type: 'error', title: "Couldn't add the product", message: getErrorMessage(error) });
+  });
   const removeUneditedLine = useEffectEvent(() => {
     if (draft.getValue() === initialListRef.current) draft.update(undoLastAddition);
   });
 
   useEffect(() => {
     if (product) addProduct(product);
-  }, [product]);
+    else if (error) reportFailure();
+  }, [product, error]);
   useEffect(() => () => removeUneditedLine(), []);
 }
 

@@ -25,6 +25,6 @@ export const generalMessages: ProblemMessages<GeneralProblemCode> = {
   idempotency_key_reused: 'This was already saved with different details.',
   update_required: 'This version of Loadbay is too old. Update it to continue.',
   throttled: 'Too many attempts. Wait a few minutes and try again.',
-  internal_error: 'Something went wrong on the server. Try again.',
+  internal_error: 'Something went wrong on the server. Wait a moment and try again.',
   service_unavailable: 'The server is unavailable at the moment. Try again shortly.',
 };

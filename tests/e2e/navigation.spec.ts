@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { SERVER_TIME_HEADER } from '@/domain/api/headers';
+
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
 import { getScreenHeading, getSyncBadge } from './sessionSteps';
+import { clickButton, getSection } from './steps';
 
 test("another role's tab and an unknown link both lead back to Dashboard", async ({ company, openApp }) => {
   const page = await openApp(company.driver, '/orders');
@@ -72,6 +75,29 @@ test('the desktop rail stays on a detail screen and returns to the tabs', async 
   await expect.poll(() => moreHeading.isVisible(), 'the tab was not remounted').toBe(true);
   await page.goBack();
   await expect(getScreenHeading(page, 'Dashboard')).toBeVisible();
+});
+
+test('a section and a select field report their failed request, and retry it', async ({
+  company,
+  openApp,
+}) => {
+  const page = await openApp(company.warehouse, '/pwa-192.png');
+  await page.route(/\/api\/(locations|notification-prefs)/, (route) =>
+    route.fulfill({ status: 500, headers: { [SERVER_TIME_HEADER]: String(Date.now()) } }),
+  );
+  await page.goto('/settings');
+  const notifications = getSection(page, 'Notifications');
+  const locationField = page.getByRole('combobox', { name: 'Default location' });
+  await expect(notifications).toContainText("Couldn't load this");
+  await expect(locationField).toContainText("Couldn't load the choices");
+  await locationField.click();
+  const locationSheet = page.getByRole('dialog', { name: 'Default location' });
+  await Promise.all([page.waitForRequest(/\/api\/locations/), clickButton(locationSheet, 'Try again')]);
+  await clickButton(locationSheet, 'Close');
+  await Promise.all([
+    page.waitForRequest(/\/api\/notification-prefs/),
+    clickButton(notifications, 'Try again'),
+  ]);
 });
 
 test('the app starts from the stored session and cache while the API is unreachable', async ({

@@ -21,7 +21,7 @@ test('a manager reads, filters and exports reports, and opens a row', async ({ c
   await expect(page.getByRole('img', { name: /^Orders per day.*: Phone 1/ })).toBeVisible();
   await page.getByRole('checkbox', { name: 'Location: All locations' }).click();
   await page.getByRole('radio', { name: 'Bath store' }).click();
-  await expect(page.getByText('No orders in these days')).toBeVisible();
+  await expect(page.getByText('No orders in this period')).toBeVisible();
   await getButton('Show all locations').click();
 
   await page.getByRole('checkbox', { name: 'Period: Last 30 days' }).click();

@@ -40,7 +40,7 @@ export function UserScreen({ id, isPane }: { id: string; isPane?: boolean }): Re
                 value={securityQuery.data && (securityQuery.data.hasAuthenticator ? 'On' : 'Not set up')}
               />
             </Section>
-            <QueryView query={securityQuery}>
+            <QueryView query={securityQuery} sectionTitle="Access">
               {(security) => (
                 <>
                   <UserAccessSection user={user} security={security} />

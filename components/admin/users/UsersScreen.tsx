@@ -5,9 +5,9 @@ import {
   ActionBar,
   Avatar,
   Button,
-  EmptyState,
   getRecordKey,
   ListRow,
+  NoMatchesState,
   PagedList,
   SearchBar,
   SplitView,
@@ -76,10 +76,10 @@ export function UsersScreen(): ReactNode {
             getItemKey={getRecordKey}
             renderItem={renderUser}
             empty={
-              <EmptyState
-                icon="search-off"
+              <NoMatchesState
                 title="Nobody matches"
                 message="Try part of the name or username."
+                onClearSearch={() => setSearchParam('')}
               />
             }
           />

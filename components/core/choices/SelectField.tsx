@@ -1,8 +1,12 @@
 import { deburr } from 'es-toolkit';
 import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
 
+import type { QueryState } from '@/lib/query/queryState';
+
+import { QueryFallback } from '../data/QueryFallback';
 import { VirtualList } from '../data/VirtualList';
 import { EmptyState } from '../feedback/EmptyState';
+import { NoMatchesState } from '../feedback/NoMatchesState';
 import { PickerField, type PickerFieldProps } from '../fields/PickerField';
 import { SearchBar } from '../fields/SearchBar';
 import { Stack } from '../layout/Stack';
@@ -20,6 +24,8 @@ interface OptionSheetProps<Value extends string> extends Pick<
   title: string;
   /** Says how to add an option when there are none. */
   emptyMessage?: string;
+  /** The source of `options`. Until it has data, its loading, error or offline state replaces them. */
+  query?: QueryState<unknown>;
   onClose: () => void;
 }
 
@@ -34,6 +40,7 @@ export function OptionSheet<Value extends string>({
   options,
   value,
   emptyMessage,
+  query,
   onChange,
   onClose,
 }: OptionSheetProps<Value>): ReactNode {
@@ -59,6 +66,12 @@ export function OptionSheet<Value extends string>({
   }
 
   if (options.length <= MAX_OPTION_COUNT_WITHOUT_SEARCH) {
+    const fallback =
+      query && query.data === undefined ? (
+        <QueryFallback query={query} />
+      ) : (
+        <EmptyState icon="inbox" title="Nothing to choose from" message={emptyMessage} />
+      );
     return (
       <Sheet isOpen title={title} onClose={handleClose}>
         {options.length > 0 ? (
@@ -68,7 +81,7 @@ export function OptionSheet<Value extends string>({
             ))}
           </Stack>
         ) : (
-          <EmptyState icon="inbox" title="Nothing to choose from" message={emptyMessage} />
+          fallback
         )}
       </Sheet>
     );
@@ -90,10 +103,10 @@ export function OptionSheet<Value extends string>({
         getItemKey={(option) => option.value}
         renderItem={renderOption}
         empty={
-          <EmptyState
-            icon="search-off"
+          <NoMatchesState
             title="No matches"
             message="Check the spelling, or try fewer letters."
+            onClearSearch={() => setSearch('')}
           />
         }
       />
@@ -102,8 +115,15 @@ export function OptionSheet<Value extends string>({
 }
 
 export interface SelectFieldProps<Value extends string>
-  extends SingleChoiceProps<Value>, Pick<PickerFieldProps, 'placeholder' | 'onClear'> {
-  emptyMessage?: string;
+  extends
+    SingleChoiceProps<Value>,
+    Pick<PickerFieldProps, 'placeholder' | 'onClear'>,
+    Pick<OptionSheetProps<Value>, 'emptyMessage' | 'query'> {}
+
+/** Returns the text for a value whose label is unknown because `query` has no data. */
+function getPendingValueText(query: QueryState<unknown> | undefined): string | undefined {
+  if (!query || query.data !== undefined) return undefined;
+  return query.error || query.isPaused ? "Couldn't load the choices" : 'Loading…';
 }
 
 export function SelectField<Value extends string>({
@@ -111,6 +131,8 @@ export function SelectField<Value extends string>({
   value,
   onChange,
   emptyMessage,
+  query,
+  placeholder,
   ...pickerProps
 }: SelectFieldProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
@@ -118,6 +140,7 @@ export function SelectField<Value extends string>({
     <>
       <PickerField
         {...pickerProps}
+        placeholder={(value && getPendingValueText(query)) || placeholder}
         valueText={options.find((option) => option.value === value)?.label}
         onPress={() => setIsOpen(true)}
       />
@@ -127,6 +150,7 @@ export function SelectField<Value extends string>({
         options={options}
         value={value}
         emptyMessage={emptyMessage}
+        query={query}
         onChange={onChange}
         onClose={() => setIsOpen(false)}
       />

@@ -2,17 +2,21 @@ import type { ReactNode } from 'react';
 
 import type { QueryState } from '@/lib/query/queryState';
 
-import { hasRefreshFailed, QueryFallback, RefreshErrorBanner } from './QueryFallback';
+import {
+  hasRefreshFailed,
+  QueryFallback,
+  type QueryFallbackProps,
+  RefreshErrorBanner,
+} from './QueryFallback';
 
-interface QueryViewProps<Data> {
+interface QueryViewProps<Data> extends QueryFallbackProps {
   query: QueryState<Data>;
-  skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders a query's data, also after a failed refresh, or else its loading, error or offline state. */
-export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>): ReactNode {
-  if (query.data === undefined) return <QueryFallback query={query} skeleton={skeleton} />;
+export function QueryView<Data>({ query, children, ...fallbackProps }: QueryViewProps<Data>): ReactNode {
+  if (query.data === undefined) return <QueryFallback query={query} {...fallbackProps} />;
   return (
     <>
       {hasRefreshFailed(query) && <RefreshErrorBanner query={query} />}

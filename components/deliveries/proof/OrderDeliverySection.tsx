@@ -35,7 +35,11 @@ function DeliveryAttempts({ order }: { order: Order }): ReactNode {
   const stopsQuery = useOrderStops(order.id);
   const canPlan = usePermission('routes.plan');
   return (
-    <QueryView query={stopsQuery} skeleton={<SkeletonBlock height={sizes.row} borderRadius={radius.panel} />}>
+    <QueryView
+      query={stopsQuery}
+      sectionTitle="Delivery attempts"
+      skeleton={<SkeletonBlock height={sizes.row} borderRadius={radius.panel} />}
+    >
       {({ items: stops }) => {
         const deliveredStop = stops.find((stop) => stop.status === 'delivered');
         const isUnplanned = !validatePlannable(order, stops.some(isStopOpen));

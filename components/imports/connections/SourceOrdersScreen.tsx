@@ -1,7 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
-import { EmptyState, ListRow, PagedList, SearchBar, SegmentedControl, Text } from '@/components/core';
+import {
+  EmptyState,
+  ListRow,
+  NoMatchesState,
+  PagedList,
+  SearchBar,
+  SegmentedControl,
+  Text,
+} from '@/components/core';
 import { getOrderHref } from '@/components/orders/orderLinks';
 import { ScreenLayout } from '@/components/shell';
 import { sourceOutcomeSchema, type SourceOrderRecord } from '@/domain/imports/connections';
@@ -72,15 +80,19 @@ export function SourceOrdersScreen({ id }: { id: string }): ReactNode {
         getItemKey={(order) => order.sourceId}
         renderItem={renderSourceOrder}
         empty={
-          <EmptyState
-            icon={search ? 'search-off' : 'fact-check'}
-            title={`No ${outcome} orders`}
-            message={
-              search
-                ? 'Check the number, or look under the other two tabs.'
-                : 'Orders are listed here after each import.'
-            }
-          />
+          search ? (
+            <NoMatchesState
+              title="No matching orders"
+              message="Check the number, or look under the other two tabs."
+              onClearSearch={() => setSearchParam('')}
+            />
+          ) : (
+            <EmptyState
+              icon="fact-check"
+              title={`No ${outcome} orders`}
+              message="Orders are listed here after each import."
+            />
+          )
         }
       />
     </ScreenLayout>

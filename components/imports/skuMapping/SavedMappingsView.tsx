@@ -1,9 +1,18 @@
 import { useState, type ReactNode } from 'react';
 
-import { ConfirmDialog, EmptyState, IconButton, ListRow, PagedList, Text } from '@/components/core';
+import {
+  ConfirmDialog,
+  EmptyState,
+  IconButton,
+  ListRow,
+  NoMatchesState,
+  PagedList,
+  Text,
+} from '@/components/core';
 import { ScreenLayout } from '@/components/shell';
 import type { SkuMapping } from '@/domain/imports/skuMapping';
 import { useDeleteSkuMapping, useSkuMappings } from '@/hooks/useImports';
+import { setSearchParam } from '@/lib/navigation';
 
 export function SavedMappingsView({ search, toolbar }: { search: string; toolbar: ReactNode }): ReactNode {
   const query = useSkuMappings(search);
@@ -37,11 +46,15 @@ export function SavedMappingsView({ search, toolbar }: { search: string; toolbar
           </ListRow>
         )}
         empty={
-          <EmptyState
-            icon={search ? 'search-off' : 'link'}
-            title={search ? 'No matching items' : 'No mappings yet'}
-            message="An item that has the same SKU as your product needs no mapping."
-          />
+          search ? (
+            <NoMatchesState title="No matching items" onClearSearch={() => setSearchParam('')} />
+          ) : (
+            <EmptyState
+              icon="link"
+              title="No mappings yet"
+              message="An item that has the same SKU as your product needs no mapping."
+            />
+          )
         }
       />
       {mappingToDelete && (

@@ -7,6 +7,7 @@ import {
   Checkbox,
   EmptyState,
   ListRow,
+  NoMatchesState,
   QueryView,
   Text,
   VirtualList,
@@ -16,7 +17,7 @@ import { ScreenLayout } from '@/components/shell';
 import type { UnmappedItem } from '@/domain/imports/skuMapping';
 import { useSaveSkuMappings, useUnmappedItems } from '@/hooks/useImports';
 import { formatCount, formatNumber } from '@/lib/format';
-import { goBack } from '@/lib/navigation';
+import { goBack, setSearchParam } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 
 import { MapAllDialog } from './MapAllDialog';
@@ -85,7 +86,7 @@ export function UnmappedItemsView({ orderId, search, toolbar }: UnmappedItemsVie
     <ScreenLayout
       title="Map SKUs"
       backHref={backHref}
-      isScrollable={false}
+      isScrollable={!query.data}
       toolbar={toolbar}
       footer={items.length > 0 && actionBar}
     >
@@ -126,7 +127,11 @@ export function UnmappedItemsView({ orderId, search, toolbar }: UnmappedItemsVie
             )}
             empty={
               search ? (
-                <EmptyState icon="search-off" title="No matching items" message="Try another title or SKU." />
+                <NoMatchesState
+                  title="No matching items"
+                  message="Try another title or SKU."
+                  onClearSearch={() => setSearchParam('')}
+                />
               ) : (
                 <EmptyState
                   icon="check-circle"

@@ -109,7 +109,7 @@ export function BinListScreen(): ReactNode {
       {locationId ? (
         <PagedList query={query} getItemKey={getBinCode} renderItem={renderBin} empty={renderEmptyState()} />
       ) : (
-        <EmptyState icon="place" title="Choose a location" />
+        <EmptyState icon="place" title="Choose a location" message="Each location has its own bins." />
       )}
       {isPrinting && (
         <BinLabelsSheet

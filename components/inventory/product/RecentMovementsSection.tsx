@@ -8,7 +8,7 @@ import { MovementRow } from './MovementRow';
 
 export function RecentMovementsSection({ productId }: { productId: string }): ReactNode {
   return (
-    <QueryView query={useRecentMovements(productId)}>
+    <QueryView query={useRecentMovements(productId)} sectionTitle="History">
       {({ items }) => (
         <Section
           title="History"

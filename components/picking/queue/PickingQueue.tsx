@@ -92,7 +92,7 @@ export function PickingQueue({
     );
   }
 
-  const header = (
+  const header = lists.length + orders.length > 0 && (
     <>
       {lists.length > 0 && (
         <Section title="Open pick lists" variant="plain">

@@ -140,7 +140,13 @@ export function DayPlanForm({
   );
 
   const actionBar = (
-    <ActionBar hint={describeSelection(selectedOrders, vehicles.length)}>
+    <ActionBar
+      hint={
+        ordersQuery.data?.items.length === 0
+          ? 'No orders are waiting for a route.'
+          : describeSelection(selectedOrders, vehicles.length)
+      }
+    >
       <Button
         label="Plan routes"
         icon="auto-awesome"

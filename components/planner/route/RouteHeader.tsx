@@ -14,7 +14,7 @@ import {
 import { formatRouteLength, getRouteHref, useDistanceFormatter } from '@/components/deliveries/formatting';
 import { statuses } from '@/constants';
 import type { DeliveryRoute } from '@/domain/deliveries/schemas';
-import { useDiscardRoute, useUpdateRoute } from '@/hooks/planning/usePlanning';
+import { useDiscardRoute, useDrivers, useUpdateRoute } from '@/hooks/planning/usePlanning';
 import { usePrintDocument } from '@/hooks/usePrintDocument';
 import { formatTime, joinDetails } from '@/lib/format';
 import { showToast } from '@/lib/toast';
@@ -32,6 +32,7 @@ export function RouteHeader({ route, onMovePendingStops, onClose }: RouteHeaderP
   const updateRoute = useUpdateRoute();
   const discardRoute = useDiscardRoute();
   const manifest = usePrintDocument('renderRouteManifest');
+  const driversQuery = useDrivers();
   const driverOptions = useDriverOptions(route.date);
   const formatLength = useDistanceFormatter();
   const [dialog, setDialog] = useState<'edit' | 'discard' | null>(null);
@@ -60,6 +61,7 @@ export function RouteHeader({ route, onMovePendingStops, onClose }: RouteHeaderP
             isLabelHidden
             placeholder={route.driverName ?? 'Choose a driver'}
             options={driverOptions}
+            query={driversQuery}
             value={route.driverId}
             isDisabled={route.status === 'done'}
             onChange={(driverId) => void assignDriver(driverId)}

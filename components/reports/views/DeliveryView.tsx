@@ -36,7 +36,7 @@ export function DeliveryView({ filters }: ReportViewProps): ReactNode {
   return (
     <ReportContent query={query}>
       {({ totals, failReasons, drivers, days }) => {
-        if (days.length === 0) return <EmptyReport title="No stops visited in these days" />;
+        if (days.length === 0) return <EmptyReport title="No stops visited in this period" />;
         const unpromisedCount = totals.deliveredCount - totals.promisedCount;
         return (
           <>

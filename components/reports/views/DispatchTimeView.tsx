@@ -40,7 +40,7 @@ export function DispatchTimeView({ filters }: ReportViewProps): ReactNode {
     <ReportContent query={query}>
       {({ totals, bands, days }) =>
         totals.dispatchCount + totals.waitingCount === 0 ? (
-          <EmptyReport title="Nothing dispatched in these days" />
+          <EmptyReport title="Nothing dispatched in this period" />
         ) : (
           <>
             <ReportTiles>

@@ -50,7 +50,7 @@ export function OrderView({ filters }: ReportViewProps): ReactNode {
         const [mainValue, ...otherValues] = formatValues(totals);
         const busiestDay = maxBy(days, (day) => day.orderCount);
         if (!busiestDay || (placedCount === 0 && !mainValue))
-          return <EmptyReport title="No orders in these days" />;
+          return <EmptyReport title="No orders in this period" />;
         return (
           <>
             <ReportTiles longestValue={mainValue}>

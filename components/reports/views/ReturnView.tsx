@@ -26,7 +26,7 @@ export function ReturnView({ filters }: ReportViewProps): ReactNode {
   return (
     <ReportContent query={query}>
       {({ totals, products }) => {
-        if (totals.returnCount === 0) return <EmptyReport title="No returns in these days" />;
+        if (totals.returnCount === 0) return <EmptyReport title="No returns in this period" />;
         const reasons = rankReasons(totals.qtyByReason);
         return (
           <>

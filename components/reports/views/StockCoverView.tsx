@@ -41,7 +41,7 @@ export function StockCoverView({ filters }: ReportViewProps): ReactNode {
     <ReportContent query={query}>
       {({ date, totals: { medianCoverDays, countsByBand } }) => {
         const productCount = sum(Object.values(countsByBand));
-        if (productCount === 0) return <EmptyReport title="No stock or sales in these days" />;
+        if (productCount === 0) return <EmptyReport title="No stock or sales in this period" />;
         return (
           <>
             <ReportTiles>
@@ -95,7 +95,7 @@ export function StockCoverView({ filters }: ReportViewProps): ReactNode {
                   />
                 ))}
             </ChipRow>
-            <QueryView query={selectedBand ? bandQuery : query}>
+            <QueryView query={selectedBand ? bandQuery : query} sectionTitle="By product">
               {({ products }) => (
                 <ReportTable
                   title="By product"

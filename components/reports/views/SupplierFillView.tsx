@@ -35,7 +35,7 @@ export function SupplierFillView({ filters }: ReportViewProps): ReactNode {
           return (
             <>
               {exclusionBanner}
-              <EmptyReport title="No purchase orders due in these days" />
+              <EmptyReport title="No purchase orders due in this period" />
             </>
           );
         }

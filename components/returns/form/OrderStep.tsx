@@ -1,7 +1,15 @@
 import { router } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
 
-import { EmptyState, getRecordKey, PagedList, ProgressSteps, SearchBar, Section } from '@/components/core';
+import {
+  EmptyState,
+  getRecordKey,
+  NoMatchesState,
+  PagedList,
+  ProgressSteps,
+  SearchBar,
+  Section,
+} from '@/components/core';
 import { OrderCard } from '@/components/orders/OrderCard';
 import { CameraToggleButton, ScannerViewfinder } from '@/components/scanner';
 import { ScreenLayout } from '@/components/shell';
@@ -47,10 +55,10 @@ export function OrderStep({ onSelect }: { onSelect: (orderId: string) => void })
     </>
   );
   const emptyState = search ? (
-    <EmptyState
-      icon="search-off"
+    <NoMatchesState
       title="No matching orders"
       message="Only orders that were sent out are listed. You can also scan the parcel."
+      onClearSearch={() => setSearch('')}
     />
   ) : (
     <EmptyState

@@ -43,7 +43,7 @@ export function FileStep({ kind, flow }: { kind: ImportKind; flow: ImportFlow })
       />
       <Section
         title="Columns"
-        caption="They can have any order and other names. Nothing changes until you confirm the preview."
+        caption="Your columns can be in any order and have other names. Nothing changes until you confirm the preview."
       >
         <ListRow title="Needed" subtitle={joinLabels(requiredKeys, ', ')} />
         <ListRow title="Optional" subtitle={joinLabels(optionalKeys, ', ')} />
