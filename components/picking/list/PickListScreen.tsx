@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit';
 import {
   memo,
   useCallback,
-  useDeferredValue,
+  useEffect,
   useRef,
   useState,
   type ReactElement,
@@ -26,6 +26,7 @@ import { usePickList } from '@/hooks/picking/usePickLists';
 import { useLatestRef } from '@/hooks/scanner/useLatestRef';
 import { formatCount } from '@/lib/format';
 import { getQtyToPick } from '@/lib/picking/pickScans';
+import { waitForPaint } from '@/lib/waitForPaint';
 import { useSettingsStore } from '@/store/settings';
 
 import { PICKING_HREF } from '../pickingAppearance';
@@ -156,9 +157,21 @@ const PickListView = memo(function PickListView({
 });
 
 /**
- * Defers the view, so that a scan's result is painted before the list renders. Compared by value, because each
- * pick's reply and refetches deliver equal copies of `list`.
+ * Renders `flow` after the paint of a scan's result. A transition would start again on each outbox and cache
+ * update that follows the pick.
  */
+function DelayedPickListView({ flow, isPane }: Omit<PickListViewProps, 'latestFlowRef'>): ReactNode {
+  const latestFlowRef = useLatestRef(flow);
+  const [delayedFlow, setDelayedFlow] = useState(flow);
+  useEffect(() => {
+    void waitForPaint().then(() => setDelayedFlow(latestFlowRef.current));
+  }, [flow, latestFlowRef]);
+  // A delayed notice would replace the result of a scan that came after it.
+  const shownFlow = delayedFlow.notice === flow.notice ? delayedFlow : flow;
+  return <PickListView flow={shownFlow} latestFlowRef={latestFlowRef} isPane={isPane} />;
+}
+
+/** Compared by value, because each pick's reply and refetches deliver equal copies of `list`. */
 const LoadedPickListScreen = memo(function LoadedPickListScreen({
   list,
   isPane,
@@ -166,11 +179,7 @@ const LoadedPickListScreen = memo(function LoadedPickListScreen({
   list: PickList;
   isPane?: boolean;
 }): ReactNode {
-  const flow = usePickFlow(list);
-  const deferredFlow = useDeferredValue(flow);
-  // A deferred notice would replace the result of a scan that came after it.
-  const shownFlow = deferredFlow.notice === flow.notice ? deferredFlow : flow;
-  return <PickListView flow={shownFlow} latestFlowRef={useLatestRef(flow)} isPane={isPane} />;
+  return <DelayedPickListView flow={usePickFlow(list)} isPane={isPane} />;
 }, isEqual);
 
 export function PickListScreen({ id, isPane }: { id: string; isPane?: boolean }): ReactNode {
