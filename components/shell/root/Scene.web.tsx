@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
-import type { CSSProperties, ReactNode } from 'react';
+import { type CSSProperties, type ReactNode, use } from 'react';
 
-import { ScreenActivityProvider } from '@/context/ScreenActivityProvider';
+import { ScreenActivityProvider, ScreenPreloadContext } from '@/context/ScreenActivityProvider';
 
 /** Any other presentation sets `display: none` on the covered screen, whose list then measures every row again. */
 export const stackScreenOptions = { headerShown: false, presentation: 'transparentModal' } as const;
@@ -14,6 +14,11 @@ const sceneStyle: CSSProperties = {
   contain: 'strict',
 };
 
+/** The browser would otherwise compute a preloaded tab's styles and layout on its first visit. */
+function forceLayout(scene: HTMLDivElement | null): void {
+  scene?.firstElementChild?.getBoundingClientRect();
+}
+
 /**
  * Hides a covered screen or an inactive tab, which would otherwise be painted and focusable.
  * `content-visibility` keeps its layout and scroll offsets for the next visit.
@@ -21,7 +26,10 @@ const sceneStyle: CSSProperties = {
 export function Scene({ children }: { children: ReactNode }): ReactNode {
   const contentVisibility = useIsFocused() ? 'visible' : 'hidden';
   return (
-    <div style={{ ...sceneStyle, contentVisibility }}>
+    <div
+      ref={use(ScreenPreloadContext) ? forceLayout : undefined}
+      style={{ ...sceneStyle, contentVisibility }}
+    >
       <ScreenActivityProvider>{children}</ScreenActivityProvider>
     </div>
   );
