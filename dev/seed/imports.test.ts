@@ -4,6 +4,7 @@ import { startDevServer } from '@/dev/server';
 import { TEST_LOGIN_PASSWORD } from '@/dev/testLogins';
 import { signInClient } from '@/tests/helpers/company';
 import { createTestDatabase } from '@/tests/helpers/database';
+import { getWorkerUrl } from '@/tests/helpers/runResources';
 
 function signInManager({ origin }) {
   return signInClient({ apiUrl: `${origin}/api` }, 'manager', TEST_LOGIN_PASSWORD);
@@ -20,6 +21,7 @@ test(
       host: '127.0.0.1',
       apiPort: 0,
       webOrigins: ['http://localhost:3000'],
+      workerUrl: await getWorkerUrl(),
     };
     const firstServer = await startDevServer({ ...options, marketplacePort: 0 });
     const { items } = await (await signInManager(firstServer)).get('/connections').finally(firstServer.close);

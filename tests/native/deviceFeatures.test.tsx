@@ -30,7 +30,9 @@ test('pull-to-refresh refetches the dashboard', async () => {
   expect(await findButton(/Pending labels/)).toHaveTextContent(/0\s*Orders/);
   Object.assign(getLabelledOrder(), { status: 'packed', labelStatus: 'pending' });
 
-  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  // The other tabs mount in the background, after the dashboard.
+  const [dashboardControl] = screen.UNSAFE_getAllByType(RefreshControl);
+  await act(async () => dashboardControl.props.onRefresh());
   await waitFor(async () => expect(await findButton(/Pending labels/)).toHaveTextContent(/1\s*Order/));
 });
 

@@ -8,8 +8,8 @@ export const mutations = {
   'no-idempotency': [
     {
       path: 'server/http/idempotency.ts',
-      original: 'if (!claim) return runCommand();',
-      replacement: 'return runCommand();',
+      original: 'if (!claim) return',
+      replacement: 'return',
     },
   ],
   // An item then reaches storage only as the outcome of a failed attempt.
