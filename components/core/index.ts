@@ -14,7 +14,7 @@ export { SwitchRow } from './choices/SwitchRow';
 
 export { getRecordKey } from './data/getRecordKey';
 export { type PagedListProps, PagedList } from './data/PagedList';
-export { QueryFallback } from './data/QueryFallback';
+export { QueryFallback, RefreshErrorBanner } from './data/QueryFallback';
 export { QueryList } from './data/QueryList';
 export { QueryView } from './data/QueryView';
 export { VirtualList } from './data/VirtualList';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { getRouteColor } from '@/constants';
 import { hasPosition } from '@/domain/deliveries/checkIn';
 import type { DeliveryRoute, RouteSummary } from '@/domain/deliveries/schemas';
-import type { UnplannedOrder } from '@/domain/planning/schemas';
+import type { OrderMarker } from '@/domain/planning/schemas';
 import { useRouteOutlines } from '@/hooks/planning/usePlanning';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
@@ -16,7 +16,7 @@ interface RouteMapProps {
   route?: DeliveryRoute;
   /** Each drawn in the colour of its index. */
   overviewRoutes?: readonly RouteSummary[];
-  unplannedOrders?: readonly UnplannedOrder[];
+  unplannedOrders?: readonly OrderMarker[];
   /** Defaults to the location of the routes. */
   depot?: DeliveryRoute['location'];
   selectedStopId?: string | null;
@@ -63,10 +63,10 @@ export function RouteMap({
       })),
     ),
   ];
-  const orderMarkers = unplannedOrders.filter(hasPosition).map(({ id, lat, lng, number, customerName }) => ({
+  const orderMarkers = unplannedOrders.filter(hasPosition).map(({ id, lat, lng, number, address }) => ({
     id,
     position: { lat, lng },
-    label: `Unplanned: ${customerName}, ${number}`,
+    label: `Unplanned: ${number}, ${address}`,
     color: selectedIds.has(id) ? theme.colors.mapSelection : theme.colors.outline,
     onPress: () => onSelectOrder?.(id),
   }));

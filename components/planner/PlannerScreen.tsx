@@ -28,7 +28,7 @@ export function PlannerScreen(): ReactNode {
         route={route}
         overviewRoutes={route ? undefined : planner.routesQuery.data}
         depot={route?.location ?? location}
-        unplannedOrders={planner.ordersQuery.data?.items}
+        unplannedOrders={planner.markersQuery.data?.items}
         selectedStopId={planner.selectedStopId}
         selectedOrderIds={planner.selectedOrderIds}
         onSelectRoute={planner.selectRoute}
@@ -65,7 +65,7 @@ export function PlannerScreen(): ReactNode {
             onChange={planner.selectView}
             options={[
               { value: 'routes', label: 'Routes' },
-              { value: 'orders', label: 'Unplanned', badgeCount: planner.ordersQuery.data?.totalCount },
+              { value: 'orders', label: 'Unplanned', badgeCount: planner.markersQuery.data?.totalCount },
             ]}
           />
         }

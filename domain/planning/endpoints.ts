@@ -1,15 +1,20 @@
 import { z } from 'zod';
 
 import { defineEndpoints } from '@/domain/api/endpoint';
-import { createListParamSchema } from '@/domain/api/pagination';
+import { createListParamSchema, createPageSchema } from '@/domain/api/pagination';
 import { idParamsSchema, idSchema } from '@/domain/common/schemas';
 import { routeSchema } from '@/domain/deliveries/schemas';
 import { orderSchema } from '@/domain/orders/schemas';
 
 import { createDayPlanSchema, dayPlanSchema } from './dayPlan';
 import { estimateSettingsSchema } from './estimates';
-import { MAX_PLANNING_ORDER_COUNT, positionSchema, unplannedOrderQuerySchema } from './requests';
-import { routeOutlineSchema, unplannedOrderListSchema } from './schemas';
+import {
+  MAX_PLANNING_ORDER_COUNT,
+  positionSchema,
+  unplannedOrderFiltersSchema,
+  unplannedOrderQuerySchema,
+} from './requests';
+import { orderMarkerListSchema, routeOutlineSchema, unplannedOrderSchema } from './schemas';
 
 const planningRead = { method: 'GET', permission: 'routes.plan', entityTypes: ['route'] } as const;
 const planningAction = { method: 'POST', permission: 'routes.plan', params: idParamsSchema } as const;
@@ -41,9 +46,17 @@ export const planningEndpoints = defineEndpoints({
   listUnplannedOrders: {
     ...planningRead,
     path: '/unplanned-orders',
-    summary: `List up to ${MAX_PLANNING_ORDER_COUNT} orders that need a route, the most urgent first`,
+    summary: 'List the orders that need a route, the most urgent first',
     query: unplannedOrderQuerySchema,
-    response: unplannedOrderListSchema,
+    response: createPageSchema(unplannedOrderSchema),
+    entityTypes: ['order', 'customer'],
+  },
+  listUnplannedOrderMarkers: {
+    ...planningRead,
+    path: '/unplanned-orders/markers',
+    summary: `Count the orders that need a route, and get the positions of the ${MAX_PLANNING_ORDER_COUNT} most urgent`,
+    query: unplannedOrderFiltersSchema,
+    response: orderMarkerListSchema,
     entityTypes: ['order', 'customer'],
   },
   listRouteOutlines: {

@@ -5,9 +5,10 @@ import { idSchema, latitudeSchema, longitudeSchema } from '@/domain/common/schem
 
 export const MAX_PLANNING_ORDER_COUNT = 2_000;
 
-export const unplannedOrderQuerySchema = listQuerySchema
-  .pick({ search: true })
-  .extend({ locationId: idSchema.optional() });
+export const unplannedOrderQuerySchema = listQuerySchema.extend({ locationId: idSchema.optional() });
 export type UnplannedOrderQuery = z.infer<typeof unplannedOrderQuerySchema>;
+
+export const unplannedOrderFiltersSchema = unplannedOrderQuerySchema.pick({ search: true, locationId: true });
+export type UnplannedOrderFilters = z.infer<typeof unplannedOrderFiltersSchema>;
 
 export const positionSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });

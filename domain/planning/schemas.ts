@@ -6,7 +6,7 @@ import { orderStatusSchema } from '@/domain/orders/transitions';
 import { positionSchema } from './requests';
 
 /** An own-delivery order that can join a route and has no open stop. */
-const unplannedOrderSchema = z.object({
+export const unplannedOrderSchema = z.object({
   id: z.string(),
   number: z.string(),
   status: orderStatusSchema,
@@ -24,12 +24,25 @@ const unplannedOrderSchema = z.object({
 });
 export type UnplannedOrder = z.infer<typeof unplannedOrderSchema>;
 
-export const unplannedOrderListSchema = z.object({
-  items: z.array(unplannedOrderSchema),
+/** What the map and a selection need of every unplanned order, including those beyond the loaded pages. */
+const orderMarkerSchema = unplannedOrderSchema.pick({
+  id: true,
+  number: true,
+  locationId: true,
+  address: true,
+  lat: true,
+  lng: true,
+  dueDate: true,
+  boxCount: true,
+});
+export type OrderMarker = z.infer<typeof orderMarkerSchema>;
+
+export const orderMarkerListSchema = z.object({
+  items: z.array(orderMarkerSchema),
   /** Exceeds the length of `items` when the list is truncated. */
   totalCount: z.int(),
 });
-export type UnplannedOrderList = z.infer<typeof unplannedOrderListSchema>;
+export type OrderMarkerList = z.infer<typeof orderMarkerListSchema>;
 
 export const routeOutlineSchema = z.object({
   id: z.string(),

@@ -7,12 +7,12 @@ import { deliveryApi } from '@/apis/deliveries';
 import { dateSchema, idSchema } from '@/domain/common/schemas';
 import { isStopOpen } from '@/domain/deliveries/rules';
 import type { DeliveryRoute, RouteSummary } from '@/domain/deliveries/schemas';
-import type { UnplannedOrderList } from '@/domain/planning/schemas';
+import type { OrderMarkerList, UnplannedOrder } from '@/domain/planning/schemas';
 
 import { useRoute, type RecordQuery } from '../deliveries/useDeliveries';
-import { useApiQuery } from '../useApiQuery';
+import { useApiQuery, type ListQueryResult } from '../useApiQuery';
 import { useBusinessClock } from '../useBusinessClock';
-import { useDayRoutes, useUnplannedOrders } from './usePlanning';
+import { useDayRoutes, useUnplannedOrderMarkers, useUnplannedOrders } from './usePlanning';
 
 type PlannerView = 'routes' | 'orders';
 
@@ -25,7 +25,8 @@ export interface Planner {
   locationId: string | undefined;
   routeQuery: RecordQuery<DeliveryRoute>;
   routesQuery: UseQueryResult<RouteSummary[]>;
-  ordersQuery: UseQueryResult<UnplannedOrderList>;
+  ordersQuery: ListQueryResult<UnplannedOrder>;
+  markersQuery: UseQueryResult<OrderMarkerList>;
   /** In the order in which they were ticked, which becomes the order of their stops. */
   selectedOrderIds: string[];
   selectedStopId: string | null;
@@ -65,10 +66,12 @@ export function usePlanner(): Planner {
   const routeDate = routeQuery.data?.date;
   const date =
     routeDate && routeDate >= today ? routeDate : (dateSchema.safeParse(params.date).data ?? today);
-  const ordersQuery = useUnplannedOrders({ search: search || undefined, locationId });
+  const filters = { search: search || undefined, locationId };
+  const ordersQuery = useUnplannedOrders(filters);
+  const markersQuery = useUnplannedOrderMarkers(filters);
 
   // A search hides ticked orders, so only a complete list proves that one is no longer unplanned.
-  const orderList = search || ordersQuery.isPlaceholderData ? undefined : ordersQuery.data;
+  const orderList = search || markersQuery.isPlaceholderData ? undefined : markersQuery.data;
   const selectedOrderIds = useMemo(() => {
     if (!orderList || orderList.totalCount > orderList.items.length) return tickedOrderIds;
     const unplannedIds = new Set(orderList.items.map((order) => order.id));
@@ -85,6 +88,7 @@ export function usePlanner(): Planner {
     routeQuery,
     routesQuery: useDayRoutes(date, date === today),
     ordersQuery,
+    markersQuery,
     selectedOrderIds,
     selectedStopId,
     selectView: (view) => router.setParams({ view }),

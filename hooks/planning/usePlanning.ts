@@ -5,17 +5,26 @@ import { planningApi } from '@/apis/planning';
 import { MAX_PAGE_SIZE } from '@/domain/api/pagination';
 import type { DeliveryRoute, RouteSummary } from '@/domain/deliveries/schemas';
 import type { EstimateSettings } from '@/domain/planning/estimates';
-import type { UnplannedOrderQuery } from '@/domain/planning/requests';
-import type { RouteOutline, UnplannedOrderList } from '@/domain/planning/schemas';
+import type { UnplannedOrderFilters } from '@/domain/planning/requests';
+import type { OrderMarkerList, RouteOutline, UnplannedOrder } from '@/domain/planning/schemas';
 import type { User } from '@/domain/users/schemas';
 import { cacheRoute } from '@/store/commands/deliveries';
 import { apiCache } from '@/store/queryCache';
 
 import { useApiMutation, type ApiMutation } from '../useApiMutation';
-import { useAllItemsQuery, useApiQuery } from '../useApiQuery';
+import { useAllItemsQuery, useApiQuery, useListQuery, type ListQueryResult } from '../useApiQuery';
 
-export function useUnplannedOrders(query: UnplannedOrderQuery): UseQueryResult<UnplannedOrderList> {
-  return useApiQuery(planningApi.listUnplannedOrders, { query }, { isPreviousDataKept: true });
+export function useUnplannedOrders(query: UnplannedOrderFilters): ListQueryResult<UnplannedOrder> {
+  return useListQuery(planningApi.listUnplannedOrders, { query });
+}
+
+/** A null `query` disables the request. */
+export function useAllUnplannedOrders(query: UnplannedOrderFilters | null): UseQueryResult<UnplannedOrder[]> {
+  return useAllItemsQuery(planningApi.listUnplannedOrders, query && { query });
+}
+
+export function useUnplannedOrderMarkers(query: UnplannedOrderFilters): UseQueryResult<OrderMarkerList> {
+  return useApiQuery(planningApi.listUnplannedOrderMarkers, { query }, { isPreviousDataKept: true });
 }
 
 export function useDrivers(): UseQueryResult<User[]> {

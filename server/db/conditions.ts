@@ -1,9 +1,15 @@
-import { and, eq, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, or, sql, type Column, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-/** Matches rows whose search column contains every word of `searchTerm`, ignoring case and accents. */
-export function matchSearchTerm(searchColumn: SQLWrapper, searchTerm: string | undefined): SQL | undefined {
+/** Matches rows that have every word of `searchTerm` in one of `searchColumns`, ignoring case and accents. */
+export function matchSearchTerm(
+  searchColumns: SQLWrapper | SQLWrapper[],
+  searchTerm: string | undefined,
+): SQL | undefined {
   const words = searchTerm?.match(/\S+/g) ?? [];
-  return and(...words.map((word) => sql`${searchColumn} like build_search_pattern(${word})`));
+  const columns = [searchColumns].flat();
+  return and(
+    ...words.map((word) => or(...columns.map((column) => sql`${column} like build_search_pattern(${word})`))),
+  );
 }
 
 /** `column = ANY(values)` with a single bound parameter, however many values there are. */

@@ -82,6 +82,7 @@ const expectedRolesByOperation = {
   'POST /routes': ['manager'],
   'POST /routes/{id}/optimize': ['manager'],
   'GET /unplanned-orders': ['manager'],
+  'GET /unplanned-orders/markers': ['manager'],
   'PUT /orders/{id}/position': ['manager'],
   'PUT /estimate-settings': ['manager'],
   'POST /day-plans': ['manager'],

@@ -61,7 +61,7 @@ test('a manager builds a route on a phone, reorders, optimises, undoes and publi
   await expect(page.getByRole('checkbox')).toHaveCount(1);
   await page.getByRole('checkbox', { name: 'Ben' }).click();
   await page.getByLabel('Search unplanned orders').fill('');
-  await page.getByRole('button', { name: 'Unplanned: Cleo' }).click();
+  await page.getByRole('button', { name: `Unplanned: ${orders[2].number}` }).click();
   await expect(page.getByRole('checkbox', { name: 'Cleo' })).toBeChecked();
   await getButton(page, 'Select all').click();
   await getButton(page, 'Add 3 orders to route').click();

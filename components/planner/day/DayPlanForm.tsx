@@ -25,10 +25,10 @@ import {
   type DayPlanSettings,
 } from '@/domain/planning/dayPlan';
 import { DEFAULT_SERVICE_MINUTES, DEFAULT_VEHICLE } from '@/domain/planning/defaults';
-import type { UnplannedOrder } from '@/domain/planning/schemas';
+import type { OrderMarker } from '@/domain/planning/schemas';
 import type { User } from '@/domain/users/schemas';
 import { useCreateDayPlan } from '@/hooks/planning/useDayPlan';
-import { useUnplannedOrders } from '@/hooks/planning/usePlanning';
+import { useUnplannedOrderMarkers, useUnplannedOrders } from '@/hooks/planning/usePlanning';
 import { useBusinessClock } from '@/hooks/useBusinessClock';
 import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { useLocation } from '@/hooks/useLocations';
@@ -61,7 +61,7 @@ function getInitialVehicles(
     .map(({ id }) => ({ ...DEFAULT_VEHICLE, driverId: id }));
 }
 
-function describeSelection(orders: readonly UnplannedOrder[], driverCount: number): string {
+function describeSelection(orders: readonly OrderMarker[], driverCount: number): string {
   if (orders.length === 0) return 'Tick at least one order.';
   if (driverCount === 0) return 'Tick at least one driver.';
   return joinDetails([
@@ -117,7 +117,8 @@ export function DayPlanForm({
   const [chosenDate, locationId, vehicles] = useWatch({ control, name: ['date', 'locationId', 'vehicles'] });
   const date = chosenDate || initialDate;
   const depot = useLocation(locationId);
-  const ordersQuery = useUnplannedOrders({ locationId });
+  const listQuery = useUnplannedOrders({ locationId });
+  const ordersQuery = useUnplannedOrderMarkers({ locationId });
   const orders = ordersQuery.data?.items ?? [];
   const selectedOrders = orders.filter(({ id, dueDate }) => orderChoices[id] ?? (dueDate ?? date) <= date);
   const orderIds = selectedOrders.map((order) => order.id);
@@ -203,7 +204,8 @@ export function DayPlanForm({
       renderOrdersPane={(map) => (
         <>
           <UnplannedOrderList
-            query={ordersQuery}
+            query={listQuery}
+            markersQuery={ordersQuery}
             date={date}
             header={map}
             selectedIds={orderIds}

@@ -8,7 +8,7 @@ import type { RouteSummary } from '@/domain/deliveries/schemas';
 import type { DayPlan, UnassignedOrder } from '@/domain/planning/dayPlan';
 import type { UnplannedOrder } from '@/domain/planning/schemas';
 import { usePublishDayPlan } from '@/hooks/planning/useDayPlan';
-import { useUnplannedOrders } from '@/hooks/planning/usePlanning';
+import { useAllUnplannedOrders } from '@/hooks/planning/usePlanning';
 import { formatCount, formatWeekdayDate } from '@/lib/format';
 import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
@@ -58,14 +58,11 @@ export function DayPlanReview({ plan, isDiscarding, onDiscard }: DayPlanReviewPr
     settings: { date, locationId },
   } = plan;
   const publishPlan = usePublishDayPlan();
-  const orderList = useUnplannedOrders({ locationId }).data;
+  const orderList = useAllUnplannedOrders(plan.unassigned.length > 0 ? { locationId } : null).data;
   const [pinOrder, setPinOrder] = useState<UnplannedOrder | null>(null);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
-  const ordersById: Partial<Record<string, UnplannedOrder>> = keyBy(
-    orderList?.items ?? [],
-    (order) => order.id,
-  );
+  const ordersById: Partial<Record<string, UnplannedOrder>> = keyBy(orderList ?? [], (order) => order.id);
   // An order that joined a route during the review is no longer left out.
   const unassigned = plan.unassigned.filter(
     ({ orderId, reason }) => !orderList || orderId in ordersById || reason === 'not_plannable',

@@ -2,15 +2,18 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { difference, union } from 'es-toolkit';
 import { useMemo, useState, type ReactNode } from 'react';
 
-import { Banner, EmptyState, QueryFallback, Section, VirtualList } from '@/components/core';
-import type { UnplannedOrder, UnplannedOrderList as OrderList } from '@/domain/planning/schemas';
+import { Banner, EmptyState, PagedList, RefreshErrorBanner, Section } from '@/components/core';
+import type { OrderMarkerList, UnplannedOrder } from '@/domain/planning/schemas';
+import type { ListQueryResult } from '@/hooks/useApiQuery';
 import { formatCount, formatNumber } from '@/lib/format';
 
 import { OrderPinSheet } from '../OrderPinSheet';
 import { UnplannedOrderRow } from './UnplannedOrderRow';
 
 interface UnplannedOrderListProps {
-  query: UseQueryResult<OrderList>;
+  query: ListQueryResult<UnplannedOrder>;
+  /** Has the filters of `query`. The count and "Select all" use it, so that they cover every page. */
+  markersQuery: UseQueryResult<OrderMarkerList>;
   date: string;
   header?: ReactNode;
   selectedIds: string[];
@@ -37,6 +40,7 @@ function NoOrders({ onClearFilters }: Pick<UnplannedOrderListProps, 'onClearFilt
 
 export function UnplannedOrderList({
   query,
+  markersQuery,
   date,
   header,
   selectedIds,
@@ -44,18 +48,18 @@ export function UnplannedOrderList({
   onToggle,
   onClearFilters,
 }: UnplannedOrderListProps): ReactNode {
-  const { items: orders = [], totalCount = 0 } = query.data ?? {};
+  const { items: markers = [], totalCount = 0 } = markersQuery.data ?? {};
   const [pinOrder, setPinOrder] = useState<UnplannedOrder | null>(null);
   const selectedIdSet = useMemo(() => new Set(selectedIds), [selectedIds]);
-  const listedIds = orders.map((order) => order.id);
+  const listedIds = markers.map((marker) => marker.id);
   const selectionAction = listedIds.every((id) => selectedIdSet.has(id))
     ? { label: 'Select none', onPress: () => onSelect(difference(selectedIds, listedIds)) }
     : { label: 'Select all', onPress: () => onSelect(union(selectedIds, listedIds)) };
 
   return (
     <>
-      <VirtualList
-        items={orders}
+      <PagedList
+        query={query}
         getItemKey={(order) => order.id}
         renderItem={(order) => (
           <UnplannedOrderRow
@@ -67,23 +71,26 @@ export function UnplannedOrderList({
           />
         )}
         selection={{ selectedKeys: selectedIds, onChange: onSelect }}
-        onRefresh={query.refetch}
         header={
           <>
+            {markersQuery.isError && !query.isError && <RefreshErrorBanner query={markersQuery} />}
             {header}
-            {orders.length > 0 && (
-              <Section title={formatCount(totalCount, 'unplanned order')} action={selectionAction}>
+            {markers.length > 0 && (
+              <Section
+                title={formatCount(totalCount, 'unplanned order')}
+                action={markersQuery.isPlaceholderData ? undefined : selectionAction}
+              >
                 {null}
               </Section>
             )}
-            {totalCount > orders.length && (
+            {totalCount > markers.length && (
               <Banner
-                message={`Showing the ${formatNumber(orders.length)} most urgent. Search to find the others.`}
+                message={`The map and Select all cover the ${formatNumber(markers.length)} most urgent.`}
               />
             )}
           </>
         }
-        empty={query.data ? <NoOrders onClearFilters={onClearFilters} /> : <QueryFallback query={query} />}
+        empty={<NoOrders onClearFilters={onClearFilters} />}
       />
       {pinOrder && <OrderPinSheet order={pinOrder} onClose={() => setPinOrder(null)} />}
     </>

@@ -15,9 +15,9 @@ import { NewRouteSheet } from '../RouteFormSheets';
 import { UnplannedOrderList } from './UnplannedOrderList';
 
 export function UnplannedPane({ planner, map }: PaneProps): ReactNode {
-  const { date, search, locationId, ordersQuery, selectedOrderIds: orderIds } = planner;
+  const { date, search, locationId, ordersQuery, markersQuery, selectedOrderIds: orderIds } = planner;
   const route = planner.routeQuery.data;
-  const orders = ordersQuery.data?.items ?? [];
+  const orders = markersQuery.data?.items ?? [];
   const addStops = useAddStops();
   const [sheet, setSheet] = useState<'newRoute' | 'routeChoice' | null>(null);
   const hasSeveralLocations = orders.some((order) => order.locationId !== orders[0]?.locationId);
@@ -61,6 +61,7 @@ export function UnplannedPane({ planner, map }: PaneProps): ReactNode {
       </View>
       <UnplannedOrderList
         query={ordersQuery}
+        markersQuery={markersQuery}
         date={date}
         header={!search && map}
         selectedIds={orderIds}

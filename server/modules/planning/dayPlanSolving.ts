@@ -47,7 +47,7 @@ async function assignOrders(
 ): Promise<Assignment> {
   const { db, adapters } = context;
   const depot = getOnlyRow(await db.select().from(locations).where(eq(locations.id, settings.locationId)));
-  const { items } = await listUnplannedOrders(db, { ids: orderIds });
+  const { items } = await listUnplannedOrders(db, { ids: orderIds, pageSize: orderIds.length });
   const orders = items.filter(hasPosition);
   const matrix = await getDurationMatrix(context, [depot, ...orders], {
     signal,

@@ -8,7 +8,7 @@ import { findLatestDayPlan, getDayPlan } from './dayPlanQueries';
 import { cancelDayPlan, createDayPlan, publishDayPlan } from './dayPlans';
 import { setEstimateSettings } from './estimateSettings';
 import { setOrderPosition } from './orderPositions';
-import { listUnplannedOrders } from './orderQueries';
+import { listUnplannedOrderMarkers, listUnplannedOrders } from './orderQueries';
 import { listRouteOutlines } from './outlineQueries';
 import { optimizeRoute } from './routeOptimisation';
 
@@ -19,6 +19,9 @@ export const planningRoutes = [
   defineRoute(endpoints.getEstimateSettings, ({ db }) => getEstimateSettings(db)),
   defineCommand(endpoints.setEstimateSettings, (tx, { body }) => setEstimateSettings(tx, body)),
   defineRoute(endpoints.listUnplannedOrders, ({ db }, { query }) => listUnplannedOrders(db, query)),
+  defineRoute(endpoints.listUnplannedOrderMarkers, ({ db }, { query }) =>
+    listUnplannedOrderMarkers(db, query),
+  ),
   defineRoute(endpoints.listRouteOutlines, async ({ db }, { query }) => ({
     items: await listRouteOutlines(db, query.ids),
   })),
