@@ -5,6 +5,7 @@ import {
   createSearchConditions,
   joinIndexLookups,
   NO_MATCH,
+  type PageSearch,
   type SearchConditions,
 } from '@/server/db/search';
 import { getOnlyRow } from '@/server/db/statements';
@@ -19,12 +20,16 @@ export const MAX_LISTED_CUSTOMER_COUNT = 3_000;
 const SAMPLE_SIZE = 1_000;
 const BROAD_MATCH_COUNT = 16;
 
+/** From this many listed customers on, a long scan costs less than an index lookup for each of them. */
+const MIN_LONG_SCAN_CUSTOMER_COUNT = 700;
+const LONG_SCAN_FACTORS = [40, 400];
+
 /** Matches the rows whose `customerIdColumn` refers to a customer with a matching name. */
 export async function matchCustomerName(
   db: Database,
   customerIdColumn: Column,
   searchTerm: string | undefined,
-): Promise<SearchConditions> {
+): Promise<SearchConditions & Pick<PageSearch<unknown>, 'scanFactors'>> {
   const nameConditions = matchIndexedText(customers.searchName, searchTerm, {
     isTypeAhead: true,
     minIndexedWordLength: 2,
@@ -51,5 +56,6 @@ export async function matchCustomerName(
     );
   }
   const condition = sql`${customerIdColumn} in (select unnest(${idArray}::uuid[]))`;
-  return createSearchConditions(condition);
+  const isScanLong = idArray.split(',').length >= MIN_LONG_SCAN_CUSTOMER_COUNT;
+  return { ...createSearchConditions(condition), scanFactors: isScanLong ? LONG_SCAN_FACTORS : undefined };
 }

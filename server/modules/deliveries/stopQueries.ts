@@ -5,7 +5,7 @@ import { omit } from 'es-toolkit';
 import type { Stop, StopDetail, StopOrder } from '@/domain/deliveries/schemas';
 import type { RejectedCommand } from '@/domain/incidents/schemas';
 import type { Database } from '@/server/db/pool';
-import { defineStatement } from '@/server/db/statements';
+import { createArrayPlaceholder, defineStatement } from '@/server/db/statements';
 import { requireRecord } from '@/server/http/problems';
 import { customers } from '@/server/modules/customers/tables';
 import { isCancelledAtSourceColumn } from '@/server/modules/imports/sourceQueries';
@@ -64,7 +64,12 @@ const prepareRouteStopLookup = defineStatement('select_route_stops', (db) =>
     .innerJoin(customers, eq(customers.id, orders.customerId))
     .leftJoin(addressPositions, isSavedPositionOfOrder)
     .leftJoin(signatures, eq(signatures.stopId, stops.id))
-    .where(and(sql`${stops.routeId} = any(${sql.placeholder('routeIds')})`, isNull(stops.removedAt)))
+    .where(
+      and(
+        sql`${stops.routeId} = any(${createArrayPlaceholder('routeIds', 'uuid')})`,
+        isNull(stops.removedAt),
+      ),
+    )
     .orderBy(stops.seq),
 );
 

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import type { Database } from '@/server/db/pool';
-import { defineSqlStatement } from '@/server/db/statements';
+import { defineSqlStatement, getOnlyRow } from '@/server/db/statements';
 
 interface ProductQty {
   productId: string;
@@ -23,7 +23,10 @@ export const packedStockQuery = sql`
   ) as quantities
   group by product_id`;
 
-const sumPackedStock = defineSqlStatement<ProductQty>('sum_packed_stock', packedStockQuery);
+const sumPackedStock = defineSqlStatement<{ quantities: Record<string, number> }>(
+  'sum_packed_stock',
+  sql`select coalesce(json_object_agg("productId", qty), '{}') as quantities from (${packedStockQuery}) as packed`,
+);
 
 // An order's reservation at a past time is its current one minus the movements since.
 const sumPastPackedStock = defineSqlStatement<ProductQty>(
@@ -75,8 +78,7 @@ const sumPastPickedStock = defineSqlStatement<ProductQty>(
 
 /** Returns the units per product that are on hand but in a box or a pick tote. Products without any are absent. */
 export async function getPackedStock(db: Database, locationId: string): Promise<Record<string, number>> {
-  const rows = await sumPackedStock(db, { locationId });
-  return Object.fromEntries(rows.map((row) => [row.productId, row.qty]));
+  return getOnlyRow(await sumPackedStock(db, { locationId })).quantities;
 }
 
 /** The same as `getPackedStock`, for each line's product at that line's `occurredAt`. */

@@ -36,16 +36,18 @@ export async function searchOrders<Row>(
     if (rows.length > 0) return rows;
   }
 
+  const customerConditions = await matchCustomerName(db, orders.customerId, searchTerm);
   const termConditions = uniteSearchConditions(
     NAME_FRAGMENT_PATTERN.test(searchTerm)
       ? NO_MATCH
       : matchIndexedText(orders.searchText, searchTerm, {
           sortedWordNumbers: /\d/.test(searchTerm) ? [1, 2] : [],
         }),
-    await matchCustomerName(db, orders.customerId, searchTerm),
+    customerConditions,
   );
   return searchPage(db, page, {
     ...filteredList,
     ...intersectSearchConditions(termConditions, filteredList),
+    scanFactors: customerConditions.scanFactors ?? filteredList.scanFactors,
   });
 }

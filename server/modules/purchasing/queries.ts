@@ -25,6 +25,9 @@ import { purchaseOrders } from './tables';
 
 const MAX_SUGGESTED_SUPPLIER_COUNT = 6;
 
+/** Few orders are awaited at a time, so one scan usually searches them all. */
+const RECEIVING_SCAN_FACTORS = [100];
+
 const selectPurchaseOrder = defineSqlStatement<PurchaseOrder>(
   'select_purchase_order',
   sql`select ${detailColumns} from purchase_orders ${totalsJoin} where id = ${sql.placeholder('id')}`,
@@ -65,6 +68,7 @@ async function selectOrderPage<Row extends PurchaseOrderSummary>(
   db: Database,
   selectedColumns: SQL,
   query: PurchaseOrderListQuery,
+  scanFactors?: readonly number[],
 ): Promise<Page<Row>> {
   const { id, createdAt, expectedDate, status, locationId } = purchaseOrders;
   const filterCondition = and(
@@ -79,6 +83,7 @@ async function selectOrderPage<Row extends PurchaseOrderSummary>(
       idColumn: id,
       filterCondition: and(filterCondition, page.cursorCondition),
       ...matchSearch(query.search),
+      scanFactors,
       async selectRows(condition = sql`true`) {
         const { rows } = await db.execute(sql`
           select ${selectedColumns} from (
@@ -105,11 +110,16 @@ export function listReceivingOrders(
   db: Database,
   query: PurchaseOrderListQuery,
 ): Promise<Page<ReceivingOrder>> {
-  return selectOrderPage(db, receivingColumns, {
-    ...query,
-    status: [...AWAITED_STATUSES],
-    sort: 'expected_date',
-  });
+  return selectOrderPage(
+    db,
+    receivingColumns,
+    {
+      ...query,
+      status: [...AWAITED_STATUSES],
+      sort: 'expected_date',
+    },
+    RECEIVING_SCAN_FACTORS,
+  );
 }
 
 /** Lists the suppliers of the latest purchase orders, then those that only products name. */

@@ -1,9 +1,12 @@
+import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
+import { MAX_LINE_COUNT } from '@/domain/common/schemas';
 import { createTestStore, subtractHours } from '@/tests/helpers/inventory';
 import { createTestPurchaseOrder } from '@/tests/helpers/purchasing';
 import { createTestOrder, createTestProduct } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
+import { importFile } from '@/tests/helpers/spreadsheets';
 
 const company = await setUpTestCompany();
 const { office, warehouse } = company;
@@ -89,3 +92,20 @@ test.each([
     expect(suggestions).toMatchObject(isSuggested ? [{ qtySold, available: 5 + surplusQty }] : []);
   },
 );
+
+test('a truncated list keeps the best seller, and counts each suggestion once', async () => {
+  const store = await createTestStore(company, 'Large store');
+  const rows = [
+    'SKU,Name,Reorder point,On hand',
+    ...range(MAX_LINE_COUNT).map((index) => `LOW-${index},Item,5,1`),
+  ];
+  rows.push('BEST,Zinc bucket,5,25');
+  await importFile(company, 'products', rows);
+  await importFile(company, 'stock', rows, { locationId: store.id });
+  const [{ id: productId }] = (await office.get('/inventory?search=zinc+bucket')).items;
+  await office.post('/stock/counter-sales', { locationId: store.id, lines: [{ productId, qty: 20 }] });
+
+  const { items, totalCount } = await office.get(`/reorder/suggestions?locationId=${store.id}`);
+  expect([items.length, totalCount]).toEqual([MAX_LINE_COUNT, MAX_LINE_COUNT + 1]);
+  expect(items.at(-1)).toMatchObject({ productId, qtySold: 20 });
+});

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
 import { MAX_LINE_COUNT } from '@/domain/common/schemas';
 import { LEAD_TIME_DAYS, SALES_PERIOD_DAYS, suggestReorder } from '@/domain/purchasing/reorder';
@@ -14,36 +14,43 @@ import { getOnlyRow } from '@/server/db/statements';
 import { REORDER_MARGIN_QTY } from '@/server/modules/inventory/tables';
 import { getLocation } from '@/server/modules/locations/queries';
 
-type ProductOutlook = StockOutlook & { productId: string };
+/** The products that share an outlook, and therefore a suggestion. */
+type OutlookGroup = StockOutlook & { productIds: string[] };
 type ProductFields = Pick<ReorderSuggestion, 'productId' | 'sku' | 'name' | 'supplier' | 'unitCost'>;
+
+interface RankedSuggestion {
+  rank: number;
+  figures: Omit<ReorderSuggestion, keyof ProductFields>;
+}
 
 /** Up to this many sales cannot bring a level that is not near its reorder point down to it within the lead time. */
 const MAX_COVERED_SALES_QTY = Math.floor((REORDER_MARGIN_QTY * SALES_PERIOD_DAYS) / LEAD_TIME_DAYS);
 
-/** Selects a superset of the products that `suggestReorder` accepts, best-selling first. */
-async function selectCandidates(db: Database, locationId: string): Promise<ProductOutlook[]> {
-  const levels = sql`
-    select product_id, on_hand - reserved as available, reorder_point, is_low_stock from stock_levels
+function selectSales(locationId: string): SQL {
+  return sql`
+    select product_id, greatest(0, -sum(on_hand_delta)) as qty from stock_movements
+    where location_id = ${locationId} and type in ('dispatch', 'restock', 'counter_sale')
+      and occurred_at > now() - make_interval(days => ${SALES_PERIOD_DAYS})`;
+}
+
+function selectLevels(locationId: string): SQL {
+  return sql`
+    select product_id, on_hand - reserved as available, reorder_point from stock_levels
     where location_id = ${locationId}`;
-  const { rows } = await db.execute<{ candidates: ProductOutlook[] }>(sql`
-    with near_levels as (
-      ${levels} and is_near_reorder_point
-    ), backordered as (
+}
+
+/** `candidateQueries` defines the common table expressions `levels` and `sold`. It can refer to `backordered`. */
+async function selectOutlookGroups(
+  db: Database,
+  locationId: string,
+  candidateQueries: SQL,
+): Promise<OutlookGroup[]> {
+  const outlookColumns = sql`available, reorder_point, backordered.qty, sold.qty, incoming.qty`;
+  const { rows } = await db.execute<{ groups: OutlookGroup[] }>(sql`
+    with backordered as (
       select product_id, sum(qty - qty_reserved) as qty from orders join order_lines on order_id = orders.id
       where is_backordered and fulfillment_location_id = ${locationId} and qty > qty_reserved
       group by product_id
-    ), sold as (
-      select product_id, greatest(0, -sum(on_hand_delta)) as qty from (
-        select product_id, on_hand_delta, false as is_candidate from stock_movements
-        where location_id = ${locationId} and type in ('dispatch', 'restock', 'counter_sale')
-          and occurred_at > now() - make_interval(days => ${SALES_PERIOD_DAYS})
-        union all
-        select product_id, 0, true from near_levels
-        union all
-        select product_id, 0, true from backordered
-      ) as sales
-      group by product_id
-      having -sum(on_hand_delta) > case when bool_or(is_candidate) then 0 else ${MAX_COVERED_SALES_QTY} end
     ), incoming as (
       select product_id, sum(qty) as qty from (
         select product_id, qty_ordered - qty_received as qty
@@ -52,26 +59,44 @@ async function selectCandidates(db: Database, locationId: string): Promise<Produ
         union all
         select product_id, qty_sent - qty_received
         from transfers join transfer_lines on transfer_id = transfers.id
-        where to_location_id = ${locationId} and closed_at is null and qty_received < qty_sent
+        where to_location_id = ${locationId} and status in ('in_transit', 'partial') and qty_received < qty_sent
       ) as lines group by product_id
-    ), candidates as (
-      select * from near_levels
-      union all
-      ${levels} and not is_near_reorder_point and product_id = any(array(
-        select product_id from sold where qty > ${MAX_COVERED_SALES_QTY}
-        union all
-        select product_id from backordered))
-    )
+    ), ${candidateQueries}
     select ${selectJsonRows(sql`
-      select product_id as "productId", available, reorder_point as "reorderPoint",
+      select array_agg(product_id order by product_id) as "productIds", available, reorder_point as "reorderPoint",
         coalesce(backordered.qty, 0) as "qtyBackordered", coalesce(sold.qty, 0) as "qtySold",
         coalesce(incoming.qty, 0) as "qtyIncoming"
-      from candidates left join sold using (product_id)
+      from levels left join sold using (product_id)
       left join backordered using (product_id) left join incoming using (product_id)
-      where (is_low_stock or available - sold.qty <= reorder_point or backordered.qty > 0)
+      where (available - coalesce(sold.qty, 0) <= reorder_point or backordered.qty > 0)
         and not exists (select from products where id = product_id and archived_at is not null)
-      order by "qtySold" desc, product_id`)} as candidates`);
-  return getOnlyRow(rows).candidates;
+      group by ${outlookColumns} order by ${outlookColumns}`)} as groups`);
+  return getOnlyRow(rows).groups;
+}
+
+/** Selects the products that are backordered, or near their reorder point. */
+function selectScarceProducts(db: Database, locationId: string): Promise<OutlookGroup[]> {
+  const levels = selectLevels(locationId);
+  const candidateQueries = sql`
+    levels as (
+      ${levels} and is_near_reorder_point
+      union all
+      ${levels} and not is_near_reorder_point and product_id = any(array(select product_id from backordered))
+    ), sold as (
+      ${selectSales(locationId)} and product_id in (select product_id from levels) group by product_id
+    )`;
+  return selectOutlookGroups(db, locationId, candidateQueries);
+}
+
+function selectFastSellingProducts(db: Database, locationId: string): Promise<OutlookGroup[]> {
+  // `offset 0` forces an index lookup per product, instead of a hash of all the location's levels.
+  const candidateQueries = sql`
+    sold as (
+      ${selectSales(locationId)} group by product_id having -sum(on_hand_delta) > ${MAX_COVERED_SALES_QTY}
+    ), levels as (
+      select level.* from sold, lateral (${selectLevels(locationId)} and product_id = sold.product_id offset 0) as level
+    )`;
+  return selectOutlookGroups(db, locationId, candidateQueries);
 }
 
 /** A product without a supplier takes the supplier of its latest purchase order. */
@@ -89,20 +114,30 @@ function getUrgencyRank({ reasons }: Pick<ReorderSuggestion, 'reasons'>): number
   return reorderReasonSchema.options.findIndex((reason) => reasons.includes(reason));
 }
 
-export async function getReorderSuggestions(db: Database, locationId: string): Promise<ReorderSuggestions> {
-  const [candidates] = await Promise.all([selectCandidates(db, locationId), getLocation(db, locationId)]);
-  const suggestions = candidates.flatMap((outlook) => {
+/** Returns every suggestion of a location by product id, sorted by urgency and then by sales. */
+async function collectSuggestions(db: Database, locationId: string): Promise<Map<string, RankedSuggestion>> {
+  // Together they select every product that `suggestReorder` accepts. A product can be in both.
+  const groups = await Promise.all([
+    selectScarceProducts(db, locationId),
+    selectFastSellingProducts(db, locationId),
+  ]);
+  const rankedGroups = groups.flat().flatMap(({ productIds, ...outlook }) => {
     const suggestion = suggestReorder(outlook);
-    return suggestion ? { outlook, suggestion, rank: getUrgencyRank(suggestion) } : [];
+    if (!suggestion) return [];
+    return { productIds, rank: getUrgencyRank(suggestion), figures: { ...outlook, ...suggestion } };
   });
-  suggestions.sort((left, right) => left.rank - right.rank);
-  const urgentSuggestions = new Map(
-    suggestions.slice(0, MAX_LINE_COUNT).map((entry) => [entry.outlook.productId, entry]),
-  );
-  const items = (await selectProducts(db, [...urgentSuggestions.keys()])).flatMap((product) => {
-    const entry = urgentSuggestions.get(product.productId);
-    return entry ? { rank: entry.rank, item: Object.assign(product, entry.outlook, entry.suggestion) } : [];
+  rankedGroups.sort((left, right) => left.rank - right.rank || right.figures.qtySold - left.figures.qtySold);
+  return new Map(rankedGroups.flatMap((group) => group.productIds.map((productId) => [productId, group])));
+}
+
+export async function getReorderSuggestions(db: Database, locationId: string): Promise<ReorderSuggestions> {
+  await getLocation(db, locationId);
+  const suggestions = await collectSuggestions(db, locationId);
+  const urgentProductIds = [...suggestions.keys()].slice(0, MAX_LINE_COUNT);
+  const items = (await selectProducts(db, urgentProductIds)).flatMap((product) => {
+    const entry = suggestions.get(product.productId);
+    return entry ? { rank: entry.rank, item: Object.assign(product, entry.figures) } : [];
   });
   items.sort((left, right) => left.rank - right.rank);
-  return { items: items.map(({ item }) => item), totalCount: suggestions.length };
+  return { items: items.map(({ item }) => item), totalCount: suggestions.size };
 }

@@ -3,13 +3,14 @@ import { omit, pick } from 'es-toolkit';
 
 import type { Page } from '@/domain/api/pagination';
 import type { LineListQuery } from '@/domain/stocktakes/requests';
-import { stocktakeLineSchema, type StocktakeLine } from '@/domain/stocktakes/schemas';
+import { MAX_OFFLINE_LINE_COUNT, stocktakeLineSchema, type StocktakeLine } from '@/domain/stocktakes/schemas';
 import { matchFilter } from '@/server/db/conditions';
 import { selectJsonArray, selectJsonObject } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import {
   createSearchConditions,
   joinIndexLookups,
+  matchSelectedIds,
   searchPage,
   uniteSearchConditions,
   type SearchConditions,
@@ -43,22 +44,30 @@ function matchLineSearch(searchTerm: string | undefined): SearchConditions {
 const { id, sku, name, unitPrice, imageUrl } = products;
 const { userId, qty, occurredAt, isVoided } = stocktakeCounts;
 
-const lineObject = selectJsonObject({
-  ...pick(getTableColumns(stocktakeLines), [
-    ...stocktakeLineSchema.keyof().exclude(['product', 'counts', 'varianceValue']).options,
-    'absoluteVarianceCents',
-  ]),
+const productObject = selectJsonObject({ id, sku, name, unitPrice, imageUrl, barcodes: barcodesColumn });
+
+const lineFields = {
+  ...pick(
+    getTableColumns(stocktakeLines),
+    stocktakeLineSchema.keyof().exclude(['product', 'counts', 'varianceValue']).options,
+  ),
   varianceValue: sql<string | null>`(qty_variance * unit_cost)::text`,
-  product: sql<StocktakeLine['product']>`(
-    select ${selectJsonObject({ id, sku, name, unitPrice, imageUrl, barcodes: barcodesColumn })}
-    from products where id = stocktake_lines.product_id)`,
   counts: selectJsonArray(
     { userId, userName: sql<string>`(select name from users where id = user_id)`, qty, occurredAt, isVoided },
     sql`stocktake_counts
       where stocktake_id = stocktake_lines.stocktake_id and product_id = stocktake_lines.product_id
       order by occurred_at, seq`,
   ),
+};
+
+const lineObject = selectJsonObject({
+  ...lineFields,
+  absoluteVarianceCents: stocktakeLines.absoluteVarianceCents,
+  product: sql<StocktakeLine['product']>`(
+    select ${productObject} from products where id = stocktake_lines.product_id)`,
 });
+
+const sheetLineObject = selectJsonObject(lineFields);
 
 async function selectLines(
   db: Database,
@@ -107,4 +116,25 @@ export async function getLines(
 ): Promise<StocktakeLine[]> {
   const clauses = { orderBy: [asc(stocktakeLines.seq)], limit: productIds.length };
   return (await selectLines(db, matchLines(stocktakeId, productIds), clauses)).map(omitSortKey);
+}
+
+/** Equals the first `MAX_OFFLINE_LINE_COUNT` lines of `listLines`, but reads lines and products concurrently. */
+export async function getCountSheetLines(db: Database, stocktakeId: string): Promise<StocktakeLine[]> {
+  const sheetRows = sql`
+    from stocktake_lines where ${matchLines(stocktakeId)} order by seq limit ${MAX_OFFLINE_LINE_COUNT}`;
+  const [{ rows: lineRows }, { rows: productRows }] = await Promise.all([
+    db.execute<{ productId: string; line: Omit<StocktakeLine, 'product'> }>(sql`
+      select product_id as "productId", ${sheetLineObject} as line ${sheetRows}`),
+    db.execute<Pick<StocktakeLine, 'product'>>(sql`
+      select ${productObject} as product from products
+      where ${matchSelectedIds(id, sql`select product_id ${sheetRows}`)}`),
+  ]);
+  const productsById = new Map(productRows.map(({ product }) => [product.id, product]));
+  const lines = lineRows.flatMap(({ productId, line }) => {
+    const product = productsById.get(productId);
+    return product ? Object.assign(line, { product }) : [];
+  });
+  if (lines.length === lineRows.length) return lines;
+  // A line was added between the snapshots of the two statements.
+  return (await listLines(db, stocktakeId, { pageSize: MAX_OFFLINE_LINE_COUNT })).items;
 }

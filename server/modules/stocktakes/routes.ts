@@ -1,7 +1,6 @@
 import type { Problem } from '@/domain/api/problems';
 import type { RejectedCommand } from '@/domain/incidents/schemas';
 import { stocktakeEndpoints as endpoints } from '@/domain/stocktakes/endpoints';
-import { MAX_OFFLINE_LINE_COUNT } from '@/domain/stocktakes/schemas';
 import type { Database } from '@/server/db/pool';
 import { defineCommand } from '@/server/http/command';
 import { defineRoute } from '@/server/http/route';
@@ -9,7 +8,7 @@ import { streamCsv } from '@/server/modules/csvExports/csvStream';
 
 import { recordCounts } from './counts';
 import { defineLineExport } from './lineExport';
-import { listLines } from './lineQueries';
+import { getCountSheetLines, listLines } from './lineQueries';
 import { postStocktake, reviewStocktake } from './posting';
 import { getStocktake, listStocktakes } from './queries';
 import { cancelStocktake, createStocktake, decideLine } from './service';
@@ -33,7 +32,7 @@ export const stocktakeRoutes = [
   ),
   defineRoute(endpoints.getCountSheet, async ({ db }, { params }) => {
     const { id } = await getStocktake(db, params.id);
-    return { lines: (await listLines(db, id, { pageSize: MAX_OFFLINE_LINE_COUNT })).items };
+    return { lines: await getCountSheetLines(db, id) };
   }),
   defineRoute(endpoints.exportStocktakeLines, async ({ db }, { params, query }) =>
     streamCsv(db, defineLineExport(db, await getStocktake(db, params.id), query)),
