@@ -117,9 +117,9 @@ export function DayPlanForm({
   const [chosenDate, locationId, vehicles] = useWatch({ control, name: ['date', 'locationId', 'vehicles'] });
   const date = chosenDate || initialDate;
   const depot = useLocation(locationId);
-  const listQuery = useUnplannedOrders({ locationId });
-  const ordersQuery = useUnplannedOrderMarkers({ locationId });
-  const orders = ordersQuery.data?.items ?? [];
+  const ordersQuery = useUnplannedOrders({ locationId });
+  const markersQuery = useUnplannedOrderMarkers({ locationId });
+  const orders = markersQuery.data?.items ?? [];
   const selectedOrders = orders.filter(({ id, dueDate }) => orderChoices[id] ?? (dueDate ?? date) <= date);
   const orderIds = selectedOrders.map((order) => order.id);
 
@@ -143,7 +143,7 @@ export function DayPlanForm({
   const actionBar = (
     <ActionBar
       hint={
-        ordersQuery.data?.items.length === 0
+        markersQuery.data?.items.length === 0
           ? 'No orders are waiting for a route.'
           : describeSelection(selectedOrders, vehicles.length)
       }
@@ -151,7 +151,7 @@ export function DayPlanForm({
       <Button
         label="Plan routes"
         icon="auto-awesome"
-        isDisabled={orderIds.length === 0 || vehicles.length === 0 || ordersQuery.isPlaceholderData}
+        isDisabled={orderIds.length === 0 || vehicles.length === 0 || markersQuery.isPlaceholderData}
         isLoading={createDayPlan.isPending}
         onPress={() => void handleSubmit()}
       />
@@ -204,8 +204,8 @@ export function DayPlanForm({
       renderOrdersPane={(map) => (
         <>
           <UnplannedOrderList
-            query={listQuery}
-            markersQuery={ordersQuery}
+            query={ordersQuery}
+            markersQuery={markersQuery}
             date={date}
             header={map}
             selectedIds={orderIds}
