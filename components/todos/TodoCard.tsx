@@ -8,7 +8,7 @@ import { NewTodoField } from './NewTodoField';
 import { TodoRow } from './TodoRow';
 
 export function TodoCard(): ReactNode {
-  const { data: savedTodos, dataUpdatedAt, isPending } = useTodoQuery();
+  const { data: savedTodos, dataUpdatedAt, isPending, refetch } = useTodoQuery();
   const todos = useDisplayedTodos(savedTodos);
   const { addTodo, toggleTodo, deleteTodo } = useTodoActions();
   const doneTodos = todos.filter((todo) => todo.done);
@@ -61,6 +61,15 @@ export function TodoCard(): ReactNode {
             />
           ))}
         </Stack>
+      )}
+      {!savedTodos && !isPending && (
+        <Button
+          variant="secondary"
+          isCompact
+          icon="refresh"
+          label="Load to-dos"
+          onPress={() => void refetch()}
+        />
       )}
       {doneTodos.length > 1 && (
         <Button

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 
-import { ChipRow, EmptyState, getRecordKey, PagedList } from '@/components/core';
+import { ChipRow, EmptyState, getRecordKey, PagedList, QueryView } from '@/components/core';
 import { LocationFilterChip } from '@/components/locations';
 import { ScreenLayout } from '@/components/shell';
 import type { Movement } from '@/domain/inventory/schemas';
@@ -14,12 +14,12 @@ function renderMovement(movement: Movement): ReactElement {
 }
 
 export function MovementHistoryScreen({ id, locationId }: { id: string; locationId?: string }): ReactNode {
-  const product = useProduct(id).data;
+  const productQuery = useProduct(id);
   const query = useMovements(id, locationId);
   return (
     <ScreenLayout
       title="Stock history"
-      subtitle={product?.name}
+      subtitle={productQuery.data?.name}
       backHref={`/product/${id}`}
       isScrollable={false}
       toolbar={
@@ -36,11 +36,15 @@ export function MovementHistoryScreen({ id, locationId }: { id: string; location
         getItemKey={getRecordKey}
         renderItem={renderMovement}
         empty={
-          <EmptyState
-            icon="history"
-            title="No movements yet"
-            message="Receipts, dispatches, counts and transfers appear here."
-          />
+          <QueryView query={productQuery}>
+            {() => (
+              <EmptyState
+                icon="history"
+                title="No movements yet"
+                message="Receipts, dispatches, counts and transfers appear here."
+              />
+            )}
+          </QueryView>
         }
       />
     </ScreenLayout>

@@ -105,10 +105,13 @@ function TransferReceipt({ transfer }: { transfer: Transfer }): ReactNode {
         }}
         lines={draft.value.lines.filter(isProductLine)}
         renderLine={renderLine}
-        disabledReason={violation && getProblemMessage(violation)}
+        disabledReason={
+          qtyScanned === 0
+            ? 'Scan an item, or enter a quantity above 0'
+            : violation && getProblemMessage(violation)
+        }
         submitButton={{
           label: 'Complete receipt',
-          isDisabled: qtyScanned === 0,
           isLoading: step === 'saving',
           onPress: () => (qtyMissing > 0 ? setStep('short') : void completeReceipt(false)),
         }}

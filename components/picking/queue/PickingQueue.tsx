@@ -74,7 +74,9 @@ export function PickingQueue({
 
   function renderEmptyState(): ReactElement | undefined {
     if (!orderQuery.data && orderLocationId)
-      return lists.length > 0 && !isOnline ? undefined : <QueryFallback query={orderQuery} />;
+      return (
+        <QueryFallback query={orderQuery} sectionTitle={lists.length > 0 ? 'Orders to pick' : undefined} />
+      );
     if (lists.length > 0) return undefined;
     return search ? (
       <NoMatchesState
