@@ -19,23 +19,40 @@ export const tabs: Tab[] = [
   { key: 'more', label: 'More', icon: 'menu', permission: 'account.use' },
 ];
 
+/** The tab of a screen above the tabs, by the first segment of its path. Other screens belong to More. */
+const defaultTabKeys: Record<string, string> = {
+  order: 'orders',
+  pack: 'orders',
+  'pick-list': 'warehouse',
+  dispatch: 'warehouse',
+  restock: 'warehouse',
+  receiving: 'warehouse',
+  route: 'deliveries',
+  stop: 'deliveries',
+  planner: 'deliveries',
+  'plan-day': 'deliveries',
+};
+
 interface TabNavigation {
   items: NavigationItem[];
   activeKey: string | undefined;
   onSelect: (key: string) => void;
 }
 
-/** The props of TabBar and NavigationRail. A screen above the tabs keeps the tab it was opened from active. */
+/**
+ * The props of TabBar and NavigationRail. A screen above the tabs keeps the tab it was opened from active,
+ * or its default tab after a reload or a link.
+ */
 export function useTabNavigation(): TabNavigation {
   const switchTab = useSwitchTab();
   const { role } = useCurrentUser();
-  const [firstSegment, secondSegment = 'index']: string[] = useSegments();
-  const [activeKey, setActiveKey] = useState(firstSegment);
-  if (firstSegment === '(tabs)' && activeKey !== secondSegment) setActiveKey(secondSegment);
+  const [firstSegment = '', secondSegment = 'index']: string[] = useSegments();
+  const [lastTabKey, setLastTabKey] = useState<string>();
+  if (firstSegment === '(tabs)' && lastTabKey !== secondSegment) setLastTabKey(secondSegment);
 
   return {
     items: tabs.filter((tab) => hasPermission(role, tab.permission)),
-    activeKey,
+    activeKey: lastTabKey ?? (firstSegment && (defaultTabKeys[firstSegment] ?? 'more')),
     onSelect: switchTab,
   };
 }
