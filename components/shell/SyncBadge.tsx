@@ -38,9 +38,11 @@ export function SyncStatusChip(): ReactNode {
 export function SyncBadge({ isCompact }: { isCompact: boolean }): ReactNode {
   const status = useSyncStatus();
   const isCountOnly = useBreakpoints().isNarrow && isCompact;
+  const label = `Sync status: ${status.label}`;
   return (
     <Touchable
-      aria-label={`Sync status: ${status.label}`}
+      aria-label={label}
+      tooltip={label}
       onPress={() => router.navigate('/sync-problems')}
       style={styles.badge}
     >

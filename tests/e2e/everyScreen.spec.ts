@@ -96,7 +96,7 @@ async function checkScreen(page, pool, screenCase: ScreenCase, variantName: stri
   for (const buttonName of screenCase.sheetButtons ?? []) {
     const dialog = page.locator('[role="dialog"]');
     await getButton(page, buttonName).first().click();
-    await expect(dialog.getByRole('heading').first()).toBeInViewport();
+    await expect(dialog.getByRole('button').first()).toBeInViewport();
     await expectNoViolations(page, `"${buttonName}" on ${description}`);
     await page.keyboard.press('Escape');
     await expect(dialog).toBeHidden();

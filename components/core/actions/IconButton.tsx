@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DISABLED_OPACITY, type IconName, radius, sizes } from '@/constants';
@@ -10,12 +10,13 @@ import { type ButtonVariant, useButtonAppearance } from './useButtonAppearance';
 
 interface IconButtonProps extends Pick<TouchableProps, 'shortcut'> {
   icon: IconName;
-  /** The accessible name. */
+  /** The accessible name and the tooltip. */
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
   badgeCount?: number;
   isDisabled?: boolean;
+  ref?: Ref<View>;
 }
 
 export function IconButton({
@@ -26,12 +27,14 @@ export function IconButton({
   badgeCount = 0,
   isDisabled,
   shortcut,
+  ref,
 }: IconButtonProps): ReactNode {
   const { containerStyle, color } = useButtonAppearance(variant);
   return (
-    <View>
+    <View ref={ref}>
       <Touchable
         aria-label={label}
+        tooltip={label}
         onPress={onPress}
         shortcut={shortcut}
         isDisabled={isDisabled}

@@ -14,6 +14,7 @@ export function Touchable({
   isDisabled,
   role = 'button',
   shortcut,
+  tooltip,
   style,
   ...pressableProps
 }: TouchableProps): ReactNode {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { MouseEvent, ReactNode } from 'react';
 import { Pressable, type PressableStateCallbackType, StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '@/hooks/useAppTheme';
@@ -14,6 +14,7 @@ export function Touchable({
   isDisabled,
   role = 'button',
   shortcut,
+  tooltip,
   style,
   ...pressableProps
 }: TouchableProps): ReactNode {
@@ -26,11 +27,17 @@ export function Touchable({
     if (!event.repeat) onPress();
   }
 
+  // react-native-web does not forward the `title` attribute.
+  function handleMouseMove(event: MouseEvent<HTMLElement>): void {
+    if (tooltip) event.currentTarget.title = tooltip;
+  }
+
   return (
     <Pressable
       {...pressableProps}
       {...getMarkerProps(shortcut)}
       {...(role !== 'button' && { onKeyDown: handleKeyDown })}
+      {...(tooltip && { onMouseMove: handleMouseMove })}
       role={role}
       disabled={isDisabled}
       // Pressable's own `onPressIn` is delayed by 50 ms.

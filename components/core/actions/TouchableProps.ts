@@ -12,6 +12,8 @@ export interface TouchableProps extends AccessibilityProps {
   isDisabled?: boolean;
   /** The keyboard shortcut that presses it on the web. */
   shortcut?: ControlMarker;
+  /** Shown on hover on the web, for a control without visible text. */
+  tooltip?: string;
   'aria-current'?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;

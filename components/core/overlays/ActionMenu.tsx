@@ -1,13 +1,15 @@
 import { compact } from 'es-toolkit';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type RefObject, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 
 import type { IconName } from '@/constants';
+import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { getMarkerProps } from '@/lib/keyboard/markers';
 
 import type { ButtonProps } from '../actions/Button';
 import { IconButton } from '../actions/IconButton';
 import { ListRow } from '../display/ListRow';
+import { Popover } from './Popover';
 import { Sheet } from './Sheet';
 
 /** UIKit would present an action's picker or sheet on the closing menu, and then dismiss it instead of the menu. */
@@ -21,6 +23,47 @@ export interface MenuAction {
   description?: string;
   isDestructive?: boolean;
   isDisabled?: boolean;
+}
+
+interface OpenMenuProps {
+  title: string;
+  actions: MenuAction[];
+  anchorRef: RefObject<View | null>;
+  onClose: () => void;
+}
+
+/** A popover in a desktop browser, and a sheet elsewhere. */
+function OpenMenu({ title, actions, anchorRef, onClose }: OpenMenuProps): ReactNode {
+  const { isDesktop } = useBreakpoints();
+  const rows = (
+    <View {...getMarkerProps('menu')}>
+      {actions.map((action) => (
+        <ListRow
+          key={action.label}
+          title={action.label}
+          subtitle={action.description}
+          icon={action.icon}
+          tone={action.isDestructive ? 'danger' : 'info'}
+          trailing={null}
+          isDisabled={action.isDisabled}
+          onPress={() => {
+            onClose();
+            if (Platform.OS === 'ios') setTimeout(action.onPress, IOS_ACTION_DELAY_MS);
+            else action.onPress();
+          }}
+        />
+      ))}
+    </View>
+  );
+  return isDesktop && Platform.OS === 'web' ? (
+    <Popover title={title} anchorRef={anchorRef} onClose={onClose}>
+      {rows}
+    </Popover>
+  ) : (
+    <Sheet isOpen isFullBleed title={title} onClose={onClose}>
+      {rows}
+    </Sheet>
+  );
 }
 
 interface ActionMenuProps {
@@ -41,38 +84,28 @@ export function ActionMenu({
   variant,
 }: ActionMenuProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
+  const buttonRef = useRef<View>(null);
   const availableActions = compact(actions);
   if (availableActions.length === 0) return null;
 
   return (
     <>
       <IconButton
+        ref={buttonRef}
         variant={variant}
         icon={icon}
         label={label}
         shortcut="openMenu"
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={isOpen} isFullBleed title={title} onClose={() => setIsOpen(false)}>
-        <View {...getMarkerProps('menu')}>
-          {availableActions.map((action) => (
-            <ListRow
-              key={action.label}
-              title={action.label}
-              subtitle={action.description}
-              icon={action.icon}
-              tone={action.isDestructive ? 'danger' : 'info'}
-              trailing={null}
-              isDisabled={action.isDisabled}
-              onPress={() => {
-                setIsOpen(false);
-                if (Platform.OS === 'ios') setTimeout(action.onPress, IOS_ACTION_DELAY_MS);
-                else action.onPress();
-              }}
-            />
-          ))}
-        </View>
-      </Sheet>
+      {isOpen && (
+        <OpenMenu
+          title={title}
+          actions={availableActions}
+          anchorRef={buttonRef}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { maxFontScales, radius, sizes } from '@/constants';
@@ -13,13 +13,18 @@ import { OverlayLayer } from './OverlayLayer';
 import { useFocusRestore } from './useFocusRestore';
 
 /** A modal layer that traps focus, avoids the keyboard, and closes on Escape, Android back or the backdrop. */
-export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
+export function Overlay({
+  title,
+  onClose,
+  children,
+  isDimmed = true,
+}: OverlayProps & { isDimmed?: boolean }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useFocusRestore();
   return (
     <OverlayLayer title={title} onClose={onClose}>
-      <GestureRoot style={[styles.backdrop, { paddingTop: insets.top }]}>
+      <GestureRoot style={[styles.root, isDimmed && styles.dimmed, { paddingTop: insets.top }]}>
         {/* A responder, because the focus trap would focus a Pressable and Enter would then close the overlay. */}
         <View
           aria-hidden
@@ -40,24 +45,32 @@ export function Overlay({ title, onClose, children }: OverlayProps): ReactNode {
   );
 }
 
+/** An overlay's surface. It takes the initial focus. */
+export function Panel({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View tabIndex={-1} style={[styles.panel, style]}>
+      {children}
+    </View>
+  );
+}
+
 export function CenteredPanel({ maxWidth, children }: { maxWidth: number; children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.layer, styles.center]}>
-      <View tabIndex={-1} style={[styles.panel, { maxWidth }]}>
-        {children}
-      </View>
+      <Panel style={[styles.centeredPanel, { maxWidth }]}>{children}</Panel>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  root: { flex: 1 },
+  dimmed: { backgroundColor: colors.backdrop },
   layer: { flex: 1, pointerEvents: 'box-none' },
   center: { alignItems: 'center', justifyContent: 'center', padding: sizes.screenMargin },
+  centeredPanel: { width: '100%', maxHeight: '92%' },
   panel: {
-    width: '100%',
-    maxHeight: '92%',
     overflow: 'hidden',
     borderRadius: radius.panel,
     borderWidth,
