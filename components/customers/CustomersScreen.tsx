@@ -67,8 +67,8 @@ export function CustomersScreen(): ReactNode {
       detail={selectedId ? <CustomerScreen key={selectedId} id={selectedId} isPane /> : null}
       placeholder={{
         icon: 'people',
-        title: 'Choose a customer',
-        message: 'Their contact details and orders appear here.',
+        title: 'No customer selected',
+        message: "A customer's contact details and orders appear here.",
       }}
     />
   );

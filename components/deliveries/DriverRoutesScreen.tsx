@@ -114,8 +114,8 @@ export function DriverRoutesScreen(): ReactNode {
       detail={selectedId && <StopScreen key={selectedId} id={selectedId} isPane />}
       placeholder={{
         icon: 'place',
-        title: 'Choose a stop',
-        message: 'Its address, items and check-in appear here.',
+        title: 'No stop selected',
+        message: "A stop's address, items and check-in appear here.",
       }}
     />
   );

@@ -143,7 +143,11 @@ export function RouteListScreen(): ReactNode {
         </ScreenLayout>
       }
       detail={selectedId && <RouteScreen key={selectedId} id={selectedId} isPane />}
-      placeholder={{ icon: 'route', title: 'Choose a route', message: 'Its stops and progress appear here.' }}
+      placeholder={{
+        icon: 'route',
+        title: 'No route selected',
+        message: "A route's stops and progress appear here.",
+      }}
     />
   );
 }

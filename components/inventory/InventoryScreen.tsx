@@ -169,8 +169,8 @@ export function InventoryScreen(): ReactNode {
       detail={selectedId && <ProductScreen key={selectedId} id={selectedId} locationId={locationId} isPane />}
       placeholder={{
         icon: 'inventory-2',
-        title: 'Choose a product',
-        message: 'Or scan its barcode to see its stock and history.',
+        title: 'No product selected',
+        message: 'A product opens here when you choose it or scan its barcode.',
       }}
     />
   );

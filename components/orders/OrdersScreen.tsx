@@ -15,8 +15,8 @@ export function OrdersScreen(): ReactNode {
       detail={selectedId && <OrderScreen key={selectedId} id={selectedId} isPane />}
       placeholder={{
         icon: 'receipt-long',
-        title: 'Choose an order',
-        message: 'Its items, delivery and next step appear here.',
+        title: 'No order selected',
+        message: "An order's items, delivery and next step appear here.",
       }}
     />
   );

@@ -1,10 +1,8 @@
 import { memo, type ReactNode } from 'react';
 
 import { Card, Row, Stack, StatusChip, Text } from '@/components/core';
-import { getOverdueDayCount } from '@/domain/purchasing/purchaseOrders';
 import type { PurchaseOrderSummary } from '@/domain/purchasing/schemas';
 import { useReceiptDraft } from '@/hooks/purchasing/useReceiptDraft';
-import { createThemedStyles } from '@/hooks/useAppTheme';
 import { useDisplayedSummary } from '@/hooks/usePurchaseOrders';
 import { formatCount } from '@/lib/format';
 import { getDraftUnitCount } from '@/lib/purchasing/receiptDraft';
@@ -27,17 +25,10 @@ export const PurchaseOrderCard = memo(function PurchaseOrderCard({
   isSelected,
   onSelect,
 }: PurchaseOrderCardProps): ReactNode {
-  const styles = useStyles();
   const order = useDisplayedSummary(savedOrder);
   const draftUnitCount = useReceiptDraft(order.id, getDraftUnitCount);
-  const isOverdue = getOverdueDayCount(order, today) > 0;
   return (
-    <Card
-      isCompact
-      isSelected={isSelected}
-      onPress={() => onSelect(order.id)}
-      style={isOverdue && !isSelected && styles.overdue}
-    >
+    <Card isCompact isSelected={isSelected} onPress={() => onSelect(order.id)}>
       <Stack gap="xs">
         <Row align="start" gap="md" canWrap>
           <Stack isFlexible hasMinWidth>
@@ -64,5 +55,3 @@ export const PurchaseOrderCard = memo(function PurchaseOrderCard({
     </Card>
   );
 });
-
-const useStyles = createThemedStyles(({ tones }) => ({ overdue: { borderColor: tones.danger.text } }));

@@ -146,8 +146,8 @@ export function PurchasingScreen(): ReactNode {
       detail={selectedId ? <PurchaseOrderScreen key={selectedId} id={selectedId} isPane /> : null}
       placeholder={{
         icon: 'shopping-cart',
-        title: 'Choose a purchase order',
-        message: 'Its products and receipts appear here.',
+        title: 'No purchase order selected',
+        message: "A purchase order's products and receipts appear here.",
       }}
     />
   );

@@ -38,7 +38,6 @@ export function ReportsScreen(): ReactNode {
         </ScreenLayout>
       }
       detail={<ReportScreen key={selectedName} name={selectedName} isPane />}
-      placeholder={{ icon: 'bar-chart', title: 'Choose a report' }}
     />
   );
 }

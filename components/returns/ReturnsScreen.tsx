@@ -121,8 +121,8 @@ export function ReturnsScreen(): ReactNode {
       detail={selectedId ? <ReturnScreen key={selectedId} id={selectedId} isPane /> : null}
       placeholder={{
         icon: 'assignment-return',
-        title: 'Choose a return',
-        message: 'Or scan the label on the parcel.',
+        title: 'No return selected',
+        message: "A return opens here when you choose it or scan the parcel's label.",
       }}
     />
   );

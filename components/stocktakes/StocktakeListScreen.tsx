@@ -78,8 +78,8 @@ export function StocktakeListScreen(): ReactNode {
       detail={selectedId && <StocktakeScreen key={selectedId} id={selectedId} isPane />}
       placeholder={{
         icon: 'checklist',
-        title: 'Choose a stocktake',
-        message: 'Its progress and differences appear here.',
+        title: 'No stocktake selected',
+        message: "A stocktake's progress and differences appear here.",
       }}
     />
   );

@@ -28,8 +28,8 @@ const sections = {
     renderDetail: (id: string) => <PickListScreen id={id} isPane />,
     placeholder: {
       icon: 'checklist',
-      title: 'Start a pick list',
-      message: 'Or choose an open one, or scan its printout.',
+      title: 'No pick list selected',
+      message: 'A pick list opens here when you start it, choose it or scan its printout.',
     },
   },
   dispatch: {
@@ -41,8 +41,8 @@ const sections = {
     ),
     placeholder: {
       icon: 'qr-code-scanner',
-      title: 'Choose an order to dispatch',
-      message: 'Or scan its label or one of its box marks.',
+      title: 'No order selected',
+      message: 'An order opens here when you choose it, or scan its label or a box mark.',
     },
   },
   receiving: {
@@ -52,8 +52,8 @@ const sections = {
     renderDetail: (id: string) => <ReceivingScreen key={id} id={id} isPane />,
     placeholder: {
       icon: 'move-to-inbox',
-      title: 'Choose a delivery to receive',
-      message: 'Or scan the barcode on its purchase order.',
+      title: 'No delivery selected',
+      message: 'A delivery opens here when you choose it or scan its purchase order.',
     },
   },
 } as const;

@@ -70,6 +70,8 @@ test('a manager finds an overdue order, reverses its receipt, closes and reopens
     timezoneId: 'Pacific/Honolulu',
   });
   await expect(page.getByRole('button', { name: order.number })).toContainText('days overdue');
+  await expect(page.getByRole('tab', { name: 'More', selected: true })).toBeVisible();
+  await expect(page.getByText('No purchase order selected')).toBeVisible();
   await page.getByRole('radio', { name: 'Overdue' }).click();
   await expect(page.getByRole('button', { name: futureOrder.number })).toBeHidden();
   await page.getByRole('button', { name: order.number }).click();
@@ -96,7 +98,22 @@ test('a manager finds an overdue order, reverses its receipt, closes and reopens
   await expect(details.getByText('0 of 10 received')).toBeVisible();
   expect(await getStockLevel(company, productId)).toMatchObject({ onHand: 12 });
 
-  await details.getByRole('button', { name: 'More actions' }).click();
+  const menuButton = details.getByRole('button', { name: 'More actions' });
+  await test.step('the menu has a tooltip, opens under its button and closes on a click outside', async () => {
+    const menuItem = page.getByRole('dialog', { name: 'More actions' }).getByRole('button').first();
+    const buttonBox = await menuButton.boundingBox();
+    await menuButton.hover();
+    await expect(menuButton).toHaveAttribute('title', 'More actions');
+    await menuButton.click();
+    await menuItem.hover();
+    const itemBox = await menuItem.boundingBox();
+    expect(Math.abs(itemBox.x + itemBox.width - buttonBox.x - buttonBox.width)).toBeLessThan(4);
+    expect(Math.abs(itemBox.y - buttonBox.y - buttonBox.height)).toBeLessThan(20);
+    await page.mouse.click(600, 600);
+    await expect(menuItem).toBeHidden();
+  });
+
+  await menuButton.click();
   await page.getByRole('button', { name: 'Close purchase order' }).click();
   await page.getByRole('textbox', { name: 'Reason' }).fill('Discontinued');
   await getButton(page, 'Close purchase order').click();

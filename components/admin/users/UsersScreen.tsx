@@ -89,8 +89,8 @@ export function UsersScreen(): ReactNode {
       detail={selectedId ? <UserScreen key={selectedId} id={selectedId} isPane /> : null}
       placeholder={{
         icon: 'badge',
-        title: 'Choose a person',
-        message: 'Their role, login and devices appear here.',
+        title: 'No person selected',
+        message: "A person's role, login and devices appear here.",
       }}
     />
   );

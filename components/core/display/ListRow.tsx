@@ -54,6 +54,8 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const hasChevron = onPress !== undefined && trailing === undefined && !action;
+  // Only a card has a border that can show the selection.
+  const titleColor = isSelected && !isCard ? 'accent' : 'default';
   const frameStyle = [isCard && styles.card, isSelected && styles.selected];
   const rowStyle = [styles.row, action ? styles.fill : frameStyle];
   const content = (
@@ -61,7 +63,12 @@ export function ListRow({
       <View style={styles.summary}>
         {leading ?? (icon && <IconBox icon={icon} tone={isDisabled ? 'neutral' : tone} />)}
         <View style={styles.text}>
-          <Text variant="titleMedium" weight="semiBold" style={isDisabled && styles.disabled}>
+          <Text
+            variant="titleMedium"
+            weight="semiBold"
+            color={titleColor}
+            style={isDisabled && styles.disabled}
+          >
             {title}
           </Text>
           {compact([subtitle].flat()).map((text, index) => (

@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.huge,
     paddingHorizontal: spacing.xl,
   },
-  text: { width: '100%', maxWidth: 280 },
+  text: { width: '100%', maxWidth: 460 },
   action: { marginTop: spacing.xs, paddingHorizontal: spacing.xxl },
 });

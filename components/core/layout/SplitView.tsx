@@ -1,17 +1,42 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { type IconName, spacing } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
 import { useBreakpoints } from '@/hooks/useBreakpoints';
 
-import { EmptyState, type EmptyStateProps } from '../feedback/EmptyState';
+import { Icon } from '../display/Icon';
+import { Text } from '../display/Text';
+
+interface PlaceholderProps {
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
+/** Less prominent than an EmptyState, since the list pane can show one at the same time. */
+function Placeholder({ icon, title, message }: PlaceholderProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.placeholder}>
+      <Icon name={icon} size={32} color="muted" />
+      <Text variant="titleMedium" color="subtle" align="center">
+        {title}
+      </Text>
+      <Text color="muted" align="center">
+        {message}
+      </Text>
+    </View>
+  );
+}
 
 interface SplitViewProps {
   /** A whole screen. It is the only pane below the desktop breakpoint. */
   list: ReactNode;
   /** The selected record's screen, keyed by its id; nothing while there is no selection. */
   detail: ReactNode;
-  placeholder: EmptyStateProps;
+  /** Replaces a missing `detail`. Its text must also be true beside an empty or failed list. */
+  placeholder?: PlaceholderProps;
 }
 
 export function SplitView({ list, detail, placeholder }: SplitViewProps): ReactNode {
@@ -22,7 +47,7 @@ export function SplitView({ list, detail, placeholder }: SplitViewProps): ReactN
       <View style={isDesktop ? styles.listPane : styles.fill}>{list}</View>
       {isDesktop && (
         <View role="region" aria-label="Details" style={styles.fill}>
-          {detail || <EmptyState {...placeholder} />}
+          {detail || (placeholder && <Placeholder {...placeholder} />)}
         </View>
       )}
     </View>
@@ -33,4 +58,11 @@ const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
   container: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   listPane: { width: 420, borderRightWidth: borderWidth, borderColor: colors.outlineVariant },
   fill: { flex: 1 },
+  placeholder: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.huge,
+  },
 }));

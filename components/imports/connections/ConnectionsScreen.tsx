@@ -72,8 +72,8 @@ export function ConnectionsScreen(): ReactNode {
       detail={selectedId && <ConnectionScreen key={selectedId} id={selectedId} isPane />}
       placeholder={{
         icon: 'cable',
-        title: 'Choose a connection',
-        message: 'Its last import and settings appear here.',
+        title: 'No connection selected',
+        message: "A connection's last import and settings appear here.",
       }}
     />
   );

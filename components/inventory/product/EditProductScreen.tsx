@@ -86,7 +86,7 @@ export function EditProductScreen({ id }: { id: string }): ReactNode {
   const query = useProduct(id);
   if (query.data) return <EditProductForm product={query.data} />;
   return (
-    <ScreenLayout title={TITLE} backHref={`/product/${id}`} width="form">
+    <ScreenLayout title={TITLE} backHref={`/product/${id}`}>
       <QueryFallback query={query} />
     </ScreenLayout>
   );

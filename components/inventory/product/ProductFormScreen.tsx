@@ -39,7 +39,6 @@ export function ProductFormScreen({
     <ScreenLayout
       title={title}
       backHref={backHref}
-      width="form"
       footer={
         <ActionBar errorMessage={errors.root?.message}>
           <Button label={submitLabel} isLoading={isSubmitting} onPress={onSubmit} />

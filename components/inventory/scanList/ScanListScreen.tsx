@@ -5,6 +5,7 @@ import {
   ActionBar,
   Button,
   Divider,
+  EmptyState,
   Row,
   Stack,
   Text,
@@ -50,6 +51,14 @@ export interface ScanListScreenProps<Line extends ScanListLine> {
   /** Disables `submitButton`, and says why. */
   disabledReason?: string | null;
 }
+
+const emptyPane = (
+  <EmptyState
+    icon="qr-code-scanner"
+    title="Scan or add a product"
+    message="Each one is listed here with its quantity."
+  />
+);
 
 function getLineKey(line: ScanListLine): string {
   return line.key;
@@ -149,6 +158,7 @@ export function ScanListScreen<Line extends ScanListLine>(props: ScanListScreenP
             items={props.lines}
             getItemKey={getLineKey}
             renderItem={props.renderLine}
+            empty={isDesktop ? emptyPane : undefined}
             header={
               <>
                 {!isDesktop && inputs}

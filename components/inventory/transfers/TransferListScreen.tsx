@@ -62,8 +62,8 @@ export function TransferListScreen(): ReactNode {
       detail={selectedId && <TransferScreen key={selectedId} id={selectedId} isPane />}
       placeholder={{
         icon: 'swap-horiz',
-        title: 'Choose a transfer',
-        message: 'Its products and progress appear here.',
+        title: 'No transfer selected',
+        message: "A transfer's products and progress appear here.",
       }}
     />
   );
