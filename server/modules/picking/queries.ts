@@ -107,13 +107,7 @@ export async function listPickLists(db: Database, query: PickListQuery): Promise
       .limit(page.limit),
   );
   const ids = items.map((item) => item.id);
-  // A list needs hundreds of scattered rows, often from disk, so the halves of the page are read concurrently.
-  const middleIndex = Math.ceil(ids.length / 2);
-  const halves = await Promise.all([
-    getPickLists(db, ids.slice(0, middleIndex)),
-    getPickLists(db, ids.slice(middleIndex)),
-  ]);
-  return { items: halves.flat(), nextCursor };
+  return { items: await getPickLists(db, ids), nextCursor };
 }
 
 const prepareMembershipLookup = defineStatement('select_active_pick_orders', (db) =>
