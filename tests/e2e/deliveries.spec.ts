@@ -1,11 +1,9 @@
-import { readFile } from 'node:fs/promises';
-
 import { checkInAtStop, createTestRoute, getTestDate, TEST_PHOTO_PATH } from '@/tests/helpers/deliveries';
-import { extractPdfPageTexts } from '@/tests/helpers/pdf';
 import { createTestOrder } from '@/tests/helpers/records';
 import { enterCode } from '@/tests/helpers/scanner';
 
 import { createLocationOptions, drawSignature, fillSignature, saveCheckInNote } from './deliverySteps';
+import { printPdf } from './downloadSteps';
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
 import { getButton } from './steps';
 
@@ -241,9 +239,6 @@ test("a manager completes a driver's stop, and the route and the proof say so", 
 
   await page.goto(`/stop/${stops[0].id}`);
   await expect(proof.getByRole('img', { name: 'Signature of Priya Shah' })).toBeVisible();
-  await page.evaluate(() => Object.defineProperty(navigator, 'pdfViewerEnabled', { value: false }));
-  const download = page.waitForEvent('download');
-  await proof.getByRole('button', { name: 'Open PDF' }).click();
-  const [pdfText] = await extractPdfPageTexts(await readFile(await (await download).path()));
+  const [pdfText] = await printPdf(page, /^Open PDF/);
   expect(pdfText).toContain('Maya Okafor (manager)');
 });

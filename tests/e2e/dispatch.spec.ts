@@ -1,7 +1,4 @@
-import { readFile } from 'node:fs/promises';
-
 import { createDispatchBody } from '@/tests/helpers/dispatch';
-import { extractPdfPageTexts } from '@/tests/helpers/pdf';
 import {
   advanceOrder,
   createTestCustomer,
@@ -11,6 +8,7 @@ import {
 } from '@/tests/helpers/records';
 import { enterCode, sendHardwareScan } from '@/tests/helpers/scanner';
 
+import { printPdf } from './downloadSteps';
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
 
 const WITH_CAMERA = { permissions: ['camera'] };
@@ -105,16 +103,12 @@ test('without the camera, codes are typed, count once and survive a restart', as
   await enterCode(page, order.boxes[0].mark);
   await expect(page.getByTestId('scan-result')).toContainText('Box 1 already scanned');
 
-  // Without a PDF viewer, printing downloads the file.
-  await page.addInitScript(() => Object.defineProperty(navigator, 'pdfViewerEnabled', { value: false }));
   await page.reload();
   await expect(page.getByText('1 of 2 boxes')).toBeVisible();
   await expect(page.getByText('Still to scan: 1 box and the label')).toBeVisible();
 
-  const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByText('Print labels').click();
-  expect(await extractPdfPageTexts(await readFile(await (await download).path()))).toHaveLength(3);
+  expect(await printPdf(page, /^Print labels/)).toHaveLength(3);
 
   await enterCode(page, order.boxes[1].mark);
   await enterCode(page, order.shipment.trackingNo);

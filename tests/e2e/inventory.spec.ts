@@ -1,8 +1,9 @@
 import { createTestStore, TEST_IMAGE } from '@/tests/helpers/inventory';
 import { createTestOrder, createTestProduct } from '@/tests/helpers/records';
 
+import { printPdf } from './downloadSteps';
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
-import { MUG, printPdf } from './inventorySteps';
+import { MUG } from './inventorySteps';
 import { getScreenHeading } from './sessionSteps';
 import { chooseMenuAction, getButton, getField, getSection } from './steps';
 

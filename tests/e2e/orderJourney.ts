@@ -1,10 +1,9 @@
-import { readFile } from 'node:fs/promises';
-
 import { createTestConnection } from '@/tests/helpers/imports';
 import { runNpmScript } from '@/tests/helpers/npmScripts';
 import { createTestProduct } from '@/tests/helpers/records';
 
 import { createLocationOptions, fillSignature, saveCheckInNote } from './deliverySteps';
+import { downloadPdf } from './downloadSteps';
 import { expect } from './fixtures';
 import { chooseExport } from './importSteps';
 import { getButton, getSection } from './steps';
@@ -36,11 +35,7 @@ export async function packAndPrintLabel(page) {
   await page.getByRole('textbox', { name: 'Boxes' }).fill('2');
   await getButton(page, 'Mark packed').click();
   await getButton(page, 'Request label').click();
-  // Without a PDF viewer, printing downloads the file.
-  await page.evaluate(() => Object.defineProperty(navigator, 'pdfViewerEnabled', { value: false }));
-  const downloadPromise = page.waitForEvent('download');
-  await getButton(page, 'Print label').click();
-  return readFile(await (await downloadPromise).path());
+  return downloadPdf(page, 'Print label');
 }
 
 export async function dispatchOrder(page, camera, pdf, order) {

@@ -1,14 +1,12 @@
-import { readFile } from 'node:fs/promises';
-
 import { range } from 'es-toolkit';
 
 import { createSeedBarcode } from '@/dev/seed/companyData';
 import { createBinnedProduct } from '@/tests/helpers/inventory';
-import { extractPdfPageTexts } from '@/tests/helpers/pdf';
 import { createConfirmedOrder } from '@/tests/helpers/picking';
 import { getStockLevel } from '@/tests/helpers/records';
 import { sendHardwareScan } from '@/tests/helpers/scanner';
 
+import { printPdf } from './downloadSteps';
 import { expect, test } from './fixtures';
 import { reportShortPick, startPacking, startPicking } from './pickingSteps';
 import { chooseMenuAction, clickButton, expectScanResult, getSection } from './steps';
@@ -26,8 +24,6 @@ function installCounters() {
     if (this.matches('[data-testid="scan-flash-mismatch"]')) counts.redFlashCount += 1;
     return animate.apply(this, parameters);
   };
-  // Without a PDF viewer, printing downloads the file.
-  Object.defineProperty(navigator, 'pdfViewerEnabled', { value: false });
   return counts;
 }
 
@@ -87,9 +83,7 @@ test('a batch of 10 orders goes from pick to dispatch by scanner, at no more tha
   });
 
   await test.step('dispatch with the codes of the printed labels', async () => {
-    const download = page.waitForEvent('download');
-    await clickButton(page, 'Print all labels');
-    const pageTexts = await extractPdfPageTexts(await readFile(await (await download).path()));
+    const pageTexts = await printPdf(page, 'Print all labels');
     const codes = pageTexts.map((text) => /LB\d{10}|BX-\d{7}/.exec(text)[0]);
     for (const [index, { number }] of orders.entries()) {
       await sendHardwareScan(page, codes[2 * index]);

@@ -3,8 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { createTestRoute } from '@/tests/helpers/deliveries';
 import { advanceOrder, createTestOrder } from '@/tests/helpers/records';
 
+import { printPdf } from './downloadSteps';
 import { expect, test } from './fixtures';
-import { printPdf } from './inventorySteps';
 import { clickButton } from './steps';
 
 test("the device's label format applies to labels, while documents stay PDF", async ({

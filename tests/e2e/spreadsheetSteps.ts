@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import type { Page } from '@playwright/test';
 
 import { clickButton } from './steps';
@@ -14,10 +12,4 @@ export async function chooseSpreadsheet(page: Page, file: string | string[], but
       ? { name: 'list.csv', mimeType: 'text/csv', buffer: Buffer.from(file.join('\n')) }
       : file,
   );
-}
-
-export async function downloadFile(page: Page, buttonName: string | RegExp) {
-  const downloadPromise = page.waitForEvent('download');
-  await clickButton(page, buttonName);
-  return readFile(await (await downloadPromise).path());
 }

@@ -1,8 +1,9 @@
 import { createTestOrder } from '@/tests/helpers/records';
 import { parseCsv } from '@/tests/helpers/spreadsheets';
 
+import { downloadFile } from './downloadSteps';
 import { expect, test } from './fixtures';
-import { chooseSpreadsheet, downloadFile } from './spreadsheetSteps';
+import { chooseSpreadsheet } from './spreadsheetSteps';
 import { clickButton } from './steps';
 
 test('a manager corrects a column and a notation, and imports products with their stock', async ({

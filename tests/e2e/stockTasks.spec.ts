@@ -2,8 +2,9 @@ import { createTestStore } from '@/tests/helpers/inventory';
 import { advanceOrder, createTestOrder, createTestProduct, getStockLevel } from '@/tests/helpers/records';
 import { enterCode, sendHardwareScan } from '@/tests/helpers/scanner';
 
+import { printPdf } from './downloadSteps';
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
-import { MUG, printPdf } from './inventorySteps';
+import { MUG } from './inventorySteps';
 import { getScreenHeading, getSyncBadge } from './sessionSteps';
 import { chooseMenuAction, getButton, getField, getSection } from './steps';
 

@@ -4,8 +4,9 @@ import { createTestPurchaseOrder } from '@/tests/helpers/purchasing';
 import { getStockLevel } from '@/tests/helpers/records';
 import { sendHardwareScan } from '@/tests/helpers/scanner';
 
+import { printPdf } from './downloadSteps';
 import { expect, test } from './fixtures';
-import { MUG, printPdf } from './inventorySteps';
+import { MUG } from './inventorySteps';
 import { getSyncBadge } from './sessionSteps';
 import { clickButton, getButton, getField, getSection } from './steps';
 
