@@ -6,7 +6,7 @@ interface AccountSetupState {
   /** The session token that the server refuses until its user has completed `step`. */
   restrictedToken: string | null;
   step: AccountSetupStep | null;
-  /** The temporary password of the sign-in, for its replacement. It is held in memory only. */
+  /** The temporary password of the sign-in, for its replacement. It is held in memory, until the token changes. */
   temporaryPassword: string | null;
 }
 

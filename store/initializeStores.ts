@@ -8,6 +8,7 @@ import { OUTBOX_KEY_PREFIX } from '@/lib/outbox/itemRepository';
 import { cacheStorage } from '@/lib/storage/deviceStorage';
 import { watchExternalWrites } from '@/lib/storage/sharedAccess';
 
+import { clearAccountSetup, useAccountSetupStore } from './accountSetup';
 import { loadDrafts, reloadDraft } from './drafts';
 import { commandRunner, outbox, publishOutboxState } from './outbox';
 import { invalidateEntities, queryClient } from './queryCache';
@@ -66,6 +67,7 @@ const connectStores = once(() => {
   }
   useSessionStore.subscribe(({ token, user, isReady, endReason }, previous) => {
     if (token === previous.token) return;
+    if (token !== useAccountSetupStore.getState().restrictedToken) clearAccountSetup();
     // The same user has a new token, so the cache and drafts stay open.
     if (isReady) return outbox.setUser(user);
     if (previous.token !== null) closeUserData(endReason);

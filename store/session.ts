@@ -7,8 +7,6 @@ import { logError } from '@/lib/logError';
 import { parseJson } from '@/lib/storage/keyValueStorage';
 import { readSecret, writeSecret } from '@/lib/storage/secureStorage';
 
-import { clearAccountSetup } from './accountSetup';
-
 export const SESSION_STORAGE_KEY = 'session';
 
 export type SessionEndReason = 'signed_out' | 'expired' | 'deactivated';
@@ -58,6 +56,5 @@ export function updateSessionUser(nextUser: User): void {
 
 export function endSession(endReason: SessionEndReason): void {
   useSessionStore.setState({ token: null, isReady: false, endReason });
-  clearAccountSetup();
   writeSecret(SESSION_STORAGE_KEY, null).catch(logError);
 }

@@ -4,6 +4,7 @@ import { EnrollmentSheets } from '@/components/account/EnrollmentSheets';
 import { PasswordChangeFields, usePasswordChangeForm } from '@/components/account/PasswordChangeForm';
 import { Banner, Button, IconBox, Screen, Stack, Text } from '@/components/core';
 import type { IconName } from '@/constants';
+import type { AccountSecurity } from '@/domain/auth/accountSchemas';
 import { resumeSession, useAccountSecurity } from '@/hooks/useAccount';
 import { signOut } from '@/hooks/useSignIn';
 import { useDocumentTitle } from '@/hooks/useBrowserPage';
@@ -48,8 +49,18 @@ function SetupLayout({ icon, title, message, children }: SetupLayoutProps): Reac
   );
 }
 
-/** The change replaces the restricted token, which reopens the app. */
+/** Reopens the app once a reply that is newer than the step satisfies `isStepComplete`. */
+function useSessionResumption(isStepComplete: (security: AccountSecurity) => boolean): void {
+  const { data, isSuccess, isFetchedAfterMount } = useAccountSecurity();
+  const canResume = isSuccess && isFetchedAfterMount && isStepComplete(data);
+  useEffect(() => {
+    if (canResume) resumeSession();
+  }, [canResume]);
+}
+
+/** The change's reply replaces the restricted token. If that reply is lost, the session continues without it. */
 function PasswordStep(): ReactNode {
+  useSessionResumption(({ passwordExpiresAt }) => passwordExpiresAt === null);
   const password = useAccountSetupStore((state) => state.temporaryPassword ?? '');
   const passwordChange = usePasswordChangeForm({ password });
   const { errors, isSubmitting } = passwordChange.form.formState;
@@ -67,14 +78,10 @@ function PasswordStep(): ReactNode {
 }
 
 function EnrollmentStep(): ReactNode {
-  const { data, isSuccess, isFetchedAfterMount } = useAccountSecurity();
   const [isEnrolling, setIsEnrolling] = useState(false);
-  const canResume =
-    !isEnrolling && isSuccess && isFetchedAfterMount && (data.hasAuthenticator || !data.isCodeRequired);
-
-  useEffect(() => {
-    if (canResume) resumeSession();
-  }, [canResume]);
+  useSessionResumption(
+    ({ hasAuthenticator, isCodeRequired }) => !isEnrolling && (hasAuthenticator || !isCodeRequired),
+  );
 
   return (
     <SetupLayout

@@ -131,3 +131,26 @@ test("after one password prompt, a manager's changes reach the user's open app a
   await expect(page.getByText('Role: Office → Driver')).toBeVisible();
   await expect(page.getByText('Carrier added')).toBeHidden();
 });
+
+test('a temporary password is discarded with its session, and its replacement survives a lost reply', async ({
+  company,
+  openApp,
+}) => {
+  const userPath = `/users/${company.driver.user.id}`;
+  await company.manager.patch(userPath, { password: NEW_PASSWORD, isPasswordTemporary: true });
+  const page = await openApp(company.anonymous);
+  await signIn(page, 'driver', NEW_PASSWORD);
+  await expect(getField(page, 'New password')).toBeVisible();
+
+  const otherTab = await page.context().newPage();
+  await otherTab.goto('/');
+  await getButton(otherTab, 'Sign out').click();
+  await signIn(otherTab, 'driver', NEW_PASSWORD);
+  await expect(getField(page, 'Temporary password')).toBeEmpty();
+  await otherTab.close();
+
+  await page.route('**/api/auth/password', (route) => route.fetch().then(() => route.abort()));
+  await getField(page, 'Temporary password').fill(NEW_PASSWORD);
+  await submitField(page, 'New password', 'heron copper meadow');
+  await expect(getScreenHeading(page, 'Dashboard')).toBeVisible();
+});
