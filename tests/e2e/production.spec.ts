@@ -103,3 +103,13 @@ test('an app that is too old for the server is told to update, and keeps its out
   await page.reload();
   await expect.poll(() => company.manager.get(`/orders/${order.id}`)).toMatchObject({ status: 'dispatched' });
 });
+
+test('a planner whose chunk has been replaced offers a reload', async ({ company, openApp }) => {
+  const page = await openApp(company.manager, '/favicon.ico');
+  await page.route('**/PlannerScreen-*.js', (route) => route.fulfill({ status: 404 }));
+  await page.goto('/planner');
+  await expect(page.getByText("The planner didn't load")).toBeVisible();
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Reload' }).click();
+  await expect(page.getByRole('button', { name: 'New route' }).first()).toBeVisible();
+});
