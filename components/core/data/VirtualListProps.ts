@@ -16,7 +16,7 @@ export const SCAN_DRAW_DISTANCE = 80;
 export interface VirtualListProps<Item> {
   items: readonly Item[];
   getItemKey: (item: Item) => string;
-  /** Row components are recycled on a phone and unmounted in a browser, so they must keep no state of their own. */
+  /** Row components are recycled or unmounted outside the viewport, so they must keep no state of their own. */
   renderItem: (item: Item, index: number) => ReactElement;
   /** Scrolls with the rows. */
   header?: ReactNode;

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView, useBottomSheetTimingConfigs } from '@gorhom/bottom-sheet';
 import { type ReactNode, useState } from 'react';
-import { Platform, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durationsMs, spacing } from '@/constants';
@@ -23,8 +23,6 @@ export function BottomPanel({
   return (
     <View style={styles.container} onLayout={(event) => setContainerHeight(event.nativeEvent.layout.height)}>
       <BottomSheet
-        // Otherwise the container clips, and a browser scrolls it when content takes focus during the slide.
-        detached={Platform.OS === 'web'}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
@@ -39,14 +37,7 @@ export function BottomPanel({
         onClose={onClose}
       >
         <BottomSheetView>
-          <View
-            tabIndex={-1}
-            style={[
-              styles.content,
-              { maxHeight, paddingBottom: insets.bottom },
-              isFullHeight && { height: maxHeight },
-            ]}
-          >
+          <View style={[{ maxHeight, paddingBottom: insets.bottom }, isFullHeight && { height: maxHeight }]}>
             {children}
           </View>
         </BottomSheetView>

@@ -56,7 +56,7 @@ export function BottomPanel({
         </DragArea>
         <View
           tabIndex={-1}
-          style={[panelStyles.content, styles.shrinking, styles.growing, { paddingBottom: insets.bottom }]}
+          style={[styles.content, styles.shrinking, styles.growing, { paddingBottom: insets.bottom }]}
         >
           {children}
         </View>
@@ -67,6 +67,7 @@ export function BottomPanel({
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'flex-end', paddingTop: spacing.huge },
+  content: { outlineStyle: 'solid', outlineWidth: 0 },
   shrinking: { flexShrink: 1 },
   growing: { flexGrow: 1 },
 });

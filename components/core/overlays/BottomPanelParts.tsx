@@ -31,5 +31,4 @@ export const usePanelStyles = createThemedStyles(({ colors }) => ({
   },
   handle: { alignItems: 'center', justifyContent: 'center', height: HANDLE_HEIGHT },
   indicator: { width: 40, height: 4, borderRadius: radius.pill, backgroundColor: colors.secondary },
-  content: { outlineStyle: 'solid', outlineWidth: 0 },
 }));
