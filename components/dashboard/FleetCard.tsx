@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button, Card, LastUpdated } from '@/components/core';
-import { getRouteHref } from '@/components/deliveries/formatting';
+import { getRouteHref } from '@/components/deliveries/deliveryLinks';
 import { RouteBar } from '@/components/deliveries/route/RouteBar';
 import { statuses } from '@/constants';
 import { useRouteList } from '@/hooks/deliveries/useDeliveries';

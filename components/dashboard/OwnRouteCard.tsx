@@ -13,7 +13,7 @@ import {
   StatusChip,
   Text,
 } from '@/components/core';
-import { getRouteHref, getStopHref } from '@/components/deliveries/formatting';
+import { getRouteHref, getStopHref } from '@/components/deliveries/deliveryLinks';
 import { RouteBar } from '@/components/deliveries/route/RouteBar';
 import { radius, statuses } from '@/constants';
 import { findCurrentRoute, findNextStop, getRouteProgress, isStopOpen } from '@/domain/deliveries/rules';

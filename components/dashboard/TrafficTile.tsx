@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { StatTile } from '@/components/core';
-import { getRouteHref } from '@/components/deliveries/formatting';
+import { getRouteHref } from '@/components/deliveries/deliveryLinks';
 import { usePermission } from '@/hooks/useSession';
 import { formatNumber } from '@/lib/format';
 

@@ -11,7 +11,7 @@ import { useAssignedRoutes } from '@/hooks/deliveries/useDeliveries';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
 import { formatCount, formatWeekdayDate, joinDetails } from '@/lib/format';
 
-import { getStopHref } from './formatting';
+import { getStopHref } from './deliveryLinks';
 import { DriverActionBar } from './route/DriverActionBar';
 import { RouteStopList } from './route/RouteStopList';
 import { StopScreen } from './stop/StopScreen';

@@ -27,7 +27,7 @@ import { useRouteList } from '@/hooks/deliveries/useDeliveries';
 import { useSplitSelection } from '@/hooks/useSplitSelection';
 import { formatTime, formatWeekdayDate } from '@/lib/format';
 
-import { getRouteHref } from './formatting';
+import { getRouteHref } from './deliveryLinks';
 import { RouteProgressView } from './route/RouteProgressView';
 import { RouteScreen } from './route/RouteScreen';
 

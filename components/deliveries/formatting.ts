@@ -1,5 +1,3 @@
-import type { Href } from 'expo-router';
-
 import { statuses, type StatusAppearance } from '@/constants';
 import { checkInFlagLabels } from '@/domain/deliveries/labels';
 import type { CheckInFlag, RouteSummary, Stop, StopOrder } from '@/domain/deliveries/schemas';
@@ -8,14 +6,6 @@ import { useCompany } from '@/hooks/useCompany';
 import { formatDistance, formatDuration, formatMoney, joinDetails } from '@/lib/format';
 
 export type DistanceFormatter = (distanceM: number) => string;
-
-export function getStopHref(id: string): Href {
-  return `/stop/${id}`;
-}
-
-export function getRouteHref(id: string): Href {
-  return `/route/${id}`;
-}
 
 /** Formats distances in the company's units. */
 export function useDistanceFormatter(): DistanceFormatter {

@@ -12,7 +12,7 @@ import { useOrderStops } from '@/hooks/deliveries/useDeliveries';
 import { usePermission } from '@/hooks/useSession';
 import { formatWeekdayDate, joinDetails } from '@/lib/format';
 
-import { getStopHref } from '../formatting';
+import { getStopHref } from '../deliveryLinks';
 import { ProofSection } from './ProofSection';
 
 function AttemptRow({ stop }: { stop: StopDetail }): ReactNode {

@@ -9,7 +9,7 @@ import { useRoute } from '@/hooks/deliveries/useDeliveries';
 import { useCurrentUser, usePermission } from '@/hooks/useSession';
 import { formatWeekdayDate, joinDetails } from '@/lib/format';
 
-import { getStopHref } from '../formatting';
+import { getStopHref } from '../deliveryLinks';
 import { RecordFallback } from '../RecordFallback';
 import { DriverActionBar } from './DriverActionBar';
 import { RouteStopList } from './RouteStopList';

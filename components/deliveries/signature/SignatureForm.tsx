@@ -10,7 +10,7 @@ import { useVisitCommands, type SignatureDraft } from '@/hooks/deliveries/useVis
 import { joinDetails } from '@/lib/format';
 import { getProblemMessage } from '@/lib/messages';
 
-import { getStopHref } from '../formatting';
+import { getStopHref } from '../deliveryLinks';
 import { CashDueRow } from '../stop/CashDueRow';
 import { StopNotices } from '../stop/StopNotices';
 import { PhotoRow } from './PhotoRow';

@@ -10,7 +10,7 @@ import { usePermission } from '@/hooks/useSession';
 import { goBack } from '@/lib/navigation';
 import { showToast } from '@/lib/toast';
 
-import { getStopHref } from '../formatting';
+import { getStopHref } from '../deliveryLinks';
 import { RecordFallback } from '../RecordFallback';
 import { SignatureForm } from './SignatureForm';
 

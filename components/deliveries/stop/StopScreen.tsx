@@ -6,7 +6,7 @@ import { ScreenLayout } from '@/components/shell';
 import type { DisplayedStop } from '@/domain/deliveries/queuedCommands';
 import { useRouteStop, useStopDetail } from '@/hooks/deliveries/useDeliveries';
 
-import { getStopHref } from '../formatting';
+import { getStopHref } from '../deliveryLinks';
 import { CheckInRow } from '../proof/CheckInRow';
 import { ProofSection } from '../proof/ProofSection';
 import { RecordFallback } from '../RecordFallback';

@@ -11,7 +11,8 @@ import {
   StatusChip,
   Text,
 } from '@/components/core';
-import { formatRouteLength, getRouteHref, useDistanceFormatter } from '@/components/deliveries/formatting';
+import { getRouteHref } from '@/components/deliveries/deliveryLinks';
+import { formatRouteLength, useDistanceFormatter } from '@/components/deliveries/formatting';
 import { statuses } from '@/constants';
 import type { DeliveryRoute } from '@/domain/deliveries/schemas';
 import { useDiscardRoute, useDrivers, useUpdateRoute } from '@/hooks/planning/usePlanning';

@@ -7,7 +7,7 @@ import { useScrollOffset, type AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
 import { Stack } from '@/components/core';
-import { getStopHref } from '@/components/deliveries/formatting';
+import { getStopHref } from '@/components/deliveries/deliveryLinks';
 import { spacing } from '@/constants';
 import type { DeliveryRoute, Stop } from '@/domain/deliveries/schemas';
 import { useStopEtas } from '@/hooks/deliveries/useDeliveries';
