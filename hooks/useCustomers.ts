@@ -8,11 +8,12 @@ import {
   type DuplicateCustomer,
   type DuplicateQuery,
 } from '@/domain/customers/schemas';
-import type { QueryState } from '@/lib/query/queryState';
+import type { TimedQueryState } from '@/lib/query/queryState';
 import { apiCache } from '@/store/queryCache';
 
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useApiQuery, useListQuery, type ListQueryResult } from './useApiQuery';
+import { useOfflineUpdatedAt } from './useOfflineUpdatedAt';
 
 const DUPLICATE_CHECK_DELAY_MS = 300;
 
@@ -21,13 +22,11 @@ export function useCustomers(search: string): ListQueryResult<Customer> {
 }
 
 /** Falls back to a cached list, so that a listed customer opens at once, and offline. */
-export function useCustomer(id: string | null | undefined): QueryState<Customer> {
-  const { data, error, isPaused, refetch } = useApiQuery(
-    customerApi.getCustomer,
-    id ? { params: { id } } : null,
-  );
-  const listedCustomers = id && !data ? apiCache.getListItems(customerApi.listCustomers) : [];
-  return { data: data ?? listedCustomers.find((item) => item.id === id), error, isPaused, refetch };
+export function useCustomer(id: string | null | undefined): TimedQueryState<Customer> {
+  const query = useApiQuery(customerApi.getCustomer, id ? { params: { id } } : null);
+  const { data, error, isPaused, refetch } = query;
+  const source = id && !data ? apiCache.findListedRecord(customerApi.listCustomers, id) : query;
+  return { data: source?.data, error, isPaused, refetch, offlineUpdatedAt: useOfflineUpdatedAt(source) };
 }
 
 /** Returns the customers that resemble the values of a form, after a pause in typing. */

@@ -5,7 +5,7 @@ import { dispatchApi } from '@/apis/dispatch';
 import { validateDispatch } from '@/domain/dispatch/scanCheck';
 import { confirmDispatchSchema, type DispatchOrder } from '@/domain/dispatch/schemas';
 import type { OutboxItem } from '@/lib/outbox/outboxItem';
-import { findNewestRecord, type QueryState } from '@/lib/query/queryState';
+import { findNewestRecord, type TimedQueryState } from '@/lib/query/queryState';
 import { cacheShippingChange, dispatchCommands } from '@/store/commands/dispatch';
 import { useOutboxStore } from '@/store/outboxState';
 import { apiCache } from '@/store/queryCache';
@@ -13,6 +13,7 @@ import { apiCache } from '@/store/queryCache';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useAllItemsQuery, useApiQuery } from './useApiQuery';
 import { useDefaultLocation } from './useDefaultLocation';
+import { useOfflineUpdatedAt } from './useOfflineUpdatedAt';
 import { usePendingCommands } from './useOutbox';
 import { usePermission } from './useSession';
 
@@ -33,15 +34,15 @@ export function useDispatchWorkingSet(): UseQueryResult<DispatchOrder[]> {
 }
 
 /** Reads an order from its own query or from a ready list, so that it also opens offline for the first time. */
-export function useDispatchOrder(id: string): QueryState<DispatchOrder> {
+export function useDispatchOrder(id: string): TimedQueryState<DispatchOrder> {
   const { data, dataUpdatedAt, error, isPaused, refetch } = useApiQuery(dispatchApi.getDispatchOrder, {
     params: { id },
   });
   const workingSet = useDispatchWorkingSet();
-  const order =
+  const source =
     findNewestRecord(id, { data, dataUpdatedAt }, workingSet) ??
-    apiCache.getListItems(dispatchApi.listReadyOrders).find((item) => item.id === id);
-  return { data: order, error, isPaused, refetch };
+    apiCache.findListedRecord(dispatchApi.listReadyOrders, id);
+  return { data: source?.data, error, isPaused, refetch, offlineUpdatedAt: useOfflineUpdatedAt(source) };
 }
 
 /** The ids of the orders whose dispatch is waiting in the outbox. */

@@ -16,12 +16,11 @@ import { cacheProduct } from '@/store/productLookup';
 
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useApiQuery, useListQuery, type ListQueryResult } from './useApiQuery';
+import { useOfflineUpdatedAt } from './useOfflineUpdatedAt';
 import { usePendingStockChanges } from './usePendingStockChanges';
 
-type ProductQuery = Pick<
-  UseQueryResult<Product>,
-  'data' | 'error' | 'isPaused' | 'refetch' | 'dataUpdatedAt'
-> & {
+type ProductQuery = Pick<UseQueryResult<Product>, 'data' | 'error' | 'isPaused' | 'refetch'> & {
+  offlineUpdatedAt: number | undefined;
   /** `data` includes a stock change that is still in the outbox. */
   isQueued: boolean;
 };
@@ -34,12 +33,12 @@ export function useInventoryList(
 
 export function useProduct(id: string | null, staleTimeMs?: number): ProductQuery {
   const request = id === null ? null : { params: { id } };
-  const { data, error, isPaused, refetch, dataUpdatedAt } = useApiQuery(inventoryApi.getProduct, request, {
-    staleTimeMs,
-  });
+  const query = useApiQuery(inventoryApi.getProduct, request, { staleTimeMs });
+  const { data, error, isPaused, refetch } = query;
+  const offlineUpdatedAt = useOfflineUpdatedAt(query);
   const pendingChanges = usePendingStockChanges()[id ?? ''] ?? [];
   const product = data && pendingChanges.reduce(applyStockChange, data);
-  return { data: product, error, isPaused, refetch, dataUpdatedAt, isQueued: pendingChanges.length > 0 };
+  return { data: product, error, isPaused, refetch, offlineUpdatedAt, isQueued: pendingChanges.length > 0 };
 }
 
 export function useIncomingStock(id: string): UseQueryResult<{ items: IncomingStock[] }> {

@@ -10,14 +10,16 @@ import type {
   ReceivingOrder,
   ReorderSuggestions,
 } from '@/domain/purchasing/schemas';
-import { findNewestRecord, type QueryState } from '@/lib/query/queryState';
+import { findNewestRecord, type TimedQueryState } from '@/lib/query/queryState';
 import { cachePurchaseOrder, findCachedPurchaseOrder, purchasingCommands } from '@/store/commands/purchasing';
 import { useOutboxStore } from '@/store/outboxState';
+import { apiCache } from '@/store/queryCache';
 
 import { useApiFile, type ApiFile } from './useApiFile';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useAllItemsQuery, useApiQuery, useListQuery, type ListQueryResult } from './useApiQuery';
 import { useDefaultLocation } from './useDefaultLocation';
+import { useOfflineUpdatedAt } from './useOfflineUpdatedAt';
 import { usePendingCommands } from './useOutbox';
 import { usePermission } from './useSession';
 
@@ -63,14 +65,12 @@ export function usePurchaseOrders(
   return useListQuery(purchasingApi.listPurchaseOrders, { query });
 }
 
-export function usePurchaseOrder(id: string | null): QueryState<PurchaseOrder> {
-  const { data, error, isPaused, refetch } = useApiQuery(
-    purchasingApi.getPurchaseOrder,
-    id ? { params: { id } } : null,
-  );
+export function usePurchaseOrder(id: string | null): TimedQueryState<PurchaseOrder> {
+  const query = useApiQuery(purchasingApi.getPurchaseOrder, id ? { params: { id } } : null);
+  const { data, error, isPaused, refetch } = query;
   const applyQueuedReceipts = useQueuedReceipts();
   const order = useMemo(() => data && applyQueuedReceipts(data), [data, applyQueuedReceipts]);
-  return { data: order, error, isPaused, refetch };
+  return { data: order, error, isPaused, refetch, offlineUpdatedAt: useOfflineUpdatedAt(query) };
 }
 
 /** The open and partial purchase orders of `locationId`, or of every location. */
@@ -88,18 +88,21 @@ export function useReceivingWorkingSet(): UseQueryResult<ReceivingOrder[]> {
 }
 
 /** Reads an order from its own query or from a receiving list, so that it also opens offline for the first time. */
-export function useReceivingOrder(id: string): QueryState<ReceivingOrder> {
+export function useReceivingOrder(id: string): TimedQueryState<ReceivingOrder> {
   const { data, dataUpdatedAt, error, isPaused, refetch } = useApiQuery(purchasingApi.getPurchaseOrder, {
     params: { id },
   });
   const workingSet = useReceivingWorkingSet();
   const applyQueuedReceipts = useQueuedReceipts();
-  const newestOrder = findNewestRecord(id, { data, dataUpdatedAt }, workingSet);
-  const order = useMemo(() => {
-    const cachedOrder = newestOrder ?? findCachedPurchaseOrder(id);
-    return cachedOrder && applyQueuedReceipts(cachedOrder);
-  }, [id, newestOrder, applyQueuedReceipts]);
-  return { data: order, error, isPaused, refetch };
+  const source =
+    findNewestRecord(id, { data, dataUpdatedAt }, workingSet) ??
+    apiCache.findListedRecord(purchasingApi.listReceivingOrders, id);
+  const cachedOrder = source?.data;
+  const order = useMemo(
+    () => cachedOrder && applyQueuedReceipts(cachedOrder),
+    [cachedOrder, applyQueuedReceipts],
+  );
+  return { data: order, error, isPaused, refetch, offlineUpdatedAt: useOfflineUpdatedAt(source) };
 }
 
 export function useSupplierSuggestions(search: string): string[] {

@@ -4,11 +4,13 @@ import { useMemo } from 'react';
 import { returnApi } from '@/apis/returns';
 import type { CheckInReturn, CustomerReturn, ReturnStatus } from '@/domain/returns/schemas';
 import type { ScanMatch } from '@/domain/scans/schemas';
-import type { QueryState } from '@/lib/query/queryState';
+import type { TimedQueryState } from '@/lib/query/queryState';
 import { cacheReturn, getListedReturns, returnCommands } from '@/store/commands/returns';
+import { apiCache } from '@/store/queryCache';
 
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useApiQuery, useListQuery, type ListQueryResult } from './useApiQuery';
+import { useOfflineUpdatedAt } from './useOfflineUpdatedAt';
 import { useOutboxCommand, usePendingCommands } from './useOutbox';
 import { usePermission } from './useSession';
 
@@ -32,9 +34,14 @@ export function findCachedReturns(code: string): ScanMatch[] {
 }
 
 /** Falls back to a cached list, so that a listed return opens at once, and offline. */
-export function useReturn(id: string): QueryState<CustomerReturn> {
-  const { data, error, isPaused, refetch } = useApiQuery(returnApi.getReturn, { params: { id } });
-  return { data: data ?? getListedReturns().find((item) => item.id === id), error, isPaused, refetch };
+export function useReturn(id: string): TimedQueryState<CustomerReturn> {
+  const query = useApiQuery(returnApi.getReturn, { params: { id } });
+  const { data, error, isPaused, refetch } = query;
+  const source = data
+    ? query
+    : (apiCache.findListedRecord(returnApi.listReturns, id) ??
+      apiCache.findListedRecord(returnApi.listOrderReturns, id));
+  return { data: source?.data, error, isPaused, refetch, offlineUpdatedAt: useOfflineUpdatedAt(source) };
 }
 
 export function useOrderReturns(orderId: string | null): UseQueryResult<{ items: CustomerReturn[] }> {

@@ -9,7 +9,7 @@ import {
   type Transfer,
   type TransferSummary,
 } from '@/domain/inventory/transferSchemas';
-import type { QueryState } from '@/lib/query/queryState';
+import type { TimedQueryState } from '@/lib/query/queryState';
 import { announceOutcome } from '@/store/announceOutcome';
 import { cacheTransfer, inventoryCommands } from '@/store/commands/inventory';
 import { getReplyOptions } from '@/store/queryCache';
@@ -18,6 +18,7 @@ import { useApiFile, type ApiFile } from './useApiFile';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useApiQuery, useListQuery, type ListQueryResult } from './useApiQuery';
 import { useDefaultLocation } from './useDefaultLocation';
+import { useOfflineUpdatedAt } from './useOfflineUpdatedAt';
 import { useOutboxCommand, usePendingCommands } from './useOutbox';
 import { usePermission } from './useSession';
 
@@ -27,7 +28,7 @@ const statusesByView = {
 };
 type TransferView = keyof typeof statusesByView;
 
-type TransferQuery = QueryState<Transfer> & {
+type TransferQuery = TimedQueryState<Transfer> & {
   /** `data` includes a receipt that is still in the outbox. */
   isQueued: boolean;
 };
@@ -44,13 +45,15 @@ export function usePendingTransferReceipts(): (transferId: string) => ReceiveTra
 }
 
 export function useTransfer(id: string): TransferQuery {
-  const { data, error, isPaused, refetch } = useApiQuery(transferApi.getTransfer, { params: { id } });
+  const query = useApiQuery(transferApi.getTransfer, { params: { id } });
+  const { data, error, isPaused, refetch } = query;
   const receipts = usePendingTransferReceipts()(id);
   return {
     data: data && receipts.reduce(applyTransferReceipt, data),
     error,
     isPaused,
     refetch,
+    offlineUpdatedAt: useOfflineUpdatedAt(query),
     isQueued: receipts.length > 0,
   };
 }

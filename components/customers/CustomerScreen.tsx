@@ -45,6 +45,7 @@ export function CustomerScreen({ id, isPane }: { id: string; isPane?: boolean })
   return (
     <ScreenLayout
       {...layoutProps}
+      offlineUpdatedAt={customerQuery.offlineUpdatedAt}
       isScrollable={false}
       actions={<IconButton icon="edit" label="Edit customer" onPress={() => setIsEditing(true)} />}
       footer={

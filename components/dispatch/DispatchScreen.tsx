@@ -61,9 +61,13 @@ function ConfirmBar({ order, onConfirm }: { order: DispatchOrder; onConfirm: () 
 
 function OrderDispatch({
   order,
+  offlineUpdatedAt,
   onOpenOrder,
   isPane,
-}: Omit<DispatchScreenProps, 'id'> & { order: DispatchOrder }): ReactNode {
+}: Omit<DispatchScreenProps, 'id'> & {
+  order: DispatchOrder;
+  offlineUpdatedAt: number | undefined;
+}): ReactNode {
   const { outcome, resetCount, handleScan, confirmDispatch, clearScans, openOrder } = useDispatchFlow(
     order,
     onOpenOrder,
@@ -92,6 +96,7 @@ function OrderDispatch({
       actions={menu}
       backHref={BACK_HREF}
       isPane={isPane}
+      offlineUpdatedAt={offlineUpdatedAt}
       footer={!outcome && <ConfirmBar order={order} onConfirm={confirmDispatch} />}
     >
       {outcome && <DispatchOutcomeCard order={order} outcome={outcome} />}
@@ -117,7 +122,10 @@ function OrderDispatch({
 
 export function DispatchScreen({ id, ...props }: DispatchScreenProps): ReactNode {
   const orderQuery = useDispatchOrder(id);
-  if (orderQuery.data) return <OrderDispatch order={orderQuery.data} {...props} />;
+  if (orderQuery.data)
+    return (
+      <OrderDispatch order={orderQuery.data} offlineUpdatedAt={orderQuery.offlineUpdatedAt} {...props} />
+    );
   return (
     <ScreenLayout title="Dispatch" backHref={BACK_HREF} isPane={props.isPane}>
       <QueryFallback query={orderQuery} />

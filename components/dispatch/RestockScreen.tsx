@@ -34,7 +34,13 @@ function getRestockHint(missingBoxCount: number, isOnline: boolean): string {
     : 'Restocking needs a connection. Your scans are kept.';
 }
 
-function OrderRestock({ order }: { order: DispatchOrder }): ReactNode {
+function OrderRestock({
+  order,
+  offlineUpdatedAt,
+}: {
+  order: DispatchOrder;
+  offlineUpdatedAt: number | undefined;
+}): ReactNode {
   const scanned = usePackagingScans('restock', order);
   const restockOrder = useRestockOrder();
   const isOnline = useIsOnline();
@@ -45,6 +51,7 @@ function OrderRestock({ order }: { order: DispatchOrder }): ReactNode {
     title: order.number,
     subtitle: `Restock · ${order.customerName}`,
     backHref: orderHref,
+    offlineUpdatedAt,
   };
 
   function finishRestock(title: string, restockedOrder: Order): void {
@@ -122,7 +129,8 @@ function OrderRestock({ order }: { order: DispatchOrder }): ReactNode {
 
 export function RestockScreen({ id }: { id: string }): ReactNode {
   const orderQuery = useDispatchOrder(id);
-  if (orderQuery.data) return <OrderRestock order={orderQuery.data} />;
+  if (orderQuery.data)
+    return <OrderRestock order={orderQuery.data} offlineUpdatedAt={orderQuery.offlineUpdatedAt} />;
   return (
     <ScreenLayout title="Restock" backHref={`/order/${id}`}>
       <QueryFallback query={orderQuery} />

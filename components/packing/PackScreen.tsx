@@ -13,6 +13,7 @@ import { usePackScanner } from '@/hooks/packing/usePackScanner';
 import { useLabelAttachment } from '@/hooks/useLabelAttachment';
 import { useOrder } from '@/hooks/useOrders';
 import { useBreakpoints } from '@/hooks/useBreakpoints';
+import { useOfflineUpdatedAt } from '@/hooks/useOfflineUpdatedAt';
 import type { PackLine } from '@/lib/packing/packDraft';
 import { useSettingsStore } from '@/store/settings';
 
@@ -50,6 +51,7 @@ function getScanHint(order: Order | undefined, { nextTote }: PackBatch, flow: Pa
 export function PackScreen({ orderId, pickListId, onOpenOrder }: PackScreenProps): ReactNode {
   const orderQuery = useOrder(orderId);
   const order = orderQuery.data;
+  const offlineUpdatedAt = useOfflineUpdatedAt(orderQuery);
   const batch = usePackBatch(pickListId, orderId);
   const products = usePackProducts(orderId, batch.pickList);
   const flow = usePackFlow(order, batch, onOpenOrder);
@@ -95,6 +97,7 @@ export function PackScreen({ orderId, pickListId, onOpenOrder }: PackScreenProps
       title={order?.number ?? 'Pack'}
       subtitle={order && `Pack · ${order.shipName ?? order.customerName}`}
       backHref={backHref}
+      offlineUpdatedAt={offlineUpdatedAt}
       actions={
         order && (
           <PackMenu

@@ -2,7 +2,13 @@ import type { Href } from 'expo-router';
 import { type ReactNode, use } from 'react';
 import { Platform } from 'react-native';
 
-import { Screen, ScreenHeader, type ScreenHeaderProps, type ScreenProps } from '@/components/core';
+import {
+  LastUpdated,
+  Screen,
+  ScreenHeader,
+  type ScreenHeaderProps,
+  type ScreenProps,
+} from '@/components/core';
 import { ScanButton } from '@/components/scans/ScanButton';
 import { useDocumentTitle } from '@/hooks/useBrowserPage';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
@@ -21,6 +27,8 @@ interface ScreenLayoutProps
   backHref?: Href;
   /** For the detail pane of a SplitView, whose list pane already has Back, the sync badge and the banner. */
   isPane?: boolean;
+  /** From `useOfflineUpdatedAt`. Shows "Last updated" in the header. */
+  offlineUpdatedAt?: number;
 }
 
 /** A component of its own, so that a change of focus does not render the layout. */
@@ -43,6 +51,7 @@ export function ScreenLayout({
   backHref,
   onBack,
   isPane = false,
+  offlineUpdatedAt,
   children,
   ...screenProps
 }: ScreenLayoutProps): ReactNode {
@@ -62,7 +71,12 @@ export function ScreenLayout({
           {!isPane && <SyncBadge isCompact={!isTabRoot || actions !== undefined} />}
         </>
       }
-      banner={!isPane && <OfflineBanner />}
+      banner={
+        <>
+          {!isPane && <OfflineBanner />}
+          {offlineUpdatedAt !== undefined && <LastUpdated at={offlineUpdatedAt} />}
+        </>
+      }
     />
   );
   return (

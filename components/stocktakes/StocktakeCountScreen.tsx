@@ -10,6 +10,7 @@ import type { Stocktake } from '@/domain/stocktakes/schemas';
 import { useCodeResolution } from '@/hooks/inventory/useStockEntry';
 import { useCountCommands, useCountDraft, usePendingCounts } from '@/hooks/stocktakes/useCounting';
 import { useCountSheet, useStocktake, useStocktakeLine } from '@/hooks/stocktakes/useStocktakes';
+import { useOfflineUpdatedAt } from '@/hooks/useOfflineUpdatedAt';
 import { useCurrentUser } from '@/hooks/useSession';
 import { formatCount, formatNumber } from '@/lib/format';
 import { getUnresolvedScans, isProductLine } from '@/lib/inventory/scanList';
@@ -36,7 +37,13 @@ function EarlierCountsNote({ line: { product } }: LineNoteProps): ReactNode {
   );
 }
 
-function StocktakeCounting({ stocktake }: { stocktake: Stocktake }): ReactNode {
+function StocktakeCounting({
+  stocktake,
+  offlineUpdatedAt,
+}: {
+  stocktake: Stocktake;
+  offlineUpdatedAt: number | undefined;
+}): ReactNode {
   const { id, number, status, locationId } = stocktake;
   const draft = useCountDraft(id);
   const sheetLines = useCountSheet(id);
@@ -74,6 +81,7 @@ function StocktakeCounting({ stocktake }: { stocktake: Stocktake }): ReactNode {
       title={`Count ${number}`}
       subtitle={formatProgress(stocktake)}
       backHref={`/stocktake/${id}`}
+      offlineUpdatedAt={offlineUpdatedAt}
       entry={{ draft, locationId }}
       fields={
         status !== 'open' && (
@@ -96,10 +104,11 @@ function StocktakeCounting({ stocktake }: { stocktake: Stocktake }): ReactNode {
 
 export function StocktakeCountScreen({ id }: { id: string }): ReactNode {
   const query = useStocktake(id);
+  const offlineUpdatedAt = useOfflineUpdatedAt(query);
   if (query.data)
     return (
       <StocktakeIdContext value={id}>
-        <StocktakeCounting stocktake={query.data} />
+        <StocktakeCounting stocktake={query.data} offlineUpdatedAt={offlineUpdatedAt} />
       </StocktakeIdContext>
     );
   return (

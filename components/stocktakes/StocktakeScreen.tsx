@@ -15,6 +15,7 @@ import { statuses } from '@/constants';
 import type { Stocktake, StocktakeLine } from '@/domain/stocktakes/schemas';
 import { useCountDraft, usePendingCounts } from '@/hooks/stocktakes/useCounting';
 import { useReviewStocktake, useStocktake } from '@/hooks/stocktakes/useStocktakes';
+import { useOfflineUpdatedAt } from '@/hooks/useOfflineUpdatedAt';
 import { usePermission } from '@/hooks/useSession';
 
 import { CountDraftBanner } from './CountDraftBanner';
@@ -26,7 +27,13 @@ import { StocktakeMenu } from './StocktakeMenu';
 import { StocktakeSummary } from './StocktakeSummary';
 import { formatScope } from './stocktakeTexts';
 
-function StocktakeDetails({ stocktake, isPane }: { stocktake: Stocktake; isPane?: boolean }): ReactNode {
+interface StocktakeDetailsProps {
+  stocktake: Stocktake;
+  offlineUpdatedAt: number | undefined;
+  isPane?: boolean;
+}
+
+function StocktakeDetails({ stocktake, offlineUpdatedAt, isPane }: StocktakeDetailsProps): ReactNode {
   const { id, status } = stocktake;
   const canWork = usePermission('warehouse.operate') && status === 'open';
   const draft = useCountDraft(id);
@@ -62,6 +69,7 @@ function StocktakeDetails({ stocktake, isPane }: { stocktake: Stocktake; isPane?
       subtitle={formatScope(stocktake)}
       backHref="/stocktakes"
       isPane={isPane}
+      offlineUpdatedAt={offlineUpdatedAt}
       isScrollable={false}
       status={
         <>
@@ -142,7 +150,9 @@ function StocktakeDetails({ stocktake, isPane }: { stocktake: Stocktake; isPane?
 
 export function StocktakeScreen({ id, isPane }: { id: string; isPane?: boolean }): ReactNode {
   const query = useStocktake(id);
-  if (query.data) return <StocktakeDetails stocktake={query.data} isPane={isPane} />;
+  const offlineUpdatedAt = useOfflineUpdatedAt(query);
+  if (query.data)
+    return <StocktakeDetails stocktake={query.data} offlineUpdatedAt={offlineUpdatedAt} isPane={isPane} />;
   return (
     <ScreenLayout title="Stocktake" backHref="/stocktakes" isPane={isPane}>
       <QueryFallback query={query} />

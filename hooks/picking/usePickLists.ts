@@ -6,7 +6,7 @@ import { useIsScreenActive } from '@/context/ScreenActivityProvider';
 import type { PickableOrders, PickEntry, Picker, PickList } from '@/domain/picking/schemas';
 import type { ScanMatch } from '@/domain/scans/schemas';
 import type { OutboxItem } from '@/lib/outbox/outboxItem';
-import { findNewestRecord, type QueryState } from '@/lib/query/queryState';
+import { findNewestRecord, type TimedQueryState } from '@/lib/query/queryState';
 import {
   applyQueuedPicks,
   cachePickList,
@@ -14,10 +14,12 @@ import {
   pickingCommands,
 } from '@/store/commands/picking';
 import { useOutboxStore } from '@/store/outboxState';
+import { apiCache } from '@/store/queryCache';
 
 import { useApiMutation, type ApiMutation } from '../useApiMutation';
 import { useAllItemsQuery, useApiQuery } from '../useApiQuery';
 import { useDefaultLocation } from '../useDefaultLocation';
+import { useOfflineUpdatedAt } from '../useOfflineUpdatedAt';
 import { useOutboxCommand, usePendingCommands } from '../useOutbox';
 import { useCurrentUser, usePermission } from '../useSession';
 
@@ -44,14 +46,15 @@ export function usePickingWorkingSet(): UseQueryResult<PickList[]> {
 }
 
 /** The open lists of `locationId`, or of every location, with the queued picks applied. */
-export function useOpenPickLists(locationId: string | undefined): QueryState<PickList[]> {
-  const { data, error, isPaused, refetch } = useOpenPickListQuery(locationId);
+export function useOpenPickLists(locationId: string | undefined): TimedQueryState<PickList[]> {
+  const query = useOpenPickListQuery(locationId);
+  const { data, error, isPaused, refetch } = query;
   const queuedItems = useQueuedItems();
   const lists = useMemo(
     () => data?.map((list) => applyQueuedPicks(list, queuedItems)).filter((list) => list.isOpen),
     [data, queuedItems],
   );
-  return { data: lists, error, isPaused, refetch };
+  return { data: lists, error, isPaused, refetch, offlineUpdatedAt: useOfflineUpdatedAt(query) };
 }
 
 export function useOwnPickLists(): PickList[] {
@@ -61,22 +64,23 @@ export function useOwnPickLists(): PickList[] {
 }
 
 /** A list with its queued picks applied. It also opens offline for the first time. Null disables the query. */
-export function usePickList(id: string | null): QueryState<PickList> {
+export function usePickList(id: string | null): TimedQueryState<PickList> {
   const { data, dataUpdatedAt, error, isPaused, refetch } = useApiQuery(
     pickingApi.getPickList,
     id ? { params: { id } } : null,
   );
   const workingSet = usePickingWorkingSet();
-  const cachedList =
+  const source =
     findNewestRecord(id, { data, dataUpdatedAt }, workingSet) ??
-    (id ? findCachedPickList((list) => list.id === id) : undefined);
+    (id ? apiCache.findListedRecord(pickingApi.listPickLists, id) : undefined);
+  const cachedList = source?.data;
   // Always subscribed: a scan can precede `useIsScreenActive`, and its tote depends on the previous pick.
   const queuedItems = useOutboxStore((state) => state.queuedItems);
   const list = useMemo(
     () => cachedList && applyQueuedPicks(cachedList, queuedItems),
     [cachedList, queuedItems],
   );
-  return { data: list, error, isPaused, refetch };
+  return { data: list, error, isPaused, refetch, offlineUpdatedAt: useOfflineUpdatedAt(source) };
 }
 
 export function useHasQueuedPicks(id: string): boolean {

@@ -1,5 +1,6 @@
 import { hashKey, type InfiniteData, type QueryClient } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
+import type { z } from 'zod';
 
 import type { Endpoint, EndpointReply, EndpointRequest } from '@/domain/api/endpoint';
 import type { Page } from '@/domain/api/pagination';
@@ -7,6 +8,9 @@ import type { Page } from '@/domain/api/pagination';
 import { type ApiQueryKey, getQueryKey } from './queryKeys';
 import type { ListEndpoint, ListItem } from './queryOptions';
 import type { QueryPersistence } from './queryPersistence';
+import type { TimedData } from './queryState';
+
+type RecordListEndpoint<Item> = Endpoint & { response: z.ZodType<{ items: Item[] }> };
 
 /** Typed access to cached replies, whether they are in memory or only in storage. */
 interface ApiCache {
@@ -23,6 +27,11 @@ interface ApiCache {
   getAllItems: <E extends ListEndpoint>(endpoint: E, request: EndpointRequest<E>) => ListItem<E>[];
   /** Returns the items of every cached list of the endpoint. An item repeats if several lists hold it. */
   getListItems: <E extends ListEndpoint>(endpoint: E) => ListItem<E>[];
+  /** Returns record `id` from the first cached list of the endpoint that holds it, with that list's fetch time. */
+  findListedRecord: <Item extends { id: string }>(
+    endpoint: RecordListEndpoint<Item>,
+    id: string,
+  ) => TimedData<Item> | undefined;
   /** Updates the loaded items of every cached list of the endpoint. */
   updateListItems: <E extends ListEndpoint>(
     endpoint: E,
@@ -72,11 +81,24 @@ export function createApiCache(queryClient: QueryClient, persistence: QueryPersi
     return getEntries<EndpointReply<E>>(endpoint).filter(({ queryKey }) => queryKey[1] === 'reply');
   }
 
+  function getUpdatedAtMs(queryKey: ApiQueryKey): number | undefined {
+    return queryClient.getQueryState(queryKey)?.dataUpdatedAt || persistence.readUpdatedAtMs(queryKey);
+  }
+
+  function findListedRecord<Item extends { id: string }>(
+    endpoint: RecordListEndpoint<Item>,
+    id: string,
+  ): TimedData<Item> | undefined {
+    for (const { queryKey, data } of getEntries<ListData<Item>>(endpoint)) {
+      const record = getItems(data).find((item) => item.id === id);
+      if (record) return { data: record, dataUpdatedAt: getUpdatedAtMs(queryKey) ?? 0 };
+    }
+    return undefined;
+  }
+
   /** Keeps the "last updated" time, since the rest of the data is as old as before. */
   function patchData(queryKey: ApiQueryKey, data: unknown): void {
-    const updatedAt =
-      queryClient.getQueryState(queryKey)?.dataUpdatedAt || persistence.readUpdatedAtMs(queryKey);
-    queryClient.setQueryData(queryKey, data, { updatedAt });
+    queryClient.setQueryData(queryKey, data, { updatedAt: getUpdatedAtMs(queryKey) });
   }
 
   return {
@@ -96,6 +118,7 @@ export function createApiCache(queryClient: QueryClient, persistence: QueryPersi
       [],
     getListItems: (endpoint) =>
       getEntries<ListData<ListItem<typeof endpoint>>>(endpoint).flatMap(({ data }) => getItems(data)),
+    findListedRecord,
     updateListItems(endpoint, updateItems) {
       for (const { queryKey, data } of getEntries<ListData<ListItem<typeof endpoint>>>(endpoint)) {
         const cachedItems = getItems(data);

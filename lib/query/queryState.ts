@@ -6,7 +6,12 @@ export interface QueryState<Data> {
   refetch: () => Promise<unknown>;
 }
 
-interface TimedData<Data> {
+export interface TimedQueryState<Data> extends QueryState<Data> {
+  /** When the reply that `data` comes from was fetched. Undefined while online. */
+  offlineUpdatedAt: number | undefined;
+}
+
+export interface TimedData<Data> {
   data: Data | undefined;
   dataUpdatedAt: number;
 }
@@ -16,7 +21,9 @@ export function findNewestRecord<Item extends { id: string }>(
   id: string | null,
   recordQuery: TimedData<NoInfer<Item>>,
   workingSet: TimedData<Item[]>,
-): Item | undefined {
+): TimedData<Item> | undefined {
   const newerItems = workingSet.dataUpdatedAt > recordQuery.dataUpdatedAt ? workingSet.data : undefined;
-  return newerItems?.find((item) => item.id === id) ?? recordQuery.data;
+  const newerItem = newerItems?.find((item) => item.id === id);
+  if (newerItem) return { data: newerItem, dataUpdatedAt: workingSet.dataUpdatedAt };
+  return recordQuery.data && recordQuery;
 }

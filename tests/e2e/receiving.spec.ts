@@ -39,12 +39,16 @@ test('acceptance check 8: a receipt of 5 units made offline is queued, then rais
     order.id,
   );
   await page.context().setOffline(true);
+  await page.clock.setSystemTime(Date.now() + 3 * 3_600_000);
 
   await page.getByRole('tab', { name: 'Warehouse' }).click();
   await page.getByRole('tab', { name: 'Receiving' }).click();
   await page.getByRole('button', { name: order.number }).click();
   await sendHardwareScan(page, EAN_CODE);
   await expect(getQuantity(page)).toHaveValue('1');
+  await expect(page.getByText('Last updated').filter({ visible: true })).toHaveText(
+    'Last updated 3 hours ago',
+  );
   await getQuantity(page).fill('5');
   await getButton(page, 'Complete receipt').click();
   await expect(page.getByText('Receipt queued')).toBeVisible();

@@ -141,6 +141,7 @@ test('a check-in with a corrected condition is queued offline and posted once', 
   await page.getByRole('radio', { name: 'Some damaged' }).click();
   await clickButton(page, 'Check in');
   await expect(page.getByText('is waiting to be sent')).toBeVisible();
+  await expect(page.getByText('Last updated').filter({ visible: true })).toHaveCount(1);
   await clickButton(page, 'Back');
   await expect(returnCard).toContainText('Queued');
   expect(await getOnHand(company, order)).toBe(10);

@@ -27,6 +27,7 @@ import { useRoute } from '@/hooks/deliveries/useDeliveries';
 import { useBusinessClock } from '@/hooks/useBusinessClock';
 import { useDraft } from '@/hooks/useDraft';
 import { useStartRoute } from '@/hooks/deliveries/useVisitCommands';
+import { useOfflineUpdatedAt } from '@/hooks/useOfflineUpdatedAt';
 import { formatBoxCount } from '@/lib/format';
 import { goBack } from '@/lib/navigation';
 
@@ -81,7 +82,13 @@ function LoadedStopRow({ stop }: { stop: LoadedStop }): ReactNode {
   );
 }
 
-function LoadCheck({ route }: { route: DeliveryRoute }): ReactNode {
+function LoadCheck({
+  route,
+  offlineUpdatedAt,
+}: {
+  route: DeliveryRoute;
+  offlineUpdatedAt: number | undefined;
+}): ReactNode {
   const draft = useDraft(`load:${route.id}`, scannedMarksSchema, noScannedMarks);
   const startRoute = useStartRoute(route);
   // A van can be loaded the evening before, which must not start its route.
@@ -178,6 +185,7 @@ function LoadCheck({ route }: { route: DeliveryRoute }): ReactNode {
 
 export function LoadCheckScreen({ id }: { id: string }): ReactNode {
   const routeQuery = useRoute(id);
+  const offlineUpdatedAt = useOfflineUpdatedAt(routeQuery);
   if (!routeQuery.data) return <RecordFallback title="Check load" recordType="route" query={routeQuery} />;
-  return <LoadCheck route={routeQuery.data} />;
+  return <LoadCheck route={routeQuery.data} offlineUpdatedAt={offlineUpdatedAt} />;
 }

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { LastUpdated, QueryView } from '@/components/core';
+import { QueryView } from '@/components/core';
 import { UNKNOWN_CODE_RESULT } from '@/lib/scanner/scanResults';
 import { ScreenLayout } from '@/components/shell';
 import { useToastScanner } from '@/hooks/scanner/useToastScanner';
 import { useDefaultLocation } from '@/hooks/useDefaultLocation';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useIncomingStock, useProduct } from '@/hooks/useProducts';
 import { lookUpProduct } from '@/store/productLookup';
 import { invalidateEntityTypes } from '@/store/queryCache';
@@ -31,7 +30,6 @@ export function ProductScreen({ id, locationId, isPane }: ProductScreenProps): R
   const query = useProduct(id);
   const incoming = useIncomingStock(id).data?.items;
   const { defaultLocationId } = useDefaultLocation();
-  const isOnline = useIsOnline();
   const { data } = query;
 
   useToastScanner(
@@ -49,6 +47,7 @@ export function ProductScreen({ id, locationId, isPane }: ProductScreenProps): R
       title={data?.sku ?? 'Product'}
       backHref="/inventory"
       isPane={isPane}
+      offlineUpdatedAt={query.offlineUpdatedAt}
       actions={data && <ProductMenu product={data} locationId={locationId} />}
       footer={data && <ProductActionBar product={data} locationId={locationId} />}
       onRefresh={() => invalidateEntityTypes(['product'])}
@@ -56,7 +55,6 @@ export function ProductScreen({ id, locationId, isPane }: ProductScreenProps): R
       <QueryView query={query}>
         {(product) => (
           <>
-            {!isOnline && <LastUpdated at={query.dataUpdatedAt} />}
             <ProductSummaryCard isQueued={query.isQueued} product={product} incoming={incoming} />
             <LocationStockSection
               product={product}

@@ -33,6 +33,7 @@ export interface ScanListScreenProps<Line extends ScanListLine> {
   title: string;
   subtitle?: string;
   backHref: string;
+  offlineUpdatedAt?: number;
   draft: ScanListDraft;
   /** Shown above the camera. */
   fields?: ReactNode;
@@ -119,6 +120,7 @@ export function ScanListScreen<Line extends ScanListLine>(props: ScanListScreenP
       title={props.title}
       subtitle={props.subtitle}
       backHref={props.backHref}
+      offlineUpdatedAt={props.offlineUpdatedAt}
       width={isDesktop ? 'wide' : 'content'}
       isScrollable={false}
       actions={

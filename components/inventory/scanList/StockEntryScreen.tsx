@@ -27,7 +27,15 @@ import { StockEntryRow, type LineNoteProps } from './StockEntryRow';
 
 interface StockEntryScreenProps extends Pick<
   ScanListScreenProps<never>,
-  'title' | 'subtitle' | 'onBinScan' | 'scanHint' | 'isPaused' | 'submitButton' | 'disabledReason' | 'total'
+  | 'title'
+  | 'subtitle'
+  | 'offlineUpdatedAt'
+  | 'onBinScan'
+  | 'scanHint'
+  | 'isPaused'
+  | 'submitButton'
+  | 'disabledReason'
+  | 'total'
 > {
   entry: Pick<StockEntry, 'draft' | 'locationId'> & Partial<StockEntry>;
   backHref?: string;

@@ -41,7 +41,13 @@ function createReceiptList({ lines, sentAt }: Transfer, isComplete: boolean): Sc
   };
 }
 
-function TransferReceipt({ transfer }: { transfer: Transfer }): ReactNode {
+function TransferReceipt({
+  transfer,
+  offlineUpdatedAt,
+}: {
+  transfer: Transfer;
+  offlineUpdatedAt: number | undefined;
+}): ReactNode {
   const emptyList = useMemo(() => createReceiptList(transfer, false), [transfer]);
   const matchProduct = useMemo(
     () => createProductMatcher(transfer.lines.map((line) => line.product)),
@@ -93,6 +99,7 @@ function TransferReceipt({ transfer }: { transfer: Transfer }): ReactNode {
         title={`Receive ${transfer.number}`}
         subtitle={`At ${transfer.toLocationName}`}
         backHref={`/transfer/${transfer.id}`}
+        offlineUpdatedAt={offlineUpdatedAt}
         draft={draft}
         scanHint="Scan each item as you unpack it"
         onScan={handleScan}
@@ -130,7 +137,8 @@ function TransferReceipt({ transfer }: { transfer: Transfer }): ReactNode {
 export function ReceiveTransferScreen({ id }: { id: string }): ReactNode {
   const query = useTransfer(id);
   const transfer = query.data;
-  if (transfer && isTransferOpen(transfer)) return <TransferReceipt transfer={transfer} />;
+  if (transfer && isTransferOpen(transfer))
+    return <TransferReceipt transfer={transfer} offlineUpdatedAt={query.offlineUpdatedAt} />;
   return (
     <ScreenLayout title="Receive transfer" backHref={`/transfer/${id}`}>
       {transfer ? (

@@ -87,6 +87,7 @@ export function TransferScreen({ id, isPane }: { id: string; isPane?: boolean })
       title={transfer?.number ?? 'Transfer'}
       backHref="/transfers"
       isPane={isPane}
+      offlineUpdatedAt={query.offlineUpdatedAt}
       isScrollable={!transfer}
       status={
         transfer && (

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ActionMenu, Deferred, LastUpdated, QueryView, StatusChip } from '@/components/core';
+import { ActionMenu, Deferred, QueryView, StatusChip } from '@/components/core';
 import { OrderDeliverySection } from '@/components/deliveries';
 import { OrderReviewSection } from '@/components/imports';
 import { OrderPickingSection } from '@/components/picking/OrderPickingSection';
@@ -11,7 +11,7 @@ import { ScreenLayout } from '@/components/shell';
 import { statuses } from '@/constants';
 import type { Order } from '@/domain/orders/schemas';
 import { PACKED_STATUSES, SHIPPED_STATUSES } from '@/domain/orders/transitions';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { useOfflineUpdatedAt } from '@/hooks/useOfflineUpdatedAt';
 import { useOrder } from '@/hooks/useOrders';
 
 import { getOrderFlags, methodAppearances, queuedDispatchFlag } from '../orderAppearance';
@@ -29,12 +29,12 @@ import { useOrderActions } from './useOrderActions';
 interface LoadedOrderProps {
   order: Order;
   query: UseQueryResult<Order>;
+  offlineUpdatedAt: number | undefined;
   isPane?: boolean;
 }
 
-function LoadedOrderScreen({ order, query, isPane }: LoadedOrderProps): ReactNode {
+function LoadedOrderScreen({ order, query, offlineUpdatedAt, isPane }: LoadedOrderProps): ReactNode {
   const controls = useOrderActions(order);
-  const isOnline = useIsOnline();
   const flags = controls.isDispatchQueued ? [queuedDispatchFlag] : getOrderFlags(order);
   const isPacked = PACKED_STATUSES.includes(order.status);
   const isShipped = SHIPPED_STATUSES.includes(order.status);
@@ -45,6 +45,7 @@ function LoadedOrderScreen({ order, query, isPane }: LoadedOrderProps): ReactNod
       subtitle={methodAppearances[order.fulfillmentMethod].label}
       backHref="/orders"
       isPane={isPane}
+      offlineUpdatedAt={offlineUpdatedAt}
       status={[statuses.order[order.status], ...flags].map((status) => (
         <StatusChip key={status.label} {...status} />
       ))}
@@ -55,7 +56,6 @@ function LoadedOrderScreen({ order, query, isPane }: LoadedOrderProps): ReactNod
       <QueryView query={query}>
         {() => (
           <>
-            {!isOnline && <LastUpdated at={query.dataUpdatedAt} />}
             <OrderReviewSection order={order} />
             <LabelFailureBanner order={order} controls={controls} />
             <OrderProgress order={order} />
@@ -88,7 +88,17 @@ function LoadedOrderScreen({ order, query, isPane }: LoadedOrderProps): ReactNod
 
 export function OrderScreen({ id, isPane }: { id: string; isPane?: boolean }): ReactNode {
   const query = useOrder(id);
-  if (query.data) return <LoadedOrderScreen key={id} order={query.data} query={query} isPane={isPane} />;
+  const offlineUpdatedAt = useOfflineUpdatedAt(query);
+  if (query.data)
+    return (
+      <LoadedOrderScreen
+        key={id}
+        order={query.data}
+        query={query}
+        offlineUpdatedAt={offlineUpdatedAt}
+        isPane={isPane}
+      />
+    );
   return (
     <ScreenLayout title="Order" backHref="/orders" isPane={isPane}>
       <QueryView query={query}>{() => null}</QueryView>

@@ -50,12 +50,14 @@ interface PickListViewProps {
   /** Can lag behind a scan, which must therefore use `latestFlowRef`. */
   flow: PickFlow;
   latestFlowRef: RefObject<PickFlow>;
+  offlineUpdatedAt: number | undefined;
   isPane?: boolean;
 }
 
 const PickListView = memo(function PickListView({
   flow,
   latestFlowRef,
+  offlineUpdatedAt,
   isPane,
 }: PickListViewProps): ReactNode {
   const { list } = flow;
@@ -138,6 +140,7 @@ const PickListView = memo(function PickListView({
       subtitle={`${formatCount(list.orders.length, 'order')} · ${list.assigneeName}`}
       backHref={PICKING_HREF}
       isPane={isPane}
+      offlineUpdatedAt={offlineUpdatedAt}
       isScrollable={false}
       actions={<PickListMenu list={list} />}
       toolbar={<PickProgress list={list} />}
@@ -160,7 +163,7 @@ const PickListView = memo(function PickListView({
  * Renders `flow` after the paint of a scan's result. A transition would start again on each outbox and cache
  * update that follows the pick.
  */
-function DelayedPickListView({ flow, isPane }: Omit<PickListViewProps, 'latestFlowRef'>): ReactNode {
+function DelayedPickListView({ flow, ...props }: Omit<PickListViewProps, 'latestFlowRef'>): ReactNode {
   const latestFlowRef = useLatestRef(flow);
   const [delayedFlow, setDelayedFlow] = useState(flow);
   useEffect(() => {
@@ -168,23 +171,28 @@ function DelayedPickListView({ flow, isPane }: Omit<PickListViewProps, 'latestFl
   }, [flow, latestFlowRef]);
   // A delayed notice would replace the result of a scan that came after it.
   const shownFlow = delayedFlow.notice === flow.notice ? delayedFlow : flow;
-  return <PickListView flow={shownFlow} latestFlowRef={latestFlowRef} isPane={isPane} />;
+  return <PickListView flow={shownFlow} latestFlowRef={latestFlowRef} {...props} />;
 }
 
 /** Compared by value, because each pick's reply and refetches deliver equal copies of `list`. */
 const LoadedPickListScreen = memo(function LoadedPickListScreen({
   list,
-  isPane,
-}: {
-  list: PickList;
-  isPane?: boolean;
-}): ReactNode {
-  return <DelayedPickListView flow={usePickFlow(list)} isPane={isPane} />;
+  ...props
+}: Omit<PickListViewProps, 'flow' | 'latestFlowRef'> & { list: PickList }): ReactNode {
+  return <DelayedPickListView flow={usePickFlow(list)} {...props} />;
 }, isEqual);
 
 export function PickListScreen({ id, isPane }: { id: string; isPane?: boolean }): ReactNode {
   const query = usePickList(id);
-  if (query.data) return <LoadedPickListScreen key={id} list={query.data} isPane={isPane} />;
+  if (query.data)
+    return (
+      <LoadedPickListScreen
+        key={id}
+        list={query.data}
+        offlineUpdatedAt={query.offlineUpdatedAt}
+        isPane={isPane}
+      />
+    );
   return (
     <ScreenLayout title="Pick list" backHref={PICKING_HREF} isPane={isPane}>
       <QueryFallback query={query} />

@@ -1,10 +1,11 @@
-import { sortBy, xor } from 'es-toolkit';
+import { compact, sortBy, xor } from 'es-toolkit';
 import { useState, type ReactElement, type ReactNode } from 'react';
 
 import {
   ActionBar,
   Button,
   EmptyState,
+  LastUpdated,
   NoMatchesState,
   QueryFallback,
   Section,
@@ -19,6 +20,7 @@ import { useBusinessClock } from '@/hooks/useBusinessClock';
 import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLocation, useLocations } from '@/hooks/useLocations';
+import { useOfflineUpdatedAt } from '@/hooks/useOfflineUpdatedAt';
 import { useOpenTab } from '@/hooks/useOpenTab';
 import { useCurrentUser } from '@/hooks/useSession';
 import { filterBySearch } from '@/lib/filterBySearch';
@@ -56,6 +58,7 @@ export function PickingQueue({
   const orderLocation = useLocation(orderLocationId);
   const listQuery = useOpenPickLists(locationId);
   const orderQuery = usePickableOrders(orderLocationId);
+  const updateTimesMs = compact([listQuery.offlineUpdatedAt, useOfflineUpdatedAt(orderQuery)]);
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const { startPicking, isStarting } = useStartPicking((id) => {
     setCheckedIds([]);
@@ -94,8 +97,10 @@ export function PickingQueue({
     );
   }
 
-  const header = lists.length + orders.length > 0 && (
+  const isAgeShown = updateTimesMs.length > 0;
+  const header = (lists.length + orders.length > 0 || isAgeShown) && (
     <>
+      {isAgeShown && <LastUpdated at={Math.min(...updateTimesMs)} />}
       {lists.length > 0 && (
         <Section title="Open pick lists" variant="plain">
           {lists.map((list) => (

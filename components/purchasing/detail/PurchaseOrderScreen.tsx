@@ -93,6 +93,7 @@ export function PurchaseOrderScreen({ id, isPane }: { id: string; isPane?: boole
       actions={menu}
       backHref={backHref}
       isPane={isPane}
+      offlineUpdatedAt={orderQuery.offlineUpdatedAt}
       isScrollable={false}
       footer={footer}
     >

@@ -27,7 +27,13 @@ function formatOrderName({ number, supplier }: ReceivingOrder): string {
   return `${number} · ${supplier}`;
 }
 
-function OrderReceiving({ order, isPane }: { order: ReceivingOrder; isPane?: boolean }): ReactNode {
+interface OrderReceivingProps {
+  order: ReceivingOrder;
+  offlineUpdatedAt: number | undefined;
+  isPane?: boolean;
+}
+
+function OrderReceiving({ order, offlineUpdatedAt, isPane }: OrderReceivingProps): ReactNode {
   const linesRef = useRef<ReceiptLinesHandle>(null);
   const isCameraHidden = useSettingsStore((settings) => settings.isCameraHidden);
   const hasDraft = useReceiptDraft(order.id, (draft) => draft !== EMPTY_RECEIPT_DRAFT);
@@ -66,6 +72,7 @@ function OrderReceiving({ order, isPane }: { order: ReceivingOrder; isPane?: boo
       }
       backHref={BACK_HREF}
       isPane={isPane}
+      offlineUpdatedAt={offlineUpdatedAt}
       isScrollable={false}
       toolbar={
         <>
@@ -118,7 +125,10 @@ function OrderReceiving({ order, isPane }: { order: ReceivingOrder; isPane?: boo
 export function ReceivingScreen({ id, isPane }: { id: string; isPane?: boolean }): ReactNode {
   const orderQuery = useReceivingOrder(id);
   const order = orderQuery.data;
-  if (order && order.status !== 'closed') return <OrderReceiving key={id} order={order} isPane={isPane} />;
+  if (order && order.status !== 'closed')
+    return (
+      <OrderReceiving key={id} order={order} offlineUpdatedAt={orderQuery.offlineUpdatedAt} isPane={isPane} />
+    );
   return (
     <ScreenLayout
       title="Receiving"

@@ -15,6 +15,7 @@ interface FinishedReturnProps {
   customerReturn: CustomerReturn;
   isQueued?: boolean;
   isPane?: boolean;
+  offlineUpdatedAt?: number;
 }
 
 function getLineKey({ productId, condition }: ReturnLine): string {
@@ -65,7 +66,12 @@ function OutcomeBanner({ customerReturn, isQueued }: FinishedReturnProps): React
   );
 }
 
-export function FinishedReturn({ customerReturn, isQueued = false, isPane }: FinishedReturnProps): ReactNode {
+export function FinishedReturn({
+  customerReturn,
+  isQueued = false,
+  isPane,
+  offlineUpdatedAt,
+}: FinishedReturnProps): ReactNode {
   return (
     <ScreenLayout
       title={customerReturn.number}
@@ -73,6 +79,7 @@ export function FinishedReturn({ customerReturn, isQueued = false, isPane }: Fin
       status={<StatusChip {...getReturnStatus(customerReturn, isQueued)} />}
       backHref="/returns"
       isPane={isPane}
+      offlineUpdatedAt={offlineUpdatedAt}
       isScrollable={false}
       footer={isPane ? undefined : <NextReturnBar />}
     >

@@ -25,9 +25,11 @@ import { ReturnFacts } from './ReturnFacts';
 export function OpenReturn({
   customerReturn,
   isPane,
+  offlineUpdatedAt,
 }: {
   customerReturn: CustomerReturn;
   isPane?: boolean;
+  offlineUpdatedAt?: number;
 }): ReactNode {
   const listRef: EntryListRef = useRef(null);
   const draft = useDraft(`check-in:${customerReturn.id}`, entryChangesSchema, NO_ENTRY_CHANGES);
@@ -55,6 +57,7 @@ export function OpenReturn({
       status={<StatusChip {...statuses.return.open} />}
       backHref="/returns"
       isPane={isPane}
+      offlineUpdatedAt={offlineUpdatedAt}
       isScrollable={false}
       footer={
         <ActionBar

@@ -20,14 +20,15 @@ export function ReturnScreen({ id, isPane }: { id: string; isPane?: boolean }): 
       </ScreenLayout>
     );
   }
+  const layoutProps = { isPane, offlineUpdatedAt: query.offlineUpdatedAt };
   if (customerReturn.status !== 'open')
-    return <FinishedReturn customerReturn={customerReturn} isPane={isPane} />;
-  if (!queuedCheckIn) return <OpenReturn key={id} customerReturn={customerReturn} isPane={isPane} />;
+    return <FinishedReturn customerReturn={customerReturn} {...layoutProps} />;
+  if (!queuedCheckIn) return <OpenReturn key={id} customerReturn={customerReturn} {...layoutProps} />;
   return (
     <FinishedReturn
       customerReturn={applyReturnCheckIn(customerReturn, queuedCheckIn)}
       isQueued
-      isPane={isPane}
+      {...layoutProps}
     />
   );
 }
