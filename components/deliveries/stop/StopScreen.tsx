@@ -5,6 +5,7 @@ import { ProgressSteps, Section, StatusChip } from '@/components/core';
 import { ScreenLayout } from '@/components/shell';
 import type { DisplayedStop } from '@/domain/deliveries/queuedCommands';
 import { useRouteStop, useStopDetail } from '@/hooks/deliveries/useDeliveries';
+import { useOfflineUpdatedAt } from '@/hooks/useOfflineUpdatedAt';
 
 import { getStopHref } from '../deliveryLinks';
 import { CheckInRow } from '../proof/CheckInRow';
@@ -26,6 +27,7 @@ function StopProof({ stop }: { stop: DisplayedStop }): ReactNode {
 
 export function StopScreen({ id, isPane }: { id: string; isPane?: boolean }): ReactNode {
   const stopQuery = useRouteStop(id);
+  const offlineUpdatedAt = useOfflineUpdatedAt(stopQuery);
   if (!stopQuery.data)
     return <RecordFallback title="Stop" recordType="stop" query={stopQuery} isPane={isPane} />;
   const { route, stop } = stopQuery.data;
@@ -45,6 +47,7 @@ export function StopScreen({ id, isPane }: { id: string; isPane?: boolean }): Re
       ))}
       backHref="/deliveries"
       isPane={isPane}
+      offlineUpdatedAt={offlineUpdatedAt}
       onRefresh={stopQuery.refetch}
       footer={
         route.status !== 'draft' && <StopActionBar route={route} stop={stop} onSelectStop={switchToStop} />
