@@ -61,6 +61,8 @@ test('acceptance check 10: a return of 3 units of 2 delivered shows a validation
   await expect(page.getByText('RT-1001 is already waiting for check-in')).toBeVisible();
   await getQtyField(page, 'Mug').fill('1');
   await clickButton(page, 'Next');
+  await expect(page.getByRole('textbox', { name: 'Details' })).toHaveValue('Wrong colour');
+  await expect(page.getByText('Only 1 can be returned')).toBeHidden();
   await clickButton(page, 'Save');
   await expect(page.getByRole('heading', { name: 'RT-1002' })).toBeVisible();
   const { items } = await company.warehouse.get('/returns');

@@ -31,6 +31,11 @@ export function ReturnForm({ order, returns, onChangeOrder }: ReturnFormProps): 
   const submission = useReturnSubmission(order.id, editor.lines);
   const [step, setStep] = useState<'items' | 'reason'>('items');
 
+  function showItemsStep(): void {
+    submission.form.clearErrors('root');
+    setStep('items');
+  }
+
   if (submission.savedReturn) return <Redirect href={getReturnHref(submission.savedReturn.id)} />;
 
   const hasReturnableUnits = order.status === 'delivered' && editor.entries.some((entry) => entry.maxQty > 0);
@@ -48,12 +53,7 @@ export function ReturnForm({ order, returns, onChangeOrder }: ReturnFormProps): 
           onNext={() => setStep('reason')}
         />
       ) : (
-        <ReasonStep
-          order={order}
-          lines={editor.lines}
-          submission={submission}
-          onBack={() => setStep('items')}
-        />
+        <ReasonStep order={order} lines={editor.lines} submission={submission} onBack={showItemsStep} />
       )}
       <UnsavedChangesGuard hasUnsavedChanges={editor.isEdited} />
     </>
