@@ -138,6 +138,7 @@ function LoadCheck({
       title="Check load"
       subtitle="Scan each box into the van"
       backHref="/deliveries"
+      offlineUpdatedAt={offlineUpdatedAt}
       footer={
         <ActionBar>
           <Button
