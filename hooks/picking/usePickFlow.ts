@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { normalizeCode } from '@/domain/barcodes/normalize';
@@ -53,9 +54,11 @@ export function usePickFlow(list: PickList): PickFlow {
   const matchProduct = useMemo(() => createProductMatcher(products), [products]);
   const remainingLines = getRemainingLines(list, currentProductId);
 
-  function showNotice(message: string | null): void {
+  const showNotice = useCallback((message: string | null) => {
     setNotice(({ sequenceNo }) => ({ message, sequenceNo: sequenceNo + 1 }));
-  }
+  }, []);
+  // On blur, clears the last scan's result: the tote that it names may be packed before the next focus.
+  useFocusEffect(useCallback(() => () => showNotice(null), [showNotice]));
 
   async function recordUndoableStep(entries: PickEntry[], description: string): Promise<boolean> {
     const inverseEntries = entries.map((entry) => createInverseEntry(list, entry));

@@ -52,7 +52,10 @@ test('a batch is picked by scan and by hand, and the office resolves its short p
   const officePage = await openApp(company.office, '/attention');
   await expect(officePage.getByText('Teapot: found 28 of 30 in bin A-10.')).toBeVisible();
   await clickButton(officePage, 'Ship what was found');
-  await expect(getButton(page, 'Pack orders')).toBeVisible();
+  await clickButton(page, 'Pack orders');
+  await expect(page.getByText('0 of 2 packed')).toBeVisible();
+  await clickButton(page, 'Back');
+  await expect(page.getByText('Nothing left to scan')).toBeVisible();
 });
 
 test('offline picks survive a restart, and those of a cancelled order are put back', async ({
