@@ -10,6 +10,7 @@ import { serverPushService } from '@/lib/push/serverPushService';
 
 import { createFakeLocationService } from './fakeLocationService';
 import { createFakePushService, forwardConsolePushes } from './fakePushService';
+import './lazyModules';
 
 const fakePushService = createFakePushService();
 forwardConsolePushes(apiBaseUrl, fakePushService);
