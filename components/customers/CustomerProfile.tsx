@@ -48,7 +48,7 @@ export function CustomerProfile({ customer, onEdit }: { customer: Customer; onEd
             <Text role="heading" aria-level={2} variant="titleLarge" selectable>
               {customer.name}
             </Text>
-            <Text color="muted">Customer since {formatDate(customer.createdAt)}</Text>
+            <Text color="muted">Added {formatDate(customer.createdAt)}</Text>
           </Stack>
         </Row>
       </Card>

@@ -20,6 +20,18 @@ function formatRouteDay({ date }: DisplayedRoute, today: string): string {
   return date === today ? 'Today' : formatWeekdayDate(date);
 }
 
+/** Includes the stop count if another of `routes` has the same date and start time. */
+function formatRouteLabel(route: DisplayedRoute, routes: readonly DisplayedRoute[], today: string): string {
+  const isAmbiguous = routes.some(
+    ({ id, date, startTime }) => id !== route.id && date === route.date && startTime === route.startTime,
+  );
+  return joinDetails([
+    `${formatRouteDay(route, today)} ${route.startTime}`,
+    isAmbiguous && formatCount(route.stops.length, 'stop'),
+    route.status === 'done' && 'done',
+  ]);
+}
+
 function RouteDateNotice({
   route,
   today,
@@ -69,10 +81,7 @@ export function DriverRoutesScreen(): ReactNode {
 
   const routeOptions = routes.map((item) => ({
     value: item.id,
-    label: joinDetails([
-      `${formatRouteDay(item, today)} ${item.startTime}`,
-      item.status === 'done' && 'done',
-    ]),
+    label: formatRouteLabel(item, routes, today),
   }));
   const header = (
     <>

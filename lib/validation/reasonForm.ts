@@ -20,6 +20,10 @@ export function createReasonOptions(reasons: readonly string[]): { value: string
   return [...reasons, OTHER_REASON].map((reason) => ({ value: reason, label: reason }));
 }
 
+export function getDetailsLabel(reason: string): string {
+  return reason === OTHER_REASON ? 'Details' : 'Details (optional)';
+}
+
 export function formatReason({ reason, details }: z.infer<typeof reasonFormSchema>): string {
   return compact([reason !== OTHER_REASON && reason, details]).join(': ');
 }

@@ -1,8 +1,14 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { FormChoiceChips, FormSheet, FormTextField } from '@/components/core';
 import { useZodForm } from '@/hooks/useZodForm';
-import { createReasonOptions, formatReason, reasonFormSchema } from '@/lib/validation/reasonForm';
+import {
+  createReasonOptions,
+  formatReason,
+  getDetailsLabel,
+  reasonFormSchema,
+} from '@/lib/validation/reasonForm';
 
 interface ReasonSheetProps {
   title: string;
@@ -24,6 +30,7 @@ export function ReasonSheet({
   ...sheetProps
 }: ReasonSheetProps): ReactNode {
   const form = useZodForm(reasonFormSchema, { reason: defaultReason, details: '' });
+  const reason = useWatch({ control: form.control, name: 'reason' });
   const handleSubmit = form.handleSubmit((values) => onSubmit(formatReason(values)));
 
   return (
@@ -38,7 +45,7 @@ export function ReasonSheet({
       <FormTextField
         control={form.control}
         name="details"
-        label="Details"
+        label={getDetailsLabel(reason)}
         placeholder="Shown in the stock history"
       />
     </FormSheet>

@@ -49,7 +49,7 @@ function OptimisationBanner({ before, after, onUndo }: Optimisation & { onUndo: 
   return (
     <Banner
       tone={isChanged ? 'success' : 'info'}
-      title={isChanged ? 'Route optimised' : 'No better order found'}
+      title={isChanged ? 'Route optimised' : 'No better route found'}
       message={lines.filter(Boolean).join('\n')}
       action={isChanged ? { label: 'Undo', onPress: onUndo } : undefined}
       style={styles.banner}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import { ActionBar, Button, FormChoiceChips, FormTextField, ListRow, ProgressSteps } from '@/components/core';
 import { FormLocationField } from '@/components/locations';
@@ -10,7 +10,7 @@ import { SELECTABLE_RETURN_REASONS } from '@/domain/returns/reasons';
 import type { ReturnLineInput } from '@/domain/returns/schemas';
 import type { ReturnSubmission } from '@/hooks/returns/useReturnSubmission';
 import { formatCount } from '@/lib/format';
-import { createReasonOptions } from '@/lib/validation/reasonForm';
+import { createReasonOptions, getDetailsLabel } from '@/lib/validation/reasonForm';
 
 import { summarizeConditions } from '../returnAppearance';
 import { getStepLayoutProps, RETURN_STEPS } from './steps';
@@ -33,6 +33,7 @@ export function ReasonStep({ order, lines, submission, onBack }: ReasonStepProps
   const { form, pendingAction, submitReturn } = submission;
   const { control } = form;
   const { errors } = useFormState({ control });
+  const reason = useWatch({ control, name: 'reason' });
 
   return (
     <ScreenLayout
@@ -64,7 +65,7 @@ export function ReasonStep({ order, lines, submission, onBack }: ReasonStepProps
       <FormTextField
         control={control}
         name="details"
-        label="Details"
+        label={getDetailsLabel(reason)}
         placeholder="What the customer told us"
       />
       <FormLocationField control={control} name="locationId" label="Check in at" />
