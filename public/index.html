@@ -27,5 +27,6 @@
   <body>
     <noscript>Turn on JavaScript to use Loadbay.</noscript>
     <div id="root"></div>
+    <script src="/preload.js" defer></script>
   </body>
 </html>

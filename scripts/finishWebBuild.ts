@@ -9,6 +9,16 @@ const COMPRESSIBLE_FILE_NAME = /\.(css|html|js|ttf|wasm)$/;
 /** Higher levels take many times as long for a few percent. */
 const BROTLI_OPTIONS = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 7 } };
 
+/** public/preload.js decodes the fonts that these links name. */
+async function addFontPreloadLinks(webDirectory: string): Promise<void> {
+  const links = (await readdir(webDirectory, { recursive: true }))
+    .filter((name) => name.endsWith('.ttf'))
+    .map((name) => `<link rel="preload" as="font" href="/${name.replaceAll(path.sep, '/')}" crossorigin />`);
+  const pagePath = path.join(webDirectory, 'index.html');
+  const html = await readFile(pagePath, 'utf8');
+  await writeFile(pagePath, html.replace('</body>', `${links.join('\n')}\n</body>`));
+}
+
 async function writeServiceWorker(webDirectory: string): Promise<void> {
   const { warnings } = await generateSW({
     swDest: path.join(webDirectory, 'sw.js'),
@@ -35,8 +45,9 @@ async function compressFile(filePath: string): Promise<void> {
   await writeFile(`${filePath}.gz`, await promisify(zlib.gzip)(bytes));
 }
 
-/** Adds the service worker, which precaches every exported file, and compressed copies for the server. */
+/** Adds font preloads, the service worker that precaches every file, and compressed copies for the server. */
 export async function finishWebBuild(webDirectory: string): Promise<void> {
+  await addFontPreloadLinks(webDirectory);
   await writeServiceWorker(webDirectory);
   const fileNames = await readdir(webDirectory, { recursive: true });
   await Promise.all(
