@@ -1,6 +1,8 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+import { z } from 'zod';
 
 import type { Services } from '@/context/ServicesProvider';
 import { loadFonts } from '@/lib/loadFonts';
@@ -14,5 +16,7 @@ const services: Services = { location: deviceLocationService, pushServices: [ser
 
 // The fonts load while the root layout is evaluated and rendered.
 void loadFonts();
+// The content security policy forbids `eval`, and Zod's check for it counts as a violation.
+if (Platform.OS === 'web') z.config({ jitless: true });
 registerServiceWorker();
 registerRootComponent(() => <AppRoot services={services} />);

@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 
+import { watchConnectivity } from '@/lib/connectivity';
 import { loadFonts } from '@/lib/loadFonts';
 import { initializeStores } from '@/store/initializeStores';
 
@@ -13,6 +14,12 @@ export function useAppStartup(): boolean {
       (cause: unknown) => setState(new Error('initializeStores failed', { cause })),
     );
   }, []);
+
+  // The timer fires after the first screen's paint, and before the timers of that screen's first requests.
+  useLayoutEffect(() => {
+    if (state === 'loading') return;
+    setTimeout(() => watchConnectivity());
+  }, [state]);
 
   if (state instanceof Error) throw state;
   return state === 'ready';

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { noop, throttle } from 'es-toolkit';
+import { noop, once, throttle } from 'es-toolkit';
 import { AppState } from 'react-native';
 
 import { SERVER_TIME_HEADER } from '@/domain/api/headers';
@@ -10,7 +10,7 @@ import { apiBaseUrl } from './apiBaseUrl';
 import { logError } from './logError';
 
 /** Feeds TanStack Query's `onlineManager` and `focusManager`. "Online" means that the API answers. */
-export function watchConnectivity(): void {
+export const watchConnectivity = once(() => {
   NetInfo.configure({
     // The platform's own check reports a warehouse network without internet access as unreachable.
     useNativeReachability: false,
@@ -27,11 +27,17 @@ export function watchConnectivity(): void {
     onlineManager.setOnline(isConnected !== false && isInternetReachable !== false),
   );
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
-}
-
-const refreshConnectivity = throttle(() => void NetInfo.refresh().catch(logError), 1_000, {
-  edges: ['leading'],
 });
+
+const refreshConnectivity = throttle(
+  () => {
+    // An outbox request can fail before the first screen, and an unconfigured NetInfo queries a public host.
+    watchConnectivity();
+    NetInfo.refresh().catch(logError);
+  },
+  1_000,
+  { edges: ['leading'] },
+);
 
 /** Checks connectivity again when the outcome of a request contradicts the current state. */
 export function reportReachability(isReachable: boolean): void {

@@ -2,7 +2,6 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { once } from 'es-toolkit';
 
 import type { User } from '@/domain/users/schemas';
-import { watchConnectivity } from '@/lib/connectivity';
 import { logError } from '@/lib/logError';
 import { OUTBOX_KEY_PREFIX } from '@/lib/outbox/itemRepository';
 import { cacheStorage } from '@/lib/storage/deviceStorage';
@@ -56,7 +55,6 @@ function applyExternalWrite(key: string): Promise<void> {
 }
 
 const connectStores = once(() => {
-  watchConnectivity();
   watchExternalWrites((key) => void applyExternalWrite(key).catch(logError));
   for (const manager of [onlineManager, focusManager]) {
     manager.subscribe((isAvailable) => {

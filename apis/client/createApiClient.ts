@@ -1,5 +1,5 @@
-import axios, { AxiosError, isAxiosError, isCancel } from 'axios';
-import { mapValues } from 'es-toolkit';
+import { AxiosError, create as createAxiosInstance, isAxiosError, isCancel } from 'axios';
+import { mapValues, once } from 'es-toolkit';
 
 import { buildEndpointUrl, type Endpoint } from '@/domain/api/endpoint';
 import {
@@ -51,12 +51,15 @@ function assertValidParams(endpoint: Endpoint, { params }: UntypedRequest): void
 
 export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
   const { baseUrl, getToken, onUnauthorized, onReply, onUnreachable } = clientOptions;
-  const httpClient = axios.create({
-    baseURL: baseUrl,
-    validateStatus: () => true,
-    transformResponse: (body: unknown) => body,
-    transitional: { clarifyTimeoutError: true },
-  });
+  // Created by the first request, so that the web build evaluates axios after the first paint.
+  const getHttpClient = once(() =>
+    createAxiosInstance({
+      baseURL: baseUrl,
+      validateStatus: () => true,
+      transformResponse: (body: unknown) => body,
+      transitional: { clarifyTimeoutError: true },
+    }),
+  );
 
   function throwTransportError(cause: unknown): never {
     if (isCancel(cause)) throw cause;
@@ -75,7 +78,7 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
     const token = endpoint.permission === 'public' ? null : (options.token ?? getToken());
     const hasFileReply = isFileResponse(endpoint.response);
     const startedAtMs = Date.now();
-    const response: HttpResponse = await httpClient
+    const response: HttpResponse = await getHttpClient()
       .request<string | ArrayBuffer>({
         method: endpoint.method,
         url: buildEndpointUrl(endpoint, request),

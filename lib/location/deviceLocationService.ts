@@ -5,13 +5,12 @@ import type { LocationResult, LocationService } from './locationService';
 
 const FIX_TIMEOUT_MS = 15_000;
 
-// Without `maximumAge`, expo-location lets a browser return its previous fix.
-const positionOptions = { accuracy: Accuracy.High, maximumAge: 0 };
-
 async function getCurrentFix(): Promise<LocationResult> {
   try {
     const permission = await requestForegroundPermissionsAsync();
     if (!permission.granted) return { status: 'denied' };
+    // Without `maximumAge`, expo-location lets a browser return its previous fix.
+    const positionOptions = { accuracy: Accuracy.High, maximumAge: 0 };
     const { coords } = await withTimeout(() => getCurrentPositionAsync(positionOptions), FIX_TIMEOUT_MS);
     return {
       status: 'available',
