@@ -121,3 +121,16 @@ test('an offline sign-out revokes the session when the connection returns', asyn
     .not.toContain(company.office.token);
   await expect(company.office.get('/auth/me')).rejects.toMatchObject({ status: 401 });
 });
+
+test('the first screen uses the preloaded fonts without requesting them again', async ({
+  company,
+  openApp,
+}) => {
+  const page = await openApp(company.anonymous);
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  const resources = await page.evaluate(() =>
+    performance.getEntriesByType('resource').map((entry) => entry.toJSON()),
+  );
+  const fontResources = resources.filter(({ name }) => name.endsWith('.ttf'));
+  expect(new Set(fontResources.map((resource) => resource.initiatorType))).toEqual(new Set(['link']));
+});
