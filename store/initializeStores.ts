@@ -5,7 +5,7 @@ import type { User } from '@/domain/users/schemas';
 import { logError } from '@/lib/logError';
 import { OUTBOX_KEY_PREFIX } from '@/lib/outbox/itemRepository';
 import { cacheStorage } from '@/lib/storage/deviceStorage';
-import { watchExternalWrites } from '@/lib/storage/sharedAccess';
+import { openTabChannel, watchExternalWrites } from '@/lib/storage/sharedAccess';
 
 import { clearAccountSetup, useAccountSetupStore } from './accountSetup';
 import { loadDrafts, reloadDraft } from './drafts';
@@ -27,12 +27,27 @@ async function openUserData(user: User, token: string): Promise<void> {
   outbox.setUser(user);
 }
 
+/** Deletes the replies that this tab stored after another tab had ended the session of `endedToken`. */
+async function clearEndedSessionCache(endedToken: string): Promise<void> {
+  await loadSession();
+  const { token } = useSessionStore.getState();
+  if (token !== null && token !== endedToken) return;
+  cacheStorage.close();
+  await cacheStorage.clear();
+}
+
+const clearOtherTabsCaches = openTabChannel('cache', (endedToken: string) => {
+  clearEndedSessionCache(endedToken).catch(logError);
+});
+
 /** Outbox items and drafts always stay. The cache stays only for a user whose session expired. */
-function closeUserData(endReason: SessionEndReason | null): void {
+function closeUserData(endedToken: string, endReason: SessionEndReason | null): void {
   outbox.setUser(null);
   cacheStorage.close();
   queryClient.getQueryCache().clear();
-  if (endReason === 'signed_out' || endReason === 'deactivated') void cacheStorage.clear();
+  if (endReason !== 'signed_out' && endReason !== 'deactivated') return;
+  void cacheStorage.clear();
+  clearOtherTabsCaches(endedToken);
 }
 
 async function reloadOutboxItem(id: string): Promise<void> {
@@ -68,7 +83,7 @@ const connectStores = once(() => {
     if (token !== useAccountSetupStore.getState().restrictedToken) clearAccountSetup();
     // The same user has a new token, so the cache and drafts stay open.
     if (isReady) return outbox.setUser(user);
-    if (previous.token !== null) closeUserData(endReason);
+    if (previous.token !== null) closeUserData(previous.token, endReason);
     publishOutboxState();
     if (token !== null && user) userDataLoad = openUserData(user, token);
   });
