@@ -34,7 +34,9 @@ export function useSwitchTab(): (name: string) => void {
   return useCallback(
     (name) => {
       const state = navigationRef.current?.getRootState();
-      if (state && isInsideTabs(state)) navigationRef.dispatch({ type: 'JUMP_TO', payload: { name } });
+      // The tab that the app started on keeps its link's `path`, which the router would parse on every visit.
+      if (state && isInsideTabs(state))
+        navigationRef.dispatch({ type: 'NAVIGATE', payload: { name, path: '' } });
       else openTab(name === 'index' ? '/' : `/${name}`);
     },
     [navigationRef, openTab],

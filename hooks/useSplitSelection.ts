@@ -1,4 +1,4 @@
-import { type Href, router, useLocalSearchParams } from 'expo-router';
+import { type Href, router, useLocalSearchParams, useNavigationContainerRef } from 'expo-router';
 import { useCallback } from 'react';
 
 import { useBreakpoints } from './useBreakpoints';
@@ -15,9 +15,18 @@ interface SplitSelection {
 export function useSplitSelection(getDetailHref: (id: string) => Href): SplitSelection {
   const { isDesktop } = useBreakpoints();
   const { selected } = useLocalSearchParams<{ selected?: string }>();
+  const navigationRef = useNavigationContainerRef();
   const selectItem = useCallback(
-    (id: string) => (isDesktop ? router.setParams({ selected: id }) : router.navigate(getDetailHref(id))),
-    [isDesktop, getDetailHref],
+    (id: string) => {
+      if (isDesktop) return router.setParams({ selected: id });
+      // To resolve an href, the router compiles the patterns of all routes again. A route's name needs no such work.
+      const pattern = getDetailHref('[id]');
+      const routeNames = navigationRef.current?.getRootState().routes[0]?.state?.routeNames;
+      const name = routeNames?.find((routeName) => `/${routeName.replace(/\/index$/, '')}` === pattern);
+      if (name) navigationRef.dispatch({ type: 'NAVIGATE', payload: { name, params: { id } } });
+      else router.navigate(getDetailHref(id));
+    },
+    [isDesktop, getDetailHref, navigationRef],
   );
   return { selectedId: isDesktop ? selected : undefined, selectItem };
 }
