@@ -1,6 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { useDeferredValue, useEffect, useEffectEvent } from 'react';
 
+import { waitForPaint } from '@/lib/waitForPaint';
+
 /** The focused screens and panes, in the order in which they set a title. */
 const titleEntries = new Set<{ title: string }>();
 
@@ -19,7 +21,7 @@ export function useDocumentTitle(title: string): void {
     updateDocumentTitle();
     return () => {
       titleEntries.delete(entry);
-      updateDocumentTitle();
+      void waitForPaint().then(updateDocumentTitle);
     };
   }, [title, isFocused]);
 }

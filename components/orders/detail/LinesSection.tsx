@@ -1,6 +1,6 @@
 import { compact, pick } from 'es-toolkit';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import { Button, DetailRow, ListRow, Row, Section, StatusChip, Text } from '@/components/core';
 import type { StatusAppearance } from '@/constants';
@@ -12,6 +12,8 @@ import { formatCount, formatMoney, formatNumber } from '@/lib/format';
 import type { OrderControls } from './useOrderActions';
 
 const COLLAPSED_LINE_COUNT = 20;
+/** Later lines are below the fold, and are mounted after the first paint. */
+const FIRST_PAINT_LINE_COUNT = 7;
 
 function getLineStatus(
   { status }: Order,
@@ -56,14 +58,15 @@ function LineRow({ order, line }: { order: Order; line: OrderLine }): ReactNode 
 export function LinesSection({ order, controls }: { order: Order; controls: OrderControls }): ReactNode {
   const { lines, total, amountDue, currency } = order;
   const [isExpanded, setIsExpanded] = useState(false);
-  const shownLines = isExpanded ? lines : lines.slice(0, COLLAPSED_LINE_COUNT);
+  const collapsedLineCount = useDeferredValue(COLLAPSED_LINE_COUNT, FIRST_PAINT_LINE_COUNT);
+  const shownLines = isExpanded ? lines : lines.slice(0, collapsedLineCount);
   const scanAction = controls.findAction('scan_to_pack');
   return (
     <Section title="Items" action={scanAction && pick(scanAction, ['label', 'icon', 'onPress'])}>
       {shownLines.map((line) => (
         <LineRow key={line.id} order={order} line={line} />
       ))}
-      {shownLines.length < lines.length && (
+      {!isExpanded && lines.length > COLLAPSED_LINE_COUNT && (
         <Button
           variant="text"
           label={`Show all ${formatCount(lines.length, 'line')}`}
