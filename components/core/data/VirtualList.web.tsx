@@ -66,7 +66,8 @@ function Scroller<Item>({
     directDomUpdates: true,
     directDomUpdatesMode: 'position',
   });
-  const slots = assignSlots(virtualizer.getVirtualItems(), {
+  const rows = virtualizer.getVirtualItems();
+  const slots = assignSlots(rows, {
     keys,
     isScrolling: virtualizer.isScrolling,
     focusedKey: cursor.store.getState().key,
@@ -94,6 +95,7 @@ function Scroller<Item>({
   const { scrollOffset, scrollRect } = virtualizer;
   const remainingHeight = headerHeight + virtualizer.getTotalSize() - (scrollOffset ?? 0);
   const isNearEnd = remainingHeight <= (1 + END_REACHED_THRESHOLD) * (scrollRect?.height ?? 0);
+  const isLastRowRendered = (rows.at(-1)?.index ?? -1) === items.length - 1;
   const handleEndReached = useEffectEvent(() => onEndReached?.());
   useEffect(() => {
     if (isNearEnd) handleEndReached();
@@ -123,7 +125,7 @@ function Scroller<Item>({
         ))}
       </div>
       {/* Far outside the viewport, the next page's skeleton would animate on the main thread. */}
-      {(isNearEnd || !onEndReached) && footer}
+      {(isLastRowRendered || !onEndReached) && footer}
     </div>
   );
 }

@@ -8,7 +8,7 @@ export type { ListHandle };
 export const ROW_GAP = 10;
 
 /** `onEndReached` is called within this many viewport heights of the last row. */
-export const END_REACHED_THRESHOLD = 2;
+export const END_REACHED_THRESHOLD = 3;
 
 /** The `drawDistance` of a list that scans update or scroll, since each scan can render every drawn row. */
 export const SCAN_DRAW_DISTANCE = 80;
