@@ -60,6 +60,13 @@ export function Touchable({
 const useStyles = createThemedStyles(({ colors }) => ({
   // The browser supplies the outline style on :focus-visible only.
   touchable: { overflow: 'hidden', outlineColor: colors.secondary, outlineWidth: 2, outlineOffset: -2 },
-  stateLayer: { ...StyleSheet.absoluteFill, pointerEvents: 'none', backgroundColor: colors.hover },
+  // Between the background and the children, including the unpositioned ones.
+  stateLayer: {
+    ...StyleSheet.absoluteFill,
+    zIndex: -1,
+    borderRadius: 'inherit',
+    pointerEvents: 'none',
+    backgroundColor: colors.hover,
+  },
   pressed: { backgroundColor: colors.ripple },
 }));

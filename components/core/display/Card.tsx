@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { Platform, type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { radius, spacing } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
@@ -87,7 +87,13 @@ const useStyles = createThemedStyles(({ colors, borderWidth }) => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.elevation.level1,
   },
-  compact: { gap: spacing.sm, padding: spacing.lg, borderRadius: radius.panel },
+  compact: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radius.panel,
+    // A rounded clip on every row slows down each frame of a browser's scroll.
+    ...(Platform.OS === 'web' && { overflow: 'visible' }),
+  },
   selected: { borderColor: colors.secondary, backgroundColor: colors.selection },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },

@@ -5,6 +5,7 @@ import { type StyleProp, StyleSheet, Text, type TextStyle } from 'react-native';
 
 import type { IconName } from '@/constants';
 
+import { unpositionedStyle } from '../layout/unpositionedStyle';
 import { type ContentColor, useContentColorStyles } from './Text';
 
 interface IconProps {
@@ -27,7 +28,11 @@ const getGlyphStyle = memoize(
 export const Icon = memo(function Icon({ name, size = 24, color = 'subtle', style }: IconProps): ReactNode {
   const colorStyles = useContentColorStyles();
   return (
-    <Text aria-hidden allowFontScaling={false} style={[getGlyphStyle(size), colorStyles[color], style]}>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[unpositionedStyle, getGlyphStyle(size), colorStyles[color], style]}
+    >
       {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
     </Text>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, type StatusAppearance } from '@/constants';
 
+import { unpositionedStyle } from '../layout/unpositionedStyle';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useToneFillStyles } from './toneStyles';
@@ -10,8 +11,8 @@ import { useToneFillStyles } from './toneStyles';
 export const StatusChip = memo(function StatusChip({ label, tone, icon }: StatusAppearance): ReactNode {
   const fillStyles = useToneFillStyles();
   return (
-    <View style={styles.container}>
-      <View style={[styles.chip, fillStyles[tone]]}>
+    <View style={[unpositionedStyle, styles.container]}>
+      <View style={[unpositionedStyle, styles.chip, fillStyles[tone]]}>
         <Icon name={icon} size={16} color={tone} />
         <Text variant="labelMedium" color={tone} style={styles.label}>
           {label}

@@ -12,6 +12,7 @@ import {
 } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
 
+import { unpositionedStyle } from '../layout/unpositionedStyle';
 import { MaxFontScaleContext } from './MaxFontScaleContext';
 
 /** `accent` is the gold of selection and totals. */
@@ -41,6 +42,7 @@ export const Text = memo(function Text({
       maxFontSizeMultiplier={Math.min(use(MaxFontScaleContext), maxScalesByVariant[variant])}
       {...textProps}
       style={[
+        unpositionedStyle,
         variantStyles[variant],
         colorStyles[color],
         weight && weightStyles[weight],

@@ -4,6 +4,8 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { spacing, type SpacingToken } from '@/constants';
 
+import { unpositionedStyle } from './unpositionedStyle';
+
 interface StackProps extends ViewProps {
   gap?: SpacingToken;
   padding?: SpacingToken;
@@ -29,6 +31,7 @@ export function Stack({
     <View
       {...viewProps}
       style={[
+        unpositionedStyle,
         gapStyles[gap],
         padding && paddingStyles[padding],
         align && alignStyles[align],
