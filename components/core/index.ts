@@ -39,6 +39,7 @@ export { Text } from './display/Text';
 export { type TimelineItem, Timeline } from './display/Timeline';
 
 export { Banner } from './feedback/Banner';
+export { ChunkPlaceholder } from './feedback/ChunkPlaceholder';
 export { type EmptyStateProps, EmptyState } from './feedback/EmptyState';
 export { NoMatchesState } from './feedback/NoMatchesState';
 export { NoteBanner } from './feedback/NoteBanner';

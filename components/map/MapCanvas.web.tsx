@@ -1,6 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 
-import { Stack, Text } from '@/components/core';
+import { ChunkPlaceholder } from '@/components/core';
 import { useChunk } from '@/hooks/useChunk';
 
 import type { MapCanvasProps } from './MapCanvasProps';
@@ -13,9 +13,5 @@ function importLeafletMap(): Promise<{ LeafletMap: ComponentType<MapCanvasProps>
 export function MapCanvas(props: MapCanvasProps): ReactNode {
   const chunk = useChunk(importLeafletMap);
   if (typeof chunk === 'object') return <chunk.LeafletMap {...props} />;
-  return (
-    <Stack align="center" justify="center" isFlexible>
-      {chunk === 'failed' && <Text color="muted">The map needs a connection.</Text>}
-    </Stack>
-  );
+  return <ChunkPlaceholder status={chunk} contentName="map" />;
 }
