@@ -125,6 +125,19 @@ test('each device catches up on what is unread, newer than the device and not ac
   expect(await client.post('/notifications/read', {})).toEqual({ unreadCount: 0 });
 });
 
+test('a device does not catch up on a pending label that has since been attached', async () => {
+  const client = await company.createUserClient('warehouse', 'next-shift');
+  const device = await client.post('/devices', { token: 'scanner-token', platform: 'android' });
+  const path = `/devices/${device.id}/notifications`;
+  const order = await createTestOrder(company, { status: 'packed', fulfillmentMethod: 'carrier' });
+  await office.post(`/orders/${order.id}/label`);
+  expect((await client.get(path)).items).toMatchObject([{ content: { orderId: order.id } }]);
+
+  await office.post(`/orders/${order.id}/label`, { trackingNo: `TRK${order.number}` });
+  expect((await client.get(path)).items).toEqual([]);
+  expect(await listNotifications(client, 'pending_label', order.id)).toHaveLength(1);
+});
+
 test("simultaneous acknowledgements each apply to their own device and their own user's notifications", async () => {
   const client = await company.createUserClient('office', 'many-devices');
   const recipients = await Promise.all(

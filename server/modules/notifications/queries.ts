@@ -79,6 +79,12 @@ export async function listNotificationPrefs(db: Database, user: User): Promise<N
   );
 }
 
+/** False for the `pending_label` notification of a single order whose `labelStatus` has changed since. */
+const isStillAccurate = sql`case when ${notifications.type} = 'pending_label' and ${notifications.recordCount} = 1
+  then ${notifications.content}->>'labelStatus' =
+    (select label_status::text from orders where id = (${notifications.content}->>'orderId')::uuid)
+  else true end`;
+
 export async function listUndeliveredNotifications(
   db: Database,
   device: Device,
@@ -87,7 +93,9 @@ export async function listUndeliveredNotifications(
     .select({ notification: notificationColumns, deviceIds: userNotifications.deliveredDeviceIds })
     .from(userNotifications)
     .innerJoin(notifications, isSameNotification)
-    .where(and(matchUnread(device.userId), gte(userNotifications.createdAt, device.createdAt)))
+    .where(
+      and(matchUnread(device.userId), gte(userNotifications.createdAt, device.createdAt), isStillAccurate),
+    )
     .orderBy(desc(userNotifications.createdAt))
     .limit(MAX_UNREAD_COUNT);
   return rows.flatMap((row) => (row.deviceIds.includes(device.id) ? [] : row.notification)).reverse();
