@@ -50,9 +50,9 @@ export function createInvalidation(queryClient: QueryClient): Invalidation {
       return invalidateQueries((query) => isQueryAffected(query, entityTypeSet));
     },
     invalidateEntities(events, refetchGapMs = 0) {
-      const predicate = (query: Query): boolean => events.some((event) => isAffectedByChange(query, event));
-      void queryClient.invalidateQueries({ predicate, type: 'inactive', refetchType: 'none' });
-      for (const query of queryClient.getQueryCache().findAll({ predicate })) {
+      const isAffected = (query: Query): boolean => events.some((event) => isAffectedByChange(query, event));
+      void queryClient.invalidateQueries({ predicate: isAffected, type: 'inactive', refetchType: 'none' });
+      for (const query of queryClient.getQueryCache().findAll({ predicate: isAffected })) {
         if (query.isActive()) {
           scheduleRefetch(query, events.some((event) => isRecordQuery(query, event)) ? 0 : refetchGapMs);
         } else if (query.state.fetchStatus === 'fetching') {
