@@ -81,11 +81,10 @@ describe('persistence', () => {
     ).getCurrentResult();
     onlineManager.setOnline(false);
     const observer = await (await createQueryLayer(disk)).observeReply(createStockEndpoint());
-    expect(observer.getCurrentResult()).toMatchObject({
-      data: { onHand: 10 },
-      dataUpdatedAt,
-      error: { failure: 'offline' },
-    });
+    expect(observer.getCurrentResult().data).toEqual({ onHand: 10 });
+    await expect
+      .poll(() => observer.getCurrentResult())
+      .toMatchObject({ data: { onHand: 10 }, dataUpdatedAt, error: { failure: 'offline' } });
   });
 
   it("ignores a stored reply that no longer matches the endpoint's schema", async () => {
