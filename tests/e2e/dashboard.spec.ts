@@ -156,15 +156,19 @@ test("a driver's route card recovers from an error, and shows the route that is 
   const page = await openApp(company.driver, '/favicon.ico', {
     permissions: ['clipboard-read', 'clipboard-write'],
   });
-  await page.route('**/routes/assigned', (route) => route.fulfill({ status: 500 }));
+  // Requests fail until the click, since a change event's refetch could otherwise remove the button first.
+  await page.addInitScript(() => addEventListener('click', () => (window.hasClicked = true), true));
+  await page.route('**/routes/assigned', async (route) =>
+    (await page.evaluate(() => window.hasClicked)) ? route.fallback() : route.fulfill({ status: 500 }),
+  );
   await page.goto('/');
   const card = page.getByRole('group', { name: "Today's route" });
   const retryButton = card.getByRole('button', { name: /Try again|Retry/ });
   await expect(retryButton).toBeVisible({ timeout: 20_000 });
 
-  await page.unroute('**/routes/assigned');
   await retryButton.click();
   await expect(card).toContainText('of 2 delivered');
+  await page.unrouteAll({ behavior: 'wait' });
   await card.getByRole('button', { name: 'Continue route' }).click();
   await page.getByRole('button', { name: 'Copy address' }).click();
   await expect(page.getByText('Address copied')).toBeVisible();
