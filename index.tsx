@@ -8,7 +8,7 @@ import type { Services } from '@/context/ServicesProvider';
 import { loadFonts } from '@/lib/loadFonts';
 import { deviceLocationService } from '@/lib/location/deviceLocationService';
 import { serverPushService } from '@/lib/push/serverPushService';
-import { registerServiceWorker } from '@/lib/serviceWorker';
+import { startLatestRelease } from '@/lib/serviceWorker';
 
 import { AppRoot } from './AppRoot';
 
@@ -18,5 +18,4 @@ const services: Services = { location: deviceLocationService, pushServices: [ser
 void loadFonts();
 // The content security policy forbids `eval`, and Zod's check for it counts as a violation.
 if (Platform.OS === 'web') z.config({ jitless: true });
-registerServiceWorker();
-registerRootComponent(() => <AppRoot services={services} />);
+startLatestRelease(() => registerRootComponent(() => <AppRoot services={services} />));

@@ -1,2 +1,4 @@
-// A phone's build holds its own files, and is updated through the app store.
-export function registerServiceWorker(): void {}
+/** A phone's build holds its own files, and is updated through the app store. */
+export function startLatestRelease(startApp: () => void): void {
+  startApp();
+}

@@ -177,7 +177,8 @@ test('offline scenario 12: an update waits for other tabs, and then sends what w
     await expect(page.locator('body')).not.toHaveAttribute('data-release');
 
     await otherTab.close();
-    await page.reload();
+    // The app reloads itself, possibly before the load event.
+    await page.reload({ waitUntil: 'commit' });
     await expect(page.locator('body')).toHaveAttribute('data-release', '2');
     await expect(getSyncBadge(page, '1 queued')).toBeVisible();
     await page.context().unrouteAll();
