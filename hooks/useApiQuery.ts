@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 
 import type { ApiReply, ApiRequest, BoundEndpoint } from '@/apis/client/types';
-import { useIsScreenActive } from '@/context/ScreenActivityProvider';
+import { useScreenActivity } from '@/context/ScreenActivityProvider';
 import type { Endpoint } from '@/domain/api/endpoint';
 import type { Page } from '@/domain/api/pagination';
 import type { ListEndpoint, ListItem } from '@/lib/query/queryOptions';
@@ -26,16 +26,20 @@ interface ApiQueryOptions {
 interface ObserverOptions {
   enabled: boolean;
   subscribed: boolean;
+  notifyOnChangeProps: [] | undefined;
   staleTime: (query: { state: { dataUpdateCount: number } }) => number;
   placeholderData?: typeof keepPreviousData;
 }
 
 function useObserverOptions(request: unknown, options: ApiQueryOptions = {}): ObserverOptions {
   const { staleTimeMs = 0, isPreviousDataKept = false } = options;
+  const activity = useScreenActivity();
   return {
     enabled: request !== null,
     // A screen that is covered or in another tab neither refetches nor re-renders.
-    subscribed: useIsScreenActive(),
+    subscribed: activity !== 'inactive',
+    // A notification renders synchronously. A preloaded tab reads its replies in the transition that deactivates it.
+    notifyOnChangeProps: activity === 'preloading' ? [] : undefined,
     // Data restored from storage is always stale.
     staleTime: ({ state }) => (state.dataUpdateCount === 0 ? 0 : staleTimeMs),
     placeholderData: isPreviousDataKept ? keepPreviousData : undefined,

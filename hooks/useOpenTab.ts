@@ -3,12 +3,19 @@ import { useCallback } from 'react';
 
 interface NavigatorState {
   index?: number;
-  routes: readonly { name: string; state?: NavigatorState }[];
+  routes: readonly Route[];
 }
 
-function isInsideTabs({ routes, index = -1 }: NavigatorState): boolean {
+interface Route {
+  name: string;
+  path?: string;
+  state?: NavigatorState;
+}
+
+/** Returns the route of the tab navigator, unless a screen covers it. */
+function findTabsRoute({ routes, index = -1 }: NavigatorState): Route | undefined {
   const route = routes.at(index);
-  return route?.name === '(tabs)' || (route?.state !== undefined && isInsideTabs(route.state));
+  return route?.name === '(tabs)' ? route : route?.state && findTabsRoute(route.state);
 }
 
 /**
@@ -20,7 +27,7 @@ export function useOpenTab(): (href: Href) => void {
   return useCallback(
     (href) => {
       const state = navigationRef.current?.getRootState();
-      if (!state || isInsideTabs(state)) router.navigate(href);
+      if (!state || findTabsRoute(state)) router.navigate(href);
       else router.dismissTo(href);
     },
     [navigationRef],
@@ -34,10 +41,11 @@ export function useSwitchTab(): (name: string) => void {
   return useCallback(
     (name) => {
       const state = navigationRef.current?.getRootState();
+      const tabsRoute = state && findTabsRoute(state);
+      if (!tabsRoute) return openTab(name === 'index' ? '/' : `/${name}`);
       // The tab that the app started on keeps its link's `path`, which the router would parse on every visit.
-      if (state && isInsideTabs(state))
-        navigationRef.dispatch({ type: 'NAVIGATE', payload: { name, path: '' } });
-      else openTab(name === 'index' ? '/' : `/${name}`);
+      const path = tabsRoute.state?.routes.find((tab) => tab.name === name)?.path ? '' : undefined;
+      navigationRef.dispatch({ type: 'NAVIGATE', payload: { name, path } });
     },
     [navigationRef, openTab],
   );

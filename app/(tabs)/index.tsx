@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { DashboardScreen } from '@/components/dashboard';
 
-export default function DashboardRoute(): ReactNode {
+/** Memoised, because the first return to the tab that the app started on changes its route. */
+export default memo(function DashboardRoute(): ReactNode {
   return <DashboardScreen />;
-}
+});

@@ -10,9 +10,12 @@ import { useIsSignedIn } from '@/hooks/useSession';
 
 import { KeyboardShortcuts, ShortcutSheetButton } from '../keyboard/KeyboardShortcuts';
 import { RequireSession } from './RequireSession';
-import { Scene, stackScreenOptions } from './Scene';
+import { createNavigatorLayout, Scene } from './Scene';
 import { SessionEffects } from './SessionEffects';
 import { useTabNavigation } from './tabs';
+
+const screenOptions = { headerShown: false };
+const layout = createNavigatorLayout();
 
 function DesktopRail(): ReactNode {
   const tabNavigation = useTabNavigation();
@@ -53,7 +56,7 @@ export function AppNavigator(): ReactNode {
       {isSignedIn && <KeyboardShortcuts />}
       {isSignedIn && <DesktopRail />}
       <View role="main" style={styles.content}>
-        <Stack screenOptions={stackScreenOptions} screenLayout={renderScreen} />
+        <Stack screenOptions={screenOptions} layout={layout} screenLayout={renderScreen} />
       </View>
     </View>
   );

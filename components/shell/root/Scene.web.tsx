@@ -1,18 +1,41 @@
 import { useIsFocused } from 'expo-router';
-import { type CSSProperties, type ReactNode, use } from 'react';
+import { type CSSProperties, Fragment, type ReactNode, use } from 'react';
 
 import { ScreenActivityProvider, ScreenPreloadContext } from '@/context/ScreenActivityProvider';
+import { useHasBeenFocused } from '@/hooks/useHasBeenFocused';
 
-/** Any other presentation sets `display: none` on the covered screen, whose list then measures every row again. */
-export const stackScreenOptions = { headerShown: false, presentation: 'transparentModal' } as const;
+import type { NavigatorLayout } from './Scene';
 
-const sceneStyle: CSSProperties = {
+const containerStyle: CSSProperties = { position: 'relative', zIndex: 0, flex: 1 };
+
+const shownStyle: CSSProperties = {
   position: 'absolute',
   inset: 0,
   display: 'flex',
   flexDirection: 'column',
   contain: 'strict',
 };
+
+const hiddenStyle: CSSProperties = { ...shownStyle, zIndex: -1, contentVisibility: 'hidden' };
+
+/**
+ * Returns a navigator's `layout`, which replaces its view with the bare scenes. That view wraps each scene for a
+ * header and a transition, which the app does not use, and renders the wrappers three times per navigation.
+ */
+export function createNavigatorLayout(tabBar?: ReactNode): NavigatorLayout {
+  return function renderLayout({ state, descriptors }) {
+    return (
+      <>
+        <div style={containerStyle}>
+          {state.routes.map(({ key }) => (
+            <Fragment key={key}>{descriptors[key]?.render()}</Fragment>
+          ))}
+        </div>
+        {tabBar}
+      </>
+    );
+  };
+}
 
 /** The browser would otherwise compute a preloaded tab's styles and layout on its first visit. */
 function forceLayout(scene: HTMLDivElement | null): void {
@@ -24,11 +47,13 @@ function forceLayout(scene: HTMLDivElement | null): void {
  * `content-visibility` keeps its layout and scroll offsets for the next visit.
  */
 export function Scene({ children }: { children: ReactNode }): ReactNode {
-  const contentVisibility = useIsFocused() ? 'visible' : 'hidden';
+  const isFocused = useIsFocused();
+  const isPreloaded = !useHasBeenFocused() && !use(ScreenPreloadContext);
   return (
     <div
-      ref={use(ScreenPreloadContext) ? forceLayout : undefined}
-      style={{ ...sceneStyle, contentVisibility }}
+      ref={isPreloaded ? forceLayout : undefined}
+      aria-hidden={!isFocused || undefined}
+      style={isFocused ? shownStyle : hiddenStyle}
     >
       <ScreenActivityProvider>{children}</ScreenActivityProvider>
     </div>

@@ -9,7 +9,7 @@ import { useIsSignedIn } from '@/hooks/useSession';
 import { RequirePermission } from '../RequirePermission';
 import { TabRootContext } from '../TabRootContext';
 import { RequireSession } from './RequireSession';
-import { Scene } from './Scene';
+import { createNavigatorLayout, Scene } from './Scene';
 import { LazyTab, TabPreloader } from './TabPreloader';
 import { tabs, useTabNavigation } from './tabs';
 
@@ -41,7 +41,7 @@ function renderTabScreen({ route, children }: TabScreenProps): ReactElement {
 }
 
 export function TabNavigator(): ReactNode {
-  const isSignedIn = useIsSignedIn();
+  const tabBar = useIsSignedIn() && <PhoneTabBar />;
   return (
     <TabRootContext value>
       <TabPreloader>
@@ -49,7 +49,8 @@ export function TabNavigator(): ReactNode {
           screenOptions={screenOptions}
           backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
           screenLayout={renderTabScreen}
-          tabBar={() => isSignedIn && <PhoneTabBar />}
+          tabBar={() => tabBar}
+          layout={createNavigatorLayout(tabBar)}
         />
       </TabPreloader>
     </TabRootContext>

@@ -6,16 +6,15 @@ import { ScreenPreloadContext } from '@/context/ScreenActivityProvider';
 import { hasPermission } from '@/domain/auth/permissions';
 import { useHasBeenFocused } from '@/hooks/useHasBeenFocused';
 import { useIsSignedIn } from '@/hooks/useSession';
-import { waitForPaint } from '@/lib/waitForPaint';
 import { queryClient } from '@/store/queryCache';
 import { useSessionStore } from '@/store/session';
 
 import { type Tab, tabs } from './tabs';
 
-const POLL_INTERVAL_MS = 100;
+const POLL_INTERVAL_MS = 50;
 
-/** Step n mounts the first n of `tabs`. The final step ends their subscriptions. */
-const FINAL_STEP = tabs.length + 1;
+/** Step n preloads `tabs[n]` and deactivates the previous tab. Step 0 is the dashboard's own load. */
+const FINAL_STEP = tabs.length;
 const StepContext = createContext(0);
 
 async function waitForQueries(): Promise<void> {
@@ -37,7 +36,7 @@ export function TabPreloader({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => {
     if (!hasNextStep) return undefined;
     let isCancelled = false;
-    void (step === 0 || step === tabs.length ? waitForQueries() : waitForPaint()).then(() => {
+    void waitForQueries().then(() => {
       if (!isCancelled) startTransition(() => setStep(step + 1));
     });
     return () => {
@@ -55,6 +54,7 @@ export function LazyTab({ tab, children }: { tab: Tab; children: ReactNode }): R
   const isPermitted = useSessionStore(
     ({ user }) => user !== null && hasPermission(user.role, tab.permission),
   );
-  if (!hasBeenFocused && !(isPermitted && tabs.indexOf(tab) < step)) return null;
-  return <ScreenPreloadContext value={!hasBeenFocused && step < FINAL_STEP}>{children}</ScreenPreloadContext>;
+  const tabIndex = tabs.indexOf(tab);
+  if (!hasBeenFocused && !(isPermitted && step > 0 && tabIndex <= step)) return null;
+  return <ScreenPreloadContext value={!hasBeenFocused && tabIndex === step}>{children}</ScreenPreloadContext>;
 }
