@@ -1,19 +1,21 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants';
+
+import { Box } from '../layout/Box';
 
 /** Buttons that share a row and wrap when their labels do not fit. The main action goes last, and is widest. */
 export function ButtonGroup({ children }: { children: ReactNode }): ReactNode {
   const buttons = Children.toArray(children).filter(isValidElement);
   return (
-    <View style={styles.group}>
+    <Box style={styles.group}>
       {buttons.map((button, index) => (
-        <View key={button.key} style={[styles.item, index === buttons.length - 1 && styles.mainItem]}>
+        <Box key={button.key} style={[styles.item, index === buttons.length - 1 && styles.mainItem]}>
           {button}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,72 +1,102 @@
-import type { MouseEvent, ReactNode } from 'react';
-import { Pressable, type PressableStateCallbackType, StyleSheet, View } from 'react-native';
+import type { KeyboardEvent, MouseEvent, PointerEvent, ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 
 import { createThemedStyles } from '@/hooks/useAppTheme';
-import { getMarkerProps } from '@/lib/keyboard/markers';
 
+import { createStyleResolver, VIEW_DECLARATIONS } from '../layout/styleResolver.web';
+import { detectLongPress } from './longPress.web';
 import type { TouchableProps } from './TouchableProps';
 
-/** The base of every pressable: a role, press and hover feedback, and a keyboard focus ring. */
+const resolveStyle = createStyleResolver(
+  'touchable',
+  `:where(.touchable) {
+    ${VIEW_DECLARATIONS}
+    margin: 0;
+    padding: 0;
+    background: none no-repeat;
+    touch-action: manipulation;
+    -webkit-user-select: none;
+    user-select: none;
+  }
+  .touchable:not([aria-disabled]) {
+    cursor: pointer;
+  }
+  @media (hover: hover) {
+    .touchable:not([aria-disabled]):hover {
+      background-image: linear-gradient(var(--hover-color), var(--hover-color));
+    }
+  }
+  .touchable:not([aria-disabled]):active {
+    background-image: linear-gradient(var(--pressed-color), var(--pressed-color));
+  }`,
+);
+
+/**
+ * The base of every pressable: a role, press and hover feedback, and a keyboard focus ring. The browser draws
+ * those states, for each of which `Pressable` would render again.
+ */
 export function Touchable({
   children,
   onPress,
   onPressIn,
+  onLongPress,
   isDisabled,
   role = 'button',
   shortcut,
   tooltip,
   style,
-  ...pressableProps
+  testID,
+  ...ariaProps
 }: TouchableProps): ReactNode {
   const styles = useStyles();
+  const isButton = role === 'button';
+  const Tag = isButton ? 'button' : 'div';
 
-  // react-native-web maps Space to a press for the button role only.
+  function handleClick(event: MouseEvent): void {
+    event.stopPropagation();
+    if (!isDisabled) onPress();
+  }
+
+  function handlePointerDown(event: PointerEvent): void {
+    if (isDisabled || event.button !== 0) return;
+    onPressIn?.();
+    if (onLongPress) detectLongPress(event, onLongPress);
+  }
+
+  // Only a button element maps these keys to a click.
   function handleKeyDown(event: KeyboardEvent): void {
-    if (event.key !== ' ' || isDisabled) return;
+    if (isDisabled || event.defaultPrevented || (event.key !== ' ' && event.key !== 'Enter')) return;
     event.preventDefault();
     if (!event.repeat) onPress();
   }
 
-  // react-native-web does not forward the `title` attribute.
-  function handleMouseMove(event: MouseEvent<HTMLElement>): void {
-    if (tooltip) event.currentTarget.title = tooltip;
-  }
-
   return (
-    <Pressable
-      {...pressableProps}
-      {...getMarkerProps(shortcut)}
-      {...(role !== 'button' && { onKeyDown: handleKeyDown })}
-      {...(tooltip && { onMouseMove: handleMouseMove })}
+    <Tag
+      {...ariaProps}
+      {...(isButton ? { type: 'button', disabled: isDisabled } : { onKeyDown: handleKeyDown })}
+      {...resolveStyle([styles.touchable, style])}
       role={role}
-      disabled={isDisabled}
-      // Pressable's own `onPressIn` is delayed by 50 ms.
-      onPointerDown={onPressIn}
-      onPress={() => onPress()}
-      style={[styles.touchable, style]}
+      title={tooltip}
+      tabIndex={isDisabled ? -1 : 0}
+      aria-disabled={isDisabled || undefined}
+      data-keyboard={shortcut}
+      data-testid={testID}
+      onClick={handleClick}
+      onPointerDown={handlePointerDown}
     >
-      {({ pressed, hovered }: PressableStateCallbackType & { hovered?: boolean }) => (
-        <>
-          {(pressed || hovered) && !isDisabled && (
-            <View style={[styles.stateLayer, pressed && styles.pressed]} />
-          )}
-          {children}
-        </>
-      )}
-    </Pressable>
+      {children}
+    </Tag>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   // The browser supplies the outline style on :focus-visible only.
-  touchable: { overflow: 'hidden', outlineColor: colors.secondary, outlineWidth: 2, outlineOffset: -2 },
-  // Between the background and the children, including the unpositioned ones.
-  stateLayer: {
-    ...StyleSheet.absoluteFill,
-    zIndex: -1,
-    borderRadius: 'inherit',
-    pointerEvents: 'none',
-    backgroundColor: colors.hover,
-  },
-  pressed: { backgroundColor: colors.ripple },
+  touchable: {
+    overflow: 'hidden',
+    outlineColor: colors.secondary,
+    outlineWidth: 2,
+    outlineOffset: -2,
+    '--hover-color': colors.hover,
+    '--pressed-color': colors.ripple,
+  } as ViewStyle,
 }));

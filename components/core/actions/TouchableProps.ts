@@ -3,7 +3,10 @@ import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native';
 
 import type { ControlMarker } from '@/lib/keyboard/markers';
 
-export interface TouchableProps extends AccessibilityProps {
+export interface TouchableProps extends Pick<
+  AccessibilityProps,
+  keyof AccessibilityProps & ('role' | `aria-${string}`)
+> {
   children: ReactNode;
   onPress: () => void;
   /** Precedes `onPress`, for a prefetch. */

@@ -1,16 +1,17 @@
 import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants';
 
 import { Field, type FieldProps } from '../fields/Field';
+import { Box } from '../layout/Box';
 import { FilterChip } from './FilterChip';
 import type { Option, SingleChoiceProps } from './Option';
 
 /** Wraps chips onto as many lines as they need. */
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.row}>{children}</View>;
+  return <Box style={styles.row}>{children}</Box>;
 }
 
 export function ChoiceChips<Value extends string>({
@@ -21,7 +22,7 @@ export function ChoiceChips<Value extends string>({
 }: SingleChoiceProps<Value>): ReactNode {
   return (
     <Field {...fieldProps}>
-      <View role="radiogroup" aria-label={fieldProps.label} style={styles.row}>
+      <Box role="radiogroup" aria-label={fieldProps.label} style={styles.row}>
         {options.map((option) => (
           <FilterChip
             key={option.value}
@@ -33,7 +34,7 @@ export function ChoiceChips<Value extends string>({
             onPress={() => onChange(option.value)}
           />
         ))}
-      </View>
+      </Box>
     </Field>
   );
 }
@@ -52,7 +53,7 @@ export function MultiChoiceChips<Value extends string>({
 }: MultiChoiceChipsProps<Value>): ReactNode {
   return (
     <Field {...fieldProps}>
-      <View role="group" aria-label={fieldProps.label} style={styles.row}>
+      <Box role="group" aria-label={fieldProps.label} style={styles.row}>
         {options.map((option) => (
           <FilterChip
             key={option.value}
@@ -63,7 +64,7 @@ export function MultiChoiceChips<Value extends string>({
             onPress={() => onChange(xor(value, [option.value]))}
           />
         ))}
-      </View>
+      </Box>
     </Field>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { DISABLED_OPACITY, type IconName, radius, sizes, spacing } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
@@ -7,6 +6,7 @@ import { createThemedStyles } from '@/hooks/useAppTheme';
 import { Touchable, type TouchableProps } from '../actions/Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
+import { Box } from '../layout/Box';
 
 interface ChipProps extends Pick<
   TouchableProps,
@@ -27,13 +27,13 @@ function Chip({ label, isSelected, icon, trailingIcon, ...touchableProps }: Chip
       {...touchableProps}
       style={[styles.target, touchableProps.isDisabled && styles.disabled]}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <Box style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text variant="labelLarge" color={color} style={styles.label}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={16} color={color} />}
-      </View>
+      </Box>
     </Touchable>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { radius, sizes, spacing } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
@@ -7,6 +6,7 @@ import { createThemedStyles } from '@/hooks/useAppTheme';
 import { Touchable } from '../actions/Touchable';
 import { Badge } from '../display/Badge';
 import { Text } from '../display/Text';
+import { Box } from '../layout/Box';
 
 interface SegmentedControlProps<Value extends string> {
   /** The accessible name of the tab list. */
@@ -25,7 +25,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <Box role="tablist" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -43,7 +43,7 @@ export function SegmentedControl<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

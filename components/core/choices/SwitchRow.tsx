@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { fixedColors, type IconName } from '@/constants';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
 import { ListRow } from '../display/ListRow';
+import { Box } from '../layout/Box';
 
 export interface SwitchRowProps {
   label: string;
@@ -39,7 +40,7 @@ export function SwitchRow({
       subtitle={description}
       onPress={() => onChange(!isChecked)}
       trailing={
-        <View aria-hidden {...{ inert: true }} style={styles.indicator}>
+        <Box aria-hidden {...{ inert: true }} style={styles.indicator}>
           <Switch
             value={isChecked}
             color={checkedThumbColor}
@@ -47,7 +48,7 @@ export function SwitchRow({
             trackColor={{ false: colors.surfaceVariant, true: checkedTrackColor }}
             ios_backgroundColor={colors.surfaceVariant}
           />
-        </View>
+        </Box>
       }
     />
   );

@@ -1,4 +1,5 @@
 import { defaultRangeExtractor, type Range, useVirtualizer } from '@tanstack/react-virtual';
+import { sortBy } from 'es-toolkit';
 import {
   type CSSProperties,
   type ReactNode,
@@ -12,7 +13,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '@/constants';
 import { createListCursor } from '@/lib/keyboard/listCursor';
@@ -20,6 +21,7 @@ import type { Marker } from '@/lib/keyboard/markers';
 import { createSlotAssigner } from '@/lib/rowSlots';
 import { waitForPaint } from '@/lib/waitForPaint';
 
+import { Box } from '../layout/Box';
 import { END_REACHED_THRESHOLD, type VirtualListProps } from './VirtualListProps';
 import { VirtualRow } from './VirtualRow.web';
 
@@ -48,6 +50,7 @@ function Scroller<Item>({
   isFocusable,
 }: VirtualListProps<Item> & { headerHeight: number }): ReactNode {
   const elementRef = useRef<HTMLDivElement>(null);
+  const typicalHeightRef = useRef<number>(undefined);
   const [cursor] = useState(createListCursor);
   const [assignSlots] = useState(createSlotAssigner);
   const keys = useMemo(() => items.map(getItemKey), [items, getItemKey]);
@@ -58,7 +61,7 @@ function Scroller<Item>({
     count: items.length,
     getItemKey: useCallback((index: number) => keys[index] ?? '', [keys]),
     getScrollElement: () => elementRef.current,
-    estimateSize: () => ESTIMATED_ROW_HEIGHT,
+    estimateSize: () => typicalHeightRef.current ?? ESTIMATED_ROW_HEIGHT,
     initialRect: { width: 0, height: 4 * ESTIMATED_ROW_HEIGHT },
     overscan: hasShownRows ? Math.ceil(drawDistance / ESTIMATED_ROW_HEIGHT) : 0,
     rangeExtractor: getRenderedIndexes,
@@ -71,6 +74,12 @@ function Scroller<Item>({
     keys,
     isScrolling: virtualizer.isScrolling,
     focusedKey: cursor.store.getState().key,
+  });
+
+  // A row that has its estimated height moves no other row, which saves its frame a second layout.
+  useEffect(() => {
+    if (hasShownRows)
+      typicalHeightRef.current ??= sortBy(virtualizer.getVirtualItems(), ['size'])[rows.length >> 1]?.size;
   });
 
   useImperativeHandle(listRef, () => ({
@@ -110,7 +119,7 @@ function Scroller<Item>({
       style={scrollerStyle}
     >
       {header}
-      {items.length === 0 && <View>{empty}</View>}
+      {items.length === 0 && <Box>{empty}</Box>}
       <div ref={virtualizer.containerRef} style={rowsStyle}>
         {slots.map(({ id, key, index }) => (
           <VirtualRow
@@ -142,12 +151,12 @@ export function VirtualList<Item>({ header, footer, ...props }: VirtualListProps
       headerHeight={header ? headerHeight : 0}
       header={
         header ? (
-          <View style={styles.header} onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
+          <Box style={styles.header} onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
             {header}
-          </View>
+          </Box>
         ) : null
       }
-      footer={footer ? <View style={styles.footer}>{footer}</View> : null}
+      footer={footer ? <Box style={styles.footer}>{footer}</Box> : null}
     />
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { Platform, type StyleProp, View, type ViewStyle } from 'react-native';
+import { Platform, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radius, spacing } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
 
 import { Touchable } from '../actions/Touchable';
+import { Box } from '../layout/Box';
 import { Text } from './Text';
 
 interface CardProps {
@@ -43,15 +44,15 @@ export function Card({
   const content = (
     <>
       {title ? (
-        <View style={styles.header}>
+        <Box style={styles.header}>
           <Text role="heading" aria-level={2} variant="labelSmall" color="muted" style={styles.title}>
             {title}
           </Text>
           {trailing}
-        </View>
+        </Box>
       ) : null}
       {children}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? <Box style={styles.footer}>{footer}</Box> : null}
     </>
   );
 
@@ -72,9 +73,9 @@ export function Card({
   }
   const groupName = accessibleName ?? title;
   return (
-    <View role={groupName ? 'group' : undefined} aria-label={groupName} style={cardStyle} testID={testID}>
+    <Box role={groupName ? 'group' : undefined} aria-label={groupName} style={cardStyle} testID={testID}>
       {content}
-    </View>
+    </Box>
   );
 }
 

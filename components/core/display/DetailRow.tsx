@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '@/constants';
 
+import { Box } from '../layout/Box';
 import { type ContentColor, Text } from './Text';
 
 interface DetailRowProps {
@@ -20,7 +21,7 @@ interface DetailRowProps {
 /** A label and its value. A value that does not fit beside the label moves under it. */
 export function DetailRow({ label, value, color, children, isTotal, isCompact }: DetailRowProps): ReactNode {
   return (
-    <View style={[styles.row, !isCompact && styles.padded]}>
+    <Box style={[styles.row, !isCompact && styles.padded]}>
       <Text
         color={isTotal ? 'default' : 'muted'}
         weight={isTotal ? 'semiBold' : 'regular'}
@@ -40,7 +41,7 @@ export function DetailRow({ label, value, color, children, isTotal, isCompact }:
           {value === 0 ? value : value || '–'}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 

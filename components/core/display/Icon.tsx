@@ -1,11 +1,12 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { memoize } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
-import { type StyleProp, StyleSheet, Text, type TextStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type TextStyle } from 'react-native';
 
 import type { IconName } from '@/constants';
 
 import { unpositionedStyle } from '../layout/unpositionedStyle';
+import { BaseText } from './BaseText';
 import { type ContentColor, useContentColorStyles } from './Text';
 
 interface IconProps {
@@ -28,12 +29,12 @@ const getGlyphStyle = memoize(
 export const Icon = memo(function Icon({ name, size = 24, color = 'subtle', style }: IconProps): ReactNode {
   const colorStyles = useContentColorStyles();
   return (
-    <Text
+    <BaseText
       aria-hidden
       allowFontScaling={false}
       style={[unpositionedStyle, getGlyphStyle(size), colorStyles[color], style]}
     >
       {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
-    </Text>
+    </BaseText>
   );
 });

@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type IconName, radius, type Tone } from '@/constants';
 
+import { Box } from '../layout/Box';
 import { Icon } from './Icon';
 import { useToneFillStyles } from './toneStyles';
 
@@ -21,9 +22,9 @@ export const IconBox = memo(function IconBox({
 }: IconBoxProps): ReactNode {
   const fillStyles = useToneFillStyles();
   return (
-    <View style={[styles.box, styles[size], fillStyles[tone]]}>
+    <Box style={[styles.box, styles[size], fillStyles[tone]]}>
       <Icon name={icon} size={iconSizes[size]} color={tone} />
-    </View>
+    </Box>
   );
 });
 

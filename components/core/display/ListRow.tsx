@@ -1,11 +1,11 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { DISABLED_OPACITY, type IconName, radius, sizes, spacing, type Tone } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
 
 import { Touchable, type TouchableProps } from '../actions/Touchable';
+import { Box } from '../layout/Box';
 import { Icon } from './Icon';
 import { IconBox } from './IconBox';
 import { Text } from './Text';
@@ -60,9 +60,9 @@ export function ListRow({
   const rowStyle = [styles.row, action ? styles.fill : frameStyle];
   const content = (
     <>
-      <View style={styles.summary}>
+      <Box style={styles.summary}>
         {leading ?? (icon && <IconBox icon={icon} tone={isDisabled ? 'neutral' : tone} />)}
-        <View style={styles.text}>
+        <Box style={styles.text}>
           <Text
             variant="titleMedium"
             weight="semiBold"
@@ -76,15 +76,15 @@ export function ListRow({
               {text}
             </Text>
           ))}
-        </View>
+        </Box>
         {value !== undefined && (
           <Text variant="titleSmall" color="subtle" align="right" isTabular style={styles.value}>
             {value}
           </Text>
         )}
-        {isDisabled && trailing ? <View style={styles.disabled}>{trailing}</View> : trailing}
+        {isDisabled && trailing ? <Box style={styles.disabled}>{trailing}</Box> : trailing}
         {hasChevron && <Icon name="chevron-right" size={20} color="muted" />}
-      </View>
+      </Box>
       {children}
     </>
   );
@@ -100,17 +100,17 @@ export function ListRow({
       {content}
     </Touchable>
   ) : (
-    <View {...viewProps} style={rowStyle}>
+    <Box {...viewProps} style={rowStyle}>
       {content}
-    </View>
+    </Box>
   );
 
   if (!action) return row;
   return (
-    <View style={[styles.actionRow, frameStyle]}>
+    <Box style={[styles.actionRow, frameStyle]}>
       {row}
       {action}
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,10 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { radius, spacing } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
 
 import { Button, type ButtonProps } from '../actions/Button';
+import { Box } from '../layout/Box';
 import { Divider } from './Divider';
 import { Text } from './Text';
 
@@ -23,31 +23,31 @@ export function Section({ children, title, action, caption, variant = 'rows' }: 
   const styles = useStyles();
   const items = Children.toArray(children).filter(isValidElement);
   return (
-    <View role="group" aria-label={title} style={styles.section}>
+    <Box role="group" aria-label={title} style={styles.section}>
       {title ? (
-        <View style={styles.header}>
+        <Box style={styles.header}>
           <Text role="heading" aria-level={2} variant="labelSmall" color="muted" style={styles.title}>
             {title}
           </Text>
           {action && <Button variant="text" isCompact {...action} style={styles.action} />}
-        </View>
+        </Box>
       ) : null}
       {items.length > 0 && (
-        <View style={[variant !== 'plain' && styles.panel, styles[variant]]}>
+        <Box style={[variant !== 'plain' && styles.panel, styles[variant]]}>
           {items.map((item, index) => (
             <Fragment key={item.key}>
               {variant === 'rows' && index > 0 && <Divider />}
               {item}
             </Fragment>
           ))}
-        </View>
+        </Box>
       )}
       {caption ? (
         <Text variant="bodySmall" color="muted" style={styles.caption}>
           {caption}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type IconName, radius, spacing, type TextVariant, type Tone } from '@/constants';
 import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { type DateInput, formatNumber } from '@/lib/format';
 
+import { Box } from '../layout/Box';
 import { Card } from './Card';
 import { IconBox } from './IconBox';
 import { LastUpdated } from './LastUpdated';
@@ -42,13 +43,13 @@ export function StatTile({
   const valueText = typeof value === 'number' ? formatNumber(value) : value;
   return (
     <Card aria-label={onPress ? undefined : label} onPress={onPress} style={styles.tile}>
-      <View style={styles.header}>
+      <Box style={styles.header}>
         <Text variant="labelSmall" color="muted" style={styles.label}>
           {label}
         </Text>
         <IconBox icon={icon} tone={tone} size="small" />
-      </View>
-      <View style={styles.body}>
+      </Box>
+      <Box style={styles.body}>
         <Text variant={getValueVariant(valueText.length, isDesktop)} weight="bold">
           {valueText}
         </Text>
@@ -58,7 +59,7 @@ export function StatTile({
             {linkText}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {updatedAt ? <LastUpdated at={updatedAt} /> : null}
     </Card>
   );

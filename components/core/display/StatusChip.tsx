@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { radius, spacing, type StatusAppearance } from '@/constants';
 
+import { Box } from '../layout/Box';
 import { unpositionedStyle } from '../layout/unpositionedStyle';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -11,14 +12,14 @@ import { useToneFillStyles } from './toneStyles';
 export const StatusChip = memo(function StatusChip({ label, tone, icon }: StatusAppearance): ReactNode {
   const fillStyles = useToneFillStyles();
   return (
-    <View style={[unpositionedStyle, styles.container]}>
-      <View style={[unpositionedStyle, styles.chip, fillStyles[tone]]}>
+    <Box style={[unpositionedStyle, styles.container]}>
+      <Box style={[unpositionedStyle, styles.chip, fillStyles[tone]]}>
         <Icon name={icon} size={16} color={tone} />
         <Text variant="labelMedium" color={tone} style={styles.label}>
           {label}
         </Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 });
 

@@ -1,6 +1,6 @@
 import { mapValues } from 'es-toolkit';
 import { memo, type ReactNode, use } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 
 import {
   fontFamilies,
@@ -13,6 +13,7 @@ import {
 import { createThemedStyles } from '@/hooks/useAppTheme';
 
 import { unpositionedStyle } from '../layout/unpositionedStyle';
+import { BaseText } from './BaseText';
 import { MaxFontScaleContext } from './MaxFontScaleContext';
 
 /** `accent` is the gold of selection and totals. */
@@ -38,7 +39,7 @@ export const Text = memo(function Text({
 }: TextProps): ReactNode {
   const colorStyles = useContentColorStyles();
   return (
-    <NativeText
+    <BaseText
       maxFontSizeMultiplier={Math.min(use(MaxFontScaleContext), maxScalesByVariant[variant])}
       {...textProps}
       style={[

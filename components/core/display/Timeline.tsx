@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { type IconName, radius, spacing, type Tone } from '@/constants';
 import { createThemedStyles, useAppTheme } from '@/hooks/useAppTheme';
 
+import { Box } from '../layout/Box';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -21,30 +21,30 @@ export function Timeline({ items }: { items: readonly TimelineItem[] }): ReactNo
   const { tones } = useAppTheme();
   const styles = useStyles();
   return (
-    <View role="list">
+    <Box role="list">
       {items.map(({ key, title, caption, description, icon = 'history', tone = 'neutral' }, index) => {
         const hasNext = index < items.length - 1;
         return (
-          <View key={key} role="listitem" style={styles.item}>
-            <View style={styles.track}>
-              <View
+          <Box key={key} role="listitem" style={styles.item}>
+            <Box style={styles.track}>
+              <Box
                 style={[styles.node, { borderColor: tones[tone].text, backgroundColor: tones[tone].fill }]}
               >
                 <Icon name={icon} size={14} color={tone} />
-              </View>
-              {hasNext && <View style={styles.connector} />}
-            </View>
-            <View style={[styles.text, hasNext && styles.textBeforeNext]}>
+              </Box>
+              {hasNext && <Box style={styles.connector} />}
+            </Box>
+            <Box style={[styles.text, hasNext && styles.textBeforeNext]}>
               <Text variant="titleSmall">{title}</Text>
               {description ? <Text color="subtle">{description}</Text> : null}
               <Text variant="bodySmall" color="muted">
                 {caption}
               </Text>
-            </View>
-          </View>
+            </Box>
+          </Box>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { type IconName, radius, sizes, spacing, type Tone } from '@/constants';
 
@@ -7,6 +7,7 @@ import { Touchable } from '../actions/Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { useToneFillStyles } from '../display/toneStyles';
+import { Box } from '../layout/Box';
 import { toneIcons } from './toneIcons';
 
 interface BannerProps {
@@ -30,14 +31,14 @@ export function Banner({
 }: BannerProps): ReactNode {
   const fillStyles = useToneFillStyles();
   return (
-    <View
+    <Box
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
       style={[styles.banner, fillStyles[tone], style]}
     >
-      <View style={styles.content}>
+      <Box style={styles.content}>
         <Icon name={icon} size={20} color={tone} />
-        <View style={styles.text}>
+        <Box style={styles.text}>
           {title ? (
             <Text variant={isTitleLarge ? 'headlineSmall' : 'titleSmall'} color={tone}>
               {title}
@@ -46,8 +47,8 @@ export function Banner({
           <Text color={title ? 'default' : tone} weight={title ? 'regular' : 'medium'}>
             {message}
           </Text>
-        </View>
-      </View>
+        </Box>
+      </Box>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
           <Text variant="labelLarge" color={tone} style={styles.actionLabel}>
@@ -55,7 +56,7 @@ export function Banner({
           </Text>
         </Touchable>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type IconName, spacing, type Tone } from '@/constants';
 
 import { Button, type ButtonProps } from '../actions/Button';
 import { IconBox } from '../display/IconBox';
 import { Text } from '../display/Text';
+import { Box } from '../layout/Box';
 import { Stack } from '../layout/Stack';
 
 export interface EmptyStateProps {
@@ -26,7 +27,7 @@ export function EmptyState({
   secondaryAction,
 }: EmptyStateProps): ReactNode {
   return (
-    <View style={styles.container}>
+    <Box style={styles.container}>
       <IconBox icon={icon} tone={tone} size="hero" />
       <Stack gap="sm" style={styles.text}>
         <Text variant="titleLarge" align="center">
@@ -40,7 +41,7 @@ export function EmptyState({
       </Stack>
       {action && <Button isCompact {...action} style={styles.action} />}
       {secondaryAction && <Button isCompact variant="text" {...secondaryAction} />}
-    </View>
+    </Box>
   );
 }
 

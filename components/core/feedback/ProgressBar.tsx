@@ -1,9 +1,10 @@
 import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { radius, type Tone } from '@/constants';
 import { createThemedStyles, useAppTheme } from '@/hooks/useAppTheme';
+
+import { Box } from '../layout/Box';
 
 interface ProgressBarProps {
   /** The accessible name. */
@@ -20,7 +21,7 @@ export function ProgressBar({ label, value, max = 1, tone }: ProgressBarProps): 
   const percent = max > 0 ? clamp((value / max) * 100, 0, 100) : 0;
   const defaultColor = percent === 100 ? colors.tertiary : colors.primaryContainer;
   return (
-    <View
+    <Box
       accessible
       role="progressbar"
       aria-label={label}
@@ -29,13 +30,13 @@ export function ProgressBar({ label, value, max = 1, tone }: ProgressBarProps): 
       aria-valuenow={Math.round(percent)}
       style={styles.track}
     >
-      <View
+      <Box
         style={[
           styles.fill,
           { width: `${percent}%`, backgroundColor: tone ? tones[tone].text : defaultColor },
         ]}
       />
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { radius, spacing } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
@@ -8,6 +7,7 @@ import { useBreakpoints } from '@/hooks/useBreakpoints';
 import { Card } from '../display/Card';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
+import { Box } from '../layout/Box';
 import { Row } from '../layout/Stack';
 
 const MAX_PHONE_NODE_COUNT = 4;
@@ -37,7 +37,7 @@ function StepSegments({ steps, currentIndex }: ProgressStepsProps): ReactNode {
       </Text>
       <Row gap="xs">
         {steps.map((step, index) => (
-          <View key={step} style={[styles.segment, styles[`${getStepState(index, currentIndex)}Line`]]} />
+          <Box key={step} style={[styles.segment, styles[`${getStepState(index, currentIndex)}Line`]]} />
         ))}
       </Row>
     </>
@@ -51,20 +51,20 @@ function StepNodes({ steps, currentIndex }: ProgressStepsProps): ReactNode {
       {steps.map((step, index) => {
         const state = getStepState(index, currentIndex);
         return (
-          <View
+          <Box
             key={step}
             role="listitem"
             aria-current={state === 'current' ? 'step' : undefined}
             style={styles.step}
           >
             <Row gap="xs">
-              <View
+              <Box
                 style={[
                   styles.connector,
                   index > 0 && (state === 'future' ? styles.futureLine : styles.doneLine),
                 ]}
               />
-              <View aria-hidden style={[styles.node, styles[`${state}Node`]]}>
+              <Box aria-hidden style={[styles.node, styles[`${state}Node`]]}>
                 {state === 'done' ? (
                   <Icon name="check" size={18} color="success" />
                 ) : (
@@ -72,8 +72,8 @@ function StepNodes({ steps, currentIndex }: ProgressStepsProps): ReactNode {
                     {index + 1}
                   </Text>
                 )}
-              </View>
-              <View
+              </Box>
+              <Box
                 style={[
                   styles.connector,
                   index < steps.length - 1 && (state === 'done' ? styles.doneLine : styles.futureLine),
@@ -87,7 +87,7 @@ function StepNodes({ steps, currentIndex }: ProgressStepsProps): ReactNode {
             >
               {step}
             </Text>
-          </View>
+          </Box>
         );
       })}
     </Row>

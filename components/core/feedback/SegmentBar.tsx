@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { radius, type Tone } from '@/constants';
 import { useAppTheme } from '@/hooks/useAppTheme';
+
+import { Box } from '../layout/Box';
 
 /** A segment without a `tone` is drawn as the empty track. */
 interface Segment {
@@ -16,9 +18,9 @@ export function SegmentBar({ segments }: { segments: readonly Segment[] }): Reac
   const filledSegments = segments.filter((segment) => segment.weight > 0);
   const shownSegments: Segment[] = filledSegments.length > 0 ? filledSegments : [{ weight: 1 }];
   return (
-    <View aria-hidden style={styles.bar}>
+    <Box aria-hidden style={styles.bar}>
       {shownSegments.map(({ weight, tone }, index) => (
-        <View
+        <Box
           key={index}
           style={[
             styles.segment,
@@ -26,7 +28,7 @@ export function SegmentBar({ segments }: { segments: readonly Segment[] }): Reac
           ]}
         />
       ))}
-    </View>
+    </Box>
   );
 }
 

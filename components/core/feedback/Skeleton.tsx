@@ -1,10 +1,11 @@
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { type DimensionValue, View } from 'react-native';
+import { type DimensionValue } from 'react-native';
 
 import { radius, spacing } from '@/constants';
 import { createThemedStyles, useAppTheme } from '@/hooks/useAppTheme';
 
+import { Box } from '../layout/Box';
 import { Stack } from '../layout/Stack';
 import { PulsingView } from './PulsingView';
 
@@ -29,14 +30,14 @@ export function Skeleton({ rowCount = 3 }: { rowCount?: number }): ReactNode {
   return (
     <Stack accessible role="progressbar" aria-label="Loading">
       {range(rowCount).map((index) => (
-        <View key={index} style={styles.row}>
+        <Box key={index} style={styles.row}>
           <SkeletonBlock width={38} height={38} borderRadius={radius.control} />
           <Stack isFlexible gap="sm">
             <SkeletonBlock width={index % 2 ? '55%' : '75%'} />
             <SkeletonBlock width="40%" height={12} />
           </Stack>
           <SkeletonBlock width={64} height={24} borderRadius={radius.pill} />
-        </View>
+        </Box>
       ))}
     </Stack>
   );

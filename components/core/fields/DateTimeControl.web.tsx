@@ -1,9 +1,9 @@
 import { type CSSProperties, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import { spacing, typeScale } from '@/constants';
 import { useAppTheme } from '@/hooks/useAppTheme';
 
+import { Box } from '../layout/Box';
 import { useControlStyles } from './controlStyles';
 import type { DateTimeControlProps } from './DateTimeControlProps';
 import { Field } from './Field';
@@ -33,7 +33,7 @@ export function DateTimeControl({
 
   return (
     <Field {...fieldProps} errorMessage={errorMessage}>
-      <View
+      <Box
         style={[
           controlStyles.frame,
           isFocused && controlStyles.focused,
@@ -65,7 +65,7 @@ export function DateTimeControl({
             colorScheme: isDark ? 'dark' : 'light',
           }}
         />
-      </View>
+      </Box>
     </Field>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
+import { Box } from '../layout/Box';
 import { Row } from '../layout/Stack';
 
 export interface FieldProps {
@@ -23,7 +24,7 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
   return (
-    <View style={styles.field}>
+    <Box style={styles.field}>
       {!isLabelHidden && (
         <Text aria-hidden variant="labelSmall" color="muted">
           {label}
@@ -43,7 +44,7 @@ export function Field({
           {hint}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

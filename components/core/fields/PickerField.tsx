@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { type IconName, radius, spacing } from '@/constants';
 
@@ -7,6 +7,7 @@ import { IconButton } from '../actions/IconButton';
 import { Touchable } from '../actions/Touchable';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
+import { Box } from '../layout/Box';
 import { useControlStyles } from './controlStyles';
 import { Field, type FieldProps } from './Field';
 
@@ -33,7 +34,7 @@ export function PickerField({
   const canClear = onClear !== undefined && Boolean(valueText) && !isDisabled;
   return (
     <Field {...fieldProps}>
-      <View
+      <Box
         style={[
           controlStyles.frame,
           Boolean(errorMessage) && controlStyles.invalid,
@@ -63,7 +64,7 @@ export function PickerField({
           {!canClear && <Icon name={icon} size={22} color="muted" />}
         </Touchable>
         {canClear && <IconButton icon="close" label="Clear selection" onPress={onClear} />}
-      </View>
+      </Box>
     </Field>
   );
 }

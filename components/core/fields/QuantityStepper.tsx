@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, useWindowDimensions, View } from 'react-native';
+import { TextInput, useWindowDimensions } from 'react-native';
 
 import { fontFamilies, radius, sizes } from '@/constants';
 import { MAX_QTY } from '@/domain/common/schemas';
@@ -9,6 +9,7 @@ import { formatNumber, parseNumberText } from '@/lib/format';
 
 import { IconButton } from '../actions/IconButton';
 import { Text } from '../display/Text';
+import { Box } from '../layout/Box';
 import { Row } from '../layout/Stack';
 import { useControlStyles } from './controlStyles';
 import { Field, type FieldProps } from './Field';
@@ -81,7 +82,7 @@ export function QuantityStepper({
   return (
     <Field {...fieldProps} isLabelHidden={isLabelHidden} errorMessage={shownError}>
       <Row gap="md" canWrap>
-        <View
+        <Box
           style={[
             controlStyles.frame,
             styles.frame,
@@ -121,7 +122,7 @@ export function QuantityStepper({
             isDisabled={isDisabled || value >= max}
             onPress={() => handleStep(1)}
           />
-        </View>
+        </Box>
         {total !== undefined && (
           <Text color={isOverTotal ? 'warning' : 'muted'} weight="medium" isTabular>
             of {formatNumber(total)}

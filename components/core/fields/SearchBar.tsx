@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, use, useState } from 'react';
-import { Platform, StyleSheet, type TextInput, View } from 'react-native';
+import { Platform, StyleSheet, type TextInput } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { spacing } from '@/constants';
@@ -9,6 +9,7 @@ import { useSettingsStore } from '@/store/settings';
 
 import { IconButton } from '../actions/IconButton';
 import { KeyCap } from '../display/KeyCap';
+import { Box } from '../layout/Box';
 import { Row, Stack } from '../layout/Stack';
 import { OverlayContext } from '../overlays/OverlayContext';
 import { TextField } from './TextField';
@@ -39,9 +40,9 @@ function SearchKeyHint(): ReactNode {
   const isEnabled = useSettingsStore((settings) => settings.hasCharacterShortcuts);
   if (Platform.OS !== 'web' || !isDesktop || !isEnabled || use(OverlayContext)) return null;
   return (
-    <View aria-hidden style={styles.hint}>
+    <Box aria-hidden style={styles.hint}>
       <KeyCap label="/" />
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, use, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { type IconName, spacing } from '@/constants';
 import { useAppTheme } from '@/hooks/useAppTheme';
@@ -8,6 +8,7 @@ import { IconButton } from '../actions/IconButton';
 import { Icon } from '../display/Icon';
 import { MaxFontScaleContext } from '../display/MaxFontScaleContext';
 import { Text } from '../display/Text';
+import { Box } from '../layout/Box';
 import { useControlStyles } from './controlStyles';
 import { Field, type FieldProps } from './Field';
 
@@ -46,7 +47,7 @@ export function TextField({
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} errorMessage={errorMessage}>
-      <View
+      <Box
         style={[
           controlStyles.frame,
           isFocused && controlStyles.focused,
@@ -100,7 +101,7 @@ export function TextField({
           />
         )}
         {trailing}
-      </View>
+      </Box>
     </Field>
   );
 }

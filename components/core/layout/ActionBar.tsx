@@ -1,5 +1,4 @@
 import { type ReactNode, use } from 'react';
-import { View } from 'react-native';
 
 import { contentWidths, sizes, spacing } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
@@ -8,6 +7,7 @@ import { getMarkerProps } from '@/lib/keyboard/markers';
 import { ButtonGroup } from '../actions/ButtonGroup';
 import { Text } from '../display/Text';
 import { Banner } from '../feedback/Banner';
+import { Box } from './Box';
 import { ContentWidthContext } from './ContentWidthContext';
 
 interface ActionBarProps {
@@ -23,8 +23,8 @@ export function ActionBar({ children, hint, errorMessage }: ActionBarProps): Rea
   const styles = useStyles();
   const maxWidth = contentWidths[use(ContentWidthContext)];
   return (
-    <View {...getMarkerProps('actionBar')} style={styles.bar}>
-      <View style={[styles.content, { maxWidth }]}>
+    <Box {...getMarkerProps('actionBar')} style={styles.bar}>
+      <Box style={[styles.content, { maxWidth }]}>
         {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
         {hint ? (
           <Text aria-live="polite" color="muted" align="center">
@@ -32,8 +32,8 @@ export function ActionBar({ children, hint, errorMessage }: ActionBarProps): Rea
           </Text>
         ) : null}
         <ButtonGroup>{children}</ButtonGroup>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

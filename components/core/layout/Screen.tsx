@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type ContentWidth, contentWidths, glowGradient, maxFontScales, sizes, spacing } from '@/constants';
@@ -8,6 +8,7 @@ import { createThemedStyles, useAppTheme } from '@/hooks/useAppTheme';
 import { getMarkerProps } from '@/lib/keyboard/markers';
 
 import { MaxFontScaleContext } from '../display/MaxFontScaleContext';
+import { Box } from './Box';
 import { ContentWidthContext } from './ContentWidthContext';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -60,16 +61,16 @@ export function Screen({
 
   return (
     <ContentWidthContext value={width}>
-      <View {...getMarkerProps('screen')} style={[styles.screen, insetStyle]}>
+      <Box {...getMarkerProps('screen')} style={[styles.screen, insetStyle]}>
         {hasGlow && isDark && (
           <LinearGradient {...glowGradient} style={[styles.glow, { height: GLOW_HEIGHT + insets.top }]} />
         )}
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <MaxFontScaleContext value={maxFontScales.fixedBar}>
-            <View style={columnStyle}>
+            <Box style={columnStyle}>
               {header}
-              {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-            </View>
+              {toolbar ? <Box style={styles.toolbar}>{toolbar}</Box> : null}
+            </Box>
           </MaxFontScaleContext>
           {isScrollable ? (
             <ScrollView
@@ -81,11 +82,11 @@ export function Screen({
               {children}
             </ScrollView>
           ) : (
-            <View style={[columnStyle, styles.fill]}>{children}</View>
+            <Box style={[columnStyle, styles.fill]}>{children}</Box>
           )}
           <MaxFontScaleContext value={maxFontScales.fixedBar}>{footer}</MaxFontScaleContext>
         </KeyboardAvoidingView>
-      </View>
+      </Box>
     </ContentWidthContext>
   );
 }

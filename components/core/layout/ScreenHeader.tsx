@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { maxFontScales, sizes, spacing } from '@/constants';
 import { useBreakpoints } from '@/hooks/useBreakpoints';
 
 import { IconButton } from '../actions/IconButton';
 import { Text } from '../display/Text';
+import { Box } from './Box';
 import { Row } from './Stack';
 
 /** A longer title takes more than two lines on a phone, where it gets smaller type. */
@@ -40,13 +41,13 @@ export function ScreenHeader({
   const isTitleLong = isPhone && title.length > MAX_LARGE_TITLE_LENGTH;
   const detailVariant = isTitleLong ? 'titleMedium' : 'titleLarge';
   return (
-    <View style={styles.header}>
-      <View>
+    <Box style={styles.header}>
+      <Box>
         <Row gap="xs" style={styles.titleRow}>
           {onBack && (
-            <View style={styles.back}>
+            <Box style={styles.back}>
               <IconButton icon="arrow-back" label="Back" shortcut="back" onPress={onBack} />
-            </View>
+            </Box>
           )}
           <Text
             role="heading"
@@ -69,9 +70,9 @@ export function ScreenHeader({
             ) : null}
           </Row>
         ) : null}
-      </View>
+      </Box>
       {banner}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { type IconName, spacing } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
@@ -7,6 +6,7 @@ import { useBreakpoints } from '@/hooks/useBreakpoints';
 
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
+import { Box } from './Box';
 
 interface PlaceholderProps {
   icon: IconName;
@@ -18,7 +18,7 @@ interface PlaceholderProps {
 function Placeholder({ icon, title, message }: PlaceholderProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.placeholder}>
+    <Box style={styles.placeholder}>
       <Icon name={icon} size={32} color="muted" />
       <Text variant="titleMedium" color="subtle" align="center">
         {title}
@@ -26,7 +26,7 @@ function Placeholder({ icon, title, message }: PlaceholderProps): ReactNode {
       <Text color="muted" align="center">
         {message}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -43,14 +43,14 @@ export function SplitView({ list, detail, placeholder }: SplitViewProps): ReactN
   const styles = useStyles();
   const { isDesktop } = useBreakpoints();
   return (
-    <View style={styles.container}>
-      <View style={isDesktop ? styles.listPane : styles.fill}>{list}</View>
+    <Box style={styles.container}>
+      <Box style={isDesktop ? styles.listPane : styles.fill}>{list}</Box>
       {isDesktop && (
-        <View role="region" aria-label="Details" style={styles.fill}>
+        <Box role="region" aria-label="Details" style={styles.fill}>
           {detail || (placeholder && <Placeholder {...placeholder} />)}
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
 import { mapValues } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
 import { spacing, type SpacingToken } from '@/constants';
 
+import { Box } from './Box';
 import { unpositionedStyle } from './unpositionedStyle';
 
 interface StackProps extends ViewProps {
@@ -28,7 +29,7 @@ export function Stack({
   ...viewProps
 }: StackProps): ReactNode {
   return (
-    <View
+    <Box
       {...viewProps}
       style={[
         unpositionedStyle,

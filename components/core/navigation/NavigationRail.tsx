@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
 
 import { Logo } from '../display/Logo';
+import { Box } from '../layout/Box';
 import { type NavigationProps, NavigationTabs } from './NavigationTab';
 
 export function NavigationRail<Key extends string>({
@@ -15,13 +15,13 @@ export function NavigationRail<Key extends string>({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.rail, { paddingTop: insets.top + spacing.lg }]}>
+    <Box style={[styles.rail, { paddingTop: insets.top + spacing.lg }]}>
       <Logo size={40} />
-      <View role="tablist" aria-label="Main" aria-orientation="vertical" style={styles.tabs}>
+      <Box role="tablist" aria-label="Main" aria-orientation="vertical" style={styles.tabs}>
         <NavigationTabs {...props} tabStyle={styles.tab} />
-      </View>
-      <View style={styles.footer}>{footer}</View>
-    </View>
+      </Box>
+      <Box style={styles.footer}>{footer}</Box>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 
 import { type IconName, maxFontScales, radius } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
@@ -8,6 +8,7 @@ import { Touchable } from '../actions/Touchable';
 import { Badge } from '../display/Badge';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
+import { Box } from '../layout/Box';
 
 export interface NavigationItem<Key extends string = string> {
   key: Key;
@@ -44,9 +45,9 @@ function UnmemoizedTab<Key extends string>({
       onPress={() => onSelect(item.key)}
       style={[styles.tab, style]}
     >
-      <View collapsable={false} style={[styles.indicator, isActive && styles.activeIndicator]}>
+      <Box collapsable={false} style={[styles.indicator, isActive && styles.activeIndicator]}>
         <Icon name={item.icon} color={color} />
-      </View>
+      </Box>
       <Text
         variant="labelMedium"
         color={color}

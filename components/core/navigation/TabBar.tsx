@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
 
+import { Box } from '../layout/Box';
 import { type NavigationProps, NavigationTabs } from './NavigationTab';
 
 export function TabBar<Key extends string>(props: NavigationProps<Key>): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <Box role="tablist" aria-label="Main" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <NavigationTabs {...props} tabStyle={styles.tab} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,12 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '@/constants';
 import { useBreakpoints } from '@/hooks/useBreakpoints';
 
 import { IconButton } from '../actions/IconButton';
 import { Text } from '../display/Text';
+import { Box } from '../layout/Box';
 import { BottomPanel } from './BottomPanel';
 import { ConfirmDialog } from './ConfirmDialog';
 import { CenteredPanel, Overlay } from './Overlay';
@@ -51,8 +52,8 @@ function OpenSheet({
 
   const content = (
     <>
-      <View style={[styles.header, !isBottomSheet && styles.panelHeader]}>
-        <View style={styles.title}>
+      <Box style={[styles.header, !isBottomSheet && styles.panelHeader]}>
+        <Box style={styles.title}>
           <Text role="heading" aria-level={2} variant="titleLarge" numberOfLines={3}>
             {title}
           </Text>
@@ -61,10 +62,10 @@ function OpenSheet({
               {subtitle}
             </Text>
           ) : null}
-        </View>
+        </Box>
         <IconButton icon="close" label="Close" onPress={requestClose} />
-      </View>
-      {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      </Box>
+      {toolbar ? <Box style={styles.toolbar}>{toolbar}</Box> : null}
       {isScrollable ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -73,7 +74,7 @@ function OpenSheet({
           {children}
         </ScrollView>
       ) : (
-        <View style={styles.list}>{children}</View>
+        <Box style={styles.list}>{children}</Box>
       )}
       {footer}
     </>
