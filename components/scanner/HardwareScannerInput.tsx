@@ -1,8 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useIsTopmost } from '@/hooks/scanner/useIsTopmost';
 import { createPriorityRegistry } from '@/lib/scanner/priorityRegistry';
-import { loadTonePlayers } from '@/lib/scanner/scanFeedback';
 
 import { KeystrokeCapture } from './KeystrokeCapture';
 
@@ -13,7 +12,5 @@ const mountedInputs = createPriorityRegistry<number>();
  * each viewfinder, because a phone sends keys only to the topmost modal. The one mounted last is in use.
  */
 export function HardwareScannerInput(): ReactNode {
-  // The root's input mounts at sign-in, so a browser has the tones before it can lose its connection.
-  useEffect(() => void loadTonePlayers(), []);
   return useIsTopmost(mountedInputs) ? <KeystrokeCapture /> : null;
 }

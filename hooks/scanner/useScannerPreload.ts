@@ -1,16 +1,18 @@
 import { useEffect } from 'react';
 
-import { preloadScanner } from '@/lib/scanner/preloadScanner';
+import { preloadDecoder } from '@/lib/scanner/preloadDecoder';
+import { loadTonePlayers } from '@/lib/scanner/scanFeedback';
 
 import { useIsOnline } from '../useIsOnline';
 import { usePermission } from '../useSession';
 
-/** Prepares the scanner for the roles that work where there may be no connection. */
+/** Loads the tones, and the camera's decoder for the roles that work where there may be no connection. */
 export function useScannerPreload(): void {
   const canOperateWarehouse = usePermission('warehouse.operate');
   const canWorkRoutes = usePermission('routes.work');
   const isEnabled = useIsOnline() && (canOperateWarehouse || canWorkRoutes);
+  useEffect(() => void loadTonePlayers(), []);
   useEffect(() => {
-    if (isEnabled) preloadScanner();
+    if (isEnabled) preloadDecoder();
   }, [isEnabled]);
 }

@@ -3,14 +3,21 @@ import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-scre
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { GestureRoot, ToastHost } from '@/components/core';
+import { Deferred, GestureRoot, ToastHost } from '@/components/core';
 import { useAppStartup } from '@/hooks/useAppStartup';
 import { logError } from '@/lib/logError';
+import { restoreVisibleToast } from '@/lib/toast';
 import { queryClient } from '@/store/queryCache';
 
 import { AppThemeProvider } from './AppThemeProvider';
 
 preventAutoHideAsync().catch(logError);
+
+/** Mounts after the first screen, and then shows a toast that was requested earlier. */
+function RootToastHost(): ReactNode {
+  useEffect(restoreVisibleToast, []);
+  return <ToastHost />;
+}
 
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
   const isReady = useAppStartup();
@@ -24,7 +31,9 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
       <QueryClientProvider client={queryClient}>
         <AppThemeProvider>
           {children}
-          <ToastHost />
+          <Deferred>
+            <RootToastHost />
+          </Deferred>
         </AppThemeProvider>
       </QueryClientProvider>
     </GestureRoot>

@@ -1,5 +1,0 @@
-import { loadTonePlayers } from './scanFeedback';
-
-export function preloadScanner(): void {
-  loadTonePlayers();
-}
