@@ -27,7 +27,9 @@ async function activateWaitingRelease(): Promise<void> {
   const waitingWorker = (await navigator.serviceWorker.getRegistration())?.waiting;
   if (!waitingWorker) return;
   navigator.serviceWorker.addEventListener('controllerchange', () => window.location.reload());
-  if (!(await isOnlyTab())) return;
+  // The browser's own requests after the load event, such as the favicon's, also finish during this delay.
+  await delay(LOCK_RELEASE_DELAY_MS);
+  if (!(await hasOneTabLock())) return;
   waitingWorker.postMessage({ type: 'SKIP_WAITING' });
   await delay(ACTIVATION_TIMEOUT_MS);
 }
