@@ -42,7 +42,17 @@ function getListStatus(orders: readonly PickListOrder[]): PickListStatus {
   return orders.some((order) => !order.releaseReason) ? 'picked' : 'completed';
 }
 
-/** Computes every status and derived quantity of `list` from its stored fields. */
+/** Returns `record` itself if it already has the values of `fields`. */
+function mergeFields<Base extends object, Fields extends object>(record: Base, fields: Fields): Base & Fields {
+  const mergedRecord = record as Base & Fields;
+  for (const name in fields) if (mergedRecord[name] !== fields[name]) return { ...record, ...fields };
+  return mergedRecord;
+}
+
+/**
+ * Computes every status and derived quantity of `list` from its stored fields. An unchanged order, line or item
+ * keeps its identity, so that a pick costs little to compare and render.
+ */
 export function derivePickList(list: StoredPickList): PickList {
   const itemsByOrderId = groupBy(getPickItems(list), (item) => item.orderId);
   const activeOrderIds = getActiveOrderIds(list);
@@ -50,23 +60,24 @@ export function derivePickList(list: StoredPickList): PickList {
   const orders = list.orders.map((order) => {
     const items = itemsByOrderId[order.orderId] ?? [];
     if (isPackedFromTote(order, items)) packedOrderIds.add(order.orderId);
-    return { ...order, status: getOrderStatus(order, items) };
+    return mergeFields(order, { status: getOrderStatus(order, items) });
   });
 
   const lines = list.lines.map((line) => {
     const items = line.items.map((item) => {
       const isActive = activeOrderIds.has(item.orderId);
       const qtyPacked = packedOrderIds.has(item.orderId) ? Math.min(item.qty, item.qtyPicked) : 0;
-      return {
-        ...item,
+      return mergeFields(item, {
         qtyPacked,
         qtyToPick: isActive ? getOutstandingQty(item) : 0,
         qtyToPutBack: Math.max(0, item.qtyPicked - (isActive ? item.qty : qtyPacked)),
         shortAt: getMissingQty(item) > 0 ? item.shortAt : null,
-      };
+      });
     });
     const qty = sumBy(items, (item) => (activeOrderIds.has(item.orderId) ? item.qty : item.qtyPacked));
-    return { ...line, items, qty, qtyPicked: sumBy(items, (item) => item.qtyPicked - item.qtyToPutBack) };
+    const qtyPicked = sumBy(items, (item) => item.qtyPicked - item.qtyToPutBack);
+    const hasSameItems = items.every((item, index) => item === line.items[index]);
+    return mergeFields(line, { items: hasSameItems ? (line.items as PickItem[]) : items, qty, qtyPicked });
   });
 
   return {

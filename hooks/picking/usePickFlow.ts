@@ -1,6 +1,5 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
 import { normalizeCode } from '@/domain/barcodes/normalize';
 import { createProductMatcher } from '@/domain/barcodes/productMatcher';
@@ -10,6 +9,7 @@ import { createPickEntry, getRemainingLines, resolvePickScan } from '@/lib/picki
 import type { ScanResult } from '@/lib/scanner/types';
 
 import { useCurrentUser } from '../useSession';
+import { useSharedValue } from '../useSharedValue';
 import { useRecordPicks } from './usePickLists';
 
 interface UndoStep {
@@ -33,10 +33,6 @@ export interface PickFlow {
   undoLastStep: (() => Promise<void>) | null;
 }
 
-function getProducts({ lines }: PickList): PickLine['product'][] {
-  return lines.map((line) => line.product);
-}
-
 function createInverseEntry({ lines }: PickList, entry: PickEntry): PickEntry {
   const item = lines
     .find(({ productId }) => productId === entry.productId)
@@ -50,7 +46,7 @@ export function usePickFlow(list: PickList): PickFlow {
   const [currentProductId, setCurrentProductId] = useState<string | null>(null);
   const [undoSteps, setUndoSteps] = useState<UndoStep[]>([]);
   const [notice, setNotice] = useState<PickFlow['notice']>({ message: null, sequenceNo: 0 });
-  const products = useShallow(getProducts)(list);
+  const products = useSharedValue(list.lines.map((line) => line.product));
   const matchProduct = useMemo(() => createProductMatcher(products), [products]);
   const remainingLines = getRemainingLines(list, currentProductId);
 

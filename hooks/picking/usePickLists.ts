@@ -22,6 +22,7 @@ import { useDefaultLocation } from '../useDefaultLocation';
 import { useOfflineUpdatedAt } from '../useOfflineUpdatedAt';
 import { useOutboxCommand, usePendingCommands } from '../useOutbox';
 import { useCurrentUser, usePermission } from '../useSession';
+import { useSharedValue } from '../useSharedValue';
 
 /** Does not subscribe while the screen is covered, so that a pick renders only the screen in use. */
 function useQueuedItems(): OutboxItem[] {
@@ -73,12 +74,12 @@ export function usePickList(id: string | null): TimedQueryState<PickList> {
   const source =
     findNewestRecord(id, { data, dataUpdatedAt }, workingSet) ??
     (id ? apiCache.findListedRecord(pickingApi.listPickLists, id) : undefined);
-  const cachedList = source?.data;
+  // The two sources, their refetches and each pick's reply deliver equal copies of the list.
+  const cachedList = useSharedValue(source?.data);
   // Always subscribed: a scan can precede `useIsScreenActive`, and its tote depends on the previous pick.
   const queuedItems = useOutboxStore((state) => state.queuedItems);
-  const list = useMemo(
-    () => cachedList && applyQueuedPicks(cachedList, queuedItems),
-    [cachedList, queuedItems],
+  const list = useSharedValue(
+    useMemo(() => cachedList && applyQueuedPicks(cachedList, queuedItems), [cachedList, queuedItems]),
   );
   return { data: list, error, isPaused, refetch, offlineUpdatedAt: useOfflineUpdatedAt(source) };
 }

@@ -85,3 +85,13 @@ test('queued entries give the same list in one pass as when the server applies e
     { seed: 1 },
   );
 });
+
+test('a pick keeps the identity of the lines and orders that it does not change', () => {
+  const list = createList({ mug: [1], jug: [0, 2] });
+  const pickedList = applyEntries(list, scanProduct(list, 'mug').entries);
+  expect(pickedList.lines[0]).toMatchObject({ qtyPicked: 1, items: [{ qtyToPick: 0 }] });
+  expect(pickedList.orders[0].status).toBe('picked');
+  expect(pickedList.lines[1]).toBe(list.lines[1]);
+  expect(pickedList.orders[1]).toBe(list.orders[1]);
+  expect(list).toEqual(createList({ mug: [1], jug: [0, 2] }));
+});

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, TextStyle } from 'react-native';
-import { Badge as PaperBadge } from 'react-native-paper';
 
 import { fontFamilies, maxFontScales, typeScale } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
+
+import { BaseText } from './BaseText';
 
 const MAX_DISPLAYED_COUNT = 99;
 const SIZE = 18;
@@ -14,13 +15,14 @@ interface BadgeProps {
   style?: StyleProp<TextStyle>;
 }
 
+/** Not Paper's badge, which would evaluate all of `Animated` before the first screen. */
 export function Badge({ count, style }: BadgeProps): ReactNode {
   const styles = useStyles();
   if (count <= 0) return null;
   return (
-    <PaperBadge size={SIZE} maxFontSizeMultiplier={maxFontScales.navigation} style={[styles.badge, style]}>
+    <BaseText numberOfLines={1} maxFontSizeMultiplier={maxFontScales.navigation} style={[styles.badge, style]}>
       {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
-    </PaperBadge>
+    </BaseText>
   );
 }
 
@@ -28,10 +30,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
   badge: {
     ...typeScale.labelMedium,
     alignSelf: 'center',
+    height: SIZE,
+    minWidth: SIZE,
     paddingHorizontal: 5,
+    borderRadius: SIZE / 2,
+    overflow: 'hidden',
     backgroundColor: colors.secondary,
     color: colors.onSecondary,
     fontFamily: fontFamilies.bold,
     lineHeight: SIZE,
+    textAlign: 'center',
+    textAlignVertical: 'center',
   },
 }));

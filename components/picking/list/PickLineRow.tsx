@@ -1,4 +1,3 @@
-import { isEqual } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 
 import { Icon, ListRow, Row, Stack, StatusChip, Text } from '@/components/core';
@@ -15,7 +14,6 @@ interface PickLineRowProps {
   onPress?: (line: PickLine) => void;
 }
 
-/** Compared by value, because a pick derives every line again. */
 export const PickLineRow = memo(function PickLineRow({
   line,
   isCurrent,
@@ -47,4 +45,4 @@ export const PickLineRow = memo(function PickLineRow({
       )}
     </ListRow>
   );
-}, isEqual);
+});

@@ -1,4 +1,3 @@
-import { isEqual } from 'es-toolkit';
 import {
   memo,
   useCallback,
@@ -174,13 +173,12 @@ function DelayedPickListView({ flow, ...props }: Omit<PickListViewProps, 'latest
   return <PickListView flow={shownFlow} latestFlowRef={latestFlowRef} {...props} />;
 }
 
-/** Compared by value, because each pick's reply and refetches deliver equal copies of `list`. */
 const LoadedPickListScreen = memo(function LoadedPickListScreen({
   list,
   ...props
 }: Omit<PickListViewProps, 'flow' | 'latestFlowRef'> & { list: PickList }): ReactNode {
   return <DelayedPickListView flow={usePickFlow(list)} {...props} />;
-}, isEqual);
+});
 
 export function PickListScreen({ id, isPane }: { id: string; isPane?: boolean }): ReactNode {
   const query = usePickList(id);
