@@ -43,7 +43,10 @@ function getListStatus(orders: readonly PickListOrder[]): PickListStatus {
 }
 
 /** Returns `record` itself if it already has the values of `fields`. */
-function mergeFields<Base extends object, Fields extends object>(record: Base, fields: Fields): Base & Fields {
+function mergeFields<Base extends object, Fields extends object>(
+  record: Base,
+  fields: Fields,
+): Base & Fields {
   const mergedRecord = record as Base & Fields;
   for (const name in fields) if (mergedRecord[name] !== fields[name]) return { ...record, ...fields };
   return mergedRecord;

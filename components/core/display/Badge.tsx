@@ -20,7 +20,11 @@ export function Badge({ count, style }: BadgeProps): ReactNode {
   const styles = useStyles();
   if (count <= 0) return null;
   return (
-    <BaseText numberOfLines={1} maxFontSizeMultiplier={maxFontScales.navigation} style={[styles.badge, style]}>
+    <BaseText
+      numberOfLines={1}
+      maxFontSizeMultiplier={maxFontScales.navigation}
+      style={[styles.badge, style]}
+    >
       {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
     </BaseText>
   );
