@@ -74,10 +74,10 @@ function selectItems<Item>(page: Page<Item>): Item[] {
 export function useAllItemsQuery<E extends ListEndpoint>(
   endpoint: BoundEndpoint<E>,
   request: ApiRequest<E> | null,
-  options?: ApiQueryOptions,
+  options?: ApiQueryOptions & { maxItemCount?: number },
 ): UseQueryResult<ListItem<E>[]> {
   return useQuery({
-    ...getAllPagesOptions(endpoint, request),
+    ...getAllPagesOptions(endpoint, request, options?.maxItemCount),
     ...useObserverOptions(request, options),
     select: selectItems,
   });

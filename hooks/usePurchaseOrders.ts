@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 
 import { purchasingApi } from '@/apis/purchasing';
+import { MAX_LINE_COUNT } from '@/domain/common/schemas';
 import { applyReceipt } from '@/domain/purchasing/receipts';
 import { createReceiptSchema, type PurchaseOrderListQuery } from '@/domain/purchasing/requests';
 import type {
@@ -19,6 +20,7 @@ import { useApiFile, type ApiFile } from './useApiFile';
 import { useApiMutation, type ApiMutation } from './useApiMutation';
 import { useAllItemsQuery, useApiQuery, useListQuery, type ListQueryResult } from './useApiQuery';
 import { useDefaultLocation } from './useDefaultLocation';
+import { useExpandableQuery, type ExpandableQuery } from './useExpandableQuery';
 import { useOfflineUpdatedAt } from './useOfflineUpdatedAt';
 import { usePendingCommands } from './useOutbox';
 import { usePermission } from './useSession';
@@ -82,6 +84,15 @@ export function useReceivingOrders(
   return useAllItemsQuery(purchasingApi.listReceivingOrders, request, { staleTimeMs });
 }
 
+/** The first screen of `useReceivingOrders`, which arrives before a long list does. */
+export function useFirstReceivingOrders(
+  locationId: string | undefined,
+  isEnabled: boolean,
+): ReceivingOrder[] | undefined {
+  return useApiQuery(purchasingApi.listReceivingOrders, isEnabled ? { query: { locationId } } : null).data
+    ?.items;
+}
+
 /** The awaited purchase orders of the user's location. They are kept current all session, for use offline. */
 export function useReceivingWorkingSet(): UseQueryResult<ReceivingOrder[]> {
   return useReceivingOrders(useDefaultLocation().defaultLocationId ?? undefined, 60_000);
@@ -112,8 +123,8 @@ export function useSupplierSuggestions(search: string): string[] {
   );
 }
 
-export function useReorderSuggestions(locationId: string): UseQueryResult<ReorderSuggestions> {
-  return useApiQuery(purchasingApi.getReorderSuggestions, locationId ? { query: { locationId } } : null);
+export function useReorderSuggestions(locationId: string): ExpandableQuery<ReorderSuggestions> {
+  return useExpandableQuery(purchasingApi.getReorderSuggestions, locationId, MAX_LINE_COUNT);
 }
 
 export function usePurchaseOrderPdf(): ApiFile<typeof purchasingApi.renderPurchaseOrder> {

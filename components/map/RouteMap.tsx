@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { getRouteColor } from '@/constants';
 import { hasPosition } from '@/domain/deliveries/checkIn';
 import type { DeliveryRoute, RouteSummary } from '@/domain/deliveries/schemas';
-import type { OrderMarker } from '@/domain/planning/schemas';
+import type { OrderMarker, OrderMarkerList } from '@/domain/planning/schemas';
 import { useRouteOutlines } from '@/hooks/planning/usePlanning';
 import { useAppTheme } from '@/hooks/useAppTheme';
+import { useLocations } from '@/hooks/useLocations';
+import { formatCount } from '@/lib/format';
 
 import type { MapMarker } from './MapCanvasProps';
 import { MapPanel } from './MapPanel';
@@ -17,6 +19,8 @@ interface RouteMapProps {
   /** Each drawn in the colour of its index. */
   overviewRoutes?: readonly RouteSummary[];
   unplannedOrders?: readonly OrderMarker[];
+  /** Each drawn at its location, in place of that location's unplanned orders. */
+  locationCounts?: OrderMarkerList['locationCounts'];
   /** Defaults to the location of the routes. */
   depot?: DeliveryRoute['location'];
   selectedStopId?: string | null;
@@ -24,6 +28,7 @@ interface RouteMapProps {
   isEmbedded?: boolean;
   onSelectStop?: (stopId: string) => void;
   onSelectOrder?: (orderId: string) => void;
+  onSelectLocation?: (locationId: string) => void;
   onSelectRoute?: (route: RouteSummary) => void;
 }
 
@@ -31,15 +36,18 @@ export function RouteMap({
   route,
   overviewRoutes = [],
   unplannedOrders = [],
+  locationCounts = [],
   depot = (route ?? overviewRoutes[0])?.location,
   selectedStopId,
   selectedOrderIds,
   isEmbedded,
   onSelectStop,
   onSelectOrder,
+  onSelectLocation,
   onSelectRoute,
 }: RouteMapProps): ReactNode {
   const theme = useAppTheme();
+  const { data: locations } = useLocations();
   const loadedOutlines = useRouteOutlines(overviewRoutes.map(({ id }) => id));
   const outlines = overviewRoutes.flatMap((summary, index) => {
     const outline = loadedOutlines.find(({ id }) => id === summary.id);
@@ -70,8 +78,25 @@ export function RouteMap({
     color: selectedIds.has(id) ? theme.colors.mapSelection : theme.colors.outline,
     onPress: () => onSelectOrder?.(id),
   }));
+  const countMarkers = locationCounts.flatMap(({ locationId, orderCount }) => {
+    const location = locations?.find(({ id }) => id === locationId);
+    if (!location) return [];
+    return {
+      id: locationId,
+      position: location,
+      label: `${location.name}: ${formatCount(orderCount, 'unplanned order')}`,
+      text: String(orderCount),
+      color: theme.colors.outline,
+      onPress: () => onSelectLocation?.(locationId),
+    };
+  });
+  // Both would have the same position.
+  const isDepotCounted = countMarkers.some(
+    ({ position }) => position.lat === depot?.lat && position.lng === depot.lng,
+  );
   const markers: (MapMarker & { onPress?: () => void })[] = [
-    ...depotMarkers,
+    ...(isDepotCounted ? [] : depotMarkers),
+    ...countMarkers,
     ...orderMarkers,
     ...routeMarkers,
   ];
@@ -83,7 +108,7 @@ export function RouteMap({
   const framedGroups =
     route && routeMarkers.length > 0
       ? [depotMarkers, routeMarkers]
-      : [depotMarkers, routeMarkers, orderMarkers];
+      : [depotMarkers, routeMarkers, countMarkers, countMarkers.length > 0 ? [] : orderMarkers];
   return (
     <MapPanel
       label="Route map"

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { SegmentedControl } from '@/components/core';
@@ -28,10 +29,12 @@ export function PlannerScreen(): ReactNode {
         route={route}
         overviewRoutes={route ? undefined : planner.routesQuery.data}
         depot={route?.location ?? location}
-        unplannedOrders={planner.markersQuery.data?.items}
+        unplannedOrders={planner.mappedOrders}
+        locationCounts={planner.locationCounts}
         selectedStopId={planner.selectedStopId}
         selectedOrderIds={planner.selectedOrderIds}
         onSelectRoute={planner.selectRoute}
+        onSelectLocation={(locationId) => router.setParams({ locationId })}
         onSelectStop={(stopId) => {
           planner.toggleStop(stopId);
           planner.selectView('routes');

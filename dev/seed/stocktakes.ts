@@ -10,7 +10,10 @@ export async function seedStocktake({ callAs, locationIds }: SeedContext): Promi
     body: { locationId: locationIds.warehouse, fromBinCode: 'A', toBinCode: 'B', note: 'Monthly check' },
   });
   const params = { id };
-  const { lines } = await callAs('manager', stocktakeEndpoints.getCountSheet, { params });
+  const { items: lines } = await callAs('manager', stocktakeEndpoints.listStocktakeLines, {
+    params,
+    query: {},
+  });
   for (const [lineIndex, qtyVariance] of VARIANCES.entries()) {
     const line = lines[lineIndex];
     if (!line) return;

@@ -2,11 +2,12 @@ import { z } from 'zod';
 
 import { createTextSchema } from '@/domain/common/schemas';
 
+export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
 
 export const listQuerySchema = z.object({
   search: createTextSchema(200).optional(),
-  pageSize: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(50),
+  pageSize: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
   cursor: z.base64url().max(2_000).optional(),
 });
 export type ListQuery = z.infer<typeof listQuerySchema>;

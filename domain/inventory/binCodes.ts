@@ -15,13 +15,22 @@ function compareStrings(left: string, right: string): number {
   return Number(left > right) - Number(left < right);
 }
 
+/** Null sorts last, and codes that share a `getBinSortKey` sort by their text. */
+function getFullSortKey(binCode: string | null): string {
+  return binCode === null ? '1' : `0${getBinSortKey(binCode)}\0${binCode.toUpperCase()}`;
+}
+
 /** Natural order, case-insensitive, null last: `A-2` precedes `A-10`. Independent of locale and engine. */
 export function compareBinCodes(left: string | null, right: string | null): number {
-  if (left === null || right === null) return Number(left === null) - Number(right === null);
-  return (
-    compareStrings(getBinSortKey(left), getBinSortKey(right)) ||
-    compareStrings(left.toUpperCase(), right.toUpperCase())
-  );
+  return compareStrings(getFullSortKey(left), getFullSortKey(right));
+}
+
+/** Returns `items` in the order of `compareBinCodes`, and keeps the order of equal ones. It parses each code once. */
+export function sortByBinCode<Item extends { binCode: string | null }>(items: readonly Item[]): Item[] {
+  return items
+    .map((item) => ({ item, key: getFullSortKey(item.binCode) }))
+    .sort((left, right) => compareStrings(left.key, right.key))
+    .map(({ item }) => item);
 }
 
 export interface BinRange {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineEndpoints } from '@/domain/api/endpoint';
-import { createPageSchema, listQuerySchema } from '@/domain/api/pagination';
+import { createPageSchema, DEFAULT_PAGE_SIZE, listQuerySchema } from '@/domain/api/pagination';
 import { commandSchema, idSchema } from '@/domain/common/schemas';
 import { MAX_BIN_LABEL_COUNT } from '@/domain/printing/schemas';
 
@@ -11,10 +11,10 @@ import { productSchema, scanSchema } from './schemas';
 const binSchema = z.object({ binCode: z.string(), productCount: z.int() });
 export type Bin = z.infer<typeof binSchema>;
 
-/** A page holds as many bins as one batch of labels. */
+/** A page can hold as many bins as one batch of labels. */
 const binListQuerySchema = listQuerySchema.extend({
   locationId: idSchema,
-  pageSize: z.coerce.number<number>().int().min(1).max(MAX_BIN_LABEL_COUNT).default(MAX_BIN_LABEL_COUNT),
+  pageSize: z.coerce.number<number>().int().min(1).max(MAX_BIN_LABEL_COUNT).default(DEFAULT_PAGE_SIZE),
 });
 export type BinListQuery = z.infer<typeof binListQuerySchema>;
 

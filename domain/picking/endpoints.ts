@@ -42,7 +42,7 @@ export const pickingEndpoints = defineEndpoints({
   listPickableOrders: {
     method: 'GET',
     path: '/picking/orders',
-    summary: "List a location's first 100 confirmed orders that are on no pick list, oldest due first",
+    summary: "List a location's first confirmed orders that are on no pick list, oldest due first",
     permission: 'warehouse.operate',
     query: pickableOrderQuerySchema,
     response: pickableOrdersSchema,

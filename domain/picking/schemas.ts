@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { booleanParamSchema, listQuerySchema } from '@/domain/api/pagination';
+import { booleanParamSchema, DEFAULT_PAGE_SIZE, listQuerySchema } from '@/domain/api/pagination';
 import { commandSchema, idSchema, MAX_LINE_COUNT, MAX_QTY } from '@/domain/common/schemas';
 import { productReferenceSchema } from '@/domain/inventory/schemas';
 
@@ -91,7 +91,11 @@ export const pickListQuerySchema = listQuerySchema.omit({ search: true }).extend
 });
 export type PickListQuery = z.infer<typeof pickListQuerySchema>;
 
-export const pickableOrderQuerySchema = z.object({ locationId: idSchema });
+export const pickableOrderQuerySchema = z.object({
+  locationId: idSchema,
+  pageSize: z.coerce.number<number>().int().min(1).max(MAX_PICK_ORDER_COUNT).default(DEFAULT_PAGE_SIZE),
+});
+export type PickableOrderQuery = z.infer<typeof pickableOrderQuerySchema>;
 
 const pickableOrderSchema = z.object({
   ...orderReference,

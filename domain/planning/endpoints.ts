@@ -9,9 +9,10 @@ import { orderSchema } from '@/domain/orders/schemas';
 import { createDayPlanSchema, dayPlanSchema } from './dayPlan';
 import { estimateSettingsSchema } from './estimates';
 import {
+  MAX_OVERVIEW_MARKER_COUNT,
   MAX_PLANNING_ORDER_COUNT,
+  orderMarkerQuerySchema,
   positionSchema,
-  unplannedOrderFiltersSchema,
   unplannedOrderQuerySchema,
 } from './requests';
 import { orderMarkerListSchema, routeOutlineSchema, unplannedOrderSchema } from './schemas';
@@ -54,8 +55,8 @@ export const planningEndpoints = defineEndpoints({
   listUnplannedOrderMarkers: {
     ...planningRead,
     path: '/unplanned-orders/markers',
-    summary: `Count the orders that need a route, and get the positions of the ${MAX_PLANNING_ORDER_COUNT} most urgent`,
-    query: unplannedOrderFiltersSchema,
+    summary: `Count the orders that need a route by location, and get the positions of the ${MAX_PLANNING_ORDER_COUNT} most urgent, unless they are more than ${MAX_OVERVIEW_MARKER_COUNT} at several locations`,
+    query: orderMarkerQuerySchema,
     response: orderMarkerListSchema,
     entityTypes: ['order', 'customer'],
   },

@@ -38,11 +38,18 @@ const orderMarkerSchema = unplannedOrderSchema.pick({
 export type OrderMarker = z.infer<typeof orderMarkerSchema>;
 
 export const orderMarkerListSchema = z.object({
+  /** Empty for more than `MAX_OVERVIEW_MARKER_COUNT` orders of several locations. */
   items: z.array(orderMarkerSchema),
+  locationCounts: z.array(z.object({ locationId: z.string(), orderCount: z.int() })),
   /** Exceeds the length of `items` when the list is truncated. */
   totalCount: z.int(),
 });
 export type OrderMarkerList = z.infer<typeof orderMarkerListSchema>;
+
+/** True if `list` has a count per location in place of its orders. */
+export function isGroupedByLocation(list: OrderMarkerList | undefined): boolean {
+  return list !== undefined && list.totalCount > 0 && list.items.length === 0;
+}
 
 export const routeOutlineSchema = z.object({
   id: z.string(),

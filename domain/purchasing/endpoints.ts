@@ -2,13 +2,15 @@ import { z } from 'zod';
 
 import { defineEndpoints } from '@/domain/api/endpoint';
 import { createPageSchema, listQuerySchema } from '@/domain/api/pagination';
-import { idParamsSchema, idSchema } from '@/domain/common/schemas';
+import { idParamsSchema } from '@/domain/common/schemas';
 
 import {
   closePurchaseOrderSchema,
   createPurchaseOrderSchema,
   createReceiptSchema,
   purchaseOrderListQuerySchema,
+  receivingListQuerySchema,
+  reorderQuerySchema,
   reorderSchema,
   reverseReceiptSchema,
   updatePurchaseOrderSchema,
@@ -95,7 +97,7 @@ export const purchasingEndpoints = defineEndpoints({
     path: '/reorder/suggestions',
     summary: 'Suggest what a location should order, with the reasons',
     permission: 'purchasing.manage',
-    query: z.object({ locationId: idSchema }),
+    query: reorderQuerySchema,
     response: reorderSuggestionsSchema,
     // Without `product`, so that the quantities do not change at every sale while a buyer reviews them.
     entityTypes: ['purchase_order', 'transfer'],
@@ -113,7 +115,7 @@ export const purchasingEndpoints = defineEndpoints({
     path: '/receiving/purchase-orders',
     summary: 'List open and partial purchase orders with their lines and barcodes, by expected date',
     permission: 'warehouse.operate',
-    query: listQuerySchema.extend({ locationId: idSchema.optional() }),
+    query: receivingListQuerySchema,
     response: createPageSchema(receivingOrderSchema),
     entityTypes: ['purchase_order'],
     isLocationScoped: true,

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { booleanParamSchema, createListParamSchema, listQuerySchema } from '@/domain/api/pagination';
+import {
+  booleanParamSchema,
+  createListParamSchema,
+  listQuerySchema,
+  MAX_PAGE_SIZE,
+} from '@/domain/api/pagination';
 import {
   commandSchema,
   createClearableSchema,
@@ -52,6 +57,19 @@ export const updatePurchaseOrderSchema = createPurchaseOrderSchema
 export type UpdatePurchaseOrder = z.infer<typeof updatePurchaseOrderSchema>;
 
 export const closePurchaseOrderSchema = z.object({ reason: createClearableSchema(reasonSchema) });
+
+/** Each item is a whole order, so the default page is one screen long. */
+export const receivingListQuerySchema = listQuerySchema.extend({
+  pageSize: listQuerySchema.shape.pageSize.unwrap().default(10),
+  locationId: idSchema.optional(),
+});
+
+/** A page can hold as many suggestions as one reorder has lines. */
+export const reorderQuerySchema = z.object({
+  locationId: idSchema,
+  pageSize: z.coerce.number<number>().int().min(1).max(MAX_LINE_COUNT).default(MAX_PAGE_SIZE),
+});
+export type ReorderQuery = z.infer<typeof reorderQuerySchema>;
 
 export const reorderSchema = createPurchaseOrderSchema
   .pick({ locationId: true, expectedDate: true })

@@ -97,7 +97,7 @@ const reorderSuggestionSchema = productSchema
   });
 export type ReorderSuggestion = z.infer<typeof reorderSuggestionSchema>;
 
-/** `items` holds the most urgent `MAX_LINE_COUNT` of `totalCount` suggestions. */
+/** `items` holds the most urgent `pageSize` of `totalCount` suggestions. */
 export const reorderSuggestionsSchema = z.object({
   items: z.array(reorderSuggestionSchema),
   totalCount: z.int(),

@@ -1,8 +1,11 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { Href } from 'expo-router';
 
 import { binApi } from '@/apis/inventory';
+import type { Page } from '@/domain/api/pagination';
 import type { AssignBin, Bin } from '@/domain/inventory/binEndpoints';
-import { useListQuery, type ListQueryResult } from '@/hooks/useApiQuery';
+import { MAX_BIN_LABEL_COUNT } from '@/domain/printing/schemas';
+import { useApiQuery, useListQuery, type ListQueryResult } from '@/hooks/useApiQuery';
 import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { useOutboxCommand, usePendingCommands } from '@/hooks/useOutbox';
 import { usePermission } from '@/hooks/useSession';
@@ -11,6 +14,14 @@ import { binCommands } from '@/store/commands/bins';
 
 export function useBins(locationId: string | null, search: string): ListQueryResult<Bin> {
   return useListQuery(binApi.listBins, locationId ? { query: { locationId, search } } : null);
+}
+
+/** As many of the bins of `useBins` as one batch of labels holds. */
+export function useLabelBins(locationId: string | null, search: string): UseQueryResult<Page<Bin>> {
+  return useApiQuery(
+    binApi.listBins,
+    locationId ? { query: { locationId, search, pageSize: MAX_BIN_LABEL_COUNT } } : null,
+  );
 }
 
 /** Returns a function that queues an assignment, and resolves to whether it was stored. */

@@ -3,7 +3,13 @@ import { useMemo } from 'react';
 
 import { pickingApi } from '@/apis/picking';
 import { useIsScreenActive } from '@/context/ScreenActivityProvider';
-import type { PickableOrders, PickEntry, Picker, PickList } from '@/domain/picking/schemas';
+import {
+  MAX_PICK_ORDER_COUNT,
+  type PickableOrders,
+  type PickEntry,
+  type Picker,
+  type PickList,
+} from '@/domain/picking/schemas';
 import type { ScanMatch } from '@/domain/scans/schemas';
 import type { OutboxItem } from '@/lib/outbox/outboxItem';
 import { findNewestRecord, type TimedQueryState } from '@/lib/query/queryState';
@@ -19,6 +25,7 @@ import { apiCache } from '@/store/queryCache';
 import { useApiMutation, type ApiMutation } from '../useApiMutation';
 import { useAllItemsQuery, useApiQuery } from '../useApiQuery';
 import { useDefaultLocation } from '../useDefaultLocation';
+import { useExpandableQuery, type ExpandableQuery } from '../useExpandableQuery';
 import { useOfflineUpdatedAt } from '../useOfflineUpdatedAt';
 import { useOutboxCommand, usePendingCommands } from '../useOutbox';
 import { useCurrentUser, usePermission } from '../useSession';
@@ -111,8 +118,8 @@ export function findCachedPickLists(code: string): ScanMatch[] {
     : [];
 }
 
-export function usePickableOrders(locationId: string | null): UseQueryResult<PickableOrders> {
-  return useApiQuery(pickingApi.listPickableOrders, locationId ? { query: { locationId } } : null);
+export function usePickableOrders(locationId: string | null): ExpandableQuery<PickableOrders> {
+  return useExpandableQuery(pickingApi.listPickableOrders, locationId, MAX_PICK_ORDER_COUNT);
 }
 
 export function usePickers(): UseQueryResult<{ items: Picker[] }> {

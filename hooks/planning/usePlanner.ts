@@ -1,13 +1,19 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { xor } from 'es-toolkit';
+import { unionBy, xor } from 'es-toolkit';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { deliveryApi } from '@/apis/deliveries';
+import { MAX_PAGE_SIZE } from '@/domain/api/pagination';
 import { dateSchema, idSchema } from '@/domain/common/schemas';
 import { isStopOpen } from '@/domain/deliveries/rules';
 import type { DeliveryRoute, RouteSummary } from '@/domain/deliveries/schemas';
-import type { OrderMarkerList, UnplannedOrder } from '@/domain/planning/schemas';
+import {
+  isGroupedByLocation,
+  type OrderMarker,
+  type OrderMarkerList,
+  type UnplannedOrder,
+} from '@/domain/planning/schemas';
 
 import { useRoute, type RecordQuery } from '../deliveries/useDeliveries';
 import { useApiQuery, type ListQueryResult } from '../useApiQuery';
@@ -27,6 +33,10 @@ export interface Planner {
   routesQuery: UseQueryResult<RouteSummary[]>;
   ordersQuery: ListQueryResult<UnplannedOrder>;
   markersQuery: UseQueryResult<OrderMarkerList>;
+  /** The orders on the map. Of a list that is grouped by location, the ticked ones and those of the open route's location. */
+  mappedOrders: OrderMarker[];
+  /** Empty unless the map shows a count per location. */
+  locationCounts: OrderMarkerList['locationCounts'];
   /** In the order in which they were ticked, which becomes the order of their stops. */
   selectedOrderIds: string[];
   selectedStopId: string | null;
@@ -70,8 +80,19 @@ export function usePlanner(): Planner {
   const ordersQuery = useUnplannedOrders(filters);
   const markersQuery = useUnplannedOrderMarkers(filters);
 
+  const isGrouped = isGroupedByLocation(markersQuery.data);
+  const hasTickedQuery = isGrouped && tickedOrderIds.length > 0 && tickedOrderIds.length <= MAX_PAGE_SIZE;
+  const tickedQuery = useUnplannedOrderMarkers(hasTickedQuery ? { ids: tickedOrderIds } : null);
+  const selectionQuery = hasTickedQuery ? tickedQuery : markersQuery;
+  const routeLocationId = isGrouped ? routeQuery.data?.locationId : undefined;
+  const nearbyQuery = useUnplannedOrderMarkers(
+    routeLocationId ? { ...filters, locationId: routeLocationId } : null,
+  );
+  const nearbyOrders = (routeLocationId && nearbyQuery.data?.items) || [];
+
   // A search hides ticked orders, so only a complete list proves that one is no longer unplanned.
-  const orderList = search || markersQuery.isPlaceholderData ? undefined : markersQuery.data;
+  const orderList =
+    (search && !hasTickedQuery) || selectionQuery.isPlaceholderData ? undefined : selectionQuery.data;
   const selectedOrderIds = useMemo(() => {
     if (!orderList || orderList.totalCount > orderList.items.length) return tickedOrderIds;
     const unplannedIds = new Set(orderList.items.map((order) => order.id));
@@ -89,6 +110,8 @@ export function usePlanner(): Planner {
     routesQuery: useDayRoutes(date, date === today),
     ordersQuery,
     markersQuery,
+    mappedOrders: unionBy(selectionQuery.data?.items ?? [], nearbyOrders, (order) => order.id),
+    locationCounts: (isGrouped && !routeLocationId && markersQuery.data?.locationCounts) || [],
     selectedOrderIds,
     selectedStopId,
     selectView: (view) => router.setParams({ view }),

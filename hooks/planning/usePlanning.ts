@@ -5,7 +5,7 @@ import { planningApi } from '@/apis/planning';
 import { MAX_PAGE_SIZE } from '@/domain/api/pagination';
 import type { DeliveryRoute, RouteSummary } from '@/domain/deliveries/schemas';
 import type { EstimateSettings } from '@/domain/planning/estimates';
-import type { UnplannedOrderFilters } from '@/domain/planning/requests';
+import type { OrderMarkerQuery, UnplannedOrderFilters } from '@/domain/planning/requests';
 import type { OrderMarkerList, RouteOutline, UnplannedOrder } from '@/domain/planning/schemas';
 import type { User } from '@/domain/users/schemas';
 import { cacheRoute } from '@/store/commands/deliveries';
@@ -23,8 +23,9 @@ export function useAllUnplannedOrders(query: UnplannedOrderFilters | null): UseQ
   return useAllItemsQuery(planningApi.listUnplannedOrders, query && { query });
 }
 
-export function useUnplannedOrderMarkers(query: UnplannedOrderFilters): UseQueryResult<OrderMarkerList> {
-  return useApiQuery(planningApi.listUnplannedOrderMarkers, { query }, { isPreviousDataKept: true });
+/** A null `query` disables the request. */
+export function useUnplannedOrderMarkers(query: OrderMarkerQuery | null): UseQueryResult<OrderMarkerList> {
+  return useApiQuery(planningApi.listUnplannedOrderMarkers, query && { query }, { isPreviousDataKept: true });
 }
 
 export function useDrivers(): UseQueryResult<User[]> {

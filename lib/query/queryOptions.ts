@@ -49,6 +49,8 @@ interface QueryOptionsFactory {
   getAllPagesOptions: <E extends ListEndpoint>(
     endpoint: BoundEndpoint<E>,
     request: ApiRequest<E> | null,
+    /** No further page is fetched once this many items are loaded. */
+    maxItemCount?: number,
   ) => ReplyOptions<Page<ListItem<E>>>;
 }
 
@@ -133,6 +135,7 @@ export function createQueryOptionsFactory(
     endpoint: BoundEndpoint<E>,
     request: unknown,
     context: FetchContext,
+    maxItemCount = Infinity,
   ): Promise<Page<ListItem<E>>> {
     const items: ListItem<E>[] = [];
     let cursor: Cursor = null;
@@ -145,7 +148,7 @@ export function createQueryOptionsFactory(
       );
       items.push(...page.items);
       cursor = page.nextCursor;
-    } while (cursor !== null);
+    } while (cursor !== null && items.length < maxItemCount);
     return { items, nextCursor: null };
   }
 
@@ -160,9 +163,9 @@ export function createQueryOptionsFactory(
       initialPageParam: null,
       getNextPageParam: (page) => page.nextCursor,
     }),
-    getAllPagesOptions: (endpoint, request) => ({
+    getAllPagesOptions: (endpoint, request, maxItemCount) => ({
       ...getBaseOptions(endpoint, 'allPages', request),
-      queryFn: (context) => fetchAllPages(endpoint, request, context),
+      queryFn: (context) => fetchAllPages(endpoint, request, context, maxItemCount),
       structuralSharing: shareUnchangedData,
     }),
   };

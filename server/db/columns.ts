@@ -1,5 +1,5 @@
 /* eslint-disable @typescript-eslint/explicit-function-return-type -- Drizzle infers row types from these builders. */
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import {
   customType,
   index,
@@ -58,10 +58,10 @@ export function defineSearchColumn(expression: string) {
     .generatedAlwaysAs(sql.raw(`normalize_text(${expression})`));
 }
 
-/** The index that `matchIndexedText` reads, for a table whose search column is `search_text` or `columnName`. */
-export function defineSearchIndex(name: string, columnName = 'search_text') {
+/** The index that `matchIndexedText` reads, for a table whose search column is `search_text` or `searchText`. */
+export function defineSearchIndex(name: string, searchText = sql`search_text`) {
   return index(name)
-    .using('gin', sql.raw(`extract_trigrams(${columnName})`))
+    .using('gin', sql`extract_trigrams(${searchText})`)
     .with({ gin_pending_list_limit: 256 });
 }
 
@@ -73,13 +73,13 @@ export function truncatePrefix(word: SQL): SQL {
   return sql`left(${word}, 16)`;
 }
 
-export function getSearchWord(wordNumber: SortedWordNumber): SQL {
-  return truncatePrefix(sql.raw(`split_part(search_text, ' ', ${wordNumber})`));
+export function getSearchWord(wordNumber: SortedWordNumber, searchText: SQLWrapper): SQL {
+  return truncatePrefix(sql`split_part(${searchText}, ' ', ${sql.raw(String(wordNumber))})`);
 }
 
 /** An index key for the prefix lookups of `matchIndexedText`. The list's first sort column must follow it. */
-export function definePrefixKey(wordNumber: SortedWordNumber): SQL {
-  return sql`${getSearchWord(wordNumber)} text_pattern_ops`;
+export function definePrefixKey(wordNumber: SortedWordNumber, searchText = sql`search_text`): SQL {
+  return sql`${getSearchWord(wordNumber, searchText)} text_pattern_ops`;
 }
 
 /** Text that sorts alphabetically, whatever its case or accents and whatever the database's locale. */

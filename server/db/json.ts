@@ -5,6 +5,15 @@ import { renderSql } from './statements';
 
 type JsonFields = Record<string, Column | SQL>;
 
+/** A `Value` that PostgreSQL has serialized. As a reply it is sent unparsed, which a large one needs. */
+export class JsonText<Value> {
+  constructor(readonly text: string) {}
+
+  parseValue(): Value {
+    return JSON.parse(this.text) as Value;
+  }
+}
+
 /** Formats a `timestamptz` as `Date.toISOString` does. */
 export function formatInstant(instant: SQLWrapper): SQL {
   return sql`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

@@ -64,6 +64,14 @@ test.for(['0.1.0', '0.2.0'])(
       );
       expect(items, path).toMatchObject([{ name: longestName }]);
     }
+    expect(storedRows.routes).not.toEqual([]);
+    for (const { id } of storedRows.routes.filter((route) => !route.discarded_at)) {
+      const { stops } = await company.manager.get(`/routes/${id}`);
+      const stopPositions = stops.flatMap(({ lat, lng }) => (lat === null ? [] : { lat, lng }));
+      expect((await company.manager.get(`/route-outlines?ids=${id}`)).items).toMatchObject([
+        { stopPositions },
+      ]);
+    }
     const orders = await Promise.all(storedRows.orders.map(({ id }) => company.office.get(`/orders/${id}`)));
     const labelledOrder = orders.find((order) => order.status === 'labelled');
     expect(await advanceOrder(company, labelledOrder, 'dispatched')).toMatchObject({

@@ -5,6 +5,9 @@ import { getOnlyRow } from './statements';
 
 const DEFAULT_SCAN_FACTORS = [20, 200];
 
+/** The most matches of a `filterLookup`, per requested row, that are sorted. More are dense enough for a scan. */
+const SPARSE_FILTER_FACTOR = 200;
+
 export interface SortedPage {
   orderBy: SQL[];
   /** The first column of `orderBy`. */
@@ -32,6 +35,8 @@ export interface PageSearch<Row> extends SearchConditions {
   idColumn: Column;
   /** The cursor, and the filters whose rows an index supplies in sort order. */
   filterCondition: SQL | undefined;
+  /** An index condition that every match meets. If few rows do, they are tested instead of `indexLookups`. */
+  filterLookup?: SQL;
   /** How many rows each attempt scans per requested row, ascending. Lower them for a costly `rowCondition`. */
   scanFactors?: readonly number[];
   /** Selects one sorted page of the rows that match `condition`. */
@@ -96,6 +101,92 @@ function matchSampledBound({ sortColumn, direction, limit }: SortedPage, matches
     ) as ${sortColumn.table})`;
 }
 
+interface ScanResult {
+  idArray: string;
+  matchCount: number;
+  /** The matches fill the page, or no row was left to scan. */
+  isComplete: boolean;
+}
+
+/** `queries` defines `scanned`, with `id` and `is_match` in sort order. It is evaluated only until the page is full. */
+async function scanRows(
+  db: Database,
+  { limit }: SortedPage,
+  queries: SQL,
+  isExhausted: SQL,
+): Promise<ScanResult> {
+  const { rows } = await db.execute<Pick<ScanResult, keyof ScanResult>>(sql`
+    with ${queries}
+    select coalesce(array_agg(id), '{}')::text as "idArray", count(*)::int as "matchCount",
+      count(*) = ${limit} or ${isExhausted} as "isComplete"
+    from (select id from scanned where is_match limit ${limit}) as matches`);
+  return getOnlyRow(rows);
+}
+
+function getSortClause({ orderBy }: SortedPage): SQL {
+  return sql`order by ${sql.join(orderBy, sql`, `)}`;
+}
+
+function getFilteredRows<Row>({ idColumn, filterCondition }: PageSearch<Row>): SQL {
+  return sql`from ${idColumn.table} where (${filterCondition ?? sql`true`})`;
+}
+
+/** Tests the first `scanLimit` rows of the list. */
+function scanList<Row>(
+  db: Database,
+  page: SortedPage,
+  search: PageSearch<Row>,
+  scanLimit: number,
+): Promise<ScanResult> {
+  const queries = sql`
+    scanned as materialized (
+      select ${search.idColumn} as id, (${search.rowCondition}) as is_match
+      ${getFilteredRows(search)} ${getSortClause(page)} limit ${scanLimit})`;
+  return scanRows(db, page, queries, sql`(select count(*) from scanned) < ${scanLimit}`);
+}
+
+/** Tests the first `scanLimit` rows of `filterLookup`, or none if it has too many to sort. */
+function scanSparseFilter<Row>(
+  db: Database,
+  page: SortedPage,
+  search: PageSearch<Row>,
+  scanLimit: number,
+): Promise<ScanResult> {
+  const { idColumn, rowCondition, filterLookup } = search;
+  const candidateLimit = SPARSE_FILTER_FACTOR * page.limit;
+  // `materialized` keeps the limit from turning the index scan into a sequential one.
+  const queries = sql`
+    candidates as materialized (select ${idColumn}, ${page.sortColumn} ${getFilteredRows(search)} and (${filterLookup})),
+    candidate_count as (select count(*) from (select from candidates limit ${candidateLimit}) as counted),
+    scanned as materialized (
+      select id, (select ${rowCondition} from ${idColumn.table} where ${idColumn} = sorted.id) as is_match
+      from (
+        select ${idColumn} as id from candidates as ${idColumn.table}
+        where (table candidate_count) < ${candidateLimit} ${getSortClause(page)} limit ${scanLimit}
+      ) as sorted)`;
+  return scanRows(db, page, queries, sql`(table candidate_count) <= ${scanLimit}`);
+}
+
+/** Returns a complete scan, or null if the matches are too sparse for one. */
+async function findPageByScan<Row>(
+  db: Database,
+  page: SortedPage,
+  search: PageSearch<Row>,
+): Promise<ScanResult | null> {
+  const scanLimits = (search.scanFactors ?? DEFAULT_SCAN_FACTORS).map((factor) => factor * page.limit);
+  for (const [attemptIndex, scanLimit] of scanLimits.entries()) {
+    const scan = await scanList(db, page, search, scanLimit);
+    if (scan.isComplete) return scan;
+    if (search.filterLookup && attemptIndex === 0) {
+      const filterScan = await scanSparseFilter(db, page, search, scanLimit);
+      if (filterScan.isComplete) return filterScan;
+    }
+    const projectedMatchCount = (scan.matchCount * Math.max(...scanLimits)) / scanLimit;
+    if (projectedMatchCount < page.limit) break;
+  }
+  return null;
+}
+
 /**
  * Selects one page of a search or, without `rowCondition`, of the whole list.
  * A broad term fills a page from the first rows in sort order; a selective term is fast only through the
@@ -109,33 +200,18 @@ export async function searchPage<Row>(
   const { idColumn, filterCondition, indexLookups, rowCondition, selectRows } = search;
   if (!rowCondition) return selectRows(filterCondition);
   if (indexLookups.length === 0) return [];
-  const { table } = idColumn;
-  const filteredRows = sql`from ${table} where (${filterCondition ?? sql`true`})`;
-  const sortClause = sql`order by ${sql.join(page.orderBy, sql`, `)}`;
 
-  const scanLimits = (search.scanFactors ?? DEFAULT_SCAN_FACTORS).map((factor) => factor * page.limit);
-  for (const scanLimit of scanLimits) {
-    // `scanned` is evaluated on demand, so the scan ends as soon as the page is full.
-    const { rows } = await db.execute<{ idArray: string; matchCount: number; isComplete: boolean }>(sql`
-      with scanned as materialized (
-        select ${idColumn} as id, (${rowCondition}) as is_match ${filteredRows} ${sortClause} limit ${scanLimit}
-      )
-      select coalesce(array_agg(id), '{}')::text as "idArray", count(*)::int as "matchCount",
-        count(*) = ${page.limit} or (select count(*) from scanned) < ${scanLimit} as "isComplete"
-      from (select id from scanned where is_match limit ${page.limit}) as matches`);
-    const { idArray, matchCount, isComplete } = getOnlyRow(rows);
-    if (isComplete) {
-      if (matchCount === 0) return [];
-      const idQuery = sql`select unnest(${idArray}::${sql.raw(idColumn.getSQLType())}[])`;
-      const pageRows = await selectRows(and(filterCondition, matchSelectedIds(idColumn, idQuery)));
-      if (pageRows.length === matchCount) return pageRows;
-      // A row has left the list since the scan, and a short page would pass for the last one.
-      break;
-    }
-    const projectedMatchCount = (matchCount * Math.max(...scanLimits)) / scanLimit;
-    if (projectedMatchCount < page.limit) break;
+  const scan = await findPageByScan(db, page, search);
+  if (scan) {
+    if (scan.matchCount === 0) return [];
+    const idQuery = sql`select unnest(${scan.idArray}::${sql.raw(idColumn.getSQLType())}[])`;
+    const pageRows = await selectRows(and(filterCondition, matchSelectedIds(idColumn, idQuery)));
+    // Otherwise a row has left the list since the scan, and a short page would pass for the last one.
+    if (pageRows.length === scan.matchCount) return pageRows;
   }
 
+  const { table } = idColumn;
+  const [filteredRows, sortClause] = [getFilteredRows(search), getSortClause(page)];
   const idQueries = indexLookups.map(({ condition, prefixKey }) => {
     const matches = sql`${filteredRows} and (${condition})`;
     const boundCondition = prefixKey ? matchSampledBound(page, matches, prefixKey) : sql`true`;

@@ -1,12 +1,13 @@
-import { and, like, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { getSearchWord, truncatePrefix, type SortedWordNumber } from './columns';
 import { matchSearchTerm } from './conditions';
 import { NO_SEARCH, type SearchConditions } from './search';
-import { getOnlyRow } from './statements';
 
 /** The markers of `extract_trigrams`: inside a word, and at the start of the first, the second or a later word. */
 const TRIGRAM_MARKERS = ['', ' 1', ' 2', ' 3'];
+
+const TRIGRAM_LENGTH = 3;
 
 const SHORT_WORDS_PATTERN = /^[a-z]{1,2}(\s+[a-z]{1,2})*$/i;
 
@@ -19,18 +20,30 @@ interface TextSearchOptions {
   minIndexedWordLength?: number;
 }
 
-function matchWordStarts(searchColumn: Column, words: readonly string[]): SQL | undefined {
+/** Returns the words of at least `minLength` characters, or all of them if none is that long. */
+function preferLongWords(words: string[], minLength: number): string[] {
+  const longWords = words.filter((word) => word.length >= minLength);
+  return longWords.length > 0 ? longWords : words;
+}
+
+function matchWordStarts(searchColumn: SQLWrapper, words: readonly string[]): SQL | undefined {
   const prefixes = words.map((word) => word.toLowerCase());
   return and(
-    ...prefixes.map((prefix) => or(like(searchColumn, `${prefix}%`), like(searchColumn, `% ${prefix}%`))),
+    ...prefixes.map((prefix) =>
+      or(...[`${prefix}%`, `% ${prefix}%`].map((pattern) => sql`${searchColumn} like ${pattern}`)),
+    ),
   );
 }
 
 /** The conditions for `searchPage` that equal `matchSearchTerm`, for a column with a `defineSearchIndex`. */
 export function matchIndexedText(
-  searchColumn: Column,
+  searchColumn: SQLWrapper,
   searchTerm: string | undefined = '',
-  { isTypeAhead = false, sortedWordNumbers = [], minIndexedWordLength = 3 }: TextSearchOptions = {},
+  {
+    isTypeAhead = false,
+    sortedWordNumbers = [],
+    minIndexedWordLength = TRIGRAM_LENGTH,
+  }: TextSearchOptions = {},
 ): SearchConditions {
   const words = searchTerm.match(/\S+/g);
   if (!words) return NO_SEARCH;
@@ -42,19 +55,25 @@ export function matchIndexedText(
   const recheckCondition = sql`coalesce(${rowCondition}, false)`;
 
   // A word shorter than a trigram is looked up by prefix, which cannot skip the rows that other words exclude.
-  const longWords = words.filter((word) => word.length >= minIndexedWordLength);
-  const indexedWords = (longWords.length > 0 ? longWords : words).map((word) => sql`normalize_word(${word})`);
-  const prefixWordNumbers = indexedWords.length === 1 ? sortedWordNumbers : [];
-  const markers = TRIGRAM_MARKERS.filter((_, wordNumber) =>
-    wordNumber === 0 ? !isWordStart : !prefixWordNumbers.some((number) => number === wordNumber),
-  );
-  const trigramQueries = indexedWords.map((word) => sql`build_trigram_query(${word}, ${sql.param(markers)})`);
+  const indexedWords = preferLongWords(words, minIndexedWordLength);
+  // The trigrams of several long words select fewer rows than the prefix of one.
+  const [mainWord = '', ...otherLongWords] = preferLongWords(indexedWords, TRIGRAM_LENGTH);
+  const prefixWordNumbers = otherLongWords.length === 0 ? sortedWordNumbers : [];
+  const trigramQueries = indexedWords.map((word) => {
+    const markers = TRIGRAM_MARKERS.filter((_, wordNumber) =>
+      wordNumber === 0
+        ? !isWordStart
+        : word !== mainWord || !prefixWordNumbers.some((number) => number === wordNumber),
+    );
+    return sql`build_trigram_query(normalize_word(${word}), ${sql.param(markers)})`;
+  });
   const trigramCondition = sql`extract_trigrams(${searchColumn}) @@ (${sql.join(trigramQueries, sql` && `)})`;
 
-  const prefixLookups = prefixWordNumbers.map(getSearchWord).map((prefixKey) => ({
-    condition: sql`starts_with(${prefixKey}, ${truncatePrefix(getOnlyRow(indexedWords))}) and ${recheckCondition}`,
-    prefixKey,
-  }));
+  const prefixLookups = prefixWordNumbers.map((wordNumber) => {
+    const prefixKey = getSearchWord(wordNumber, searchColumn);
+    const prefix = truncatePrefix(sql`normalize_word(${mainWord})`);
+    return { condition: sql`starts_with(${prefixKey}, ${prefix}) and ${recheckCondition}`, prefixKey };
+  });
   return {
     indexLookups: [{ condition: sql`${trigramCondition} and ${recheckCondition}` }, ...prefixLookups],
     rowCondition,

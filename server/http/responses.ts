@@ -3,6 +3,7 @@ import { constants, gzipSync } from 'node:zlib';
 import type { Endpoint } from '@/domain/api/endpoint';
 import { SERVER_TIME_HEADER } from '@/domain/api/headers';
 import type { Problem } from '@/domain/api/problems';
+import { JsonText } from '@/server/db/json';
 
 import type { FileReply } from './route';
 
@@ -21,7 +22,7 @@ function createHeaders(contentType: string, requestId: string): Record<string, s
 }
 
 function createJsonResponse(reply: unknown, requestId: string, acceptEncoding = ''): Response {
-  const json = JSON.stringify(reply);
+  const json = reply instanceof JsonText ? reply.text : JSON.stringify(reply);
   const headers = createHeaders('application/json', requestId);
   if (json.length < MIN_COMPRESSED_LENGTH || !acceptEncoding.includes('gzip'))
     return new Response(json, { headers });

@@ -1,5 +1,6 @@
 import type { Endpoint, EndpointInput, EndpointReply, FileResponse } from '@/domain/api/endpoint';
 import type { RequestContext, ServerContext } from '@/server/context';
+import type { JsonText } from '@/server/db/json';
 import type { ActiveSession } from '@/server/modules/auth/sessions';
 
 import type { IdempotencyClaim } from './idempotency';
@@ -23,7 +24,7 @@ export type RouteInput<E extends Endpoint> = EndpointInput<E> &
 
 export type RouteReply<E extends Endpoint> = E['response'] extends FileResponse
   ? FileReply
-  : EndpointReply<E>;
+  : EndpointReply<E> | JsonText<EndpointReply<E>>;
 
 /** A request that passed authentication, authorization and validation. */
 export interface RouteRequest {

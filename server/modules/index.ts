@@ -21,6 +21,7 @@ import { importJobHandlers } from './imports/jobs';
 import { importRoutes } from './imports/routes';
 import { incidentRoutes } from './incidents/routes';
 import { inventoryInvariants } from './inventory/invariants';
+import { inventoryJobHandlers } from './inventory/jobs';
 import { inventoryRoutes } from './inventory/routes';
 import { locationRoutes } from './locations/routes';
 import { notificationJobHandlers } from './notifications/jobs';
@@ -30,6 +31,7 @@ import { orderJobHandlers } from './orders/jobs';
 import { orderRoutes } from './orders/routes';
 import { pickingInvariants } from './picking/invariants';
 import { pickingRoutes } from './picking/routes';
+import { planningInvariants } from './planning/invariants';
 import { planningJobHandlers } from './planning/jobs';
 import { planningRoutes } from './planning/routes';
 import { positionJobHandlers } from './positions/jobs';
@@ -87,6 +89,7 @@ export const jobHandlers: JobHandler[] = [
   ...dashboardJobHandlers,
   ...dispatchJobHandlers,
   ...importJobHandlers,
+  ...inventoryJobHandlers,
   ...notificationJobHandlers,
   ...orderJobHandlers,
   ...syncJobHandlers,
@@ -105,5 +108,6 @@ export const invariants: Invariant[] = [
   ...purchasingInvariants,
   ...returnInvariants,
   ...deliveryInvariants,
+  ...planningInvariants,
   ...importInvariants,
 ];

@@ -1,8 +1,11 @@
 import { useState, type ReactNode } from 'react';
 
 import { ActionBar, Button, SegmentedControl, Sheet, Text, TextField, TileGrid } from '@/components/core';
+import type { Page } from '@/domain/api/pagination';
 import { expandBinRange, MAX_BIN_CODE_LENGTH } from '@/domain/inventory/binCodes';
+import type { Bin } from '@/domain/inventory/binEndpoints';
 import { MAX_BIN_LABEL_COUNT } from '@/domain/printing/schemas';
+import { useLabelBins } from '@/hooks/inventory/useBins';
 import { usePrintBinLabels } from '@/hooks/usePrintLabels';
 import { formatCount } from '@/lib/format';
 
@@ -22,10 +25,10 @@ const binFieldProps = {
 } as const;
 
 interface BinLabelsSheetProps {
-  listedBinCodes: string[];
-  /** The list is longer than `listedBinCodes`, which fill one batch of labels. */
-  hasMoreListedBins: boolean;
-  locationId: string | undefined;
+  /** The start of the list on the screen. The sheet loads the rest itself. */
+  firstPage: Page<Bin> | undefined;
+  locationId: string | null;
+  search: string;
   onClose: () => void;
 }
 
@@ -34,13 +37,12 @@ function formatPreview(binCodes: readonly string[]): string {
   return `${binCodes.slice(0, PREVIEW_CODE_COUNT - 2).join(', ')} … ${binCodes.slice(-2).join(', ')}`;
 }
 
-export function BinLabelsSheet({
-  listedBinCodes,
-  hasMoreListedBins,
-  locationId,
-  onClose,
-}: BinLabelsSheetProps): ReactNode {
+export function BinLabelsSheet({ firstPage, locationId, search, onClose }: BinLabelsSheetProps): ReactNode {
   const { printBinLabels, isPrinting } = usePrintBinLabels();
+  const isListPartial = Boolean(firstPage?.nextCursor);
+  const fullListQuery = useLabelBins(isListPartial ? locationId : null, search);
+  const listedPage = fullListQuery.data ?? firstPage;
+  const listedBinCodes = listedPage?.items.map((bin) => bin.binCode) ?? [];
   const [source, setSource] = useState<LabelSource>(listedBinCodes.length > 0 ? 'listed' : 'range');
   const [firstText, setFirstText] = useState('');
   const [lastText, setLastText] = useState('');
@@ -51,7 +53,11 @@ export function BinLabelsSheet({
       : expandBinRange({ fromBinCode, toBinCode: lastText.trim() || fromBinCode }, MAX_BIN_LABEL_COUNT + 1);
 
   function getDisabledReason(): string | null {
-    if (source === 'listed' ? hasMoreListedBins : binCodes.length > MAX_BIN_LABEL_COUNT)
+    if (source === 'listed' && isListPartial && !fullListQuery.data)
+      return fullListQuery.isFetching
+        ? 'Loading the bins…'
+        : "Couldn't load all the bins. Close this and try again.";
+    if (source === 'listed' ? listedPage?.nextCursor : binCodes.length > MAX_BIN_LABEL_COUNT)
       return `Print at most ${formatCount(MAX_BIN_LABEL_COUNT, 'label')} at a time. Choose fewer bins.`;
     if (binCodes.length > 0) return null;
     if (source === 'listed') return 'No bins are listed';
@@ -73,7 +79,7 @@ export function BinLabelsSheet({
             label={disabledReason ? 'Print' : `Print ${formatCount(binCodes.length, 'label')}`}
             isDisabled={disabledReason !== null}
             isLoading={isPrinting}
-            onPress={() => printBinLabels(binCodes, locationId)}
+            onPress={() => printBinLabels(binCodes, locationId ?? undefined)}
           />
         </ActionBar>
       }

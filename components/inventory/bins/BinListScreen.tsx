@@ -113,9 +113,9 @@ export function BinListScreen(): ReactNode {
       )}
       {isPrinting && (
         <BinLabelsSheet
-          listedBinCodes={firstPage?.items.map(getBinCode) ?? []}
-          hasMoreListedBins={Boolean(firstPage?.nextCursor)}
-          locationId={locationId ?? undefined}
+          firstPage={firstPage}
+          locationId={locationId}
+          search={search}
           onClose={() => setIsPrinting(false)}
         />
       )}

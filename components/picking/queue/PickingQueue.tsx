@@ -1,5 +1,5 @@
 import { compact, sortBy, xor } from 'es-toolkit';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import {
   ActionBar,
@@ -57,7 +57,7 @@ export function PickingQueue({
   const orderLocationId = locationId ?? defaultLocationId ?? firstLocationId ?? null;
   const orderLocation = useLocation(orderLocationId);
   const listQuery = useOpenPickLists(locationId);
-  const orderQuery = usePickableOrders(orderLocationId);
+  const { query: orderQuery, expandQuery } = usePickableOrders(orderLocationId);
   const updateTimesMs = compact([listQuery.offlineUpdatedAt, useOfflineUpdatedAt(orderQuery)]);
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const { startPicking, isStarting } = useStartPicking((id) => {
@@ -74,6 +74,12 @@ export function PickingQueue({
   const hasSelection = checkedOrders.length > 0;
   const nextOrders = orders.filter((order) => !order.isStockMissing).slice(0, BATCH_ORDER_COUNT);
   const batchOrderIds = (hasSelection ? checkedOrders : nextOrders).map((order) => order.orderId);
+
+  const hasMoreOrders = orderQuery.data?.hasMore ?? false;
+  const needsMoreOrders = hasMoreOrders && (search !== '' || nextOrders.length < BATCH_ORDER_COUNT);
+  useEffect(() => {
+    if (needsMoreOrders) expandQuery();
+  }, [needsMoreOrders, expandQuery]);
 
   function renderEmptyState(): ReactElement | undefined {
     if (!orderQuery.data && orderLocationId)
@@ -110,7 +116,7 @@ export function PickingQueue({
       )}
       {orders.length > 0 && (
         <Text role="heading" aria-level={2} variant="labelSmall" color="muted" isTabular>
-          {`${orders.length}${orderQuery.data?.hasMore && !search ? '+' : ''} to pick · ${locationId ? 'oldest due first' : (orderLocation?.name ?? '')}`}
+          {`${orders.length}${hasMoreOrders && !search ? '+' : ''} to pick · ${locationId ? 'oldest due first' : (orderLocation?.name ?? '')}`}
         </Text>
       )}
     </>
@@ -131,6 +137,7 @@ export function PickingQueue({
         selection={{ selectedKeys: checkedIds, onChange: setCheckedIds }}
         header={header}
         empty={renderEmptyState()}
+        onEndReached={hasMoreOrders ? expandQuery : undefined}
         onRefresh={() => Promise.all([listQuery.refetch(), orderQuery.refetch()])}
       />
       {orderLocationId !== null && batchOrderIds.length > 0 && (

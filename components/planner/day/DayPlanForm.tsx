@@ -143,7 +143,7 @@ export function DayPlanForm({
   const actionBar = (
     <ActionBar
       hint={
-        markersQuery.data?.items.length === 0
+        markersQuery.data?.totalCount === 0
           ? 'No orders are waiting for a route.'
           : describeSelection(selectedOrders, vehicles.length)
       }

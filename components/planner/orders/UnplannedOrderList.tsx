@@ -3,7 +3,7 @@ import { difference, union } from 'es-toolkit';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { Banner, EmptyState, PagedList, RefreshErrorBanner, Section } from '@/components/core';
-import type { OrderMarkerList, UnplannedOrder } from '@/domain/planning/schemas';
+import { isGroupedByLocation, type OrderMarkerList, type UnplannedOrder } from '@/domain/planning/schemas';
 import type { ListQueryResult } from '@/hooks/useApiQuery';
 import { formatCount, formatNumber } from '@/lib/format';
 
@@ -51,7 +51,8 @@ export function UnplannedOrderList({
   const { items: markers = [], totalCount = 0 } = markersQuery.data ?? {};
   const [pinOrder, setPinOrder] = useState<UnplannedOrder | null>(null);
   const selectedIdSet = useMemo(() => new Set(selectedIds), [selectedIds]);
-  const listedIds = markers.map((marker) => marker.id);
+  const isGrouped = isGroupedByLocation(markersQuery.data);
+  const listedIds = isGrouped ? selectedIds : markers.map((marker) => marker.id);
   const selectionAction = listedIds.every((id) => selectedIdSet.has(id))
     ? { label: 'Select none', onPress: () => onSelect(difference(selectedIds, listedIds)) }
     : { label: 'Select all', onPress: () => onSelect(union(selectedIds, listedIds)) };
@@ -75,17 +76,23 @@ export function UnplannedOrderList({
           <>
             {markersQuery.isError && !query.isError && <RefreshErrorBanner query={markersQuery} />}
             {header}
-            {markers.length > 0 && (
+            {totalCount > 0 && (
               <Section
                 title={formatCount(totalCount, 'unplanned order')}
-                action={markersQuery.isPlaceholderData ? undefined : selectionAction}
+                action={
+                  markersQuery.isPlaceholderData || listedIds.length === 0 ? undefined : selectionAction
+                }
               >
                 {null}
               </Section>
             )}
             {totalCount > markers.length && (
               <Banner
-                message={`The map and Select all cover the ${formatNumber(markers.length)} most urgent.`}
+                message={
+                  isGrouped
+                    ? 'Choose a location to see its orders on the map, or to select them all.'
+                    : `The map and Select all cover the ${formatNumber(markers.length)} most urgent.`
+                }
               />
             )}
           </>

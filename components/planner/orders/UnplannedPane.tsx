@@ -17,10 +17,10 @@ import { UnplannedOrderList } from './UnplannedOrderList';
 export function UnplannedPane({ planner, map }: PaneProps): ReactNode {
   const { date, search, locationId, ordersQuery, markersQuery, selectedOrderIds: orderIds } = planner;
   const route = planner.routeQuery.data;
-  const orders = markersQuery.data?.items ?? [];
+  const listedOrders = ordersQuery.data?.pages.flatMap((page) => page.items) ?? [];
   const addStops = useAddStops();
   const [sheet, setSheet] = useState<'newRoute' | 'routeChoice' | null>(null);
-  const hasSeveralLocations = orders.some((order) => order.locationId !== orders[0]?.locationId);
+  const hasSeveralLocations = (markersQuery.data?.locationCounts.length ?? 0) > 1;
   const addLabel = `Add ${formatCount(orderIds.length, 'order')} to route`;
 
   function showRoute(targetRoute: { id: string }): void {
@@ -40,7 +40,8 @@ export function UnplannedPane({ planner, map }: PaneProps): ReactNode {
   const newRouteProps = {
     date,
     orderIds,
-    locationId: orders.find((order) => order.id === orderIds[0])?.locationId,
+    locationId: [...planner.mappedOrders, ...listedOrders].find((order) => order.id === orderIds[0])
+      ?.locationId,
     onCreated: showRoute,
     onClose: () => setSheet(null),
   };

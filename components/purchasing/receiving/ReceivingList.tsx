@@ -6,7 +6,7 @@ import { PurchaseOrderCard } from '@/components/purchasing/PurchaseOrderCard';
 import type { WarehouseListProps } from '@/components/warehouse/WarehouseListProps';
 import type { ReceivingOrder } from '@/domain/purchasing/schemas';
 import { useBusinessClock } from '@/hooks/useBusinessClock';
-import { useReceivingOrders } from '@/hooks/usePurchaseOrders';
+import { useFirstReceivingOrders, useReceivingOrders } from '@/hooks/usePurchaseOrders';
 import { usePermission } from '@/hooks/useSession';
 import { filterBySearch } from '@/lib/filterBySearch';
 import { formatCount } from '@/lib/format';
@@ -25,11 +25,12 @@ export function ReceivingList({
   onClearSearch,
 }: WarehouseListProps): ReactNode {
   const query = useReceivingOrders(locationId);
+  const firstOrders = useFirstReceivingOrders(locationId, query.isLoading && !search);
   const { today } = useBusinessClock();
   const canCreate = usePermission('purchasing.manage');
   const orders = useMemo(
-    () => filterBySearch(query.data ?? [], search, getOrderSearchFields),
-    [query.data, search],
+    () => filterBySearch(query.data ?? firstOrders ?? [], search, getOrderSearchFields),
+    [query.data, firstOrders, search],
   );
 
   const emptyState = search ? (

@@ -53,7 +53,7 @@ function getDisabledReason(selectedLines: readonly PlannedLine[]): string | null
 export function ReorderScreen(): ReactNode {
   const { defaultLocationId } = useDefaultLocation();
   const { locationId = defaultLocationId ?? '' } = useLocalSearchParams<{ locationId?: string }>();
-  const query = useReorderSuggestions(locationId);
+  const { query, isExpanded, expandQuery } = useReorderSuggestions(locationId);
   const { groups, selectedLines, hasChanges, updateLines } = useReorderPlan(locationId, query.data?.items);
   const entries = useMemo(() => groups.flatMap((group): ListEntry[] => [group, ...group.lines]), [groups]);
   const [linesToAssign, setLinesToAssign] = useState<PlannedLine[] | null>(null);
@@ -152,6 +152,7 @@ export function ReorderScreen(): ReactNode {
             {unlistedCount > 0 && (
               <Banner
                 message={`These are the most urgent. Order them to see the other ${formatNumber(unlistedCount)}.`}
+                action={isExpanded ? undefined : { label: 'Show more', onPress: expandQuery }}
               />
             )}
           </>

@@ -124,6 +124,10 @@ test("invoice lines cover a period's dispatches and returns in the company's tim
   await pool.query(`update stock_movements set occurred_at = '2020-12-02T21:00Z' where source_id = $1`, [
     order.id,
   ]);
+  await pool.query(
+    `update stock_levels set oldest_sale_at = '2020-12-02T21:00Z' where product_id = any($1)`,
+    [order.lines.map((line) => line.productId)],
+  );
   await pool.query(`update returns set closed_at = '2020-12-04T01:00Z'`);
 
   expect(await exportRows('invoice-lines?from=2020-12-01&to=2020-12-02')).toEqual([]);

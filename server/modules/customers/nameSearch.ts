@@ -1,13 +1,7 @@
 import { sql, type Column } from 'drizzle-orm';
 
 import type { Database } from '@/server/db/pool';
-import {
-  createSearchConditions,
-  joinIndexLookups,
-  NO_MATCH,
-  type PageSearch,
-  type SearchConditions,
-} from '@/server/db/search';
+import { createSearchConditions, NO_MATCH, type PageSearch, type SearchConditions } from '@/server/db/search';
 import { getOnlyRow } from '@/server/db/statements';
 import { matchIndexedText } from '@/server/db/textSearch';
 
@@ -32,11 +26,16 @@ export async function matchCustomerName(
 ): Promise<SearchConditions & Pick<PageSearch<unknown>, 'scanFactors'>> {
   const nameConditions = matchIndexedText(customers.searchName, searchTerm, {
     isTypeAhead: true,
+    sortedWordNumbers: [1],
     minIndexedWordLength: 2,
   });
   const { rowCondition } = nameConditions;
   if (!rowCondition) return nameConditions;
-  const matchingIds = sql`select id from customers where ${joinIndexLookups(nameConditions)}`;
+  // Unlike `or`, a union reads the many customers who share a first name from the index alone.
+  const matchingIds = sql.join(
+    nameConditions.indexLookups.map(({ condition }) => sql`select id from customers where ${condition}`),
+    sql` union all `,
+  );
 
   // `materialized` keeps the limit from turning the index scan into a sequential one.
   const { rows } = await db.execute<{ idArray: string | null }>(sql`

@@ -28,6 +28,17 @@ export const deliveryInvariants: Invariant[] = [
           where order_id = orders.id and ${isOpenStopRow} and started_at is not null)`,
   },
   {
+    // A closed stop keeps its position when its order moves, and a job applies the position of an address.
+    description: 'a route whose stops are all open and have coordinates stores those as its stopPositions',
+    violationQuery: sql`
+      select routes.id as record
+      from routes join stops on route_id = routes.id and removed_at is null join orders on orders.id = order_id
+      where routes.status <> 'done'
+      group by routes.id
+      having every(${isOpenStopRow} and lat is not null)
+        and stop_positions::jsonb <> jsonb_agg(jsonb_build_object('lat', lat, 'lng', lng) order by seq)`,
+  },
+  {
     description: 'a cancelled, delivered or returned order has no open stop',
     violationQuery: sql`
       select number as record from stops join orders on orders.id = order_id

@@ -12,7 +12,7 @@ import { isOpenStopRow } from './stopQueries';
 import { routes, stops } from './tables';
 
 /** A route whose row the current transaction has locked. That lock also guards the route's stops. */
-export type LockedRoute = Omit<typeof routes.$inferSelect, 'polyline'>;
+export type LockedRoute = Omit<typeof routes.$inferSelect, 'polyline' | 'stopPositions'>;
 
 export type LockedStop = typeof stops.$inferSelect & { route: LockedRoute };
 
@@ -25,7 +25,7 @@ const orderIdsMatch = sql`${stops.orderId} = any(${sql.placeholder('orderIds')})
 
 const prepareRouteLock = defineStatement('lock_routes', (db) =>
   db
-    .select(omit(getTableColumns(routes), ['polyline']))
+    .select(omit(getTableColumns(routes), ['polyline', 'stopPositions']))
     .from(routes)
     .where(
       and(

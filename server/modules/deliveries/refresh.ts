@@ -59,8 +59,8 @@ export async function writeRoute(
 }
 
 /**
- * Recomputes everything that follows from a route's stops: `seq`, legs, polyline, distance, duration and
- * status. Call it after stops were added, removed or reordered, or a stop's position or window changed.
+ * Recomputes everything that follows from a route's stops: `seq`, legs, polyline, positions, distance, duration
+ * and status. Call it after stops were added, removed or reordered, or a stop's position or window changed.
  */
 export async function refreshRoute(tx: Transaction, route: LockedRoute): Promise<void> {
   const routeStops = await prepareVisitLookup(tx.db).execute({ routeId: route.id });
@@ -92,6 +92,7 @@ export async function refreshRoute(tx: Transaction, route: LockedRoute): Promise
     etaMinutes: Math.ceil((endS + (legs.at(-1)?.durationS ?? 0) - departureS) / 60),
     isEstimate: legs.length === 0 || legs.some((leg) => leg.isEstimate),
     polyline: encodePath(path),
+    stopPositions: positions,
   });
 
   if (positions.length < routeStops.length) enqueueGeocoding(tx);

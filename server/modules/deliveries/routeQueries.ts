@@ -23,7 +23,13 @@ import { listRouteStops } from './stopQueries';
 import { routes } from './tables';
 
 const routeHeaderColumns = {
-  ...omit(getTableColumns(routes), ['formerDriverIds', 'polyline', 'discardedAt', 'createdAt']),
+  ...omit(getTableColumns(routes), [
+    'formerDriverIds',
+    'polyline',
+    'stopPositions',
+    'discardedAt',
+    'createdAt',
+  ]),
   location: { name: locations.name, lat: locations.lat, lng: locations.lng },
   driverName: users.name,
 };

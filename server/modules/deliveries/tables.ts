@@ -6,6 +6,7 @@ import {
   doublePrecision,
   index,
   integer,
+  json,
   jsonb,
   pgEnum,
   pgTable,
@@ -23,6 +24,7 @@ import {
   type RefusedLine,
 } from '@/domain/deliveries/schemas';
 import { DEFAULT_SERVICE_MINUTES, DEFAULT_START_TIME } from '@/domain/planning/defaults';
+import type { Position } from '@/domain/planning/travel';
 import {
   binaryData,
   dateTime,
@@ -53,6 +55,8 @@ export const routes = pgTable(
     etaMinutes: integer().notNull().default(0),
     isEstimate: boolean().notNull().default(true),
     polyline: text().notNull().default(''),
+    /** The positions that `polyline` connects, without the route's location. */
+    stopPositions: json().$type<Position[]>().notNull().default([]),
     startedAt: dateTime(),
     /** Set only on a draft. */
     discardedAt: dateTime(),

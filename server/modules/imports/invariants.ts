@@ -19,4 +19,10 @@ export const importInvariants: Invariant[] = [
       select number as record from orders join order_lines on order_id = orders.id
       where product_id is null and status <> 'cancelled' and not (status = 'new' and needs_review)`,
   },
+  {
+    description: "a SKU mapping has its product's search text",
+    violationQuery: sql`
+      select sku_mappings.id as record from sku_mappings join products on products.id = product_id
+      where product_search_text <> products.search_text`,
+  },
 ];

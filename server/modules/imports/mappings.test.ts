@@ -114,3 +114,35 @@ test('a product created later is suggested, and the next import gives it to the 
   await uploadFile(file);
   expect(await getOrder(1)).toMatchObject({ needsReview: false, lines: [{ productId: product.id }] });
 });
+
+test('a search matches words of a mapping and of its product, also after a rename or a new product', async () => {
+  const { connection } = await createTestConnection(company);
+  const kettle = await createTestProduct(company, { name: 'Copper kettle' });
+  const saveMappings = (mappings) =>
+    office.post('/sku-mappings', {
+      mappings: mappings.map((mapping) => ({ connectionId: connection.id, ...mapping })),
+    });
+  const item = { sourceSku: 'ZX-9', sourceTitle: 'Gift édition' };
+  await saveMappings([{ ...item, productId: kettle.id }]);
+  // These newer mappings fill the scan, so the index must find the first.
+  await saveMappings(
+    Array.from({ length: 30 }, (_, index) => ({
+      sourceSku: `F-${index}`,
+      sourceTitle: 'Filler',
+      productId: mug.id,
+    })),
+  );
+  async function searchSkus(search: string) {
+    return (await office.get(`/sku-mappings?pageSize=1&search=${search}`)).items.map(
+      (mapping) => mapping.sourceSku,
+    );
+  }
+  expect(await searchSkus('edition+copper')).toEqual(['ZX-9']);
+  expect(await searchSkus('filler+copper')).toEqual([]);
+
+  await office.patch(`/products/${kettle.id}`, { version: kettle.version, name: 'Steel kettle' });
+  expect([await searchSkus('copper'), await searchSkus('steel+zx')]).toEqual([[], ['ZX-9']]);
+
+  await saveMappings([{ ...item, productId: (await createTestProduct(company, { name: 'Trivet' })).id }]);
+  expect([await searchSkus('steel'), await searchSkus('trivet')]).toEqual([[], ['ZX-9']]);
+});

@@ -4,6 +4,7 @@ import { v7 as createId } from 'uuid';
 
 import type { MappingRequest } from '@/domain/imports/skuMapping';
 import type { CreateProduct } from '@/domain/inventory/schemas';
+import { matchAny } from '@/server/db/conditions';
 import { insertRows } from '@/server/db/insertRows';
 import type { Transaction, UserTransaction } from '@/server/db/transaction';
 import { requireRecord } from '@/server/http/problems';
@@ -11,6 +12,7 @@ import { enqueueJob } from '@/server/jobs/job';
 import { assertUnusedCodes } from '@/server/modules/inventory/barcodes';
 import { insertProducts } from '@/server/modules/inventory/products';
 import { attachActiveProducts } from '@/server/modules/inventory/queries';
+import { products } from '@/server/modules/inventory/tables';
 
 import { lockImports } from './importLock';
 import { mapWaitingOrdersJob } from './jobTypes';
@@ -38,15 +40,26 @@ export async function saveSkuMappings(
   );
   await assertUnusedCodes(tx.db, createId(), Object.fromEntries(skusByField));
   insertProducts(tx, [...newProductsBySku.values()]);
-  await attachActiveProducts(tx.db, mappings);
+  // A concurrent rename would not see these mappings, and leave their `productSearchText` outdated.
+  const productIds = mappings.map((mapping) => mapping.productId);
+  await tx.db
+    .select({ id: products.id })
+    .from(products)
+    .where(matchAny(products.id, productIds))
+    .orderBy(products.id)
+    .for('share');
 
-  const rows = uniqBy(mappings, (mapping) => mapping.connectionId + mapping.itemHash);
+  const rows = uniqBy(
+    await attachActiveProducts(tx.db, mappings),
+    (mapping) => mapping.connectionId + mapping.itemHash,
+  ).map(({ product, ...mapping }) => ({ ...mapping, productSearchText: product.searchText }));
   insertRows(
     tx,
     skuMappings,
     rows,
     `on conflict (item_hash, connection_id) do update
-      set product_id = excluded.product_id, quantity_multiplier = excluded.quantity_multiplier, created_at = now()`,
+      set product_id = excluded.product_id, product_search_text = excluded.product_search_text,
+        quantity_multiplier = excluded.quantity_multiplier, created_at = now()`,
   );
   for (const connectionId of uniq(rows.map((row) => row.connectionId))) {
     tx.recordChange('connection', connectionId);

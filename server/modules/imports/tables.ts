@@ -127,6 +127,8 @@ export const sourceOrders = pgTable(
 );
 export type SourceOrderRow = typeof sourceOrders.$inferSelect;
 
+export const mappingSearchText = sql`(search_text || ' ' || product_search_text)`;
+
 export const skuMappings = pgTable(
   'sku_mappings',
   {
@@ -140,10 +142,13 @@ export const skuMappings = pgTable(
     quantityMultiplier: integer().notNull(),
     createdAt: defineNowColumn(),
     searchText: defineSearchColumn(`coalesce(source_sku, '') || ' ' || source_title`),
+    /** A trigger on `products` keeps it current. */
+    productSearchText: text().notNull(),
   },
   (table) => [
     uniqueIndex().on(table.itemHash, table.connectionId),
     index().on(table.createdAt, table.id),
     index().on(table.productId),
+    defineSearchIndex('sku_mappings_trigram_index', mappingSearchText),
   ],
 );

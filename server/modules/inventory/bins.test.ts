@@ -53,6 +53,39 @@ test('bins are paged and searched by prefix without archived products', async ()
   expect((await getBins('search=%25')).items).toMatchObject([{ binCode: '%-1' }]);
 });
 
+test('a search finds every bin that starts with it, in natural order', async () => {
+  const store = await createTestStore(company, 'Wells shop');
+  const binCodes = [
+    '1-A',
+    '12',
+    'A',
+    'A 7',
+    'A-1',
+    'A-01-2',
+    'A-1-2',
+    'A-2',
+    'A-10',
+    'A7',
+    'AB',
+    'AÉ',
+    'A王',
+    'Ä-1',
+    'B',
+    '🍎-1',
+  ];
+  for (const binCode of binCodes)
+    await createBinnedProduct(company, { binCode, locationId: store.id, onHand: null });
+  async function listBinCodes(search: string) {
+    const { items } = await office.get(`/bins?${new URLSearchParams({ locationId: store.id, search })}`);
+    return items.map((bin) => bin.binCode);
+  }
+
+  const sortedCodes = await listBinCodes('');
+  expect(sortedCodes).toHaveLength(binCodes.length);
+  for (const prefix of ['1', '1-', 'A', 'A-', 'A-1', 'A-1-', 'A-0', 'AÉ', 'Ä', '🍎', 'C'])
+    expect(await listBinCodes(prefix), prefix).toEqual(sortedCodes.filter((code) => code.startsWith(prefix)));
+});
+
 test('a bin is assigned by product id or by an unresolved scan, and appears on purchase order lines', async () => {
   const { id: productId, sku } = await createTestProduct(company);
   const assignBin = (fields) =>

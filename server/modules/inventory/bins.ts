@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
 import type { Page } from '@/domain/api/pagination';
 import type { AssignBin, Bin, BinListQuery } from '@/domain/inventory/binEndpoints';
@@ -12,11 +12,16 @@ import { updateStockSettings } from './stockSettings';
 import { naturalBinCode, stockLevels } from './tables';
 import { resolveScannedLines } from './unresolvedScans';
 
+function matchBinPrefix(prefix: string): SQL {
+  const condition = sql`and starts_with(bin_code, ${prefix})`;
+  // The codes that continue a number are not adjacent in natural order. `offset 0` selects the index of bin codes.
+  if (/\p{N}$/u.test(prefix)) return sql`${condition} offset 0`;
+  // U+FFFF sorts after every other character.
+  return sql`${condition} and ${naturalBinCode} >= ${prefix} and ${naturalBinCode} < ${`${prefix}\uffff`}`;
+}
+
 export function listBins(db: Database, query: BinListQuery): Promise<Page<Bin>> {
-  // With `offset 0`, a prefix is looked up in the index of bin codes, and not by a scan in natural order.
-  const searchClause = query.search
-    ? sql`and starts_with(bin_code, ${query.search.toUpperCase()}) offset 0`
-    : undefined;
+  const searchClause = query.search ? matchBinPrefix(query.search.toUpperCase()) : undefined;
   return selectPage(query, { columns: { binCode: stockLevels.binCode }, direction: 'asc' }, async (page) => {
     const { rows } = await db.execute<Bin>(sql`
       select bin_code as "binCode", count(*)::int as "productCount"

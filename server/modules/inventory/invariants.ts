@@ -1,6 +1,9 @@
 import { sql } from 'drizzle-orm';
 
+import { SALES_PERIOD_DAYS } from '@/domain/purchasing/reorder';
 import type { Invariant } from '@/server/db/invariants';
+
+import { isSaleMovement } from './salesTotals';
 
 export const inventoryInvariants: Invariant[] = [
   {
@@ -35,13 +38,25 @@ export const inventoryInvariants: Invariant[] = [
         or -sender_delta <> case when status = 'cancelled' then qty_received else qty_sent end`,
   },
   {
-    description: "a product's stocked locations are those of its stock levels",
+    description: 'qtySold is the sum of the sales from oldestSaleAt on, and of all those in the sales period',
     violationQuery: sql`
-      select sku as record from products
-      left join stocked_locations on product_id = id
-      left join (
-        select product_id as id, array_agg(location_id) as expected_ids from stock_levels group by product_id
-      ) as levels using (id)
-      where (location_ids @> coalesce(expected_ids, '{}') and location_ids <@ coalesce(expected_ids, '{}')) is not true`,
+      select product_id || ':' || location_id as record
+      from stock_levels
+      left join (select * from stock_movements where ${isSaleMovement}) as sales using (product_id, location_id)
+      group by product_id, location_id, qty_sold
+      having qty_sold <> coalesce(-sum(on_hand_delta) filter (
+        where occurred_at >= least(oldest_sale_at, now() - make_interval(days => ${SALES_PERIOD_DAYS}))), 0)`,
+  },
+  {
+    description: 'packed_items holds the reserved units of the packed and labelled orders',
+    violationQuery: sql`
+      select order_id as record from packed_items as stored
+      full join expected_packed_items as expected using (order_id, product_id, location_id)
+      where stored.qty is distinct from expected.qty`,
+  },
+  {
+    description: "a product's unstocked locations are those without a stock level",
+    violationQuery: sql`
+      select product_id as record from (table expected_unstocked_locations except table unstocked_locations) as differences`,
   },
 ];

@@ -12,6 +12,7 @@ import { defineConditionalJob, defineJob } from '@/server/jobs/job';
 import { backorderedQtyQuery } from '@/server/modules/orders/demandQueries';
 import { orderLines, orders } from '@/server/modules/orders/tables';
 
+import { addToSalesTotal } from './salesTotals';
 import { requestRecounts } from './stockAlerts';
 import { formatStockKey, type StockKey, type StockLevel, type StockLevelChange } from './stockKeys';
 import { getLockedStockLevel, lockStockLevels, saveStockLevels } from './stockLevels';
@@ -120,7 +121,7 @@ async function createCountCorrections(tx: Transaction, movements: readonly Movem
 function applyMovement(level: StockLevel, movement: Movement): StockLevel {
   const isLatestCount = movement.type === 'count' && movement.occurredAt > (level.lastCountedAt ?? '');
   return {
-    ...level,
+    ...addToSalesTotal(level, movement),
     onHand: level.onHand + movement.onHandDelta,
     reserved: level.reserved + movement.reservedDelta,
     lastCountedAt: isLatestCount ? movement.occurredAt : level.lastCountedAt,

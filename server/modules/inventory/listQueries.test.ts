@@ -89,3 +89,28 @@ test('stock filters find their matches beyond the scanned products', async () =>
   await manager.put(`/products/${vase.id}/locations/${store.id}`, { binCode: 'V-1' });
   expect(await listNames(unstockedAtStore)).toEqual(['Teapot']);
 });
+
+test('a product is unstocked at the locations before, between and after those that stock it', async () => {
+  const stores = [];
+  for (const name of ['First', 'Second', 'Third', 'Fourth'])
+    stores.push(await createTestStore(company, name));
+  await company.pool.query(`
+    insert into stock_levels (product_id, location_id, reorder_point)
+    select products.id, locations.id, -1 from products, locations where archived_at is null on conflict do nothing`);
+  const urn = await createTestProduct(company, { name: 'Urn', locationId: stores[2].id });
+  await manager.put(`/products/${urn.id}/locations/${stores[0].id}`, { binCode: 'U-1' });
+
+  const listUnstockedNames = ({ id }, filters = {}) =>
+    listNames({ pageSize: 1, isStocked: false, locationId: id, ...filters });
+  expect(await Promise.all([location, ...stores].map((entry) => listUnstockedNames(entry)))).toEqual([
+    ['Urn'],
+    [],
+    ['Urn'],
+    [],
+    ['Urn'],
+  ]);
+  expect(await listUnstockedNames(stores[0], { isArchived: true })).toEqual(['Whisk']);
+  expect(await listUnstockedNames(await createTestStore(company, 'Fifth'), { search: 'vase' })).toEqual([
+    'Vase',
+  ]);
+});

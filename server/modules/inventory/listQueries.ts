@@ -20,7 +20,10 @@ import { getOnlyRow } from '@/server/db/statements';
 import { matchIndexedText } from '@/server/db/textSearch';
 import { selectPage, type PageClauses } from '@/server/http/pagination';
 
-import { productBarcodes, products, stockedLocations, stockLevels } from './tables';
+import { productBarcodes, products, stockLevels, unstockedLocations } from './tables';
+
+/** Each scanned product costs a lookup of its stock level. */
+const UNSTOCKED_SCAN_FACTORS = [4, 60];
 
 const sortOrder = { columns: { name: products.name, id: products.id }, direction: 'asc' } as const;
 
@@ -56,14 +59,23 @@ function matchLowStock(filters: InventoryFilters): SearchConditions {
   );
 }
 
+function selectUnstockedProductIds({ locationId, isArchived }: InventoryFilters): SQL {
+  const productIds = sql`select product_id from ${unstockedLocations}`;
+  const locationOrdinal = sql`(select ordinal from locations where id = ${locationId})`;
+  const matches = locationId
+    ? sql`${productIds} where last_location_ordinal < ${locationOrdinal}
+      union all
+      ${productIds} where skipped_location_ordinals <> '{}' and skipped_location_ordinals @> array[${locationOrdinal}]`
+    : sql`${productIds} where last_location_ordinal = 0`;
+  const archivedIds = sql`select id from products where archived_at is not null`;
+  return sql`(${matches}) ${sql.raw(isArchived ? 'intersect' : 'except')} ${archivedIds}`;
+}
+
 function matchStocked(filters: InventoryFilters): SearchConditions {
   const conditions = matchLevelExistence(filters.isStocked, matchQueriedLevels(filters));
   if (filters.isStocked !== false) return conditions;
-  const isUnstocked = filters.locationId
-    ? sql`${filters.locationId} <> all(location_ids)`
-    : sql`location_ids = '{}'`;
   return createSearchConditions(
-    matchSelectedIds(products.id, sql`select product_id from ${stockedLocations} where ${isUnstocked}`),
+    matchSelectedIds(products.id, selectUnstockedProductIds(filters)),
     conditions.rowCondition,
   );
 }
@@ -118,8 +130,16 @@ function selectInventoryPage<Row>(
     query.binCode ? sql`${products.id} = any(${selectBinProductIds(query.binCode, query)})` : undefined,
   );
   const conditions = intersectSearchConditions(matchProductSearch(db, query), matchLevelFilters(query));
-  if (conditions.rowCondition)
-    return searchPage(db, page, { ...conditions, idColumn: products.id, filterCondition, selectRows });
+  if (conditions.rowCondition) {
+    const scanFactors = query.isStocked === false ? UNSTOCKED_SCAN_FACTORS : undefined;
+    return searchPage(db, page, {
+      ...conditions,
+      idColumn: products.id,
+      filterCondition,
+      scanFactors,
+      selectRows,
+    });
+  }
   const pageIds = db
     .select({ id: products.id })
     .from(products)

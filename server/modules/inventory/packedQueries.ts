@@ -1,5 +1,8 @@
 import { sql } from 'drizzle-orm';
 
+import type { EndpointReply } from '@/domain/api/endpoint';
+import type { inventoryEndpoints } from '@/domain/inventory/endpoints';
+import { JsonText } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import { defineSqlStatement, getOnlyRow } from '@/server/db/statements';
 
@@ -12,20 +15,22 @@ const packedStatuses = sql`('packed', 'labelled')`;
 
 /** Selects the rows of `getPackedStock` for the placeholder `locationId`. */
 export const packedStockQuery = sql`
-  select product_id as "productId", sum(qty)::float8 as qty
+  select product_id as "productId", sum(qty) as qty
   from (
-    select product_id, qty_reserved as qty from orders join order_lines on order_id = orders.id
-    where qty_reserved > 0 and status in ${packedStatuses}
-      and fulfillment_location_id = ${sql.placeholder('locationId')}
+    select product_id, qty from packed_items where location_id = ${sql.placeholder('locationId')}
     union all
     select product_id, qty_picked - qty_packed from pick_items join pick_lists on pick_lists.id = pick_list_id
     where qty_picked > qty_packed and is_open and location_id = ${sql.placeholder('locationId')}
   ) as quantities
   group by product_id`;
 
-const sumPackedStock = defineSqlStatement<{ quantities: Record<string, number> }>(
+type PackedStockReply = EndpointReply<typeof inventoryEndpoints.getPackedStock>;
+
+const sumPackedStock = defineSqlStatement<{ reply: string }>(
   'sum_packed_stock',
-  sql`select coalesce(json_object_agg("productId", qty), '{}') as quantities from (${packedStockQuery}) as packed`,
+  sql`
+    select json_build_object('qtyByProductId', coalesce(json_object_agg("productId", qty), '{}'))::text as reply
+    from (${packedStockQuery}) as packed`,
 );
 
 // An order's reservation at a past time is its current one minus the movements since.
@@ -77,8 +82,8 @@ const sumPastPickedStock = defineSqlStatement<ProductQty>(
 );
 
 /** Returns the units per product that are on hand but in a box or a pick tote. Products without any are absent. */
-export async function getPackedStock(db: Database, locationId: string): Promise<Record<string, number>> {
-  return getOnlyRow(await sumPackedStock(db, { locationId })).quantities;
+export async function getPackedStock(db: Database, locationId: string): Promise<JsonText<PackedStockReply>> {
+  return new JsonText(getOnlyRow(await sumPackedStock(db, { locationId })).reply);
 }
 
 /** The same as `getPackedStock`, for each line's product at that line's `occurredAt`. */

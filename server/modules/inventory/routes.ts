@@ -66,9 +66,7 @@ const stockRoutes = [
   defineRoute(inventoryEndpoints.listMovements, ({ db }, { params, query }) =>
     listMovements(db, params.id, query),
   ),
-  defineRoute(inventoryEndpoints.getPackedStock, async ({ db }, { query }) => ({
-    qtyByProductId: await getPackedStock(db, query.locationId),
-  })),
+  defineRoute(inventoryEndpoints.getPackedStock, ({ db }, { query }) => getPackedStock(db, query.locationId)),
   defineRoute(binEndpoints.listBins, ({ db }, { query }) => listBins(db, query)),
   defineCommand(binEndpoints.assignBin, (tx, { body }) => assignBin(tx, body)),
   defineCommand(inventoryEndpoints.createCount, (tx, { body }) => createCount(tx, body)),

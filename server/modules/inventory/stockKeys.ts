@@ -5,7 +5,9 @@ export interface StockKey {
   locationId: string;
 }
 
-export type StockLevel = Readonly<Omit<typeof stockLevels.$inferSelect, 'updatedAt'>>;
+export type StockLevel = Readonly<
+  Omit<typeof stockLevels.$inferSelect, 'isOverreserved' | 'shortfallQty' | 'shortfallQtySold' | 'updatedAt'>
+>;
 
 export interface StockLevelChange {
   before: StockLevel;

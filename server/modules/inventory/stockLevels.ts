@@ -34,7 +34,8 @@ const selectLevelRows = defineQueuedRead<StockLevel>(
       case when has_own_reorder_point then reorder_point
         else (select reorder_point from products where id = product_id) end as "reorderPoint",
       has_own_reorder_point as "hasOwnReorderPoint",
-      is_low_stock as "isLowStock", bin_code as "binCode",
+      is_low_stock as "isLowStock", bin_code as "binCode", qty_sold as "qtySold",
+      ${formatInstant(sql`oldest_sale_at`)} as "oldestSaleAt",
       ${formatInstant(sql`last_counted_at`)} as "lastCountedAt"
     from ${inputKeys}
     join stock_levels using (product_id, location_id)`,
@@ -45,14 +46,16 @@ const updateLevelRows = defineQueuedWrite(
   [stockLevels],
   sql`
     insert into stock_levels (product_id, location_id, on_hand, reserved, reorder_point,
-      has_own_reorder_point, is_low_stock, bin_code, last_counted_at)
+      has_own_reorder_point, is_low_stock, bin_code, last_counted_at, qty_sold, oldest_sale_at)
     select * from json_to_recordset(${sql.placeholder('levels')}) as input (
       "productId" uuid, "locationId" uuid, "onHand" int, reserved int, "reorderPoint" int,
-      "hasOwnReorderPoint" boolean, "isLowStock" boolean, "binCode" text, "lastCountedAt" timestamptz)
+      "hasOwnReorderPoint" boolean, "isLowStock" boolean, "binCode" text, "lastCountedAt" timestamptz,
+      "qtySold" bigint, "oldestSaleAt" timestamptz)
     on conflict (product_id, location_id) do update
     set on_hand = excluded.on_hand, reserved = excluded.reserved, reorder_point = excluded.reorder_point,
       has_own_reorder_point = excluded.has_own_reorder_point, is_low_stock = excluded.is_low_stock,
-      bin_code = excluded.bin_code, last_counted_at = excluded.last_counted_at, updated_at = now()
+      bin_code = excluded.bin_code, last_counted_at = excluded.last_counted_at,
+      qty_sold = excluded.qty_sold, oldest_sale_at = excluded.oldest_sale_at, updated_at = now()
     returning 1`,
 );
 

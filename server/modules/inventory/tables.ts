@@ -15,6 +15,7 @@ import {
 
 import type { StockDocumentType } from '@/domain/inventory/documentSchemas';
 import { movementSourceTypeSchema, movementTypeSchema } from '@/domain/inventory/stock';
+import { LEAD_TIME_DAYS, SALES_PERIOD_DAYS } from '@/domain/purchasing/reorder';
 import {
   binaryData,
   dateTime,
@@ -87,7 +88,9 @@ export const productBarcodes = pgTable(
     packQty: integer().notNull().default(1),
     seq: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
   },
-  (table) => [index().on(table.productId)],
+  (table) => [
+    index('product_barcodes_product_index').on(table.productId, table.seq, table.code, table.packQty),
+  ],
 );
 
 /** A replaced photo gets a new id, so that devices can cache each one indefinitely. */
@@ -98,12 +101,15 @@ export const productImages = pgTable('product_images', {
   content: binaryData().notNull(),
 });
 
-/** A stock level is near its reorder point when at most this many available units exceed it. */
-export const REORDER_MARGIN_QTY = 3;
+/** `suggestReorder` accepts a stock level exactly when this, plus its backorders, exceeds its incoming units. */
+export const levelShortfall = sql.raw(
+  `reorder_point + least(1, greatest(0, reorder_point, qty_sold)) - on_hand + reserved` +
+    ` + (greatest(0, qty_sold) * ${LEAD_TIME_DAYS} + ${SALES_PERIOD_DAYS - 1}) / ${SALES_PERIOD_DAYS}`,
+);
 
 export const naturalBinCode = sql`bin_code collate natural_order`;
 
-/** Written only by `stockLevels.ts`. */
+/** Written only by `stockLevels.ts` and `salesTotals.ts`. */
 export const stockLevels = pgTable(
   'stock_levels',
   {
@@ -115,19 +121,34 @@ export const stockLevels = pgTable(
     reorderPoint: integer().notNull(),
     hasOwnReorderPoint: boolean().notNull().default(false),
     isLowStock: boolean().notNull().default(false),
-    /** An index on a quantity would prevent heap-only updates. This flag rarely changes. */
-    isNearReorderPoint: boolean()
+    /** The net units sold from `oldestSaleAt` on. See `salesTotals.ts`. */
+    qtySold: bigint({ mode: 'number' }).notNull().default(0),
+    oldestSaleAt: dateTime(),
+    // An index on a quantity would prevent heap-only updates. These three columns change only while stock is short.
+    isOverreserved: boolean()
       .notNull()
-      .generatedAlwaysAs(sql.raw(`on_hand::bigint - reserved - reorder_point <= ${REORDER_MARGIN_QTY}`)),
+      .generatedAlwaysAs(sql`on_hand < reserved`),
+    shortfallQty: bigint({ mode: 'number' }).generatedAlwaysAs(
+      sql`nullif(greatest(0, ${levelShortfall}), 0)`,
+    ),
+    shortfallQtySold: bigint({ mode: 'number' }).generatedAlwaysAs(
+      sql`case when ${levelShortfall} > 0 then greatest(0, qty_sold) end`,
+    ),
     binCode: text(),
     lastCountedAt: dateTime(),
     updatedAt: defineNowColumn(),
   },
   (table) => [
     primaryKey({ columns: [table.productId, table.locationId] }),
-    index('stock_levels_reorder_index')
-      .on(table.locationId, table.isLowStock, table.productId)
-      .where(sql`is_low_stock or is_near_reorder_point`),
+    index('stock_levels_shortfall_index')
+      .on(table.locationId, table.productId, table.isLowStock, table.shortfallQty, table.shortfallQtySold)
+      .where(sql`shortfall_qty is not null`),
+    index('stock_levels_overreserved_index')
+      .on(table.locationId, table.productId)
+      .where(sql`is_overreserved`),
+    index('stock_levels_low_stock_index')
+      .on(table.locationId, table.productId)
+      .where(sql`is_low_stock`),
     index('stock_levels_low_stock_product_index')
       .on(table.productId)
       .where(sql`is_low_stock`),
@@ -140,16 +161,42 @@ export const stockLevels = pgTable(
 );
 
 /**
- * The locations at which each product has a stock level, since no index of `stock_levels` can find a missing row.
+ * The locations at which each product has no stock level, since no index of `stock_levels` can find a missing row:
+ * those after `lastLocationOrdinal`, and the skipped ones before it. So a new location changes no row.
  * Triggers on the inserts into `products` and `stock_levels` maintain it.
  */
-export const stockedLocations = pgTable(
-  'stocked_locations',
-  { productId: uuid().primaryKey(), locationIds: uuid().array().notNull() },
+export const unstockedLocations = pgTable(
+  'unstocked_locations',
+  {
+    productId: uuid().primaryKey(),
+    /** The highest `locations.ordinal` with a stock level, or 0. */
+    lastLocationOrdinal: integer().notNull().default(0),
+    skippedLocationOrdinals: integer().array().notNull().default([]),
+  },
   (table) => [
-    index('stocked_locations_empty_index')
-      .on(table.productId)
-      .where(sql`location_ids = '{}'`),
+    index('unstocked_locations_last_index').on(table.lastLocationOrdinal, table.productId),
+    index('unstocked_locations_skipped_index')
+      .using('gin', table.skippedLocationOrdinals)
+      .with({ gin_pending_list_limit: 256 })
+      .where(sql`skipped_location_ordinals <> '{}'`),
+  ],
+);
+
+/**
+ * The reserved units of the packed and labelled orders, which have no other index by location. Triggers copy them
+ * from the view `expected_packed_items`.
+ */
+export const packedItems = pgTable(
+  'packed_items',
+  {
+    orderId: uuid().notNull(),
+    productId: uuid().notNull(),
+    locationId: uuid().notNull(),
+    qty: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.orderId, table.productId] }),
+    index().on(table.locationId, table.productId, table.qty),
   ],
 );
 
@@ -183,9 +230,6 @@ export const stockMovements = pgTable(
     index('stock_movements_invoicing_index')
       .on(table.occurredAt, table.id)
       .where(sql`type in ('dispatch', 'restock')`),
-    index('stock_movements_sales_index')
-      .on(table.locationId, table.occurredAt, table.productId, table.onHandDelta)
-      .where(sql`type in ('dispatch', 'restock', 'counter_sale')`),
   ],
 );
 

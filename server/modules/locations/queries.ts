@@ -1,4 +1,5 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
 
 import type { ListQuery, Page } from '@/domain/api/pagination';
 import type { Location } from '@/domain/locations/schemas';
@@ -9,13 +10,15 @@ import { createUnknownReferenceError } from '@/server/http/problems';
 
 import { locations } from './tables';
 
+export const locationColumns = omit(getTableColumns(locations), ['ordinal']);
+
 export function listLocations(db: Database, query: ListQuery): Promise<Page<Location>> {
   return selectPage(
     query,
     { columns: { name: locations.name, id: locations.id }, direction: 'asc' },
     (page) =>
       db
-        .select()
+        .select(locationColumns)
         .from(locations)
         .where(and(page.cursorCondition, matchSearchTerm(normalizeText(locations.name), query.search)))
         .orderBy(...page.orderBy)
@@ -24,7 +27,7 @@ export function listLocations(db: Database, query: ListQuery): Promise<Page<Loca
 }
 
 export async function getLocation(db: Database, locationId: string): Promise<Location> {
-  const [location] = await db.select().from(locations).where(eq(locations.id, locationId));
+  const [location] = await db.select(locationColumns).from(locations).where(eq(locations.id, locationId));
   if (!location) throw createUnknownReferenceError('locationId', locationId);
   return location;
 }

@@ -7,11 +7,12 @@ import { requireRecord } from '@/server/http/problems';
 import { recordFieldChanges } from '@/server/modules/audit/service';
 import { fillMissingHomeLocations } from '@/server/modules/users/service';
 
+import { locationColumns } from './queries';
 import { locations } from './tables';
 
 export async function createLocation(tx: Transaction, input: CreateLocation): Promise<Location> {
   const isFirstLocation = (await tx.db.$count(locations)) === 0;
-  const location = getOnlyRow(await tx.db.insert(locations).values(input).returning());
+  const location = getOnlyRow(await tx.db.insert(locations).values(input).returning(locationColumns));
   if (isFirstLocation) await fillMissingHomeLocations(tx, location.id);
   await recordFieldChanges(tx, 'location_created', { after: location, fields: ['type', 'address'] });
   tx.recordChange('location', location.id);
@@ -30,7 +31,7 @@ export async function updateLocation(
       .update(locations)
       .set({ ...changes, id })
       .where(eq(locations.id, id))
-      .returning(),
+      .returning(locationColumns),
   );
   await recordFieldChanges(tx, 'location_updated', {
     before,

@@ -1,4 +1,4 @@
-import { doublePrecision, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { doublePrecision, integer, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { locationTypeSchema } from '@/domain/locations/schemas';
 import { defineIdColumn } from '@/server/db/columns';
@@ -12,4 +12,6 @@ export const locations = pgTable('locations', {
   lat: doublePrecision().notNull(),
   lng: doublePrecision().notNull(),
   type: locationType().notNull(),
+  /** Counts from 1 in the order of creation. */
+  ordinal: integer().generatedAlwaysAsIdentity(),
 });

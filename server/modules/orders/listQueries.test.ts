@@ -42,6 +42,7 @@ test.each([
   [{ search: 'CAFE', status: 'new' }, (order) => order !== oldestOrder && order.status === 'new'],
   [{ search: 'muller zoe' }, (order) => order === oldestOrder],
   [{ search: 'zoe ll' }, (order) => order === oldestOrder],
+  [{ search: 'muller zo' }, (order) => order === oldestOrder],
   [{ search: 'mu z' }, (order) => order === oldestOrder],
   [{ search: oldestOrder.number }, (order) => order === oldestOrder],
   [{ search: '%' }, (order) => order === oldestOrder],
@@ -97,6 +98,11 @@ describe('with more orders than a search scans', () => {
     expect(await listAllNumbers(filters)).toEqual(['SO-70020', 'SO-70010']);
     expect(await listAllNumbers({ ...filters, search: '#501' })).toEqual(['SO-70010']);
     expect(await listAllNumbers({ ...filters, labelStatus: 'ready,failed' })).toEqual([]);
+    for (const search of ['so-', '0']) {
+      expect(await listAllNumbers({ ...filters, search })).toEqual(['SO-70020', 'SO-70010']);
+      expect(await listAllNumbers({ ...filters, search, labelStatus: 'ready' })).toEqual([]);
+    }
+    expect(await listAllNumbers({ ...filters, search: 'buyer 2' })).toEqual(['SO-70020']);
   });
 
   test.each([
@@ -106,6 +112,8 @@ describe('with more orders than a search scans', () => {
     { search: 'buyer' },
     { search: 'buyer', channel: 'phone' },
     { search: 'buyer 6' },
+    { search: '0 buyer' },
+    { search: '6 uyer', channel: 'web' },
     { search: '750' },
     { search: '#5' },
     { search: '-70' },

@@ -5,6 +5,7 @@ import { getOwnCodeType } from '@/domain/barcodes/ownCodes';
 import type { Database } from '@/server/db/pool';
 import {
   intersectSearchConditions,
+  joinIndexLookups,
   matchSelectedIds,
   NO_MATCH,
   searchPage,
@@ -48,6 +49,9 @@ export async function searchOrders<Row>(
   return searchPage(db, page, {
     ...filteredList,
     ...intersectSearchConditions(termConditions, filteredList),
+    // The filters come first, because the term can cost a lookup of each row's customer.
+    rowCondition: and(rowCondition, termConditions.rowCondition),
+    filterLookup: rowCondition && joinIndexLookups(filteredList),
     scanFactors: customerConditions.scanFactors ?? filteredList.scanFactors,
   });
 }

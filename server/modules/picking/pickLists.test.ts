@@ -74,6 +74,12 @@ test('orders are offered oldest due first, without those that are backordered or
   expect(items).toMatchObject(
     orders.reverse().map(({ id }) => ({ orderId: id, qty: 1, isStockMissing: false })),
   );
+  for (const pageSize of [2, 3]) {
+    expect(await warehouse.get(`/picking/orders?locationId=${locationId}&pageSize=${pageSize}`)).toEqual({
+      items: items.slice(0, pageSize),
+      hasMore: pageSize < items.length,
+    });
+  }
 });
 
 test('an order that cannot be picked is refused with its cause, or skipped on request', async () => {

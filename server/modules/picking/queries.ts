@@ -4,7 +4,7 @@ import type { Page } from '@/domain/api/pagination';
 import { getRolesWithPermission } from '@/domain/auth/permissions';
 import { normalizeCode } from '@/domain/barcodes/normalize';
 import type { Scan } from '@/domain/barcodes/scan';
-import { compareBinCodes } from '@/domain/inventory/binCodes';
+import { sortByBinCode } from '@/domain/inventory/binCodes';
 import { derivePickList, type StoredPickList } from '@/domain/picking/pickList';
 import type { Picker, PickList, PickListQuery } from '@/domain/picking/schemas';
 import type { ScanMatch } from '@/domain/scans/schemas';
@@ -66,11 +66,8 @@ const selectPickLists = defineSqlStatement<StoredPickList>(
 export async function getPickLists(db: Database, ids: readonly string[]): Promise<PickList[]> {
   const lists = await selectPickLists(db, { ids });
   return lists.map((list) => {
-    list.lines.sort(
-      (first, second) =>
-        compareBinCodes(first.binCode, second.binCode) || first.product.sku.localeCompare(second.product.sku),
-    );
-    return derivePickList(list);
+    list.lines.sort((first, second) => first.product.sku.localeCompare(second.product.sku));
+    return derivePickList({ ...list, lines: sortByBinCode(list.lines) });
   });
 }
 

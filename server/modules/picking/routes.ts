@@ -11,9 +11,7 @@ import { assignPickList, cancelPickList, createPickList, recordPicks, removePick
 export const pickingRoutes = [
   defineRoute(pickingEndpoints.listPickLists, ({ db }, { query }) => listPickLists(db, query)),
   defineRoute(pickingEndpoints.getPickList, ({ db }, { params }) => getPickList(db, params.id)),
-  defineRoute(pickingEndpoints.listPickableOrders, ({ db }, { query }) =>
-    listPickableOrders(db, query.locationId),
-  ),
+  defineRoute(pickingEndpoints.listPickableOrders, ({ db }, { query }) => listPickableOrders(db, query)),
   defineRoute(pickingEndpoints.listPickers, async ({ db }) => ({ items: await listPickers(db) })),
   defineCommand(pickingEndpoints.createPickList, async (tx, { body }) =>
     createPickList(tx, await lockOrders(tx, body.orderIds), body),

@@ -1,15 +1,15 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 
 import type { Page } from '@/domain/api/pagination';
-import { PLANNABLE_STATUSES } from '@/domain/deliveries/rules';
 import {
+  MAX_OVERVIEW_MARKER_COUNT,
   MAX_PLANNING_ORDER_COUNT,
-  type UnplannedOrderFilters,
+  type OrderMarkerQuery,
   type UnplannedOrderQuery,
 } from '@/domain/planning/requests';
 import type { OrderMarkerList, UnplannedOrder } from '@/domain/planning/schemas';
-import { matchFilter, matchSearchTerm, normalizeText } from '@/server/db/conditions';
-import { formatInstant, selectJsonObject } from '@/server/db/json';
+import { matchFilter, matchSearchTerm } from '@/server/db/conditions';
+import { formatInstant, selectJsonObject, selectJsonRows } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import { getOnlyRow } from '@/server/db/statements';
 import { selectPage } from '@/server/http/pagination';
@@ -18,15 +18,11 @@ import { effectiveDueDate, orders } from '@/server/modules/orders/tables';
 import { isSavedPositionOfOrder, orderPositionColumns } from '@/server/modules/positions/queries';
 import { addressPositions } from '@/server/modules/positions/tables';
 
-type OrderFilters = UnplannedOrderFilters & { ids?: readonly string[] };
-
 const customerName = sql`(select name from customers where id = orders.customer_id)`;
 
-/** In ascending cost, since a word that matches one is not compared with the next. */
 const searchTexts = [
   orders.searchText,
-  normalizeText(sql`concat_ws(' ', ${orders.shipName}, ${orders.shipAddress})`),
-  sql`(select search_name from customers where id = orders.customer_id)`,
+  sql`coalesce((select search_name from customers where id = customer_id and is_renamed), customer_search_name)`,
 ];
 
 const markerFields = {
@@ -37,15 +33,14 @@ const markerFields = {
   lat: orderPositionColumns.lat,
   lng: orderPositionColumns.lng,
   dueDate: orders.dueDate,
-  boxCount: sql<number>`case when orders.status = 'confirmed' then 0
-    else (select count(*) from boxes where order_id = orders.id and voided_at is null) end`,
 };
 
-const markerObject = selectJsonObject(markerFields);
+const markerObject = selectJsonObject({ ...markerFields, boxCount: sql<number>`box_count` });
 
 const orderObject = selectJsonObject({
   ...markerFields,
   isPositionApproximate: orderPositionColumns.isPositionApproximate,
+  boxCount: sql<number>`(select box_count from plannable_orders where id = orders.id)`,
   status: orders.status,
   customerName: sql<string>`coalesce(${orders.shipName}, ${customerName})`,
   deliveryWindow: orders.deliveryWindow,
@@ -56,20 +51,20 @@ const positionJoin = sql`left join ${addressPositions} on ${isSavedPositionOfOrd
 
 const urgencyOrder = sql`${effectiveDueDate}, created_at, id`;
 
-function matchUnplannedOrders({ search, locationId, ids }: OrderFilters): SQL | undefined {
-  return and(
-    eq(orders.fulfillmentMethod, 'own_delivery'),
-    matchFilter(orders.status, PLANNABLE_STATUSES),
+/** Selects rows of `plannable_orders`, whose columns are named as those of `orders`. */
+function selectUnplannedOrders({ search, locationId, ids }: OrderMarkerQuery): SQL {
+  const condition = and(
     matchFilter(orders.fulfillmentLocationId, locationId),
     matchFilter(orders.id, ids),
     matchSearchTerm(searchTexts, search),
     sql`not exists (select from stops where order_id = orders.id and ${isOpenStopRow})`,
   );
+  return sql`select * from plannable_orders as orders where ${condition}`;
 }
 
 export async function listUnplannedOrders(
   db: Database,
-  query: UnplannedOrderQuery & OrderFilters,
+  query: UnplannedOrderQuery & OrderMarkerQuery,
 ): Promise<Page<UnplannedOrder>> {
   const columns = { dueDate: orders.dueDate, createdAt: orders.createdAt, id: orders.id };
   const { items, nextCursor } = await selectPage(query, { columns, direction: 'asc' }, async (page) => {
@@ -80,8 +75,7 @@ export async function listUnplannedOrders(
       from orders ${positionJoin}
       where id = any(array(
         select id from (
-          select ${effectiveDueDate} as due_date, created_at, id from orders
-          where ${matchUnplannedOrders(query)} offset 0
+          select ${effectiveDueDate} as due_date, created_at, id from (${selectUnplannedOrders(query)}) as orders
         ) as orders
         where ${page.cursorCondition ?? sql`true`} order by ${sql.join(page.orderBy, sql`, `)} limit ${page.limit}))
       order by ${urgencyOrder}`);
@@ -92,15 +86,19 @@ export async function listUnplannedOrders(
 
 export async function listUnplannedOrderMarkers(
   db: Database,
-  filters: UnplannedOrderFilters,
+  query: OrderMarkerQuery,
 ): Promise<OrderMarkerList> {
+  const matches = selectUnplannedOrders(query);
   const { rows } = await db.execute<OrderMarkerList>(sql`
-    with matches as (
-      select id, number, status, fulfillment_location_id, ship_address, lat, lng, due_date, created_at
-      from orders where ${matchUnplannedOrders(filters)}
+    with counts as (
+      select fulfillment_location_id as "locationId", count(*) as "orderCount" from (${matches}) as orders group by 1
     )
-    select (select count(*) from matches)::int as "totalCount", to_json(array(
-      select ${markerObject} from matches as orders ${positionJoin}
-      order by ${urgencyOrder} limit ${MAX_PLANNING_ORDER_COUNT})) as items`);
+    select coalesce(sum("orderCount"), 0)::int as "totalCount",
+      ${selectJsonRows(sql`table counts order by 1`)} as "locationCounts",
+      case when count(*) = 1 or sum("orderCount") <= ${MAX_OVERVIEW_MARKER_COUNT} then to_json(array(
+        select ${markerObject} from (${matches}) as orders ${positionJoin}
+        order by ${urgencyOrder} limit ${MAX_PLANNING_ORDER_COUNT}
+      )) else '[]' end as items
+    from counts`);
   return getOnlyRow(rows);
 }

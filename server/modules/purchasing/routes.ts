@@ -24,9 +24,7 @@ export const purchasingRoutes = [
   defineRoute(endpoints.suggestSuppliers, async ({ db }, { query }) => ({
     suppliers: await suggestSuppliers(db, query.search),
   })),
-  defineRoute(endpoints.getReorderSuggestions, ({ db }, { query }) =>
-    getReorderSuggestions(db, query.locationId),
-  ),
+  defineRoute(endpoints.getReorderSuggestions, ({ db }, { query }) => getReorderSuggestions(db, query)),
   defineCommand(endpoints.createPurchaseOrder, (tx, { body }) => createPurchaseOrder(tx, body)),
   defineCommand(endpoints.updatePurchaseOrder, (tx, { params, body }) =>
     updatePurchaseOrder(tx, params.id, body),

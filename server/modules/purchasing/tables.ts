@@ -62,6 +62,9 @@ export const purchaseOrders = pgTable(
     index('purchase_orders_awaited_index')
       .on(table.expectedDate, table.id)
       .where(sql`status in ('open', 'partial')`),
+    index('purchase_orders_awaited_location_index')
+      .on(table.locationId, table.expectedDate, table.id)
+      .where(sql`status in ('open', 'partial')`),
     index().on(table.supplier, table.createdAt),
     index('purchase_orders_reference_index').on(purchaseOrderReferenceKey),
     defineSearchIndex('purchase_orders_trigram_index'),

@@ -116,7 +116,9 @@ export async function evaluateLines(
   const firstPackedStock = await getPackedStockAt((row) => row.firstCountedAt);
   const lastPackedStock = await getPackedStockAt((row) => row.ledgerFigures.countedAt);
   const hasUncountedLine = rows.some((row) => !row.ledgerFigures.countedAt);
-  const packedStock = hasUncountedLine ? await getPackedStock(tx.db, locationId) : {};
+  const packedStock = hasUncountedLine
+    ? (await getPackedStock(tx.db, locationId)).parseValue().qtyByProductId
+    : {};
 
   function getFigures({ productId, ledgerFigures, firstCountedAt, interimDelta }: LineRow): LineFigures {
     const qtyPacked = (ledgerFigures.countedAt ? lastPackedStock : packedStock)[productId] ?? 0;

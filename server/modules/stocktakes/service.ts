@@ -79,7 +79,7 @@ async function insertInitialLines(tx: UserTransaction, stocktake: NewStocktake):
     const detail = `no product at location ${locationId} has a bin from ${fromBinCode} to ${toBinCode}`;
     throw new ProblemError({ code: 'stocktake_empty', detail });
   }
-  const packedStock = await getPackedStock(tx.db, locationId);
+  const packedStock = (await getPackedStock(tx.db, locationId)).parseValue().qtyByProductId;
   insertRows(
     tx,
     stocktakeLines,
