@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import type { z } from 'zod';
 
 import { currencySchema, moneySchema } from '@/domain/common/schemas';
@@ -16,10 +17,14 @@ const messagesByFormat: Record<string, string> = {
   url: 'Enter a full web address, starting with https://',
 };
 
-const messagesByPattern = new Map([
-  [getPattern(moneySchema), 'Enter an amount such as 12.50'],
-  [getPattern(currencySchema), 'Enter a three-letter code such as GBP'],
-]);
+/** Built at the first such issue, because `toJSONSchema` would delay a session's first scan. */
+const getMessagesByPattern = once(
+  () =>
+    new Map([
+      [getPattern(moneySchema), 'Enter an amount such as 12.50'],
+      [getPattern(currencySchema), 'Enter a three-letter code such as GBP'],
+    ]),
+);
 
 function getPattern(schema: z.ZodString): string {
   return `/${String(schema.toJSONSchema().pattern)}/`;
@@ -67,7 +72,9 @@ export function getIssueMessage(issue: z.core.$ZodRawIssue): string {
     case 'too_big':
       return getMaximumMessage(issue);
     case 'invalid_format':
-      return messagesByFormat[issue.format] ?? messagesByPattern.get(issue.pattern ?? '') ?? FALLBACK_MESSAGE;
+      return (
+        messagesByFormat[issue.format] ?? getMessagesByPattern().get(issue.pattern ?? '') ?? FALLBACK_MESSAGE
+      );
     case 'invalid_value':
       return 'Choose an option';
     default:
