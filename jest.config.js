@@ -1,3 +1,8 @@
+import { NODE_ARGUMENTS } from './tests/helpers/nodeArguments.js';
+
+// Workers are forked with these arguments.
+process.execArgv.push(...NODE_ARGUMENTS);
+
 export default {
   testTimeout: 180_000,
   maxWorkers: '100%',

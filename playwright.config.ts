@@ -2,6 +2,11 @@ import { availableParallelism } from 'node:os';
 
 import { defineConfig } from '@playwright/test';
 
+import { NODE_ARGUMENTS } from './tests/helpers/nodeArguments.js';
+
+// Workers are forked with these arguments.
+process.execArgv.push(...NODE_ARGUMENTS);
+
 const datasetTests = '*.dataset.spec.ts';
 /** More workers could exceed PostgreSQL's default limit of 100 connections. */
 const MAX_WORKER_COUNT = 5;

@@ -1,5 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
+import { NODE_ARGUMENTS } from './tests/helpers/nodeArguments.js';
+
 const datasetTests = '**/*.dataset.test.ts';
 const ignoredFiles = ['**/node_modules/**', 'tests/{bundles,e2e,native}/**'];
 
@@ -8,6 +10,7 @@ export default defineConfig({
   test: {
     // Each API test file has its own database, so files can share a worker's loaded modules.
     isolate: false,
+    execArgv: NODE_ARGUMENTS,
     experimental: { fsModuleCache: true },
     globalSetup: 'tests/globalSetup.ts',
     testTimeout: 60_000,

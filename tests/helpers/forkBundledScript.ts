@@ -4,6 +4,8 @@ import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { promisify } from 'node:util';
 
+import { NODE_ARGUMENTS } from './nodeArguments';
+
 /**
  * Forks a script that imports the server's source. Bundled, it starts many times faster than under tsx, and
  * finds `./worker.js` beside it.
@@ -14,7 +16,7 @@ export async function forkBundledScript(scriptPath: string, databaseUrl: string)
   const bundlerArguments = ['--import', 'tsx', 'tests/helpers/bundleScript.ts', scriptPath, outputDirectory];
   await promisify(execFile)(process.execPath, bundlerArguments);
   const childProcess = fork(`${outputDirectory}/script.js`, {
-    execArgv: [],
+    execArgv: NODE_ARGUMENTS,
     env: { ...process.env, DATABASE_URL: databaseUrl },
   });
   const exitPromise = once(childProcess, 'exit').finally(() => rm(outputDirectory, { recursive: true }));

@@ -16,9 +16,10 @@ export async function startProductionServer(
   databaseUrl: string,
   environment: Record<string, string> = {},
   buildDirectory = 'dist',
+  nodeArguments: string[] = [],
 ) {
   // The working directory has no `.env`, and the environment is not inherited, so no real service is called.
-  const serverProcess = spawn(process.execPath, ['server/main.js'], {
+  const serverProcess = spawn(process.execPath, [...nodeArguments, 'server/main.js'], {
     cwd: buildDirectory,
     env: {
       PGPASSWORD: process.env.PGPASSWORD,
@@ -58,7 +59,13 @@ export async function startInProcessServer(databaseUrl: string, environment: Rec
   const { startServer } = await import(pathToFileURL('dist/server/startServer.js').href);
   const errorLogLines: string[] = [];
   const { port, close } = await startServer(
-    serverConfigSchema.parse({ DATABASE_URL: databaseUrl, ...BASE_ENVIRONMENT, ...environment }),
+    // Each connection is a new PostgreSQL process with empty caches, and one device needs few.
+    serverConfigSchema.parse({
+      DATABASE_URL: databaseUrl,
+      DATABASE_POOL_SIZE: '5',
+      ...BASE_ENVIRONMENT,
+      ...environment,
+    }),
     createLogger('error', { write: (line) => errorLogLines.push(line) }),
     { workerPool: getSharedWorkerPool(pathToFileURL('dist/server/worker.js')) },
   );

@@ -11,6 +11,8 @@ export default class MemoryApiEnvironment extends ReactNativeEnvironment {
     await super.setup();
     // The query cache's garbage collection timers would keep Jest from exiting.
     this.global.setTimeout = (...parameters) => setTimeout(...parameters).unref();
+    // React's development build captures a stack trace for each element, and Jest raises the limit to 100 frames.
+    this.global.Error.stackTraceLimit = 10;
     this.api = await this.startApi();
     this.global.testApi = this.api;
   }

@@ -2,6 +2,7 @@ import { pull, range } from 'es-toolkit';
 import pg from 'pg';
 
 import { createTestDatabase } from '../helpers/database';
+import { NODE_ARGUMENTS } from '../helpers/nodeArguments';
 import { startProductionServer } from '../helpers/productionServer';
 
 const INSTANCE_COUNT = 2;
@@ -21,7 +22,7 @@ export async function createCluster(buildDirectory: string) {
   pool.on('error', (error) => pool.ending || failures.push(String(error)));
 
   async function startInstance() {
-    const instance = await startProductionServer(database.url, {}, buildDirectory);
+    const instance = await startProductionServer(database.url, {}, buildDirectory, NODE_ARGUMENTS);
     instances.push(instance);
     errorLogs.push(instance.errorLogLines);
     void instance.exitPromise.then(([exitCode]) => {
