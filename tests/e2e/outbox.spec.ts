@@ -28,6 +28,15 @@ const test = appTest.extend({
   },
 });
 
+/** Until its next health check has succeeded, the app refuses a sign-in as offline. */
+async function restoreConnection(page) {
+  const healthCheck = page.waitForEvent('requestfinished', (request) =>
+    request.url().endsWith('/api/health'),
+  );
+  await page.unrouteAll();
+  await healthCheck;
+}
+
 test('offline scenario 9: an expired session returns to Sign-in, and the outbox is sent after signing in', async ({
   company,
   stock,
@@ -37,7 +46,7 @@ test('offline scenario 9: an expired session returns to Sign-in, and the outbox 
     `update sessions set last_used_at = now() - interval '8 days' where user_id = $1`,
     [company.warehouse.user.id],
   );
-  await page.unrouteAll();
+  await restoreConnection(page);
   await expect(page.getByText('Your session has expired')).toBeVisible();
   await expect(page.getByText('1 unsent item on this device')).toBeVisible();
 
@@ -53,7 +62,7 @@ test('a deactivated user is signed out, and a manager sends their outbox', async
   offlinePage: page,
 }) => {
   await company.manager.patch(`/users/${company.warehouse.user.id}`, { active: false });
-  await page.unrouteAll();
+  await restoreConnection(page);
   await expect(page.getByText('Account disabled')).toBeVisible();
 
   await signIn(page, 'manager');
