@@ -1,6 +1,7 @@
 import { backdateSessions, generateCode, generateUnusedCode } from '@/tests/helpers/accounts';
 import { signInClient, TEST_PASSWORD } from '@/tests/helpers/company';
 
+import { openOtherTab } from './devicePool';
 import { DESKTOP_VIEWPORT, expect, test } from './fixtures';
 import {
   getScreenHeading,
@@ -142,7 +143,7 @@ test('a temporary password is discarded with its session, and its replacement su
   await signIn(page, 'driver', NEW_PASSWORD);
   await expect(getField(page, 'New password')).toBeVisible();
 
-  const otherTab = await page.context().newPage();
+  const otherTab = await openOtherTab(page);
   await otherTab.goto('/');
   await getButton(otherTab, 'Sign out').click();
   await signIn(otherTab, 'driver', NEW_PASSWORD);

@@ -1,10 +1,33 @@
-import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import type { Browser, BrowserContextOptions, Page, ViewportSize } from '@playwright/test';
 import { without } from 'es-toolkit';
 
 /** A browser context with empty storage, and a blank tab in it. */
 export interface Device {
   page: Page;
   releaseDevice: () => Promise<void>;
+}
+
+type DeviceOptions = BrowserContextOptions & { viewport: ViewportSize };
+
+/**
+ * Opens the first tab of a new context, in a full-screen window, so that Chromium draws no tab strip or toolbar.
+ * With a `viewport` on the context, Playwright would restore and resize the window for every tab.
+ */
+async function createContextPage(browser: Browser, options: BrowserContextOptions = {}) {
+  const context = await browser.newContext({ ...options, viewport: null });
+  const page = await context.newPage();
+  const session = await context.newCDPSession(page);
+  const { windowId } = await session.send('Browser.getWindowForTarget');
+  await session.send('Browser.setWindowBounds', { windowId, bounds: { windowState: 'fullscreen' } });
+  await session.detach();
+  return page;
+}
+
+/** Opens a blank tab on the device of `page`, with the same viewport. */
+export async function openOtherTab(page: Page) {
+  const otherTab = await page.context().newPage();
+  await otherTab.setViewportSize(page.viewportSize());
+  return otherTab;
 }
 
 /** Runs in the page. Playwright cannot uninstall a fake clock from a context. */
@@ -33,16 +56,17 @@ export function createDevicePool(browser: Browser) {
   const idleOpenerPages: Page[] = [];
 
   async function createOpenerPage() {
-    const page = await (await browser.newContext()).newPage();
+    const page = await createContextPage(browser);
     await page.goto('/pwa-192.png');
     return page;
   }
 
-  async function acquireDevice(options: BrowserContextOptions): Promise<Device> {
+  async function acquireDevice(options: DeviceOptions): Promise<Device> {
     const { viewport, permissions = [], geolocation = null, ...immutableOptions } = options;
     if (Object.keys(immutableOptions).length > 0) {
-      const context = await browser.newContext(options);
-      return { page: await context.newPage(), releaseDevice: () => context.close() };
+      const page = await createContextPage(browser, options);
+      await page.setViewportSize(viewport);
+      return { page, releaseDevice: () => page.context().close() };
     }
 
     const openerPage = idleOpenerPages.pop() ?? (await createOpenerPage());
@@ -53,7 +77,7 @@ export function createDevicePool(browser: Browser) {
       openerPage.waitForEvent('popup'),
       openerPage.evaluate(() => void window.open()),
     ]);
-    if (viewport) await page.setViewportSize(viewport);
+    await page.setViewportSize(viewport);
     return {
       page,
       async releaseDevice() {

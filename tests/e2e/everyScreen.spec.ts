@@ -43,12 +43,12 @@ const test = appTest.extend({
     expect(server.errorLogLines, 'errors in the server log').toEqual([]);
   },
 
-  openApp: async ({ devicePool }, use) => {
+  openApp: async ({ devicePool, viewport }, use) => {
     const messages: string[] = [];
     let device;
     await use(async ({ token, user }, path) => {
       await device?.releaseDevice();
-      device = await devicePool.acquireDevice({ permissions: ['notifications', 'camera'] });
+      device = await devicePool.acquireDevice({ viewport, permissions: ['notifications', 'camera'] });
       const { page } = device;
       await page.addInitScript(storeSession, { token, user });
       // Playwright blocks service workers with a `register` that returns nothing, which makes Workbox throw.

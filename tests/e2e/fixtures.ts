@@ -124,11 +124,12 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   devicePool: [({ browser }, use) => use(createDevicePool(browser)), { scope: 'worker' }],
 
-  openApp: async ({ devicePool }, use) => {
+  openApp: async ({ devicePool, viewport }, use) => {
     const devices: (Device & { stopCollecting: () => void })[] = [];
     const failures: string[] = [];
     await use(async ({ token, user }, path = '/', contextOptions = {}) => {
       const device = await devicePool.acquireDevice({
+        viewport,
         ...contextOptions,
         // Without this permission, push notifications appear as toasts over the screen under test.
         permissions: ['notifications', ...(contextOptions.permissions ?? [])],

@@ -8,6 +8,7 @@ import { createReceiptBody, createTestPurchaseOrder } from '@/tests/helpers/purc
 import { createTestOrder, createTestProduct, getStockLevel, waitUntil } from '@/tests/helpers/records';
 
 import { createLocationOptions, fillSignature } from './deliverySteps';
+import { openOtherTab } from './devicePool';
 import { expect, test } from './fixtures';
 import { getSyncBadge } from './sessionSteps';
 import { restartWithQueuedCommands, waitForCachedReplies } from './storedOutbox';
@@ -68,7 +69,7 @@ test('offline scenario 1: a receipt whose reply is lost is posted once, and no t
   await waitUntil(() => attemptCount === 2);
   await expect(page.getByText('10 expected · 5 received')).toBeVisible();
 
-  const otherTab = await page.context().newPage();
+  const otherTab = await openOtherTab(page);
   const productResponse = otherTab.waitForResponse(`**/api/products/${productId}`);
   await otherTab.goto(`/product/${productId}`);
   const getShownFigures = await recordOnHandFigures(otherTab);
@@ -198,7 +199,7 @@ test('a queued dispatch and return check-in show in stock figures, which stay st
     { action: 'confirmDispatch', body: createDispatchBody(order) },
     { action: 'checkInReturn', params: { id }, body: { locationId: company.location.id } },
   ]);
-  const otherTab = await page.context().newPage();
+  const otherTab = await openOtherTab(page);
   await otherTab.goto(page.url());
   const tabs = [page, otherTab];
   for (const tab of tabs) await expect(getStockFigures(tab)).toContainText('On hand86Reserved0Available86');

@@ -14,6 +14,7 @@ import {
 import { sendHardwareScan } from '@/tests/helpers/scanner';
 
 import { createLocationOptions, fillSignature } from './deliverySteps';
+import { openOtherTab } from './devicePool';
 import { expect, test } from './fixtures';
 import { getScreenHeading, getSyncBadge, signIn } from './sessionSteps';
 import { waitForCachedReplies } from './storedOutbox';
@@ -164,7 +165,7 @@ test('offline scenario 12: an update waits for other tabs, and then sends what w
     await page.context().route('**/api/**', (route) => route.abort());
     await page.getByRole('group', { name: 'To-dos' }).getByRole('textbox').fill('Check dock 2');
     await getButton(page, 'Add to-do').click();
-    const otherTab = await page.context().newPage();
+    const otherTab = await openOtherTab(page);
     await otherTab.goto(`${server.origin}/more`);
     await expect(getSyncBadge(otherTab, '1 queued')).toBeVisible();
 

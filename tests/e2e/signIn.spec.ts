@@ -1,3 +1,4 @@
+import { openOtherTab } from './devicePool';
 import { expect, test } from './fixtures';
 import { getScreenHeading, pressSignOut, signIn } from './sessionSteps';
 import { clickButton } from './steps';
@@ -89,7 +90,7 @@ test('signing out revokes the session, clears the cache and applies to every tab
   openApp,
 }) => {
   const page = await openApp(company.warehouse, '/more');
-  const otherPage = await page.context().newPage();
+  const otherPage = await openOtherTab(page);
   await otherPage.goto('/more');
   await expect(otherPage.getByText('Main warehouse')).toBeVisible();
 

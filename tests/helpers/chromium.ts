@@ -28,18 +28,25 @@ const PLAYWRIGHT_DISABLED_FEATURES = [
   'PreconnectToSearch',
 ];
 
+const DISABLED_FEATURES = [...PRELOADING_FEATURES, ...PLAYWRIGHT_DISABLED_FEATURES];
+
 export const CHROMIUM_ARGUMENTS = [
   '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
   '--disable-gpu',
-  `--disable-features=${[...PRELOADING_FEATURES, ...PLAYWRIGHT_DISABLED_FEATURES].join()}`,
+  `--disable-features=${DISABLED_FEATURES.join()}`,
 ];
 
 /** For tests only, because they change what a benchmark would measure. */
 export const CPU_SAVING_ARGUMENTS = [
   // Most pages close before optimised code repays its compilation. Bytecode is kept for the next page.
-  '--js-flags=--max-opt=2 --invocation-count-for-maglev=5000 --no-flush-bytecode --min-semi-space-size=32',
+  '--js-flags=--max-opt=2 --invocation-count-for-maglev=5000 --no-flush-bytecode --min-semi-space-size=32 --single-threaded-gc',
+  // Streaming parses the bundle on every load, even when the process holds its bytecode.
+  `--disable-features=${[...DISABLED_FEATURES, 'ScriptStreaming'].join()}`,
   // Stops the animations of Chromium's own tab strip and toolbar.
   '--force-prefers-reduced-motion',
+  // A page is laid out and painted at its viewport's size, but only this area is composited in software.
+  '--screen-info={100x100}',
+  '--disable-audio-output',
 ];
 
 export function findChromiumPath() {
