@@ -55,6 +55,8 @@ export function createApiClient(clientOptions: ApiClientOptions): ApiClient {
   const getHttpClient = once(() =>
     createAxiosInstance({
       baseURL: baseUrl,
+      // The session is a bearer token, and axios would otherwise read the cookies for each request.
+      withXSRFToken: false,
       validateStatus: () => true,
       transformResponse: (body: unknown) => body,
       transitional: { clarifyTimeoutError: true },

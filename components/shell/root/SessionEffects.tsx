@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode, startTransition, useEffect, useState } from 'react';
 
 import { usePickingWorkingSet } from '@/hooks/picking/usePickLists';
 import { usePushNotifications } from '@/hooks/push/usePushNotifications';
@@ -17,22 +17,37 @@ import { useTodoQuery } from '@/hooks/useTodos';
 import { useTransferWorkingSet } from '@/hooks/useTransfers';
 
 /** Hooks that run for as long as a user is signed in, whichever screen is open. */
-export function SessionEffects(): ReactNode {
-  useProfileRefresh();
-  useAppliedItemCleanup();
-  useLiveUpdates();
-  usePushNotifications();
+const sessionHooks = [
+  useProfileRefresh,
+  useAppliedItemCleanup,
+  useLiveUpdates,
+  usePushNotifications,
   // Loaded at sign-in, so that any screen can read them offline.
-  useCompany();
-  useLocations();
-  useScannerPreload();
-  usePickingWorkingSet();
-  useDispatchWorkingSet();
-  useReceivingWorkingSet();
-  useDeliveryWorkingSet();
-  useTransferWorkingSet();
-  useReturnWorkingSet();
-  useStocktakeWorkingSet();
-  useTodoQuery();
+  useCompany,
+  useLocations,
+  useScannerPreload,
+  usePickingWorkingSet,
+  useDispatchWorkingSet,
+  useReceivingWorkingSet,
+  useDeliveryWorkingSet,
+  useTransferWorkingSet,
+  useReturnWorkingSet,
+  useStocktakeWorkingSet,
+  useTodoQuery,
+];
+
+const SessionHook = memo(function SessionHook({ useHook }: { useHook: () => unknown }): ReactNode {
+  useHook();
   return null;
+});
+
+/** Mounts one hook per background render. Together, their requests would block a first tap or scroll. */
+export function SessionEffects(): ReactNode {
+  const [mountedCount, setMountedCount] = useState(0);
+  useEffect(() => {
+    if (mountedCount < sessionHooks.length) startTransition(() => setMountedCount(mountedCount + 1));
+  }, [mountedCount]);
+  return sessionHooks
+    .slice(0, mountedCount)
+    .map((useHook, index) => <SessionHook key={index} useHook={useHook} />);
 }
