@@ -5,7 +5,7 @@ import { useEffect, useMemo } from 'react';
 import { orderApi } from '@/apis/orders';
 import { useIsScreenActive } from '@/context/ScreenActivityProvider';
 import type { EndpointRequest } from '@/domain/api/endpoint';
-import { MAX_PAGE_SIZE } from '@/domain/api/pagination';
+import { MAX_PAGE_SIZE, type Page } from '@/domain/api/pagination';
 import type { LineHint, Order, OrderSummary } from '@/domain/orders/schemas';
 import { getReplyOptions, queryClient } from '@/store/queryCache';
 
@@ -20,6 +20,15 @@ type OrderListRequest = EndpointRequest<typeof orderApi.listOrders>['query'];
 
 function isLabelBeingCreated({ labelStatus, fulfillmentMethod }: OrderSummary): boolean {
   return labelStatus === 'pending' && fulfillmentMethod !== 'carrier';
+}
+
+/** Every next page renders the list again, so each page is searched only once. */
+const labelStatesByPage = new WeakMap<object, boolean>();
+
+function hasLabelBeingCreated(page: Page<OrderSummary>): boolean {
+  const hasLabel = labelStatesByPage.get(page) ?? page.items.some(isLabelBeingCreated);
+  labelStatesByPage.set(page, hasLabel);
+  return hasLabel;
 }
 
 /** Refetches while a job creates a label: a packer waits for it, and a change event can be missed. */
@@ -44,10 +53,7 @@ function useLabelPolling(
 /** A null `query` disables the list. */
 export function useOrders(query: OrderListRequest | null): ListQueryResult<OrderSummary> {
   const result = useListQuery(orderApi.listOrders, query && { query });
-  useLabelPolling(
-    query !== null && result.data?.pages.some((page) => page.items.some(isLabelBeingCreated)),
-    result.refetch,
-  );
+  useLabelPolling(query !== null && result.data?.pages.some(hasLabelBeingCreated), result.refetch);
   return result;
 }
 
@@ -60,8 +66,8 @@ export function useOrder(id: string | null | undefined): UseQueryResult<Order> {
 }
 
 /** Starts to load an order that is about to open. Its screen reports a failure. */
-export function prefetchOrder(id: string): void {
-  queryClient.query(getReplyOptions(orderApi.getOrder, { params: { id } })).catch(noop);
+export function prefetchOrder(id: string): Promise<void> {
+  return queryClient.query(getReplyOptions(orderApi.getOrder, { params: { id } })).then(noop, noop);
 }
 
 /** Returns the hints of the last `MAX_PAGE_SIZE` products, by product id. */

@@ -75,6 +75,7 @@ export { GestureRoot } from './gestures/GestureRoot';
 
 export { ActionBar } from './layout/ActionBar';
 export { Deferred } from './layout/Deferred';
+export { Prerender } from './layout/Prerender';
 export { type ScreenProps, Screen } from './layout/Screen';
 export { type ScreenHeaderProps, ScreenHeader } from './layout/ScreenHeader';
 export { SplitView } from './layout/SplitView';

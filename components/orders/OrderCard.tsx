@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card, CheckboxRow, Row, Stack, StatusChip, Text } from '@/components/core';
-import { statuses } from '@/constants';
+import { Card, CheckboxRow, Row, StatusChip, Text } from '@/components/core';
+import { spacing, statuses } from '@/constants';
 import { isOrderOpen } from '@/domain/orders/editRules';
 import type { OrderSummary } from '@/domain/orders/schemas';
 import { prefetchOrder } from '@/hooks/useOrders';
@@ -76,20 +76,20 @@ export const OrderCard = memo(function OrderCard({
       testID={order.number}
       isSelected={isSelected}
       onPress={() => onPress(order.id)}
-      onPressIn={() => prefetchOrder(order.id)}
+      onPressIn={() => void prefetchOrder(order.id)}
       onLongPress={onLongPress && (() => onLongPress(order.id))}
     >
-      <Stack gap="none">
-        <Row gap="md" align="baseline" canWrap>
-          <Text variant="titleMedium" numberOfLines={4} style={styles.title}>
-            {title}
-          </Text>
-          <Text variant="titleSmall" isTabular>
-            {formatMoney(order.total, order.currency)}
-          </Text>
-        </Row>
-        <Text color="muted">{details}</Text>
-      </Stack>
+      <Row gap="md" align="baseline" canWrap>
+        <Text variant="titleMedium" numberOfLines={4} style={styles.title}>
+          {title}
+        </Text>
+        <Text variant="titleSmall" isTabular>
+          {formatMoney(order.total, order.currency)}
+        </Text>
+      </Row>
+      <Text color="muted" style={styles.details}>
+        {details}
+      </Text>
       {statusRow}
     </Card>
   );
@@ -97,5 +97,6 @@ export const OrderCard = memo(function OrderCard({
 
 const styles = StyleSheet.create({
   title: { flex: 1, minWidth: '55%' },
+  details: { marginTop: -spacing.sm },
   channel: { marginLeft: 'auto' },
 });

@@ -182,6 +182,14 @@ test('one selection is confirmed, packed and labelled, and refusals are explaine
   const shortOrder = await createSingleLineOrder(company, product, 2);
   const page = await openApp(company.office, '/orders?status=new');
 
+  // A long press starts the selection, and its release neither opens nor deselects the order.
+  await getOrderCard(page, shortOrder).hover();
+  await page.mouse.down();
+  await expect(getOrderCard(page, shortOrder, 'checkbox')).toBeChecked();
+  await page.mouse.up();
+  await expect(getButton(page, 'Confirm (1)')).toBeVisible();
+  await getButton(page, 'Stop selecting').click();
+
   await getButton(page, 'Select orders').click();
   await getButton(page, 'Select all').click();
   await getButton(page, 'Confirm (3)').click();

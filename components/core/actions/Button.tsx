@@ -32,7 +32,7 @@ export function Button({
   style,
   ...touchableProps
 }: ButtonProps): ReactNode {
-  const { containerStyle, color } = useButtonAppearance(variant);
+  const { containerStyle, contentStyle } = useButtonAppearance(variant);
   // Compact buttons share wrapping rows, where a change of width would move the others under the finger.
   const isLabelCovered = isLoading && isCompact && !icon;
   return (
@@ -50,14 +50,18 @@ export function Button({
       ]}
     >
       {isLoading ? (
-        <ActivityIndicator aria-hidden color={color} style={isLabelCovered && StyleSheet.absoluteFill} />
+        <ActivityIndicator
+          aria-hidden
+          color={contentStyle.color}
+          style={isLabelCovered && StyleSheet.absoluteFill}
+        />
       ) : (
-        icon && <Icon name={icon} size={20} style={{ color }} />
+        icon && <Icon name={icon} size={20} style={contentStyle} />
       )}
       <Text
         variant={isCompact ? 'labelLarge' : 'titleMedium'}
         align="center"
-        style={[styles.label, { color }, isLabelCovered && styles.coveredLabel]}
+        style={[styles.label, contentStyle, isLabelCovered && styles.coveredLabel]}
       >
         {label}
       </Text>

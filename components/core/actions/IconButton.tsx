@@ -5,6 +5,7 @@ import { DISABLED_OPACITY, type IconName, radius, sizes } from '@/constants';
 
 import { Badge } from '../display/Badge';
 import { Icon } from '../display/Icon';
+import { Box } from '../layout/Box';
 import { Touchable, type TouchableProps } from './Touchable';
 import { type ButtonVariant, useButtonAppearance } from './useButtonAppearance';
 
@@ -29,9 +30,9 @@ export function IconButton({
   shortcut,
   ref,
 }: IconButtonProps): ReactNode {
-  const { containerStyle, color } = useButtonAppearance(variant);
-  return (
-    <View ref={ref}>
+  const { containerStyle, contentStyle } = useButtonAppearance(variant);
+  const content = (
+    <>
       <Touchable
         aria-label={label}
         tooltip={label}
@@ -40,11 +41,12 @@ export function IconButton({
         isDisabled={isDisabled}
         style={[styles.button, containerStyle, isDisabled && styles.disabled]}
       >
-        <Icon name={icon} style={variant !== 'text' && { color }} />
+        <Icon name={icon} style={variant !== 'text' && contentStyle} />
       </Touchable>
       <Badge count={badgeCount} style={styles.badge} />
-    </View>
+    </>
   );
+  return ref ? <View ref={ref}>{content}</View> : <Box>{content}</Box>;
 }
 
 const styles = StyleSheet.create({

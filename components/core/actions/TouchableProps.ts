@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { ControlMarker } from '@/lib/keyboard/markers';
 
-export interface TouchableProps extends Pick<
-  AccessibilityProps,
-  keyof AccessibilityProps & ('role' | `aria-${string}`)
-> {
+import type { AriaProps } from '../layout/BoxProps';
+
+export interface TouchableProps extends AriaProps {
   children: ReactNode;
   onPress: () => void;
   /** Precedes `onPress`, for a prefetch. */

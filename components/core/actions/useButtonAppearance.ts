@@ -1,6 +1,7 @@
+import { mapValues } from 'es-toolkit';
 import type { ViewStyle } from 'react-native';
 
-import { createThemedStyles, useAppTheme } from '@/hooks/useAppTheme';
+import { createThemedStyles } from '@/hooks/useAppTheme';
 
 const contentColorRoles = {
   primary: 'onPrimaryContainer',
@@ -13,10 +14,16 @@ const contentColorRoles = {
 
 export type ButtonVariant = keyof typeof contentColorRoles;
 
-export function useButtonAppearance(variant: ButtonVariant): { containerStyle: ViewStyle; color: string } {
-  const { colors } = useAppTheme();
-  return { containerStyle: useStyles()[variant], color: colors[contentColorRoles[variant]] };
+export function useButtonAppearance(variant: ButtonVariant): {
+  containerStyle: ViewStyle;
+  contentStyle: { color: string };
+} {
+  return { containerStyle: useStyles()[variant], contentStyle: useContentStyles()[variant] };
 }
+
+const useContentStyles = createThemedStyles(({ colors }) =>
+  mapValues(contentColorRoles, (role) => ({ color: colors[role] })),
+);
 
 const useStyles = createThemedStyles(({ colors, borderWidth, dark: isDark }) => ({
   primary: { backgroundColor: colors.primaryContainer },

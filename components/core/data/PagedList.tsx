@@ -1,9 +1,9 @@
-import { uniqBy } from 'es-toolkit';
-import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 
 import type { Page } from '@/domain/api/pagination';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/lib/messages';
+import { createPageFlattener } from '@/lib/query/pageItems';
 import type { QueryState } from '@/lib/query/queryState';
 
 import { LastUpdated } from '../display/LastUpdated';
@@ -82,11 +82,8 @@ export function PagedList<Item>({
   const requestedCursorRef = useRef<string | null>(null);
   // While offline, the previous search's rows would pass for the results of this one.
   const data = isPlaceholderData && query.isPaused ? undefined : query.data;
-  // A row whose sort key changes between two requests can appear on both pages.
-  const items = useMemo(
-    () => uniqBy(data?.pages.flatMap((page) => page.items) ?? [], getItemKey),
-    [data, getItemKey],
-  );
+  const [flattenPages] = useState(createPageFlattener<Item>);
+  const items = flattenPages(data?.pages ?? [], getItemKey);
 
   const nextCursor = getNextCursor(data);
   const fetchPendingPage = useCallback(() => {

@@ -13,7 +13,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants';
 import { createListCursor } from '@/lib/keyboard/listCursor';
@@ -151,9 +151,9 @@ export function VirtualList<Item>({ header, footer, ...props }: VirtualListProps
       headerHeight={header ? headerHeight : 0}
       header={
         header ? (
-          <Box style={styles.header} onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
+          <View style={styles.header} onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>
             {header}
-          </Box>
+          </View>
         ) : null
       }
       footer={footer ? <Box style={styles.footer}>{footer}</Box> : null}

@@ -4,7 +4,7 @@ import type { StyleProp, TextStyle } from 'react-native';
 import { fontFamilies, maxFontScales, typeScale } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
 
-import { BaseText } from './BaseText';
+import { renderText } from './renderText';
 
 const MAX_DISPLAYED_COUNT = 99;
 const SIZE = 18;
@@ -19,15 +19,12 @@ interface BadgeProps {
 export function Badge({ count, style }: BadgeProps): ReactNode {
   const styles = useStyles();
   if (count <= 0) return null;
-  return (
-    <BaseText
-      numberOfLines={1}
-      maxFontSizeMultiplier={maxFontScales.navigation}
-      style={[styles.badge, style]}
-    >
-      {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
-    </BaseText>
-  );
+  return renderText({
+    numberOfLines: 1,
+    maxFontSizeMultiplier: maxFontScales.navigation,
+    style: [styles.badge, style],
+    children: count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count,
+  });
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -1,6 +1,13 @@
 import type { ReactNode } from 'react';
-import { Divider as PaperDivider } from 'react-native-paper';
+
+import { createThemedStyles } from '@/hooks/useAppTheme';
+
+import { Box } from '../layout/Box';
 
 export function Divider(): ReactNode {
-  return <PaperDivider bold />;
+  return <Box style={useStyles().divider} />;
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  divider: { height: 1, backgroundColor: colors.outlineVariant },
+}));

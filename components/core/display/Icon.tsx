@@ -6,7 +6,7 @@ import { type StyleProp, StyleSheet, type TextStyle } from 'react-native';
 import type { IconName } from '@/constants';
 
 import { unpositionedStyle } from '../layout/unpositionedStyle';
-import { BaseText } from './BaseText';
+import { renderText } from './renderText';
 import { type ContentColor, useContentColorStyles } from './Text';
 
 interface IconProps {
@@ -28,13 +28,10 @@ const getGlyphStyle = memoize(
  */
 export const Icon = memo(function Icon({ name, size = 24, color = 'subtle', style }: IconProps): ReactNode {
   const colorStyles = useContentColorStyles();
-  return (
-    <BaseText
-      aria-hidden
-      allowFontScaling={false}
-      style={[unpositionedStyle, getGlyphStyle(size), colorStyles[color], style]}
-    >
-      {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
-    </BaseText>
-  );
+  return renderText({
+    'aria-hidden': true,
+    allowFontScaling: false,
+    style: [unpositionedStyle, getGlyphStyle(size), colorStyles[color], style],
+    children: String.fromCodePoint(Number(MaterialIcons.glyphMap[name])),
+  });
 });

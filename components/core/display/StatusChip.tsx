@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { type DimensionValue, Platform, StyleSheet } from 'react-native';
 
 import { radius, spacing, type StatusAppearance } from '@/constants';
 
@@ -11,24 +11,25 @@ import { useToneFillStyles } from './toneStyles';
 
 export const StatusChip = memo(function StatusChip({ label, tone, icon }: StatusAppearance): ReactNode {
   const fillStyles = useToneFillStyles();
-  return (
-    <Box style={[unpositionedStyle, styles.container]}>
-      <Box style={[unpositionedStyle, styles.chip, fillStyles[tone]]}>
-        <Icon name={icon} size={16} color={tone} />
-        <Text variant="labelMedium" color={tone} style={styles.label}>
-          {label}
-        </Text>
-      </Box>
+  const chip = (
+    <Box style={[unpositionedStyle, styles.chip, fillStyles[tone]]}>
+      <Icon name={icon} size={16} color={tone} />
+      <Text variant="labelMedium" color={tone} style={styles.label}>
+        {label}
+      </Text>
     </Box>
   );
+  return Platform.OS === 'web' ? chip : <Box style={styles.container}>{chip}</Box>;
 });
 
 const styles = StyleSheet.create({
-  // The row container keeps the chip at its content width inside a stretching column.
+  // The row container, or `fit-content` in a browser, keeps the chip at its content width in a stretching column.
   container: { flexDirection: 'row', maxWidth: '100%' },
   chip: {
     flexDirection: 'row',
-    flexShrink: 1,
+    ...(Platform.OS === 'web'
+      ? { width: 'fit-content' as DimensionValue, maxWidth: '100%' }
+      : { flexShrink: 1 }),
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.xs,

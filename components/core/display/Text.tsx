@@ -1,6 +1,6 @@
 import { mapValues } from 'es-toolkit';
 import { memo, type ReactNode, use } from 'react';
-import { type TextProps as NativeTextProps, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   fontFamilies,
@@ -13,13 +13,13 @@ import {
 import { createThemedStyles } from '@/hooks/useAppTheme';
 
 import { unpositionedStyle } from '../layout/unpositionedStyle';
-import { BaseText } from './BaseText';
 import { MaxFontScaleContext } from './MaxFontScaleContext';
+import { type BaseTextProps, renderText } from './renderText';
 
 /** `accent` is the gold of selection and totals. */
 export type ContentColor = 'default' | 'subtle' | 'muted' | 'link' | 'accent' | Tone;
 
-interface TextProps extends NativeTextProps {
+interface TextProps extends BaseTextProps {
   variant?: TextVariant;
   color?: ContentColor;
   weight?: FontWeight;
@@ -38,21 +38,19 @@ export const Text = memo(function Text({
   ...textProps
 }: TextProps): ReactNode {
   const colorStyles = useContentColorStyles();
-  return (
-    <BaseText
-      maxFontSizeMultiplier={Math.min(use(MaxFontScaleContext), maxScalesByVariant[variant])}
-      {...textProps}
-      style={[
-        unpositionedStyle,
-        variantStyles[variant],
-        colorStyles[color],
-        weight && weightStyles[weight],
-        align && styles[align],
-        isTabular && styles.tabular,
-        style,
-      ]}
-    />
-  );
+  return renderText({
+    maxFontSizeMultiplier: Math.min(use(MaxFontScaleContext), maxScalesByVariant[variant]),
+    ...textProps,
+    style: [
+      unpositionedStyle,
+      variantStyles[variant],
+      colorStyles[color],
+      weight && weightStyles[weight],
+      align && styles[align],
+      isTabular && styles.tabular,
+      style,
+    ],
+  });
 });
 
 export const useContentColorStyles = createThemedStyles(({ colors, tones }) => ({

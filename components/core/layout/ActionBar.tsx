@@ -1,6 +1,6 @@
 import { type ReactNode, use } from 'react';
 
-import { contentWidths, sizes, spacing } from '@/constants';
+import { sizes, spacing } from '@/constants';
 import { createThemedStyles } from '@/hooks/useAppTheme';
 import { getMarkerProps } from '@/lib/keyboard/markers';
 
@@ -9,6 +9,7 @@ import { Text } from '../display/Text';
 import { Banner } from '../feedback/Banner';
 import { Box } from './Box';
 import { ContentWidthContext } from './ContentWidthContext';
+import { maxWidthStyles } from './maxWidthStyles';
 
 interface ActionBarProps {
   /** Buttons, the main action last. */
@@ -21,10 +22,10 @@ interface ActionBarProps {
 
 export function ActionBar({ children, hint, errorMessage }: ActionBarProps): ReactNode {
   const styles = useStyles();
-  const maxWidth = contentWidths[use(ContentWidthContext)];
+  const maxWidthStyle = maxWidthStyles[use(ContentWidthContext)];
   return (
     <Box {...getMarkerProps('actionBar')} style={styles.bar}>
-      <Box style={[styles.content, { maxWidth }]}>
+      <Box style={[styles.content, maxWidthStyle]}>
         {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
         {hint ? (
           <Text aria-live="polite" color="muted" align="center">

@@ -3,13 +3,14 @@ import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type ContentWidth, contentWidths, glowGradient, maxFontScales, sizes, spacing } from '@/constants';
+import { type ContentWidth, glowGradient, maxFontScales, sizes, spacing } from '@/constants';
 import { createThemedStyles, useAppTheme } from '@/hooks/useAppTheme';
 import { getMarkerProps } from '@/lib/keyboard/markers';
 
 import { MaxFontScaleContext } from '../display/MaxFontScaleContext';
 import { Box } from './Box';
 import { ContentWidthContext } from './ContentWidthContext';
+import { maxWidthStyles } from './maxWidthStyles';
 import { useRefreshControl } from './useRefreshControl';
 
 const GLOW_HEIGHT = 320;
@@ -51,7 +52,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
-  const columnStyle = [styles.column, { maxWidth: contentWidths[width] }];
+  const columnStyle = [styles.column, maxWidthStyles[width]];
   const insetStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,

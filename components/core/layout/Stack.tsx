@@ -1,13 +1,14 @@
 import { mapValues } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing, type SpacingToken } from '@/constants';
 
-import { Box } from './Box';
+import { renderBox } from './Box';
+import type { BoxProps } from './BoxProps';
 import { unpositionedStyle } from './unpositionedStyle';
 
-interface StackProps extends ViewProps {
+interface StackProps extends BoxProps {
   gap?: SpacingToken;
   padding?: SpacingToken;
   align?: keyof typeof alignStyles;
@@ -18,7 +19,7 @@ interface StackProps extends ViewProps {
   hasMinWidth?: boolean;
 }
 
-export function Stack({
+function renderStack({
   gap = 'md',
   padding,
   align,
@@ -28,22 +29,22 @@ export function Stack({
   style,
   ...viewProps
 }: StackProps): ReactNode {
-  return (
-    <Box
-      {...viewProps}
-      style={[
-        unpositionedStyle,
-        gapStyles[gap],
-        padding && paddingStyles[padding],
-        align && alignStyles[align],
-        justify && justifyStyles[justify],
-        isFlexible && styles.flexible,
-        hasMinWidth && styles.minWidth,
-        style,
-      ]}
-    />
-  );
+  return renderBox({
+    ...viewProps,
+    style: [
+      unpositionedStyle,
+      gapStyles[gap],
+      padding && paddingStyles[padding],
+      align && alignStyles[align],
+      justify && justifyStyles[justify],
+      isFlexible && styles.flexible,
+      hasMinWidth && styles.minWidth,
+      style,
+    ],
+  });
 }
+
+export const Stack = renderStack;
 
 export function Row({
   gap = 'sm',
@@ -52,9 +53,7 @@ export function Row({
   style,
   ...stackProps
 }: StackProps & { canWrap?: boolean }): ReactNode {
-  return (
-    <Stack {...stackProps} gap={gap} align={align} style={[styles.row, canWrap && styles.wrap, style]} />
-  );
+  return renderStack({ ...stackProps, gap, align, style: [styles.row, canWrap && styles.wrap, style] });
 }
 
 const gapStyles = StyleSheet.create(mapValues(spacing, (gap) => ({ gap })));

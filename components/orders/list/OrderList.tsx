@@ -1,14 +1,16 @@
+import { sumBy } from 'es-toolkit';
 import { router } from 'expo-router';
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 
-import { EmptyState, getRecordKey, IconButton, PagedList } from '@/components/core';
+import { EmptyState, getRecordKey, IconButton, PagedList, Prerender } from '@/components/core';
 import { ScreenLayout } from '@/components/shell';
 import { OrderFileMenu } from '@/components/spreadsheets';
 import type { OrderSummary } from '@/domain/orders/schemas';
 import { useQueuedDispatchIds } from '@/hooks/useDispatch';
-import { useOrders } from '@/hooks/useOrders';
+import { prefetchOrder, useOrders } from '@/hooks/useOrders';
 import { usePermission } from '@/hooks/useSession';
 
+import { OrderScreen } from '../detail/OrderScreen';
 import { OrderCard } from '../OrderCard';
 import { ActiveOrderFilters } from './ActiveOrderFilters';
 import { BulkActionBar } from './BulkActionBar';
@@ -31,9 +33,10 @@ export function OrderList({ selectedId, onOpenOrder }: OrderListProps): ReactNod
   const filterState = useOrderFilters();
   const { search, filters, filterCount, setFilters, clearSearchAndFilters } = filterState;
   const query = useOrders({ ...filters, search });
-  const orders = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  const pages = query.data?.pages ?? [];
+  const firstOrder = pages[0]?.items[0];
   const queuedDispatchIds = useQueuedDispatchIds();
-  const selection = useOrderSelection(orders);
+  const selection = useOrderSelection(pages);
   const { checkedIds, toggleOrder } = selection;
 
   const renderOrder = useCallback(
@@ -90,14 +93,14 @@ export function OrderList({ selectedId, onOpenOrder }: OrderListProps): ReactNod
         <>
           <OrderToolbar
             filterState={filterState}
-            hasOrders={orders.length > 0}
+            hasOrders={firstOrder !== undefined}
             isSelecting={checkedIds !== null}
             onStartSelection={selection.startSelection}
           />
           {checkedIds && (
             <SelectionToolbar
               selection={selection}
-              loadedCount={query.hasNextPage ? orders.length : undefined}
+              loadedCount={query.hasNextPage ? sumBy(pages, (page) => page.items.length) : undefined}
             />
           )}
         </>
@@ -114,12 +117,17 @@ export function OrderList({ selectedId, onOpenOrder }: OrderListProps): ReactNod
           filterCount > 0 && (
             <ActiveOrderFilters
               filters={filters}
-              customerName={orders[0]?.customerName}
+              customerName={firstOrder?.customerName}
               onChange={setFilters}
             />
           )
         }
       />
+      {firstOrder && (
+        <Prerender prefetch={() => prefetchOrder(firstOrder.id)}>
+          <OrderScreen id={firstOrder.id} />
+        </Prerender>
+      )}
     </ScreenLayout>
   );
 }

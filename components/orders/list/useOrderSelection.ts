@@ -1,6 +1,7 @@
 import { difference, isEqual, union, uniqBy, xor } from 'es-toolkit';
 import { useCallback, useMemo, useState } from 'react';
 
+import type { Page } from '@/domain/api/pagination';
 import { MAX_BULK_ORDER_COUNT } from '@/domain/orders/requests';
 import type { OrderSummary } from '@/domain/orders/schemas';
 import { useOrders } from '@/hooks/useOrders';
@@ -19,11 +20,11 @@ export interface OrderSelection {
 }
 
 /** An order stays selected after an action takes it out of the filtered list, so that actions can be chained. */
-export function useOrderSelection(loadedOrders: readonly OrderSummary[]): OrderSelection {
+export function useOrderSelection(loadedPages: readonly Page<OrderSummary>[]): OrderSelection {
   const [ids, setIds] = useState<string[] | null>(null);
   const checkedIds = useMemo(() => ids && new Set(ids), [ids]);
   // Thousands of orders can be loaded, so they are searched only in selection mode.
-  const selectableOrders = ids ? loadedOrders : [];
+  const selectableOrders = ids ? loadedPages.flatMap((page) => page.items) : [];
   const loadedIds = selectableOrders.map((order) => order.id);
   const unlistedIds = difference(ids ?? [], loadedIds);
   const unlistedQuery = useOrders(

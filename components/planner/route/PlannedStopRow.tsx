@@ -81,14 +81,11 @@ export const PlannedStopRow = memo(function PlannedStopRow({
         </Touchable>
       </Row>
       {isSelected && (
-        <Row
-          gap="none"
-          justify="between"
-          style={styles.actions}
-          onLayout={() => rowRef.current && onExpand?.(rowRef.current)}
-        >
-          {actions}
-        </Row>
+        <View onLayout={() => rowRef.current && onExpand?.(rowRef.current)}>
+          <Row gap="none" justify="between" style={styles.actions}>
+            {actions}
+          </Row>
+        </View>
       )}
     </View>
   );

@@ -1,8 +1,9 @@
 import { memoize } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 import { createStyleResolver } from '../layout/styleResolver.web';
+import type { BaseTextProps } from './renderText';
 
 /** The defaults of `Text`, at the top level and nested. */
 const resolveStyle = createStyleResolver(
@@ -10,6 +11,7 @@ const resolveStyle = createStyleResolver(
   `:where(.text) {
     display: inline;
     box-sizing: border-box;
+    margin: 0;
     border: 0 solid black;
     text-align: start;
     white-space: pre-wrap;
@@ -31,25 +33,29 @@ const getLineLimitStyle = memoize((lineCount: number) => {
   }).text;
 });
 
-/** Text without a role or a handler needs none of the hooks and context providers of `Text`. */
-export function BaseText(props: TextProps): ReactNode {
-  const {
-    style,
-    children,
-    numberOfLines,
-    'aria-hidden': isHidden,
-    allowFontScaling,
-    maxFontSizeMultiplier,
-    ...otherProps
-  } = props;
-  if (Object.keys(otherProps).length > 0) return <Text {...props} />;
+const styles = StyleSheet.create({ selectable: { userSelect: 'text' } });
+
+/** A plain element, without the hooks and the context providers of `Text`. */
+export function renderText({
+  style,
+  testID,
+  numberOfLines,
+  selectable,
+  allowFontScaling,
+  maxFontSizeMultiplier,
+  ...elementProps
+}: BaseTextProps): ReactNode {
+  const Tag = elementProps.role === 'heading' ? (`h${elementProps['aria-level'] ?? 1}` as const) : 'div';
   return (
-    <div
+    <Tag
+      {...elementProps}
+      {...resolveStyle([
+        numberOfLines && getLineLimitStyle(numberOfLines),
+        style,
+        selectable && styles.selectable,
+      ])}
       dir="auto"
-      aria-hidden={isHidden}
-      {...resolveStyle(numberOfLines ? [getLineLimitStyle(numberOfLines), style] : style)}
-    >
-      {children}
-    </div>
+      data-testid={testID}
+    />
   );
 }
