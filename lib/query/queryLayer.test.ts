@@ -197,12 +197,13 @@ describe('a queued command', () => {
     const { server, endpoint, observer, getDisplayedQty, enqueueReceipt } = await setUpReceiving();
     let resolveRefetch;
     endpoint.handleRequest.mockReturnValueOnce(new Promise((resolve) => (resolveRefetch = resolve)));
-    void observer.refetch();
+    const refetch = observer.refetch();
     await drainMicrotasks();
     server.sendReceipt.mockReturnValue(new Promise(() => {}));
     await enqueueReceipt();
 
     resolveRefetch({ onHand: 15 });
+    await refetch;
     await drainMicrotasks();
     expect(getDisplayedQty()).toBe(15);
   });
@@ -220,7 +221,7 @@ describe('a queued command', () => {
     server.onHand = 12;
     server.sendReceipt.mockRejectedValue(createApiError(409, 'over_receipt'));
     await enqueueReceipt();
-    expect(getDisplayedQty()).toBe(12);
+    await expect.poll(getDisplayedQty).toBe(12);
   });
 });
 

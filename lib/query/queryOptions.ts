@@ -1,5 +1,10 @@
-import type { InfiniteData, QueryFunctionContext, QueryMeta } from '@tanstack/react-query';
-import { delay, isEqual } from 'es-toolkit';
+import {
+  type InfiniteData,
+  type QueryFunctionContext,
+  type QueryMeta,
+  replaceEqualDeep,
+} from '@tanstack/react-query';
+import { delay } from 'es-toolkit';
 import type { z } from 'zod';
 
 import type { ApiReply, ApiRequest, BoundEndpoint, UntypedRequest } from '@/apis/client/types';
@@ -56,7 +61,7 @@ interface QueryOptionsFactory {
 
 /** The default compares lists by index, so removing one row of a working set would copy every later row. */
 function shareUnchangedData(previousData: unknown, data: unknown): unknown {
-  return isEqual(previousData, data) ? previousData : data;
+  return replaceEqualDeep(previousData, data) === previousData ? previousData : data;
 }
 
 function isRefetch({ client, queryKey }: FetchContext): boolean {
@@ -111,6 +116,8 @@ export function createQueryOptionsFactory(
     await cancelRefetchWhileQueued(context);
     assertOnline();
     const reply = await endpoint.send(request as ApiRequest<E>, { signal });
+    // Lets a scan or a tap run between the validation of a long reply and its comparison, storage and rendering.
+    if (isRefetch(context)) await delay(0, { signal });
     if (!isQueryAffected(context, getUnansweredEntityTypes())) return reply;
 
     // A first load may include the unanswered command, so it is held until that has left the view.
