@@ -29,5 +29,7 @@ export function matchFilter<Value extends string | boolean>(
 
 /** Removes case and accents at query time, for a table too small to need a search column. */
 export function normalizeText(text: SQLWrapper): SQL {
-  return sql`normalize_text(${text})`;
+  // ASCII text has no accents, and is converted many times faster without ICU.
+  return sql`(case when octet_length(${text}) = length(${text}) then lower(${text} collate "C")
+    else normalize_text(${text}) end collate "default")`;
 }

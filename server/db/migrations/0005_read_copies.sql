@@ -55,6 +55,7 @@ CREATE INDEX "customers_renamed_index" ON "customers" USING btree ("id","search_
 CREATE INDEX "customers_first_name_index" ON "customers" USING btree (left(split_part(search_name, ' ', 1), 16) text_pattern_ops,"search_name","id");--> statement-breakpoint
 CREATE INDEX "sku_mappings_trigram_index" ON "sku_mappings" USING gin (extract_trigrams((search_text || ' ' || product_search_text))) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "product_barcodes_product_index" ON "product_barcodes" USING btree ("product_id","seq","code","pack_qty");--> statement-breakpoint
+CREATE INDEX "products_id_name_sku_index" ON "products" USING btree ("id","name","sku");--> statement-breakpoint
 CREATE INDEX "stock_levels_shortfall_index" ON "stock_levels" USING btree ("location_id","product_id","is_low_stock","shortfall_qty","shortfall_qty_sold") WHERE shortfall_qty is not null;--> statement-breakpoint
 CREATE INDEX "stock_levels_overreserved_index" ON "stock_levels" USING btree ("location_id","product_id") WHERE is_overreserved;--> statement-breakpoint
 CREATE INDEX "stock_levels_low_stock_index" ON "stock_levels" USING btree ("location_id","product_id") WHERE is_low_stock;--> statement-breakpoint

@@ -10,7 +10,6 @@ import type { DeliveryRoute, RouteSummary, Stop } from '@/domain/deliveries/sche
 import type { User } from '@/domain/users/schemas';
 import { matchAny, matchFilter, matchSearchTerm, normalizeText } from '@/server/db/conditions';
 import type { Database } from '@/server/db/pool';
-import { matchSelectedIds } from '@/server/db/search';
 import { defineStatement } from '@/server/db/statements';
 import { selectPage } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
@@ -99,6 +98,18 @@ export async function listAssignedRoutes(db: Database, driverId: string): Promis
   return assignedRoutes.filter((route) => route.stops.length > 0);
 }
 
+/** Lists the drivers first, so that the planner knows how many routes match. */
+async function matchDriverName(db: Database, searchTerm: string | undefined): Promise<SQL | undefined> {
+  const nameCondition = matchSearchTerm(normalizeText(users.name), searchTerm);
+  if (!nameCondition) return undefined;
+  const { rows } = await db.execute<{ id: string }>(sql`
+    select id from users where ${nameCondition} and exists (select from routes where driver_id = users.id offset 0)`);
+  return inArray(
+    routes.driverId,
+    rows.map((row) => row.id),
+  );
+}
+
 export async function listRoutes(
   db: Database,
   reader: User,
@@ -107,7 +118,7 @@ export async function listRoutes(
   const { date, includeUnfinished } = query;
   const unfinishedCondition =
     date && includeUnfinished ? and(isActiveRouteRow, lt(routes.date, date)) : undefined;
-  const nameCondition = matchSearchTerm(normalizeText(users.name), query.search);
+  const driverCondition = await matchDriverName(db, query.search);
   const columns = { date: routes.date, createdAt: routes.createdAt, id: routes.id };
   const { items, nextCursor } = await selectPage(query, { columns, direction: 'desc' }, (page) =>
     db
@@ -131,8 +142,7 @@ export async function listRoutes(
           matchFilter(routes.driverId, query.driverId),
           matchFilter(routes.locationId, query.locationId),
           matchFilter(routes.status, query.status),
-          nameCondition &&
-            matchSelectedIds(routes.driverId, sql`select id from users where ${nameCondition}`),
+          driverCondition,
         ),
       )
       .orderBy(...page.orderBy)

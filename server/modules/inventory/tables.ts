@@ -64,6 +64,8 @@ export const products = pgTable(
     index('products_name_prefix_index')
       .on(definePrefixKey(2), table.name, table.id, table.searchText)
       .where(sql`archived_at is null`),
+    // Covers the names of a record's lines, which would otherwise cost a heap page each.
+    index().on(table.id, table.name, table.sku),
     index('products_archived_id_index')
       .on(table.id)
       .where(sql`archived_at is not null`),

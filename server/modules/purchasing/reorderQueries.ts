@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
 import { suggestReorder } from '@/domain/purchasing/reorder';
 import type { ReorderQuery } from '@/domain/purchasing/requests';
@@ -26,25 +26,27 @@ const incomingLines = sql`
   from transfers join transfer_lines on transfer_id = transfers.id
   where to_location_id = ${locationId} and status in ('in_transit', 'partial') and qty_received < qty_sent`;
 
-// One aggregation replaces three joins, which the planner would nest for a location that it underestimates.
+function sumByProduct(lines: SQL): SQL {
+  return sql`select product_id, sum(qty) as qty from (${lines}) as lines group by product_id`;
+}
+
 // `urgency_rank` is the index of a suggestion's first reason in `reorderReasonSchema`.
+// `materialized` makes the archived products one hash table, instead of a lookup per candidate.
 const suggestedProducts = sql`
-  select product_id, min(urgency_rank) as urgency_rank, max(qty_sold) as qty_sold,
-    sum(qty_backordered) as qty_backordered, sum(qty_incoming) as qty_incoming,
-    max(shortfall_qty) + sum(qty_backordered) - sum(qty_incoming) as shortfall_qty
+  with backordered as (${sumByProduct(backorderedLines)}),
+    archived as materialized (select id from products where archived_at is not null)
+  select candidates.*, coalesce(incoming.qty, 0) as qty_incoming
   from (
-    select product_id, case when is_low_stock then 1 else 2 end, shortfall_qty, shortfall_qty_sold, 0, 0, false
-    from stock_levels where location_id = ${locationId} and shortfall_qty is not null
+    select product_id, 0, ${levelShortfall} + qty, greatest(0, qty_sold), qty
+    from backordered join stock_levels using (product_id) where location_id = ${locationId}
     union all
-    select product_id, 0, ${levelShortfall}, greatest(0, qty_sold), qty, 0, false
-    from (${backorderedLines}) as lines join stock_levels using (product_id) where location_id = ${locationId}
-    union all
-    select product_id, null, null, null, 0, qty, false from (${incomingLines}) as lines
-    union all
-    select id, null, null, null, 0, 0, true from products where archived_at is not null
-  ) as parts (product_id, urgency_rank, shortfall_qty, qty_sold, qty_backordered, qty_incoming, is_archived)
-  group by product_id
-  having max(shortfall_qty) + sum(qty_backordered) > sum(qty_incoming) and not bool_or(is_archived)`;
+    select product_id, case when is_low_stock then 1 else 2 end, shortfall_qty, shortfall_qty_sold, 0
+    from stock_levels
+    where location_id = ${locationId} and shortfall_qty is not null
+      and product_id not in (select product_id from backordered)
+  ) as candidates (product_id, urgency_rank, shortfall_qty, qty_sold, qty_backordered)
+  left join (${sumByProduct(incomingLines)}) as incoming using (product_id)
+  where shortfall_qty > coalesce(incoming.qty, 0) and not exists (select from archived where id = product_id)`;
 
 /** A product without a supplier takes the supplier of its latest purchase order. */
 const supplierColumn = sql`coalesce(supplier, (
