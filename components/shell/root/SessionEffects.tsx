@@ -16,24 +16,27 @@ import { useAppliedItemCleanup } from '@/hooks/useSyncProblems';
 import { useTodoQuery } from '@/hooks/useTodos';
 import { useTransferWorkingSet } from '@/hooks/useTransfers';
 
-/** Hooks that run for as long as a user is signed in, whichever screen is open. */
-const sessionHooks = [
-  useProfileRefresh,
-  useAppliedItemCleanup,
-  useLiveUpdates,
-  usePushNotifications,
+/**
+ * Hooks that run for as long as a user is signed in, whichever screen is open. Each is behind a getter, so that
+ * the web build evaluates its modules when it mounts, and not before the first screen.
+ */
+const sessionHookGetters = [
+  () => useProfileRefresh,
+  () => useAppliedItemCleanup,
+  () => useLiveUpdates,
+  () => usePushNotifications,
   // Loaded at sign-in, so that any screen can read them offline.
-  useCompany,
-  useLocations,
-  useScannerPreload,
-  usePickingWorkingSet,
-  useDispatchWorkingSet,
-  useReceivingWorkingSet,
-  useDeliveryWorkingSet,
-  useTransferWorkingSet,
-  useReturnWorkingSet,
-  useStocktakeWorkingSet,
-  useTodoQuery,
+  () => useCompany,
+  () => useLocations,
+  () => useScannerPreload,
+  () => usePickingWorkingSet,
+  () => useDispatchWorkingSet,
+  () => useReceivingWorkingSet,
+  () => useDeliveryWorkingSet,
+  () => useTransferWorkingSet,
+  () => useReturnWorkingSet,
+  () => useStocktakeWorkingSet,
+  () => useTodoQuery,
 ];
 
 const SessionHook = memo(function SessionHook({ useHook }: { useHook: () => unknown }): ReactNode {
@@ -45,9 +48,9 @@ const SessionHook = memo(function SessionHook({ useHook }: { useHook: () => unkn
 export function SessionEffects(): ReactNode {
   const [mountedCount, setMountedCount] = useState(0);
   useEffect(() => {
-    if (mountedCount < sessionHooks.length) startTransition(() => setMountedCount(mountedCount + 1));
+    if (mountedCount < sessionHookGetters.length) startTransition(() => setMountedCount(mountedCount + 1));
   }, [mountedCount]);
-  return sessionHooks
+  return sessionHookGetters
     .slice(0, mountedCount)
-    .map((useHook, index) => <SessionHook key={index} useHook={useHook} />);
+    .map((getHook, index) => <SessionHook key={index} useHook={getHook()} />);
 }
