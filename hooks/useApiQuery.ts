@@ -12,6 +12,7 @@ import { useScreenActivity } from '@/context/ScreenActivityProvider';
 import type { Endpoint } from '@/domain/api/endpoint';
 import type { Page } from '@/domain/api/pagination';
 import type { ListEndpoint, ListItem } from '@/lib/query/queryOptions';
+import { waitForPaint } from '@/lib/waitForPaint';
 import { getAllPagesOptions, getListOptions, getReplyOptions } from '@/store/queryCache';
 
 export type ListQueryResult<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
@@ -60,8 +61,15 @@ export function useListQuery<E extends ListEndpoint>(
   endpoint: BoundEndpoint<E>,
   request: ApiRequest<E> | null,
 ): ListQueryResult<ListItem<E>> {
+  const options = getListOptions(endpoint, request);
   return useInfiniteQuery({
-    ...getListOptions(endpoint, request),
+    ...options,
+    async queryFn(context) {
+      const page = await options.queryFn(context);
+      // A next page arrives during a scroll, so it is parsed in one frame and rendered in the following one.
+      if (context.client.getQueryState(context.queryKey)?.fetchMeta?.fetchMore) await waitForPaint();
+      return page;
+    },
     ...useObserverOptions(request, { isPreviousDataKept: true }),
   });
 }
