@@ -1,6 +1,7 @@
 import { delay } from 'es-toolkit';
 import { usePathname } from 'expo-router';
 import { createContext, type ReactNode, startTransition, use, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { ScreenPreloadContext } from '@/context/ScreenActivityProvider';
 import { hasPermission } from '@/domain/auth/permissions';
@@ -12,14 +13,19 @@ import { useSessionStore } from '@/store/session';
 import { type Tab, tabs } from './tabs';
 
 const POLL_INTERVAL_MS = 50;
+const IDLE_TIMEOUT_MS = 3_000;
 
 /** Step n preloads `tabs[n]` and deactivates the previous tab. Step 0 is the dashboard's own load. */
 const FINAL_STEP = tabs.length;
 const StepContext = createContext(0);
 
-async function waitForQueries(): Promise<void> {
-  do await delay(POLL_INTERVAL_MS);
-  while (queryClient.isFetching() > 0);
+/** React ranks a transition above deferred renders, so a step must wait for the open screen's. Safari only polls. */
+async function waitUntilIdle(): Promise<void> {
+  do {
+    await delay(POLL_INTERVAL_MS);
+    if (Platform.OS === 'web' && 'requestIdleCallback' in globalThis)
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: IDLE_TIMEOUT_MS }));
+  } while (queryClient.isFetching() > 0);
 }
 
 /**
@@ -36,7 +42,7 @@ export function TabPreloader({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => {
     if (!hasNextStep) return undefined;
     let isCancelled = false;
-    void waitForQueries().then(() => {
+    void waitUntilIdle().then(() => {
       if (!isCancelled) startTransition(() => setStep(step + 1));
     });
     return () => {
