@@ -10,6 +10,8 @@ export interface ExpandableQuery<Reply> {
   query: UseQueryResult<Reply>;
   isExpanded: boolean;
   expandQuery: () => void;
+  /** Set while the further rows have failed to load. `query` then still has the first. */
+  retryExpansion: (() => void) | undefined;
 }
 
 /** Reads a location's first rows and, after `expandQuery`, `maxPageSize` of them. The first stay while those load. */
@@ -23,11 +25,13 @@ export function useExpandableQuery<E extends Endpoint>(
   const createRequest = (pageSize?: number): ApiRequest<E> =>
     ({ query: { locationId, pageSize } }) as ApiRequest<E>;
   const expandedQuery = useApiQuery(endpoint, isExpanded ? createRequest(maxPageSize) : null);
-  const hasExpandedResult = expandedQuery.data !== undefined || expandedQuery.isError;
+  const hasExpandedResult = expandedQuery.data !== undefined;
   const firstQuery = useApiQuery(endpoint, locationId && !hasExpandedResult ? createRequest() : null);
   return {
     query: hasExpandedResult ? expandedQuery : firstQuery,
     isExpanded,
+    retryExpansion:
+      expandedQuery.isError && !hasExpandedResult ? () => void expandedQuery.refetch() : undefined,
     expandQuery: useCallback(() => setExpandedLocationId(locationId), [locationId]),
   };
 }

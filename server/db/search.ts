@@ -164,7 +164,12 @@ function scanSparseFilter<Row>(
         select ${idColumn} as id from candidates as ${idColumn.table}
         where (table candidate_count) < ${candidateLimit} ${getSortClause(page)} limit ${scanLimit}
       ) as sorted)`;
-  return scanRows(db, page, queries, sql`(table candidate_count) <= ${scanLimit}`);
+  return scanRows(
+    db,
+    page,
+    queries,
+    sql`(table candidate_count) <= ${Math.min(scanLimit, candidateLimit - 1)}`,
+  );
 }
 
 /** Returns a complete scan, or null if the matches are too sparse for one. */

@@ -68,7 +68,12 @@ test('reorder suggestions and bin labels include the rows beyond the first page'
   await navigateInApp(page, '/reorder');
   const banner = page.getByText('Order them to see the other 3.');
   await expect(banner).toBeVisible();
+  await page.route(/pageSize=1000/, (route) => route.abort());
   await getButton(page, 'Show more').click();
+  await expect(page.getByText("Couldn't load more suggestions.")).toBeVisible();
+  await expect(banner).toBeVisible();
+  await page.unroute(/pageSize=1000/);
+  await getButton(page, 'Try again').click();
   await expect(banner).toBeHidden();
   await getButton(page, 'Create 1 purchase order').click();
   await expect(page.getByRole('button', { name: 'Kiln' })).toContainText('0 of 1,827 received');

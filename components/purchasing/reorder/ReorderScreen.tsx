@@ -53,7 +53,7 @@ function getDisabledReason(selectedLines: readonly PlannedLine[]): string | null
 export function ReorderScreen(): ReactNode {
   const { defaultLocationId } = useDefaultLocation();
   const { locationId = defaultLocationId ?? '' } = useLocalSearchParams<{ locationId?: string }>();
-  const { query, isExpanded, expandQuery } = useReorderSuggestions(locationId);
+  const { query, isExpanded, expandQuery, retryExpansion } = useReorderSuggestions(locationId);
   const { groups, selectedLines, hasChanges, updateLines } = useReorderPlan(locationId, query.data?.items);
   const entries = useMemo(() => groups.flatMap((group): ListEntry[] => [group, ...group.lines]), [groups]);
   const [linesToAssign, setLinesToAssign] = useState<PlannedLine[] | null>(null);
@@ -148,6 +148,13 @@ export function ReorderScreen(): ReactNode {
             <LocationField value={locationId} onChange={(id) => router.setParams({ locationId: id })} />
             {hasSuggestions && (
               <FormDateField control={form.control} name="expectedDate" label="Expected date" />
+            )}
+            {retryExpansion && (
+              <Banner
+                tone="warning"
+                message="Couldn't load more suggestions."
+                action={{ label: 'Try again', onPress: retryExpansion }}
+              />
             )}
             {unlistedCount > 0 && (
               <Banner
