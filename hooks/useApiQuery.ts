@@ -82,10 +82,10 @@ function selectItems<Item>(page: Page<Item>): Item[] {
 export function useAllItemsQuery<E extends ListEndpoint>(
   endpoint: BoundEndpoint<E>,
   request: ApiRequest<E> | null,
-  options?: ApiQueryOptions & { maxItemCount?: number },
+  options?: ApiQueryOptions,
 ): UseQueryResult<ListItem<E>[]> {
   return useQuery({
-    ...getAllPagesOptions(endpoint, request, options?.maxItemCount),
+    ...getAllPagesOptions(endpoint, request),
     ...useObserverOptions(request, options),
     select: selectItems,
   });

@@ -10,10 +10,7 @@ export async function seedStocktake({ callAs, locationIds }: SeedContext): Promi
     body: { locationId: locationIds.warehouse, fromBinCode: 'A', toBinCode: 'B', note: 'Monthly check' },
   });
   const params = { id };
-  const { items: lines } = await callAs('manager', stocktakeEndpoints.listStocktakeLines, {
-    params,
-    query: {},
-  });
+  const { lines } = await callAs('manager', stocktakeEndpoints.getCountSheet, { params });
   for (const [lineIndex, qtyVariance] of VARIANCES.entries()) {
     const line = lines[lineIndex];
     if (!line) return;

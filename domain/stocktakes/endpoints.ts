@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { defineEndpoints } from '@/domain/api/endpoint';
 import { createPageSchema } from '@/domain/api/pagination';
 import { idParamsSchema } from '@/domain/common/schemas';
@@ -12,7 +14,12 @@ import {
   postStocktakeSchema,
   stocktakeListQuerySchema,
 } from './requests';
-import { stocktakeLineSchema, stocktakeSchema, stocktakeUpdateSchema } from './schemas';
+import {
+  MAX_OFFLINE_LINE_COUNT,
+  stocktakeLineSchema,
+  stocktakeSchema,
+  stocktakeUpdateSchema,
+} from './schemas';
 
 const stocktakeRead = { method: 'GET', permission: 'inventory.read', entityTypes: ['stocktake'] } as const;
 const stocktakeWrite = { method: 'POST', permission: 'warehouse.operate' } as const;
@@ -39,6 +46,13 @@ export const stocktakeEndpoints = defineEndpoints({
     params: idParamsSchema,
     query: lineListQuerySchema,
     response: createPageSchema(stocktakeLineSchema),
+  },
+  getCountSheet: {
+    ...stocktakeRead,
+    path: '/stocktakes/{id}/count-sheet',
+    summary: `Get the first ${MAX_OFFLINE_LINE_COUNT} lines of a stocktake, for counting offline`,
+    params: idParamsSchema,
+    response: z.object({ lines: z.array(stocktakeLineSchema) }),
   },
   exportStocktakeLines: {
     method: 'GET',

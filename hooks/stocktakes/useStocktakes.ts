@@ -2,19 +2,14 @@ import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 
 import { stocktakeApi } from '@/apis/stocktakes';
 import type { LineListQuery } from '@/domain/stocktakes/requests';
-import {
-  MAX_OFFLINE_LINE_COUNT,
-  type Stocktake,
-  type StocktakeLine,
-  type StocktakeStatus,
-} from '@/domain/stocktakes/schemas';
+import type { Stocktake, StocktakeLine, StocktakeStatus } from '@/domain/stocktakes/schemas';
 import { useApiFile, type ApiFile } from '@/hooks/useApiFile';
 import { useApiMutation, type ApiMutation } from '@/hooks/useApiMutation';
-import { useAllItemsQuery, useApiQuery, useListQuery, type ListQueryResult } from '@/hooks/useApiQuery';
+import { useApiQuery, useListQuery, type ListQueryResult } from '@/hooks/useApiQuery';
 import { useDefaultLocation } from '@/hooks/useDefaultLocation';
 import { usePermission } from '@/hooks/useSession';
 import { cacheStocktake, cacheStocktakeUpdate } from '@/store/commands/stocktakes';
-import { getAllPagesOptions, getReplyOptions } from '@/store/queryCache';
+import { getReplyOptions } from '@/store/queryCache';
 
 /** Every row of the counting screen reads these queries, and change events keep them current. */
 const STALE_TIME_MS = 60_000;
@@ -44,9 +39,8 @@ export function useStocktakeLines(id: string, query: LineFilters): ListQueryResu
 
 /** The lines that the device stores for offline counting. A null `id` disables the query. */
 export function useCountSheet(id: string | null): StocktakeLine[] | undefined {
-  const request = id === null ? null : { params: { id }, query: {} };
-  const options = { staleTimeMs: STALE_TIME_MS, maxItemCount: MAX_OFFLINE_LINE_COUNT };
-  return useAllItemsQuery(stocktakeApi.listStocktakeLines, request, options).data;
+  const request = id === null ? null : { params: { id } };
+  return useApiQuery(stocktakeApi.getCountSheet, request, { staleTimeMs: STALE_TIME_MS }).data?.lines;
 }
 
 /** Reads the line from the count sheet, else from the server. Undefined while it is unknown or not listed. */
@@ -68,14 +62,7 @@ export function useStocktakeWorkingSet(): void {
   useQueries({
     queries: requests.flatMap((request) => [
       { ...getReplyOptions(stocktakeApi.getStocktake, request), refetchInterval: false as const },
-      {
-        ...getAllPagesOptions(
-          stocktakeApi.listStocktakeLines,
-          { ...request, query: {} },
-          MAX_OFFLINE_LINE_COUNT,
-        ),
-        refetchInterval: false as const,
-      },
+      { ...getReplyOptions(stocktakeApi.getCountSheet, request), refetchInterval: false as const },
     ]),
   });
 }

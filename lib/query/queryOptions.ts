@@ -54,8 +54,6 @@ interface QueryOptionsFactory {
   getAllPagesOptions: <E extends ListEndpoint>(
     endpoint: BoundEndpoint<E>,
     request: ApiRequest<E> | null,
-    /** No further page is fetched once this many items are loaded. */
-    maxItemCount?: number,
   ) => ReplyOptions<Page<ListItem<E>>>;
 }
 
@@ -142,7 +140,6 @@ export function createQueryOptionsFactory(
     endpoint: BoundEndpoint<E>,
     request: unknown,
     context: FetchContext,
-    maxItemCount = Infinity,
   ): Promise<Page<ListItem<E>>> {
     const items: ListItem<E>[] = [];
     let cursor: Cursor = null;
@@ -155,7 +152,7 @@ export function createQueryOptionsFactory(
       );
       items.push(...page.items);
       cursor = page.nextCursor;
-    } while (cursor !== null && items.length < maxItemCount);
+    } while (cursor !== null);
     return { items, nextCursor: null };
   }
 
@@ -170,9 +167,9 @@ export function createQueryOptionsFactory(
       initialPageParam: null,
       getNextPageParam: (page) => page.nextCursor,
     }),
-    getAllPagesOptions: (endpoint, request, maxItemCount) => ({
+    getAllPagesOptions: (endpoint, request) => ({
       ...getBaseOptions(endpoint, 'allPages', request),
-      queryFn: (context) => fetchAllPages(endpoint, request, context, maxItemCount),
+      queryFn: (context) => fetchAllPages(endpoint, request, context),
       structuralSharing: shareUnchangedData,
     }),
   };

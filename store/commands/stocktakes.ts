@@ -24,6 +24,9 @@ export function cacheStocktakeUpdate({ stocktake, lines }: StocktakeUpdate): voi
   apiCache.updateListItems(stocktakeApi.listStocktakeLines, (items, { params }) =>
     params.id === stocktake.id ? items.map(replaceLine) : items,
   );
+  apiCache.updateReplies(stocktakeApi.getCountSheet, (sheet, { params }) =>
+    params.id === stocktake.id ? { lines: sheet.lines.map(replaceLine) } : sheet,
+  );
 }
 
 const countOptions = { entityTypes: ['stocktake'], cacheReply: cacheStocktakeUpdate } as const;

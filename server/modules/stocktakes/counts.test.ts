@@ -23,6 +23,7 @@ test('a range lists its products in natural bin order, page by page', async () =
   const lastPage = await office.get(`${path}/lines?pageSize=2&cursor=${firstPage.nextCursor}`);
   const lines = [...firstPage.items, ...lastPage.items];
   expect(lines.map((line) => line.binCode)).toEqual(['A-2', 'A-10', 'A-10-3']);
+  expect(await office.get(`${path}/count-sheet`)).toEqual({ lines });
   expect((await office.get(`${path}/lines?search=a-10`)).items).toEqual(lines.slice(1));
 });
 

@@ -1,15 +1,16 @@
 import { and, asc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { pick } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 
 import type { Page } from '@/domain/api/pagination';
 import type { LineListQuery } from '@/domain/stocktakes/requests';
-import { stocktakeLineSchema, type StocktakeLine } from '@/domain/stocktakes/schemas';
+import { MAX_OFFLINE_LINE_COUNT, stocktakeLineSchema, type StocktakeLine } from '@/domain/stocktakes/schemas';
 import { matchFilter } from '@/server/db/conditions';
 import { selectJsonArray, selectJsonObject } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import {
   createSearchConditions,
   joinIndexLookups,
+  matchSelectedIds,
   searchPage,
   uniteSearchConditions,
   type SearchConditions,
@@ -21,11 +22,7 @@ import { products } from '@/server/modules/inventory/tables';
 
 import { stocktakeCounts, stocktakeLines } from './tables';
 
-interface LineRow {
-  line: StocktakeLine;
-  seq: number;
-  absoluteVarianceCents: number;
-}
+type LineRow = StocktakeLine & { absoluteVarianceCents: number };
 
 /** Matches the lines of `productIds`, or without it every line of the stocktake. */
 export function matchLines(stocktakeId: string, productIds?: string | readonly string[]): SQL | undefined {
@@ -49,7 +46,7 @@ const { userId, qty, occurredAt, isVoided } = stocktakeCounts;
 
 const productObject = selectJsonObject({ id, sku, name, unitPrice, imageUrl, barcodes: barcodesColumn });
 
-const lineObject = selectJsonObject({
+const lineFields = {
   ...pick(
     getTableColumns(stocktakeLines),
     stocktakeLineSchema.keyof().exclude(['product', 'counts', 'varianceValue']).options,
@@ -61,25 +58,33 @@ const lineObject = selectJsonObject({
       where stocktake_id = stocktake_lines.stocktake_id and product_id = stocktake_lines.product_id
       order by occurred_at, seq`,
   ),
+};
+
+const lineObject = selectJsonObject({
+  ...lineFields,
+  absoluteVarianceCents: stocktakeLines.absoluteVarianceCents,
   product: sql<StocktakeLine['product']>`(
     select ${productObject} from products where id = stocktake_lines.product_id)`,
 });
 
-function selectLines(
+const sheetLineObject = selectJsonObject(lineFields);
+
+async function selectLines(
   db: Database,
   condition: SQL | undefined,
   { orderBy, limit }: Pick<PageClauses, 'orderBy' | 'limit'>,
 ): Promise<LineRow[]> {
-  return db
-    .select({
-      line: lineObject,
-      seq: stocktakeLines.seq,
-      absoluteVarianceCents: stocktakeLines.absoluteVarianceCents,
-    })
+  const rows = await db
+    .select({ line: lineObject })
     .from(stocktakeLines)
     .where(condition)
     .orderBy(...orderBy)
     .limit(limit);
+  return rows.map((row) => row.line);
+}
+
+function omitSortKey(row: LineRow): StocktakeLine {
+  return omit(row, ['absoluteVarianceCents']);
 }
 
 export async function listLines(
@@ -101,7 +106,7 @@ export async function listLines(
   const { items, nextCursor } = await (query.sort === 'variance'
     ? selectPage(query, { columns: { absoluteVarianceCents, seq }, direction: 'desc' }, selectRows)
     : selectPage(query, { columns: { seq }, direction: 'asc' }, selectRows));
-  return { items: items.map((row) => row.line), nextCursor };
+  return { items: items.map(omitSortKey), nextCursor };
 }
 
 export async function getLines(
@@ -110,5 +115,26 @@ export async function getLines(
   productIds: readonly string[],
 ): Promise<StocktakeLine[]> {
   const clauses = { orderBy: [asc(stocktakeLines.seq)], limit: productIds.length };
-  return (await selectLines(db, matchLines(stocktakeId, productIds), clauses)).map((row) => row.line);
+  return (await selectLines(db, matchLines(stocktakeId, productIds), clauses)).map(omitSortKey);
+}
+
+/** Equals the first `MAX_OFFLINE_LINE_COUNT` lines of `listLines`, but reads lines and products concurrently. */
+export async function getCountSheetLines(db: Database, stocktakeId: string): Promise<StocktakeLine[]> {
+  const sheetRows = sql`
+    from stocktake_lines where ${matchLines(stocktakeId)} order by seq limit ${MAX_OFFLINE_LINE_COUNT}`;
+  const [{ rows: lineRows }, { rows: productRows }] = await Promise.all([
+    db.execute<{ productId: string; line: Omit<StocktakeLine, 'product'> }>(sql`
+      select product_id as "productId", ${sheetLineObject} as line ${sheetRows}`),
+    db.execute<Pick<StocktakeLine, 'product'>>(sql`
+      select ${productObject} as product from products
+      where ${matchSelectedIds(id, sql`select product_id ${sheetRows}`)}`),
+  ]);
+  const productsById = new Map(productRows.map(({ product }) => [product.id, product]));
+  const lines = lineRows.flatMap(({ productId, line }) => {
+    const product = productsById.get(productId);
+    return product ? Object.assign(line, { product }) : [];
+  });
+  if (lines.length === lineRows.length) return lines;
+  // A line was added between the snapshots of the two statements.
+  return (await listLines(db, stocktakeId, { pageSize: MAX_OFFLINE_LINE_COUNT })).items;
 }

@@ -21,8 +21,8 @@ async function countStatements(productCount: number) {
 
   const querySpy = vi.spyOn(pg.Client.prototype, 'query');
   const path = `/stocktakes/${(await manager.post('/stocktakes', { locationId })).id}`;
-  const { items } = await manager.get(`${path}/lines?pageSize=${productCount / 2}`);
-  const lines = items.map(({ product }) => ({ productId: product.id, qty: 6 }));
+  const sheet = await manager.get(`${path}/count-sheet`);
+  const lines = sheet.lines.slice(productCount / 2).map(({ product }) => ({ productId: product.id, qty: 6 }));
   await manager.post(`${path}/counts`, { lines });
   const { version } = await manager.post(`${path}/review`);
   await manager.post(`${path}/post`, { version, uncountedAction: 'zero' });
