@@ -9,7 +9,7 @@ import { createPickEntry, getRemainingLines, resolvePickScan } from '@/lib/picki
 import type { ScanResult } from '@/lib/scanner/types';
 
 import { useCurrentUser } from '../useSession';
-import { useSharedValue } from '../useSharedValue';
+import { useStructuralSharing } from '../useStructuralSharing';
 import { useRecordPicks } from './usePickLists';
 
 interface UndoStep {
@@ -46,7 +46,7 @@ export function usePickFlow(list: PickList): PickFlow {
   const [currentProductId, setCurrentProductId] = useState<string | null>(null);
   const [undoSteps, setUndoSteps] = useState<UndoStep[]>([]);
   const [notice, setNotice] = useState<PickFlow['notice']>({ message: null, sequenceNo: 0 });
-  const products = useSharedValue(list.lines.map((line) => line.product));
+  const products = useStructuralSharing(list.lines.map((line) => line.product));
   const matchProduct = useMemo(() => createProductMatcher(products), [products]);
   const remainingLines = getRemainingLines(list, currentProductId);
 

@@ -29,7 +29,7 @@ import { useExpandableQuery, type ExpandableQuery } from '../useExpandableQuery'
 import { useOfflineUpdatedAt } from '../useOfflineUpdatedAt';
 import { useOutboxCommand, usePendingCommands } from '../useOutbox';
 import { useCurrentUser, usePermission } from '../useSession';
-import { useSharedValue } from '../useSharedValue';
+import { useStructuralSharing } from '../useStructuralSharing';
 
 /** Does not subscribe while the screen is covered, so that a pick renders only the screen in use. */
 function useQueuedItems(): OutboxItem[] {
@@ -82,10 +82,10 @@ export function usePickList(id: string | null): TimedQueryState<PickList> {
     findNewestRecord(id, { data, dataUpdatedAt }, workingSet) ??
     (id ? apiCache.findListedRecord(pickingApi.listPickLists, id) : undefined);
   // The two sources, their refetches and each pick's reply deliver equal copies of the list.
-  const cachedList = useSharedValue(source?.data);
+  const cachedList = useStructuralSharing(source?.data);
   // Always subscribed: a scan can precede `useIsScreenActive`, and its tote depends on the previous pick.
   const queuedItems = useOutboxStore((state) => state.queuedItems);
-  const list = useSharedValue(
+  const list = useStructuralSharing(
     useMemo(() => cachedList && applyQueuedPicks(cachedList, queuedItems), [cachedList, queuedItems]),
   );
   return { data: list, error, isPaused, refetch, offlineUpdatedAt: useOfflineUpdatedAt(source) };

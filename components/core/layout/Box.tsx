@@ -9,4 +9,6 @@ export function renderBox(props: BoxProps): ReactNode {
 }
 
 /** A `View` without a ref or handlers, which is cheaper to render in a browser. */
-export const Box = renderBox;
+export function Box(props: BoxProps): ReactNode {
+  return renderBox(props);
+}

@@ -21,4 +21,6 @@ export function renderBox({
   );
 }
 
-export const Box = renderBox;
+export function Box(props: BoxProps): ReactNode {
+  return renderBox(props);
+}

@@ -7,7 +7,7 @@ function createValueSharer<Value>(): (value: Value) => Value {
 }
 
 /** Returns an equal of the JSON `value`, in which every unchanged part has its identity of the previous render. */
-export function useSharedValue<Value>(value: Value): Value {
+export function useStructuralSharing<Value>(value: Value): Value {
   const [shareValue] = useState(createValueSharer<Value>);
   return useMemo(() => shareValue(value), [shareValue, value]);
 }
