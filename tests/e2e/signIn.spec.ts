@@ -127,7 +127,8 @@ test('the first screen uses the preloaded fonts without requesting them again', 
   company,
   openApp,
 }) => {
-  const page = await openApp(company.anonymous);
+  // The option selects a new context. A reused one can hold the fonts in memory, and then reports no request.
+  const page = await openApp(company.anonymous, '/', { serviceWorkers: 'block' });
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   const resources = await page.evaluate(() =>
     performance.getEntriesByType('resource').map((entry) => entry.toJSON()),

@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit';
+import { AbortError, delay, noop } from 'es-toolkit';
 import { usePathname } from 'expo-router';
 import { createContext, type ReactNode, startTransition, use, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
@@ -20,12 +20,13 @@ const FINAL_STEP = tabs.length;
 const StepContext = createContext(0);
 
 /** React ranks a transition above deferred renders, so a step must wait for the open screen's. Safari only polls. */
-async function waitUntilIdle(): Promise<void> {
+async function waitUntilIdle(signal: AbortSignal): Promise<void> {
   do {
-    await delay(POLL_INTERVAL_MS);
+    await delay(POLL_INTERVAL_MS, { signal });
     if (Platform.OS === 'web' && 'requestIdleCallback' in globalThis)
       await new Promise((resolve) => requestIdleCallback(resolve, { timeout: IDLE_TIMEOUT_MS }));
   } while (queryClient.isFetching() > 0);
+  if (signal.aborted) throw new AbortError();
 }
 
 /**
@@ -41,13 +42,9 @@ export function TabPreloader({ children }: { children: ReactNode }): ReactNode {
   const hasNextStep = isSignedIn && (step === 0 ? isOnDashboard : step < FINAL_STEP);
   useEffect(() => {
     if (!hasNextStep) return undefined;
-    let isCancelled = false;
-    void waitUntilIdle().then(() => {
-      if (!isCancelled) startTransition(() => setStep(step + 1));
-    });
-    return () => {
-      isCancelled = true;
-    };
+    const controller = new AbortController();
+    waitUntilIdle(controller.signal).then(() => startTransition(() => setStep(step + 1)), noop);
+    return () => controller.abort();
   }, [hasNextStep, step]);
 
   return <StepContext value={step}>{children}</StepContext>;
