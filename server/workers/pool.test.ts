@@ -41,6 +41,19 @@ test('reports progress while a task runs, aborts it, and accepts further tasks',
   expect((await pool.runTask('planFleet', problem)).unassigned).toHaveLength(49);
 });
 
+test('runs a queued task after the tasks of all threads were aborted', async () => {
+  const controller = new AbortController();
+  const longResults = range(4).map(() =>
+    pool.runTask('planFleet', longProblem, {
+      signal: controller.signal,
+      onProgress: () => controller.abort(),
+    }),
+  );
+  const queuedResult = pool.runTask('planFleet', problem);
+  for (const { reason } of await Promise.allSettled(longResults)) expect(reason.name).toBe('AbortError');
+  expect((await queuedResult).unassigned).toHaveLength(49);
+});
+
 test('rejects a running task when the pool closes', async () => {
   const closingPool = createWorkerPool({ workerUrl });
   await expect(

@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { MessageChannel } from 'node:worker_threads';
 
-import { clamp } from 'es-toolkit';
+import { clamp, limitAsync } from 'es-toolkit';
 import { Piscina } from 'piscina';
 
 import type { ProgressListener, TaskInput, TaskName, TaskOutput } from './tasks';
@@ -31,14 +31,17 @@ export interface WorkerPool {
 
 /** Runs CPU-bound tasks off the event loop. `workerUrl` locates the compiled `worker.ts`. */
 export function createWorkerPool({ workerUrl }: { workerUrl: URL }): WorkerPool {
+  // At least two threads, so that one long task does not block every short one.
+  const maxThreads = clamp(availableParallelism() - 1, 2, 4);
   const piscina = new Piscina({
     filename: workerUrl.href,
     minThreads: 0,
-    // At least two threads, so that one long task does not block every short one.
-    maxThreads: clamp(availableParallelism() - 1, 2, 4),
+    maxThreads,
     idleTimeout: IDLE_TIMEOUT_MS,
     resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_MB },
   });
+  // Tasks wait here, because piscina starts no thread for its own queue after its last thread was aborted.
+  const runOnThread = limitAsync(piscina.run.bind(piscina), maxThreads);
 
   async function runTask<Name extends TaskName>(
     name: Name,
@@ -49,7 +52,7 @@ export function createWorkerPool({ workerUrl }: { workerUrl: URL }): WorkerPool 
     if (onProgress) listenerPort.on('message', onProgress);
     const message: TaskMessage<Name> = { name, input, progressPort };
     try {
-      return (await piscina.run(message, {
+      return (await runOnThread(message, {
         signal,
         transferList: [progressPort, ...transferList],
       })) as TaskOutput<Name>;
