@@ -41,11 +41,12 @@ export interface PendingCommand<E extends Endpoint> extends Pick<
 
 export function useOutboxCommand<E extends Endpoint>({ endpoint }: OutboxCommand<E>): EnqueueCommand<E> {
   const lastCallRef = useRef<{ payload: OutboxPayload; timeMs: number } | null>(null);
-  if (!commandRunner.findCommand(endpoint.name)) {
-    throw new Error(`command ${endpoint.name} is missing from store/commands/index.ts`);
-  }
 
   return async (request, { title, link = null, draft, isRepeatable = false }) => {
+    if (!commandRunner.findCommand(endpoint.name)) {
+      throw new Error(`command ${endpoint.name} is missing from store/commands/index.ts`);
+    }
+
     const payload = request as OutboxPayload;
     const validationMessage = endpoint.body && getValidationMessage(endpoint.body, payload.body);
     if (validationMessage) {

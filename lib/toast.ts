@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
 
 export interface ToastAction {
   label: string;
@@ -14,6 +15,8 @@ interface ToastOptions {
   action?: ToastAction;
 }
 
+export const useHasRequestedToast = create(() => false);
+
 let visibleToast: ToastOptions | null = null;
 let showDeferredToast: (() => void) | null = null;
 
@@ -26,6 +29,7 @@ function handleHide(toast: ToastOptions): void {
 export function showToast(toast: ToastOptions): void {
   const { title, message, type = 'success', action } = toast;
   visibleToast = toast;
+  useHasRequestedToast.setState(true);
   Toast.show({
     type,
     text1: title,

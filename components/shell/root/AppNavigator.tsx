@@ -13,6 +13,7 @@ import { RequireSession } from './RequireSession';
 import { createNavigatorLayout, Scene } from './Scene';
 import { SessionEffects } from './SessionEffects';
 import { useTabNavigation } from './tabs';
+import { WorkingSets } from './WorkingSets';
 
 const screenOptions = { headerShown: false };
 const layout = createNavigatorLayout();
@@ -50,6 +51,7 @@ export function AppNavigator(): ReactNode {
       {isSignedIn && (
         <Deferred>
           <SessionEffects />
+          <WorkingSets />
         </Deferred>
       )}
       {isSignedIn && <HardwareScannerInput />}

@@ -1,22 +1,26 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
-import { Deferred, GestureRoot, ToastHost } from '@/components/core';
+import { GestureRoot, ToastHost } from '@/components/core';
 import { useAppStartup } from '@/hooks/useAppStartup';
 import { logError } from '@/lib/logError';
-import { restoreVisibleToast } from '@/lib/toast';
+import { restoreVisibleToast, useHasRequestedToast } from '@/lib/toast';
 import { queryClient } from '@/store/queryCache';
 
 import { AppThemeProvider } from './AppThemeProvider';
 
 preventAutoHideAsync().catch(logError);
 
-/** Mounts after the first screen, and then shows a toast that was requested earlier. */
+/**
+ * Shows a toast that was requested before it mounted. A browser mounts it for the first toast, which keeps
+ * `Animated` out of the start. A phone cannot, because the host of an open sheet must be the last to mount.
+ */
 function RootToastHost(): ReactNode {
-  useEffect(restoreVisibleToast, []);
-  return <ToastHost />;
+  const isMounted = useHasRequestedToast() || Platform.OS !== 'web';
+  useEffect(restoreVisibleToast, [isMounted]);
+  return isMounted && <ToastHost />;
 }
 
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
@@ -31,9 +35,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
       <QueryClientProvider client={queryClient}>
         <AppThemeProvider>
           {children}
-          <Deferred>
-            <RootToastHost />
-          </Deferred>
+          <RootToastHost />
         </AppThemeProvider>
       </QueryClientProvider>
     </GestureRoot>
