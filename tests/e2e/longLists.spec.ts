@@ -44,7 +44,12 @@ test('the planner counts many orders by location, and the picking queue searches
 
   await navigateInApp(page, '/warehouse?section=picking');
   await expect(page.getByText('50+ to pick')).toBeVisible();
+  await page.route(/picking\/orders.*pageSize/, (request) => request.abort());
   await page.getByLabel('Search orders to pick').fill(laterOrder.number);
+  await expect(page.getByText("Couldn't load more orders.")).toBeVisible();
+  await expect(page.getByText('No matching orders')).toBeHidden();
+  await page.unrouteAll();
+  await getButton(page, 'Try again').click();
   await expect(page.getByRole('checkbox', { name: laterOrder.number })).toBeVisible();
 });
 

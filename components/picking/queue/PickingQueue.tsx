@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import {
   ActionBar,
+  Banner,
   Button,
   EmptyState,
   LastUpdated,
@@ -57,7 +58,7 @@ export function PickingQueue({
   const orderLocationId = locationId ?? defaultLocationId ?? firstLocationId ?? null;
   const orderLocation = useLocation(orderLocationId);
   const listQuery = useOpenPickLists(locationId);
-  const { query: orderQuery, expandQuery } = usePickableOrders(orderLocationId);
+  const { query: orderQuery, expandQuery, retryExpansion } = usePickableOrders(orderLocationId);
   const updateTimesMs = compact([listQuery.offlineUpdatedAt, useOfflineUpdatedAt(orderQuery)]);
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const { startPicking, isStarting } = useStartPicking((id) => {
@@ -86,7 +87,7 @@ export function PickingQueue({
       return (
         <QueryFallback query={orderQuery} sectionTitle={lists.length > 0 ? 'Orders to pick' : undefined} />
       );
-    if (lists.length > 0) return undefined;
+    if (lists.length > 0 || retryExpansion) return undefined;
     return search ? (
       <NoMatchesState
         title="No matching orders"
@@ -136,6 +137,15 @@ export function PickingQueue({
         )}
         selection={{ selectedKeys: checkedIds, onChange: setCheckedIds }}
         header={header}
+        footer={
+          retryExpansion && (
+            <Banner
+              tone="warning"
+              message="Couldn't load more orders."
+              action={{ label: 'Try again', onPress: retryExpansion }}
+            />
+          )
+        }
         empty={renderEmptyState()}
         onEndReached={hasMoreOrders ? expandQuery : undefined}
         onRefresh={() => Promise.all([listQuery.refetch(), orderQuery.refetch()])}
