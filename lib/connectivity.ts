@@ -29,17 +29,15 @@ export const watchConnectivity = once(() => {
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
 });
 
-const refreshConnectivity = throttle(
-  () => {
-    // An outbox request can fail before the first screen, and an unconfigured NetInfo queries a public host.
-    watchConnectivity();
-    NetInfo.refresh().catch(logError);
-  },
-  1_000,
-  { edges: ['leading'] },
-);
+const refreshConnectivity = throttle((isReachable: boolean) => {
+  // The state can change before a throttled call runs, and a refresh reports "online" until it has failed.
+  if (isReachable === onlineManager.isOnline()) return;
+  // An outbox request can fail before the first screen, and an unconfigured NetInfo queries a public host.
+  watchConnectivity();
+  NetInfo.refresh().catch(logError);
+}, 1_000);
 
 /** Checks connectivity again when the outcome of a request contradicts the current state. */
 export function reportReachability(isReachable: boolean): void {
-  if (isReachable !== onlineManager.isOnline()) refreshConnectivity();
+  if (isReachable !== onlineManager.isOnline()) refreshConnectivity(isReachable);
 }

@@ -1,5 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { impactAsync } from 'expo-haptics';
@@ -7,9 +8,10 @@ import { openSettings, openURL } from 'expo-linking';
 import { getItemAsync } from 'expo-secure-store';
 import { RefreshControl, StatusBar } from 'react-native';
 
+import { reportReachability } from '@/lib/connectivity';
 import { loadTonePlayers } from '@/lib/scanner/scanFeedback';
 
-import { api, findButton, openApp, pressControl, scanWithCamera, setUpPhone } from './phone';
+import { api, findButton, openApp, pressControl, scanWithCamera, setAirplaneMode, setUpPhone } from './phone';
 
 const { data } = api;
 const getLabelledOrder = () => data.orders.find((order) => order.customerName === 'Dev Patel');
@@ -90,4 +92,17 @@ test('a stop warns the driver of an order that was cancelled in the shop', async
   await openApp('driver', `/stop/${stop.id}`);
 
   expect(await screen.findByText(/^Check with the office before you hand it over/)).toBeOnTheScreen();
+});
+
+test('a reply that arrives straight after a failure checks connectivity again', async () => {
+  await openApp('driver');
+  await screen.findByText(/^No to-dos/);
+  const refresh = jest.mocked(NetInfo.refresh).mockClear();
+
+  reportReachability(false);
+  setAirplaneMode(true);
+  reportReachability(true);
+
+  expect(refresh).toHaveBeenCalledTimes(1);
+  await waitFor(() => expect(refresh).toHaveBeenCalledTimes(2));
 });
