@@ -33,12 +33,6 @@ export interface CacheStorage {
 
 const textEncoder = new TextEncoder();
 
-/** Encodes only the characters outside ASCII, because a reply is long and has few of them. */
-function countUtf8Bytes(text: string): number {
-  const nonAsciiText = text.replace(/[\0-\x7f]+/g, '');
-  return text.length - nonAsciiText.length + textEncoder.encode(nonAsciiText).length;
-}
-
 export function createCacheStorage(storage: KeyValueStorage, maxBytes = MAX_CACHE_BYTES): CacheStorage {
   /** Ordered from least to most recently used. */
   const entries = new Map<string, CacheEntry>();
@@ -54,7 +48,7 @@ export function createCacheStorage(storage: KeyValueStorage, maxBytes = MAX_CACH
 
   function addEntry(name: string, text: string, updatedAtMs: number): CacheEntry {
     deleteEntry(name);
-    const byteCount = countUtf8Bytes(`${userPrefix}${name}${updatedAtMs}:`) + countUtf8Bytes(text);
+    const byteCount = textEncoder.encode(`${userPrefix}${name}${updatedAtMs}:${text}`).length;
     const entry = { text, updatedAtMs, byteCount };
     entries.set(name, entry);
     totalByteCount += byteCount;
