@@ -14,6 +14,15 @@ export class JsonText<Value> {
   }
 }
 
+export function joinJsonTexts<Value>(items: readonly JsonText<Value>[]): JsonText<Value[]> {
+  return new JsonText(`[${items.map((item) => item.text).join()}]`);
+}
+
+/** Selects a JSON value without parsing it. */
+export function selectJsonText<Value>(value: SQL<Value>): SQL<JsonText<Value>> {
+  return renderSql(sql`${value}::text`).mapWith((text: string) => new JsonText<Value>(text));
+}
+
 /** Formats a `timestamptz` as `Date.toISOString` does. */
 export function formatInstant(instant: SQLWrapper): SQL {
   return sql`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

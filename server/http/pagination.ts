@@ -4,11 +4,13 @@ import { z } from 'zod';
 
 import type { ListQuery, Page } from '@/domain/api/pagination';
 import { createTextSchema, dateSchema, dateTimeSchema, idSchema } from '@/domain/common/schemas';
+import { joinJsonTexts, JsonText } from '@/server/db/json';
 import type { SortedPage } from '@/server/db/search';
 
 import { createInputError } from './problems';
 
 type SortValue = string | number;
+type PageQuery = Pick<ListQuery, 'cursor' | 'pageSize'>;
 
 export interface PageClauses extends SortedPage {
   /** Selects the rows after the cursor. Combine it with the filters through `and`. */
@@ -43,17 +45,21 @@ function decodeCursor(cursor: string, columns: readonly Column[]): unknown[] {
   ]);
 }
 
-/** Runs a keyset-paginated query, so that the last page costs the same as the first. */
-export async function selectPage<Key extends string, Row extends Record<Key, SortValue>>(
-  { cursor, pageSize }: Pick<ListQuery, 'cursor' | 'pageSize'>,
-  { columns, direction }: SortOrder<Key>,
-  selectRows: (clauses: PageClauses) => Promise<Row[]>,
-): Promise<Page<Row>> {
-  const sortColumns = Object.values<Column>(columns);
+function encodeCursor<Key extends string>(row: Record<Key, SortValue>, { columns }: SortOrder<Key>): string {
+  const sortValues = (Object.keys(columns) as Key[]).map((key) => row[key]);
+  return Buffer.from(JSON.stringify(sortValues)).toString('base64url');
+}
+
+/** The clauses select one row more than the page has, which shows whether another page follows. */
+function createPageClauses(
+  { cursor, pageSize }: PageQuery,
+  { columns, direction }: SortOrder<string>,
+): PageClauses {
+  const sortColumns = Object.values(columns);
   const [sortColumn] = sortColumns;
   if (!sortColumn) throw new Error('columns is empty');
   const operator = sql.raw(direction === 'asc' ? '>' : '<');
-  const rows = await selectRows({
+  return {
     cursorCondition: cursor
       ? sql`${sortColumns} ${operator} ${decodeCursor(cursor, sortColumns)}`
       : undefined,
@@ -61,10 +67,35 @@ export async function selectPage<Key extends string, Row extends Record<Key, Sor
     sortColumn,
     direction,
     limit: pageSize + 1,
-  });
+  };
+}
+
+function createPage<Row>(rows: Row[], { pageSize }: PageQuery, getCursor: (row: Row) => string): Page<Row> {
   const items = rows.slice(0, pageSize);
   const lastRow = items.at(-1);
-  if (rows.length <= pageSize || !lastRow) return { items, nextCursor: null };
-  const sortValues = (Object.keys(columns) as Key[]).map((key) => lastRow[key]);
-  return { items, nextCursor: Buffer.from(JSON.stringify(sortValues)).toString('base64url') };
+  return { items, nextCursor: rows.length > pageSize && lastRow ? getCursor(lastRow) : null };
+}
+
+/** Runs a keyset-paginated query, so that the last page costs the same as the first. */
+export async function selectPage<Key extends string, Row extends Record<Key, SortValue>>(
+  query: PageQuery,
+  sortOrder: SortOrder<Key>,
+  selectRows: (clauses: PageClauses) => Promise<Row[]>,
+): Promise<Page<Row>> {
+  const rows = await selectRows(createPageClauses(query, sortOrder));
+  return createPage(rows, query, (row) => encodeCursor(row, sortOrder));
+}
+
+export function joinJsonPage<Item>({ items, nextCursor }: Page<JsonText<Item>>): JsonText<Page<Item>> {
+  return new JsonText(`{"items":${joinJsonTexts(items).text},"nextCursor":${JSON.stringify(nextCursor)}}`);
+}
+
+/** The same as `selectPage`, for rows of `selectJsonText`. It parses only the last one. */
+export async function selectJsonPage<Key extends string, Row extends Record<Key, SortValue>>(
+  query: PageQuery,
+  sortOrder: SortOrder<Key>,
+  selectRows: (clauses: PageClauses) => Promise<JsonText<Row>[]>,
+): Promise<JsonText<Page<Row>>> {
+  const rows = await selectRows(createPageClauses(query, sortOrder));
+  return joinJsonPage(createPage(rows, query, (row) => encodeCursor(row.parseValue(), sortOrder)));
 }

@@ -110,7 +110,11 @@ export function definePurchaseOrderExport(db: Database, query: Filters<PurchaseO
   return {
     name: 'purchase-orders',
     sources: [
-      { listPage: (page) => listPurchaseOrders(db, { ...query, ...page }), joins, rowOrder: sql`seq` },
+      {
+        listPage: async (page) => (await listPurchaseOrders(db, { ...query, ...page })).parseValue(),
+        joins,
+        rowOrder: sql`seq`,
+      },
     ],
     columns: [
       ['PO number', 'number'],

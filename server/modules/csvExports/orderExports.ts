@@ -25,7 +25,7 @@ const trackingColumns: CsvColumn[] = [
 
 function createOrderSource(db: Database, query: OrderQuery, condition: SQL = sql`true`): CsvSource {
   return {
-    listPage: (page) => listOrders(db, { ...query, ...page }),
+    listPage: async (page) => (await listOrders(db, { ...query, ...page })).parseValue(),
     joins: sql`
       join orders on orders.id = page.id
       join customers on customers.id = customer_id

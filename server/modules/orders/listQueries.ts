@@ -6,10 +6,10 @@ import type { OrderListQuery } from '@/domain/orders/requests';
 import { orderSummarySchema, type OrderSummary, type ShipmentStatus } from '@/domain/orders/schemas';
 import type { OrderStatus } from '@/domain/orders/transitions';
 import { matchAny, matchFilter } from '@/server/db/conditions';
-import { selectJsonObject } from '@/server/db/json';
+import { selectJsonObject, selectJsonText, type JsonText } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import { createSearchConditions, NO_SEARCH, searchPage, type SearchConditions } from '@/server/db/search';
-import { selectPage, type PageClauses } from '@/server/http/pagination';
+import { selectJsonPage, type PageClauses } from '@/server/http/pagination';
 import { matchTimeRange } from '@/server/modules/company/queries';
 
 import { searchOrders } from './search';
@@ -20,10 +20,12 @@ export type OrderFilters = Omit<OrderListQuery, 'search' | 'cursor' | 'pageSize'
 const SEARCHED_FILTER_NAMES = ['labelStatus', 'channel', 'fulfillmentMethod'] as const;
 
 /** A subquery instead of a join, so that PostgreSQL reads only the customers of the page. */
-const summaryObject = selectJsonObject({
-  ...pick(getTableColumns(orders), orderSummarySchema.keyof().exclude(['customerName']).options),
-  customerName: sql<string>`(select name from customers where id = orders.customer_id)`,
-});
+const summaryText = selectJsonText(
+  selectJsonObject({
+    ...pick(getTableColumns(orders), orderSummarySchema.keyof().exclude(['customerName']).options),
+    customerName: sql<string>`(select name from customers where id = orders.customer_id)`,
+  }),
+);
 
 const hasFailedShipment = sql`(orders.id in (
   select order_id from shipments where voided_at is null and status = 'failed'))`;
@@ -82,9 +84,9 @@ async function selectSummaries(
   db: Database,
   page: Pick<PageClauses, 'orderBy' | 'limit'>,
   condition: SQL | undefined,
-): Promise<OrderSummary[]> {
+): Promise<JsonText<OrderSummary>[]> {
   const rows = await db
-    .select({ summary: summaryObject })
+    .select({ summary: summaryText })
     .from(orders)
     .where(condition)
     .orderBy(...page.orderBy)
@@ -92,9 +94,9 @@ async function selectSummaries(
   return rows.map((row) => row.summary);
 }
 
-export function listOrders(db: Database, query: OrderListQuery): Promise<Page<OrderSummary>> {
+export function listOrders(db: Database, query: OrderListQuery): Promise<JsonText<Page<OrderSummary>>> {
   const columns = { createdAt: orders.createdAt, id: orders.id };
-  return selectPage(query, { columns, direction: 'desc' }, (page) => {
+  return selectJsonPage(query, { columns, direction: 'desc' }, (page) => {
     const filteredList = {
       ...matchSearchedFilters(query),
       idColumn: orders.id,
@@ -107,7 +109,8 @@ export function listOrders(db: Database, query: OrderListQuery): Promise<Page<Or
   });
 }
 
-export function getOrderSummaries(db: Database, ids: readonly string[]): Promise<OrderSummary[]> {
+export async function getOrderSummaries(db: Database, ids: readonly string[]): Promise<OrderSummary[]> {
   const page = { orderBy: [asc(orders.createdAt), asc(orders.id)], limit: ids.length };
-  return selectSummaries(db, page, matchAny(orders.id, ids));
+  const summaries = await selectSummaries(db, page, matchAny(orders.id, ids));
+  return summaries.map((summary) => summary.parseValue());
 }

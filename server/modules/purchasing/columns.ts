@@ -11,7 +11,7 @@ export const totalsJoin = sql`
     select count(*)::int as "lineCount", sum(qty_ordered)::float8 as "qtyOrdered",
       sum(qty_received)::float8 as "qtyReceived",
       sum(greatest(0, qty_ordered - qty_received))::float8 as "qtyOutstanding",
-      sum(qty_ordered * unit_cost) as "totalCost"
+      sum(qty_ordered * unit_cost)::text as "totalCost"
     from purchase_order_lines where po_id = purchase_orders.id and ${isCurrentLine}
   ) as totals`;
 

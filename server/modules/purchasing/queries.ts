@@ -1,4 +1,5 @@
 import { and, not, sql, type SQL } from 'drizzle-orm';
+import { partition } from 'es-toolkit';
 
 import type { Page } from '@/domain/api/pagination';
 import { normalizeCode } from '@/domain/barcodes/normalize';
@@ -7,6 +8,7 @@ import { AWAITED_STATUSES } from '@/domain/purchasing/purchaseOrders';
 import type { PurchaseOrderListQuery } from '@/domain/purchasing/requests';
 import type { PurchaseOrder, PurchaseOrderSummary, ReceivingOrder } from '@/domain/purchasing/schemas';
 import { matchAny, matchFilter, matchSearchTerm, normalizeText } from '@/server/db/conditions';
+import { JsonText, selectJsonRow } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import {
   createSearchConditions,
@@ -14,9 +16,9 @@ import {
   uniteSearchConditions,
   type SearchConditions,
 } from '@/server/db/search';
-import { defineSqlStatement } from '@/server/db/statements';
+import { createArrayPlaceholder, defineSqlStatement } from '@/server/db/statements';
 import { matchIndexedText } from '@/server/db/textSearch';
-import { selectPage, type PageClauses } from '@/server/http/pagination';
+import { joinJsonPage, selectPage, type PageClauses } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
 import { getCompany } from '@/server/modules/company/queries';
 
@@ -38,14 +40,32 @@ export async function getPurchaseOrder(db: Database, id: string): Promise<Purcha
   return requireRecord(order, 'purchase order', id);
 }
 
+/** Defines a query that selects `columns` of the existing purchase orders `ids`, in that order. */
+function defineOrderQuery<Order>(
+  name: string,
+  columns: SQL,
+): (db: Database, ids: readonly string[]) => Promise<JsonText<Order>[]> {
+  const orderObject = selectJsonRow(
+    sql`select ${columns} from purchase_orders ${totalsJoin} where id = input_id`,
+  );
+  const selectRows = defineSqlStatement<{ text: string }>(
+    name,
+    sql`select ${orderObject}::text as text from unnest(${createArrayPlaceholder('ids', 'uuid')}) as input_id`,
+  );
+  return async (db, ids) => (await selectRows(db, { ids })).map(({ text }) => new JsonText(text));
+}
+
+const selectSummaries = defineOrderQuery<PurchaseOrderSummary>(
+  'select_purchase_order_summaries',
+  summaryColumns,
+);
+const selectReceivingOrders = defineOrderQuery<ReceivingOrder>('select_receiving_orders', receivingColumns);
+
 export async function getPurchaseOrderSummaries(
   db: Database,
   ids: readonly string[],
 ): Promise<PurchaseOrderSummary[]> {
-  const { rows } = await db.execute<PurchaseOrderSummary>(sql`
-    select ${summaryColumns} from purchase_orders ${totalsJoin}
-    where ${matchAny(purchaseOrders.id, ids)} order by id`);
-  return rows;
+  return (await selectSummaries(db, ids.toSorted())).map((summary) => summary.parseValue());
 }
 
 function matchSearch(search: string | undefined): SearchConditions {
@@ -64,12 +84,11 @@ async function matchOverdue(db: Database, isOverdue: boolean | undefined): Promi
   return isOverdue ? condition : not(condition);
 }
 
-async function selectOrderPage<Row extends PurchaseOrderSummary>(
+async function selectPageIds(
   db: Database,
-  selectedColumns: SQL,
   query: PurchaseOrderListQuery,
   scanFactors?: readonly number[],
-): Promise<Page<Row>> {
+): Promise<Page<string>> {
   const { id, createdAt, expectedDate, status, locationId } = purchaseOrders;
   const filterCondition = and(
     matchFilter(status, query.status),
@@ -77,49 +96,49 @@ async function selectOrderPage<Row extends PurchaseOrderSummary>(
     await matchOverdue(db, query.isOverdue),
   );
 
-  function selectRows(page: PageClauses): Promise<Row[]> {
-    const sortOrder = sql.join(page.orderBy, sql`, `);
+  function selectRows(page: PageClauses): Promise<Record<'id' | 'createdAt' | 'expectedDate', string>[]> {
     return searchPage(db, page, {
       idColumn: id,
       filterCondition: and(filterCondition, page.cursorCondition),
       ...matchSearch(query.search),
       scanFactors,
-      async selectRows(condition = sql`true`) {
-        const { rows } = await db.execute(sql`
-          select ${selectedColumns} from (
-            select * from purchase_orders where ${condition} order by ${sortOrder} limit ${page.limit}
-          ) as purchase_orders ${totalsJoin} order by ${sortOrder}`);
-        return rows as Row[];
-      },
+      selectRows: (condition) =>
+        db
+          .select({ id, createdAt, expectedDate })
+          .from(purchaseOrders)
+          .where(condition)
+          .orderBy(...page.orderBy)
+          .limit(page.limit),
     });
   }
 
-  return query.sort === 'expected_date'
+  const { items, nextCursor } = await (query.sort === 'expected_date'
     ? selectPage(query, { columns: { expectedDate, id }, direction: 'asc' }, selectRows)
-    : selectPage(query, { columns: { createdAt, id }, direction: 'desc' }, selectRows);
+    : selectPage(query, { columns: { createdAt, id }, direction: 'desc' }, selectRows));
+  return { items: items.map((item) => item.id), nextCursor };
 }
 
-export function listPurchaseOrders(
+export async function listPurchaseOrders(
   db: Database,
   query: PurchaseOrderListQuery,
-): Promise<Page<PurchaseOrderSummary>> {
-  return selectOrderPage(db, summaryColumns, query);
+): Promise<JsonText<Page<PurchaseOrderSummary>>> {
+  const { items: ids, nextCursor } = await selectPageIds(db, query);
+  return joinJsonPage({ items: await selectSummaries(db, ids), nextCursor });
 }
 
-export function listReceivingOrders(
+/** A page can have hundreds of lines, so PostgreSQL serializes its two halves concurrently. */
+export async function listReceivingOrders(
   db: Database,
   query: PurchaseOrderListQuery,
-): Promise<Page<ReceivingOrder>> {
-  return selectOrderPage(
+): Promise<JsonText<Page<ReceivingOrder>>> {
+  const { items: ids, nextCursor } = await selectPageIds(
     db,
-    receivingColumns,
-    {
-      ...query,
-      status: [...AWAITED_STATUSES],
-      sort: 'expected_date',
-    },
+    { ...query, status: [...AWAITED_STATUSES], sort: 'expected_date' },
     RECEIVING_SCAN_FACTORS,
   );
+  const halves = partition(ids, (_, index) => index < ids.length / 2);
+  const orders = await Promise.all(halves.map((half) => selectReceivingOrders(db, half)));
+  return joinJsonPage({ items: orders.flat(), nextCursor });
 }
 
 /** Lists the suppliers of the latest purchase orders, then those that only products name. */

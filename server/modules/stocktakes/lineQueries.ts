@@ -1,16 +1,15 @@
-import { and, asc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { omit, pick } from 'es-toolkit';
+import { and, asc, eq, getTableColumns, gte, lt, sql, type SQL } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 
 import type { Page } from '@/domain/api/pagination';
 import type { LineListQuery } from '@/domain/stocktakes/requests';
 import { MAX_OFFLINE_LINE_COUNT, stocktakeLineSchema, type StocktakeLine } from '@/domain/stocktakes/schemas';
 import { matchFilter } from '@/server/db/conditions';
-import { selectJsonArray, selectJsonObject } from '@/server/db/json';
+import { joinJsonTexts, JsonText, selectJsonArray, selectJsonObject, selectJsonText } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import {
   createSearchConditions,
   joinIndexLookups,
-  matchSelectedIds,
   searchPage,
   uniteSearchConditions,
   type SearchConditions,
@@ -22,7 +21,11 @@ import { products } from '@/server/modules/inventory/tables';
 
 import { stocktakeCounts, stocktakeLines } from './tables';
 
-type LineRow = StocktakeLine & { absoluteVarianceCents: number };
+interface LineRow {
+  line: JsonText<StocktakeLine>;
+  seq: number;
+  absoluteVarianceCents: number;
+}
 
 /** Matches the lines of `productIds`, or without it every line of the stocktake. */
 export function matchLines(stocktakeId: string, productIds?: string | readonly string[]): SQL | undefined {
@@ -46,7 +49,7 @@ const { userId, qty, occurredAt, isVoided } = stocktakeCounts;
 
 const productObject = selectJsonObject({ id, sku, name, unitPrice, imageUrl, barcodes: barcodesColumn });
 
-const lineFields = {
+const lineObject = selectJsonObject({
   ...pick(
     getTableColumns(stocktakeLines),
     stocktakeLineSchema.keyof().exclude(['product', 'counts', 'varianceValue']).options,
@@ -58,33 +61,24 @@ const lineFields = {
       where stocktake_id = stocktake_lines.stocktake_id and product_id = stocktake_lines.product_id
       order by occurred_at, seq`,
   ),
-};
-
-const lineObject = selectJsonObject({
-  ...lineFields,
-  absoluteVarianceCents: stocktakeLines.absoluteVarianceCents,
   product: sql<StocktakeLine['product']>`(
     select ${productObject} from products where id = stocktake_lines.product_id)`,
 });
 
-const sheetLineObject = selectJsonObject(lineFields);
+const lineText = selectJsonText(lineObject);
 
-async function selectLines(
+function selectLines(
   db: Database,
   condition: SQL | undefined,
   { orderBy, limit }: Pick<PageClauses, 'orderBy' | 'limit'>,
 ): Promise<LineRow[]> {
-  const rows = await db
-    .select({ line: lineObject })
+  const { seq, absoluteVarianceCents } = stocktakeLines;
+  return db
+    .select({ line: lineText, seq, absoluteVarianceCents })
     .from(stocktakeLines)
     .where(condition)
     .orderBy(...orderBy)
     .limit(limit);
-  return rows.map((row) => row.line);
-}
-
-function omitSortKey(row: LineRow): StocktakeLine {
-  return omit(row, ['absoluteVarianceCents']);
 }
 
 export async function listLines(
@@ -106,7 +100,7 @@ export async function listLines(
   const { items, nextCursor } = await (query.sort === 'variance'
     ? selectPage(query, { columns: { absoluteVarianceCents, seq }, direction: 'desc' }, selectRows)
     : selectPage(query, { columns: { seq }, direction: 'asc' }, selectRows));
-  return { items: items.map(omitSortKey), nextCursor };
+  return { items: items.map((row) => row.line.parseValue()), nextCursor };
 }
 
 export async function getLines(
@@ -115,26 +109,22 @@ export async function getLines(
   productIds: readonly string[],
 ): Promise<StocktakeLine[]> {
   const clauses = { orderBy: [asc(stocktakeLines.seq)], limit: productIds.length };
-  return (await selectLines(db, matchLines(stocktakeId, productIds), clauses)).map(omitSortKey);
+  return (await selectLines(db, matchLines(stocktakeId, productIds), clauses)).map((row) =>
+    row.line.parseValue(),
+  );
 }
 
-/** Equals the first `MAX_OFFLINE_LINE_COUNT` lines of `listLines`, but reads lines and products concurrently. */
-export async function getCountSheetLines(db: Database, stocktakeId: string): Promise<StocktakeLine[]> {
-  const sheetRows = sql`
-    from stocktake_lines where ${matchLines(stocktakeId)} order by seq limit ${MAX_OFFLINE_LINE_COUNT}`;
-  const [{ rows: lineRows }, { rows: productRows }] = await Promise.all([
-    db.execute<{ productId: string; line: Omit<StocktakeLine, 'product'> }>(sql`
-      select product_id as "productId", ${sheetLineObject} as line ${sheetRows}`),
-    db.execute<Pick<StocktakeLine, 'product'>>(sql`
-      select ${productObject} as product from products
-      where ${matchSelectedIds(id, sql`select product_id ${sheetRows}`)}`),
-  ]);
-  const productsById = new Map(productRows.map(({ product }) => [product.id, product]));
-  const lines = lineRows.flatMap(({ productId, line }) => {
-    const product = productsById.get(productId);
-    return product ? Object.assign(line, { product }) : [];
-  });
-  if (lines.length === lineRows.length) return lines;
-  // A line was added between the snapshots of the two statements.
-  return (await listLines(db, stocktakeId, { pageSize: MAX_OFFLINE_LINE_COUNT })).items;
+/** Returns the first `MAX_OFFLINE_LINE_COUNT` lines. PostgreSQL serializes the two halves concurrently. */
+export async function getCountSheet(
+  db: Database,
+  stocktakeId: string,
+): Promise<JsonText<{ lines: StocktakeLine[] }>> {
+  const { seq } = stocktakeLines;
+  const limit = MAX_OFFLINE_LINE_COUNT / 2;
+  const halves = await Promise.all(
+    [lt(seq, limit), gte(seq, limit)].map((condition) =>
+      selectLines(db, and(matchLines(stocktakeId), condition), { orderBy: [asc(seq)], limit }),
+    ),
+  );
+  return new JsonText(`{"lines":${joinJsonTexts(halves.flat().map((row) => row.line)).text}}`);
 }

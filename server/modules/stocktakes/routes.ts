@@ -8,7 +8,7 @@ import { streamCsv } from '@/server/modules/csvExports/csvStream';
 
 import { recordCounts } from './counts';
 import { defineLineExport } from './lineExport';
-import { getCountSheetLines, listLines } from './lineQueries';
+import { getCountSheet, listLines } from './lineQueries';
 import { postStocktake, reviewStocktake } from './posting';
 import { getStocktake, listStocktakes } from './queries';
 import { cancelStocktake, createStocktake, decideLine } from './service';
@@ -30,10 +30,9 @@ export const stocktakeRoutes = [
   defineRoute(endpoints.listStocktakeLines, async ({ db }, { params, query }) =>
     listLines(db, (await getStocktake(db, params.id)).id, query),
   ),
-  defineRoute(endpoints.getCountSheet, async ({ db }, { params }) => {
-    const { id } = await getStocktake(db, params.id);
-    return { lines: await getCountSheetLines(db, id) };
-  }),
+  defineRoute(endpoints.getCountSheet, async ({ db }, { params }) =>
+    getCountSheet(db, (await getStocktake(db, params.id)).id),
+  ),
   defineRoute(endpoints.exportStocktakeLines, async ({ db }, { params, query }) =>
     streamCsv(db, defineLineExport(db, await getStocktake(db, params.id), query)),
   ),

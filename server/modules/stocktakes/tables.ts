@@ -65,6 +65,7 @@ export const stocktakeLines = pgTable(
   {
     stocktakeId: uuid().notNull(),
     productId: uuid().notNull(),
+    /** The line's index in its stocktake. A line is only ever appended. */
     seq: integer().notNull(),
     binCode: text(),
     qtyShelf: integer(),
