@@ -9,15 +9,7 @@ type DemandQuery = (
   productIds: readonly string[],
 ) => Promise<Map<string, number>>;
 
-function buildDemandQuery(lineQty: SQL, orderCondition: SQL): SQL {
-  return sql`
-    select product_id as "productId", sum(${lineQty})::float8 as qty
-    from orders join order_lines on order_id = orders.id
-    where ${orderCondition} and ${lineQty} > 0
-      and fulfillment_location_id = ${sql.placeholder('locationId')}
-      and product_id = any(${createArrayPlaceholder('productIds', 'uuid')})
-    group by product_id`;
-}
+const isRequestedProduct = sql`product_id = any(${createArrayPlaceholder('productIds', 'uuid')})`;
 
 function defineDemandQuery(name: string, query: SQL): DemandQuery {
   const selectDemand = defineSqlStatement<{ productId: string; qty: number }>(name, query);
@@ -28,7 +20,12 @@ function defineDemandQuery(name: string, query: SQL): DemandQuery {
 }
 
 /** Selects the rows of `getBackorderedQuantities` for the placeholders `locationId` and `productIds`. */
-export const backorderedQtyQuery = buildDemandQuery(sql`qty - qty_reserved`, sql`is_backordered`);
+export const backorderedQtyQuery = sql`
+  select product_id as "productId", sum(qty - qty_reserved)::float8 as qty
+  from orders join order_lines on order_id = orders.id
+  where is_backordered and qty - qty_reserved > 0
+    and fulfillment_location_id = ${sql.placeholder('locationId')} and ${isRequestedProduct}
+  group by product_id`;
 
 /** Units per product that confirmed orders still wait for. Products without any are absent. */
 export const getBackorderedQuantities = defineDemandQuery('sum_backordered_qty', backorderedQtyQuery);
@@ -36,5 +33,7 @@ export const getBackorderedQuantities = defineDemandQuery('sum_backordered_qty',
 /** Units per product that are in boxes and still count as on hand. Products without any are absent. */
 export const getPackedQuantities = defineDemandQuery(
   'sum_packed_qty',
-  buildDemandQuery(sql`qty_reserved`, sql`status in ('packed', 'labelled')`),
+  sql`
+    select product_id as "productId", sum(qty)::float8 as qty from packed_items
+    where location_id = ${sql.placeholder('locationId')} and ${isRequestedProduct} group by product_id`,
 );
