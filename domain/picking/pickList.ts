@@ -48,7 +48,9 @@ function mergeFields<Base extends object, Fields extends object>(
   fields: Fields,
 ): Base & Fields {
   const mergedRecord = record as Base & Fields;
-  for (const name in fields) if (mergedRecord[name] !== fields[name]) return { ...record, ...fields };
+  // In Node, a spread that adds properties takes four times as long.
+  for (const name in fields)
+    if (mergedRecord[name] !== fields[name]) return Object.assign({}, record, fields);
   return mergedRecord;
 }
 
