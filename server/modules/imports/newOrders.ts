@@ -1,5 +1,8 @@
+import { setImmediate as waitForImmediate } from 'node:timers/promises';
+
 import { v7 as createId } from 'uuid';
 
+import { getSourceItem } from '@/domain/imports/skuMapping';
 import type { ShippableSourceOrder } from '@/domain/imports/sourceOrder';
 import type { OrderResult } from '@/domain/imports/summary';
 import { hasUnmappedLine } from '@/domain/orders/rules';
@@ -37,17 +40,20 @@ export async function createOrders(
 ): Promise<OrderResult[]> {
   if (shippableOrders.length === 0) return [];
   const company = await getCompany(tx.db);
-  const entries = (await attachCustomers(tx, shippableOrders)).map(({ order, customerId }) => ({
+  const matches = await matchProducts(
+    tx.db,
+    connection.id,
+    shippableOrders.flatMap((order) => order.lines.map(getSourceItem)),
+  );
+  const matchedOrders = await attachCustomers(tx, shippableOrders);
+  // This sends the queued insert of the customers, which then runs while the orders are built.
+  await waitForImmediate();
+  const entries = matchedOrders.map(({ order, customerId }) => ({
     id: createId(),
     order,
     customerId,
     content: getSourceContent(order),
   }));
-  const matches = await matchProducts(
-    tx.db,
-    connection.id,
-    entries.flatMap(({ content }) => content.lines),
-  );
 
   const newOrders = entries.map(({ id, order, customerId, content }) => {
     const lines = content.lines.flatMap((line) => convertSourceLine(line, matches));
