@@ -25,7 +25,7 @@ function createWideText(length: number) {
   return String.fromCharCode(...Array.from({ length }, () => randomInt(0x4e00, 0x9fa5)));
 }
 
-test.for(['0.1.0', '0.2.0'])(
+test.for(['0.1.0', '0.2.0', '0.3.0'])(
   'a database of %s migrates with every value intact, and its work can continue',
   async (version, { onTestFinished }) => {
     const database = await createTestDatabase();
@@ -34,6 +34,8 @@ test.for(['0.1.0', '0.2.0'])(
     await client.connect();
     onTestFinished(() => client.end());
     await client.query(await readFile(`tests/fixtures/release-${version}.sql`, 'utf8'));
+    // A dump clears the search path, which the triggers need.
+    await client.query('reset search_path');
     // Release 0.1.0 stored a refused order's number up to the size limit of an index entry.
     await client.query(
       `update public.source_orders set source_id = $1, source_number = $1

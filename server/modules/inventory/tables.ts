@@ -53,7 +53,8 @@ export const products = pgTable(
     searchText: defineSearchColumn(`sku || ' ' || name`),
   },
   (table) => [
-    uniqueIndex('products_sku_index').on(sql`upper(sku)`),
+    // Compares bytes, which is several times faster than the collation.
+    uniqueIndex('products_sku_index').on(sql`upper(sku) text_pattern_ops`),
     index('products_padded_sku_index')
       .on(sql`ltrim(sku, '0')`)
       .where(sql`sku like '0%'`),
@@ -143,7 +144,14 @@ export const stockLevels = pgTable(
   (table) => [
     primaryKey({ columns: [table.productId, table.locationId] }),
     index('stock_levels_shortfall_index')
-      .on(table.locationId, table.productId, table.isLowStock, table.shortfallQty, table.shortfallQtySold)
+      .on(
+        table.locationId,
+        table.productId,
+        table.isLowStock,
+        table.shortfallQty,
+        table.shortfallQtySold,
+        table.reorderPoint,
+      )
       .where(sql`shortfall_qty is not null`),
     index('stock_levels_overreserved_index')
       .on(table.locationId, table.productId)

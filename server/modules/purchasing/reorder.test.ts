@@ -163,7 +163,7 @@ test('backorders are summed, come first, and are covered by incoming stock', asy
 
   await orderProduct(4);
   expect(await getFirstSuggestion()).toMatchObject({
-    items: [{ productId: product.id, qtyBackordered: 5, qtyIncoming: 4, qtySuggested: 1 }],
+    items: [{ productId: product.id, available: 0, qtyBackordered: 5, qtyIncoming: 4, qtySuggested: 1 }],
     totalCount: 2,
   });
   await orderProduct(1);

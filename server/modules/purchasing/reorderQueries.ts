@@ -37,14 +37,14 @@ const suggestedProducts = sql`
     archived as materialized (select id from products where archived_at is not null)
   select candidates.*, coalesce(incoming.qty, 0) as qty_incoming
   from (
-    select product_id, 0, ${levelShortfall} + qty, greatest(0, qty_sold), qty
+    select product_id, 0, ${levelShortfall} + qty, greatest(0, qty_sold), qty, reorder_point
     from backordered join stock_levels using (product_id) where location_id = ${locationId}
     union all
-    select product_id, case when is_low_stock then 1 else 2 end, shortfall_qty, shortfall_qty_sold, 0
+    select product_id, case when is_low_stock then 1 else 2 end, shortfall_qty, shortfall_qty_sold, 0, reorder_point
     from stock_levels
     where location_id = ${locationId} and shortfall_qty is not null
       and product_id not in (select product_id from backordered)
-  ) as candidates (product_id, urgency_rank, shortfall_qty, qty_sold, qty_backordered)
+  ) as candidates (product_id, urgency_rank, shortfall_qty, qty_sold, qty_backordered, reorder_point)
   left join (${sumByProduct(incomingLines)}) as incoming using (product_id)
   where shortfall_qty > coalesce(incoming.qty, 0) and not exists (select from archived where id = product_id)`;
 
@@ -53,6 +53,10 @@ const supplierColumn = sql`coalesce(supplier, (
   select supplier from purchase_order_lines join purchase_orders on purchase_orders.id = po_id
   where product_id = products.id and qty_ordered > 0 order by created_at desc limit 1))`;
 
+/** Each available unit reduces the shortfall by one, so a suggestion needs no row of `stock_levels`. */
+const availableColumn = sql`(
+  select ${levelShortfall} + qty_backordered - shortfall_qty from (values (0, 0)) as empty_level (on_hand, reserved))`;
+
 // `offset 0` forces an index lookup per product of the page.
 const selectOutlooks = defineSqlStatement<{ outlooks: ProductOutlook[]; totalCount: number }>(
   'select_reorder_outlooks',
@@ -60,16 +64,14 @@ const selectOutlooks = defineSqlStatement<{ outlooks: ProductOutlook[]; totalCou
     with suggested as (${suggestedProducts})
     select (select count(*) from suggested)::int as "totalCount", ${selectJsonRows(sql`
       select product_id as "productId", product.*, qty_backordered as "qtyBackordered", qty_sold as "qtySold",
-        qty_incoming as "qtyIncoming"
+        qty_incoming as "qtyIncoming", reorder_point as "reorderPoint", ${availableColumn} as available
       from (
         select * from suggested order by urgency_rank, qty_sold desc, shortfall_qty desc, product_id
         limit (select ${sql.placeholder('pageSize')}::int)
       ) as page
       cross join lateral (
-        select sku, name, unit_cost::text as "unitCost", ${supplierColumn} as supplier,
-          on_hand - reserved as available, stock_levels.reorder_point as "reorderPoint"
-        from products join stock_levels on product_id = id
-        where id = page.product_id and location_id = ${locationId} offset 0
+        select sku, name, unit_cost::text as "unitCost", ${supplierColumn} as supplier
+        from products where id = page.product_id offset 0
       ) as product
       order by urgency_rank, name, product_id`)} as outlooks`,
 );
