@@ -1,5 +1,4 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
 
 import type { Page } from '@/domain/api/pagination';
 import type { Transfer, TransferListQuery, TransferSummary } from '@/domain/inventory/transferSchemas';
@@ -9,17 +8,12 @@ import { searchPage } from '@/server/db/search';
 import { matchIndexedText } from '@/server/db/textSearch';
 import { selectPage, type PageClauses } from '@/server/http/pagination';
 import { requireRecord } from '@/server/http/problems';
-import { locations } from '@/server/modules/locations/tables';
-import { users } from '@/server/modules/users/tables';
 
 import { barcodesColumn, selectBalanceColumns } from './sqlFragments';
 import { products } from './tables';
 import { transferLines, transfers } from './transferTables';
 
-const fromLocations = alias(locations, 'from_locations');
-const toLocations = alias(locations, 'to_locations');
-const closingUsers = alias(users, 'closing_users');
-
+// Subqueries take less time to plan than four joins.
 function selectSummaries(
   db: Database,
   condition: SQL | undefined,
@@ -31,22 +25,18 @@ function selectSummaries(
       number: transfers.number,
       status: transfers.status,
       fromLocationId: transfers.fromLocationId,
-      fromLocationName: fromLocations.name,
+      fromLocationName: sql<string>`(select name from locations where id = from_location_id)`,
       toLocationId: transfers.toLocationId,
-      toLocationName: toLocations.name,
+      toLocationName: sql<string>`(select name from locations where id = to_location_id)`,
       note: transfers.note,
       qtySent: sql<number>`(select sum(qty_sent)::int from transfer_lines where transfer_id = transfers.id)`,
       qtyReceived: sql<number>`(select sum(qty_received)::int from transfer_lines where transfer_id = transfers.id)`,
-      sentByName: users.name,
+      sentByName: sql<string | null>`(select name from users where id = sent_by)`,
       sentAt: transfers.sentAt,
-      closedByName: closingUsers.name,
+      closedByName: sql<string | null>`(select name from users where id = closed_by)`,
       closedAt: transfers.closedAt,
     })
     .from(transfers)
-    .innerJoin(fromLocations, eq(fromLocations.id, transfers.fromLocationId))
-    .innerJoin(toLocations, eq(toLocations.id, transfers.toLocationId))
-    .leftJoin(users, eq(users.id, transfers.sentBy))
-    .leftJoin(closingUsers, eq(closingUsers.id, transfers.closedBy))
     .where(condition)
     .orderBy(...orderBy)
     .limit(limit);
