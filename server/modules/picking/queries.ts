@@ -9,6 +9,7 @@ import { derivePickList, type StoredPickList } from '@/domain/picking/pickList';
 import type { Picker, PickList, PickListQuery } from '@/domain/picking/schemas';
 import type { ScanMatch } from '@/domain/scans/schemas';
 import { matchAny, matchFilter } from '@/server/db/conditions';
+import { selectInHalves } from '@/server/db/halves';
 import { formatInstant, selectJsonRow } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import { createArrayPlaceholder, defineSqlStatement, defineStatement } from '@/server/db/statements';
@@ -104,7 +105,7 @@ export async function listPickLists(db: Database, query: PickListQuery): Promise
       .limit(page.limit),
   );
   const ids = items.map((item) => item.id);
-  return { items: await getPickLists(db, ids), nextCursor };
+  return { items: await selectInHalves(ids, (halfIds) => getPickLists(db, halfIds)), nextCursor };
 }
 
 const prepareMembershipLookup = defineStatement('select_active_pick_orders', (db) =>

@@ -1,5 +1,4 @@
 import { and, not, sql, type SQL } from 'drizzle-orm';
-import { partition } from 'es-toolkit';
 
 import type { Page } from '@/domain/api/pagination';
 import { normalizeCode } from '@/domain/barcodes/normalize';
@@ -8,6 +7,7 @@ import { AWAITED_STATUSES } from '@/domain/purchasing/purchaseOrders';
 import type { PurchaseOrderListQuery } from '@/domain/purchasing/requests';
 import type { PurchaseOrder, PurchaseOrderSummary, ReceivingOrder } from '@/domain/purchasing/schemas';
 import { matchAny, matchFilter, matchSearchTerm, normalizeText } from '@/server/db/conditions';
+import { selectInHalves } from '@/server/db/halves';
 import { JsonText, selectJsonRow } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import {
@@ -126,7 +126,6 @@ export async function listPurchaseOrders(
   return joinJsonPage({ items: await selectSummaries(db, ids), nextCursor });
 }
 
-/** A page can have hundreds of lines, so PostgreSQL serializes its two halves concurrently. */
 export async function listReceivingOrders(
   db: Database,
   query: PurchaseOrderListQuery,
@@ -136,9 +135,8 @@ export async function listReceivingOrders(
     { ...query, status: [...AWAITED_STATUSES], sort: 'expected_date' },
     RECEIVING_SCAN_FACTORS,
   );
-  const halves = partition(ids, (_, index) => index < ids.length / 2);
-  const orders = await Promise.all(halves.map((half) => selectReceivingOrders(db, half)));
-  return joinJsonPage({ items: orders.flat(), nextCursor });
+  const items = await selectInHalves(ids, (halfIds) => selectReceivingOrders(db, halfIds));
+  return joinJsonPage({ items, nextCursor });
 }
 
 /** Lists the suppliers of the latest purchase orders, then those that only products name. */

@@ -3,9 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
+import { MAX_OFFLINE_LINE_COUNT } from '@/domain/stocktakes/schemas';
+import { createTestStore } from '@/tests/helpers/inventory';
 import { createTestProduct } from '@/tests/helpers/records';
 import { setUpTestCompany } from '@/tests/helpers/server';
-import { parseCsv } from '@/tests/helpers/spreadsheets';
+import { importFile, parseCsv } from '@/tests/helpers/spreadsheets';
 import { captureInstant, createTestStocktake } from '@/tests/helpers/stocktakes';
 
 const company = await setUpTestCompany();
@@ -25,6 +27,17 @@ test('a range lists its products in natural bin order, page by page', async () =
   expect(lines.map((line) => line.binCode)).toEqual(['A-2', 'A-10', 'A-10-3']);
   expect(await office.get(`${path}/count-sheet`)).toEqual({ lines });
   expect((await office.get(`${path}/lines?search=a-10`)).items).toEqual(lines.slice(1));
+});
+
+test('the count sheet of a large stocktake has its first lines, in order', async () => {
+  const { id: locationId } = await createTestStore(company, 'Large store');
+  const skus = range(MAX_OFFLINE_LINE_COUNT + 1).map((index) => `SHEET-${String(index).padStart(4, '0')}`);
+  const rows = ['SKU,Name,On hand', ...skus.map((sku) => `${sku},${sku},5`)];
+  await importFile(company, 'products', rows);
+  await importFile(company, 'stock', rows, { locationId });
+  const { id } = await manager.post('/stocktakes', { locationId });
+  const { lines } = await warehouse.get(`/stocktakes/${id}/count-sheet`);
+  expect(lines.map((line) => line.product.sku)).toEqual(skus.slice(0, -1));
 });
 
 test('stocktakes of one location cannot overlap, also when they start at once', async () => {
