@@ -6,6 +6,7 @@ import type { Endpoint, EndpointReply, EndpointRequest } from '@/domain/api/endp
 import { getBusinessDate } from '@/domain/company/businessDay';
 import type { User } from '@/domain/users/schemas';
 import type { ServerContext } from '@/server/context';
+import { JsonText } from '@/server/db/json';
 import { requireRecord } from '@/server/http/problems';
 import { routes } from '@/server/modules';
 import { getCompany } from '@/server/modules/company/queries';
@@ -59,7 +60,7 @@ export async function callEndpoint<E extends Endpoint>(
     idempotency: null,
     clientAddress: '127.0.0.1',
   });
-  return reply as EndpointReply<E>;
+  return (reply instanceof JsonText ? reply.parseValue() : reply) as EndpointReply<E>;
 }
 
 function findRow<Row, Key extends keyof Row & string>(rows: Row[], key: Key, value: Row[Key]): Row {
