@@ -104,11 +104,14 @@ export const productImages = pgTable('product_images', {
   content: binaryData().notNull(),
 });
 
+const minimumQty = 'reorder_point + least(1, greatest(0, reorder_point, qty_sold))';
+const leadTimeDemand = `(greatest(0, qty_sold) * ${LEAD_TIME_DAYS} + ${SALES_PERIOD_DAYS - 1}) / ${SALES_PERIOD_DAYS}`;
+
+/** The available units at which a stock level has no shortfall. */
+export const levelTargetQty = sql.raw(`${minimumQty} + ${leadTimeDemand}`);
+
 /** `suggestReorder` accepts a stock level exactly when this, plus its backorders, exceeds its incoming units. */
-export const levelShortfall = sql.raw(
-  `reorder_point + least(1, greatest(0, reorder_point, qty_sold)) - on_hand + reserved` +
-    ` + (greatest(0, qty_sold) * ${LEAD_TIME_DAYS} + ${SALES_PERIOD_DAYS - 1}) / ${SALES_PERIOD_DAYS}`,
-);
+export const levelShortfall = sql.raw(`${minimumQty} - on_hand + reserved + ${leadTimeDemand}`);
 
 export const naturalBinCode = sql`bin_code collate natural_order`;
 

@@ -41,10 +41,10 @@ export async function getPurchaseOrder(db: Database, id: string): Promise<Purcha
 }
 
 /** Defines a query that selects `columns` of the existing purchase orders `ids`, in that order. */
-function defineOrderQuery<Order>(
+function definePurchaseOrderQuery<Row>(
   name: string,
   columns: SQL,
-): (db: Database, ids: readonly string[]) => Promise<JsonText<Order>[]> {
+): (db: Database, ids: readonly string[]) => Promise<JsonText<Row>[]> {
   const orderObject = selectJsonRow(
     sql`select ${columns} from purchase_orders ${totalsJoin} where id = input_id`,
   );
@@ -55,11 +55,14 @@ function defineOrderQuery<Order>(
   return async (db, ids) => (await selectRows(db, { ids })).map(({ text }) => new JsonText(text));
 }
 
-const selectSummaries = defineOrderQuery<PurchaseOrderSummary>(
+const selectSummaries = definePurchaseOrderQuery<PurchaseOrderSummary>(
   'select_purchase_order_summaries',
   summaryColumns,
 );
-const selectReceivingOrders = defineOrderQuery<ReceivingOrder>('select_receiving_orders', receivingColumns);
+const selectReceivingOrders = definePurchaseOrderQuery<ReceivingOrder>(
+  'select_receiving_orders',
+  receivingColumns,
+);
 
 export async function getPurchaseOrderSummaries(
   db: Database,
@@ -84,6 +87,7 @@ async function matchOverdue(db: Database, isOverdue: boolean | undefined): Promi
   return isOverdue ? condition : not(condition);
 }
 
+/** The rows are read by a later statement, so one can show a change that its filter has not seen yet. */
 async function selectPageIds(
   db: Database,
   query: PurchaseOrderListQuery,

@@ -6,7 +6,7 @@ import type { ReorderSuggestion, ReorderSuggestions } from '@/domain/purchasing/
 import { selectJsonRows } from '@/server/db/json';
 import type { Database } from '@/server/db/pool';
 import { defineSqlStatement, getOnlyRow } from '@/server/db/statements';
-import { levelShortfall } from '@/server/modules/inventory/tables';
+import { levelShortfall, levelTargetQty } from '@/server/modules/inventory/tables';
 import { getLocation } from '@/server/modules/locations/queries';
 
 type ProductOutlook = Omit<ReorderSuggestion, 'qtySuggested' | 'reasons'>;
@@ -54,8 +54,7 @@ const supplierColumn = sql`coalesce(supplier, (
   where product_id = products.id and qty_ordered > 0 order by created_at desc limit 1))`;
 
 /** Each available unit reduces the shortfall by one, so a suggestion needs no row of `stock_levels`. */
-const availableColumn = sql`(
-  select ${levelShortfall} + qty_backordered - shortfall_qty from (values (0, 0)) as empty_level (on_hand, reserved))`;
+const availableColumn = sql`${levelTargetQty} + qty_backordered - shortfall_qty`;
 
 // `offset 0` forces an index lookup per product of the page.
 const selectOutlooks = defineSqlStatement<{ outlooks: ProductOutlook[]; totalCount: number }>(
