@@ -11,12 +11,11 @@ const IDLE_TIMEOUT_MS = 3_000;
 
 /** React ranks a transition above deferred renders, so a step must wait for the open screen's. Safari only polls. */
 async function waitUntilIdle(signal: AbortSignal): Promise<void> {
-  const deadlineMs = performance.now() + IDLE_TIMEOUT_MS;
   do {
     await delay(POLL_INTERVAL_MS, { signal });
     if (Platform.OS === 'web' && 'requestIdleCallback' in globalThis)
       await new Promise((resolve) => requestIdleCallback(resolve, { timeout: IDLE_TIMEOUT_MS }));
-  } while (queryClient.isFetching() > 0 && performance.now() < deadlineMs);
+  } while (queryClient.isFetching() > 0);
   if (signal.aborted) throw new AbortError();
 }
 
@@ -24,17 +23,17 @@ async function waitUntilIdle(signal: AbortSignal): Promise<void> {
  * Counts from 0 in each session, while `hasNextStep` returns true. Each step is an interruptible render, which
  * starts once the previous step's renders and requests have ended.
  */
-export function useIdleStep(hasNextStep: (step: number) => boolean): { step: number; isCounting: boolean } {
+export function useIdleStep(hasNextStep: (step: number) => boolean): { step: number; isAdvancing: boolean } {
   const isSignedIn = useIsSignedIn();
   const [step, setStep] = useState(0);
   if (!isSignedIn && step > 0) setStep(0);
 
-  const isCounting = isSignedIn && hasNextStep(step);
+  const isAdvancing = isSignedIn && hasNextStep(step);
   useEffect(() => {
-    if (!isCounting) return undefined;
+    if (!isAdvancing) return undefined;
     const controller = new AbortController();
     waitUntilIdle(controller.signal).then(() => startTransition(() => setStep(step + 1)), noop);
     return () => controller.abort();
-  }, [isCounting, step]);
-  return { step, isCounting };
+  }, [isAdvancing, step]);
+  return { step, isAdvancing };
 }

@@ -117,3 +117,14 @@ test('the app starts from the stored session and cache while the API is unreacha
   await expect(page.getByText('Offline. Showing saved data.')).toBeHidden();
   await expect(page.getByRole('tab', { name: 'Deliveries' })).toBeVisible();
 });
+
+test('the working set loads while a request of the open screen is unanswered', async ({
+  company,
+  openApp,
+}) => {
+  const page = await openApp(company.warehouse, '/pwa-192.png');
+  await page.route('**/api/dashboard*', () => undefined);
+  const workingSetRequest = page.waitForRequest(/\/api\/stocktakes/, { timeout: 15_000 });
+  await page.goto('/');
+  expect((await workingSetRequest).url()).toContain('status=open');
+});

@@ -3,7 +3,7 @@ import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-scre
 import { type ReactNode, useEffect } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { GestureRoot, ToastHost } from '@/components/core';
+import { Deferred, GestureRoot, ToastHost } from '@/components/core';
 import { useAppStartup } from '@/hooks/useAppStartup';
 import { logError } from '@/lib/logError';
 import { restoreVisibleToast, useHasRequestedToast } from '@/lib/toast';
@@ -35,7 +35,9 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
       <QueryClientProvider client={queryClient}>
         <AppThemeProvider>
           {children}
-          <RootToastHost />
+          <Deferred>
+            <RootToastHost />
+          </Deferred>
         </AppThemeProvider>
       </QueryClientProvider>
     </GestureRoot>

@@ -22,11 +22,11 @@ export const useIsPreloadingTabs = create(() => false);
  */
 export function TabPreloader({ children }: { children: ReactNode }): ReactNode {
   const isOnDashboard = usePathname() === '/';
-  const { step, isCounting } = useIdleStep((index) => (index === 0 ? isOnDashboard : index < FINAL_STEP));
+  const { step, isAdvancing } = useIdleStep((index) => (index === 0 ? isOnDashboard : index < FINAL_STEP));
   useEffect(() => {
-    useIsPreloadingTabs.setState(isCounting);
+    useIsPreloadingTabs.setState(isAdvancing);
     return () => useIsPreloadingTabs.setState(false);
-  }, [isCounting]);
+  }, [isAdvancing]);
 
   return <StepContext value={step}>{children}</StepContext>;
 }

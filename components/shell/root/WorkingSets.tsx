@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, startTransition, useEffect, useState } from 'react';
 
 import { useDeliveryWorkingSet } from '@/hooks/deliveries/useDeliveries';
 import { usePickingWorkingSet } from '@/hooks/picking/usePickLists';
@@ -12,6 +12,9 @@ import { useTodoQuery } from '@/hooks/useTodos';
 import { useTransferWorkingSet } from '@/hooks/useTransfers';
 
 import { useIsPreloadingTabs } from './TabPreloader';
+
+/** On a slow network the app is not idle for a long time, in which the user may walk out of coverage. */
+const MAX_WAIT_MS = 3_000;
 
 function OutboundWorkingSets(): ReactNode {
   useScannerPreload();
@@ -42,6 +45,12 @@ const groups = [OutboundWorkingSets, InboundWorkingSets, TaskWorkingSets];
  */
 export function WorkingSets(): ReactNode {
   const isPreloadingTabs = useIsPreloadingTabs();
-  const { step } = useIdleStep((index) => !isPreloadingTabs && index < groups.length);
-  return groups.slice(0, step).map((Group, index) => <Group key={index} />);
+  const [isOverdue, setIsOverdue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setIsOverdue(true)), MAX_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const { step } = useIdleStep((index) => !isPreloadingTabs && !isOverdue && index < groups.length);
+  return (isOverdue ? groups : groups.slice(0, step)).map((Group, index) => <Group key={index} />);
 }
