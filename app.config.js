@@ -57,7 +57,7 @@ export function createAppConfig(imageDirectory) {
     name: 'Loadbay',
     slug: 'loadbay',
     scheme: 'loadbay',
-    version: '0.3.0',
+    version: '0.3.1',
     platforms: ['ios', 'android', 'web'],
     icon: `${imageDirectory}/icon.png`,
     userInterfaceStyle: 'automatic',
