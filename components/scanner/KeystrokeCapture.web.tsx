@@ -13,11 +13,12 @@ let keystrokeRun = { initialText: '', lastTimeMs: -Infinity };
 /** Lets keys reach the field. If they turn out to be a scan, restores its text and dispatches the scan. */
 function handleQuantityKeyDown(event: KeyboardEvent, field: HTMLInputElement): void {
   const isNewRun = event.timeStamp - keystrokeRun.lastTimeMs > SCAN_TIMEOUT_MS;
+  const { scannedText } = decodeKeystroke(event);
   keystrokeRun = {
     initialText: isNewRun ? field.value : keystrokeRun.initialText,
-    lastTimeMs: event.timeStamp,
+    // A scan ends its run, so that the next one restores the text that the field has by then.
+    lastTimeMs: scannedText ? -Infinity : event.timeStamp,
   };
-  const { scannedText } = decodeKeystroke(event);
   if (!scannedText || QUANTITY_TEXT_PATTERN.test(scannedText) || !hardwareScanListeners.getTopValue()) return;
   event.preventDefault();
   event.stopPropagation();
