@@ -32,7 +32,8 @@ function getDispatchResult(page) {
 function waitForDecoderDownload(page) {
   return waitUntil(() =>
     page
-      .workers()[0]
+      .workers()
+      .find((worker) => worker.url().includes('frameDecoder'))
       ?.evaluate(() => performance.getEntriesByType('resource').some(({ name }) => name.endsWith('.wasm'))),
   );
 }
