@@ -23,7 +23,7 @@ export function defineLineExport(
 ): CsvExport {
   const source: CsvSource = {
     async listPage(page) {
-      const { items, nextCursor } = await listLines(db, id, { ...query, ...page });
+      const { items, nextCursor } = (await listLines(db, id, { ...query, ...page })).parseValue();
       return { items: items.map((line) => line.product), nextCursor };
     },
     // `limit` keeps the primary key lookup, whatever the planner estimates for a new stocktake.

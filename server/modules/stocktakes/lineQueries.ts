@@ -15,7 +15,7 @@ import {
   type SearchConditions,
 } from '@/server/db/search';
 import { matchIndexedText } from '@/server/db/textSearch';
-import { selectPage, type PageClauses } from '@/server/http/pagination';
+import { joinJsonPage, selectPage, type PageClauses } from '@/server/http/pagination';
 import { barcodesColumn } from '@/server/modules/inventory/sqlFragments';
 import { products } from '@/server/modules/inventory/tables';
 
@@ -85,7 +85,7 @@ export async function listLines(
   db: Database,
   stocktakeId: string,
   query: LineListQuery,
-): Promise<Page<StocktakeLine>> {
+): Promise<JsonText<Page<StocktakeLine>>> {
   const { seq, absoluteVarianceCents, status } = stocktakeLines;
   const condition = and(matchLines(stocktakeId, query.productId), matchFilter(status, query.status));
   function selectRows(page: PageClauses): Promise<LineRow[]> {
@@ -100,7 +100,7 @@ export async function listLines(
   const { items, nextCursor } = await (query.sort === 'variance'
     ? selectPage(query, { columns: { absoluteVarianceCents, seq }, direction: 'desc' }, selectRows)
     : selectPage(query, { columns: { seq }, direction: 'asc' }, selectRows));
-  return { items: items.map((row) => row.line.parseValue()), nextCursor };
+  return joinJsonPage({ items: items.map((row) => row.line), nextCursor });
 }
 
 export async function getLines(
