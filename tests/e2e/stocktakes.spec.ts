@@ -47,6 +47,8 @@ test('an offline count adds to that of another user, and stock changes only afte
   await expect(getButton(page, 'Post to stock')).toBeDisabled();
   await page.getByRole('radio', { name: 'Set to zero' }).click();
   await addMugCount(1);
+  // A second review within `DOUBLE_TAP_WINDOW_MS` of the first would be ignored as a double tap.
+  await page.waitForTimeout(400);
   await clickButton(page, 'Post to stock');
   await expect(page.getByRole('dialog')).toContainText(/Net change at cost.{1,4}3\.00.*New counts/);
   expect(await getStockLevel(company, mug.id)).toMatchObject({ onHand: 10 });
